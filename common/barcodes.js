@@ -1,0 +1,79 @@
+// Barcode validation and matching. The normalized form of a barcode is its 13-digit EAN.
+
+const SEPARATOR_PATTERN = /[\s\p{P}\p{S}\p{Cf}]/gu
+const ANNOTATION_PATTERN = /\(\D*\)|\b(?:upc(?:[-_ ]?[ae])?|ean(?:[-_]?13)?|jan|barcode|text|scanned|printed|string)\b/gi
+const DIGITS_PATTERN = /^\d*$/
+const COMPLETE_LENGTHS = [8, 12, 13]
+const ADD_ON_LENGTH_BY_TOTAL_LENGTH = { 14: 2, 15: 2, 17: 5, 18: 5 }
+
+export function computeCheckDigit (payloadDigits) {
+  let weightedSum = 0
+  for (let index = 0; index < payloadDigits.length; index++) {
+    weightedSum += Number(payloadDigits[index]) * ((payloadDigits.length - index) % 2 === 1 ? 3 : 1)
+  }
+  return String((10 - weightedSum % 10) % 10)
+}
+
+function hasValidCheckDigit (digits) {
+  return computeCheckDigit(digits.slice(0, -1)) === digits.slice(-1)
+}
+
+function removeSeparators (text) {
+  return text.normalize('NFKC').replace(SEPARATOR_PATTERN, '')
+}
+
+function expandUpcE (digits) {
+  const [mode, checkDigit] = digits.slice(6)
+  if (mode <= '2') return `${digits.slice(0, 3)}${mode}0000${digits.slice(3, 6)}${checkDigit}`
+  if (mode === '3') return `${digits.slice(0, 4)}00000${digits.slice(4, 6)}${checkDigit}`
+  if (mode === '4') return `${digits.slice(0, 5)}00000${digits[5]}${checkDigit}`
+  return `${digits.slice(0, 6)}0000${mode}${checkDigit}`
+}
+
+// Eight digits are UPC-E when their expansion has a valid check digit, and EAN-8 otherwise.
+function convertToEan13 (digits) {
+  const isUpcE = digits.length === 8 && digits[0] <= '1' && hasValidCheckDigit(expandUpcE(digits))
+  return (isUpcE ? expandUpcE(digits) : digits).padStart(13, '0')
+}
+
+/**
+ * Validates a scanned or typed code. Returns `{ barcode }` in normalized form, or `{ errorCode, digitCount }`
+ * where errorCode is 'invalidCharacters', 'invalidLength' or 'invalidCheckDigit'.
+ */
+export function parseBarcode (text) {
+  const digits = removeSeparators(text)
+  const digitCount = digits.length
+  if (!DIGITS_PATTERN.test(digits)) return { errorCode: 'invalidCharacters', digitCount }
+  if (!COMPLETE_LENGTHS.includes(digitCount)) return { errorCode: 'invalidLength', digitCount }
+  const barcode = convertToEan13(digits)
+  return hasValidCheckDigit(barcode) ? { barcode } : { errorCode: 'invalidCheckDigit', digitCount }
+}
+
+/** Returns the 12-digit UPC-A form of a normalized barcode, or null when it has none. */
+export function convertToUpcA (barcode) {
+  return barcode[0] === '0' ? barcode.slice(1) : null
+}
+
+/** Returns the match key of a barcode as a catalogue contributor typed it, or null when `text` is not a barcode. */
+export function getStoredBarcodeKey (text) {
+  const digits = DIGITS_PATTERN.test(text) ? text : removeSeparators(text.replace(ANNOTATION_PATTERN, ''))
+  if (!DIGITS_PATTERN.test(digits)) return null
+  if (digits.length === 8) return convertToEan13(digits)
+  if (digits.length >= 10 && digits.length <= 13) return digits
+  if (digits.length === 14 && digits[0] === '0' && hasValidCheckDigit(digits)) return digits.slice(1)
+  const addOnLength = ADD_ON_LENGTH_BY_TOTAL_LENGTH[digits.length]
+  const mainDigits = addOnLength && digits.slice(0, -addOnLength)
+  return mainDigits && hasValidCheckDigit(mainDigits) ? mainDigits : null
+}
+
+/** Returns every stored key that denotes a normalized barcode. Sleeves often omit the first digit, the check digit or both. */
+export function getBarcodeLookupKeys (barcode) {
+  const upcA = convertToUpcA(barcode)
+  const upcKeys = upcA ? [upcA, upcA.slice(0, -1), upcA.slice(1), upcA.slice(1, -1)] : []
+  return [barcode, barcode.slice(0, -1), ...upcKeys]
+}
+
+export function includesBarcode ({ storedBarcodes, barcode }) {
+  const lookupKeys = getBarcodeLookupKeys(barcode)
+  return storedBarcodes.some(text => lookupKeys.includes(getStoredBarcodeKey(text)))
+}

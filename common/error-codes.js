@@ -1,0 +1,30 @@
+// The `code` values of the backend's `{ code, message }` error bodies.
+
+export const ERROR_CODES = Object.freeze({
+  /** 400: a parameter, header or body failed validation. */
+  invalidRequest: 'invalid_request',
+  /** 400: the OAuth exchange is unknown, expired, denied or already used. */
+  signInFailed: 'sign_in_failed',
+  /** 401: the session is missing or expired, or the catalogue revoked its token. */
+  unauthorized: 'unauthorized',
+  /** 403: the catalogue refused the call although the token is valid. */
+  forbidden: 'forbidden',
+  /** 404 */
+  notFound: 'not_found',
+  /** 413 or 422: the input exceeds a value in limits.js. */
+  limitExceeded: 'limit_exceeded',
+  /** 422: the catalogue rejected a folder or a field value. */
+  catalogueRejected: 'catalogue_rejected',
+  /** 429: the catalogue answered 429, or the client exceeded the backend's own limit. Counts as a retry. */
+  rateLimited: 'rate_limited',
+  /** 429: the token bucket had no token before the request deadline. During a sync this is a wait, not a retry. */
+  catalogueBusy: 'catalogue_busy',
+  /** 502: the catalogue answered 5xx or an invalid body, or closed the connection. */
+  catalogueUnavailable: 'catalogue_unavailable',
+  /** 504 */
+  catalogueTimeout: 'catalogue_timeout',
+  /** 503: PostgreSQL does not answer. */
+  databaseUnavailable: 'database_unavailable',
+  /** 500 */
+  internalError: 'internal_error'
+})

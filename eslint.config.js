@@ -1,0 +1,40 @@
+import globals from 'globals'
+import reactHooks from 'eslint-plugin-react-hooks'
+import neostandard, { resolveIgnoresFromGitignore } from 'neostandard'
+
+const HERMES_MESSAGE = 'Hermes does not implement this API, although tests on V8 pass.'
+const ITERATOR_HELPER_SELECTOR = 'CallExpression[callee.property.name=/^(map|filter|flatMap|reduce|some|every|find|forEach|take|drop|toArray)$/]' +
+  '[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([callee.object.callee.object.name="Object"])'
+
+export default [
+  ...neostandard({ ignores: [...resolveIgnoresFromGitignore(), 'android/', 'ios/'] }),
+  {
+    files: ['index.js', '{src,dev,test/components}/**/*.{js,jsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    languageOptions: { globals: { __DEV__: 'readonly', requestAnimationFrame: 'readonly', cancelAnimationFrame: 'readonly' } },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error'
+    }
+  },
+  {
+    files: ['index.js', '{src,common}/**/*.{js,jsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: HERMES_MESSAGE },
+        { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
+        { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE }
+      ],
+      'no-restricted-syntax': ['error', { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE }]
+    }
+  },
+  {
+    files: ['dev/{services,preview}/**/*.{js,jsx}', '{test/e2e,bench/screens}/**/*.js'],
+    languageOptions: { globals: globals.browser }
+  },
+  {
+    files: ['test/components/**/*.{js,jsx,cjs}'],
+    languageOptions: { globals: globals.jest }
+  }
+]
