@@ -1,0 +1,60 @@
+// Phone entry point: passes the native adapters to Root as its services.
+
+import { registerRootComponent } from 'expo'
+import * as SplashScreen from 'expo-splash-screen'
+import { createElement } from 'react'
+import { createSqlRepository } from '#core/repository/sql-repository.js'
+import { appState } from '#platform/app-state.js'
+import { clearAuthCookies } from '#platform/auth-cookies.js'
+import { AuthView } from '#platform/auth-view.jsx'
+import { parseBuildSettings } from '#platform/build-settings.js'
+import { createCameraPermission } from '#platform/camera-permission.js'
+import { connectivity } from '#platform/connectivity.js'
+import { deviceInfo } from '#platform/device-info.js'
+import { createDiagnostics } from '#platform/diagnostics.js'
+import { fileSharing } from '#platform/file-sharing.js'
+import { fileSystem } from '#platform/file-system.js'
+import { extractPalette } from '#platform/palette.js'
+import { preferences } from '#platform/preferences.js'
+import { purchases } from '#platform/purchases.js'
+import { createRandomId } from '#platform/random-id.js'
+import { clearRendererCaches } from '#platform/renderer-caches.js'
+import { secureStore } from '#platform/secure-store.js'
+import { sqlDriver } from '#platform/sql-driver.js'
+import { Root } from '#views/root.jsx'
+// Metro selects the .ios or .android file only for a relative specifier without an extension.
+import { BarcodeCamera } from './src/platform/barcode-camera'
+
+const { backendUrl, sentryDsn } = parseBuildSettings({
+  backendUrl: process.env.EXPO_PUBLIC_BACKEND_URL,
+  sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+  isRelease: !__DEV__
+})
+
+const services = {
+  backendUrl,
+  repository: createSqlRepository({ sqlDriver }),
+  secureStore,
+  preferences,
+  connectivity,
+  appState,
+  createRandomId,
+  fileSystem,
+  clearRendererCaches,
+  extractPalette,
+  AuthView,
+  clearAuthCookies,
+  BarcodeCamera,
+  cameraPermission: createCameraPermission(),
+  purchases,
+  diagnostics: createDiagnostics({ dsn: sentryDsn }),
+  fileSharing,
+  deviceInfo
+}
+
+function App () {
+  return createElement(Root, { services, onReady: SplashScreen.hide })
+}
+
+SplashScreen.preventAutoHideAsync()
+registerRootComponent(App)

@@ -1,0 +1,62 @@
+// The catalogue's authorization pages in an incognito web view. Reports one result: the callback URL or an error.
+
+import { useEffect, useRef } from 'react'
+import { WebView } from 'react-native-webview'
+import { clearAuthCookies } from './auth-cookies.js'
+
+// The library hands a URL outside originWhitelist to another app, so every URL goes to shouldStartLoad instead.
+const ALL_ORIGINS = ['*']
+// Cloudflare's challenge loads about:srcdoc and blob: frames.
+const ALLOWED_SCHEMES = ['https', 'about', 'blob']
+
+const getScheme = url => url.split(':')[0]
+const removeQuery = url => url.split(/[?#]/)[0]
+
+export function AuthView ({ startUrl, callbackUrl, onCallback, onError }) {
+  const isSettledRef = useRef(false)
+
+  useEffect(() => () => { clearAuthCookies() }, [])
+
+  function settleOnce (reportResult) {
+    if (isSettledRef.current) return
+    isSettledRef.current = true
+    reportResult()
+  }
+
+  function reportError () {
+    settleOnce(onError)
+  }
+
+  function reportCallback ({ url }) {
+    if (removeQuery(url) === callbackUrl) settleOnce(() => onCallback(url))
+  }
+
+  // Only iOS sets isTopFrame.
+  function shouldStartLoad ({ url, isTopFrame = true }) {
+    if (isTopFrame) reportCallback({ url })
+    return removeQuery(url) !== callbackUrl && [...ALLOWED_SCHEMES, getScheme(startUrl)].includes(getScheme(url))
+  }
+
+  // The catalogue answers 4xx or 503 with pages that the user can complete: a challenge, or a rejected password.
+  function handleHttpError ({ nativeEvent }) {
+    if (removeQuery(nativeEvent.url) === removeQuery(startUrl)) reportError()
+  }
+
+  return (
+    <WebView
+      source={{ uri: startUrl }}
+      incognito
+      startInLoadingState
+      allowsBackForwardNavigationGestures
+      allowsLinkPreview={false}
+      originWhitelist={ALL_ORIGINS}
+      onShouldStartLoadWithRequest={shouldStartLoad}
+      // Android does not consult onShouldStartLoadWithRequest for a navigation that starts with a POST.
+      onNavigationStateChange={reportCallback}
+      onHttpError={handleHttpError}
+      onError={reportError}
+      onContentProcessDidTerminate={reportError}
+      onRenderProcessGone={reportError}
+    />
+  )
+}

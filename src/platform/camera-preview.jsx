@@ -1,0 +1,34 @@
+// The back camera's preview with one scanning output. Each platform's BarcodeCamera supplies the output.
+
+import { useEffect, useRef, useState } from 'react'
+import { StyleSheet } from 'react-native'
+import { Camera } from 'react-native-vision-camera'
+
+export function CameraPreview ({ output, isActive, isTorchOn, onError }) {
+  const cameraRef = useRef(null)
+  const [isRunning, setIsRunning] = useState(false)
+
+  // The torchMode prop reports to onError when the camera has no torch, has not started or is toggled twice quickly.
+  // Scanning works in each of these cases, so the controller is called directly and its rejection is ignored.
+  useEffect(() => {
+    if (isRunning) cameraRef.current.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(() => {})
+  }, [isRunning, isTorchOn])
+
+  return (
+    <Camera
+      ref={cameraRef}
+      style={StyleSheet.absoluteFill}
+      device='back'
+      isActive={isActive}
+      outputs={[output]}
+      orientationSource='interface'
+      // Android's default SurfaceView ignores the transforms and clipping of a screen transition.
+      implementationMode='compatible'
+      enableNativeZoomGesture
+      enableNativeTapToFocusGesture
+      onStarted={() => setIsRunning(true)}
+      onStopped={() => setIsRunning(false)}
+      onError={onError}
+    />
+  )
+}

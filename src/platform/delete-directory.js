@@ -1,0 +1,7 @@
+// Recursive deletion that an interrupted wipe can repeat. `unlink` alone rejects for a missing path.
+
+import { exists, unlink } from '@dr.pogodin/react-native-fs'
+
+export async function deleteDirectory (directoryPath) {
+  if (await exists(directoryPath)) await unlink(directoryPath)
+}
