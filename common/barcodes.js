@@ -54,9 +54,14 @@ export function convertToUpcA (barcode) {
   return barcode[0] === '0' ? barcode.slice(1) : null
 }
 
+/** Removes remarks such as "UPC" or "(scanned)" from a barcode as a catalogue contributor typed it. */
+export function removeBarcodeAnnotations (text) {
+  return text.replace(ANNOTATION_PATTERN, '')
+}
+
 /** Returns the match key of a barcode as a catalogue contributor typed it, or null when `text` is not a barcode. */
 export function getStoredBarcodeKey (text) {
-  const digits = DIGITS_PATTERN.test(text) ? text : removeSeparators(text.replace(ANNOTATION_PATTERN, ''))
+  const digits = DIGITS_PATTERN.test(text) ? text : removeSeparators(removeBarcodeAnnotations(text))
   if (!DIGITS_PATTERN.test(digits)) return null
   if (digits.length === 8) return convertToEan13(digits)
   if (digits.length >= 10 && digits.length <= 13) return digits

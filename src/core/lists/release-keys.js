@@ -1,0 +1,27 @@
+// Search text and sort keys, computed once when a summary or detail is stored instead of at every launch.
+
+import { getStoredBarcodeKey } from '@sleevecase/common/barcodes.js'
+
+import { createBarcodeSearchText, createReleaseSearchText } from '#core/search/search-text.js'
+import { createSortKey } from '#core/text/sort-key.js'
+
+// Sorts before any further word, so an artist's collaborations precede longer names with the same start.
+const ARTIST_SEPARATOR = '  '
+
+export function addReleaseKeys (summary) {
+  return {
+    ...summary,
+    searchText: createReleaseSearchText(summary),
+    artistKey: summary.artists.map(createSortKey).join(ARTIST_SEPARATOR),
+    titleKey: createSortKey(summary.title),
+    labelKey: createSortKey(summary.labels[0]?.name ?? '')
+  }
+}
+
+export function addDetailKeys (detailStats) {
+  return {
+    ...detailStats,
+    barcodeText: createBarcodeSearchText(detailStats.barcodes),
+    barcodeKeys: [...new Set(detailStats.barcodes.map(getStoredBarcodeKey))].filter(Boolean)
+  }
+}

@@ -1,0 +1,51 @@
+// Builds search text: folded words, each with a space on both sides, so that `includes(' ' + prefix)` tests for a word prefix.
+// Search text is stored, so a change to its format requires a repository migration.
+
+import { convertToUpcA, getStoredBarcodeKey, removeBarcodeAnnotations } from '@sleevecase/common/barcodes.js'
+
+import { getCatalogueNumber, joinDistinct } from '#core/text/release-text.js'
+
+import { getSymbolWord, tokenizeText } from './tokenizer.js'
+
+const AMPERSAND_PATTERN = /[&＆]| \+ /
+const NAMESAKE_SUFFIX_PATTERN = / \(\d+\)$/
+const LETTER_PATTERN = /\p{L}/u
+// Keeps the search text of a long runout linear in its length.
+const MAX_JOINED_SEGMENT_COUNT = 8
+
+function joinWords (words) {
+  return words.length === 0 ? '' : ` ${words.join(' ')} `
+}
+
+// ['ac', 'dc'] gives 'acdc dc': a query may start at any segment and omit the punctuation after it.
+function joinSegmentSuffixes (segments) {
+  return segments.length === 1 ? segments[0] : segments.map((segment, index) => segments.slice(index, index + MAX_JOINED_SEGMENT_COUNT).join('')).join(' ')
+}
+
+export function createNameSearchText (name) {
+  const words = tokenizeText(name).map(joinSegmentSuffixes)
+  if (words.length === 0) return joinWords([getSymbolWord(name)].filter(Boolean))
+  return joinWords(AMPERSAND_PATTERN.test(name) ? [...words, 'and'] : words)
+}
+
+/** Spaces in a catalogue number, barcode or runout are optional, like punctuation. */
+export function createCodeSearchText (code) {
+  return joinWords([joinSegmentSuffixes(tokenizeText(code).flat())].filter(Boolean))
+}
+
+/** Covers the artists, title, labels and catalogue numbers of `release`. */
+export function createReleaseSearchText ({ artists = [], artistCredit = '', title = '', labels = [] }) {
+  const canonicalNames = [...artists, ...labels.map(label => label.name)].map(name => name.replace(NAMESAKE_SUFFIX_PATTERN, ''))
+  const nameTexts = [...new Set([artistCredit, title, ...canonicalNames])].map(createNameSearchText)
+  const fieldTexts = [...nameTexts, ...labels.map(getCatalogueNumber).map(createCodeSearchText)]
+  return fieldTexts.reduce((searchText, fieldText) => searchText.includes(fieldText) ? searchText : searchText + fieldText, '')
+}
+
+/** Covers each barcode as written and by its match key. Values such as "none" and misfiled matrix text are omitted. */
+export function createBarcodeSearchText (barcodes) {
+  const writtenCodes = barcodes.map(removeBarcodeAnnotations).filter(code => !LETTER_PATTERN.test(code))
+  const keys = barcodes.map(getStoredBarcodeKey).filter(Boolean)
+  const upcKeys = keys.filter(key => key.length === 13).map(convertToUpcA)
+  const words = [...writtenCodes.flatMap(code => createCodeSearchText(code).split(' ')), ...keys, ...upcKeys]
+  return joinWords([joinDistinct(words, ' ')].filter(Boolean))
+}

@@ -1,0 +1,43 @@
+// Splits stored text and queries into tokens by the same rules.
+
+import { createCharacterReplacer, foldText } from '#core/text/fold-text.js'
+
+// Thai, Lao, Tibetan, Myanmar, Hangul, Khmer, kana and Han.
+// eslint-disable-next-line no-misleading-character-class
+const UNSPACED_CHARACTER = /[\u0e00-\u109f\u1100-\u11ff\u1780-\u17ff\u3005-\u3007\u3041-\u309f\u30fc\u3400-\u9fff\u{20000}-\u{323af}]/u.source
+const UNSPACED_CHARACTER_PATTERN = new RegExp(UNSPACED_CHARACTER, 'u')
+const UNSPACED_RUN_PATTERN = new RegExp(`${UNSPACED_CHARACTER}+`, 'gu')
+const CONTRACTION_PATTERN = /['`](?=(?:[stdm]|ll|re|ve)\b)\b(?<=\w.)/g
+const STYLIZED_S_PATTERN = /\$(?:(?=[a-z])|(?<=[a-z].)(?!\d))/g
+const TOKEN_PATTERN = /\S+/g
+const SEGMENT_PATTERN = /[\p{L}\p{M}]+|\p{N}+/gu
+
+// A Korean keyboard shows a consonant as the end of a syllable until the next vowel is typed. Reducing final consonants
+// and compound vowels to their keystrokes makes every intermediate state a prefix of the finished word.
+const convertJamoToKeystrokes = createCharacterReplacer({
+  characters: 'ᆨᆩᆪᆫᆬᆭᆮᆯᆰᆱᆲᆳᆴᆵᆶᆷᆸᆹᆺᆻᆼᆽᆾᆿᇀᇁᇂᅪᅫᅬᅯᅰᅱᅴ',
+  replacements: 'ㄱ ㄲ ㄱㅅ ㄴ ㄴㅈ ㄴㅎ ㄷ ㄹ ㄹㄱ ㄹㅁ ㄹㅂ ㄹㅅ ㄹㅌ ㄹㅍ ㄹㅎ ㅁ ㅂ ㅂㅅ ㅅ ㅆ ㅇ ㅈ ㅊ ㅋ ㅌ ㅍ ㅎ ㅗㅏ ㅗㅐ ㅗㅣ ㅜㅓ ㅜㅔ ㅜㅣ ㅡㅣ'.normalize('NFKD').split(' ')
+})
+
+// Each character of a script without spaces becomes a word, so a word prefix match finds any substring.
+function splitToken (token) {
+  return UNSPACED_CHARACTER_PATTERN.test(token) ? [[...token].join(' ')] : token.match(SEGMENT_PATTERN)
+}
+
+/**
+ * Returns one array of segments per whitespace-separated token. Segments end at punctuation and between letters and digits:
+ * "AC/DC Don’t UB40" gives [['ac', 'dc'], ['dont'], ['ub', '40']].
+ */
+export function tokenizeText (text) {
+  const tokens = convertJamoToKeystrokes(foldText(text))
+    .replace(CONTRACTION_PATTERN, '')
+    .replace(STYLIZED_S_PATTERN, 's')
+    .replace(UNSPACED_RUN_PATTERN, ' $& ')
+    .match(TOKEN_PATTERN)
+  return tokens ? tokens.map(splitToken).filter(Boolean) : []
+}
+
+/** Returns the single word that represents text without tokens, such as the name "!!!". */
+export function getSymbolWord (text) {
+  return foldText(text).replace(/\s/g, '')
+}

@@ -1,0 +1,37 @@
+// Display text for the formats and labels of a release.
+
+const ABSENT_CATALOGUE_NUMBER_PATTERN = /^[\s[(]*(?:none)?[\s\])]*$/i
+
+/** A format entry that holds descriptions of the whole release and is not a medium. */
+export const ALL_MEDIA_FORMAT_NAME = 'All Media'
+
+export function joinDistinct (texts, separator) {
+  return [...new Set(texts)].filter(Boolean).join(separator)
+}
+
+/** Returns '' when the catalogue lists the number as "none". */
+export function getCatalogueNumber (label) {
+  return ABSENT_CATALOGUE_NUMBER_PATTERN.test(label.catno ?? '') ? '' : label.catno.trim()
+}
+
+/** Entries with the same medium and descriptions, such as the differently coloured discs of one album, are counted together. */
+export function formatFormats (formats) {
+  const quantitiesByText = new Map()
+  for (const { name, qty, descriptions } of formats) {
+    const isMedium = name !== ALL_MEDIA_FORMAT_NAME
+    const text = joinDistinct(isMedium ? [name, ...descriptions] : descriptions, ', ')
+    quantitiesByText.set(text, isMedium ? (quantitiesByText.get(text) ?? 0) + qty : 1)
+  }
+  return joinDistinct(Array.from(quantitiesByText, ([text, quantity]) => quantity > 1 ? `${quantity}×${text}` : text), ', ')
+}
+
+export function formatVariant (formats) {
+  return joinDistinct(formats.map(format => format.text?.trim()), ' · ')
+}
+
+export function formatLabels (labels) {
+  return joinDistinct(labels.map(({ name }) => {
+    const catalogueNumbers = labels.filter(label => label.name === name).map(getCatalogueNumber)
+    return `${name} ${joinDistinct(catalogueNumbers, ', ')}`.trim()
+  }), ' · ')
+}
