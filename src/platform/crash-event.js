@@ -27,7 +27,6 @@ export function sanitizeCrashEvent ({ event, operatingSystem }) {
     release: event.release,
     dist: event.dist,
     sdk: event.sdk,
-    debug_meta: event.debug_meta,
     contexts: { os: operatingSystem },
     exception: { values: event.exception.values.map(sanitizeException) }
   }

@@ -36,8 +36,7 @@ export function createDiagnostics ({ dsn }) {
         Sentry.dedupeIntegration(),
         Sentry.nativeReleaseIntegration(),
         Sentry.sdkInfoIntegration(),
-        Sentry.createReactNativeRewriteFrames(),
-        Sentry.debugMetaIntegration()
+        Sentry.createReactNativeRewriteFrames()
       ],
       beforeSend: event => isEnabled ? sanitizeCrashEvent({ event, operatingSystem }) : null
     })
