@@ -1,0 +1,100 @@
+// The image files on disk and their LRU index. It holds file names only, because the directory moves when iOS updates the app.
+
+import { LRUCache } from 'lru-cache'
+import { isCompleteImage } from './image-files.js'
+import { createJournal, isJournalFile } from './journal.js'
+
+function classifyStatus (statusCode) {
+  if (statusCode === 429) return 'rateLimited'
+  return statusCode >= 500 || statusCode === 408 ? 'failed' : 'rejected'
+}
+
+/** `onRemove(fileName)` reports a file that was evicted or found missing. */
+export function createFileStore ({ fileSystem, maxByteCount, onRemove }) {
+  const index = new LRUCache({ maxSize: maxByteCount, sizeCalculation: byteCount => byteCount, disposeAfter: handleDisposal })
+  const journal = createJournal({ fileSystem, index })
+  const downloadingFileNames = new Set()
+  // An unreadable journal gives an empty cache.
+  let readiness = fileSystem.createDirectory().then(journal.load).catch(() => {})
+
+  // A file that cannot be deleted now is an orphan for the next reconciliation.
+  function deleteFile (fileName) {
+    return fileSystem.deleteFile(fileName).catch(() => {})
+  }
+
+  function recordRemoval (fileName) {
+    journal.addRecord(fileName, 0)
+    onRemove(fileName)
+  }
+
+  function handleDisposal (byteCount, fileName, reason) {
+    if (reason !== 'evict') return
+    deleteFile(fileName)
+    recordRemoval(fileName)
+  }
+
+  async function downloadAndIndex ({ url, fileName, signal }) {
+    await readiness
+    await fileSystem.createDirectory()
+    if (signal.aborted) return 'aborted'
+    const { statusCode, byteCount } = await fileSystem.downloadFile({ url, fileName, signal })
+    if (statusCode !== 200) return classifyStatus(statusCode)
+    // iOS reports a file that it could not write as status 200 without bytes.
+    if (byteCount === 0) return 'failed'
+    if (byteCount > maxByteCount || !await isCompleteImage({ fileSystem, fileName, byteCount })) return 'rejected'
+    if (signal.aborted) return 'aborted'
+    index.set(fileName, byteCount)
+    journal.addRecord(fileName, byteCount)
+    await journal.flush()
+    return 'stored'
+  }
+
+  async function deleteAllFiles () {
+    index.clear()
+    await journal.reset()
+    await fileSystem.deleteDirectory()
+  }
+
+  return {
+    waitUntilReady: () => readiness,
+    hasFile: fileName => index.has(fileName),
+    getByteCount: () => index.calculatedSize,
+    flush: journal.flush,
+
+    /** Marks a file as the most recently used. The next flush stores that. */
+    touchFile (fileName) {
+      const byteCount = index.get(fileName)
+      if (byteCount) journal.addRecord(fileName, byteCount)
+    },
+
+    /** Resolves to 'stored', 'rejected' (final), 'failed' (transient), 'rateLimited' or 'aborted'. Only 'stored' leaves a file. */
+    async downloadImage ({ url, fileName, signal }) {
+      downloadingFileNames.add(fileName)
+      const outcome = await downloadAndIndex({ url, fileName, signal }).catch(() => 'failed')
+      if (outcome !== 'stored') await deleteFile(fileName)
+      downloadingFileNames.delete(fileName)
+      return signal.aborted ? 'aborted' : outcome
+    },
+
+    /** Repairs what a crash leaves: records without a file, and files without a record. */
+    async reconcileFiles () {
+      await readiness
+      const indexedFileNames = [...index.keys()]
+      await fileSystem.createDirectory()
+      const listedFileNames = new Set(await fileSystem.listFileNames())
+      for (const fileName of indexedFileNames) {
+        if (!listedFileNames.delete(fileName) && index.delete(fileName)) recordRemoval(fileName)
+      }
+      for (const fileName of listedFileNames) {
+        if (!index.has(fileName) && !downloadingFileNames.has(fileName) && !isJournalFile(fileName)) await deleteFile(fileName)
+      }
+    },
+
+    /** The caller aborts running downloads first. Later downloads wait for the deletion. */
+    clear () {
+      const deletion = readiness.then(deleteAllFiles)
+      readiness = deletion.catch(() => {})
+      return deletion
+    }
+  }
+}

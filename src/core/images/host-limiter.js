@@ -1,0 +1,66 @@
+// Decides when the next request may go to the image host. The host publishes no limit, so a 429 is used to measure it.
+// Prefetch then runs evenly spaced below that limit, which leaves a reserve for visible images.
+
+import { getBackoffDelayMs } from '#core/runtime/effects.js'
+
+const WINDOW_MS = 60_000
+const MIN_REQUESTS_PER_MINUTE = 30
+const VISIBLE_RESERVE_COUNT = 12
+const RATE_LIMIT_BACKOFF = { baseDelayMs: 1000, maxDelayMs: 15_000 }
+const FAILURE_BACKOFF = { baseDelayMs: 1000, maxDelayMs: 60_000 }
+// This many failures in a row indicate a fault of the host or the disk, not of single images.
+const FAILURE_THRESHOLD = 8
+
+export function createHostLimiter ({ clock }) {
+  const requestTimesMs = []
+  let requestsPerMinute = null
+  let rateLimitCount = 0
+  let failureCount = 0
+  let pausedUntilMs = 0
+  let nextPrefetchTimeMs = 0
+
+  function dropExpiredRequests () {
+    while (requestTimesMs[0] <= clock.getNowMs() - WINDOW_MS) requestTimesMs.shift()
+  }
+
+  function recordRateLimit (startTimeMs) {
+    const requestIndex = requestTimesMs.lastIndexOf(startTimeMs)
+    if (requestIndex !== -1) requestTimesMs.splice(requestIndex, 1)
+    requestsPerMinute = Math.max(MIN_REQUESTS_PER_MINUTE, requestTimesMs.length)
+    // Concurrent requests that fail together count as one attempt.
+    if (clock.getNowMs() < pausedUntilMs) return
+    pausedUntilMs = clock.getNowMs() + getBackoffDelayMs({ ...RATE_LIMIT_BACKOFF, retryIndex: rateLimitCount++ })
+  }
+
+  function recordOutcome ({ outcome, startTimeMs }) {
+    if (outcome === 'aborted') return
+    if (outcome === 'rateLimited') return recordRateLimit(startTimeMs)
+    rateLimitCount = 0
+    failureCount = outcome === 'stored' ? 0 : failureCount + 1
+    if (failureCount < FAILURE_THRESHOLD) return
+    const backoffMs = getBackoffDelayMs({ ...FAILURE_BACKOFF, retryIndex: failureCount - FAILURE_THRESHOLD })
+    nextPrefetchTimeMs = Math.max(nextPrefetchTimeMs, clock.getNowMs() + backoffMs)
+  }
+
+  return {
+    /** The measured limit, or null before the first 429. */
+    getRequestsPerMinute: () => requestsPerMinute,
+    setRequestsPerMinute (value) { requestsPerMinute = value },
+    isBackingOff: () => rateLimitCount > 0,
+    getVisibleStartTimeMs: () => pausedUntilMs,
+
+    getPrefetchStartTimeMs () {
+      const blockingRequestTimeMs = requestsPerMinute === null ? undefined : requestTimesMs.at(VISIBLE_RESERVE_COUNT - requestsPerMinute)
+      return Math.max(pausedUntilMs, nextPrefetchTimeMs, blockingRequestTimeMs === undefined ? 0 : blockingRequestTimeMs + WINDOW_MS)
+    },
+
+    /** Returns the function that records the request's outcome. */
+    recordRequest ({ isPrefetch }) {
+      const startTimeMs = clock.getNowMs()
+      dropExpiredRequests()
+      requestTimesMs.push(startTimeMs)
+      if (isPrefetch && requestsPerMinute !== null) nextPrefetchTimeMs = startTimeMs + WINDOW_MS / (requestsPerMinute - VISIBLE_RESERVE_COUNT)
+      return outcome => recordOutcome({ outcome, startTimeMs })
+    }
+  }
+}

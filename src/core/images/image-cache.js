@@ -1,0 +1,162 @@
+// The image cache that views and sagas use. Its state is outside Redux, so a finished download re-renders only its own image.
+
+import { systemClock } from '#core/runtime/clock.js'
+import { createCoverTracker } from './cover-tracker.js'
+import { createDownloadQueue } from './download-queue.js'
+import { createFileStore } from './file-store.js'
+import { createHostLimiter } from './host-limiter.js'
+import { createFileName, isImageUrl } from './image-files.js'
+import { createSubscriptions } from './subscriptions.js'
+
+const MAX_BYTE_COUNT = 1e9
+// Prefetch stops here, so that it never evicts an image that the user has seen.
+const PREFETCH_SHARE = 0.9
+const PENDING_STATE = { status: 'pending', uri: null }
+const UNAVAILABLE_STATE = { status: 'unavailable', uri: null }
+
+/** Nothing is downloaded until setConditions reports a connection. */
+export function createImageCache ({ fileSystem, clock = systemClock, maxByteCount = MAX_BYTE_COUNT }) {
+  const filesByUrl = new Map()
+  let conditions = { isConnected: false, isMetered: false, isForeground: true }
+  let isDiskLow = false
+  let isIndexLoaded = false
+  let isPrefetchSuspended = false
+  let onStatusChange = null
+
+  const subscriptions = createSubscriptions({ clock })
+  const hostLimiter = createHostLimiter({ clock })
+  const fileStore = createFileStore({ fileSystem, maxByteCount, onRemove: fileName => coverTracker.refreshFile(fileName) })
+  const queue = createDownloadQueue({
+    clock,
+    hostLimiter,
+    getVisibleUrls: () => canDownload() ? subscriptions.getUrls().filter(url => !isCached(url)).sort(subscriptions.comparePriority) : [],
+    getPrefetchUrls: () => isPrefetching() ? coverTracker.missingUrls : [],
+    downloadImage: ({ url, signal }) => fileStore.downloadImage({ url, fileName: getFileName(url), signal }),
+    onSettle (url) {
+      coverTracker.refreshFile(getFileName(url))
+      subscriptions.notifyListeners(url)
+      onStatusChange?.()
+    }
+  })
+  const coverTracker = createCoverTracker({ getFileName, isCached, isRejected: queue.isRejected })
+
+  function getFile (url) {
+    if (!filesByUrl.has(url)) filesByUrl.set(url, { fileName: createFileName(url), readyState: null })
+    return filesByUrl.get(url)
+  }
+
+  function getFileName (url) {
+    return getFile(url).fileName
+  }
+
+  function isCached (url) {
+    return fileStore.hasFile(getFileName(url))
+  }
+
+  function canDownload () {
+    return isIndexLoaded && conditions.isConnected
+  }
+
+  function getPauseReason () {
+    if (coverTracker.missingUrls.size === 0) return null
+    if (!conditions.isConnected) return 'offline'
+    if (isDiskLow || fileStore.getByteCount() >= maxByteCount * PREFETCH_SHARE) return 'cacheFull'
+    return conditions.isMetered ? 'metered' : null
+  }
+
+  function isPrefetching () {
+    return canDownload() && coverTracker.missingUrls.size > 0 && getPauseReason() === null && conditions.isForeground && !isPrefetchSuspended
+  }
+
+  function publishChanges () {
+    subscriptions.getUrls().forEach(subscriptions.notifyListeners)
+    onStatusChange?.()
+    queue.startDownloads()
+  }
+
+  function getImageState (url) {
+    if (!isImageUrl(url)) return UNAVAILABLE_STATE
+    if (!isIndexLoaded) return PENDING_STATE
+    if (!isCached(url)) return conditions.isConnected && !queue.hasFailed(url) ? PENDING_STATE : UNAVAILABLE_STATE
+    const file = getFile(url)
+    return (file.readyState ??= { status: 'ready', uri: fileSystem.getFileUri(file.fileName) })
+  }
+
+  function subscribe (url, listener) {
+    if (!isImageUrl(url)) return () => {}
+    const unsubscribe = subscriptions.addListener(url, listener)
+    if (isCached(url)) fileStore.touchFile(getFileName(url))
+    else queue.startDownloads()
+    onStatusChange?.()
+    return unsubscribe
+  }
+
+  fileStore.waitUntilReady().then(() => {
+    isIndexLoaded = true
+    for (const url of subscriptions.getUrls()) fileStore.touchFile(getFileName(url))
+    publishChanges()
+  })
+
+  return {
+    getImageState,
+    subscribe,
+
+    /** Resolves to the file's URI, or to null when the image is unavailable. */
+    loadImage: url => new Promise(resolve => {
+      const unsubscribe = subscribe(url, resolveIfSettled)
+      function resolveIfSettled () {
+        const { status, uri } = getImageState(url)
+        if (status === 'pending') return
+        unsubscribe()
+        resolve(uri)
+      }
+      resolveIfSettled()
+    }),
+
+    getByteCount: () => fileStore.waitUntilReady().then(fileStore.getByteCount),
+
+    /** Deletes every file. Visible images load again; prefetch waits for the next setCoverUrls. */
+    async clear () {
+      isPrefetchSuspended = true
+      queue.abortDownloads()
+      try {
+        await fileStore.clear()
+      } finally {
+        queue.clearFailures()
+        coverTracker.refreshAllUrls()
+        publishChanges()
+      }
+    },
+
+    // The remaining methods are for the sagas in this directory.
+
+    waitUntilReady: fileStore.waitUntilReady,
+    flushJournal: fileStore.flush,
+    reconcileFiles: () => fileStore.reconcileFiles().then(publishChanges),
+    hashUrls: urls => urls.forEach(getFile),
+    getCoverProgress: () => ({ ...coverTracker.getCounts(), isDownloading: isPrefetching(), pauseReason: getPauseReason() }),
+    getHostLimit: hostLimiter.getRequestsPerMinute,
+    setHostLimit: hostLimiter.setRequestsPerMinute,
+    setStatusListener (listener) { onStatusChange = listener },
+
+    setCoverUrls (urls) {
+      isPrefetchSuspended = false
+      coverTracker.setUrls(urls)
+      publishChanges()
+    },
+
+    setIsDiskLow (value) {
+      isDiskLow = value
+      publishChanges()
+    },
+
+    /** Failed images get another attempt under the new conditions. */
+    setConditions (changes) {
+      conditions = { ...conditions, ...changes }
+      if (!conditions.isConnected) queue.abortDownloads()
+      queue.clearFailures()
+      coverTracker.refreshRejectedUrls()
+      publishChanges()
+    }
+  }
+}

@@ -1,0 +1,114 @@
+// Gives the image cache the network conditions and the covers to prefetch, and copies its progress into the store.
+
+import { DAY_MS, isFresh } from '@sleevecase/common/cache-ages.js'
+import { buffers, eventChannel } from 'redux-saga'
+import { all, call, getContext, put, select, take } from 'redux-saga/effects'
+
+import { selectIsConnected, selectIsForeground, selectIsMetered, selectIsReachable } from '#core/connection/selectors.js'
+import { LIST_TABLES } from '#core/lists/list-tables.js'
+import { selectPreference } from '#core/preferences/selectors.js'
+import { preferenceActions } from '#core/preferences/slice.js'
+import { selectSummaries } from '#core/releases/selectors.js'
+import { splitIntoChunks } from '#core/runtime/arrays.js'
+import { getNowMs, getTimestamp, sleep, waitForState } from '#core/runtime/effects.js'
+import { runOptionalTask } from '#core/runtime/supervision.js'
+import { selectSync } from '#core/sync/selectors.js'
+import { isImageUrl } from './image-files.js'
+import { selectCoverProgress } from './selectors.js'
+import { imageActions } from './slice.js'
+
+const HOST_LIMIT_KEY = 'imageHostLimit'
+// Keeps the cover list off the launch path, and lets a new screen request its own images first.
+const COVER_LIST_DELAY_MS = 1000
+const RECONCILIATION_DELAY_MS = 10_000
+const STATUS_INTERVAL_MS = 500
+const HASH_CHUNK_SIZE = 500
+const MIN_FREE_BYTE_COUNT = 200e6
+const COVERS_PER_DISK_CHECK = 200
+
+const selectLastSyncAt = state => selectSync(state).lastSyncAt
+const selectIsFirstSyncRunning = state => selectSync(state).syncState === 'syncing' && selectLastSyncAt(state) === null
+const selectDiskCheckIndex = state => Math.floor(selectCoverProgress(state).savedCount / COVERS_PER_DISK_CHECK)
+
+/** Calls `worker(imageCache, ...values)` now, and again whenever one of the selected values has changed. */
+function * watchValues (selectors, worker) {
+  const imageCache = yield getContext('imageCache')
+  while (true) {
+    const values = yield select(state => selectors.map(selector => selector(state)))
+    yield call(runOptionalTask, worker, imageCache, ...values)
+    yield call(waitForState, state => selectors.some((selector, index) => selector(state) !== values[index]))
+  }
+}
+
+function * updateConditions (imageCache, isConnected, isMetered, isForeground) {
+  yield call(imageCache.setConditions, { isConnected, isMetered, isForeground })
+  // Timers stop in the background, and the system may then end the process.
+  if (!isForeground) yield call(imageCache.flushJournal)
+}
+
+function * checkDiskSpace (imageCache) {
+  const freeByteCount = yield call([yield getContext('deviceInfo'), 'getFreeByteCount'])
+  yield call(imageCache.setIsDiskLow, freeByteCount < MIN_FREE_BYTE_COUNT)
+}
+
+function * updateCoverUrls (imageCache) {
+  // Covers download in the grid's default order, which is unknown until the first sync ends.
+  yield call(waitForState, state => !selectIsFirstSyncRunning(state))
+  yield call(sleep, COVER_LIST_DELAY_MS)
+  const entries = yield select(state => LIST_TABLES.collection.selectEntries(state).concat(LIST_TABLES.wantlist.selectEntries(state)))
+  const urls = entries.map(({ release }) => release.coverUrl).filter(isImageUrl)
+  for (const chunk of splitIntoChunks(urls, HASH_CHUNK_SIZE)) {
+    yield call(imageCache.hashUrls, chunk)
+    yield call(sleep, 0)
+  }
+  yield call(imageCache.waitUntilReady)
+  yield call(imageCache.setCoverUrls, urls)
+}
+
+function * reconcileFiles (imageCache) {
+  yield call(sleep, RECONCILIATION_DELAY_MS)
+  yield call(imageCache.reconcileFiles)
+}
+
+// Measuring the host's limit blocks visible images for up to a minute, so a measurement is reused for a day.
+function * restoreHostLimit (imageCache) {
+  const hostLimit = yield select(selectPreference, HOST_LIMIT_KEY)
+  if (isFresh({ fetchedAt: hostLimit?.measuredAt, maxAgeMs: DAY_MS, nowMs: yield call(getNowMs) })) {
+    yield call(imageCache.setHostLimit, hostLimit.requestsPerMinute)
+  }
+}
+
+function * watchCacheStatus (imageCache, statusChannel) {
+  let requestsPerMinute = imageCache.getHostLimit()
+  while (yield take(statusChannel)) {
+    yield call(sleep, STATUS_INTERVAL_MS)
+    const progress = imageCache.getCoverProgress()
+    yield call(imageCache.flushJournal)
+    yield put(imageActions.updateProgress(progress))
+    if (requestsPerMinute === imageCache.getHostLimit()) continue
+    requestsPerMinute = imageCache.getHostLimit()
+    yield put(preferenceActions.setPreference({ key: HOST_LIMIT_KEY, value: { requestsPerMinute, measuredAt: yield call(getTimestamp) } }))
+  }
+}
+
+export function * watchImages () {
+  const imageCache = yield getContext('imageCache')
+  const statusChannel = eventChannel(emit => {
+    imageCache.setStatusListener(() => emit(true))
+    return () => imageCache.setStatusListener(null)
+  }, buffers.sliding(1))
+  try {
+    yield call(restoreHostLimit, imageCache)
+    yield all([
+      // A weak signal recovers without a network change. The backend becoming reachable then retries failed images.
+      call(watchValues, [selectIsConnected, selectIsMetered, selectIsForeground, selectIsReachable], updateConditions),
+      call(watchValues, [selectSummaries, selectLastSyncAt], updateCoverUrls),
+      call(watchValues, [selectDiskCheckIndex, selectLastSyncAt, selectIsForeground], checkDiskSpace),
+      call(watchCacheStatus, imageCache, statusChannel),
+      call(runOptionalTask, reconcileFiles, imageCache)
+    ])
+  } finally {
+    statusChannel.close()
+    imageCache.setConditions({ isConnected: false })
+  }
+}
