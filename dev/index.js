@@ -1,0 +1,53 @@
+// Entry point of the browser preview: hands Root the stand-ins, and the real adapters that also run in a browser.
+
+// First, because NetInfo reads navigator.connection when it is imported.
+import './services/network-information.js'
+import { registerRootComponent } from 'expo'
+import { createElement } from 'react'
+import { createSqlRepository } from '#core/repository/sql-repository.js'
+import { appState } from '#platform/app-state.js'
+import { connectivity } from '#platform/connectivity.js'
+import { extractPalette } from '#platform/palette.js'
+import { preferences } from '#platform/preferences.js'
+import { createRandomId } from '#platform/random-id.js'
+import { clearRendererCaches } from '#platform/renderer-caches.js'
+import { Root } from '#views/root.jsx'
+import { AuthView, clearAuthCookies } from './services/auth-view.jsx'
+import { BarcodeCamera } from './services/barcode-camera.jsx'
+import { cameraPermission } from './services/camera-permission.js'
+import { deviceInfo } from './services/device-info.js'
+import { diagnostics } from './services/diagnostics.js'
+import { fileSharing } from './services/file-sharing.js'
+import { fileSystem, startFileWorker } from './services/file-system.js'
+import { purchases } from './services/purchases.js'
+import { secureStore } from './services/secure-store.js'
+import { createSqlDriver } from './services/sql-driver.js'
+import { acquireTabLock } from './services/tab-lock.js'
+
+const services = {
+  backendUrl: window.location.origin,
+  repository: createSqlRepository({ sqlDriver: createSqlDriver() }),
+  secureStore,
+  preferences,
+  connectivity,
+  appState,
+  createRandomId,
+  fileSystem,
+  clearRendererCaches,
+  extractPalette,
+  AuthView,
+  clearAuthCookies,
+  BarcodeCamera,
+  cameraPermission,
+  purchases,
+  diagnostics,
+  fileSharing,
+  deviceInfo
+}
+
+function showSecondTabMessage () {
+  document.getElementById('second-tab').hidden = false
+}
+
+Promise.all([acquireTabLock({ onBlocked: showSecondTabMessage }), startFileWorker()])
+  .then(() => registerRootComponent(() => createElement(Root, { services })))

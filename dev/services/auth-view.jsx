@@ -1,0 +1,18 @@
+// Stands in for the sign-in web view with an iframe. Every page of the flow is on the preview's origin.
+
+const FRAME_STYLE = { flex: 1, width: '100%', height: '100%', border: 0 }
+
+export function AuthView ({ startUrl, callbackUrl, onCallback, onError }) {
+  function handleLoad ({ target: { contentDocument } }) {
+    // The browser's network error page is cross-origin, so it has no readable document.
+    if (contentDocument === null) return onError()
+    if (contentDocument.URL.startsWith(callbackUrl)) return onCallback(contentDocument.URL)
+    const [navigation] = contentDocument.defaultView.performance.getEntriesByType('navigation')
+    if (navigation.responseStatus >= 400) onError()
+  }
+
+  return <iframe title='Sign-in page' src={startUrl} style={FRAME_STYLE} onLoad={handleLoad} />
+}
+
+/** The fake catalogue's authorization page sets no cookies. */
+export async function clearAuthCookies () {}

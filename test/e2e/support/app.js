@@ -1,0 +1,73 @@
+// Opens the preview in Chromium and drives what lies outside the app: sign-in page, device settings, camera and storage.
+
+import { chromium } from 'playwright-core'
+import { DEMO_USERNAMES } from '#dev/catalogue/accounts/demo-accounts.js'
+import { createSettingsCookie } from '#dev/preview/device-settings.js'
+import { getLaunchOptions } from './chromium.js'
+import { readStorage } from './storage.js'
+
+/** Collects uncaught errors and console errors. Failed requests are expected offline, so they are left out. */
+function collectErrors (page) {
+  const errors = []
+  page.on('pageerror', error => errors.push(error.stack))
+  page.on('console', message => {
+    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) errors.push(message.text())
+  })
+  return errors
+}
+
+/**
+ * Opens a context of `browser`. Without `browser` it launches one on `profileDirectory`, by default a temporary one.
+ * `settings` are the initial device settings; the remaining options go to Playwright's context.
+ */
+export async function openApp ({ url, browser, profileDirectory = '', path = '/app', width = 390, height = 844, hasInsets = false, settings, ...options }) {
+  const contextOptions = { viewport: { width, height }, locale: 'en-US', ...options }
+  const context = await (browser?.newContext(contextOptions) ?? chromium.launchPersistentContext(profileDirectory, { ...getLaunchOptions(), ...contextOptions }))
+  if (settings) await context.addCookies([{ url, ...createSettingsCookie(settings) }])
+  const page = context.pages()[0] ?? await context.newPage()
+  const errors = collectErrors(page)
+  const signInFrame = page.getByTitle('Sign-in page')
+  await page.goto(`${url}${path}${hasInsets ? '?insets' : ''}`)
+
+  function callPreviewModule ({ modulePath, functionName, argument }) {
+    return page.evaluate(async call => (await import(call.modulePath))[call.functionName](call.argument), { modulePath, functionName, argument })
+  }
+
+  function changeSettings (changes) {
+    return callPreviewModule({ modulePath: '/preview/device-settings.js', functionName: 'changeDeviceSettings', argument: changes })
+  }
+
+  async function submitAuthorization (buttonName) {
+    await signInFrame.contentFrame().getByRole('button', { name: buttonName }).click()
+    await signInFrame.waitFor({ state: 'detached' })
+  }
+
+  async function authorize ({ username = DEMO_USERNAMES.main } = {}) {
+    await signInFrame.contentFrame().locator(`input[value=${JSON.stringify(username)}]`).check()
+    await submitAuthorization('Approve')
+  }
+
+  return {
+    page,
+    errors,
+    authorize,
+    changeSettings,
+    denyAuthorization: () => submitAuthorization('Deny'),
+    goOffline: () => changeSettings({ isOffline: true }),
+    goOnline: () => changeSettings({ isOffline: false }),
+    restart: () => page.reload(),
+    readStorage: () => page.evaluate(readStorage),
+    readDiagnostics: () => callPreviewModule({ modulePath: '/preview/services/diagnostics.js', functionName: 'readCapturedMessages' }),
+    close: () => context.close(),
+
+    async signIn (account) {
+      await page.getByRole('button', { name: 'Connect account' }).click()
+      await authorize(account)
+    },
+
+    async scanBarcode (barcode) {
+      await page.getByTestId('active-camera').waitFor()
+      await page.evaluate(detail => window.dispatchEvent(new CustomEvent('barcode', { detail })), barcode)
+    }
+  }
+}
