@@ -1,0 +1,115 @@
+// The account's lifecycle. Launch, sign-in, sign-out and database corruption each start a new pass, which
+// resets the store, prepares the device's storage, loads it and runs the account's sagas until the next event.
+
+import { all, call, getContext, put, race, setContext, take, takeEvery } from 'redux-saga/effects'
+
+import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
+import { storePreference } from '#core/preferences/sagas.js'
+import { preferenceActions } from '#core/preferences/slice.js'
+import { createPersistence } from '#core/repository/persistence.js'
+import { tableActions } from '#core/repository/slice.js'
+import { DEFERRED_TABLE_NAMES, LAUNCH_TABLE_NAMES } from '#core/repository/tables.js'
+import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
+import { reportError, runOptionalTask, superviseSaga } from '#core/runtime/supervision.js'
+import { restorePendingActions } from '#core/writes/sagas.js'
+import { loadSessionToken, removeSessionToken, storeProfile, storeSessionToken } from './credentials.js'
+import { waitForCredentials } from './sign-in.js'
+import { accountActions } from './slice.js'
+import { wipeAccount } from './wipe.js'
+
+// A later version may store its profile elsewhere, so its database must not be wiped as a leftover.
+function * assertDatabaseNotNewer () {
+  try {
+    yield call([yield getContext('repository'), 'open'])
+  } catch (error) {
+    if (error.code === APP_ERROR_CODES.newerDatabase) throw error
+  }
+}
+
+/** Returns whether the device holds an account afterwards. */
+function * prepareStorage ({ signOut, credentials, corruption }) {
+  const storedValues = signOut ? {} : yield call([yield getContext('preferenceStorage'), 'loadAccountValues'])
+  const storedProfile = storedValues[PREFERENCE_KEYS.profile]
+
+  if (!storedProfile && !credentials) {
+    if (!signOut) yield call(assertDatabaseNotNewer)
+    yield call(wipeAccount)
+    return false
+  }
+  if (credentials && storedProfile && credentials.profile.userId !== storedProfile.userId) {
+    yield call(wipeAccount)
+  } else {
+    yield put(preferenceActions.receiveStoredValues(storedValues))
+  }
+  if (credentials) {
+    // The backend drops an account's prefetch jobs when its token is revoked.
+    yield call(storePreference, PREFERENCE_KEYS.prefetchRevision, undefined)
+    yield call(storeSessionToken, credentials.sessionToken)
+    yield call(storeProfile, credentials.profile)
+  }
+  if (corruption) {
+    yield call(storePreference, PREFERENCE_KEYS.lastSyncAt, undefined)
+    yield call([yield getContext('repository'), 'destroy'])
+  }
+  return true
+}
+
+function * finishLaunch ({ persistence, hasSession }) {
+  yield put(accountActions.finishLaunch({ hasSession }))
+  yield call(persistence.loadTables, DEFERRED_TABLE_NAMES)
+  yield put(accountActions.finishDeferredLoad())
+}
+
+function * runAccountSagas ({ accountSagas, signInProfile }) {
+  const apiClient = yield getContext('apiClient')
+  const persistence = createPersistence({ repository: yield getContext('repository'), store: yield getContext('store') })
+  yield setContext({ persistence, signInProfile })
+  try {
+    const [sessionToken] = yield all([
+      call(loadSessionToken),
+      call(restorePendingActions),
+      call(persistence.loadTables, LAUNCH_TABLE_NAMES)
+    ])
+    apiClient.setSessionToken(sessionToken)
+    yield all([
+      takeEvery(accountActions.expireSession, runOptionalTask, removeSessionToken),
+      ...accountSagas.map(saga => call(superviseSaga, saga)),
+      call(finishLaunch, { persistence, hasSession: Boolean(sessionToken) })
+    ])
+  } finally {
+    persistence.close()
+  }
+}
+
+/** Handles `event` and returns the next one: `{ credentials }`, `{ signOut }` or `{ corruption }`. */
+function * runLifecyclePass ({ event, accountSagas }) {
+  yield put(accountActions.unloadAccount({ status: event.signOut ? 'signingOut' : 'loading' }))
+  if (!(yield call(prepareStorage, event))) {
+    yield put(accountActions.unloadAccount({ status: 'signedOut' }))
+    return { credentials: yield call(waitForCredentials) }
+  }
+  const nextEvent = yield race({
+    signOut: take(accountActions.signOut),
+    corruption: take(tableActions.reportCorruption),
+    credentials: call(waitForCredentials),
+    accountSagas: call(runAccountSagas, { accountSagas, signInProfile: event.credentials?.profile })
+  })
+  if (event.corruption && nextEvent.corruption) {
+    throw new AppError('The rebuilt database is corrupt', { code: APP_ERROR_CODES.storageCorrupt })
+  }
+  return nextEvent
+}
+
+export function * watchAccount (accountSagas) {
+  let event = {}
+  while (true) {
+    try {
+      event = yield call(runLifecyclePass, { event, accountSagas })
+    } catch (error) {
+      const errorCode = yield call(reportError, error)
+      yield put(accountActions.unloadAccount({ status: errorCode === APP_ERROR_CODES.newerDatabase ? 'newerDatabase' : 'storageFailed' }))
+      const action = yield take([accountActions.retryLaunch, accountActions.signOut])
+      event = { signOut: event.signOut || accountActions.signOut.match(action) }
+    }
+  }
+}

@@ -1,0 +1,39 @@
+// Describes each backend request for sendRequest.
+
+function getCopyLocation ({ instanceId, releaseId, folderId }) {
+  return { url: `/collection/${instanceId}`, params: { releaseId, folderId } }
+}
+
+export function getSignInUrls ({ backendUrl, state }) {
+  return { startUrl: `${backendUrl}/auth/start?state=${state}`, callbackUrl: `${backendUrl}/auth/callback` }
+}
+
+export const api = {
+  getHealth: () => ({ url: '/health', isPublic: true }),
+  createSession: ({ state, oauthToken, oauthVerifier }) =>
+    ({ method: 'POST', url: '/auth/session', data: { state, oauthToken, oauthVerifier }, isPublic: true }),
+  deleteSession: () => ({ method: 'DELETE', url: '/auth/session' }),
+
+  getProfile: () => ({ url: '/me' }),
+  getFolders: () => ({ url: '/folders' }),
+  getFields: () => ({ url: '/collection/fields' }),
+  getCollectionPage: ({ page }) => ({ url: '/collection', params: { page } }),
+  getWantlistPage: ({ page }) => ({ url: '/wantlist', params: { page } }),
+  getCollectionValue: () => ({ url: '/collection/value' }),
+
+  getRelease: ({ releaseId }) => ({ url: `/releases/${releaseId}` }),
+  getPrice: ({ releaseId }) => ({ url: `/releases/${releaseId}/price` }),
+  searchCatalogue: ({ query, page }) => ({ url: '/search', params: { q: query, page } }),
+  lookUpBarcode: ({ barcode }) => ({ url: `/barcode/${encodeURIComponent(barcode)}` }),
+
+  addCopy: ({ idempotencyKey, releaseId, folderId }) =>
+    ({ method: 'POST', url: '/collection', headers: { 'Idempotency-Key': idempotencyKey }, data: { releaseId, folderId } }),
+  removeCopy: copy => ({ method: 'DELETE', ...getCopyLocation(copy) }),
+  editCopy: ({ changes, ...copy }) => ({ method: 'PATCH', ...getCopyLocation(copy), data: changes }),
+  addWant: ({ releaseId, notes }) => ({ method: 'POST', url: '/wantlist', data: notes ? { releaseId, notes } : { releaseId } }),
+  removeWant: ({ releaseId }) => ({ method: 'DELETE', url: `/wantlist/${releaseId}` }),
+
+  queuePrefetch: ({ listType, resourceType, releaseIds }) =>
+    ({ method: 'POST', url: '/prefetch', data: { listType, resourceType, releaseIds } }),
+  getPrefetchResults: ({ cursor }) => ({ url: '/prefetch/results', params: { cursor } })
+}

@@ -1,0 +1,99 @@
+// The one saga through which every backend request passes: token bucket, timeout, retries, connection status and 401.
+
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { REQUEST_TIMEOUT_MS } from '@sleevecase/common/limits.js'
+import { call, getContext, put, race, select } from 'redux-saga/effects'
+
+import { accountActions } from '#core/account/slice.js'
+import { selectIsConnected, selectIsReachable } from '#core/connection/selectors.js'
+import { connectionActions } from '#core/connection/slice.js'
+import { getBackoffDelayMs, getNowMs, sleep } from '#core/runtime/effects.js'
+import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
+
+// Five retries wait 2 + 4 + 8 + 16 + 32 = 62 s, which exceeds the catalogue's 60 s window.
+const BASE_RETRY_DELAY_MS = 2000
+const MAX_RETRY_COUNT = 5
+const MAX_TRANSIENT_RETRY_COUNT = 2
+
+export const UNREACHABLE_ERROR_CODES = [APP_ERROR_CODES.unreachable, APP_ERROR_CODES.timeout, ERROR_CODES.databaseUnavailable]
+const TRANSIENT_ERROR_CODES = [...UNREACHABLE_ERROR_CODES, ERROR_CODES.catalogueUnavailable, ERROR_CODES.catalogueTimeout]
+const RATE_LIMIT_ERROR_CODES = [ERROR_CODES.rateLimited, ERROR_CODES.catalogueBusy]
+
+function * assertConnected () {
+  if (!(yield select(selectIsConnected))) throw new AppError('The device has no network connection', { code: APP_ERROR_CODES.offline })
+}
+
+function * updateReachability (isReachable) {
+  if (isReachable !== (yield select(selectIsReachable))) yield put(connectionActions.setReachability({ isReachable }))
+}
+
+function * sendWithTimeout ({ request, sessionToken }) {
+  const apiClient = yield getContext('apiClient')
+  const abortController = new AbortController()
+  try {
+    const outcome = yield race({
+      body: call(apiClient.send, { request, sessionToken, signal: abortController.signal }),
+      timeout: call(sleep, REQUEST_TIMEOUT_MS)
+    })
+    if ('body' in outcome) return outcome.body
+    throw new AppError(`Request exceeded REQUEST_TIMEOUT_MS=${REQUEST_TIMEOUT_MS}`, { code: APP_ERROR_CODES.timeout })
+  } finally {
+    abortController.abort()
+  }
+}
+
+function * sendAttempt ({ request, sessionToken }) {
+  yield call(assertConnected)
+  const tokenBucket = yield getContext('tokenBucket')
+  const tokenDelayMs = tokenBucket.reserveToken(yield call(getNowMs))
+  if (tokenDelayMs > 0) yield call(sleep, tokenDelayMs)
+
+  try {
+    const body = yield call(sendWithTimeout, { request, sessionToken })
+    yield call(updateReachability, true)
+    return body
+  } catch (error) {
+    const apiClient = yield getContext('apiClient')
+    if (error.code === ERROR_CODES.unauthorized && sessionToken && sessionToken === apiClient.getSessionToken()) {
+      yield put(accountActions.expireSession())
+    }
+    yield call(assertConnected)
+    yield call(updateReachability, !UNREACHABLE_ERROR_CODES.includes(error.code))
+    throw error
+  }
+}
+
+/**
+ * Returns the response body, or throws an AppError. A 429 is retried up to `maxRetryCount` times.
+ * With `isBackground`, catalogue_busy is a wait that counts as no retry, and transient failures are retried too.
+ * `sessionToken` replaces the current session's token.
+ */
+export function * sendRequest (request, { isBackground = false, maxRetryCount = MAX_RETRY_COUNT, sessionToken } = {}) {
+  if (!request.isPublic) {
+    sessionToken ??= (yield getContext('apiClient')).getSessionToken()
+    if (!sessionToken) throw new AppError('The request requires a sessionToken', { code: ERROR_CODES.unauthorized })
+  }
+  let rateLimitRetryCount = 0
+  let transientRetryCount = 0
+
+  while (true) {
+    try {
+      return yield call(sendAttempt, { request, sessionToken })
+    } catch (error) {
+      const isRateLimited = RATE_LIMIT_ERROR_CODES.includes(error.code)
+      let retryIndex
+      if (isBackground && error.code === ERROR_CODES.catalogueBusy) {
+        retryIndex = 0
+      } else if (isRateLimited && rateLimitRetryCount < maxRetryCount) {
+        retryIndex = rateLimitRetryCount++
+      } else if (isBackground && TRANSIENT_ERROR_CODES.includes(error.code) && transientRetryCount < MAX_TRANSIENT_RETRY_COUNT) {
+        retryIndex = transientRetryCount++
+      } else {
+        throw error
+      }
+      const delayMs = Math.max(error.retryAfterMs, getBackoffDelayMs({ baseDelayMs: BASE_RETRY_DELAY_MS, retryIndex }))
+      if (isRateLimited) yield put(connectionActions.startBusyPeriod({ untilMs: (yield call(getNowMs)) + delayMs }))
+      yield call(sleep, delayMs)
+    }
+  }
+}

@@ -1,0 +1,27 @@
+// Reads and writes the custom field values of a copy. Field ids differ between accounts, so fields are found by definition.
+
+import { DEFAULT_CONDITION } from '@sleevecase/common/collection.js'
+
+const SLEEVE_ONLY_OPTION = 'No Cover'
+
+export function getFieldValue ({ item, field }) {
+  return item.fieldValues.find(({ fieldId }) => fieldId === field?.id)?.value ?? ''
+}
+
+/** Returns `fieldValues` with `changedValues` applied. Like the catalogue, it omits empty values. */
+export function mergeFieldValues ({ fieldValues, changedValues }) {
+  const entriesById = new Map([...fieldValues, ...changedValues].map(entry => [entry.fieldId, entry]))
+  return [...entriesById.values()].filter(({ value }) => value !== '').sort((first, second) => first.fieldId - second.fieldId)
+}
+
+/** The condition fields are recognized by their options too, because users can rename them. */
+export function findCopyFields (fields) {
+  const findByName = (candidates, name) => candidates.find(field => field.name.trim().toLowerCase() === name)
+  const gradeFields = fields.filter(field => field.type === 'dropdown' && field.options.includes(DEFAULT_CONDITION))
+  const sleeveCondition = findByName(gradeFields, 'sleeve condition') ?? gradeFields.find(field => field.options.includes(SLEEVE_ONLY_OPTION)) ?? null
+  return {
+    mediaCondition: findByName(gradeFields, 'media condition') ?? gradeFields.find(field => field !== sleeveCondition) ?? null,
+    sleeveCondition,
+    notes: findByName(fields.filter(field => field.type === 'textarea'), 'notes') ?? null
+  }
+}

@@ -1,0 +1,1 @@
+export const selectLatestNotification = state => state.notifications.latest

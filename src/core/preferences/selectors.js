@@ -1,0 +1,1 @@
+export const selectPreference = (state, key) => state.preferences[key]

@@ -1,0 +1,38 @@
+// Decides which details and prices the backend should fetch.
+
+import { OWNED_PRICE_MAX_AGE_MS, PRICE_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
+
+import { isPriceFresh } from '#core/prices/changes.js'
+import { isDetailFresh } from '#core/releases/changes.js'
+
+/** In the order in which the backend serves them. */
+export const JOB_GROUPS = [
+  { listType: 'collection', resourceType: 'detail' },
+  { listType: 'wantlist', resourceType: 'price' },
+  { listType: 'wantlist', resourceType: 'detail' },
+  { listType: 'collection', resourceType: 'price' }
+]
+
+// A release on both lists belongs to the more urgent group of each resource type.
+function listGroupReleaseIds ({ tables: { collectionItems, wantItems }, listType, resourceType }) {
+  if (listType === 'wantlist') {
+    const wantedIds = new Set(wantItems.keys())
+    if (resourceType === 'detail') collectionItems.forEach(({ releaseId }) => wantedIds.delete(releaseId))
+    return wantedIds
+  }
+  const ownedIds = new Set()
+  collectionItems.forEach(({ releaseId }) => ownedIds.add(releaseId))
+  if (resourceType === 'price') wantItems.forEach(({ releaseId }) => ownedIds.delete(releaseId))
+  return ownedIds
+}
+
+/** Returns the ids in `group` whose resource is missing or stale. `candidateIds`, if given, limits the search. */
+export function findDueReleaseIds ({ tables, group, candidateIds, currency, nowMs }) {
+  const groupIds = listGroupReleaseIds({ tables, ...group })
+  const releaseIds = candidateIds ? [...new Set(candidateIds)].filter(releaseId => groupIds.has(releaseId)) : [...groupIds]
+  if (group.resourceType === 'detail') {
+    return releaseIds.filter(releaseId => !isDetailFresh({ stats: tables.detailStats.get(releaseId), nowMs }))
+  }
+  const maxAgeMs = group.listType === 'wantlist' ? PRICE_MAX_AGE_MS : OWNED_PRICE_MAX_AGE_MS
+  return releaseIds.filter(releaseId => !isPriceFresh({ price: tables.prices.get(releaseId), currency, maxAgeMs, nowMs }))
+}

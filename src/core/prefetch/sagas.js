@@ -1,0 +1,119 @@
+// Queues missing details and prices on the backend, and collects the results while the app is in front and online.
+
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { MAX_PREFETCH_ID_COUNT, PAGE_SIZE } from '@sleevecase/common/limits.js'
+import { call, put, race, select, take } from 'redux-saga/effects'
+
+import { selectAreDeferredTablesLoaded, selectCurrency } from '#core/account/selectors.js'
+import { api } from '#core/api/api.js'
+import { sendRequest } from '#core/api/request.js'
+import { selectCanRunBackgroundRequests } from '#core/connection/selectors.js'
+import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
+import { storePreference } from '#core/preferences/sagas.js'
+import { selectPreference } from '#core/preferences/selectors.js'
+import { createPriceRecords } from '#core/prices/changes.js'
+import { createDetailResult, createDetailUpserts } from '#core/releases/changes.js'
+import { selectDetailStats, selectSummaries } from '#core/releases/selectors.js'
+import { commitChanges } from '#core/repository/sagas.js'
+import { selectStoredTables } from '#core/repository/selectors.js'
+import { splitIntoChunks } from '#core/runtime/arrays.js'
+import { getBackoffDelayMs, getNowMs, getTimestamp, sleep, waitForState, waitForTransition } from '#core/runtime/effects.js'
+import { isStorageErrorCode } from '#core/runtime/errors.js'
+import { reportError } from '#core/runtime/supervision.js'
+import { selectSync } from '#core/sync/selectors.js'
+import { syncActions } from '#core/sync/slice.js'
+import { JOB_GROUPS, findDueReleaseIds } from './jobs.js'
+import { selectAddedReleaseIds, selectUnqueuedRevision } from './selectors.js'
+import { prefetchActions } from './slice.js'
+
+const POLL_INTERVAL_MS = 2000
+const RETRY_BACKOFF = { baseDelayMs: POLL_INTERVAL_MS, maxDelayMs: 60_000 }
+// Each commit copies two tables, so a backlog is stored in a fixed number of batches rather than once per page.
+const BATCH_FRACTION = 0.05
+
+function selectCanPrefetch (state) {
+  return selectCanRunBackgroundRequests(state) && selectAreDeferredTablesLoaded(state) && selectSync(state).lastSyncAt !== null
+}
+
+const selectIsQueuingDue = state => selectUnqueuedRevision(state) !== null || selectAddedReleaseIds(state).length > 0
+
+function * queueGroup ({ group, candidateIds }) {
+  const tables = yield select(selectStoredTables)
+  const dueIds = findDueReleaseIds({ tables, group, candidateIds, currency: yield select(selectCurrency), nowMs: yield call(getNowMs) })
+  for (const releaseIds of splitIntoChunks(dueIds, MAX_PREFETCH_ID_COUNT)) {
+    const { pendingCount } = yield call(sendRequest, api.queuePrefetch({ ...group, releaseIds }))
+    yield put(prefetchActions.receiveQueueStatus({ pendingCount }))
+  }
+}
+
+function * queueJobs () {
+  const revision = yield select(selectUnqueuedRevision)
+  const addedReleaseIds = yield select(selectAddedReleaseIds)
+  try {
+    for (const group of JOB_GROUPS) yield call(queueGroup, { group, candidateIds: revision ? null : addedReleaseIds })
+  } catch (error) {
+    // The account's queue is full. The next sync queues the remainder.
+    if (error.code !== ERROR_CODES.limitExceeded) throw error
+  }
+  yield put(prefetchActions.acknowledgeAddedReleases({ count: addedReleaseIds.length }))
+  if (revision) yield call(storePreference, PREFERENCE_KEYS.prefetchRevision, revision)
+}
+
+// A failed job stores nothing, so it is never mistaken for a final result.
+function * readBatch (cursor) {
+  const targetCount = (yield select(selectSummaries)).size * BATCH_FRACTION
+  const results = []
+  const prices = []
+  let page = { nextCursor: cursor }
+  do {
+    page = yield call(sendRequest, api.getPrefetchResults({ cursor: page.nextCursor }))
+    const timestamp = yield call(getTimestamp)
+    for (const { releaseId, resourceType, data } of page.items.filter(item => item.status !== 'failed')) {
+      if (resourceType === 'price') prices.push(data)
+      else results.push(createDetailResult({ releaseId, detail: data, timestamp }))
+    }
+  } while (page.items.length === PAGE_SIZE && results.length + prices.length < targetCount && (yield select(selectCanPrefetch)))
+  return { results, prices, lastPage: page }
+}
+
+/** Returns the last page of the batch. The cursor is stored after the results, and storing a result twice is harmless. */
+function * collectBatch () {
+  const cursor = yield select(selectPreference, PREFERENCE_KEYS.prefetchCursor)
+  const { results, prices, lastPage } = yield call(readBatch, cursor)
+  if (results.length + prices.length > 0) {
+    yield call(commitChanges, state => ({
+      upsert: { ...createDetailUpserts({ detailStats: selectDetailStats(state), results }), prices: createPriceRecords(state, prices) }
+    }))
+  }
+  const { nextCursor, pendingCount, estimatedRemainingSeconds } = lastPage
+  if (nextCursor !== cursor) yield call(storePreference, PREFERENCE_KEYS.prefetchCursor, nextCursor)
+  yield put(prefetchActions.receiveQueueStatus({ pendingCount, estimatedRemainingSeconds }))
+  return lastPage
+}
+
+// Finished results are collected before queuing, because queuing a finished job publishes its result again.
+function * runPrefetchStep () {
+  const { items, pendingCount } = yield call(collectBatch)
+  if (items.length === PAGE_SIZE) return
+  if (yield select(selectIsQueuingDue)) return yield call(queueJobs)
+  yield race([call(waitForState, selectIsQueuingDue), ...(pendingCount > 0 ? [call(sleep, POLL_INTERVAL_MS)] : [])])
+}
+
+export function * watchPrefetch () {
+  let retryIndex = 0
+  while (true) {
+    yield call(waitForState, selectCanPrefetch)
+    try {
+      yield call(runPrefetchStep)
+      retryIndex = 0
+    } catch (error) {
+      if (isStorageErrorCode(yield call(reportError, error))) {
+        // Retrying on a timer would repeat the download and the notification while the disk is full.
+        yield take(syncActions.finishSync)
+      } else {
+        const delayMs = getBackoffDelayMs({ ...RETRY_BACKOFF, retryIndex: retryIndex++ })
+        yield race([call(sleep, delayMs), call(waitForTransition, selectCanPrefetch)])
+      }
+    }
+  }
+}

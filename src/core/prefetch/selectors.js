@@ -1,0 +1,37 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit'
+
+import { selectCurrency } from '#core/account/selectors.js'
+import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
+import { selectPreference } from '#core/preferences/selectors.js'
+import { selectPrices } from '#core/prices/selectors.js'
+import { selectDetailStats, selectSummaries } from '#core/releases/selectors.js'
+import { selectSync } from '#core/sync/selectors.js'
+
+function countListedRecords (summaries, table) {
+  let count = 0
+  table.forEach((record, releaseId) => {
+    if (summaries.has(releaseId)) count++
+  })
+  return count
+}
+
+export const selectReadiness = createSelector(
+  [
+    state => selectSummaries(state).size,
+    createSelector([selectSummaries, selectDetailStats], countListedRecords),
+    createSelector([selectSummaries, selectPrices], countListedRecords),
+    state => state.prefetch.pendingCount,
+    state => state.prefetch.estimatedRemainingSeconds
+  ],
+  (releaseCount, detailCount, priceCount, pendingCount, estimatedRemainingSeconds) =>
+    ({ releaseCount, detailCount, priceCount, pendingCount, estimatedRemainingSeconds }),
+  { memoize: lruMemoize }
+)
+
+export const selectAddedReleaseIds = state => state.prefetch.addedReleaseIds
+
+/** The lists are queued once per full sync and currency. Returns that revision if it is not queued yet, and null otherwise. */
+export function selectUnqueuedRevision (state) {
+  const revision = `${selectSync(state).lastSyncAt} ${selectCurrency(state)}`
+  return revision === selectPreference(state, PREFERENCE_KEYS.prefetchRevision) ? null : revision
+}

@@ -1,0 +1,31 @@
+// Decides when a stored price is stale and when a received price replaces it.
+
+import { isFresh } from '@sleevecase/common/cache-ages.js'
+
+import { selectCurrency } from '#core/account/selectors.js'
+import { selectPrices } from './selectors.js'
+
+export function isPriceFresh ({ price, currency, maxAgeMs, nowMs }) {
+  return price?.currency === currency && isFresh({ fetchedAt: price.fetchedAt, maxAgeMs, nowMs })
+}
+
+// A prefetch result can arrive after a newer on-demand response, or after a change of currency.
+function isOutdated ({ price, storedPrice, currency }) {
+  if (price.currency !== storedPrice.currency) return storedPrice.currency === currency
+  return Date.parse(price.fetchedAt) < Date.parse(storedPrice.fetchedAt)
+}
+
+function getPreviousLowest ({ price, storedPrice }) {
+  if (price.currency !== storedPrice?.currency) return null
+  return price.fetchedAt === storedPrice.fetchedAt ? storedPrice.previousLowest : storedPrice.lowest
+}
+
+/** Returns the records to upsert for the received `prices`. */
+export function createPriceRecords (state, prices) {
+  const currency = selectCurrency(state)
+  return prices.flatMap(price => {
+    const storedPrice = selectPrices(state).get(price.releaseId)
+    if (storedPrice && isOutdated({ price, storedPrice, currency })) return []
+    return { ...price, previousLowest: getPreviousLowest({ price, storedPrice }) }
+  })
+}

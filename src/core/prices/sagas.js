@@ -1,0 +1,36 @@
+// Fetches the price of an opened or scanned release when the stored one is stale.
+
+import { PRICE_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
+import { call, put, select } from 'redux-saga/effects'
+
+import { selectAreDeferredTablesLoaded, selectCurrency } from '#core/account/selectors.js'
+import { api } from '#core/api/api.js'
+import { sendRequest } from '#core/api/request.js'
+import { releaseActions } from '#core/releases/slice.js'
+import { commitChanges } from '#core/repository/sagas.js'
+import { getNowMs, takeLeadingPerRelease, waitForState } from '#core/runtime/effects.js'
+import { reportError } from '#core/runtime/supervision.js'
+import { createPriceRecords, isPriceFresh } from './changes.js'
+import { selectPrice } from './selectors.js'
+import { priceActions } from './slice.js'
+
+function * loadPrice (releaseId) {
+  yield call(waitForState, selectAreDeferredTablesLoaded)
+  const storedPrice = yield select(selectPrice, releaseId)
+  const currency = yield select(selectCurrency)
+  if (isPriceFresh({ price: storedPrice, currency, maxAgeMs: PRICE_MAX_AGE_MS, nowMs: yield call(getNowMs) })) return
+
+  yield put(priceActions.startPriceRequest({ releaseId }))
+  try {
+    const price = yield call(sendRequest, api.getPrice({ releaseId }))
+    yield call(commitChanges, state => ({ upsert: { prices: createPriceRecords(state, [price]) } }))
+    yield put(priceActions.finishPriceRequest({ releaseId }))
+  } catch (error) {
+    yield call(reportError, error)
+    yield put(priceActions.failPriceRequest({ releaseId }))
+  }
+}
+
+export function * watchPrices () {
+  yield takeLeadingPerRelease([priceActions.loadPrice, releaseActions.openRelease, releaseActions.reloadRelease], loadPrice)
+}

@@ -1,0 +1,21 @@
+// Reads the purchase state at launch, and runs one store transaction at a time.
+
+import { call, getContext, put, takeLeading } from 'redux-saga/effects'
+
+import { purchaseActions } from './slice.js'
+
+function * runTransaction (action) {
+  const isRestore = purchaseActions.restorePurchase.match(action)
+  try {
+    const isUnlocked = yield call([yield getContext('purchases'), isRestore ? 'restore' : 'buy'])
+    yield put(purchaseActions.receivePurchaseState({ isUnlocked, errorCode: isRestore && !isUnlocked ? 'nothingToRestore' : null }))
+  } catch {
+    yield put(purchaseActions.receivePurchaseState({ isUnlocked: false, errorCode: 'purchaseFailed' }))
+  }
+}
+
+export function * watchPurchases () {
+  const isUnlocked = yield call([yield getContext('purchases'), 'isUnlocked'])
+  yield takeLeading([purchaseActions.buyApp, purchaseActions.restorePurchase], runTransaction)
+  yield put(purchaseActions.receivePurchaseState({ isUnlocked }))
+}

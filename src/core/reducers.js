@@ -1,0 +1,43 @@
+// Combines the slices. Unloading the account resets every slice that does not describe the device.
+
+import { combineReducers } from '@reduxjs/toolkit'
+
+import { accountActions, accountReducer } from '#core/account/slice.js'
+import { connectionReducer } from '#core/connection/slice.js'
+import { imageReducer } from '#core/images/slice.js'
+import { notificationReducer } from '#core/notifications/slice.js'
+import { preferenceReducer } from '#core/preferences/slice.js'
+import { prefetchReducer } from '#core/prefetch/slice.js'
+import { priceReducer } from '#core/prices/slice.js'
+import { purchaseReducer } from '#core/purchases/slice.js'
+import { releaseReducer } from '#core/releases/slice.js'
+import { tableReducer } from '#core/repository/slice.js'
+import { scannerReducer } from '#core/scanner/slice.js'
+import { searchReducer } from '#core/search/slice.js'
+import { settingsReducer } from '#core/settings/slice.js'
+import { syncReducer } from '#core/sync/slice.js'
+import { writeReducer } from '#core/writes/slice.js'
+
+const combinedReducer = combineReducers({
+  account: accountReducer,
+  connection: connectionReducer,
+  images: imageReducer,
+  notifications: notificationReducer,
+  preferences: preferenceReducer,
+  prefetch: prefetchReducer,
+  prices: priceReducer,
+  purchases: purchaseReducer,
+  releases: releaseReducer,
+  scanner: scannerReducer,
+  search: searchReducer,
+  settings: settingsReducer,
+  sync: syncReducer,
+  tables: tableReducer,
+  writes: writeReducer
+})
+
+export function rootReducer (state, action) {
+  if (!accountActions.unloadAccount.match(action)) return combinedReducer(state, action)
+  const { connection, purchases, settings } = state
+  return combinedReducer({ connection, purchases, settings }, action)
+}

@@ -1,0 +1,91 @@
+// Fills in an open release: the stored detail first, a request only when that is stale, and the cover's palette.
+
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { all, call, getContext, put, select, takeEvery } from 'redux-saga/effects'
+
+import { selectAreDeferredTablesLoaded } from '#core/account/selectors.js'
+import { api } from '#core/api/api.js'
+import { sendRequest } from '#core/api/request.js'
+import { selectCanRunBackgroundRequests } from '#core/connection/selectors.js'
+import { commitChanges, loadRecords } from '#core/repository/sagas.js'
+import { getNowMs, getTimestamp, takeLeadingPerRelease, waitForState, waitForTransition } from '#core/runtime/effects.js'
+import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
+import { createDetailResult, createDetailUpserts, isDetailFresh } from './changes.js'
+import { selectDetailStats, selectDetailStatus, selectOpenReleaseIds, selectReleaseSummary } from './selectors.js'
+import { releaseActions } from './slice.js'
+
+const LOAD_ACTIONS = [releaseActions.openRelease, releaseActions.reloadRelease]
+
+function * showStoredRelease ({ payload: { releaseId } }) {
+  const summary = yield select(selectReleaseSummary, releaseId)
+  // The screen keeps its summary if a sync removes the release from the lists.
+  if (summary) yield put(releaseActions.receiveCatalogueSummaries([summary]))
+  try {
+    const [[detail], [paletteRecord]] = yield all([call(loadRecords, 'details', [releaseId]), call(loadRecords, 'palettes', [releaseId])])
+    yield put(releaseActions.updateOpenRelease({ releaseId, ...(detail && { detail }), ...(paletteRecord && { palette: paletteRecord.palette }) }))
+  } catch (error) {
+    yield call(reportError, error)
+    yield put(releaseActions.updateOpenRelease({ releaseId, status: 'failed' }))
+  }
+}
+
+function * fetchDetail (releaseId) {
+  try {
+    return yield call(sendRequest, api.getRelease({ releaseId }))
+  } catch (error) {
+    if (error.code === ERROR_CODES.notFound) return null
+    throw error
+  }
+}
+
+function * refreshDetail (releaseId) {
+  yield call(waitForState, selectAreDeferredTablesLoaded)
+  const stats = (yield select(selectDetailStats)).get(releaseId)
+  if (isDetailFresh({ stats, nowMs: yield call(getNowMs) })) {
+    if (stats.isNotFound) yield put(releaseActions.updateOpenRelease({ releaseId, status: 'notFound' }))
+    return
+  }
+  yield put(releaseActions.updateOpenRelease({ releaseId, status: 'loading' }))
+  try {
+    const detail = yield call(fetchDetail, releaseId)
+    // Shown before it is stored, so that a full disk does not hide it.
+    yield put(releaseActions.updateOpenRelease(detail ? { releaseId, detail } : { releaseId, status: 'notFound' }))
+    const results = [createDetailResult({ releaseId, detail, timestamp: yield call(getTimestamp) })]
+    yield call(commitChanges, state => ({ upsert: createDetailUpserts({ detailStats: selectDetailStats(state), results }) }))
+  } catch (error) {
+    yield call(reportError, error)
+    yield put(releaseActions.updateOpenRelease({ releaseId, status: 'failed' }))
+  }
+}
+
+function * computePalette (releaseId) {
+  yield call(waitForState, state => selectReleaseSummary(state, releaseId) || selectDetailStatus(state, releaseId) === 'idle')
+  const coverUrl = (yield select(selectReleaseSummary, releaseId))?.coverUrl
+  if (!coverUrl) return
+  const [paletteRecord] = yield call(loadRecords, 'palettes', [releaseId])
+  if (paletteRecord?.coverUrl === coverUrl) return
+
+  const extractPalette = yield getContext('extractPalette')
+  const fileUri = yield call([yield getContext('imageCache'), 'loadImage'], coverUrl)
+  // Without a palette the screen keeps the neutral theme, and the next visit tries again.
+  const palette = fileUri && (yield call(() => extractPalette(fileUri).catch(() => null)))
+  if (!palette) return
+  yield put(releaseActions.updateOpenRelease({ releaseId, palette }))
+  yield call(commitChanges, () => ({ upsert: { palettes: [{ releaseId, coverUrl, palette }] } }))
+}
+
+function * reloadOnReconnect () {
+  while (true) {
+    yield call(waitForTransition, selectCanRunBackgroundRequests)
+    for (const releaseId of yield select(selectOpenReleaseIds)) yield put(releaseActions.reloadRelease({ releaseId }))
+  }
+}
+
+export function * watchReleases () {
+  yield all([
+    takeEvery(LOAD_ACTIONS, showStoredRelease),
+    takeLeadingPerRelease(LOAD_ACTIONS, refreshDetail),
+    takeLeadingPerRelease(LOAD_ACTIONS, releaseId => runOptionalTask(computePalette, releaseId)),
+    call(reloadOnReconnect)
+  ])
+}

@@ -1,0 +1,24 @@
+// Classifies errors of the device's stores. Native libraries expose the cause only in the message.
+
+import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
+
+const FULL_PATTERN = /disk is full|no space left|ENOSPC/i
+const CORRUPT_PATTERN = /disk image is malformed|malformed database schema|not a database|no such table/i
+
+function getStorageErrorCode (error) {
+  if (FULL_PATTERN.test(error.message)) return APP_ERROR_CODES.storageFull
+  // SQLite has no checksums, so damage inside a record shows only when its JSON is parsed.
+  if (error instanceof SyntaxError || CORRUPT_PATTERN.test(error.message)) return APP_ERROR_CODES.storageCorrupt
+  return APP_ERROR_CODES.storageFailed
+}
+
+/** Runs `operation` and converts its failure to an AppError with a storage code. */
+export async function runStorageOperation (operation) {
+  try {
+    return await operation()
+  } catch (error) {
+    if (error instanceof AppError) throw error
+    const code = getStorageErrorCode(error)
+    throw new AppError(`Storage operation failed with code=${code}`, { code, cause: error })
+  }
+}

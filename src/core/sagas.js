@@ -1,0 +1,43 @@
+// The root saga. Device sagas run for the life of the app, account sagas only while an account is loaded.
+
+import { all, call } from 'redux-saga/effects'
+
+import { watchAccount } from '#core/account/sagas.js'
+import { watchConnection } from '#core/connection/sagas.js'
+import { watchExport } from '#core/export/sagas.js'
+import { watchImages } from '#core/images/sagas.js'
+import { watchPreferences } from '#core/preferences/sagas.js'
+import { watchPrefetch } from '#core/prefetch/sagas.js'
+import { watchPrices } from '#core/prices/sagas.js'
+import { watchPurchases } from '#core/purchases/sagas.js'
+import { watchReleases } from '#core/releases/sagas.js'
+import { superviseSaga } from '#core/runtime/supervision.js'
+import { watchScanner } from '#core/scanner/sagas.js'
+import { watchSearch } from '#core/search/sagas.js'
+import { startDiagnostics, watchDiagnostics, watchStorage } from '#core/settings/sagas.js'
+import { watchSync } from '#core/sync/sagas.js'
+import { watchWrites } from '#core/writes/sagas.js'
+
+const DEVICE_SAGAS = [watchConnection, watchDiagnostics, watchPurchases]
+
+const ACCOUNT_SAGAS = [
+  watchPreferences,
+  watchWrites,
+  watchSync,
+  watchPrefetch,
+  watchReleases,
+  watchPrices,
+  watchStorage,
+  watchSearch,
+  watchScanner,
+  watchExport,
+  watchImages
+]
+
+export function * runRootSaga () {
+  yield call(startDiagnostics)
+  yield all([
+    ...DEVICE_SAGAS.map(saga => call(superviseSaga, saga)),
+    call(superviseSaga, watchAccount, ACCOUNT_SAGAS)
+  ])
+}

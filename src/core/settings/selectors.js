@@ -1,0 +1,2 @@
+export const selectIsDiagnosticsOn = state => state.settings.isDiagnosticsOn
+export const selectStorageUsage = state => state.settings.storageUsage

@@ -1,0 +1,67 @@
+// The two synced lists, and the rules that decide whether a list must be read and whether a read is complete.
+
+import { HOUR_MS, isFresh } from '@sleevecase/common/cache-ages.js'
+
+import { api } from '#core/api/api.js'
+import { countItemsByFolder } from '#core/collection/folders.js'
+import { createSummaryRecord } from '#core/releases/changes.js'
+import { isRecordStored } from '#core/repository/changes.js'
+import { KEY_PROPERTY_BY_TABLE } from '#core/repository/tables.js'
+
+const LIST_MAX_AGE_MS = 6 * HOUR_MS
+
+export const COLLECTION_LIST = { listType: 'collection', tableName: 'collectionItems', pageTableName: 'collectionPages', createRequest: api.getCollectionPage }
+export const WANT_LIST = { listType: 'wantlist', tableName: 'wantItems', pageTableName: 'wantlistPages', createRequest: api.getWantlistPage }
+
+export function isListDataFresh ({ fetchedAt, nowMs }) {
+  // A time in the future means that the device's clock was set back.
+  return Date.parse(fetchedAt) <= nowMs && isFresh({ fetchedAt, maxAgeMs: LIST_MAX_AGE_MS, nowMs })
+}
+
+/** Compares the stored lists with the counts in the profile, which may be null, and with the remote folders. */
+export function hasRemoteChanges ({ tables, profile, folders }) {
+  const itemCounts = countItemsByFolder(tables.collectionItems)
+  return (profile.collectionCount ?? tables.collectionItems.size) !== tables.collectionItems.size ||
+    (profile.wantlistCount ?? tables.wantItems.size) !== tables.wantItems.size ||
+    folders.length !== tables.folders.size ||
+    folders.some(({ id, name, count }) => tables.folders.get(id)?.name !== name || (itemCounts.get(id) ?? 0) !== count)
+}
+
+/** Reduces a page response to all of its ids and the entries that differ from `tables`. */
+export function createPageRecord ({ list, response: { page, pageCount, itemCount, items }, tables, fetchedAt }) {
+  const keyProperty = KEY_PROPERTY_BY_TABLE[list.tableName]
+  const changedEntries = items.flatMap(({ release, ...item }) => {
+    const id = item[keyProperty]
+    const storedItem = tables[list.tableName].get(id)
+    const storedSummary = tables.summaries.get(item.releaseId)
+    const isItemStored = isRecordStored({ record: item, storedRecord: storedItem })
+    const isSummaryStored = isRecordStored({ record: release, storedRecord: storedSummary })
+    if (isItemStored && isSummaryStored) return []
+    return { id, item: isItemStored ? storedItem : item, summary: isSummaryStored ? storedSummary : createSummaryRecord(release) }
+  })
+  return { page, pageCount, itemCount, fetchedAt, ids: items.map(item => item[keyProperty]), changedEntries }
+}
+
+/** A null page is one that no longer exists. */
+export function hasConstantTotal (pages) {
+  return pages.every(page => page !== null && page.itemCount === pages[0].itemCount)
+}
+
+/** Returns the remote ids when the total never changed and the unique ids equal it, and null otherwise. */
+export function getCompleteIds (pages) {
+  if (!hasConstantTotal(pages)) return null
+  const ids = new Set(pages.flatMap(page => page.ids))
+  return ids.size === pages[0].itemCount ? ids : null
+}
+
+/** Returns the `upsert` part of a change set. Records that equal the stored ones are left out and keep their identity. */
+export function createListUpserts ({ list, pages, tables, writtenIds }) {
+  const items = []
+  const summaries = new Map()
+  for (const { id, item, summary } of pages.flatMap(page => page?.changedEntries ?? [])) {
+    if (writtenIds.includes(id)) continue
+    if (tables[list.tableName].get(id) !== item) items.push(item)
+    if (tables.summaries.get(summary.id) !== summary) summaries.set(summary.id, summary)
+  }
+  return { [list.tableName]: items, summaries: [...summaries.values()] }
+}

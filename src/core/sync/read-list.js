@@ -1,0 +1,72 @@
+// Reads all pages of one list. Each page is stored as a checkpoint, so that a sync can resume after the app was killed.
+
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { MAX_LIST_ITEM_COUNT } from '@sleevecase/common/limits.js'
+import { all, call, put, select } from 'redux-saga/effects'
+
+import { sendRequest } from '#core/api/request.js'
+import { isRecordStored } from '#core/repository/changes.js'
+import { commitChanges, loadRecords } from '#core/repository/sagas.js'
+import { selectStoredTables } from '#core/repository/selectors.js'
+import { getNowMs, getTimestamp } from '#core/runtime/effects.js'
+import { AppError } from '#core/runtime/errors.js'
+import { createPageRecord, hasConstantTotal, isListDataFresh } from './lists.js'
+import { selectWrittenIds } from './selectors.js'
+import { syncActions } from './slice.js'
+
+const CONCURRENT_PAGE_COUNT = 4
+
+const selectHasWrites = state => Object.values(selectWrittenIds(state)).some(ids => ids.length > 0)
+
+/** Returns the page's record, or null when the list has become shorter than `page`. */
+function * readPage ({ list, page }) {
+  let response
+  try {
+    response = yield call(sendRequest, list.createRequest({ page }), { isBackground: true })
+  } catch (error) {
+    if (error.code === ERROR_CODES.notFound && page > 1) return null
+    throw error
+  }
+  if (response.itemCount > MAX_LIST_ITEM_COUNT) {
+    throw new AppError(`itemCount=${response.itemCount} exceeds MAX_LIST_ITEM_COUNT=${MAX_LIST_ITEM_COUNT}`, { code: ERROR_CODES.limitExceeded })
+  }
+  const pageRecord = createPageRecord({ list, response, tables: yield select(selectStoredTables), fetchedAt: yield call(getTimestamp) })
+  // The written ids do not survive a restart, so a page that may predate a write must not either.
+  yield call(commitChanges, state => ({ upsert: { [list.pageTableName]: selectHasWrites(state) ? [] : [pageRecord] } }))
+  return pageRecord
+}
+
+/** Returns the recent pages that an unfinished sync stored, consecutive from page 1. */
+export function * loadCheckpoint (list) {
+  const nowMs = yield call(getNowMs)
+  const pages = (yield call(loadRecords, list.pageTableName)).sort((first, second) => first.page - second.page)
+  const endIndex = pages.findIndex(({ page, fetchedAt }, index) => page !== index + 1 || !isListDataFresh({ fetchedAt, nowMs }))
+  return endIndex === -1 ? pages : pages.slice(0, endIndex)
+}
+
+// A removal on any stored page shifts the rows of the last one, so one request verifies them all.
+function * verifyCheckpoint ({ list, checkpoint }) {
+  if (checkpoint.length < 2) return null
+  const { page, itemCount, ids } = checkpoint.at(-1)
+  const currentPage = yield call(readPage, { list, page })
+  const pages = [...checkpoint.slice(0, -1), currentPage]
+  return isRecordStored({ record: { itemCount, ids }, storedRecord: currentPage }) && hasConstantTotal(pages) ? pages : null
+}
+
+/** Returns the page records in order. Unless `isLastRead`, it stops as soon as the total changes. */
+export function * readList ({ list, checkpoint, isLastRead }) {
+  let pages = yield call(verifyCheckpoint, { list, checkpoint })
+  if (!pages) {
+    yield call(commitChanges, () => ({ clear: [list.pageTableName] }))
+    pages = [yield call(readPage, { list, page: 1 })]
+  }
+  const [{ pageCount, itemCount }] = pages
+  while (true) {
+    const loadedCount = Math.min(itemCount, pages.reduce((count, page) => count + (page?.ids.length ?? 0), 0))
+    yield put(syncActions.updateProgress({ [list.listType]: { loadedCount, totalCount: itemCount } }))
+    if (pages.length >= pageCount || !(isLastRead || hasConstantTotal(pages))) return pages
+
+    const requestCount = Math.min(CONCURRENT_PAGE_COUNT, pageCount - pages.length)
+    pages.push(...(yield all(Array.from({ length: requestCount }, (_, index) => call(readPage, { list, page: pages.length + index + 1 })))))
+  }
+}

@@ -1,0 +1,86 @@
+// Decides when to sync. Launch and return to the foreground cost two requests unless something differs.
+
+import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { all, call, getContext, put, race, select, take } from 'redux-saga/effects'
+
+import { storeProfile } from '#core/account/credentials.js'
+import { api } from '#core/api/api.js'
+import { UNREACHABLE_ERROR_CODES, sendRequest } from '#core/api/request.js'
+import { selectCanRunBackgroundRequests, selectIsForeground } from '#core/connection/selectors.js'
+import { notificationActions } from '#core/notifications/slice.js'
+import { selectStoredTables } from '#core/repository/selectors.js'
+import { getBackoffDelayMs, getNowMs, sleep, waitForState, waitForTransition } from '#core/runtime/effects.js'
+import { APP_ERROR_CODES } from '#core/runtime/errors.js'
+import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
+import { refreshCollectionValue } from '#core/value/sagas.js'
+import { selectCollectionValue } from '#core/value/selectors.js'
+import { COLLECTION_LIST, WANT_LIST, hasRemoteChanges, isListDataFresh } from './lists.js'
+import { loadCheckpoint } from './read-list.js'
+import { selectSync } from './selectors.js'
+import { syncActions } from './slice.js'
+import { syncLists } from './sync-lists.js'
+
+const RETRY_BACKOFF = { baseDelayMs: 5000, maxDelayMs: 30 * 60_000 }
+// The connection banner and the sign-in screen already show these conditions.
+const SILENT_ERROR_CODES = [APP_ERROR_CODES.offline, ERROR_CODES.unauthorized]
+const EMPTY_CHECKPOINTS = { collection: [], wantlist: [] }
+
+function * syncAccount (knownProfile) {
+  const profile = knownProfile ?? (yield call(sendRequest, api.getProfile(), { isBackground: true }))
+  yield call(storeProfile, profile)
+  const { items } = yield call(sendRequest, api.getFolders(), { isBackground: true })
+  const folders = items.filter(folder => folder.id !== ALL_FOLDER_ID)
+  yield put(syncActions.updateProgress({
+    folderCount: folders.length,
+    collection: { loadedCount: 0, totalCount: profile.collectionCount },
+    wantlist: { loadedCount: 0, totalCount: profile.wantlistCount }
+  }))
+
+  const checkpoints = yield all({ collection: call(loadCheckpoint, COLLECTION_LIST), wantlist: call(loadCheckpoint, WANT_LIST) })
+  const isReadDue = checkpoints.collection.length > 0 ||
+    !isListDataFresh({ fetchedAt: (yield select(selectSync)).lastSyncAt, nowMs: yield call(getNowMs) }) ||
+    hasRemoteChanges({ tables: yield select(selectStoredTables), profile, folders })
+  if (!isReadDue && (yield select(selectCollectionValue))?.currency !== profile.currency) {
+    yield call(runOptionalTask, refreshCollectionValue)
+  }
+  // Read last, so that a request that arrived during the comparison is not lost.
+  const { isUserRequested } = yield select(selectSync)
+  if (isReadDue || isUserRequested) yield call(syncLists, { folders, checkpoints: isUserRequested ? EMPTY_CHECKPOINTS : checkpoints })
+}
+
+/** Returns the error code, or null on success. */
+function * runSync (knownProfile) {
+  yield put(syncActions.startSync())
+  let errorCode = null
+  try {
+    yield call(syncAccount, knownProfile)
+  } catch (error) {
+    errorCode = yield call(reportError, error)
+  }
+  const { isUserRequested, lastSyncAt } = yield select(selectSync)
+  const isSilent = !isUserRequested && lastSyncAt !== null && SILENT_ERROR_CODES.includes(errorCode)
+  if (errorCode && isUserRequested) yield put(notificationActions.showNotification({ type: 'syncFailed', errorCode }))
+  yield put(syncActions.finishSync({ errorCode: isSilent ? null : errorCode }))
+  return errorCode
+}
+
+function * waitForConnection ({ errorCode, retryIndex }) {
+  if (errorCode !== APP_ERROR_CODES.offline) yield call(sleep, getBackoffDelayMs({ ...RETRY_BACKOFF, retryIndex }))
+  yield call(waitForState, selectCanRunBackgroundRequests)
+}
+
+export function * watchSync () {
+  let errorCode = yield call(runSync, yield getContext('signInProfile'))
+  let retryIndex = 0
+  while (true) {
+    const isConnectionError = errorCode === APP_ERROR_CODES.offline || UNREACHABLE_ERROR_CODES.includes(errorCode)
+    yield race([
+      take(syncActions.requestSync),
+      call(waitForTransition, selectIsForeground),
+      ...(isConnectionError ? [call(waitForConnection, { errorCode, retryIndex })] : [])
+    ])
+    retryIndex = isConnectionError ? retryIndex + 1 : 0
+    errorCode = yield call(runSync)
+  }
+}

@@ -1,0 +1,22 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit'
+
+import { selectBusyUntilMs } from '#core/connection/selectors.js'
+import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
+import { selectPreference } from '#core/preferences/selectors.js'
+
+export const selectSync = createSelector(
+  [
+    state => state.sync.syncState,
+    state => state.sync.isUserRequested,
+    state => state.sync.errorCode,
+    state => selectPreference(state, PREFERENCE_KEYS.lastSyncAt) ?? null,
+    state => state.sync.syncState === 'syncing' ? selectBusyUntilMs(state) : null
+  ],
+  (syncState, isUserRequested, errorCode, lastSyncAt, pausedUntilMs) => ({ syncState, isUserRequested, errorCode, lastSyncAt, pausedUntilMs }),
+  { memoize: lruMemoize }
+)
+
+export const selectSyncProgress = state => state.sync.progress
+
+/** Ids by table name. Pages of the running sync may predate these writes, so the sync leaves the items alone. */
+export const selectWrittenIds = state => state.sync.writtenIds

@@ -1,0 +1,95 @@
+// A full sync. Additions and edits are stored list by list; deletions are stored together at the end, and only
+// when both lists were read completely.
+
+import { all, call, select } from 'redux-saga/effects'
+
+import { api } from '#core/api/api.js'
+import { sendRequest } from '#core/api/request.js'
+import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
+import { storePreference } from '#core/preferences/sagas.js'
+import { createListRemovals } from '#core/releases/changes.js'
+import { isRecordStored } from '#core/repository/changes.js'
+import { commitChanges } from '#core/repository/sagas.js'
+import { selectStoredTables } from '#core/repository/selectors.js'
+import { PAGE_TABLE_NAMES } from '#core/repository/tables.js'
+import { getTimestamp } from '#core/runtime/effects.js'
+import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
+import { runOptionalTask } from '#core/runtime/supervision.js'
+import { refreshCollectionValue } from '#core/value/sagas.js'
+import { COLLECTION_LIST, WANT_LIST, createListUpserts, getCompleteIds } from './lists.js'
+import { readList } from './read-list.js'
+import { selectWrittenIds } from './selectors.js'
+
+const MAX_READ_COUNT = 4
+
+function excludeWrittenIds ({ state, list, ids }) {
+  const writtenIds = selectWrittenIds(state)[list.tableName]
+  return ids.filter(id => !writtenIds.includes(id))
+}
+
+function findMissingIds (table, remoteIds) {
+  return [...table.keys()].filter(id => !remoteIds.has(id))
+}
+
+function findChangedRecords (table, records) {
+  return records.filter(record => !isRecordStored({ record, storedRecord: table.get(record.id) }))
+}
+
+/**
+ * Stores the additions and edits of `list`, and returns the ids to delete, or null when the reads did not settle them.
+ * A removal plus an addition between two pages hides a row from a complete read, so two must lack an id.
+ */
+function * syncList ({ list, checkpoint }) {
+  let previouslyMissingIds = new Set()
+  let removedIds = null
+  let pages
+  for (let readCount = 1; readCount <= MAX_READ_COUNT && removedIds === null; readCount++) {
+    pages = yield call(readList, { list, checkpoint: readCount === 1 ? checkpoint : [], isLastRead: readCount === MAX_READ_COUNT })
+    const remoteIds = getCompleteIds(pages)
+    if (!remoteIds) continue
+    const state = yield select()
+    const missingIds = excludeWrittenIds({ state, list, ids: findMissingIds(selectStoredTables(state)[list.tableName], remoteIds) })
+    if (missingIds.every(id => previouslyMissingIds.has(id))) removedIds = missingIds
+    previouslyMissingIds = new Set(missingIds)
+  }
+  yield call(commitChanges, state => ({
+    upsert: createListUpserts({ list, pages, tables: selectStoredTables(state), writtenIds: selectWrittenIds(state)[list.tableName] })
+  }))
+  return removedIds
+}
+
+function createRemovals ({ state, folders, fields, instanceIds, wantedReleaseIds }) {
+  const tables = selectStoredTables(state)
+  return {
+    folders: findMissingIds(tables.folders, new Set(folders.map(({ id }) => id))),
+    fields: findMissingIds(tables.fields, new Set(fields.map(({ id }) => id))),
+    ...createListRemovals({
+      tables,
+      instanceIds: excludeWrittenIds({ state, list: COLLECTION_LIST, ids: instanceIds }),
+      wantedReleaseIds: excludeWrittenIds({ state, list: WANT_LIST, ids: wantedReleaseIds })
+    })
+  }
+}
+
+export function * syncLists ({ folders, checkpoints }) {
+  const { items: fields } = yield call(sendRequest, api.getFields(), { isBackground: true })
+  yield call(commitChanges, state => ({
+    upsert: {
+      folders: findChangedRecords(selectStoredTables(state).folders, folders.map(({ id, name }) => ({ id, name }))),
+      fields: findChangedRecords(selectStoredTables(state).fields, fields)
+    }
+  }))
+  const instanceIds = yield call(syncList, { list: COLLECTION_LIST, checkpoint: checkpoints.collection })
+  const [wantedReleaseIds] = yield all([
+    call(syncList, { list: WANT_LIST, checkpoint: checkpoints.wantlist }),
+    call(runOptionalTask, refreshCollectionValue)
+  ])
+
+  const isComplete = instanceIds !== null && wantedReleaseIds !== null
+  yield call(commitChanges, state => ({
+    clear: PAGE_TABLE_NAMES,
+    remove: isComplete ? createRemovals({ state, folders, fields, instanceIds, wantedReleaseIds }) : {}
+  }))
+  if (!isComplete) throw new AppError(`A list kept changing during MAX_READ_COUNT=${MAX_READ_COUNT} reads`, { code: APP_ERROR_CODES.incompleteSync })
+  yield call(storePreference, PREFERENCE_KEYS.lastSyncAt, yield call(getTimestamp))
+}

@@ -1,0 +1,19 @@
+import { createSelector } from '@reduxjs/toolkit'
+
+import { selectCurrency } from '#core/account/selectors.js'
+import { selectStoredTables } from '#core/repository/selectors.js'
+
+const selectValuePoints = createSelector(
+  [state => selectStoredTables(state).valuePoints],
+  valuePoints => [...valuePoints.values()].sort((first, second) => Date.parse(first.value.fetchedAt) - Date.parse(second.value.fetchedAt))
+)
+
+/** The latest CollectionValue. Its currency differs from the account's until the first sync after a currency change. */
+export const selectCollectionValue = state => selectValuePoints(state).at(-1)?.value ?? null
+
+export const selectValueHistory = createSelector(
+  [selectValuePoints, selectCurrency],
+  (valuePoints, currency) => valuePoints
+    .filter(({ value }) => value.currency === currency && value.median !== null)
+    .map(({ date, value: { min, median, max } }) => ({ date, min, median, max }))
+)

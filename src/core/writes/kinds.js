@@ -1,0 +1,78 @@
+// What each kind of PendingAction sends and changes. The same createChanges builds the optimistic view, without
+// a `response`, and the change set that is stored once the backend has confirmed the write.
+
+import { api } from '#core/api/api.js'
+import { mergeFieldValues } from '#core/collection/fields.js'
+import { createListRemovals, createSummaryRecord } from '#core/releases/changes.js'
+
+export function findCopies ({ collectionItems, releaseId }) {
+  return [...collectionItems.values()].filter(item => item.releaseId === releaseId)
+}
+
+function createAdditionChanges ({ tables, action, tableName, entry: { release, ...item } }) {
+  if (tables.summaries.has(action.releaseId)) return { upsert: { [tableName]: [item] } }
+  // The catalogue's response to an add lacks genres and styles.
+  const { genres, styles } = release?.genres.length > 0 ? release : action.release
+  const summary = release ? createSummaryRecord({ ...release, genres, styles }) : action.release
+  return { upsert: { [tableName]: [item], summaries: [summary] } }
+}
+
+function createEditChanges ({ tables: { collectionItems }, action: { instanceId, releaseId, changes } }) {
+  const editedItems = findCopies({ collectionItems, releaseId }).flatMap(item => {
+    // The catalogue keeps one rating per release, so a rating applies to every copy.
+    const rating = changes.rating ?? item.rating
+    if (item.instanceId !== instanceId) return rating === item.rating ? [] : { ...item, rating }
+    const fieldValues = mergeFieldValues({ fieldValues: item.fieldValues, changedValues: changes.fieldValues ?? [] })
+    return { ...item, rating, fieldValues, folderId: changes.folderId ?? item.folderId }
+  })
+  return { upsert: { collectionItems: editedItems } }
+}
+
+function listEditedProperties ({ fieldValues = [], ...properties }) {
+  return [...Object.keys(properties), ...fieldValues.map(({ fieldId }) => fieldId)]
+}
+
+const isWantlistAction = ({ kind }) => kind === 'addWant' || kind === 'removeWant'
+
+/** `isObsolete(failedAction, action)` tells whether the success of `action` settles a failed action on the same release. */
+export const WRITE_KINDS = {
+  addCollection: {
+    createRequest: ({ id, releaseId, folderId }) => api.addCopy({ idempotencyKey: id, releaseId, folderId }),
+    createChanges ({ tables, action, response }) {
+      const { releaseId, folderId, createdAt } = action
+      const entry = response ?? { instanceId: -releaseId, releaseId, folderId, dateAdded: createdAt, rating: 0, fieldValues: [] }
+      return createAdditionChanges({ tables, action, tableName: 'collectionItems', entry })
+    },
+    isObsolete: () => false,
+    successNotificationType: 'copyAdded'
+  },
+  removeCollection: {
+    createRequest: api.removeCopy,
+    createChanges: ({ tables, action }) => ({ remove: createListRemovals({ tables, instanceIds: [action.instanceId] }) }),
+    isObsolete: (failedAction, action) => failedAction.instanceId === action.instanceId,
+    successNotificationType: 'copyRemoved'
+  },
+  editCollection: {
+    createRequest: api.editCopy,
+    createChanges: createEditChanges,
+    isObsolete: (failedAction, action) => failedAction.kind === action.kind && failedAction.instanceId === action.instanceId &&
+      listEditedProperties(failedAction.changes).every(property => listEditedProperties(action.changes).includes(property)),
+    successNotificationType: 'copyEdited'
+  },
+  addWant: {
+    createRequest: api.addWant,
+    createChanges ({ tables, action, response }) {
+      const entry = response ?? { releaseId: action.releaseId, dateAdded: action.createdAt, notes: action.notes }
+      return createAdditionChanges({ tables, action, tableName: 'wantItems', entry })
+    },
+    isObsolete: isWantlistAction,
+    successNotificationType: 'wantAdded'
+  },
+  removeWant: {
+    createRequest: api.removeWant,
+    createChanges: ({ tables, action }) => ({ remove: createListRemovals({ tables, wantedReleaseIds: [action.releaseId] }) }),
+    isObsolete: isWantlistAction,
+    // Its notification carries Undo and is shown with the optimistic update.
+    successNotificationType: null
+  }
+}

@@ -1,0 +1,124 @@
+// Runs writes: optimistic update, stored PendingAction, request, then one commit that stores the result and
+// removes the action. Writes to one release run in order; writes to different releases run concurrently.
+
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { all, call, getContext, put, select, takeEvery } from 'redux-saga/effects'
+
+import { sendRequest } from '#core/api/request.js'
+import { notificationActions } from '#core/notifications/slice.js'
+import { createSummaryRecord } from '#core/releases/changes.js'
+import { selectReleaseSummary } from '#core/releases/selectors.js'
+import { releaseActions } from '#core/releases/slice.js'
+import { commitChanges, loadRecords } from '#core/repository/sagas.js'
+import { selectStoredTables } from '#core/repository/selectors.js'
+import { PAGE_TABLE_NAMES } from '#core/repository/tables.js'
+import { getTimestamp, waitForState } from '#core/runtime/effects.js'
+import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
+import { WRITE_KINDS } from './kinds.js'
+import { planAddCopy, planAddWant, planEditCopy, planRemoveCopy, planRemoveWant } from './plans.js'
+import { selectFailedActions, selectQueuedActions } from './selectors.js'
+import { writeActions } from './slice.js'
+
+const selectIsFirstForRelease = (state, { id, releaseId }) => selectQueuedActions(state).find(action => action.releaseId === releaseId).id === id
+
+function * storeAction (action) {
+  yield call(commitChanges, () => ({ upsert: { pendingActions: [action] } }))
+}
+
+function * notifyFailure ({ kind, releaseId, errorCode }) {
+  yield put(notificationActions.showNotification({ type: 'writeFailed', kind, releaseId, errorCode }))
+}
+
+function createConfirmedChanges ({ state, action, response }) {
+  const { createChanges, isObsolete } = WRITE_KINDS[action.kind]
+  const { upsert, remove } = createChanges({ tables: selectStoredTables(state), action, response })
+  const obsoleteActions = selectFailedActions(state).filter(other => other.releaseId === action.releaseId && isObsolete(other, action))
+  return {
+    confirmedAction: action,
+    // Pages that an unfinished sync stored before this write would undo it on resumption.
+    clear: PAGE_TABLE_NAMES,
+    remove: { ...remove, pendingActions: [action, ...obsoleteActions].map(({ id }) => id) },
+    upsert
+  }
+}
+
+function * sendAction (action) {
+  const { createRequest, successNotificationType } = WRITE_KINDS[action.kind]
+  yield call(storeAction, action)
+  yield call(waitForState, selectIsFirstForRelease, action)
+  // An earlier write or a sync may have moved the copy since the action was created.
+  const { folderId } = (yield select(selectStoredTables)).collectionItems.get(action.instanceId) ?? action
+  const response = yield call(sendRequest, createRequest({ ...action, folderId }))
+  yield call(commitChanges, state => createConfirmedChanges({ state, action, response }))
+  if (successNotificationType) {
+    yield put(notificationActions.showNotification({ type: successNotificationType, releaseId: action.releaseId, folderId: response?.folderId }))
+  }
+}
+
+function * runAction (properties) {
+  const action = { ...properties, state: 'queued', error: null }
+  yield put(releaseActions.receiveCatalogueSummaries([action.release]))
+  yield put(writeActions.queueAction(action))
+  if (action.kind === 'removeWant') {
+    yield put(notificationActions.showNotification({ type: 'wantRemoved', releaseId: action.releaseId, notes: action.notes }))
+  }
+  try {
+    yield call(sendAction, action)
+  } catch (error) {
+    const failedAction = { ...action, state: 'failed', error: yield call(reportError, error) }
+    yield all([call(runOptionalTask, storeAction, failedAction), put(writeActions.failAction(failedAction))])
+    yield call(notifyFailure, { ...action, errorCode: failedAction.error })
+  }
+}
+
+function * startWrite (planWrite, { payload }) {
+  const plan = yield select(planWrite, payload)
+  if (!plan) return
+  const summary = yield select(selectReleaseSummary, plan.releaseId)
+  if (plan.errorCode || !summary) return yield call(notifyFailure, { errorCode: ERROR_CODES.notFound, ...plan })
+
+  const createRandomId = yield getContext('createRandomId')
+  yield call(runAction, {
+    folderId: null,
+    instanceId: null,
+    ...plan,
+    id: plan.id ?? createRandomId(),
+    createdAt: yield call(getTimestamp),
+    release: createSummaryRecord(summary)
+  })
+}
+
+function * findFailedAction (id) {
+  return (yield select(selectFailedActions)).find(action => action.id === id)
+}
+
+function * retryAction ({ payload: { id } }) {
+  const action = yield call(findFailedAction, id)
+  if (action) yield call(runAction, action)
+}
+
+function * dismissAction ({ payload: { id } }) {
+  if (!(yield call(findFailedAction, id))) return
+  yield put(writeActions.removeAction({ id }))
+  yield call(commitChanges, () => ({ remove: { pendingActions: [id] } }))
+}
+
+/** An action that is still stored as queued was interrupted, and is restored as failed. */
+export function * restorePendingActions () {
+  const actions = yield call(loadRecords, 'pendingActions')
+  actions.sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt))
+  yield put(releaseActions.receiveCatalogueSummaries(actions.map(action => action.release)))
+  yield put(writeActions.restoreActions(actions))
+}
+
+export function * watchWrites () {
+  yield all([
+    takeEvery(writeActions.addCopy, runOptionalTask, startWrite, planAddCopy),
+    takeEvery(writeActions.removeCopy, runOptionalTask, startWrite, planRemoveCopy),
+    takeEvery(writeActions.editCopy, runOptionalTask, startWrite, planEditCopy),
+    takeEvery(writeActions.addWant, runOptionalTask, startWrite, planAddWant),
+    takeEvery(writeActions.removeWant, runOptionalTask, startWrite, planRemoveWant),
+    takeEvery(writeActions.retryAction, runOptionalTask, retryAction),
+    takeEvery(writeActions.dismissAction, runOptionalTask, dismissAction)
+  ])
+}

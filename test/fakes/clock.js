@@ -1,0 +1,36 @@
+// `clock` service whose timers fire only on request. Its time is the system's plus an offset, so a backend and a
+// fake catalogue can share `getNowMs` and keep their real timers.
+
+export function createFakeClock () {
+  const timers = new Set()
+  let offsetMs = 0
+
+  function fireNextTimer ({ maxOffsetMs = Infinity } = {}) {
+    const [timer] = [...timers].sort((first, second) => first.dueOffsetMs - second.dueOffsetMs)
+    if (!timer || timer.dueOffsetMs > maxOffsetMs) return false
+    timers.delete(timer)
+    offsetMs = Math.max(offsetMs, timer.dueOffsetMs)
+    timer.callback()
+    return true
+  }
+
+  return {
+    getNowMs: () => Date.now() + offsetMs,
+    setTimeout (callback, delayMs) {
+      const timer = { callback, dueOffsetMs: offsetMs + delayMs }
+      timers.add(timer)
+      return timer
+    },
+    clearTimeout: timer => timers.delete(timer),
+
+    /** The total time skipped so far. */
+    getOffsetMs: () => offsetMs,
+    /** Skips to the earliest timer and fires it. Returns false when there is none. */
+    fireNextTimer,
+    advanceTime (durationMs) {
+      const maxOffsetMs = offsetMs + durationMs
+      while (fireNextTimer({ maxOffsetMs }));
+      offsetMs = maxOffsetMs
+    }
+  }
+}

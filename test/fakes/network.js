@@ -1,0 +1,37 @@
+// The link between one app and the backend, as an axios adapter that logs requests and injects faults.
+
+import axios from 'axios'
+
+const sendOverHttp = axios.getAdapter('http')
+
+export function createFakeNetwork () {
+  const network = {
+    /** `{ method, url, params, body, headers }` of every request that the app sent. */
+    requests: [],
+    /** Requests that the backend has not answered yet. */
+    activeRequestCount: 0,
+    isDown: false,
+    /** `async (request, forwardRequest) => response`. It may throw, never settle, or return `{ status, data, headers }`. */
+    interceptRequest: null,
+
+    async adapter (config) {
+      const { method, url, params, data, headers } = config
+      const request = { method: method.toUpperCase(), url, params, headers, body: data && JSON.parse(data) }
+      network.requests.push(request)
+      if (network.isDown) throw new Error('The fake network is down')
+      const response = await (network.interceptRequest?.(request, () => forwardRequest(config)) ?? forwardRequest(config))
+      return { status: 200, headers: {}, ...response }
+    }
+  }
+
+  async function forwardRequest (config) {
+    network.activeRequestCount++
+    try {
+      return await sendOverHttp({ ...config, proxy: false })
+    } finally {
+      network.activeRequestCount--
+    }
+  }
+
+  return network
+}

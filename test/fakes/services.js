@@ -1,0 +1,63 @@
+// Fakes of the device services that the sagas use, except the repository.
+
+import { randomUUID } from 'node:crypto'
+
+import { createFakeFileSystem } from './file-system.js'
+import { createFakeKeyValueStore } from './key-value-store.js'
+
+export const FAKE_PALETTE = Object.freeze({ bg: '#203040', accent: '#f0a030' })
+
+function createFakeEventSource (initialEvent) {
+  const listeners = new Set()
+  let latestEvent = initialEvent
+  return {
+    subscribe (listener) {
+      listeners.add(listener)
+      listener(latestEvent)
+      return () => listeners.delete(listener)
+    },
+    emit (changes) {
+      latestEvent = { ...latestEvent, ...changes }
+      listeners.forEach(listener => listener(latestEvent))
+    }
+  }
+}
+
+function createFakeDiagnostics () {
+  return {
+    isEnabled: false,
+    errors: [],
+    async setEnabled (isEnabled) {
+      this.isEnabled = isEnabled
+    },
+    captureError (error) {
+      if (this.isEnabled) this.errors.push(error)
+    }
+  }
+}
+
+export function createFakeServices () {
+  return {
+    secureStore: createFakeKeyValueStore(),
+    preferences: createFakeKeyValueStore(),
+    connectivity: createFakeEventSource({ isConnected: true, isMetered: false }),
+    appState: createFakeEventSource({ isForeground: true }),
+    diagnostics: createFakeDiagnostics(),
+    fileSystem: createFakeFileSystem(),
+    fileSharing: {
+      sharedFiles: [],
+      async shareTextFile (file) {
+        this.sharedFiles.push(file)
+      },
+      async deleteSharedFiles () {
+        this.sharedFiles.length = 0
+      }
+    },
+    purchases: { isUnlocked: async () => true, buy: async () => true, restore: async () => true },
+    deviceInfo: { getAppVersion: () => '1.0.0', getFreeByteCount: async () => 64 * 1024 ** 3 },
+    createRandomId: () => randomUUID(),
+    extractPalette: async () => FAKE_PALETTE,
+    clearRendererCaches: async () => {},
+    clearAuthCookies: async () => {}
+  }
+}

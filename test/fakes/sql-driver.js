@@ -1,0 +1,49 @@
+// `sqlDriver` on sqlite-wasm for Node. The database file is a byte array that outlives the connection.
+
+import initializeSqlite from '@sqlite.org/sqlite-wasm'
+
+import { createWasmConnection } from '#dev/services/wasm-connection.js'
+
+const { capi, oo1, wasm } = await initializeSqlite()
+
+function openSerializedDatabase (fileBytes) {
+  const database = new oo1.DB()
+  if (fileBytes?.length > 0) {
+    const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE
+    database.checkRc(capi.sqlite3_deserialize(database, 'main', wasm.allocFromTypedArray(fileBytes), fileBytes.length, fileBytes.length, flags))
+  }
+  return database
+}
+
+export function createWasmSqlDriver () {
+  const driver = {
+    /** The file as of the last close(), or null when none exists. */
+    fileBytes: null,
+    /** While true, every COMMIT fails as on a full disk. */
+    isFull: false,
+
+    async openDatabase () {
+      driver.fileBytes ??= new Uint8Array()
+      const database = openSerializedDatabase(driver.fileBytes)
+      const connection = createWasmConnection(database)
+      let hasCommitted = false
+      return {
+        ...connection,
+        async execute (sql) {
+          if (sql === 'COMMIT' && driver.isFull) throw new Error('SQLITE_FULL: database or disk is full')
+          await connection.execute(sql)
+          hasCommitted ||= sql === 'COMMIT'
+        },
+        async close () {
+          if (hasCommitted) driver.fileBytes = capi.sqlite3_js_db_export(database)
+          await connection.close()
+        }
+      }
+    },
+
+    async deleteDatabase () {
+      driver.fileBytes = null
+    }
+  }
+  return driver
+}

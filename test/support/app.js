@@ -1,0 +1,140 @@
+// Runs the real store, sagas and SQL repository in Node, with fake device services and a fake clock.
+
+import assert from 'node:assert/strict'
+import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises'
+
+import axios from 'axios'
+
+import { selectAccountStatus, selectSignIn } from '#core/account/selectors.js'
+import { accountActions } from '#core/account/slice.js'
+import { selectReadiness, selectUnqueuedRevision } from '#core/prefetch/selectors.js'
+import { createSqlRepository } from '#core/repository/sql-repository.js'
+import { createApp } from '#core/store.js'
+import { selectSync } from '#core/sync/selectors.js'
+import { syncActions } from '#core/sync/slice.js'
+import { selectQueuedActions } from '#core/writes/selectors.js'
+import { createFakeClock } from '#test/fakes/clock.js'
+import { createFakeNetwork } from '#test/fakes/network.js'
+import { createFakeServices } from '#test/fakes/services.js'
+import { createWasmSqlDriver } from '#test/fakes/sql-driver.js'
+
+const WAIT_TIMEOUT_MS = 60_000
+
+// An axios instance copies the default adapter when it is created.
+function createAppOnNetwork ({ services, network }) {
+  const defaultAdapter = axios.defaults.adapter
+  axios.defaults.adapter = network.adapter
+  const instance = createApp(services)
+  axios.defaults.adapter = defaultAdapter
+  return instance
+}
+
+/** `backend` comes from startTestBackend. `services` replaces individual fakes. Resolves when the launch has finished. */
+export async function startTestApp ({ backend, clock = createFakeClock(), services: serviceOverrides }) {
+  const sqlDriver = createWasmSqlDriver()
+  const network = createFakeNetwork()
+  const services = {
+    ...createFakeServices(),
+    backendUrl: backend.backendUrl,
+    repository: createSqlRepository({ sqlDriver }),
+    clock,
+    ...serviceOverrides
+  }
+  let instance
+
+  const app = {
+    services,
+    sqlDriver,
+    network,
+    clock,
+    get store () { return instance.store },
+    get imageCache () { return instance.imageCache },
+    dispatch: action => instance.store.dispatch(action),
+    select: (selector, ...parameters) => selector(instance.store.getState(), ...parameters),
+
+    /**
+     * Resolves with the first truthy `selector(state)`. Whenever the backend owes the app no response, the clock
+     * skips to the app's next timer, unless `isTimeFrozen`.
+     */
+    async waitForState (selector, { isTimeFrozen = false } = {}) {
+      const deadlineMs = Date.now() + WAIT_TIMEOUT_MS
+      while (true) {
+        await yieldToEventLoop()
+        const value = app.select(selector)
+        if (value) return value
+        assert.ok(Date.now() < deadlineMs, `Timed out waiting for ${selector}; captured errors: ${services.diagnostics.errors.map(error => error.stack)}`)
+        if (isTimeFrozen || network.activeRequestCount > 0 || !clock.fireNextTimer()) await sleep(1)
+      }
+    },
+
+    /** Resolves when the app waits only for a timer or an event. */
+    waitForIdle: () => app.waitForState(() => network.activeRequestCount === 0, { isTimeFrozen: true }),
+
+    async waitForSync () {
+      await app.waitForState(state => selectSync(state).syncState !== 'syncing')
+      return app.select(selectSync)
+    },
+
+    waitForWrites: () => app.waitForState(state => selectQueuedActions(state).length === 0),
+
+    waitForPrefetch: () => app.waitForState(state =>
+      selectUnqueuedRevision(state) === null && selectReadiness(state).pendingCount === 0 && network.activeRequestCount === 0
+    ),
+
+    async start () {
+      instance = createAppOnNetwork({ services, network })
+      await app.waitForState(state => selectAccountStatus(state) !== 'loading', { isTimeFrozen: true })
+    },
+
+    /** Stops the app as if it were killed, and fails if a saga reported an unexpected error. */
+    async stop () {
+      await instance.stop()
+      assert.deepEqual(services.diagnostics.errors, [])
+    },
+
+    async restart () {
+      await app.stop()
+      await app.start()
+    },
+
+    /** Resolves when the account is signed in, before its first sync has finished. */
+    async authorize ({ username = 'collector' } = {}) {
+      app.dispatch(accountActions.startSignIn())
+      const url = await backend.authorize({ startUrl: app.select(selectSignIn).startUrl, username })
+      app.dispatch(accountActions.completeSignIn({ url }))
+      await app.waitForState(state => selectSignIn(state).status !== 'exchanging' && selectAccountStatus(state) !== 'loading')
+    },
+
+    async signIn (options) {
+      await app.authorize(options)
+      assert.equal(app.select(selectAccountStatus), 'signedIn')
+      return app.waitForSync()
+    },
+
+    async signOut () {
+      app.dispatch(accountActions.signOut())
+      await app.waitForState(state => selectAccountStatus(state) === 'signedOut')
+    },
+
+    /** Runs "Sync now" and resolves with the result of selectSync. */
+    syncNow () {
+      app.dispatch(syncActions.requestSync())
+      return app.waitForSync()
+    },
+
+    setConnected (isConnected) {
+      network.isDown = !isConnected
+      services.connectivity.emit({ isConnected })
+    },
+
+    setForeground: isForeground => services.appState.emit({ isForeground }),
+
+    setDiskFull (isFull) {
+      sqlDriver.isFull = isFull
+      services.preferences.isFull = isFull
+    }
+  }
+
+  await app.start()
+  return app
+}
