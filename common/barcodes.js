@@ -1,7 +1,9 @@
 // Barcode validation and matching. The normalized form of a barcode is its 13-digit EAN.
 
 const SEPARATOR_PATTERN = /[\s\p{P}\p{S}\p{Cf}]/gu
-const ANNOTATION_PATTERN = /\(\D*\)|\b(?:upc(?:[-_ ]?[ae])?|ean(?:[-_]?13)?|jan|barcode|text|scanned|printed|string)\b/gi
+// A remark in parentheses, the name of a symbology, or the "T" that precedes the digits on Japanese sleeves.
+const ANNOTATION_PATTERN = /\([^()a-z]*[a-z][^()]*\)|\b(?:upc(?:[-_ ]?[ae])?|ean(?:[-_ ]?13\b|[-_]?8\b)?|jan|barcode|text|scanned|printed|string)(?![a-z])|^t(?= ?4 ?[59])/gi
+const SEPARATED_ADD_ON_PATTERN = /\D\d\d\D*$/
 const DIGITS_PATTERN = /^\d*$/
 const COMPLETE_LENGTHS = [8, 12, 13]
 const ADD_ON_LENGTH_BY_TOTAL_LENGTH = { 14: 2, 15: 2, 17: 5, 18: 5 }
@@ -36,6 +38,13 @@ function convertToEan13 (digits) {
   return (isUpcE ? expandUpcE(digits) : digits).padStart(13, '0')
 }
 
+// Returns null unless `digits` are a valid code followed by a 2-digit or 5-digit add-on.
+function removeAddOn (digits) {
+  const addOnLength = ADD_ON_LENGTH_BY_TOTAL_LENGTH[digits.length]
+  const mainDigits = addOnLength && digits.slice(0, -addOnLength)
+  return mainDigits && hasValidCheckDigit(mainDigits) ? mainDigits : null
+}
+
 /**
  * Validates a scanned or typed code. Returns `{ barcode }` in normalized form, or `{ errorCode, digitCount }`
  * where errorCode is 'invalidCharacters', 'invalidLength' or 'invalidCheckDigit'.
@@ -65,10 +74,9 @@ export function getStoredBarcodeKey (text) {
   if (!DIGITS_PATTERN.test(digits)) return null
   if (digits.length === 8) return convertToEan13(digits)
   if (digits.length >= 10 && digits.length <= 13) return digits
-  if (digits.length === 14 && digits[0] === '0' && hasValidCheckDigit(digits)) return digits.slice(1)
-  const addOnLength = ADD_ON_LENGTH_BY_TOTAL_LENGTH[digits.length]
-  const mainDigits = addOnLength && digits.slice(0, -addOnLength)
-  return mainDigits && hasValidCheckDigit(mainDigits) ? mainDigits : null
+  // 14 digits can be valid both as a zero-padded EAN and as a UPC with an add-on. The spacing decides.
+  const paddedEan = digits.length === 14 && digits[0] === '0' && hasValidCheckDigit(digits) ? digits.slice(1) : null
+  return SEPARATED_ADD_ON_PATTERN.test(text) ? removeAddOn(digits) ?? paddedEan : paddedEan ?? removeAddOn(digits)
 }
 
 /** Returns every stored key that denotes a normalized barcode. Sleeves often omit the first digit, the check digit or both. */

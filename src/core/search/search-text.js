@@ -5,13 +5,11 @@ import { convertToUpcA, getStoredBarcodeKey, removeBarcodeAnnotations } from '@s
 
 import { getCatalogueNumber, joinDistinct } from '#core/text/release-text.js'
 
-import { getSymbolWord, tokenizeText } from './tokenizer.js'
+import { getSymbolWord, joinSegments, tokenizeText } from './tokenizer.js'
 
 const AMPERSAND_PATTERN = /[&＆]| \+ /
 const NAMESAKE_SUFFIX_PATTERN = / \(\d+\)$/
 const LETTER_PATTERN = /\p{L}/u
-// Keeps the search text of a long runout linear in its length.
-const MAX_JOINED_SEGMENT_COUNT = 8
 
 function joinWords (words) {
   return words.length === 0 ? '' : ` ${words.join(' ')} `
@@ -19,7 +17,7 @@ function joinWords (words) {
 
 // ['ac', 'dc'] gives 'acdc dc': a query may start at any segment and omit the punctuation after it.
 function joinSegmentSuffixes (segments) {
-  return segments.length === 1 ? segments[0] : segments.map((segment, index) => segments.slice(index, index + MAX_JOINED_SEGMENT_COUNT).join('')).join(' ')
+  return segments.length === 1 ? segments[0] : segments.map((segment, index) => joinSegments(segments, index)).join(' ')
 }
 
 export function createNameSearchText (name) {

@@ -3,14 +3,15 @@
 import { createCharacterReplacer, foldText } from '#core/text/fold-text.js'
 
 // Thai, Lao, Tibetan, Myanmar, Hangul, Khmer, kana and Han.
-// eslint-disable-next-line no-misleading-character-class
 const UNSPACED_CHARACTER = /[\u0e00-\u109f\u1100-\u11ff\u1780-\u17ff\u3005-\u3007\u3041-\u309f\u30fc\u3400-\u9fff\u{20000}-\u{323af}]/u.source
 const UNSPACED_CHARACTER_PATTERN = new RegExp(UNSPACED_CHARACTER, 'u')
 const UNSPACED_RUN_PATTERN = new RegExp(`${UNSPACED_CHARACTER}+`, 'gu')
-const CONTRACTION_PATTERN = /['`](?=(?:[stdm]|ll|re|ve)\b)\b(?<=\w.)/g
-const STYLIZED_S_PATTERN = /\$(?:(?=[a-z])|(?<=[a-z].)(?!\d))/g
+const CONTRACTION_PATTERN = /\b['`](?=(?:[stdm]|ll|re|ve)\b)/g
+const STYLIZED_S_PATTERN = /\$(?=[a-z])|(?<=[a-z])\$/g
 const TOKEN_PATTERN = /\S+/g
 const SEGMENT_PATTERN = /[\p{L}\p{M}]+|\p{N}+/gu
+// Keeps the search text of a long runout linear in its length.
+const MAX_JOINED_SEGMENT_COUNT = 8
 
 // A Korean keyboard shows a consonant as the end of a syllable until the next vowel is typed. Reducing final consonants
 // and compound vowels to their keystrokes makes every intermediate state a prefix of the finished word.
@@ -35,6 +36,11 @@ export function tokenizeText (text) {
     .replace(UNSPACED_RUN_PATTERN, ' $& ')
     .match(TOKEN_PATTERN)
   return tokens ? tokens.map(splitToken).filter(Boolean) : []
+}
+
+/** Joins the segments from `startIndex` on into one word. */
+export function joinSegments (segments, startIndex) {
+  return segments.slice(startIndex, startIndex + MAX_JOINED_SEGMENT_COUNT).join('')
 }
 
 /** Returns the single word that represents text without tokens, such as the name "!!!". */

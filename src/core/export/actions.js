@@ -1,0 +1,5 @@
+// Export has no state of its own.
+
+import { createAction } from '@reduxjs/toolkit'
+
+export const exportActions = { exportList: createAction('export/exportList') }

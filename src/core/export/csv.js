@@ -1,0 +1,69 @@
+// CSV in the columns of Discogs' own collection export, followed by the price columns.
+
+import { lightFormat } from 'date-fns/lightFormat'
+import Papa from 'papaparse'
+
+import { getFieldValue } from '#core/collection/fields.js'
+import { selectCopyFields, selectFolders } from '#core/collection/selectors.js'
+import { LIST_TABLES } from '#core/lists/list-tables.js'
+import { selectPrices } from '#core/prices/selectors.js'
+import { splitIntoChunks } from '#core/runtime/arrays.js'
+import { formatFormats, formatVariant, joinDistinct } from '#core/text/release-text.js'
+
+const COLUMN_TITLES = [
+  'Catalog#', 'Artist', 'Title', 'Label', 'Format', 'Rating', 'Released', 'release_id', 'CollectionFolder', 'Date Added',
+  'Collection Media Condition', 'Collection Sleeve Condition', 'Collection Notes', 'Price', 'Price Basis', 'Currency', 'Price Date'
+]
+// Without it, Excel decodes the file in the system's legacy code page.
+const BYTE_ORDER_MARK = '\ufeff'
+const LINE_BREAK = '\r\n'
+// Papa's default pattern misses multi-line cells, leading spaces and the full-width operators that some locales evaluate.
+const FORMULA_PATTERN = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/
+const CHUNK_ROW_COUNT = 200
+
+function formatTime (isoTime) {
+  return lightFormat(new Date(isoTime), 'yyyy-MM-dd HH:mm:ss')
+}
+
+function getReleaseCells ({ id, title, artistCredit, year, labels, formats }) {
+  return {
+    'Catalog#': joinDistinct(labels.map(label => label.catno), ', '),
+    Artist: artistCredit,
+    Title: title,
+    Label: joinDistinct(labels.map(label => label.name), ', '),
+    Format: joinDistinct([formatFormats(formats), formatVariant(formats)], ', '),
+    Released: year || null,
+    release_id: id
+  }
+}
+
+function selectCopyCells (state, item) {
+  const { mediaCondition, sleeveCondition, notes } = selectCopyFields(state)
+  return {
+    Rating: item.rating || null,
+    CollectionFolder: selectFolders(state).find(folder => folder.id === item.folderId)?.name,
+    'Collection Media Condition': getFieldValue({ item, field: mediaCondition }),
+    'Collection Sleeve Condition': getFieldValue({ item, field: sleeveCondition }),
+    'Collection Notes': getFieldValue({ item, field: notes })
+  }
+}
+
+function selectRow (state, { listType, entry: { item, release } }) {
+  const price = selectPrices(state).get(release.id)
+  const value = LIST_TABLES[listType].selectValuation(state)(item, price)
+  return {
+    ...getReleaseCells(release),
+    'Date Added': formatTime(item.dateAdded),
+    ...(listType === 'collection' ? selectCopyCells(state, item) : { 'Collection Notes': item.notes }),
+    ...(value && { Price: value.amount.toFixed(2), 'Price Basis': value.basis, Currency: value.currency, 'Price Date': formatTime(price.fetchedAt) })
+  }
+}
+
+/** Yields the file in chunks, so that a caller can return to the event loop between them. Rows are in artist order. */
+export function * generateCsvChunks (state, listType) {
+  yield BYTE_ORDER_MARK + Papa.unparse([COLUMN_TITLES])
+  for (const entries of splitIntoChunks(LIST_TABLES[listType].selectEntries(state), CHUNK_ROW_COUNT)) {
+    const rows = entries.map(entry => selectRow(state, { listType, entry }))
+    yield LINE_BREAK + Papa.unparse(rows, { columns: COLUMN_TITLES, header: false, newline: LINE_BREAK, escapeFormulae: FORMULA_PATTERN })
+  }
+}

@@ -1,0 +1,25 @@
+// Array helpers for selectors over large lists.
+
+export function areArraysEqual (first, second) {
+  if (first.length !== second.length) return false
+  for (let index = 0; index < first.length; index++) {
+    if (first[index] !== second[index]) return false
+  }
+  return true
+}
+
+/** createSelector options that keep the previous array when a recomputation yields the same elements. */
+export const STABLE_ARRAY_OPTIONS = { memoizeOptions: { resultEqualityCheck: areArraysEqual } }
+
+export function addToGroup (groups, key, element) {
+  const group = groups.get(key)
+  if (group === undefined) groups.set(key, [element])
+  else if (group[group.length - 1] !== element) group.push(element)
+}
+
+/** Returns a Map from each distinct key to its ascending indexes in `keys`. */
+export function groupIndexes (keys) {
+  const groups = new Map()
+  for (let index = 0; index < keys.length; index++) addToGroup(groups, keys[index], index)
+  return groups
+}

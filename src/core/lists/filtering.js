@@ -1,0 +1,70 @@
+// Applies the query, folder and filters of a view. A selection is an array of entry indexes, or null for every entry.
+
+import { weakMapMemoize } from '@reduxjs/toolkit'
+import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
+
+import { searchRevision, selectReleaseIndex } from '#core/search/index-selectors.js'
+
+import { selectFacetGroups, sortFacetCounts } from './facets.js'
+import { LIST_TABLES } from './list-tables.js'
+
+const FILTER_FACETS = ['format', 'genre', 'style', 'decade', 'rarity', 'artist', 'label']
+
+const getEntryIndexes = weakMapMemoize((releaseIds, indexesByReleaseId) => {
+  const entryIndexes = []
+  for (let offset = 0; offset < releaseIds.length; offset++) {
+    const copyIndexes = indexesByReleaseId.get(releaseIds[offset])
+    if (copyIndexes === undefined) continue
+    for (let copyOffset = 0; copyOffset < copyIndexes.length; copyOffset++) entryIndexes.push(copyIndexes[copyOffset])
+  }
+  return entryIndexes
+})
+
+export function selectQuerySelection (state, { listType, query }) {
+  if (!query?.trim()) return null
+  return getEntryIndexes(searchRevision(selectReleaseIndex(state), query), LIST_TABLES[listType].selectIndexesByReleaseId(state))
+}
+
+/** Returns `{ facet, values, groups }` for the folder and each filter that restricts `view`. */
+export function selectActiveFilters (state, { listType, folderId = ALL_FOLDER_ID, filters = {} }) {
+  const folderIds = listType === 'collection' && folderId !== ALL_FOLDER_ID ? [folderId] : []
+  return [{ facet: 'folder', values: folderIds }, ...FILTER_FACETS.map(facet => ({ facet, values: filters[facet] ?? [] }))]
+    .filter(({ values }) => values.length > 0)
+    .map(({ facet, values }) => ({ facet, values, groups: selectFacetGroups(state, { listType, facet }) }))
+}
+
+function createMask ({ indexLists, entryCount }) {
+  const mask = new Uint8Array(entryCount)
+  for (const indexes of indexLists) {
+    for (let offset = 0; offset < indexes.length; offset++) mask[indexes[offset]] = 1
+  }
+  return mask
+}
+
+/** An entry passes a filter when it has any of its values. The result may repeat an index. */
+export function applyFilters ({ selection, activeFilters, entryCount }) {
+  return activeFilters.reduce((selectedIndexes, { values, groups }) => {
+    const indexLists = values.map(value => groups.get(value) ?? [])
+    if (selectedIndexes === null) return [].concat(...indexLists)
+    const mask = createMask({ indexLists, entryCount })
+    return selectedIndexes.filter(index => mask[index] === 1)
+  }, selection)
+}
+
+function countMasked (indexes, mask) {
+  let count = 0
+  for (let offset = 0; offset < indexes.length; offset++) count += mask[indexes[offset]]
+  return count
+}
+
+/** Counts the values of `facet` under every filter but its own. Selected values are listed even when their count is 0. */
+export function countFacetValues ({ facet, groups, selection, activeFilters, entryCount }) {
+  const selectedValues = activeFilters.find(filter => filter.facet === facet)?.values ?? []
+  const selectedIndexes = applyFilters({ selection, activeFilters: activeFilters.filter(filter => filter.facet !== facet), entryCount })
+  const mask = selectedIndexes && createMask({ indexLists: [selectedIndexes], entryCount })
+  const counts = [...new Set([...groups.keys(), ...selectedValues])].map(value => {
+    const indexes = groups.get(value) ?? []
+    return { value, count: mask ? countMasked(indexes, mask) : indexes.length }
+  })
+  return sortFacetCounts({ facet, counts: counts.filter(({ value, count }) => count > 0 || selectedValues.includes(value)) })
+}

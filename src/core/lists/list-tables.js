@@ -1,0 +1,83 @@
+// The collection and the wantlist as tables: entries in artist order, plus columns (arrays with one value per entry).
+// Only the rarity and amount columns depend on details and prices, so an arriving batch invalidates nothing else.
+
+import { createSelector } from '@reduxjs/toolkit'
+
+import { selectCurrency } from '#core/account/selectors.js'
+import { getFieldValue } from '#core/collection/fields.js'
+import { selectCollectionItems, selectCopyFields } from '#core/collection/selectors.js'
+import { getRarityBand } from '#core/insights/rarity.js'
+import { getCopyValue, getLowestValue } from '#core/insights/valuation.js'
+import { selectPrices } from '#core/prices/selectors.js'
+import { selectDetailStats, selectSummaries } from '#core/releases/selectors.js'
+import { selectWantItems } from '#core/wantlist/selectors.js'
+
+import { groupIndexes, STABLE_ARRAY_OPTIONS } from './arrays.js'
+import { sortEntriesByArtist } from './sorting.js'
+
+// An entry keeps its identity while its item and release do, so its row is not rendered again.
+const entriesByItem = new WeakMap()
+
+function createEntries (items, summaries) {
+  const entries = []
+  items.forEach((item, itemId) => {
+    const release = summaries.get(item.releaseId)
+    if (release === undefined) return
+    let entry = entriesByItem.get(item)
+    if (entry?.release !== release) {
+      entry = { key: String(itemId), item, release }
+      entriesByItem.set(item, entry)
+    }
+    entries.push(entry)
+  })
+  return sortEntriesByArtist(entries)
+}
+
+// Values only the entries whose price changed since the previous call.
+function createAmountsUpdater () {
+  const previousByEntries = new WeakMap()
+  return (entries, prices, getItemValue) => {
+    const previous = previousByEntries.get(entries)
+    const isReusable = previous?.getItemValue === getItemValue
+    const previousPrices = isReusable ? previous.prices : []
+    const amounts = isReusable ? previous.amounts.slice() : new Array(entries.length).fill(null)
+    for (let index = 0; index < entries.length; index++) {
+      if (prices[index] !== previousPrices[index]) amounts[index] = getItemValue(entries[index].item, prices[index])?.amount ?? null
+    }
+    previousByEntries.set(entries, { prices, amounts, getItemValue })
+    return amounts
+  }
+}
+
+/** `selectValuation` returns a function (item, price) → value in the account's currency, or null. */
+function createListTable ({ selectItems, selectValuation }) {
+  const selectEntries = createSelector([selectItems, selectSummaries], createEntries, STABLE_ARRAY_OPTIONS)
+  const selectReleaseIds = createSelector([selectEntries], entries => entries.map(entry => entry.item.releaseId))
+  const selectEntryPrices = createSelector([selectReleaseIds, selectPrices], (releaseIds, prices) => releaseIds.map(releaseId => prices.get(releaseId)))
+  return {
+    selectEntries,
+    selectEntryPrices,
+    selectValuation,
+    selectIndexesByReleaseId: createSelector([selectReleaseIds], groupIndexes),
+    selectAmounts: createSelector([selectEntries, selectEntryPrices, selectValuation], createAmountsUpdater(), STABLE_ARRAY_OPTIONS),
+    selectRarityBands: createSelector(
+      [selectReleaseIds, selectDetailStats],
+      (releaseIds, detailStats) => releaseIds.map(releaseId => getRarityBand(detailStats.get(releaseId)?.have)),
+      STABLE_ARRAY_OPTIONS
+    )
+  }
+}
+
+export const LIST_TABLES = {
+  collection: createListTable({
+    selectItems: selectCollectionItems,
+    selectValuation: createSelector(
+      [selectCurrency, state => selectCopyFields(state).mediaCondition],
+      (currency, field) => (item, price) => getCopyValue({ price, mediaCondition: getFieldValue({ item, field }), currency })
+    )
+  }),
+  wantlist: createListTable({
+    selectItems: selectWantItems,
+    selectValuation: createSelector([selectCurrency], currency => (item, price) => getLowestValue({ price, currency }))
+  })
+}

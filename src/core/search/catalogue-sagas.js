@@ -1,0 +1,66 @@
+// Requests the page that the catalogue search is waiting for. At most one request is in flight, and no page is requested twice.
+
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { MAX_QUERY_LENGTH } from '@sleevecase/common/limits.js'
+import { call, cancel, fork, getContext, put, race, select } from 'redux-saga/effects'
+
+import { api } from '#core/api/api.js'
+import { sendRequest } from '#core/api/request.js'
+import { releaseActions } from '#core/releases/slice.js'
+import { sleep, waitForState } from '#core/runtime/effects.js'
+import { reportError } from '#core/runtime/supervision.js'
+
+import { createResponseCache } from './response-cache.js'
+import { selectCatalogueSearch } from './selectors.js'
+import { searchActions } from './slice.js'
+
+const DEBOUNCE_MS = 500
+
+/** Identifies the page that the search is waiting for, or returns null. Case does not affect the catalogue's results. */
+function selectPageKey (state) {
+  const { normalizedQuery, status, loadedPageCount } = selectCatalogueSearch(state)
+  return status === 'loading' || status === 'loadingMore' ? `${loadedPageCount + 1} ${normalizedQuery.toLowerCase()}` : null
+}
+
+function * showPage (response) {
+  yield put(releaseActions.receiveCatalogueSummaries(response.items))
+  yield put(searchActions.receivePage(response))
+}
+
+function * requestPage ({ query, page, pageKey, responseCache }) {
+  try {
+    const response = yield call(sendRequest, api.searchCatalogue({ query, page }))
+    responseCache.set(pageKey, response)
+    if ((yield select(selectPageKey)) === pageKey) yield call(showPage, response)
+  } catch (error) {
+    const errorCode = yield call(reportError, error)
+    if ((yield select(selectPageKey)) === pageKey) yield put(searchActions.failSearch({ errorCode }))
+  }
+}
+
+// An outdated request continues during the next debounce, so correcting a typo in that time reuses its response.
+export function * watchCatalogueSearch () {
+  const responseCache = createResponseCache({ clock: yield getContext('clock') })
+  let request = null
+  while (true) {
+    const pageKey = yield select(selectPageKey)
+    const { normalizedQuery: query, loadedPageCount } = yield select(selectCatalogueSearch)
+    const pageKeyChange = call(waitForState, state => selectPageKey(state) !== pageKey)
+    const cachedResponse = pageKey && responseCache.get(pageKey)
+    if (pageKey === null) {
+      if (request) yield cancel(request.task)
+      yield pageKeyChange
+    } else if (cachedResponse) {
+      yield call(showPage, cachedResponse)
+    } else if (query.length > MAX_QUERY_LENGTH) {
+      yield put(searchActions.failSearch({ errorCode: ERROR_CODES.limitExceeded }))
+    } else if (request?.pageKey === pageKey && request.task.isRunning()) {
+      yield pageKeyChange
+    } else {
+      if (loadedPageCount === 0) yield race([call(sleep, DEBOUNCE_MS), pageKeyChange])
+      if ((yield select(selectPageKey)) !== pageKey) continue
+      if (request) yield cancel(request.task)
+      request = { pageKey, task: yield fork(requestPage, { query, page: loadedPageCount + 1, pageKey, responseCache }) }
+    }
+  }
+}

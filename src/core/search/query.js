@@ -1,0 +1,47 @@
+// Parses a query into needles: substrings that search text contains when one of its words matches.
+
+import { getBarcodeLookupKeys, parseBarcode } from '@sleevecase/common/barcodes.js'
+import { MAX_QUERY_LENGTH } from '@sleevecase/common/limits.js'
+
+import { getSymbolWord, joinSegments, tokenizeText } from './tokenizer.js'
+
+const DIGIT_PATTERN = /\d/
+
+// A leading one-character segment must be a whole word. Otherwise "u2" would match any release with a u-word and a 2-word.
+function createSegmentNeedle (segment, index, segments) {
+  return segment.length === 1 && index < segments.length - 1 ? ` ${segment} ` : ` ${segment}`
+}
+
+// A token of several segments matches with them joined ("shvl804") or as separate words ("shvl 804").
+function createTerm (segments) {
+  return {
+    firstNeedle: ` ${segments[0]}`,
+    joinedNeedle: ` ${joinSegments(segments, 0)}`,
+    segmentNeedles: segments.length > 1 ? segments.map(createSegmentNeedle) : null
+  }
+}
+
+// A sleeve can print a code with other spaces or digits than the catalogue lists.
+function getCodeSpellings (tokens) {
+  const code = tokens.flat().join('')
+  if (!DIGIT_PATTERN.test(code)) return []
+  const { barcode } = parseBarcode(code)
+  const barcodeWords = barcode ? getBarcodeLookupKeys(barcode).map(key => `${key} `) : []
+  return tokens.length > 1 ? [code, ...barcodeWords] : barcodeWords
+}
+
+/** Returns alternative clauses, each an array of terms that must all match. A blank query has no clause. */
+export function parseQuery (query) {
+  const text = query.slice(0, MAX_QUERY_LENGTH)
+  const tokens = tokenizeText(text)
+  const alternativeWords = tokens.length > 0 ? getCodeSpellings(tokens) : [getSymbolWord(text)].filter(Boolean)
+  return [tokens.map(createTerm), ...alternativeWords.map(word => [createTerm([word])])].filter(terms => terms.length > 0)
+}
+
+export function matchesTerm (searchText, term) {
+  return searchText.includes(term.joinedNeedle) || (term.segmentNeedles !== null && includesAll(searchText, term.segmentNeedles))
+}
+
+function includesAll (searchText, needles) {
+  return needles.every(needle => searchText.includes(needle))
+}
