@@ -1,0 +1,91 @@
+// Runs every step of the iOS and Android release builds that needs no platform SDK. Output goes to a temporary directory.
+
+import assert from 'node:assert/strict'
+import { execFile } from 'node:child_process'
+import { existsSync } from 'node:fs'
+import { mkdtemp, readFile, readdir, rm, stat } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import path from 'node:path'
+import { promisify } from 'node:util'
+import { ANDROID_ONLY_PACKAGE, findSourceViolations } from './check-native-sources.js'
+
+const PROJECT_ROOT = path.resolve(import.meta.dirname, '..')
+const BACKEND_URL = 'https://backend.example'
+const HERMESC_PATH_BY_HOST = { darwin: 'osx-bin/hermesc', linux: 'linux64-bin/hermesc', win32: 'win64-bin/hermesc.exe' }
+
+const resolveModulePath = (...segments) => path.join(PROJECT_ROOT, 'node_modules', ...segments)
+const readJson = async filePath => JSON.parse(await readFile(filePath, 'utf8'))
+
+async function runCommand (executablePath, commandArguments) {
+  const { stdout } = await promisify(execFile)(executablePath, commandArguments, {
+    cwd: PROJECT_ROOT,
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_BACKEND_URL: BACKEND_URL },
+    maxBuffer: Infinity
+  })
+  return stdout
+}
+
+const runNodeScript = (modulePath, scriptArguments) => runCommand(process.execPath, [resolveModulePath(modulePath), ...scriptArguments])
+const runAutolinking = async commandArguments => JSON.parse(await runNodeScript('expo/bin/autolinking', [...commandArguments, '--json']))
+
+async function checkBundle ({ platform, bundlePath }) {
+  await runNodeScript('expo/bin/cli', [
+    'export:embed', '--platform', platform, '--dev', 'false', '--minify', 'false', '--entry-file', 'index.js',
+    '--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`
+  ])
+  const { sources } = await readJson(`${bundlePath}.map`)
+  assert.deepEqual(findSourceViolations({ platform, sources, projectRoot: PROJECT_ROOT }), [])
+  assert.ok((await readFile(bundlePath, 'utf8')).includes(BACKEND_URL), 'The bundle does not contain EXPO_PUBLIC_BACKEND_URL')
+  return `${sources.length} modules, all from index.js, src, common, assets or node_modules`
+}
+
+async function checkBytecode ({ bundlePath }) {
+  if (process.platform === 'linux' && process.arch !== 'x64') return `SKIPPED, hermes-compiler has no binary for linux-${process.arch}`
+  const compilerPath = resolveModulePath('hermes-compiler/hermesc', HERMESC_PATH_BY_HOST[process.platform])
+  await runCommand(compilerPath, ['-O', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath])
+  const { size } = await stat(`${bundlePath}.hbc`)
+  return `${(size / 1e6).toFixed(1)} MB`
+}
+
+async function checkAutolinking ({ platform, nativePackageNames }) {
+  const { dependencies } = await runAutolinking(['react-native-config', '--platform', platform])
+  const { modules } = await runAutolinking(['resolve', '--platform', platform === 'ios' ? 'apple' : platform])
+  const { duplicates } = await runAutolinking(['verify', '--platform', platform])
+  const linkedNames = new Set([...Object.keys(dependencies), ...modules.map(({ packageName }) => packageName)])
+  assert.deepEqual({ unlinkedNames: nativePackageNames.filter(name => !linkedNames.has(name)), duplicates }, { unlinkedNames: [], duplicates: [] })
+  assert.equal(linkedNames.has(ANDROID_ONLY_PACKAGE), platform === 'android', `${ANDROID_ONLY_PACKAGE} must be linked on Android only`)
+  return `${linkedNames.size} packages`
+}
+
+async function checkCodegen ({ platform, nativePackageNames, codegenDirectory }) {
+  await runNodeScript('react-native/scripts/generate-codegen-artifacts.js', ['-p', PROJECT_ROOT, '-t', platform, '-o', codegenDirectory])
+  const generatedPaths = await readdir(codegenDirectory, { recursive: true })
+  const packages = await Promise.all(nativePackageNames.map(name => readJson(resolveModulePath(name, 'package.json'))))
+  const specNames = packages.flatMap(({ codegenConfig }) => codegenConfig?.name ?? [])
+  const missingSpecNames = specNames.filter(name => !generatedPaths.some(generatedPath => generatedPath.includes(name)))
+  assert.deepEqual({ missingSpecNames }, { missingSpecNames: [] })
+  return `${specNames.length} specs`
+}
+
+async function listNativePackageNames (platform) {
+  const { dependencies } = await readJson(path.join(PROJECT_ROOT, 'package.json'))
+  const hasNativeCode = name => ['build.gradle', 'build.gradle.kts'].some(fileName => existsSync(resolveModulePath(name, 'android', fileName)))
+  return Object.keys(dependencies).filter(name => hasNativeCode(name) && (platform === 'android' || name !== ANDROID_ONLY_PACKAGE))
+}
+
+const CHECKS = { autolinking: checkAutolinking, codegen: checkCodegen, bundle: checkBundle, bytecode: checkBytecode }
+
+const outputDirectory = await mkdtemp(path.join(tmpdir(), 'sleevecase-native-'))
+try {
+  for (const platform of ['ios', 'android']) {
+    const context = {
+      platform,
+      nativePackageNames: await listNativePackageNames(platform),
+      bundlePath: path.join(outputDirectory, `${platform}.bundle`),
+      codegenDirectory: path.join(outputDirectory, `${platform}-codegen`)
+    }
+    for (const [name, runCheck] of Object.entries(CHECKS)) console.log(`${platform} ${name}: ${await runCheck(context)}`)
+  }
+} finally {
+  await rm(outputDirectory, { recursive: true })
+}
