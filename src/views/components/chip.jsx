@@ -1,0 +1,35 @@
+// A compact control. Its touch target is taller than its visible frame.
+
+import { StyleSheet, View } from 'react-native'
+
+import { spacing } from '#styles/metrics.js'
+import { useTheme } from '#views/hooks/use-theme.js'
+
+import { Icon } from './icon.jsx'
+import { Text } from './text.jsx'
+import { Touchable } from './touchable.jsx'
+
+export function Chip ({ label, suffix, icon, isActive = false, ...touchableProps }) {
+  const theme = useTheme()
+  const color = isActive ? 'surface' : 'textSecondary'
+  return (
+    <Touchable style={styles.target} {...touchableProps}>
+      <View style={[styles.frame, isActive ? { backgroundColor: theme.selection, borderColor: theme.selection } : { borderColor: theme.border }]}>
+        {Boolean(label) && <Text variant='secondary' color={color} style={styles.label}>{label}</Text>}
+        {Boolean(suffix) && <Text variant='captionBold' color={color}>{suffix}</Text>}
+        {icon && <Icon name={icon} color={color} size={label ? 14 : 18} />}
+      </View>
+    </Touchable>
+  )
+}
+
+export function ChipGroup ({ children }) {
+  return <View style={styles.group}>{children}</View>
+}
+
+const styles = StyleSheet.create({
+  target: { justifyContent: 'center', flexShrink: 1, paddingVertical: spacing.xs },
+  frame: { minHeight: 34, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderWidth: 1 },
+  label: { flexShrink: 1 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm }
+})

@@ -1,0 +1,36 @@
+// A square cover, rendered from the image cache's file. Being mounted gives its download the highest priority.
+
+import { Image } from 'expo-image'
+import { memo, useCallback, useSyncExternalStore } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { spacing } from '#styles/metrics.js'
+import { useServices } from '#views/hooks/use-services.js'
+import { useTheme } from '#views/hooks/use-theme.js'
+
+import { Disc } from './disc.jsx'
+import { Text } from './text.jsx'
+
+/** `placeholderTitle` is shown under the disc when there is no image; small covers omit it. */
+export const Cover = memo(function Cover ({ url, placeholderTitle, size = '100%', contentFit = 'cover' }) {
+  const theme = useTheme()
+  const { imageCache } = useServices()
+  const subscribe = useCallback(listener => imageCache.subscribe(url, listener), [imageCache, url])
+  const { status, uri } = useSyncExternalStore(subscribe, () => imageCache.getImageState(url))
+  const isReady = status === 'ready'
+
+  return (
+    <View aria-hidden style={[styles.cover, { width: size, backgroundColor: theme.surfaceSecondary }]}>
+      {isReady && <Image source={{ uri }} recyclingKey={url} cachePolicy='memory' contentFit={contentFit} accessibilityLabel='' style={StyleSheet.absoluteFill} />}
+      {!isReady && <Disc size='56%' />}
+      {!isReady && Boolean(placeholderTitle) && (
+        <Text variant='caption' color='textTertiary' numberOfLines={2} allowFontScaling={false} style={styles.title}>{placeholderTitle}</Text>
+      )}
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  cover: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  title: { marginTop: spacing.sm, paddingHorizontal: spacing.sm, textAlign: 'center' }
+})

@@ -1,0 +1,36 @@
+// The credit that Discogs requires beside its data, linked to the matching page of its website.
+
+import { Linking, StyleSheet } from 'react-native'
+import { useSelector } from 'react-redux'
+import { createSearchParams } from 'react-router-native'
+
+import { selectProfile } from '#core/account/selectors.js'
+import { spacing } from '#styles/metrics.js'
+import { DATA_CREDIT } from '#views/text/labels.js'
+
+import { Text } from './text.jsx'
+import { Touchable } from './touchable.jsx'
+
+const CATALOGUE_SITE_URL = 'https://www.discogs.com'
+
+const PATH_BUILDERS = {
+  collection: ({ username }) => `/user/${encodeURIComponent(username)}/collection`,
+  wantlist: ({ username }) => `/wantlist?${createSearchParams({ user: username })}`,
+  release: ({ releaseId }) => `/release/${releaseId}`,
+  search: ({ query }) => `/search/?${createSearchParams({ type: 'release', q: query })}`
+}
+
+export function DataCredit ({ pageType, releaseId, query }) {
+  const username = useSelector(state => selectProfile(state)?.username)
+  const openPage = () => Linking.openURL(CATALOGUE_SITE_URL + PATH_BUILDERS[pageType]({ username, releaseId, query }))
+  return (
+    <Touchable role='link' style={styles.link} onPress={openPage}>
+      <Text variant='caption' color='textTertiary' style={styles.label}>{DATA_CREDIT}</Text>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'center', justifyContent: 'center', paddingHorizontal: spacing.md },
+  label: { textAlign: 'center', textDecorationLine: 'underline' }
+})

@@ -1,0 +1,23 @@
+// The control that unfolds and folds further content.
+
+import { StyleSheet } from 'react-native'
+
+import { spacing } from '#styles/metrics.js'
+
+import { Icon } from './icon.jsx'
+import { Text } from './text.jsx'
+import { Touchable } from './touchable.jsx'
+
+export function DisclosureButton ({ label, isExpanded, onChange }) {
+  return (
+    <Touchable aria-expanded={isExpanded} style={styles.row} onPress={() => onChange(!isExpanded)}>
+      <Text variant='secondary' color='accent' style={styles.label}>{label}</Text>
+      <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} color='accent' size={16} />
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flexShrink: 1 }
+})

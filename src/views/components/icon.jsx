@@ -1,0 +1,39 @@
+// Hairline icons on a 20 px grid. They are decorative: the enclosing control carries the accessible name.
+
+import Svg, { Path } from 'react-native-svg'
+
+import { useTheme } from '#views/hooks/use-theme.js'
+
+const OUTLINE_PATHS = {
+  arrowDown: 'M10 4v12M5.5 11.5 10 16l4.5-4.5',
+  arrowUp: 'M10 16V4M5.5 8.5 10 4l4.5 4.5',
+  back: 'M17 10H3.5M9 4.5 3.5 10 9 15.5',
+  bookmark: 'M5 2.5h10v15l-5-4-5 4z',
+  chart: 'M4 17.5v-7M10 17.5v-15M16 17.5v-10',
+  check: 'm3.5 10.5 4.5 4.5 8.5-10',
+  chevronDown: 'm5 7.5 5 5 5-5',
+  chevronRight: 'm7.5 5 5 5-5 5',
+  chevronUp: 'm5 12.5 5-5 5 5',
+  close: 'm4 4 12 12M16 4 4 16',
+  grid: 'M2.5 2.5h6v6h-6zM11.5 2.5h6v6h-6zM2.5 11.5h6v6h-6zM11.5 11.5h6v6h-6z',
+  list: 'M2.5 4.5h15M2.5 10h15M2.5 15.5h15',
+  minus: 'M3.5 10h13',
+  plus: 'M10 3.5v13M3.5 10h13',
+  scan: 'M1.5 6V3h3.5M15 3h3.5v3M18.5 14v3H15M5 17H1.5v-3M5.5 6.5v7M8.5 6.5v7M11.5 6.5v7M14.5 6.5v7',
+  search: 'M8.5 2.5a6 6 0 1 0 0 12 6 6 0 0 0 0-12zM13 13l5 5',
+  settings: 'M2 6h8.5M14.5 6H18M10.5 4h4v4h-4zM2 14h3.5M9.5 14H18M5.5 12h4v4h-4z',
+  shuffle: 'M2 5.5h3.5l7 9H17M2 14.5h3.5l7-9H17M15 3l2.5 2.5L15 8M15 12l2.5 2.5L15 17',
+  star: 'm10 2 2.4 5.3 5.6.6-4.2 3.9L15 17.5l-5-2.9-5 2.9 1.2-5.7L2 7.9l5.6-.6z',
+  torch: 'M11.5 2 4.5 11.5h5l-1 6.5 7-9.5h-5z'
+}
+
+const FILLED_PATHS = { bookmarkFilled: OUTLINE_PATHS.bookmark, starFilled: OUTLINE_PATHS.star, torchFilled: OUTLINE_PATHS.torch }
+
+export function Icon ({ name, color = 'text', size = 20 }) {
+  const strokeColor = useTheme()[color]
+  return (
+    <Svg width={size} height={size} viewBox='0 0 20 20' aria-hidden style={{ flexShrink: 0 }}>
+      <Path d={OUTLINE_PATHS[name] ?? FILLED_PATHS[name]} stroke={strokeColor} strokeWidth={1.4} fill={name in FILLED_PATHS ? strokeColor : 'none'} />
+    </Svg>
+  )
+}

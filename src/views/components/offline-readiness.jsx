@@ -1,0 +1,47 @@
+// How much of the collection and wantlist is saved for offline use, and what the rest is waiting for.
+
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectCoverProgress } from '#core/images/selectors.js'
+import { selectReadiness } from '#core/prefetch/selectors.js'
+import { spacing } from '#styles/metrics.js'
+import { formatRemainingTime } from '#views/text/counts.js'
+
+import { ProgressRow } from './progress-bar.jsx'
+import { FieldRow, Note } from './section.jsx'
+import { StatusPanel } from './status-panel.jsx'
+import { Text } from './text.jsx'
+
+export const BACKGROUND_SAVING_NOTE = 'Details and prices keep being fetched while the app is closed. Covers download only while it is open.'
+
+const COVER_PAUSE_MESSAGES = {
+  offline: 'Covers continue when you are back online.',
+  metered: 'Covers continue on Wi-Fi. The ones you look at load now.',
+  cacheFull: 'The 1 GB for covers is used. The rest load when you look at them.'
+}
+
+export function OfflineReadiness () {
+  const { releaseCount, detailCount, priceCount, pendingCount, estimatedRemainingSeconds } = useSelector(selectReadiness)
+  const covers = useSelector(selectCoverProgress)
+  const hasAllCovers = covers.savedCount >= covers.totalCount
+  const isComplete = detailCount >= releaseCount && priceCount >= releaseCount && hasAllCovers
+
+  return (
+    <View style={styles.container}>
+      <StatusPanel>
+        <Text role='heading' aria-level={2} variant='label'>{isComplete ? 'Ready for offline use' : 'Saved for offline use'}</Text>
+        <ProgressRow label='Details' count={detailCount} totalCount={releaseCount} />
+        <ProgressRow label='Prices' count={priceCount} totalCount={releaseCount} />
+        <ProgressRow label='Covers' count={covers.savedCount} totalCount={covers.totalCount} />
+        {pendingCount > 0 && estimatedRemainingSeconds !== null && <FieldRow label='Time left' value={formatRemainingTime(estimatedRemainingSeconds)} />}
+        {!hasAllCovers && covers.pauseReason && <Note>{COVER_PAUSE_MESSAGES[covers.pauseReason]}</Note>}
+      </StatusPanel>
+      {!isComplete && <Note>{BACKGROUND_SAVING_NOTE}</Note>}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm }
+})

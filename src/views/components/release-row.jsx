@@ -1,0 +1,56 @@
+// One release in a list. Format, variant, label and catalogue number tell pressings apart, so they wrap and are never cut.
+
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { formatFormats, formatLabels, formatVariant } from '#core/text/release-text.js'
+import { spacing } from '#styles/metrics.js'
+import { useTheme } from '#views/hooks/use-theme.js'
+import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
+import { joinParts } from '#views/text/labels.js'
+
+import { Cover } from './cover.jsx'
+import { Text } from './text.jsx'
+import { Touchable } from './touchable.jsx'
+
+export const ROW_COVER_SIZE = 64
+// Below this width, divided by the font scale, `price` moves under the text and `actions` stack vertically.
+const MIN_WIDE_ROW_WIDTH = 360
+const MIN_SIDE_BY_SIDE_ACTIONS_WIDTH = 500
+
+/** `price` and `children` are part of the row's touch target; `actions` are controls beside it. */
+export function ReleaseRow ({ release, coverUrl = release.coverUrl, price, actions, children }) {
+  const theme = useTheme()
+  const { openRelease } = useAppNavigation()
+  const { width, fontScale } = useWindowDimensions()
+  const isWide = width / fontScale >= MIN_WIDE_ROW_WIDTH
+  const variant = formatVariant(release.formats)
+  const labels = formatLabels(release.labels)
+
+  return (
+    <View style={[styles.row, { backgroundColor: theme.surface, borderColor: theme.divider }]}>
+      <Touchable testID='release' style={styles.target} onPress={() => openRelease(release.id)}>
+        <Cover url={coverUrl} size={ROW_COVER_SIZE} />
+        <View style={styles.lines}>
+          <Text variant='bodyBold' numberOfLines={3}>{release.title}</Text>
+          <Text variant='secondary' color='textSecondary' numberOfLines={2}>{release.artistCredit}</Text>
+          <Text variant='caption' color='textTertiary'>{joinParts([release.year, formatFormats(release.formats), release.country])}</Text>
+          {variant !== '' && <Text variant='captionBold' color='textSecondary'>{variant}</Text>}
+          {labels !== '' && <Text variant='caption' color='textTertiary'>{labels}</Text>}
+          {!isWide && price}
+          {children}
+        </View>
+        {isWide && price && <View style={styles.price}>{price}</View>}
+      </Touchable>
+      {actions && <View style={[styles.actions, width >= MIN_SIDE_BY_SIDE_ACTIONS_WIDTH && styles.sideBySideActions]}>{actions}</View>}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, paddingHorizontal: spacing.md, borderBottomWidth: 1 },
+  target: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingVertical: 10 },
+  lines: { flex: 1, gap: 1 },
+  price: { alignItems: 'flex-end' },
+  actions: { gap: spacing.xs, paddingVertical: 10 },
+  sideBySideActions: { flexDirection: 'row', gap: spacing.sm }
+})

@@ -1,0 +1,19 @@
+// Resolves the folder and the field values of collection items for display.
+
+import { useSelector } from 'react-redux'
+
+import { getFieldValue } from '#core/collection/fields.js'
+import { selectCopyFields, selectFolders } from '#core/collection/selectors.js'
+import { getFolderName } from '#views/text/labels.js'
+
+export function useCopyDetails (copies) {
+  const folders = useSelector(selectFolders)
+  const copyFields = useSelector(selectCopyFields)
+  return copies.map(item => ({
+    ...item,
+    folderName: getFolderName({ folders, folderId: item.folderId }),
+    mediaCondition: getFieldValue({ item, field: copyFields.mediaCondition }),
+    sleeveCondition: getFieldValue({ item, field: copyFields.sleeveCondition }),
+    notes: getFieldValue({ item, field: copyFields.notes })
+  }))
+}

@@ -1,0 +1,37 @@
+// The add and remove actions of one release, as `{ label, icon, onPress }` objects for any kind of button.
+
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectCanWrite } from '#core/connection/selectors.js'
+import { selectIsWritePending } from '#core/writes/selectors.js'
+import { writeActions } from '#core/writes/slice.js'
+import { AddCopySheet } from '#views/sheets/add-copy-sheet.jsx'
+import { RemoveCopySheet } from '#views/sheets/remove-copy-sheet.jsx'
+import { useSheet } from '#views/sheets/use-sheet.js'
+
+import { useOwnership } from './use-ownership.js'
+
+export function useReleaseActions (release) {
+  const releaseId = release.id
+  const dispatch = useDispatch()
+  const { openSheet } = useSheet()
+  const { copies, wantItem } = useOwnership(release)
+  const isDisabled = useSelector(state => !selectCanWrite(state) || selectIsWritePending(state, releaseId))
+
+  return {
+    isDisabled,
+    addCopy: {
+      label: 'Add to collection',
+      icon: 'plus',
+      onPress: () => openSheet(<AddCopySheet release={release} ownedCount={copies.length} />)
+    },
+    removeCopy: copies.length > 0 && {
+      label: 'Remove from collection',
+      icon: 'minus',
+      onPress: () => openSheet(<RemoveCopySheet release={release} copies={copies} />)
+    },
+    toggleWant: wantItem
+      ? { label: 'Remove from wantlist', icon: 'bookmarkFilled', onPress: () => dispatch(writeActions.removeWant({ releaseId })) }
+      : { label: 'Add to wantlist', icon: 'bookmark', onPress: () => dispatch(writeActions.addWant({ releaseId })) }
+  }
+}

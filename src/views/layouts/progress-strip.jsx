@@ -1,0 +1,74 @@
+// One line above the tab bar that reports the running or failed background work.
+
+import { StyleSheet } from 'react-native'
+import { shallowEqual, useDispatch, useSelector } from 'react-redux'
+
+import { selectCoverProgress } from '#core/images/selectors.js'
+import { selectReadiness } from '#core/prefetch/selectors.js'
+import { selectSync, selectSyncProgress } from '#core/sync/selectors.js'
+import { syncActions } from '#core/sync/slice.js'
+import { spacing } from '#styles/metrics.js'
+import { OfflineReadiness } from '#views/components/offline-readiness.jsx'
+import { StatusPanel } from '#views/components/status-panel.jsx'
+import { Text } from '#views/components/text.jsx'
+import { Touchable } from '#views/components/touchable.jsx'
+import { Sheet } from '#views/sheets/sheet.jsx'
+import { useSheet } from '#views/sheets/use-sheet.js'
+import { formatCount, formatRemainingTime } from '#views/text/counts.js'
+
+import { selectConnectionProblem } from './connection-banner.jsx'
+
+function formatRatio (count, totalCount) {
+  return `${formatCount(count)}/${formatCount(totalCount)}`
+}
+
+function describePrefetch ({ releaseCount, detailCount, priceCount }) {
+  if (detailCount < releaseCount) return `Saving details ${formatRatio(detailCount, releaseCount)}`
+  return priceCount < releaseCount ? `Saving prices ${formatRatio(priceCount, releaseCount)}` : 'Updating prices'
+}
+
+function selectActivity (state) {
+  const { syncState, pausedUntilMs } = selectSync(state)
+  if (syncState === 'syncing') {
+    const { loadedCount, totalCount } = selectSyncProgress(state).collection
+    return pausedUntilMs
+      ? { title: 'Sync paused', detail: 'resumes by itself' }
+      : { title: 'Syncing with Discogs', detail: totalCount ? formatRatio(loadedCount, totalCount) : '' }
+  }
+  if (selectConnectionProblem(state)) return null
+  if (syncState === 'error') return { title: 'Sync didn’t finish', detail: 'Retry', isFailure: true }
+
+  const readiness = selectReadiness(state)
+  if (readiness.pendingCount > 0) {
+    const seconds = readiness.estimatedRemainingSeconds
+    return { title: describePrefetch(readiness), detail: seconds === null ? '' : formatRemainingTime(seconds) }
+  }
+  const covers = selectCoverProgress(state)
+  return covers.isDownloading ? { title: `Saving covers ${formatRatio(covers.savedCount, covers.totalCount)}`, detail: 'keep app open' } : null
+}
+
+export function ProgressStrip () {
+  const dispatch = useDispatch()
+  const { openSheet } = useSheet()
+  const activity = useSelector(selectActivity, shallowEqual)
+  if (!activity) return null
+
+  function handlePress () {
+    if (activity.isFailure) dispatch(syncActions.requestSync())
+    else openSheet(<Sheet title='Saving to this phone'><OfflineReadiness /></Sheet>)
+  }
+  return (
+    <StatusPanel style={styles.strip}>
+      <Touchable style={styles.target} onPress={handlePress}>
+        <Text variant='caption' style={styles.title}>{activity.title}</Text>
+        <Text variant={activity.isFailure ? 'button' : 'caption'}>{activity.detail}</Text>
+      </Touchable>
+    </StatusPanel>
+  )
+}
+
+const styles = StyleSheet.create({
+  strip: { padding: 0, borderWidth: 0, borderTopWidth: 1 },
+  target: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.sm, paddingHorizontal: spacing.md },
+  title: { flexShrink: 1 }
+})

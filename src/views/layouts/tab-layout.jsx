@@ -1,0 +1,46 @@
+// The frame around the tabs: the connection banner above, the progress strip and the tab bar below.
+
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { spacing } from '#styles/metrics.js'
+import { COMPACT_MAX_FONT_SCALE } from '#styles/typography.js'
+import { Icon } from '#views/components/icon.jsx'
+import { Text } from '#views/components/text.jsx'
+import { Touchable } from '#views/components/touchable.jsx'
+import { useTheme } from '#views/hooks/use-theme.js'
+import { TABS } from '#views/navigation/paths.js'
+
+import { ConnectionBanner } from './connection-banner.jsx'
+import { ProgressStrip } from './progress-strip.jsx'
+import { Screen } from './screen.jsx'
+
+export function TabLayout ({ activeTabPath, onSelectTab, children }) {
+  const theme = useTheme()
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.sm)
+  return (
+    <Screen>
+      <ConnectionBanner />
+      <View style={styles.content}>{children}</View>
+      <ProgressStrip />
+      <View role='tablist' style={[styles.tabBar, { backgroundColor: theme.surfaceSecondary, borderColor: theme.border }]}>
+        {TABS.map(({ path, label, icon }) => {
+          const isActive = path === activeTabPath
+          const color = isActive ? 'accent' : 'textSecondary'
+          return (
+            <Touchable key={path} role='tab' aria-selected={isActive} style={[styles.tab, { paddingBottom }, isActive && { backgroundColor: theme.surface }]} onPress={() => onSelectTab(path)}>
+              <Icon name={icon} color={color} />
+              <Text variant={isActive ? 'captionBold' : 'caption'} color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>{label}</Text>
+            </Touchable>
+          )
+        })}
+      </View>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  tabBar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: 10 }
+})

@@ -1,0 +1,25 @@
+// Formats ISO 8601 timestamps for users, in the phone's time zone.
+
+import { format } from 'date-fns/format'
+import { formatDistanceToNow } from 'date-fns/formatDistanceToNow'
+import { isThisYear } from 'date-fns/isThisYear'
+import { isToday } from 'date-fns/isToday'
+import { parseISO } from 'date-fns/parseISO'
+
+export function formatDate (timestamp) {
+  return format(parseISO(timestamp), 'd MMM yyyy')
+}
+
+export function formatDateTime (timestamp) {
+  return format(parseISO(timestamp), 'd MMM yyyy, HH:mm')
+}
+
+/** Returns the shortest unambiguous form: a time today, a day this year, or a full date. */
+export function formatShortTimestamp (timestamp) {
+  if (isToday(timestamp)) return format(timestamp, 'HH:mm')
+  return isThisYear(timestamp) ? format(timestamp, 'd MMM') : formatDate(timestamp)
+}
+
+export function formatAge (timestamp) {
+  return `${formatDistanceToNow(timestamp)} ago`
+}
