@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { configureStore } from '@reduxjs/toolkit'
+import createSagaMiddleware from 'redux-saga'
+import { connectionActions } from '#core/connection/slice.js'
+import { createImageCache } from '#core/images/image-cache.js'
+import { watchImages } from '#core/images/sagas.js'
+import { selectCoverProgress } from '#core/images/selectors.js'
+import { addReleaseKeys } from '#core/lists/release-keys.js'
+import { rootReducer } from '#core/reducers.js'
+import { tableActions } from '#core/repository/slice.js'
+import { createImageHost, createImageUrls } from '#test/support/image-host.js'
+
+const MINUTE_MS = 60_000
+
+// Artists sort in the order of `coverUrls`, while the tables hold them in reverse. The first release is wanted, the rest are owned.
+function createTables (coverUrls) {
+  const summaries = coverUrls.map((coverUrl, id) => {
+    return addReleaseKeys({ id, title: 'Title', artists: [`Artist ${id}`], artistCredit: `Artist ${id}`, year: null, labels: [], coverUrl })
+  })
+  const [wantItem, ...collectionItems] = summaries.map(({ id }) => ({ instanceId: id, releaseId: id }))
+  return { summaries: summaries.reverse(), collectionItems: collectionItems.reverse(), wantItems: [wantItem] }
+}
+
+function startSaga ({ coverUrls, host = createImageHost(), isMetered = false, freeByteCount = 1e10, preloadedState }) {
+  const imageCache = createImageCache(host)
+  const deviceInfo = { getFreeByteCount: async () => freeByteCount }
+  const sagaMiddleware = createSagaMiddleware({ context: { imageCache, deviceInfo, clock: host.clock, diagnostics: { captureError: assert.ifError } } })
+  const store = configureStore({ reducer: rootReducer, middleware: () => [sagaMiddleware], preloadedState })
+  store.dispatch(connectionActions.setNetworkState({ isConnected: true, isMetered }))
+  store.dispatch(tableActions.receiveChanges({ upsert: createTables(coverUrls) }))
+  const task = sagaMiddleware.run(watchImages)
+
+  async function getProgressAfter (durationMs) {
+    await host.advanceTime(durationMs)
+    return selectCoverProgress(store.getState())
+  }
+  return { host, store, task, imageCache, getProgressAfter }
+}
+
+test('watchImages prefetches the collection in artist order, then the wantlist, and skips releases without art', async () => {
+  const [wantedUrl, ...ownedUrls] = createImageUrls(12)
+  const { host, getProgressAfter } = startSaga({ coverUrls: [wantedUrl, ...ownedUrls, ''] })
+  assert.deepEqual(await getProgressAfter(MINUTE_MS), { savedCount: 12, totalCount: 12, isDownloading: false, pauseReason: null })
+  assert.deepEqual(host.fileSystem.requestedUrls, [...ownedUrls, wantedUrl])
+  assert.equal(host.countTimers(), 0)
+})
+
+test('a metered connection loads only visible covers, and prefetch resumes on an unmetered one', async () => {
+  const coverUrls = createImageUrls(12)
+  const { store, imageCache, getProgressAfter } = startSaga({ coverUrls, isMetered: true })
+  imageCache.subscribe(coverUrls[5], () => {})
+  assert.deepEqual(await getProgressAfter(MINUTE_MS), { savedCount: 1, totalCount: 12, isDownloading: false, pauseReason: 'metered' })
+  store.dispatch(connectionActions.setNetworkState({ isConnected: false, isMetered: false }))
+  assert.equal((await getProgressAfter(MINUTE_MS)).pauseReason, 'offline')
+  store.dispatch(connectionActions.setNetworkState({ isConnected: true, isMetered: false }))
+  assert.equal((await getProgressAfter(MINUTE_MS)).savedCount, 12)
+})
+
+test('prefetch pauses in the background', async () => {
+  const { store, getProgressAfter } = startSaga({ coverUrls: createImageUrls(12) })
+  store.dispatch(connectionActions.setAppState({ isForeground: false }))
+  assert.equal((await getProgressAfter(MINUTE_MS)).savedCount, 0)
+  store.dispatch(connectionActions.setAppState({ isForeground: true }))
+  assert.equal((await getProgressAfter(MINUTE_MS)).savedCount, 12)
+})
+
+test('prefetch pauses when the disk is nearly full', async () => {
+  const { getProgressAfter } = startSaga({ coverUrls: createImageUrls(12), freeByteCount: 50e6 })
+  assert.deepEqual(await getProgressAfter(MINUTE_MS), { savedCount: 0, totalCount: 12, isDownloading: false, pauseReason: 'cacheFull' })
+})
+
+test('the measured host limit survives a restart, so the next launch gets no 429', async () => {
+  const options = { coverUrls: createImageUrls(200), host: createImageHost({ requestsPerMinute: 40 }) }
+  const { host, store, task } = startSaga(options)
+  await host.advanceTime(2 * MINUTE_MS)
+  task.cancel()
+  await host.advanceTime(MINUTE_MS)
+  host.refusedCount = 0
+  const { getProgressAfter } = startSaga({ ...options, preloadedState: { preferences: store.getState().preferences } })
+  assert.equal((await getProgressAfter(10 * MINUTE_MS)).savedCount, 200)
+  assert.equal(host.refusedCount, 0)
+})
+
+test('cancelling watchImages stops every download and timer', async () => {
+  const { host, task } = startSaga({ coverUrls: createImageUrls(200), host: createImageHost({ requestsPerMinute: 40 }) })
+  await host.advanceTime(5000)
+  task.cancel()
+  const requestCount = host.fileSystem.requestedUrls.length
+  await host.advanceTime(100)
+  assert.equal(host.countTimers(), 0)
+  assert.equal(host.fileSystem.requestedUrls.length, requestCount)
+})
