@@ -11,8 +11,7 @@ import { createLiveBundleRoutes } from './routes/bundle.js'
 import { startServers } from './servers.js'
 import { printError, SetupError } from './setup-error.js'
 
-let metro
-let servers
+const stopFunctions = []
 
 async function loadAccounts () {
   const directory = process.env.RECORDED_RESPONSES_DIRECTORY
@@ -26,7 +25,7 @@ async function loadAccounts () {
 // Also runs for an uncaught error, including one thrown by the statements below.
 closeWithGrace({ logger: false }, async ({ err: error }) => {
   if (error) printError(error)
-  await Promise.all([metro?.stop(), servers?.stop()])
+  await Promise.all(stopFunctions.map(stop => stop()))
 })
 
 await createDatabaseIfMissing()
@@ -35,12 +34,14 @@ if (await findFreePort(DEV_PORT) !== DEV_PORT) {
 }
 
 console.log('Building the preview. The first build takes about a minute.')
-metro = startMetro({ port: await findFreePort(METRO_PORT) })
-servers = await startServers({
+const metro = startMetro({ port: await findFreePort(METRO_PORT) })
+stopFunctions.push(metro.stop)
+const servers = await startServers({
   port: DEV_PORT,
   databaseUrl: getDatabaseUrl(),
   accounts: await loadAccounts(),
   bundleRoutes: createLiveBundleRoutes({ metroUrl: metro.url })
 })
+stopFunctions.push(servers.stop)
 await metro.buildPreview()
 console.log(`\nSleevecase is running at ${DEV_URL}\nPress Ctrl+C to stop.\n`)
