@@ -1,7 +1,7 @@
 // Picks a random entry without repeating a release until every release in the view has been picked.
 
-/** `getRandomFraction` returns a number in [0, 1). The pick history persists across changes of the view. */
-export function createRandomPicker ({ getRandomFraction = Math.random } = {}) {
+/** The pick history persists across changes of the view. */
+export function createRandomPicker () {
   const pickedReleaseIds = new Set()
   let lastReleaseId = null
 
@@ -17,7 +17,7 @@ export function createRandomPicker ({ getRandomFraction = Math.random } = {}) {
     if (entries.length === 0) return null
     const unpickedEntries = entries.filter(entry => !pickedReleaseIds.has(entry.release.id))
     const candidates = unpickedEntries.length > 0 ? unpickedEntries : startCycle(entries)
-    const entry = candidates[Math.floor(getRandomFraction() * candidates.length)]
+    const entry = candidates[Math.floor(Math.random() * candidates.length)]
     lastReleaseId = entry.release.id
     pickedReleaseIds.add(lastReleaseId)
     return entry
