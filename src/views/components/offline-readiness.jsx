@@ -21,8 +21,13 @@ const COVER_PAUSE_MESSAGES = {
   cacheFull: 'The 1 GB for covers is used. The rest load when you look at them.'
 }
 
+export function RemainingTimeRow () {
+  const { pendingCount, estimatedRemainingSeconds } = useSelector(selectReadiness)
+  return <FieldRow label='Time left' value={pendingCount > 0 && estimatedRemainingSeconds !== null && formatRemainingTime(estimatedRemainingSeconds)} />
+}
+
 export function OfflineReadiness () {
-  const { releaseCount, detailCount, priceCount, pendingCount, estimatedRemainingSeconds } = useSelector(selectReadiness)
+  const { releaseCount, detailCount, priceCount } = useSelector(selectReadiness)
   const covers = useSelector(selectCoverProgress)
   const hasAllCovers = covers.savedCount >= covers.totalCount
   const isComplete = detailCount >= releaseCount && priceCount >= releaseCount && hasAllCovers
@@ -34,7 +39,7 @@ export function OfflineReadiness () {
         <ProgressRow label='Details' count={detailCount} totalCount={releaseCount} />
         <ProgressRow label='Prices' count={priceCount} totalCount={releaseCount} />
         <ProgressRow label='Covers' count={covers.savedCount} totalCount={covers.totalCount} />
-        {pendingCount > 0 && estimatedRemainingSeconds !== null && <FieldRow label='Time left' value={formatRemainingTime(estimatedRemainingSeconds)} />}
+        <RemainingTimeRow />
         {!hasAllCovers && covers.pauseReason && <Note>{COVER_PAUSE_MESSAGES[covers.pauseReason]}</Note>}
       </StatusPanel>
       {!isComplete && <Note>{BACKGROUND_SAVING_NOTE}</Note>}

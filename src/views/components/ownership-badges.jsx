@@ -8,18 +8,18 @@ import { useTheme } from '#views/hooks/use-theme.js'
 
 import { Text } from './text.jsx'
 
-function getBadges ({ copies, wantItem, ownedPressings, wantedPressings }) {
+function getBadges ({ copies, wantItem, ownedPressings, wantedPressings }, showsOtherPressings) {
   return [
     copies.length > 0 && { label: 'In collection', color: 'success' },
     wantItem && { label: 'Wanted', color: 'accent' },
-    ownedPressings.length > 0 && { label: 'You own another pressing', color: 'warning' },
-    wantedPressings.length > 0 && { label: 'You want another pressing', color: 'warning' }
+    showsOtherPressings && ownedPressings.length > 0 && { label: 'You own another pressing', color: 'warning' },
+    showsOtherPressings && wantedPressings.length > 0 && { label: 'You want another pressing', color: 'warning' }
   ].filter(Boolean)
 }
 
-export function OwnershipBadges ({ release }) {
+export function OwnershipBadges ({ release, showsOtherPressings = true }) {
   const theme = useTheme()
-  const badges = getBadges(useOwnership(release))
+  const badges = getBadges(useOwnership(release), showsOtherPressings)
   if (badges.length === 0) return null
   return (
     <View style={styles.badges}>

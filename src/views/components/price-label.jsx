@@ -1,6 +1,14 @@
 // A price in a row or tile, above the caption that gives its basis or age.
 
+import { shallowEqual, useSelector } from 'react-redux'
+
+import { selectProfile } from '#core/account/selectors.js'
+import { getFieldValue } from '#core/collection/fields.js'
+import { selectCopyFields } from '#core/collection/selectors.js'
+import { getCopyValue } from '#core/insights/valuation.js'
+import { selectPrice } from '#core/prices/selectors.js'
 import { formatMoney } from '#core/text/money.js'
+import { getPriceBasisLabel } from '#views/text/labels.js'
 
 import { Note } from './section.jsx'
 import { Text } from './text.jsx'
@@ -24,4 +32,13 @@ export function LowestPriceLabel ({ price, caption }) {
       <Note>{caption}</Note>
     </>
   )
+}
+
+export function CopyValueLabel ({ item }) {
+  const value = useSelector(state => getCopyValue({
+    price: selectPrice(state, item.releaseId),
+    mediaCondition: getFieldValue({ item, field: selectCopyFields(state).mediaCondition }),
+    currency: selectProfile(state)?.currency
+  }), shallowEqual)
+  return value ? <PriceLabel amount={value.amount} currency={value.currency} caption={getPriceBasisLabel(value)} /> : <Note>no price</Note>
 }

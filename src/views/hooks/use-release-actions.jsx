@@ -11,12 +11,16 @@ import { useSheet } from '#views/sheets/use-sheet.js'
 
 import { useOwnership } from './use-ownership.js'
 
+export function selectIsWriteDisabled (state, releaseId) {
+  return !selectCanWrite(state) || selectIsWritePending(state, releaseId)
+}
+
 export function useReleaseActions (release) {
   const releaseId = release.id
   const dispatch = useDispatch()
   const { openSheet } = useSheet()
   const { copies, wantItem } = useOwnership(release)
-  const isDisabled = useSelector(state => !selectCanWrite(state) || selectIsWritePending(state, releaseId))
+  const isDisabled = useSelector(state => selectIsWriteDisabled(state, releaseId))
 
   return {
     isDisabled,

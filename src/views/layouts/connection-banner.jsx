@@ -24,7 +24,8 @@ export function selectConnectionProblem (state) {
   return CONNECTION_PROBLEMS[selectAccountStatus(state) === 'expired' ? 'expired' : selectConnectionStatus(state)]
 }
 
-export function ConnectionBanner () {
+/** `effect` replaces the default description of what the screen shows. */
+export function ConnectionBanner ({ effect }) {
   const theme = useTheme()
   const dispatch = useDispatch()
   const problem = useSelector(selectConnectionProblem)
@@ -33,7 +34,7 @@ export function ConnectionBanner () {
 
   return (
     <View role='status' style={[styles.banner, { backgroundColor: theme.surfaceSecondary }]}>
-      <Text variant='caption' color='warning' style={styles.message}>{`${problem.cause} · ${problem.effect}`}</Text>
+      <Text variant='caption' color='warning' style={styles.message}>{`${problem.cause} · ${effect ?? problem.effect}`}</Text>
       {problem.needsSignIn && (
         <Touchable style={styles.action} onPress={() => dispatch(accountActions.startSignIn())}>
           <Text variant='button' color='accent'>Sign in</Text>

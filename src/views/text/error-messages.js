@@ -14,6 +14,7 @@ const ERROR_MESSAGES = {
   timeout: 'The request took too long.',
   interrupted: 'The app closed before Discogs answered.',
   incompleteSync: 'Your lists kept changing on Discogs while they were read.',
+  writePending: 'This copy is still being added.',
   storageFull: 'This phone is out of storage space.',
   storageFailed: 'Saving to this phone failed.',
   [ERROR_CODES.invalidRequest]: 'The server didn’t accept the request.',

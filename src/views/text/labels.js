@@ -3,6 +3,8 @@
 export const DISCLAIMER = 'This application uses Discogs’ API but is not affiliated with, sponsored or endorsed by Discogs. ‘Discogs’ is a trademark of Zink Media, LLC.'
 export const DATA_CREDIT = 'Data provided by Discogs.'
 
+export const UNKNOWN_FOLDER_NAME = 'Unknown folder'
+
 export const SORT_LABELS = {
   artist: 'Artist',
   title: 'Title',
@@ -33,7 +35,7 @@ export function getFilterValueLabel ({ filterName, value }) {
 }
 
 export function getFolderName ({ folders, folderId }) {
-  return folders.find(folder => folder.id === folderId)?.name ?? 'Unknown folder'
+  return folders.find(folder => folder.id === folderId)?.name ?? UNKNOWN_FOLDER_NAME
 }
 
 /** Returns "VG+" for "Very Good Plus (VG+)". */

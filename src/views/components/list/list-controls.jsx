@@ -1,0 +1,79 @@
+// The chips above a list. Each takes the list's `view` and its `updateView` function.
+
+import { useState } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
+
+import { selectCollectionItems, selectFolders } from '#core/collection/selectors.js'
+import { createRandomPicker } from '#core/lists/random-picker.js'
+import { spacing } from '#styles/metrics.js'
+import { Chip } from '#views/components/chip.jsx'
+import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
+import { FilterSheet, toggleFilterValue } from '#views/sheets/filter-sheet.jsx'
+import { createFolderOptions, PickerSheet } from '#views/sheets/picker-sheet.jsx'
+import { RandomPickSheet } from '#views/sheets/random-pick-sheet.jsx'
+import { SortSheet } from '#views/sheets/sort-sheet.jsx'
+import { useSheet } from '#views/sheets/use-sheet.js'
+import { getFilterValueLabel, getFolderName, SORT_LABELS } from '#views/text/labels.js'
+
+export function ChipBar ({ children }) {
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.bar}>
+      {children}
+    </ScrollView>
+  )
+}
+
+export function FolderChip ({ view, updateView }) {
+  const { openSheet } = useSheet()
+  const itemCount = useSelector(state => selectCollectionItems(state).size)
+  const folders = [{ id: ALL_FOLDER_ID, name: 'All folders', count: itemCount }, ...useSelector(selectFolders)]
+  const label = getFolderName({ folders, folderId: view.folderId })
+  const sheet = <PickerSheet title='Folder' options={createFolderOptions(folders)} value={view.folderId} onChange={folderId => updateView({ folderId })} />
+  return <Chip aria-label={`Folder: ${label}`} label={label} icon='chevronDown' isActive={view.folderId !== ALL_FOLDER_ID} onPress={() => openSheet(sheet)} />
+}
+
+export function SortChip ({ sortFields, view, updateView }) {
+  const { openSheet } = useSheet()
+  const label = SORT_LABELS[view.sortField]
+  const isAscending = view.sortDirection === 'asc'
+  return (
+    <Chip
+      aria-label={`Sort: ${label}, ${isAscending ? 'ascending' : 'descending'}`}
+      label={label}
+      icon={isAscending ? 'arrowUp' : 'arrowDown'}
+      onPress={() => openSheet(<SortSheet sortFields={sortFields} view={view} onChange={updateView} />)}
+    />
+  )
+}
+
+export function FilterChip ({ view, updateView }) {
+  const { openSheet } = useSheet()
+  const filterCount = Object.values(view.filters).flat().length
+  const sheet = <FilterSheet view={view} onChange={filters => updateView({ filters })} />
+  return <Chip label='Filter' suffix={filterCount} onPress={() => openSheet(sheet)} />
+}
+
+export function ActiveFilterBar ({ view: { filters }, updateView }) {
+  const chips = Object.entries(filters).flatMap(([filterName, values]) => values.map(value => {
+    const label = getFilterValueLabel({ filterName, value })
+    const removeFilter = () => updateView({ filters: toggleFilterValue({ filters, filterName, value }) })
+    return <Chip key={`${filterName}:${value}`} isActive aria-label={`Remove filter ${label}`} label={label} icon='close' onPress={removeFilter} />
+  }))
+  return chips.length > 0 && <ChipBar>{chips}</ChipBar>
+}
+
+export function RandomPickChip ({ rows }) {
+  const { openSheet } = useSheet()
+  const { openRelease } = useAppNavigation()
+  const [pickEntry] = useState(createRandomPicker)
+  const pickRelease = () => pickEntry(rows).release
+  const openPick = () => openSheet(<RandomPickSheet initialRelease={pickRelease()} pickRelease={pickRelease} onOpen={openRelease} />)
+  return <Chip aria-label='Pick a record' icon='shuffle' isDisabled={rows.length === 0} onPress={openPick} />
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: spacing.sm, paddingHorizontal: spacing.md }
+})

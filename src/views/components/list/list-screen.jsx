@@ -1,0 +1,71 @@
+// The screen that Collection and Wantlist share: header, search field, controls and the list itself.
+
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
+
+import { createListSelector } from '#core/lists/selectors.js'
+import { spacing } from '#styles/metrics.js'
+import { IconButton } from '#views/components/button.jsx'
+import { EmptyState } from '#views/components/empty-state.jsx'
+import { SearchField } from '#views/components/text-field.jsx'
+import { ScreenHeader, TabHeader } from '#views/layouts/screen-header.jsx'
+import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
+import { formatCount, formatProgress } from '#views/text/counts.js'
+
+import { ReleaseList } from './release-list.jsx'
+import { useListView } from './use-list-view.js'
+
+/** `renderControls` receives `{ view, rows, updateView }`; `renderEntry` is passed to ReleaseList and must be stable. */
+export function ListScreen ({ listType, title, totalCount, defaultOptions, isStacked = false, emptyState, renderControls, renderEntry }) {
+  const { goBack, openSearch } = useAppNavigation()
+  const { view, layout, queryText, setQueryText, updateView } = useListView({ listType, defaultOptions, isStacked })
+  const [selectList] = useState(createListSelector)
+  const list = useSelector(state => selectList(state, view))
+  const otherLayout = layout === 'grid' ? 'list' : 'grid'
+  const Header = isStacked ? ScreenHeader : TabHeader
+
+  function showAllEntries () {
+    setQueryText('')
+    updateView({ folderId: ALL_FOLDER_ID, filters: {} })
+  }
+  const noMatchButtons = [
+    { label: 'Show all', onPress: showAllEntries },
+    view.query.trim() !== '' && { label: 'Search everywhere', onPress: () => openSearch({ scope: 'local', query: view.query }) }
+  ]
+  const noMatchState = <EmptyState title='No records match' message='Nothing here fits the current search, folder or filters.' buttons={noMatchButtons} />
+
+  return (
+    <View testID={`${listType}-screen`} style={styles.screen}>
+      <Header
+        title={title}
+        subtitle={list.entryCount === totalCount ? formatCount(totalCount) : formatProgress({ count: list.entryCount, totalCount })}
+        leadingButton={isStacked && { onPress: goBack }}
+      >
+        {totalCount > 0 && <IconButton icon={otherLayout} label={`Show as ${otherLayout}`} onPress={() => updateView({ layout: otherLayout })} />}
+      </Header>
+      {totalCount > 0 && (
+        <View>
+          <View style={styles.searchField}>
+            <SearchField label={`Search ${listType}`} placeholder='Artist, title, label…' value={queryText} onChangeText={setQueryText} />
+          </View>
+          {renderControls({ view, rows: list.rows, updateView })}
+        </View>
+      )}
+      <ReleaseList
+        list={list}
+        view={view}
+        layout={layout}
+        renderEntry={renderEntry}
+        emptyContent={list.entryCount > 0 ? null : totalCount === 0 ? emptyState : noMatchState}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  searchField: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs }
+})

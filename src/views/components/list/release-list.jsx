@@ -1,0 +1,95 @@
+// A virtualized grid or list of entries, with sticky folder headers, pull-to-refresh and the scroll index.
+
+import { FlashList } from '@shopify/flash-list'
+import { memo, useCallback, useLayoutEffect, useMemo, useRef } from 'react'
+import { RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { createScrollIndex } from '#core/lists/scroll-index.js'
+import { selectSync } from '#core/sync/selectors.js'
+import { syncActions } from '#core/sync/slice.js'
+import { spacing } from '#styles/metrics.js'
+import { DataCredit } from '#views/components/data-credit.jsx'
+import { ListHeading } from '#views/components/list-heading.jsx'
+import { ReleaseRow } from '#views/components/release-row.jsx'
+import { ReleaseTile, TILE_PADDING } from '#views/components/release-tile.jsx'
+import { useTheme } from '#views/hooks/use-theme.js'
+import { UNKNOWN_FOLDER_NAME } from '#views/text/labels.js'
+
+import { COMMON_LIST_PROPS } from './common-list-props.js'
+import { SCROLL_INDEX_WIDTH, ScrollIndex } from './scroll-index.jsx'
+
+const MIN_TILE_WIDTH = 180
+const MIN_COLUMN_COUNT = 2
+const MIN_INDEXED_ENTRY_COUNT = 60
+const GRID_PADDING = spacing.md - TILE_PADDING
+
+function setRowSpan (cellLayout, row, index, columnCount) {
+  cellLayout.span = row.isHeader ? columnCount : 1
+}
+
+function selectIsRefreshing (state) {
+  const { syncState, isUserRequested } = selectSync(state)
+  return syncState === 'syncing' && isUserRequested
+}
+
+/** `renderEntry` receives `{ entry, Cell, sortField }`, where Cell is ReleaseTile or ReleaseRow. */
+export const ReleaseList = memo(function ReleaseList ({ list: { rows, entryCount, headerIndexes }, view, layout, renderEntry, emptyContent }) {
+  const theme = useTheme()
+  const dispatch = useDispatch()
+  const listRef = useRef(null)
+  const isRefreshing = useSelector(selectIsRefreshing)
+  const { width } = useWindowDimensions()
+  const { sortField } = view
+  const isGrid = layout === 'grid'
+  const columnCount = isGrid ? Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_TILE_WIDTH)) : 1
+  const indexEntries = useMemo(() => entryCount < MIN_INDEXED_ENTRY_COUNT ? [] : createScrollIndex({ rows, sortField }), [entryCount, rows, sortField])
+  const hasIndex = indexEntries.length > 1
+
+  useLayoutEffect(() => {
+    listRef.current.scrollToOffset({ offset: 0, animated: false })
+  }, [view])
+
+  const renderItem = useCallback(({ item: row, target }) => row.isHeader
+    ? <ListHeading title={row.title ?? UNKNOWN_FOLDER_NAME} count={row.count} style={isGrid && target !== 'StickyHeader' && styles.gridHeading} />
+    : renderEntry({ entry: row, Cell: isGrid ? ReleaseTile : ReleaseRow, sortField }), [isGrid, renderEntry, sortField])
+
+  const refreshControl = (
+    <RefreshControl
+      refreshing={isRefreshing}
+      tintColor={theme.accent}
+      colors={[theme.accent]}
+      progressBackgroundColor={theme.surfaceSecondary}
+      onRefresh={() => dispatch(syncActions.requestSync())}
+    />
+  )
+
+  return (
+    <View style={[styles.container, hasIndex && styles.indexedContainer]}>
+      <FlashList
+        key={columnCount}
+        {...COMMON_LIST_PROPS}
+        ref={listRef}
+        testID='release-list'
+        data={rows}
+        numColumns={columnCount}
+        renderItem={renderItem}
+        overrideItemLayout={setRowSpan}
+        stickyHeaderIndices={headerIndexes}
+        showsVerticalScrollIndicator={!hasIndex}
+        contentContainerStyle={isGrid ? styles.gridContent : undefined}
+        refreshControl={refreshControl}
+        ListEmptyComponent={emptyContent}
+        ListFooterComponent={entryCount > 0 ? <DataCredit pageType={view.listType} /> : null}
+      />
+      {hasIndex && <ScrollIndex entries={indexEntries} onSelect={index => listRef.current.scrollToIndex({ index, animated: false })} />}
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  indexedContainer: { paddingRight: SCROLL_INDEX_WIDTH - spacing.md },
+  gridContent: { paddingHorizontal: GRID_PADDING },
+  gridHeading: { marginHorizontal: -GRID_PADDING }
+})

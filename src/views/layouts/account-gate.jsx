@@ -1,0 +1,52 @@
+// Chooses between the screens that precede the routes: Unlock, Welcome, the sign-in page and First Sync.
+
+import { useEffect, useState } from 'react'
+import { useSelector } from 'react-redux'
+
+import { selectAccountStatus, selectProfile, selectSignIn } from '#core/account/selectors.js'
+import { selectPurchase } from '#core/purchases/selectors.js'
+import { selectSync } from '#core/sync/selectors.js'
+import { AuthorizationPage } from '#views/pages/account/authorization-page.jsx'
+import { NewerDatabasePage, SigningOutPage, StorageFailurePage } from '#views/pages/account/status-pages.jsx'
+import { FirstSyncPage } from '#views/pages/account/first-sync-page.jsx'
+import { UnlockPage } from '#views/pages/account/unlock-page.jsx'
+import { WelcomePage } from '#views/pages/account/welcome-page.jsx'
+import { AppRoutes } from '#views/routes.jsx'
+import { useSheet } from '#views/sheets/use-sheet.js'
+
+const STATUS_PAGES = { signedOut: WelcomePage, signingOut: SigningOutPage, newerDatabase: NewerDatabasePage, storageFailed: StorageFailurePage }
+
+function AccountPages ({ isExpired }) {
+  const hasSynced = useSelector(state => selectSync(state).lastSyncAt !== null)
+  const [isFirstSync, setIsFirstSync] = useState(!hasSynced)
+  const [isBrowsingExpired, setIsBrowsingExpired] = useState(false)
+
+  function browseSavedRecords () {
+    setIsFirstSync(false)
+    setIsBrowsingExpired(isExpired)
+  }
+  if (isExpired && !isBrowsingExpired) return <WelcomePage isExpired onBrowse={hasSynced ? browseSavedRecords : undefined} />
+  return isFirstSync ? <FirstSyncPage onBrowse={browseSavedRecords} /> : <AppRoutes />
+}
+
+export function AccountGate ({ onReady }) {
+  const { closeSheet } = useSheet()
+  const accountStatus = useSelector(selectAccountStatus)
+  const userId = useSelector(state => selectProfile(state)?.userId)
+  const purchaseStatus = useSelector(state => selectPurchase(state).status)
+  const isSigningIn = useSelector(state => ['authorizing', 'exchanging'].includes(selectSignIn(state).status))
+  const isLoading = accountStatus === 'loading' || purchaseStatus === 'loading'
+
+  useEffect(() => {
+    if (!isLoading) onReady?.()
+  }, [isLoading, onReady])
+
+  // A sheet belongs to a screen that a change of the account's status removes.
+  useEffect(() => closeSheet, [accountStatus, closeSheet])
+
+  if (isLoading) return null
+  if (purchaseStatus !== 'unlocked') return <UnlockPage />
+  if (isSigningIn) return <AuthorizationPage />
+  const StatusPage = STATUS_PAGES[accountStatus]
+  return StatusPage ? <StatusPage /> : <AccountPages key={userId} isExpired={accountStatus === 'expired'} />
+}

@@ -1,0 +1,66 @@
+// Collection. It is a tab, and also a stacked screen when a chart or a tag opens it with a filter.
+
+import { memo } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSelector } from 'react-redux'
+
+import { selectCollectionItems } from '#core/collection/selectors.js'
+import { EmptyListState } from '#views/components/list/empty-list-state.jsx'
+import { ActiveFilterBar, ChipBar, FilterChip, FolderChip, RandomPickChip, SortChip } from '#views/components/list/list-controls.jsx'
+import { ListScreen } from '#views/components/list/list-screen.jsx'
+import { CopyValueLabel } from '#views/components/price-label.jsx'
+import { ConnectionBanner } from '#views/layouts/connection-banner.jsx'
+import { Screen } from '#views/layouts/screen.jsx'
+
+const SORT_FIELDS = ['artist', 'title', 'year', 'label', 'dateAdded', 'folder', 'value']
+const DEFAULT_OPTIONS = { layout: 'grid', sortField: 'artist', sortDirection: 'asc' }
+
+const CollectionEntry = memo(function CollectionEntry ({ entry, Cell, sortField }) {
+  return <Cell release={entry.release} price={sortField === 'value' && <CopyValueLabel item={entry.item} />} />
+})
+
+function renderEntry (entryProps) {
+  return <CollectionEntry {...entryProps} />
+}
+
+function renderControls ({ rows, ...controlProps }) {
+  return (
+    <>
+      <ChipBar>
+        <FolderChip {...controlProps} />
+        <SortChip sortFields={SORT_FIELDS} {...controlProps} />
+        <FilterChip {...controlProps} />
+        <RandomPickChip rows={rows} />
+      </ChipBar>
+      <ActiveFilterBar {...controlProps} />
+    </>
+  )
+}
+
+export function CollectionPage ({ isStacked }) {
+  const totalCount = useSelector(state => selectCollectionItems(state).size)
+  return (
+    <ListScreen
+      listType='collection'
+      title='Collection'
+      totalCount={totalCount}
+      defaultOptions={DEFAULT_OPTIONS}
+      isStacked={isStacked}
+      emptyState={<EmptyListState title='Your collection is empty' message='Find a record on Discogs or scan its barcode to add it.' />}
+      renderControls={renderControls}
+      renderEntry={renderEntry}
+    />
+  )
+}
+
+export function FilteredCollectionPage () {
+  const height = useSafeAreaInsets().bottom
+  return (
+    <Screen>
+      <ConnectionBanner />
+      <CollectionPage isStacked />
+      <View style={{ height }} />
+    </Screen>
+  )
+}

@@ -1,0 +1,101 @@
+// Edits one copy: its folder, rating and every collection field of the account. Leaving with unsaved changes asks first.
+
+import { useState } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+import { useParams } from 'react-router-native'
+
+import { MAX_NOTES_LENGTH } from '@sleevecase/common/limits.js'
+
+import { getFieldValue } from '#core/collection/fields.js'
+import { selectCollectionItems, selectFields, selectFolders } from '#core/collection/selectors.js'
+import { selectCanWrite } from '#core/connection/selectors.js'
+import { selectReleaseSummary } from '#core/releases/selectors.js'
+import { writeActions } from '#core/writes/slice.js'
+import { Button } from '#views/components/button.jsx'
+import { Notice } from '#views/components/notice.jsx'
+import { RatingField } from '#views/components/rating-field.jsx'
+import { SelectField } from '#views/components/select-field.jsx'
+import { Text } from '#views/components/text.jsx'
+import { TextField } from '#views/components/text-field.jsx'
+import { useHardwareBack } from '#views/hooks/use-hardware-back.js'
+import { ConnectionBanner } from '#views/layouts/connection-banner.jsx'
+import { ScreenHeader } from '#views/layouts/screen-header.jsx'
+import { BottomBar, Screen, ScrollContent } from '#views/layouts/screen.jsx'
+import { useAppNavigation, useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
+import { ConfirmSheet } from '#views/sheets/confirm-sheet.jsx'
+import { createFolderOptions } from '#views/sheets/picker-sheet.jsx'
+import { useSheet } from '#views/sheets/use-sheet.js'
+import { formatCount } from '#views/text/counts.js'
+
+/** Returns only what differs from `item`, since each changed field costs one catalogue request. */
+function getChanges ({ item, fields, draft }) {
+  const fieldValues = fields
+    .filter(field => field.id in draft.valuesByFieldId && draft.valuesByFieldId[field.id] !== getFieldValue({ item, field }))
+    .map(field => ({ fieldId: field.id, value: draft.valuesByFieldId[field.id] }))
+  return {
+    ...(draft.folderId !== item.folderId && { folderId: draft.folderId }),
+    ...(draft.rating !== item.rating && { rating: draft.rating }),
+    ...(fieldValues.length > 0 && { fieldValues })
+  }
+}
+
+function getLengthError (value) {
+  return value.length > MAX_NOTES_LENGTH ? `This is ${formatCount(value.length)} characters long; the limit is ${formatCount(MAX_NOTES_LENGTH)}.` : null
+}
+
+function CollectionField ({ field, value, onChange }) {
+  if (field.type !== 'dropdown') return <TextField multiline label={field.name} value={value} errorMessage={getLengthError(value)} onChangeText={onChange} />
+  const options = [{ value: '', label: 'Not set' }, ...field.options.map(option => ({ value: option, label: option }))]
+  return <SelectField label={field.name} options={options} value={value} onChange={onChange} />
+}
+
+export function EditCopyPage () {
+  const dispatch = useDispatch()
+  const { goBack } = useAppNavigation()
+  const { openSheet } = useSheet()
+  const isFocused = useIsScreenFocused()
+  const instanceId = Number(useParams().instanceId)
+  const storedItem = useSelector(state => selectCollectionItems(state).get(instanceId))
+  // The form compares against the item as it was opened, so it does not revert what a sync changes meanwhile.
+  const [item] = useState(storedItem)
+  const release = useSelector(state => selectReleaseSummary(state, item.releaseId))
+  const folders = useSelector(selectFolders)
+  const fields = useSelector(selectFields)
+  const canWrite = useSelector(selectCanWrite)
+  const [draft, setDraft] = useState({ folderId: item.folderId, rating: item.rating, valuesByFieldId: {} })
+  const changes = getChanges({ item, fields, draft })
+  const hasChanges = Object.keys(changes).length > 0
+  const canSave = hasChanges && canWrite && Boolean(storedItem) && !changes.fieldValues?.some(({ value }) => getLengthError(value))
+
+  function requestClose () {
+    if (!hasChanges) return goBack()
+    openSheet(<ConfirmSheet title='Discard your changes?' message='They haven’t been saved to Discogs.' cancelLabel='Keep editing' confirmLabel='Discard' onConfirm={goBack} />)
+  }
+  function saveChanges () {
+    dispatch(writeActions.editCopy({ instanceId, changes }))
+    goBack()
+  }
+  useHardwareBack(() => isFocused && requestClose())
+
+  return (
+    <Screen avoidsKeyboard>
+      <ConnectionBanner />
+      <ScreenHeader title='Edit copy' leadingButton={{ icon: 'close', label: 'Cancel editing', onPress: requestClose }} />
+      <ScrollContent>
+        {release && <Text variant='secondary' color='textSecondary' numberOfLines={3}>{`${release.title} · ${release.artistCredit}`}</Text>}
+        {!storedItem && <Notice title='This copy is gone' message='It was removed from your collection on Discogs.' />}
+        <SelectField label='Folder' options={createFolderOptions(folders)} value={draft.folderId} onChange={folderId => setDraft({ ...draft, folderId })} />
+        <RatingField value={draft.rating} onChange={rating => setDraft({ ...draft, rating })} />
+        {fields.map(field => (
+          <CollectionField
+            key={field.id}
+            field={field}
+            value={draft.valuesByFieldId[field.id] ?? getFieldValue({ item, field })}
+            onChange={value => setDraft({ ...draft, valuesByFieldId: { ...draft.valuesByFieldId, [field.id]: value } })}
+          />
+        ))}
+      </ScrollContent>
+      <BottomBar><Button variant='primary' label='Save' isDisabled={!canSave} onPress={saveChanges} /></BottomBar>
+    </Screen>
+  )
+}

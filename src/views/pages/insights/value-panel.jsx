@@ -1,0 +1,47 @@
+// The catalogue's estimate of the collection's value, with the share of copies that have a saved price.
+
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { formatMoney } from '#core/text/money.js'
+import { selectCollectionValue } from '#core/value/selectors.js'
+import { spacing } from '#styles/metrics.js'
+import { ProgressBar } from '#views/components/progress-bar.jsx'
+import { FieldRow, Note } from '#views/components/section.jsx'
+import { StatusPanel } from '#views/components/status-panel.jsx'
+import { Text } from '#views/components/text.jsx'
+import { formatProgress } from '#views/text/counts.js'
+import { formatAge } from '#views/text/dates.js'
+
+const MAX_DISPLAY_AMOUNT_LENGTH = 10
+
+function Estimate ({ value: { min, median, max, currency, fetchedAt } }) {
+  const formatAmount = amount => amount === null ? 'unknown' : formatMoney({ amount, currency, isRounded: true })
+  const medianText = formatAmount(median)
+  return (
+    <>
+      <Text variant={medianText.length > MAX_DISPLAY_AMOUNT_LENGTH ? 'title' : 'display'}>{medianText}</Text>
+      <FieldRow label={`min ${formatAmount(min)}`} value={`max ${formatAmount(max)}`} />
+      <Note>{`From Discogs, ${formatAge(fetchedAt)}`}</Note>
+    </>
+  )
+}
+
+export function ValuePanel ({ pricedCount, itemCount }) {
+  const value = useSelector(selectCollectionValue)
+  return (
+    <StatusPanel style={styles.panel}>
+      <Text role='heading' aria-level={2} variant='label'>Estimated value · median</Text>
+      {value?.median == null ? <Text variant='secondary'>Discogs has not given an estimate yet. The next sync asks again.</Text> : <Estimate value={value} />}
+      <View style={styles.coverage}>
+        <ProgressBar label='Price coverage' count={pricedCount} totalCount={itemCount} />
+        <Text variant='secondary'>{`priced ${formatProgress({ count: pricedCount, totalCount: itemCount })}`}</Text>
+      </View>
+    </StatusPanel>
+  )
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.xs },
+  coverage: { gap: 6, marginTop: spacing.sm }
+})

@@ -1,0 +1,27 @@
+// Barcodes, runouts and release notes behind a disclosure, and the age of the cached detail.
+
+import { useState } from 'react'
+import { View } from 'react-native'
+
+import { DisclosureButton } from '#views/components/disclosure-button.jsx'
+import { Note, Section } from '#views/components/section.jsx'
+import { Text } from '#views/components/text.jsx'
+import { formatAge, formatDate } from '#views/text/dates.js'
+import { joinParts } from '#views/text/labels.js'
+
+export function PressingNotes ({ detail: { identifiers, notes, detailCachedAt } }) {
+  const [isExpanded, setIsExpanded] = useState(false)
+  const entries = notes ? [...identifiers, { type: 'Release notes', value: notes }] : identifiers
+  return (
+    <Section title='This pressing'>
+      {entries.length > 0 && <DisclosureButton label='Barcodes, runouts and notes' isExpanded={isExpanded} onChange={setIsExpanded} />}
+      {isExpanded && entries.map(({ type, description, value }, index) => (
+        <View key={index}>
+          <Note>{joinParts([type, description])}</Note>
+          <Text selectable variant='secondary'>{value}</Text>
+        </View>
+      ))}
+      <Note>{`Details cached on ${formatDate(detailCachedAt)} (${formatAge(detailCachedAt)})`}</Note>
+    </Section>
+  )
+}

@@ -1,0 +1,78 @@
+// Marketplace prices. Each figure has a label and a note that says what it is.
+
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { getSuggestedValue } from '#core/insights/valuation.js'
+import { selectPrice, selectPriceStatus } from '#core/prices/selectors.js'
+import { priceActions } from '#core/prices/slice.js'
+import { formatMoney } from '#core/text/money.js'
+import { spacing } from '#styles/metrics.js'
+import { Divider, Note, Section } from '#views/components/section.jsx'
+import { Text } from '#views/components/text.jsx'
+import { useCopyDetails } from '#views/hooks/use-copy-details.js'
+import { useOwnership } from '#views/hooks/use-ownership.js'
+import { formatCount } from '#views/text/counts.js'
+import { formatAge, formatDateTime } from '#views/text/dates.js'
+
+import { MissingData } from './detail-placeholder.jsx'
+
+const NO_SELLER_SETTINGS_NOTE = 'Discogs suggests values only once you fill in the seller settings on its website. You don’t have to sell anything.'
+
+function PriceRow ({ label, value, note }) {
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.figure}>
+        <Text style={styles.figureText}>{label}</Text>
+        <Text variant='bodyBold' style={styles.figureText}>{value}</Text>
+      </View>
+      <Note>{note}</Note>
+    </View>
+  )
+}
+
+function getSuggestionNote ({ suggestion: { condition, isDefaultCondition }, isOwned }) {
+  if (!isDefaultCondition) return `Discogs’ estimate for your copy in ${condition}.`
+  return `Discogs’ estimate for a copy in ${condition}.${isOwned ? ' Grade your copy for a closer one.' : ''}`
+}
+
+// Copies in the same condition share one row.
+function SuggestionRows ({ price, copies }) {
+  const isOwned = copies.length > 0
+  const mediaConditions = isOwned ? [...new Set(copies.map(copy => copy.mediaCondition))] : ['']
+  const suggestions = mediaConditions.map(mediaCondition => getSuggestedValue({ price, mediaCondition })).filter(Boolean)
+  if (suggestions.length === 0) {
+    return <PriceRow label='Suggested value' value='None' note={price.hasSellerSettings ? 'Discogs has no suggestion for this release.' : NO_SELLER_SETTINGS_NOTE} />
+  }
+  return suggestions.map((suggestion, index) => (
+    <PriceRow key={index} label='Suggested value' value={formatMoney(suggestion)} note={getSuggestionNote({ suggestion, isOwned })} />
+  ))
+}
+
+export function PriceSection ({ release }) {
+  const releaseId = release.id
+  const dispatch = useDispatch()
+  const price = useSelector(state => selectPrice(state, releaseId))
+  const status = useSelector(state => selectPriceStatus(state, releaseId))
+  const copies = useCopyDetails(useOwnership(release).copies)
+
+  if (!price) {
+    return <Section title='Prices'><MissingData subject='Prices' status={status} onRetry={() => dispatch(priceActions.loadPrice({ releaseId }))} /></Section>
+  }
+  const lowestText = price.lowest === null ? 'None for sale' : formatMoney({ amount: price.lowest, currency: price.currency })
+  return (
+    <Section title='Prices' gap={12}>
+      <PriceRow label='Lowest listed' value={lowestText} note='The cheapest asking price worldwide, in any condition.' />
+      <PriceRow label='For sale' value={formatCount(price.numForSale)} note='Copies listed on the Discogs marketplace.' />
+      <SuggestionRows price={price} copies={copies} />
+      <Divider />
+      <Note>{`Prices as of ${formatDateTime(price.fetchedAt)} (${formatAge(price.fetchedAt)})`}</Note>
+    </Section>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 2 },
+  figure: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+  figureText: { flexShrink: 1 }
+})

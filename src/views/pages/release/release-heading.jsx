@@ -1,0 +1,77 @@
+// The facts that identify a pressing. An artist, label, genre or style opens the collection filtered to it.
+
+import { StyleSheet, View } from 'react-native'
+
+import { formatFormats, formatLabels, formatVariant } from '#core/text/release-text.js'
+import { spacing } from '#styles/metrics.js'
+import { Chip, ChipGroup } from '#views/components/chip.jsx'
+import { Icon } from '#views/components/icon.jsx'
+import { OwnershipBadges } from '#views/components/ownership-badges.jsx'
+import { Text } from '#views/components/text.jsx'
+import { Touchable } from '#views/components/touchable.jsx'
+import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
+import { PickerSheet } from '#views/sheets/picker-sheet.jsx'
+import { useSheet } from '#views/sheets/use-sheet.js'
+import { joinParts } from '#views/text/labels.js'
+
+const MAX_DISPLAY_TITLE_LENGTH = 70
+const FILTER_HINT = 'Shows the matching records in your collection'
+
+function FilterLink ({ variant, color, onPress, children }) {
+  return (
+    <Touchable accessibilityHint={FILTER_HINT} style={styles.link} onPress={onPress}>
+      <Text variant={variant} color={color} style={styles.linkLabel}>{children}</Text>
+      <Icon name='chevronRight' color={color} size={14} />
+    </Touchable>
+  )
+}
+
+export function ReleaseHeading ({ release }) {
+  const { openFilteredCollection } = useAppNavigation()
+  const { openSheet } = useSheet()
+  const artists = [...new Set(release.artists)]
+  const labelNames = [...new Set(release.labels.map(label => label.name))]
+  const origin = joinParts([release.year, release.country])
+
+  function openArtist () {
+    const filterByArtist = artist => openFilteredCollection({ artist })
+    if (artists.length === 1) return filterByArtist(artists[0])
+    openSheet(<PickerSheet title='Show your records by' options={artists.map(value => ({ value, label: value }))} onChange={filterByArtist} />)
+  }
+  const renderTags = (filterName, values) => values.map(value => (
+    <Chip key={value} label={value} accessibilityHint={FILTER_HINT} onPress={() => openFilteredCollection({ [filterName]: value })} />
+  ))
+
+  return (
+    <View style={styles.heading}>
+      {artists.length > 0 && <FilterLink variant='bodyBold' color='accent' onPress={openArtist}>{release.artistCredit}</FilterLink>}
+      <Text selectable role='heading' variant={release.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'bodyBold' : 'title'}>{release.title}</Text>
+      <View style={styles.facts}>
+        {origin !== '' && <Text variant='secondary' color='textSecondary'>{origin}</Text>}
+        {release.formats.map((format, index) => (
+          <Text key={index} variant='secondary' color='textSecondary'>
+            {formatFormats([format])}
+            {Boolean(format.text) && <Text variant='secondaryBold'>{` · ${formatVariant([format])}`}</Text>}
+          </Text>
+        ))}
+        <OwnershipBadges release={release} />
+      </View>
+      {labelNames.map(name => (
+        <FilterLink key={name} variant='secondary' color='text' onPress={() => openFilteredCollection({ label: name })}>
+          {formatLabels(release.labels.filter(label => label.name === name))}
+        </FilterLink>
+      ))}
+      <ChipGroup>
+        {renderTags('genre', release.genres)}
+        {renderTags('style', release.styles)}
+      </ChipGroup>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: -spacing.sm },
+  facts: { gap: spacing.xs, marginTop: spacing.sm },
+  link: { alignSelf: 'flex-start', maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
+  linkLabel: { flexShrink: 1 }
+})

@@ -1,0 +1,88 @@
+// The result of one barcode: the headline, the saved matches at once, then the catalogue's matches.
+
+import { FlashList } from '@shopify/flash-list'
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectIsConnected } from '#core/connection/selectors.js'
+import { selectPrice, selectPriceStatus } from '#core/prices/selectors.js'
+import { spacing } from '#styles/metrics.js'
+import { Button } from '#views/components/button.jsx'
+import { DataCredit } from '#views/components/data-credit.jsx'
+import { COMMON_LIST_PROPS } from '#views/components/list/common-list-props.js'
+import { ListHeading } from '#views/components/list-heading.jsx'
+import { Notice } from '#views/components/notice.jsx'
+import { CopyValueLabel, LowestPriceLabel } from '#views/components/price-label.jsx'
+import { ResultRow } from '#views/components/result-row.jsx'
+import { Note } from '#views/components/section.jsx'
+import { RowSkeleton } from '#views/components/skeleton.jsx'
+import { useOwnership } from '#views/hooks/use-ownership.js'
+import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
+import { formatShortTimestamp } from '#views/text/dates.js'
+import { getErrorMessage } from '#views/text/error-messages.js'
+
+import { ScanHeadline } from './scan-headline.jsx'
+
+function MatchPrices ({ release }) {
+  const price = useSelector(state => selectPrice(state, release.id))
+  const isLoading = useSelector(state => selectPriceStatus(state, release.id) === 'loading')
+  const [firstCopy] = useOwnership(release).copies
+  if (!price && isLoading) return <View style={styles.prices}><Note>loading price…</Note></View>
+  return (
+    <View style={styles.prices}>
+      <View><LowestPriceLabel price={price} caption={price && `lowest as of ${formatShortTimestamp(price.fetchedAt)}`} /></View>
+      {firstCopy && price?.suggested != null && <View><CopyValueLabel item={firstCopy} /></View>}
+    </View>
+  )
+}
+
+function renderRow ({ item: row }) {
+  if (row.isHeader) return <ListHeading title={row.key} count={row.count} />
+  return <ResultRow release={row.release}>{row.showsPrice && <MatchPrices release={row.release} />}</ResultRow>
+}
+
+function createRows ({ savedReleases, catalogueReleases }) {
+  const heading = { key: savedReleases.length > 0 ? 'Same barcode' : 'With this barcode', isHeader: true, count: catalogueReleases.length }
+  return [
+    ...savedReleases.map(release => ({ key: String(release.id), release, showsPrice: true })),
+    ...(catalogueReleases.length > 0 ? [heading] : []),
+    ...catalogueReleases.map((release, index) => ({ key: String(release.id), release, showsPrice: index === 0 }))
+  ]
+}
+
+function LookupStatus ({ scan: { barcode, status, errorCode, savedReleases }, onRetry }) {
+  const isConnected = useSelector(selectIsConnected)
+  if (status === 'loading') return <RowSkeleton label='Checking Discogs' rowCount={2} />
+  const message = `${getErrorMessage(errorCode)}${savedReleases.length === 0 ? ' The barcode is kept so that you can check it later.' : ''}`
+  return (
+    <View style={styles.block}>
+      {status === 'failed' && <Notice color='warning' title='Discogs was not checked' message={message} onRetry={isConnected ? onRetry : undefined} />}
+      <DataCredit pageType='search' query={barcode} />
+    </View>
+  )
+}
+
+export function ScanResult ({ scan, onRetry }) {
+  const { openSearch } = useAppNavigation()
+  const releases = [...scan.savedReleases, ...scan.catalogueReleases]
+  const header = (
+    <View style={styles.block}>
+      <ScanHeadline scan={scan} releases={releases} />
+      {releases.length === 0 && <Button label='Search by title' onPress={() => openSearch({ scope: scan.status === 'ready' ? 'catalogue' : 'local' })} />}
+    </View>
+  )
+  return (
+    <FlashList
+      {...COMMON_LIST_PROPS}
+      data={createRows(scan)}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      ListFooterComponent={<LookupStatus scan={scan} onRetry={onRetry} />}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  block: { gap: spacing.sm, padding: spacing.md },
+  prices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs, marginTop: spacing.sm }
+})

@@ -1,0 +1,76 @@
+// Paged results of the online catalogue, with the offline, failed and no-result states.
+
+import { useEffect, useMemo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectIsConnected } from '#core/connection/selectors.js'
+import { selectCatalogueSearch } from '#core/search/selectors.js'
+import { searchActions } from '#core/search/slice.js'
+import { spacing } from '#styles/metrics.js'
+import { DataCredit } from '#views/components/data-credit.jsx'
+import { EmptyState } from '#views/components/empty-state.jsx'
+import { ListHeading } from '#views/components/list-heading.jsx'
+import { Notice } from '#views/components/notice.jsx'
+import { ResultRow } from '#views/components/result-row.jsx'
+import { RowSkeleton } from '#views/components/skeleton.jsx'
+import { getErrorMessage } from '#views/text/error-messages.js'
+
+import { ResultList } from './result-list.jsx'
+
+const SKELETON_ROW_COUNT = 5
+const FAILURE_TITLE = 'Search didn’t finish'
+
+function renderRow ({ item: row }) {
+  return <ResultRow release={row.release} />
+}
+
+function NoResults ({ search: { query, status, errorCode }, onRetry, onSearchLocally }) {
+  const isConnected = useSelector(selectIsConnected)
+  if (!isConnected) {
+    const button = { label: 'Search my collection', onPress: onSearchLocally }
+    return <EmptyState title='Catalogue search needs a connection' message='Your own records can be searched with no signal.' buttons={[button]} />
+  }
+  if (status === 'idle') return <EmptyState title='Search all of Discogs' message='Find any release, see whether you own it, and add it to your collection or wantlist.' />
+  if (status === 'ready') return <EmptyState title='No releases found' message={`Discogs has nothing for “${query}”. Try fewer words or the catalogue number.`} />
+  if (status === 'failed') return <EmptyState title={FAILURE_TITLE} message={getErrorMessage(errorCode)} buttons={[{ label: 'Retry', variant: 'primary', onPress: onRetry }]} />
+  return <RowSkeleton label='Searching' rowCount={SKELETON_ROW_COUNT} />
+}
+
+function ResultFooter ({ search: { query, status, errorCode, hasNextPage }, onRetry }) {
+  return (
+    <>
+      {status === 'failed' && <View style={styles.notice}><Notice title={FAILURE_TITLE} message={getErrorMessage(errorCode)} onRetry={onRetry} /></View>}
+      {status !== 'failed' && hasNextPage && <RowSkeleton label='Loading more results' rowCount={1} />}
+      <DataCredit pageType='search' query={query} />
+    </>
+  )
+}
+
+export function CatalogueResults ({ query, onSearchLocally }) {
+  const dispatch = useDispatch()
+  const search = useSelector(selectCatalogueSearch)
+  const rows = useMemo(() => search.releases.map(release => ({ key: String(release.id), release })), [search.releases])
+  const hasRows = rows.length > 0
+  const retrySearch = () => dispatch(searchActions.retrySearch())
+
+  useEffect(() => {
+    dispatch(searchActions.searchCatalogue({ query }))
+  }, [dispatch, query])
+
+  return (
+    <ResultList
+      query={search.query}
+      data={rows}
+      renderItem={renderRow}
+      ListHeaderComponent={hasRows ? <ListHeading title='On Discogs' count={search.itemCount} /> : null}
+      ListEmptyComponent={<NoResults search={search} onRetry={retrySearch} onSearchLocally={onSearchLocally} />}
+      ListFooterComponent={hasRows ? <ResultFooter search={search} onRetry={retrySearch} /> : null}
+      onEndReached={() => dispatch(searchActions.loadNextPage())}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: spacing.md }
+})

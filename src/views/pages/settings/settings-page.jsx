@@ -1,0 +1,95 @@
+// Settings: account and sync, failed changes, offline readiness, storage, export, diagnostics and sign-out.
+
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectProfile } from '#core/account/selectors.js'
+import { accountActions } from '#core/account/slice.js'
+import { selectCollectionItems } from '#core/collection/selectors.js'
+import { exportActions } from '#core/export/actions.js'
+import { selectSync } from '#core/sync/selectors.js'
+import { syncActions } from '#core/sync/slice.js'
+import { selectWantItems } from '#core/wantlist/selectors.js'
+import { Button, ButtonRow } from '#views/components/button.jsx'
+import { OfflineReadiness } from '#views/components/offline-readiness.jsx'
+import { FieldRow, Note, Section } from '#views/components/section.jsx'
+import { Text } from '#views/components/text.jsx'
+import { useServices } from '#views/hooks/use-services.js'
+import { ConnectionBanner } from '#views/layouts/connection-banner.jsx'
+import { ScreenHeader } from '#views/layouts/screen-header.jsx'
+import { Screen, ScrollContent } from '#views/layouts/screen.jsx'
+import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
+import { ConfirmSheet } from '#views/sheets/confirm-sheet.jsx'
+import { useSheet } from '#views/sheets/use-sheet.js'
+import { formatDateTime } from '#views/text/dates.js'
+import { getErrorMessage } from '#views/text/error-messages.js'
+import { DISCLAIMER } from '#views/text/labels.js'
+
+import { DiagnosticsSection } from './diagnostics-section.jsx'
+import { FailedActionsSection } from './failed-actions-section.jsx'
+import { StorageSection } from './storage-section.jsx'
+
+const SIGN_OUT_MESSAGE = 'This removes your sign-in, records, covers and value history from this phone. Your collection on Discogs is not changed.'
+
+function AccountSection () {
+  const dispatch = useDispatch()
+  const profile = useSelector(selectProfile)
+  const { syncState, errorCode, lastSyncAt } = useSelector(selectSync)
+  const isSyncing = syncState === 'syncing'
+  return (
+    <Section title='Account'>
+      <FieldRow label='Discogs user' value={profile?.username} />
+      <FieldRow label='Last sync' value={lastSyncAt && formatDateTime(lastSyncAt)} />
+      <FieldRow label='Currency' value={profile?.currency} />
+      <Note>The currency follows your Discogs account.</Note>
+      {syncState === 'error' && <Text variant='secondary' color='error'>{`The last sync didn’t finish. ${getErrorMessage(errorCode)}`}</Text>}
+      <Button label={isSyncing ? 'Syncing…' : 'Sync now'} isDisabled={isSyncing} onPress={() => dispatch(syncActions.requestSync())} />
+    </Section>
+  )
+}
+
+function ExportSection () {
+  const dispatch = useDispatch()
+  const itemCounts = {
+    collection: useSelector(state => selectCollectionItems(state).size),
+    wantlist: useSelector(state => selectWantItems(state).size)
+  }
+  const buttons = Object.entries(itemCounts).map(([listType, itemCount]) => ({
+    label: `Export ${listType}`,
+    isDisabled: itemCount === 0,
+    onPress: () => dispatch(exportActions.exportList({ listType }))
+  }))
+  return (
+    <Section title='Export'>
+      <Note>A CSV file in the columns of Discogs’ own export, with your saved prices.</Note>
+      <ButtonRow buttons={buttons} />
+    </Section>
+  )
+}
+
+export function SettingsPage () {
+  const dispatch = useDispatch()
+  const { goBack } = useAppNavigation()
+  const { openSheet } = useSheet()
+  const { deviceInfo } = useServices()
+  const signOutSheet = <ConfirmSheet title='Sign out?' message={SIGN_OUT_MESSAGE} confirmLabel='Sign out' onConfirm={() => dispatch(accountActions.signOut())} />
+
+  return (
+    <Screen testID='settings-screen'>
+      <ConnectionBanner />
+      <ScreenHeader title='Settings' leadingButton={{ onPress: goBack }} />
+      <ScrollContent reachesBottomEdge>
+        <FailedActionsSection />
+        <AccountSection />
+        <OfflineReadiness />
+        <StorageSection />
+        <ExportSection />
+        <DiagnosticsSection />
+        <Section title='About'>
+          <FieldRow label='Version' value={deviceInfo.getAppVersion()} />
+          <Note>{DISCLAIMER}</Note>
+        </Section>
+        <Button variant='destructive' label='Sign out' onPress={() => openSheet(signOutSheet)} />
+      </ScrollContent>
+    </Screen>
+  )
+}

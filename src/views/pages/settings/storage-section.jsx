@@ -1,0 +1,41 @@
+// The storage that the app uses, and "Clear cache".
+
+import { useEffect } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectStorageUsage } from '#core/settings/selectors.js'
+import { settingsActions } from '#core/settings/slice.js'
+import { Button } from '#views/components/button.jsx'
+import { FieldRow, Section } from '#views/components/section.jsx'
+import { TextSkeleton } from '#views/components/skeleton.jsx'
+import { ConfirmSheet } from '#views/sheets/confirm-sheet.jsx'
+import { useSheet } from '#views/sheets/use-sheet.js'
+import { formatByteCount } from '#views/text/counts.js'
+
+const CLEAR_CACHE_MESSAGE = 'This removes saved covers, release details and prices. Until they download again, you will have no covers, ' +
+  'tracklists, prices or barcode matches offline. Your lists and sign-in stay.'
+
+export function StorageSection () {
+  const dispatch = useDispatch()
+  const { openSheet } = useSheet()
+  const usage = useSelector(selectStorageUsage)
+  const sheet = <ConfirmSheet title='Clear the cache?' message={CLEAR_CACHE_MESSAGE} confirmLabel='Clear cache' onConfirm={() => dispatch(settingsActions.clearCache())} />
+
+  useEffect(() => {
+    dispatch(settingsActions.measureStorage())
+  }, [dispatch])
+
+  return (
+    <Section title='Storage'>
+      {!usage && <TextSkeleton label='Measuring storage' />}
+      {usage && (
+        <>
+          <FieldRow label='Storage used' value={formatByteCount(usage.databaseByteCount + usage.imageByteCount)} />
+          <FieldRow label='Of that, covers' value={formatByteCount(usage.imageByteCount)} />
+          <FieldRow label='Free on this phone' value={formatByteCount(usage.freeByteCount)} />
+        </>
+      )}
+      <Button label='Clear cache' onPress={() => openSheet(sheet)} />
+    </Section>
+  )
+}

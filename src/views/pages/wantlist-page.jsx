@@ -1,0 +1,108 @@
+// Wantlist: wanted releases with their lowest price. A swipe removes one; so does its button in edit mode.
+
+import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectCanWrite } from '#core/connection/selectors.js'
+import { selectPrice } from '#core/prices/selectors.js'
+import { formatMoney } from '#core/text/money.js'
+import { selectWantItems } from '#core/wantlist/selectors.js'
+import { writeActions } from '#core/writes/slice.js'
+import { spacing } from '#styles/metrics.js'
+import { IconButton } from '#views/components/button.jsx'
+import { Chip } from '#views/components/chip.jsx'
+import { EmptyListState } from '#views/components/list/empty-list-state.jsx'
+import { ChipBar, SortChip } from '#views/components/list/list-controls.jsx'
+import { ListScreen } from '#views/components/list/list-screen.jsx'
+import { LowestPriceLabel } from '#views/components/price-label.jsx'
+import { Text } from '#views/components/text.jsx'
+import { useTheme } from '#views/hooks/use-theme.js'
+import { formatShortTimestamp } from '#views/text/dates.js'
+
+const SORT_FIELDS = ['artist', 'title', 'dateAdded', 'price']
+const DEFAULT_OPTIONS = { layout: 'list', sortField: 'dateAdded', sortDirection: 'desc' }
+const REMOVE_THRESHOLD = 96
+
+function WantPrice ({ releaseId }) {
+  const price = useSelector(state => selectPrice(state, releaseId))
+  const hasDropped = price?.lowest != null && price.lowest < price.previousLowest
+  return (
+    <>
+      <LowestPriceLabel price={price} caption={price && `as of ${formatShortTimestamp(price.fetchedAt)}`} />
+      {hasDropped && <Text variant='captionBold' color='success'>{`down ${formatMoney({ amount: price.previousLowest - price.lowest, currency: price.currency })}`}</Text>}
+    </>
+  )
+}
+
+function RemoveBackground () {
+  return (
+    <View aria-hidden style={[styles.removeBackground, { backgroundColor: useTheme().error }]}>
+      <Text variant='button' color='surface'>Remove</Text>
+    </View>
+  )
+}
+
+const renderRemoveBackground = () => <RemoveBackground />
+
+const WantEntry = memo(function WantEntry ({ entry: { item, release }, Cell, isEditing }) {
+  const dispatch = useDispatch()
+  const swipeableRef = useRef(null)
+  const canWrite = useSelector(selectCanWrite)
+  const removeWant = () => dispatch(writeActions.removeWant({ releaseId: release.id }))
+
+  // FlashList reuses this component for another release, which must not inherit the swipe offset.
+  useLayoutEffect(() => {
+    swipeableRef.current.reset()
+  }, [release.id])
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      enabled={canWrite}
+      rightThreshold={REMOVE_THRESHOLD}
+      overshootRight={false}
+      renderRightActions={renderRemoveBackground}
+      onSwipeableOpen={removeWant}
+    >
+      <Cell
+        release={release}
+        price={<WantPrice releaseId={release.id} />}
+        actions={isEditing && <IconButton hasBorder icon='close' color='error' label={`Remove ${release.title} from wantlist`} isDisabled={!canWrite} onPress={removeWant} />}
+      >
+        {Boolean(item.notes) && <Text variant='caption' color='textSecondary' numberOfLines={3} style={styles.notes}>{`“${item.notes}”`}</Text>}
+      </Cell>
+    </Swipeable>
+  )
+})
+
+export function WantlistPage () {
+  const totalCount = useSelector(state => selectWantItems(state).size)
+  const [isEditing, setIsEditing] = useState(false)
+  const renderEntry = useCallback(entryProps => <WantEntry {...entryProps} isEditing={isEditing} />, [isEditing])
+  const renderControls = ({ view, updateView }) => (
+    <ChipBar>
+      <SortChip sortFields={SORT_FIELDS} view={view} updateView={updateView} />
+      <Chip label={isEditing ? 'Done' : 'Edit'} isActive={isEditing} onPress={() => setIsEditing(!isEditing)} />
+    </ChipBar>
+  )
+
+  return (
+    <ListScreen
+      listType='wantlist'
+      title='Wantlist'
+      totalCount={totalCount}
+      defaultOptions={DEFAULT_OPTIONS}
+      emptyState={<EmptyListState title='Nothing on your wantlist yet' message='Records that you want show here with their lowest price.' />}
+      renderControls={renderControls}
+      renderEntry={renderEntry}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  // The margin keeps the colour from showing at the cell's edge when its size is a fraction of a pixel.
+  removeBackground: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', margin: 1, paddingHorizontal: spacing.md },
+  notes: { marginTop: spacing.xs }
+})
