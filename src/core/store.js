@@ -16,7 +16,7 @@ const REQUEST_BUCKET_OPTIONS = { capacity: 120, tokensPerSecond: 15 }
 
 export function createApp (services) {
   const { backendUrl, fileSystem, preferences, repository, clock = systemClock } = services
-  const imageCache = createImageCache({ fileSystem })
+  const imageCache = createImageCache({ fileSystem, clock })
   const sagaMiddleware = createSagaMiddleware()
   const store = configureStore({
     reducer: rootReducer,

@@ -14,6 +14,15 @@ export function createFakeNetwork () {
     /** `async (request, forwardRequest) => response`. It may throw, never settle, or return `{ status, data, headers }`. */
     interceptRequest: null,
 
+    /** The backend receives the next request, and its response is lost. */
+    dropNextReply () {
+      network.interceptRequest = async (request, forwardRequest) => {
+        network.interceptRequest = null
+        await forwardRequest()
+        throw new Error('The fake network dropped the response')
+      }
+    },
+
     async adapter (config) {
       const { method, url, params, data, headers } = config
       const request = { method: method.toUpperCase(), url, params, headers, body: data && JSON.parse(data) }

@@ -18,7 +18,7 @@ import { createFakeNetwork } from '#test/fakes/network.js'
 import { createFakeServices } from '#test/fakes/services.js'
 import { createWasmSqlDriver } from '#test/fakes/sql-driver.js'
 
-const WAIT_TIMEOUT_MS = 60_000
+const WAIT_TIMEOUT_MS = 30_000
 
 // An axios instance copies the default adapter when it is created.
 function createAppOnNetwork ({ services, network }) {

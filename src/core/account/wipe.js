@@ -4,6 +4,7 @@ import { call, getContext, spawn } from 'redux-saga/effects'
 
 import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { storePreference } from '#core/preferences/sagas.js'
+import { convertToStorageError } from '#core/repository/storage-errors.js'
 import { loadSessionToken, removeSessionToken, revokeSession } from './credentials.js'
 
 function * endSession () {
@@ -34,5 +35,5 @@ export function * wipeAccount () {
       errors.push(error)
     }
   }
-  if (errors.length > 0) throw errors[0]
+  if (errors.length > 0) throw convertToStorageError(errors[0])
 }

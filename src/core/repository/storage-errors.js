@@ -12,13 +12,16 @@ function getStorageErrorCode (error) {
   return APP_ERROR_CODES.storageFailed
 }
 
-/** Runs `operation` and converts its failure to an AppError with a storage code. */
+export function convertToStorageError (error) {
+  if (error instanceof AppError) return error
+  const code = getStorageErrorCode(error)
+  return new AppError(`Storage operation failed with code=${code}`, { code, cause: error })
+}
+
 export async function runStorageOperation (operation) {
   try {
     return await operation()
   } catch (error) {
-    if (error instanceof AppError) throw error
-    const code = getStorageErrorCode(error)
-    throw new AppError(`Storage operation failed with code=${code}`, { code, cause: error })
+    throw convertToStorageError(error)
   }
 }

@@ -1,6 +1,8 @@
 // What each kind of PendingAction sends and changes. The same createChanges builds the optimistic view, without
 // a `response`, and the change set that is stored once the backend has confirmed the write.
 
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+
 import { api } from '#core/api/api.js'
 import { mergeFieldValues } from '#core/collection/fields.js'
 import { createListRemovals, createSummaryRecord } from '#core/releases/changes.js'
@@ -32,6 +34,11 @@ function listEditedProperties ({ fieldValues = [], ...properties }) {
   return [...Object.keys(properties), ...fieldValues.map(({ fieldId }) => fieldId)]
 }
 
+export function isEditOverwritten (failedAction, { instanceId, changes }) {
+  return failedAction.kind === 'editCollection' && failedAction.instanceId === instanceId &&
+    listEditedProperties(failedAction.changes).every(property => listEditedProperties(changes).includes(property))
+}
+
 const isWantlistAction = ({ kind }) => kind === 'addWant' || kind === 'removeWant'
 
 /** `isObsolete(failedAction, action)` tells whether the success of `action` settles a failed action on the same release. */
@@ -43,20 +50,21 @@ export const WRITE_KINDS = {
       const entry = response ?? { instanceId: -releaseId, releaseId, folderId, dateAdded: createdAt, rating: 0, fieldValues: [] }
       return createAdditionChanges({ tables, action, tableName: 'collectionItems', entry })
     },
-    isObsolete: () => false,
+    isObsolete: ({ kind, error }) => kind === 'addCollection' && error === ERROR_CODES.notFound,
     successNotificationType: 'copyAdded'
   },
   removeCollection: {
     createRequest: api.removeCopy,
     createChanges: ({ tables, action }) => ({ remove: createListRemovals({ tables, instanceIds: [action.instanceId] }) }),
-    isObsolete: (failedAction, action) => failedAction.instanceId === action.instanceId,
+    // A copy that a failed add did not know is the one that it created.
+    isObsolete: (failedAction, { instanceId }) =>
+      failedAction.kind === 'addCollection' ? !failedAction.knownInstanceIds.includes(instanceId) : failedAction.instanceId === instanceId,
     successNotificationType: 'copyRemoved'
   },
   editCollection: {
     createRequest: api.editCopy,
     createChanges: createEditChanges,
-    isObsolete: (failedAction, action) => failedAction.kind === action.kind && failedAction.instanceId === action.instanceId &&
-      listEditedProperties(failedAction.changes).every(property => listEditedProperties(action.changes).includes(property)),
+    isObsolete: isEditOverwritten,
     successNotificationType: 'copyEdited'
   },
   addWant: {

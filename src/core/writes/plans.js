@@ -7,7 +7,7 @@ import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { selectCollectionItems } from '#core/collection/selectors.js'
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
 import { selectWantItems } from '#core/wantlist/selectors.js'
-import { findCopies } from './kinds.js'
+import { findCopies, isEditOverwritten } from './kinds.js'
 import { selectFailedActions, selectQueuedActions } from './selectors.js'
 
 function findFailedActions (state, { kind, releaseId, instanceId = null }) {
@@ -20,7 +20,7 @@ export function planAddCopy (state, { releaseId, folderId = UNCATEGORIZED_FOLDER
   const knownInstanceIds = findCopies({ collectionItems: selectCollectionItems(state), releaseId }).map(item => item.instanceId)
   // A failed add may have been applied. Until the user has seen a new copy, adding again must reuse its idempotency key.
   const failedAction = findFailedActions(state, { kind, releaseId })
-    .find(action => knownInstanceIds.every(instanceId => action.knownInstanceIds.includes(instanceId)))
+    .find(action => action.error !== ERROR_CODES.notFound && knownInstanceIds.every(instanceId => action.knownInstanceIds.includes(instanceId)))
   return { id: failedAction?.id, kind, releaseId, folderId, knownInstanceIds }
 }
 
@@ -40,7 +40,9 @@ export function planEditCopy (state, { instanceId, changes: { folderId, rating, 
   const entries = Object.entries({ folderId, rating, fieldValues }).filter(([, value]) => value !== undefined && value.length !== 0)
   if (entries.length === 0) return null
   const plan = planCopyWrite(state, { kind, instanceId })
-  return plan ? { ...plan, changes: Object.fromEntries(entries) } : { kind, releaseId: null, errorCode: ERROR_CODES.notFound }
+  if (!plan) return { kind, releaseId: null, errorCode: ERROR_CODES.notFound }
+  const changes = Object.fromEntries(entries)
+  return { ...plan, changes, id: selectFailedActions(state).find(action => isEditOverwritten(action, { instanceId, changes }))?.id }
 }
 
 export function planAddWant (state, { releaseId, notes }) {

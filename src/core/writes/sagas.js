@@ -49,7 +49,10 @@ function * sendAction (action) {
   // An earlier write or a sync may have moved the copy since the action was created.
   const { folderId } = (yield select(selectStoredTables)).collectionItems.get(action.instanceId) ?? action
   const response = yield call(sendRequest, createRequest({ ...action, folderId }))
+  const isNewCopy = action.kind === 'addCollection' && !(yield select(selectStoredTables)).collectionItems.has(response.instanceId)
   yield call(commitChanges, state => createConfirmedChanges({ state, action, response }))
+  // An earlier attempt with the same idempotency key created the copy in the folder that was chosen then.
+  if (isNewCopy && response.folderId !== folderId) yield put(writeActions.editCopy({ instanceId: response.instanceId, changes: { folderId } }))
   if (successNotificationType) {
     yield put(notificationActions.showNotification({ type: successNotificationType, releaseId: action.releaseId, folderId: response?.folderId }))
   }
@@ -66,7 +69,8 @@ function * runAction (properties) {
     yield call(sendAction, action)
   } catch (error) {
     const failedAction = { ...action, state: 'failed', error: yield call(reportError, error) }
-    yield all([call(runOptionalTask, storeAction, failedAction), put(writeActions.failAction(failedAction))])
+    yield put(writeActions.failAction(failedAction))
+    yield call(runOptionalTask, storeAction, failedAction)
     yield call(notifyFailure, { ...action, errorCode: failedAction.error })
   }
 }

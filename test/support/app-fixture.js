@@ -1,0 +1,103 @@
+// Shares one backend and one clock between the tests of a file, and gives each test its own account and app.
+
+import assert from 'node:assert/strict'
+import { after, before } from 'node:test'
+
+import { selectCollectionItems, selectFolders } from '#core/collection/selectors.js'
+import { selectSummaries } from '#core/releases/selectors.js'
+import { selectWantItems } from '#core/wantlist/selectors.js'
+import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
+import { createFakeClock } from '#test/fakes/clock.js'
+import { startTestApp } from './app.js'
+import { startTestBackend } from './backend.js'
+
+/** Matchers for the fake catalogue. */
+export const COLLECTION_PAGES = { method: 'GET', path: /\/collection\/folders\/0\/releases$/ }
+export const WANTLIST_PAGES = { method: 'GET', path: /\/wants$/ }
+
+export const createIdRange = (firstId, count) => Array.from({ length: count }, (_, index) => firstId + index)
+
+const sortByProperty = (records, property) => [...records].sort((first, second) => first[property] - second[property])
+
+function normalizeLists ({ collection, wantlist, folders }) {
+  return {
+    collection: sortByProperty(collection, 'instanceId').map(({ instanceId, releaseId, folderId, rating, fieldValues }) =>
+      ({ instanceId, releaseId, folderId, rating, fieldValues: sortByProperty(fieldValues, 'fieldId') })
+    ),
+    wantlist: sortByProperty(wantlist, 'releaseId').map(({ releaseId, notes }) => ({ releaseId, notes: notes || null })),
+    folders: sortByProperty(folders, 'id').filter(({ id }) => id > 1).map(({ id, name }) => ({ id, name }))
+  }
+}
+
+export function readAppLists (app) {
+  return normalizeLists({
+    collection: app.select(selectCollectionItems).values(),
+    wantlist: app.select(selectWantItems).values(),
+    folders: app.select(selectFolders)
+  })
+}
+
+export function assertSummariesMatchLists (app) {
+  const { collection, wantlist } = readAppLists(app)
+  assert.deepEqual(new Set(app.select(selectSummaries).keys()), new Set([...collection, ...wantlist].map(item => item.releaseId)))
+}
+
+export function assertListsMatchCatalogue ({ app, catalogue, username }) {
+  assert.deepEqual(readAppLists(app), normalizeLists(catalogue.getAccount(username)))
+  assertSummariesMatchLists(app)
+}
+
+export function assertDeviceWiped ({ services, sqlDriver, store }) {
+  const { tables, writes, preferences, releases } = store.getState()
+  assert.deepEqual({
+    databaseFile: sqlDriver.fileBytes,
+    keychainKeys: [...services.secureStore.entries.keys()],
+    preferenceKeys: [...services.preferences.entries.keys()].filter(key => key !== 'diagnosticsOn'),
+    fileNames: [...services.fileSystem.files.keys(), ...services.fileSharing.sharedFiles.map(file => file.fileName)],
+    recordsInMemory: [...Object.values(tables), releases.catalogueSummaries].flatMap(table => [...table.values()])
+      .concat(writes, Object.values(preferences), Object.values(releases.openReleases))
+  }, { databaseFile: null, keychainKeys: [], preferenceKeys: [], fileNames: [], recordsInMemory: [] })
+}
+
+/** The backend and the catalogue read the time from `clock` and keep their real timers. */
+export function startBackendOnClock ({ clock, accounts = [], environment }) {
+  return startTestBackend({
+    catalogueOptions: { accounts, getNowMs: clock.getNowMs },
+    clock: { now: clock.getNowMs, setTimeout, clearTimeout },
+    environment
+  })
+}
+
+/**
+ * Returns `startApp(testContext, options)`. The options are those of createAccount, and `services`, `isSignedIn`
+ * and `isForeground`. An app in the background syncs at launch but prefetches nothing.
+ */
+export function createAppFixture () {
+  const clock = createFakeClock()
+  let backend
+  let accountCount = 0
+  before(async () => { backend = await startBackendOnClock({ clock }) })
+  after(() => backend.stop())
+
+  function addAccount (accountOptions) {
+    const username = `collector-${++accountCount}`
+    backend.catalogue.addAccount(createAccount({ username, ...accountOptions }))
+    return username
+  }
+
+  return async function startApp (testContext, { services, isSignedIn = true, isForeground = false, ...accountOptions } = {}) {
+    const { catalogue } = backend
+    const username = addAccount(accountOptions)
+    const app = await startTestApp({ backend, clock, services })
+    testContext.after(async () => {
+      catalogue.clearFaults()
+      await app.stop().finally(backend.reset)
+    })
+    app.setForeground(isForeground)
+    if (isSignedIn) assert.equal((await app.signIn({ username })).syncState, 'idle')
+    if (isSignedIn && isForeground) await app.waitForPrefetch()
+    catalogue.clearRequests()
+    app.network.requests.length = 0
+    return { app, backend, catalogue, website: catalogue.website, username, addAccount }
+  }
+}
