@@ -1,0 +1,26 @@
+// The default collection fields of a Discogs account, and invented values for them.
+
+const GRADES = ['Mint (M)', 'Near Mint (NM or M-)', 'Very Good Plus (VG+)', 'Very Good (VG)', 'Good Plus (G+)', 'Good (G)', 'Fair (F)', 'Poor (P)']
+const WEIGHTED_GRADE_INDEXES = [0, 1, 1, 1, 1, 1, 2, 2, 2, 2, 2, 2, 3, 3, 4]
+const COPY_NOTES = [
+  'Record fair find', 'Birthday present', "From Dad's collection", 'Bought at the merch table', 'Still in shrink', 'Small seam split at the top',
+  'Name written on the back', 'Plays better than it looks', 'Insert missing', 'Upgrade when a cleaner one turns up', 'Found on holiday in Lisbon',
+  'Original price sticker on the front', 'Signed on the inner sleeve', 'Charity shop, still amazed'
+]
+
+export const DEFAULT_FIELDS = [
+  { id: 1, name: 'Media Condition', type: 'dropdown', position: 1, public: false, options: GRADES },
+  { id: 2, name: 'Sleeve Condition', type: 'dropdown', position: 2, public: false, options: ['Generic', 'No Cover', ...GRADES] },
+  { id: 3, name: 'Notes', type: 'textarea', position: 3, public: false, lines: 3 }
+]
+
+/** `values` holds the media condition, sleeve condition and notes, in that order. */
+export function createFieldValues (values) {
+  return values.map((value, index) => ({ fieldId: DEFAULT_FIELDS[index].id, value })).filter(({ value }) => value)
+}
+
+export function generateCopyValues (random) {
+  const gradeIndex = random.pickItem(WEIGHTED_GRADE_INDEXES)
+  const values = [GRADES[gradeIndex], GRADES[gradeIndex + random.getInteger(0, 1)], random.getBoolean(0.15) && random.pickItem(COPY_NOTES)]
+  return { rating: random.pickItem([0, 0, 0, 3, 4, 4, 5]), fieldValues: random.getBoolean(0.85) ? createFieldValues(values) : [] }
+}

@@ -1,0 +1,41 @@
+// Builds an account of any size from a seed. It holds only release ids; a release is generated when it is first read.
+
+import { UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
+
+import { createRandom } from '../random.js'
+import { ALBUMS_PER_ARTIST, getGeneratedReleaseId, PRESSINGS_PER_ALBUM } from '../releases/release-factory.js'
+import { generateCopyValues } from './copy-fields.js'
+import { createAccount } from './custom-account.js'
+
+// Each seed has its own range of artists. The product of both constants keeps release ids below 2^31.
+const SEED_COUNT = 1000
+const ARTISTS_PER_SEED = 120_000
+const FOLDERS = ['Living Room', 'Studio', 'Storage', 'DJ Bag', 'For Sale', 'To Clean'].map((name, index) => ({ id: 5_100_001 + index, name }))
+const FOLDER_IDS = [UNCATEGORIZED_FOLDER_ID, ...FOLDERS.map(folder => folder.id)]
+
+function generateReleaseIds ({ releaseCount, seed, random }) {
+  const releaseIds = new Set()
+  for (let artistIndex = seed % SEED_COUNT * ARTISTS_PER_SEED; releaseIds.size < releaseCount; artistIndex++) {
+    const albumCount = Math.ceil(ALBUMS_PER_ARTIST * random.getFloat() ** 3)
+    for (let albumIndex = 0; albumIndex < albumCount; albumIndex++) {
+      const pressingIndex = Number(random.getBoolean(0.25))
+      releaseIds.add(getGeneratedReleaseId({ artistIndex, albumIndex, pressingIndex }))
+      if (random.getBoolean(0.06)) releaseIds.add(getGeneratedReleaseId({ artistIndex, albumIndex, pressingIndex: (pressingIndex + 1) % PRESSINGS_PER_ALBUM }))
+    }
+  }
+  return random.shuffleItems([...releaseIds].slice(0, releaseCount))
+}
+
+export function createGeneratedAccount ({ itemCount, wantCount = 0, seed = 1, hasDuplicates = true, ...options }) {
+  const random = createRandom(`account:${seed}`)
+  const duplicateCount = hasDuplicates ? Math.floor(itemCount * 0.03) : 0
+  const releaseIds = generateReleaseIds({ releaseCount: wantCount + itemCount - duplicateCount, seed, random })
+  const ownedIds = releaseIds.slice(wantCount)
+  return createAccount({
+    username: `generated-${seed}`,
+    folders: FOLDERS,
+    collection: [...ownedIds, ...ownedIds.slice(0, duplicateCount)].map(releaseId => ({ releaseId, folderId: random.pickItem(FOLDER_IDS), ...generateCopyValues(random) })),
+    wantlist: releaseIds.slice(0, wantCount),
+    ...options
+  })
+}

@@ -1,0 +1,48 @@
+// Named releases of the main demo account, for tests and the preview's sample barcodes. It has no imports, so a browser bundle can include it.
+
+const LATE_HARVEST = { title: 'Late Harvest', artist: 'The Brass Orchards' }
+const CARTOGRAPHY = { title: 'Cartography', artist: 'Hollow Atlas', barcode: '656605214320' }
+
+export const EXAMPLE_RELEASES = {
+  // In the collection
+  owned: { id: 1_204_012, title: 'Blue Meridian', artist: 'Ada Okonkwo Quartet', barcode: '012345678905', trackTitle: 'Sextant Blues', runout: 'STEADY AS SHE GOES' },
+  duplicate: { id: 1_204_020, title: 'Porch Light', artist: 'Gilda & The Moths' },
+  boxSet: { id: 1_204_031, title: 'Notturni', artist: 'Elio Marchetti' },
+  classical: { id: 1_204_047, title: 'Symphony No. 3 "The Northern"', artist: 'Halvorsrud - Bergen Radio Symphony, Ilse Brandauer' },
+  compilation: { id: 1_204_055, title: 'Sweet As Honeycomb: Rare Soul Sides 1966-1972', artist: 'Various', barcode: '5012093551029' },
+  longTitle: {
+    id: 1_204_068,
+    title: 'We Left The Lights On In Every House We Ever Lived In So That The Ships Would Have Something To Steer By (And Other Songs For The End Of The Shipping Forecast)',
+    artist: 'We Were Lighthouses With The Greater Yarmouth Amateur Orchestral Society'
+  },
+  withoutArt: { id: 1_204_073, title: 'Basement Demos', artist: 'Pylon Youth' },
+  withoutYear: { id: 1_204_089, title: 'Dubplate Special', artist: 'Ibis Sound System' },
+  oldest: { id: 1_204_094, title: 'New Sounds From Lenox Avenue', artist: 'Dexter Amory' },
+  coloured: { id: 1_204_101, ...CARTOGRAPHY },
+  nonLatin: { id: 1_204_116, title: '雨のハイウェイ', artist: '青川ミドリ', barcode: '4988001234562' },
+  cyrillic: { id: 1_204_122, title: 'Последний этаж', artist: 'Маяк-7' },
+  upcE: { id: 1_204_138, title: 'Static Bloom', artist: 'Juno Hale', barcode: '04252614' },
+  withoutCheckDigit: { id: 1_204_145, title: 'Cœur Électrique', artist: 'Cassia Rey', barcode: '074644540024' },
+  whiteCover: { id: 1_204_153, title: 'Snowblind', artist: 'Harold Enright' },
+  blackCover: { id: 1_204_167, title: 'Lights Out', artist: 'Veil Of Static' },
+  greyCover: { id: 1_204_179, title: 'Aggregate', artist: 'Concrete Choir' },
+  ownedPressing: { id: 1_204_184, ...LATE_HARVEST },
+  // On the wantlist
+  wanted: { id: 1_204_190, title: 'Nordlys', artist: 'Åsa Lindstrøm', barcode: '7033662019045' },
+  wantedNoneForSale: { id: 1_204_208, title: 'Signal / Noise', artist: 'Delta Parallax' },
+  wantedPressing: { id: 1_204_213, ...LATE_HARVEST },
+  // Only in the catalogue
+  unlistedPressing: { id: 1_204_229, ...LATE_HARVEST, barcode: '8718469540167' },
+  sharedBarcode: { id: 1_204_236, ...CARTOGRAPHY },
+  unlisted: { id: 1_204_241, title: 'Tangerine Motorway', artist: 'The Lay-Bys', barcode: '634457712348' },
+  punctuation: { id: 1_204_257, title: "Rock & Roll's 100% Proof", artist: 'Rory Maddox Band' }
+}
+
+export const SAMPLE_BARCODES = [
+  { label: 'Owned', barcode: EXAMPLE_RELEASES.owned.barcode },
+  { label: 'Wanted', barcode: EXAMPLE_RELEASES.wanted.barcode },
+  { label: 'Another pressing', barcode: EXAMPLE_RELEASES.unlistedPressing.barcode },
+  { label: 'Shared barcode', barcode: EXAMPLE_RELEASES.sharedBarcode.barcode },
+  { label: 'Not owned', barcode: EXAMPLE_RELEASES.unlisted.barcode },
+  { label: 'Unknown', barcode: '000000000017' }
+]

@@ -1,0 +1,56 @@
+// Invents the identifiers, notes and date of a release on request, unless its record defines them.
+
+import { createRandom } from '../random.js'
+import { hasFormat } from './formats.js'
+import { expandTemplate } from './templates.js'
+import { getSideLetters } from './tracklist.js'
+
+const RIGHTS_SOCIETIES_BY_COUNTRY = { US: 'BMI', UK: 'MCPS', Germany: 'GEMA', France: 'SACEM', Japan: 'JASRAC', Italy: 'SIAE', Europe: 'BIEM' }
+const RECORDING_NOTES = [
+  'Recorded at [l={surname} Sound], {place}.',
+  'Recorded and mixed at {adjective} {noun} Studios by [a={firstName} {surname}].',
+  'Recorded live to tape over {two|three|four} {days|nights} in {place}.'
+]
+const PACKAGING_NOTES = [
+  'Cover design by [a={firstName} {surname}].',
+  'Includes a {printed insert|folded poster|four-page booklet} with {credits|photographs|liner notes}.',
+  'Some copies carry a {gold|round|red} promotional sticker on the front.',
+  'Liner notes by {firstName} {surname}.'
+]
+
+export function getIdentifiers (release) {
+  if (release.identifiers) return release.identifiers
+  const random = createRandom(`identifiers:${release.id}`)
+  const { barcodes, country, labels } = release
+  const matrixNumber = labels.find(({ catno }) => catno !== 'none')?.catno.replace(/ /g, '-') ?? random.getInteger(10000, 99999)
+  const cutterMark = expandTemplate({ template: '{RKM|JT|HTM|Δ|LW|ORB|TY}', random })
+  const inscription = random.getBoolean(0.2) ? expandTemplate({ template: ' {MIND THE|FOLLOW THE|ANOTHER|BLAME THE} {noun}', random }).toUpperCase() : ''
+  const runouts = (hasFormat(release, 'Vinyl') ? getSideLetters(release) : []).map((side, index) => ({
+    type: 'Matrix / Runout',
+    value: `${matrixNumber}-${side}${random.getInteger(1, 4)} ${cutterMark}${index === 0 ? inscription : ''}`,
+    description: `Side ${side}, ${inscription ? 'etched' : 'stamped'}`
+  }))
+  return [
+    ...barcodes.map((value, index) => ({ type: 'Barcode', value, ...(barcodes.length > 1 && { description: index === 0 ? 'Text' : 'Scanned' }) })),
+    ...runouts,
+    ...(country in RIGHTS_SOCIETIES_BY_COUNTRY ? [{ type: 'Rights Society', value: RIGHTS_SOCIETIES_BY_COUNTRY[country] }] : [])
+  ]
+}
+
+export function getNotes (release) {
+  if ('notes' in release) return release.notes ?? undefined
+  const random = createRandom(`notes:${release.id}`)
+  if (random.getBoolean(0.16)) return undefined
+  const albumRandom = createRandom(`recording:${release.masterId || release.id}`)
+  return [
+    expandTemplate({ template: albumRandom.pickItem(RECORDING_NOTES), random: albumRandom }),
+    expandTemplate({ template: random.pickItem(PACKAGING_NOTES), random }),
+    ...(release.year && release.labels.length > 0 ? [`℗ ${release.year} [l=${release.labels[0].name}]`] : [])
+  ].join('\r\n')
+}
+
+export function getReleaseDate ({ id, year }) {
+  if (!year) return undefined
+  const random = createRandom(`date:${id}`)
+  return random.getBoolean(0.5) ? String(year) : expandTemplate({ template: `${year}-{02|03|04|05|06|09|10|11}-{00|00|04|12|17|23|28}`, random })
+}

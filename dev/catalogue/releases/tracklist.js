@@ -1,0 +1,42 @@
+// Invents a tracklist on request. Pressings of one master share their tracks; the positions follow the format.
+
+import { GENRE_PROFILES } from '../data/genre-profiles.js'
+import { TITLE_TEMPLATES } from '../data/title-templates.js'
+import { createRandom } from '../random.js'
+import { countDiscs, hasFormat } from './formats.js'
+import { generateText } from './templates.js'
+
+const ALBUM_DURATION_SECONDS = 41 * 60
+const SINGLE_TRACK_DURATION_SECONDS = 230
+const SIDE_LETTERS = 'ABCDEFGH'
+
+export function getSideLetters (release) {
+  return hasFormat(release, 'Vinyl') || hasFormat(release, 'Cassette') ? [...SIDE_LETTERS.slice(0, 2 * Math.max(1, countDiscs(release.formats)))] : []
+}
+
+function formatDuration (seconds) {
+  return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`
+}
+
+function listPositions ({ sideLetters, trackCount }) {
+  const sides = Array.from({ length: trackCount }, (_, index) => sideLetters[Math.floor(index * sideLetters.length / trackCount)] ?? '')
+  return sides.map((side, index) => side && sides.indexOf(side) === sides.lastIndexOf(side) ? side : `${side}${index - sides.indexOf(side) + 1}`)
+}
+
+export function getTracklist (release) {
+  if (release.tracklist) return release.tracklist
+  const random = createRandom(`tracks:${release.masterId || release.id}`)
+  const { titleTemplates, trackCountRange } = GENRE_PROFILES[release.profileName]
+  const isSingle = hasFormat(release, 'Single') || hasFormat(release, '7"')
+  const trackCount = isSingle ? 2 : random.getInteger(...trackCountRange)
+  const hasTitleTrack = isSingle || (titleTemplates !== 'classical' && random.getBoolean(0.5))
+  const hasDurations = random.getBoolean(0.92)
+  const meanSeconds = isSingle ? SINGLE_TRACK_DURATION_SECONDS : ALBUM_DURATION_SECONDS / trackCount
+
+  const titles = new Set(hasTitleTrack ? [release.title] : [])
+  while (titles.size < trackCount) titles.add(generateText({ templates: TITLE_TEMPLATES[titleTemplates], random }))
+  const positions = listPositions({ sideLetters: getSideLetters(release), trackCount })
+  return [...titles].map((title, index) => (
+    { position: positions[index], type_: 'track', title, duration: hasDurations ? formatDuration(meanSeconds * random.getFloat(0.6, 1.4)) : '' }
+  ))
+}

@@ -1,0 +1,9 @@
+// Decides whether a request log entry satisfies a matcher of `{ kind, method, path, query, username }`.
+
+export function matchesRequest ({ matcher: { kind = 'api', method, path = '', query = {}, username }, entry }) {
+  return entry.kind === kind &&
+    (method === undefined || entry.method === method) &&
+    (username === undefined || entry.username === username) &&
+    (path instanceof RegExp ? path.test(entry.path) : entry.path.includes(path)) &&
+    Object.entries(query).every(([name, value]) => entry.query[name] === String(value))
+}

@@ -1,0 +1,97 @@
+// Folders, fields, value and the reads and writes of collection items.
+
+import { ALL_FOLDER_ID, UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
+import { MAX_RATING } from '@sleevecase/common/limits.js'
+
+import { createApiError, createValidationError } from '../errors.js'
+import { sortListItems } from '../list-order.js'
+import { requireOwner } from '../oauth/authentication.js'
+import { serializeAddedItem, serializeCollectionItem, serializeFolders } from '../serializers/lists.js'
+import { paginateItems } from '../serializers/pagination.js'
+import { serializeCollectionValue } from '../serializers/prices.js'
+
+const COLLECTION_PATH = '/users/:username/collection'
+const RELEASE_PATH = `${COLLECTION_PATH}/folders/:folderId/releases/:releaseId`
+const INSTANCE_PATH = `${RELEASE_PATH}/instances/:instanceId`
+
+function acceptsItems ({ account, folderId }) {
+  return folderId === UNCATEGORIZED_FOLDER_ID || account.folders.some(folder => folder.id === folderId)
+}
+
+export async function registerCollectionRoutes (app, { settings, store, website }) {
+  function getFolder (request) {
+    const folder = serializeFolders(requireOwner({ request, store })).find(({ id }) => id === Number(request.params.folderId))
+    if (!folder) throw createApiError('unknownFolder')
+    return folder
+  }
+
+  // The path must name the copy's current folder: a stale folderId gives 404 although the copy exists.
+  function resolveCopy (request) {
+    const account = requireOwner({ request, store })
+    const copy = account.collection.find(item => ['instanceId', 'releaseId', 'folderId'].every(key => item[key] === Number(request.params[key])))
+    if (!copy) throw createApiError('unknownInstance')
+    return { account, instanceId: copy.instanceId }
+  }
+
+  function getItemPage ({ request, includesItem, isFolderIdOmitted = false }) {
+    const sortedItems = sortListItems({ items: requireOwner({ request, store }).collection, query: request.query, store })
+    const { pagination, items } = paginateItems({ request, items: sortedItems.filter(includesItem) })
+    const rows = items.map(item => serializeCollectionItem({ item, release: store.getListedRelease(item.releaseId), publicUrl: settings.publicUrl }))
+    return { pagination, releases: isFolderIdOmitted ? rows.map(row => ({ ...row, folder_id: undefined })) : rows }
+  }
+
+  app.get(`${COLLECTION_PATH}/folders`, async request => ({ folders: serializeFolders(requireOwner({ request, store })) }))
+
+  app.get(`${COLLECTION_PATH}/folders/:folderId`, async request => getFolder(request))
+
+  app.get(`${COLLECTION_PATH}/fields`, async request => ({ fields: requireOwner({ request, store }).fields }))
+
+  app.get(`${COLLECTION_PATH}/value`, async request => {
+    const { collection, currency } = requireOwner({ request, store })
+    return serializeCollectionValue({ releases: collection.map(item => store.getListedRelease(item.releaseId)), currency })
+  })
+
+  app.get(`${COLLECTION_PATH}/folders/:folderId/releases`, async request => {
+    const { id } = getFolder(request)
+    return id === ALL_FOLDER_ID
+      ? getItemPage({ request, includesItem: () => true, isFolderIdOmitted: settings.isFolderIdOmitted })
+      : getItemPage({ request, includesItem: item => item.folderId === id })
+  })
+
+  app.get(`${COLLECTION_PATH}/releases/:releaseId`, async request =>
+    getItemPage({ request, includesItem: item => item.releaseId === Number(request.params.releaseId) }))
+
+  app.post(RELEASE_PATH, async (request, reply) => {
+    const account = requireOwner({ request, store })
+    const folderId = Number(request.params.folderId)
+    if (!acceptsItems({ account, folderId })) throw createApiError('unknownFolder')
+    const release = store.getRelease(Number(request.params.releaseId))
+    const item = website.addCopy({ username: account.username, releaseId: release.id, folderId })
+    return reply.code(201).send(serializeAddedItem({ item, release, username: account.username, publicUrl: settings.publicUrl }))
+  })
+
+  app.delete(INSTANCE_PATH, async (request, reply) => {
+    const { account, instanceId } = resolveCopy(request)
+    website.removeCopy({ username: account.username, instanceId })
+    return reply.code(204).send()
+  })
+
+  app.post(INSTANCE_PATH, async (request, reply) => {
+    const { account, instanceId } = resolveCopy(request)
+    const { rating, folder_id: folderId } = request.body ?? {}
+    if (folderId !== undefined && !acceptsItems({ account, folderId })) throw createApiError('invalidTargetFolder')
+    if (rating !== undefined && !(Number.isInteger(rating) && rating >= 0 && rating <= MAX_RATING)) throw createValidationError('rating')
+    website.editCopy({ username: account.username, instanceId, folderId, rating })
+    return reply.code(204).send()
+  })
+
+  app.post(`${INSTANCE_PATH}/fields/:fieldId`, async (request, reply) => {
+    const { account, instanceId } = resolveCopy(request)
+    const field = account.fields.find(({ id }) => id === Number(request.params.fieldId))
+    if (!field) throw createApiError('unknownResource')
+    const value = request.body?.value
+    if (typeof value !== 'string' || (field.type === 'dropdown' && value !== '' && !field.options.includes(value))) throw createValidationError('value')
+    website.editCopy({ username: account.username, instanceId, fieldValues: [{ fieldId: field.id, value }] })
+    return reply.code(204).send()
+  })
+}

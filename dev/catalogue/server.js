@@ -1,0 +1,92 @@
+// Starts the fake Discogs server in this process and returns the handle that tests and dev controls use.
+
+import formBody from '@fastify/formbody'
+import Fastify from 'fastify'
+
+import { createApiError } from './errors.js'
+import { createInterceptors } from './interceptors.js'
+import { CONSUMER_KEY, CONSUMER_SECRET, createTokenStore } from './oauth/token-store.js'
+import { matchesRequest } from './request-matcher.js'
+import { addRequestPipeline } from './request-pipeline.js'
+import { registerCollectionRoutes } from './routes/collection.js'
+import { registerImageRoutes } from './routes/images.js'
+import { registerOauthRoutes } from './routes/oauth.js'
+import { registerReleaseRoutes } from './routes/releases.js'
+import { registerSearchRoutes } from './routes/search.js'
+import { registerUserRoutes } from './routes/users.js'
+import { registerWantlistRoutes } from './routes/wantlist.js'
+import { createStore } from './store.js'
+import { createWebsite } from './website.js'
+
+const DEFAULT_LIMIT_PER_MINUTE = 1_000_000
+const ROUTE_PLUGINS = [
+  registerOauthRoutes, registerUserRoutes, registerCollectionRoutes, registerWantlistRoutes,
+  registerReleaseRoutes, registerSearchRoutes, registerImageRoutes
+]
+
+function getRequestToken (authorizeUrl) {
+  return new URL(authorizeUrl).searchParams.get('oauth_token')
+}
+
+export async function startFakeCatalogue ({
+  accounts = [],
+  releases = [],
+  port = 0,
+  getNowMs = () => Date.now(),
+  requestsPerMinute = DEFAULT_LIMIT_PER_MINUTE,
+  imagesPerMinute = DEFAULT_LIMIT_PER_MINUTE,
+  publicUrl,
+  isFolderIdOmitted = false
+} = {}) {
+  const settings = { requestsPerMinute, imagesPerMinute, publicUrl, isFolderIdOmitted }
+  const store = createStore({ accounts, releases })
+  const website = createWebsite({ store, getNowMs })
+  const tokenStore = createTokenStore({ store, getNowMs })
+  const interceptors = createInterceptors()
+  const requestLog = []
+
+  const app = Fastify({ forceCloseConnections: true })
+  app.register(formBody)
+  addRequestPipeline(app, { settings, tokenStore, interceptors, requestLog, getNowMs })
+  app.setErrorHandler((error, request, reply) => reply.code(error.statusCode ?? 500).send({ detail: error.detail, message: error.message }))
+  app.setNotFoundHandler(() => { throw createApiError('unknownResource') })
+  for (const plugin of ROUTE_PLUGINS) app.register(plugin, { settings, store, website, tokenStore })
+
+  const url = await app.listen({ host: '127.0.0.1', port })
+  settings.publicUrl ??= url
+  const getAuthorizeUrl = () => `${settings.publicUrl}/oauth/authorize`
+
+  return {
+    url,
+    get authorizeUrl () { return getAuthorizeUrl() },
+    consumerKey: CONSUMER_KEY,
+    consumerSecret: CONSUMER_SECRET,
+    getBackendEnvironment: () => ({
+      CATALOGUE_API_URL: url,
+      CATALOGUE_AUTHORIZE_URL: getAuthorizeUrl(),
+      CATALOGUE_CONSUMER_KEY: CONSUMER_KEY,
+      CATALOGUE_CONSUMER_SECRET: CONSUMER_SECRET
+    }),
+    configure (changes) { Object.assign(settings, changes) },
+
+    addAccount: store.addAccount,
+    getAccount: username => ({ ...store.getAccount(username) }),
+    website: { ...website, revokeTokens: tokenStore.revokeTokens },
+
+    approveAuthorization: ({ authorizeUrl, username }) => tokenStore.approveRequestToken({ token: getRequestToken(authorizeUrl), username }),
+    denyAuthorization: ({ authorizeUrl }) => tokenStore.denyRequestToken(getRequestToken(authorizeUrl)),
+    issueAccessToken: tokenStore.issueAccessToken,
+
+    addFault: interceptors.addFault,
+    beforeRequest: interceptors.beforeRequest,
+    holdReply: interceptors.holdReply,
+    clearFaults: interceptors.removeAll,
+    getRequests: (matcher = {}) => requestLog.filter(entry => matchesRequest({ matcher, entry })),
+    clearRequests () { requestLog.length = 0 },
+
+    async close () {
+      interceptors.removeAll()
+      await app.close()
+    }
+  }
+}

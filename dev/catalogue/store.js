@@ -1,0 +1,70 @@
+// The accounts and releases of one running server. Lists are replaced, never mutated, so account definitions can be shared.
+
+import { createApiError } from './errors.js'
+import { createRelease, isGeneratedReleaseId } from './releases/release-factory.js'
+
+function getListedReleaseIds (account) {
+  return [...account.collection, ...account.wantlist].map(item => item.releaseId)
+}
+
+export function createStore ({ accounts, releases = [] }) {
+  const accountsByUsername = new Map()
+  // A null value marks a release that is generated when it is first read.
+  const releasesById = new Map()
+  const searchableIds = new Set()
+
+  function declareRelease (releaseId) {
+    if (!releasesById.has(releaseId)) releasesById.set(releaseId, null)
+    if (!isGeneratedReleaseId(releaseId)) searchableIds.add(releaseId)
+  }
+
+  function saveRelease (idOrOptions) {
+    const release = createRelease(typeof idOrOptions === 'number' ? { id: idOrOptions } : idOrOptions)
+    releasesById.set(release.id, release)
+    searchableIds.add(release.id)
+  }
+
+  /** Also returns a removed release, because lists keep its rows. */
+  function getListedRelease (releaseId) {
+    if (releasesById.get(releaseId) === null) releasesById.set(releaseId, createRelease({ id: releaseId }))
+    return releasesById.get(releaseId)
+  }
+
+  function getRelease (releaseId, errorName = 'unknownRelease') {
+    const release = getListedRelease(releaseId)
+    if (!release || release.isRemoved) throw createApiError(errorName)
+    return release
+  }
+
+  /** A generated account's releases are searchable only by that account, so other searches generate none of them. */
+  function getSearchableReleases (account) {
+    const releaseIds = new Set([...searchableIds, ...getListedReleaseIds(account)])
+    return [...releaseIds].map(getListedRelease).filter(release => !release.isRemoved)
+  }
+
+  function addAccount (definition) {
+    accountsByUsername.set(definition.username.toLowerCase(), { ...definition })
+    definition.releases.forEach(saveRelease)
+    getListedReleaseIds(definition).forEach(declareRelease)
+  }
+
+  function getAccount (username) {
+    const account = accountsByUsername.get(String(username).toLowerCase())
+    if (!account) throw createApiError('unknownUser')
+    return account
+  }
+
+  accounts.forEach(addAccount)
+  releases.forEach(saveRelease)
+
+  return {
+    addAccount,
+    getAccount,
+    getAccounts: () => [...accountsByUsername.values()],
+    declareRelease,
+    saveRelease,
+    getRelease,
+    getListedRelease,
+    getSearchableReleases
+  }
+}
