@@ -1,0 +1,32 @@
+// Account rows, keyed by the catalogue's numeric user id because a username can change.
+
+/** The columns of an account object, for a query that names the table `account`. */
+export const ACCOUNT_COLUMNS = `account.id, account.username, account.currency,
+  account.encrypted_credentials AS "encryptedCredentials", account.folder_counts AS "folderCounts"`
+
+export function createAccounts ({ database }) {
+  async function saveProfile ({ id, username, currency }) {
+    await database.query('UPDATE accounts SET username = $2, currency = $3 WHERE id = $1', [id, username, currency])
+  }
+
+  async function saveFolderCounts ({ id, folderCounts }) {
+    await database.query('UPDATE accounts SET folder_counts = $2 WHERE id = $1', [id, folderCounts && JSON.stringify(folderCounts)])
+  }
+
+  /**
+   * Deletes the credentials, sessions, jobs and suggestions, unless a newer sign-in has replaced the credentials.
+   * Idempotency keys stay, because the user may sign in again and retry an add.
+   */
+  async function revokeCredentials ({ id, encryptedCredentials }) {
+    await database.runTransaction(async ({ query }) => {
+      const revokedRows = await query(
+        'UPDATE accounts SET encrypted_credentials = NULL WHERE id = $1 AND encrypted_credentials = $2 RETURNING id',
+        [id, encryptedCredentials]
+      )
+      if (revokedRows.length === 0) return
+      for (const table of ['sessions', 'prefetch_queues', 'cache_entries']) await query(`DELETE FROM ${table} WHERE account_id = $1`, [id])
+    })
+  }
+
+  return { saveProfile, saveFolderCounts, revokeCredentials }
+}

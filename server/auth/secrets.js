@@ -1,0 +1,37 @@
+// Protects secrets at rest: catalogue credentials under AES-256-GCM, random tokens as SHA-256 hashes.
+
+import { createCipheriv, createDecipheriv, hash, randomBytes } from 'node:crypto'
+
+const ALGORITHM = 'aes-256-gcm'
+const IV_LENGTH = 12
+const AUTH_TAG_LENGTH = 16
+
+export function createSessionToken () {
+  return randomBytes(32).toString('base64url')
+}
+
+export function hashToken (token) {
+  return hash('sha256', token, 'buffer')
+}
+
+/** `ownerId` is authenticated with the ciphertext, so a value that is copied to another row does not decrypt. */
+export function createCipher ({ key }) {
+  function encryptValue ({ value, ownerId }) {
+    const iv = randomBytes(IV_LENGTH)
+    const cipher = createCipheriv(ALGORITHM, key, iv).setAAD(Buffer.from(String(ownerId)))
+    return Buffer.concat([iv, cipher.update(JSON.stringify(value)), cipher.final(), cipher.getAuthTag()])
+  }
+
+  /** Returns null when `ciphertext` was not encrypted with this key and `ownerId`. */
+  function decryptValue ({ ciphertext, ownerId }) {
+    try {
+      const decipher = createDecipheriv(ALGORITHM, key, ciphertext.subarray(0, IV_LENGTH), { authTagLength: AUTH_TAG_LENGTH })
+      decipher.setAAD(Buffer.from(String(ownerId))).setAuthTag(ciphertext.subarray(-AUTH_TAG_LENGTH))
+      return JSON.parse(Buffer.concat([decipher.update(ciphertext.subarray(IV_LENGTH, -AUTH_TAG_LENGTH)), decipher.final()]))
+    } catch {
+      return null
+    }
+  }
+
+  return { encryptValue, decryptValue }
+}

@@ -1,0 +1,47 @@
+// The rows of the shared cache. A key is `{ releaseId, entryType, scope, accountId? }`.
+
+import { getDate } from '../clock.js'
+
+const KEY_CONDITION = 'release_id = $1 AND entry_type = $2 AND scope = $3'
+
+function getKeyParameters ({ releaseId, entryType, scope }) {
+  return [releaseId, entryType, scope]
+}
+
+export function createCacheEntries ({ database, clock }) {
+  /** Returns `{ data, fetchedAt, leasedUntil }` of any age. `fetchedAt` is null when nothing is cached. */
+  async function readEntry (key) {
+    const [entry] = await database.query(
+      `SELECT data, fetched_at AS "fetchedAt", leased_until AS "leasedUntil" FROM cache_entries WHERE ${KEY_CONDITION}`,
+      getKeyParameters(key)
+    )
+    return entry ?? { data: null, fetchedAt: null, leasedUntil: null }
+  }
+
+  /** Returns false when the entry is fresh or another call holds its lease. */
+  async function acquireLease ({ key, maxAgeMs, leasedUntil }) {
+    const leasedRows = await database.query(`
+      INSERT INTO cache_entries AS entry (release_id, entry_type, scope, account_id, leased_until) VALUES ($1, $2, $3, $4, $5)
+      ON CONFLICT (release_id, entry_type, scope) DO UPDATE SET leased_until = $5
+      WHERE (entry.leased_until IS NULL OR entry.leased_until <= $6) AND (entry.fetched_at IS NULL OR entry.fetched_at <= $7)
+      RETURNING 1`,
+    [...getKeyParameters(key), key.accountId, leasedUntil, getDate(clock), getDate(clock, -maxAgeMs)])
+    return leasedRows.length === 1
+  }
+
+  async function clearLease ({ key, leasedUntil }) {
+    await database.query(`UPDATE cache_entries SET leased_until = NULL WHERE ${KEY_CONDITION} AND leased_until = $4`, [...getKeyParameters(key), leasedUntil])
+  }
+
+  /** Stores `data` as fetched now, ends the lease and returns the entry. */
+  async function writeEntry ({ key, data, rarityScore }) {
+    const fetchedAt = getDate(clock)
+    await database.query(`
+      INSERT INTO cache_entries (release_id, entry_type, scope, account_id, data, rarity_score, fetched_at) VALUES ($1, $2, $3, $4, $5, $6, $7)
+      ON CONFLICT (release_id, entry_type, scope) DO UPDATE SET data = $5, rarity_score = $6, fetched_at = $7, leased_until = NULL`,
+    [...getKeyParameters(key), key.accountId, data && JSON.stringify(data), rarityScore, fetchedAt])
+    return { data, fetchedAt, leasedUntil: null }
+  }
+
+  return { readEntry, acquireLease, clearLease, writeEntry }
+}

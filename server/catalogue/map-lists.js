@@ -1,0 +1,45 @@
+// Maps collection items, wants and page envelopes. `pagination.urls` can echo credentials and is never forwarded.
+
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { MAX_LIST_ITEM_COUNT, PAGE_SIZE } from '@sleevecase/common/limits.js'
+import { ApiError } from '../errors.js'
+import { mapSummary, normalizeList } from './map-release.js'
+import { createInvalidResponseError } from './responses.js'
+
+function mapListedRelease (item) {
+  const dateAdded = new Date(item.date_added).toJSON()
+  if (dateAdded === null) throw createInvalidResponseError('date_added is not a date')
+  return { releaseId: item.id, dateAdded, release: mapSummary({ ...item.basic_information, id: item.id }) }
+}
+
+/** `folderId` is null when the catalogue omits it. */
+export function mapCollectionItem (item) {
+  return {
+    instanceId: item.instance_id,
+    folderId: item.folder_id ?? null,
+    rating: item.rating ?? 0,
+    fieldValues: normalizeList(item.notes).map(note => ({ fieldId: note.field_id, value: String(note.value ?? '') })),
+    ...mapListedRelease(item)
+  }
+}
+
+export function mapWantItem (item) {
+  return { notes: item.notes || null, ...mapListedRelease(item) }
+}
+
+/** Oldest first, so that an addition during a sync does not shift the earlier pages. */
+export function createListQuery (page) {
+  return { page, per_page: PAGE_SIZE, sort: 'added', sort_order: 'asc' }
+}
+
+export function mapPage ({ pagination, items }) {
+  return { page: pagination.page, pageCount: Math.max(pagination.pages, 1), itemCount: pagination.items, items }
+}
+
+export function mapListPage ({ pagination, items, expectedPage }) {
+  if (pagination.page !== expectedPage) throw createInvalidResponseError(`page=${pagination.page}, expectedPage=${expectedPage}`)
+  if (pagination.items > MAX_LIST_ITEM_COUNT) {
+    throw new ApiError(ERROR_CODES.limitExceeded, `itemCount=${pagination.items} exceeds the limit of ${MAX_LIST_ITEM_COUNT} items per list`)
+  }
+  return mapPage({ pagination, items })
+}

@@ -1,0 +1,100 @@
+// Maps the catalogue's three release shapes (list summary, search row, full body) to the app's. Any key but `id` and `title` may be absent or null.
+
+import { getStoredBarcodeKey } from '@sleevecase/common/barcodes.js'
+import { convertMarkupToText, formatArtistCredit, normalizeText, removeNameSuffix, splitSearchTitle } from './text.js'
+
+const TRACK_TYPE_BY_CATALOGUE_TYPE = { heading: 'heading', index: 'work' }
+
+export function normalizeList (value) {
+  return Array.isArray(value) ? value.filter(element => element !== null) : []
+}
+
+function parsePositiveInteger (value) {
+  const number = Number.parseInt(value, 10)
+  return Number.isSafeInteger(number) && number > 0 ? number : null
+}
+
+function mapImageUrl (value) {
+  const url = normalizeText(value)
+  return /^https?:\/\//.test(url) && !/\/spacer\.gif(\?|$)/.test(url) ? url : ''
+}
+
+function mapFormat (format) {
+  return {
+    name: normalizeText(format.name),
+    qty: parsePositiveInteger(format.qty) ?? 1,
+    descriptions: normalizeList(format.descriptions),
+    text: normalizeText(format.text) || null
+  }
+}
+
+function mapTracks (tracks, leafType) {
+  return normalizeList(tracks).flatMap(track => [{
+    position: normalizeText(track.position),
+    title: normalizeText(track.title),
+    duration: normalizeText(track.duration),
+    type: TRACK_TYPE_BY_CATALOGUE_TYPE[track.type_] ?? leafType,
+    artistCredit: formatArtistCredit(normalizeList(track.artists))
+  }, ...mapTracks(track.sub_tracks, 'subTrack')])
+}
+
+function mapCatalogueFacts (body) {
+  return { country: normalizeText(body.country) || null, have: body.community?.have ?? null, want: body.community?.want ?? null }
+}
+
+export function mapSummary (body) {
+  const artists = normalizeList(body.artists)
+  const thumbnailUrl = mapImageUrl(body.thumb)
+  return {
+    id: body.id,
+    masterId: body.master_id ?? 0,
+    title: normalizeText(body.title),
+    artists: artists.map(artist => removeNameSuffix(artist.name)),
+    artistCredit: formatArtistCredit(artists),
+    year: parsePositiveInteger(body.year),
+    labels: normalizeList(body.labels).map(label => ({ name: removeNameSuffix(label.name), catno: normalizeText(label.catno) })),
+    formats: normalizeList(body.formats).map(mapFormat),
+    genres: normalizeList(body.genres),
+    styles: normalizeList(body.styles),
+    coverUrl: mapImageUrl(body.cover_image) || thumbnailUrl,
+    thumbnailUrl
+  }
+}
+
+export function mapSearchRow (row) {
+  const { artistCredit, title } = splitSearchTitle(row.title)
+  const [formatName, ...descriptions] = normalizeList(row.format)
+  const summary = mapSummary({
+    ...row,
+    title,
+    artists: artistCredit ? [{ name: artistCredit }] : [],
+    // `label` continues with studios and publishers, and `catno` belongs to its first entry.
+    labels: normalizeList(row.label).slice(0, 1).map(name => ({ name, catno: row.catno })),
+    formats: row.formats ?? (formatName ? [{ name: formatName, descriptions }] : []),
+    genres: row.genre,
+    styles: row.style
+  })
+  // `barcode` holds every identifier, matrix numbers included.
+  const barcodes = normalizeList(row.barcode).map(String).filter(text => getStoredBarcodeKey(text) !== null)
+  return { ...summary, ...mapCatalogueFacts(row), barcodes }
+}
+
+/** The result is shared between accounts, so it omits `lowest_price`, which is in the requesting user's currency. */
+export function mapRelease (body) {
+  const images = normalizeList(body.images)
+    .filter(image => mapImageUrl(image.uri))
+    .sort((left, right) => (right.type === 'primary') - (left.type === 'primary'))
+  const identifiers = normalizeList(body.identifiers).map(({ type, value, description }) => (
+    { type: normalizeText(type), value: String(value ?? ''), description: convertMarkupToText(description) || null }
+  ))
+  return {
+    ...mapSummary({ ...body, cover_image: images[0]?.uri, thumb: body.thumb || images[0]?.uri150 }),
+    ...mapCatalogueFacts(body),
+    released: normalizeText(body.released) || null,
+    barcodes: identifiers.filter(identifier => identifier.type === 'Barcode').map(identifier => identifier.value),
+    identifiers,
+    notes: convertMarkupToText(body.notes) || null,
+    images: images.map(image => mapImageUrl(image.uri)),
+    tracklist: mapTracks(body.tracklist, 'track')
+  }
+}

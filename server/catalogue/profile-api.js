@@ -1,0 +1,48 @@
+// The catalogue's profile call. It costs one request unless the username changed or the profile names no currency.
+
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { checkUser } from './body-checks.js'
+import { getUserPath, IDENTITY_PATH } from './client.js'
+import { UnknownUsernameError } from './responses.js'
+
+// The example release of the Discogs documentation, a common single. Its marketplace statistics name the user's currency.
+const CURRENCY_PROBE_RELEASE_ID = 249504
+const DEFAULT_CURRENCY = 'USD'
+
+export function createProfileApi ({ client, releaseApi }) {
+  /** Returns null when `username` does not belong to the context's account. */
+  async function fetchOwnUser ({ context, username }) {
+    try {
+      const user = checkUser(await client.fetchJson({ context, path: getUserPath({ username }) }))
+      return user.id === context.account.id ? user : null
+    } catch (error) {
+      if (error instanceof UnknownUsernameError || error.code === ERROR_CODES.notFound) return null
+      throw error
+    }
+  }
+
+  async function fetchRenamedUser ({ context }) {
+    const { username } = checkUser(await client.fetchJson({ context, path: IDENTITY_PATH }))
+    const user = await fetchOwnUser({ context, username })
+    if (!user) throw new UnknownUsernameError()
+    return user
+  }
+
+  async function fetchMarketplaceCurrency ({ context }) {
+    const lowestPrice = await releaseApi.fetchLowestPrice({ context, releaseId: CURRENCY_PROBE_RELEASE_ID, currency: null })
+    return lowestPrice?.currency ?? DEFAULT_CURRENCY
+  }
+
+  async function fetchProfile ({ context }) {
+    const user = await fetchOwnUser({ context, username: context.account.username }) ?? await fetchRenamedUser({ context })
+    return {
+      userId: user.id,
+      username: user.username,
+      currency: user.curr_abbr || context.account.currency || await fetchMarketplaceCurrency({ context }),
+      collectionCount: user.num_collection ?? null,
+      wantlistCount: user.num_wantlist ?? null
+    }
+  }
+
+  return { fetchProfile }
+}

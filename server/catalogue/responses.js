@@ -1,0 +1,60 @@
+// Interprets the status, headers and error bodies of catalogue responses.
+
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { ApiError } from '../errors.js'
+
+const CODE_BY_STATUS = {
+  400: ERROR_CODES.catalogueRejected,
+  401: ERROR_CODES.unauthorized,
+  403: ERROR_CODES.forbidden,
+  404: ERROR_CODES.notFound,
+  422: ERROR_CODES.catalogueRejected
+}
+
+export class SellerSettingsError extends ApiError {
+  constructor () {
+    super(ERROR_CODES.forbidden, 'The account has no seller settings')
+  }
+}
+
+/** A 404 for an outdated username. It says nothing about the requested item, so it is not `not_found`. */
+export class UnknownUsernameError extends ApiError {
+  constructor () {
+    super(ERROR_CODES.catalogueUnavailable, 'The catalogue does not know the stored username; GET /me updates it')
+  }
+}
+
+function parseJson (text) {
+  try {
+    return JSON.parse(text)
+  } catch {
+    return null
+  }
+}
+
+export function createInvalidResponseError (description) {
+  return new ApiError(ERROR_CODES.catalogueUnavailable, `The catalogue's response is not usable: ${description}`)
+}
+
+/** Each value is NaN when its header is absent or malformed. */
+export function parseRateLimitHeaders ({ headers, nowMs }) {
+  const retryAfter = headers.get('retry-after')
+  return {
+    retryAfterMs: /^\d+$/.test(retryAfter) ? Number(retryAfter) * 1000 : Date.parse(retryAfter) - nowMs,
+    remainingCount: Number.parseInt(headers.get('x-discogs-ratelimit-remaining'), 10),
+    reportedLimit: Number.parseInt(headers.get('x-discogs-ratelimit'), 10)
+  }
+}
+
+/** Returns the JSON body of a successful response (null for 204), or throws the matching ApiError. */
+export function parseJsonResponse ({ status, text }) {
+  if (status === 204) return null
+  const body = parseJson(text)
+  // An HTML page comes from a proxy or from maintenance, so its status says nothing about the token or the resource.
+  if (body === null) throw createInvalidResponseError(`status=${status} without a JSON body`)
+  if (status < 300) return body
+  if (!CODE_BY_STATUS[status]) throw createInvalidResponseError(`status=${status}`)
+  if (/seller settings/i.test(body.message)) throw new SellerSettingsError()
+  if (status === 404 && /^user does not exist/i.test(body.message)) throw new UnknownUsernameError()
+  throw new ApiError(CODE_BY_STATUS[status], `The catalogue answered status=${status}`)
+}

@@ -1,0 +1,80 @@
+// Registers the routes with their hooks. Fastify encapsulates this plugin, so the hooks apply to no other route.
+
+import compress from '@fastify/compress'
+import helmet from '@fastify/helmet'
+import rateLimit from '@fastify/rate-limit'
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { REQUEST_TIMEOUT_MS } from '@sleevecase/common/limits.js'
+import { createCallContext } from '../catalogue/call-context.js'
+import { ApiError } from '../errors.js'
+import { PRIORITIES } from '../rate-limit/policy.js'
+import { registerAccountRoutes } from '../routes/account.js'
+import { registerCollectionRoutes } from '../routes/collection.js'
+import { registerHealthRoute } from '../routes/health.js'
+import { registerPrefetchRoutes } from '../routes/prefetch.js'
+import { registerReleaseRoutes } from '../routes/releases.js'
+import { getModelReference, MODEL_SCHEMAS } from '../routes/schemas.js'
+import { registerSearchRoutes } from '../routes/search.js'
+import { registerSignInRoutes } from '../routes/sign-in.js'
+import { registerWantlistRoutes } from '../routes/wantlist.js'
+import { handleError } from './error-handler.js'
+import { logResponse } from './logging.js'
+import { createRequestLimitHook } from './request-limits.js'
+import { compileValidator } from './validation.js'
+
+// The response must reach the app before its own timeout.
+const REQUEST_DEADLINE_MS = REQUEST_TIMEOUT_MS - 2000
+const BEARER_PATTERN = /^Bearer ([\w-]+)$/i
+
+async function registerAuthenticatedRoutes (app, { config, clock, services }) {
+  app.addHook('onRoute', route => { route.schema.security = [{ sessionToken: [] }] })
+  app.addHook('onRequest', async function authenticateRequest (request) {
+    request.sessionToken = BEARER_PATTERN.exec(request.headers.authorization)?.[1]
+    request.account = request.sessionToken && await services.sessions.findAccount(request.sessionToken)
+    if (!request.account) throw new ApiError(ERROR_CODES.unauthorized, 'The Authorization header names no active session')
+  })
+  app.addHook('onRequest', createRequestLimitHook({
+    app, subject: 'requests per account', requestsPerMinute: config.accountRequestsPerMinute, keyGenerator: request => request.account.id
+  }))
+
+  registerAccountRoutes(app, services)
+  registerCollectionRoutes(app, { ...services, clock })
+  registerWantlistRoutes(app, services)
+  registerReleaseRoutes(app, services)
+  registerSearchRoutes(app, services)
+  registerPrefetchRoutes(app, services)
+}
+
+export async function registerApi (app, { config, clock, services }) {
+  for (const [$id, schema] of Object.entries(MODEL_SCHEMAS)) app.addSchema({ $id, ...schema })
+  app.setValidatorCompiler(compileValidator)
+  app.setErrorHandler(handleError)
+  await app.register(helmet)
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false })
+  await app.register(rateLimit, { global: false })
+
+  app.decorateRequest('account', null)
+  app.decorateRequest('sessionToken', null)
+  app.decorateRequest('deadlineMs', 0)
+  app.decorateReply('createCallContext', function (priority = PRIORITIES.interactive) {
+    // A client that disconnects, such as an outdated search, stops waiting for a token.
+    const controller = new AbortController()
+    this.raw.once('close', () => { if (!this.sent) controller.abort() })
+    if (this.raw.destroyed) controller.abort()
+    return createCallContext({ account: this.request.account, priority, deadlineMs: this.request.deadlineMs, signal: controller.signal })
+  })
+
+  app.addHook('onRoute', route => { route.schema.response.default = { description: 'An error', ...getModelReference('Error') } })
+  app.addHook('onRequest', function prepareRequest (request, reply, done) {
+    request.deadlineMs = clock.now() + REQUEST_DEADLINE_MS
+    // The phone's HTTP cache would keep account data after a sign-out.
+    reply.header('cache-control', 'no-store')
+    done()
+  })
+  app.addHook('onRequest', createRequestLimitHook({ app, subject: 'requests per address', requestsPerMinute: config.addressRequestsPerMinute }))
+  app.addHook('onResponse', logResponse)
+
+  registerHealthRoute(app, services)
+  registerSignInRoutes(app, { ...services, config })
+  await app.register(registerAuthenticatedRoutes, { config, clock, services })
+}

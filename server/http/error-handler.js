@@ -1,0 +1,28 @@
+// Turns every failure into a `{ code, message }` response.
+
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { MAX_BODY_BYTE_COUNT } from '@sleevecase/common/limits.js'
+import { ApiError } from '../errors.js'
+
+const LIMIT_KEYWORDS = ['maxLength', 'maxItems']
+
+function convertToApiError (error) {
+  if (error instanceof ApiError) return error
+  const { statusCode, validation } = error
+  if (statusCode === 413) return new ApiError(ERROR_CODES.limitExceeded, `The body exceeds the limit of ${MAX_BODY_BYTE_COUNT} bytes (1 MB)`, { statusCode })
+  if (LIMIT_KEYWORDS.includes(validation?.[0].keyword)) return new ApiError(ERROR_CODES.limitExceeded, error.message)
+  if (statusCode >= 400 && statusCode < 500) return new ApiError(ERROR_CODES.invalidRequest, error.message, { statusCode })
+  return new ApiError(ERROR_CODES.internalError, 'Internal server error', { cause: error })
+}
+
+export function handleError (error, request, reply) {
+  const apiError = convertToApiError(error)
+  const { code, message, statusCode, retryAfterMs } = apiError
+  if (statusCode >= 500) request.log[statusCode === 500 ? 'error' : 'warn']({ req: request, err: apiError }, 'Request failed')
+  if (retryAfterMs !== undefined) reply.header('retry-after', Math.max(Math.ceil(retryAfterMs / 1000), 1))
+  reply.code(statusCode).send({ code, message })
+}
+
+export function handleUnknownRoute (request, reply) {
+  handleError(new ApiError(ERROR_CODES.notFound, 'No route matches the method and path'), request, reply)
+}

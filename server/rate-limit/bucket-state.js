@@ -1,0 +1,65 @@
+// The token bucket's shared state. A spent token returns only after the whole window, so no window exceeds the limit.
+
+import { PRIORITIES, WINDOW_MARGIN_MS, WINDOW_MS } from './policy.js'
+
+// Tokens of one account, priority and second share an entry, which bounds the state's size at any limit.
+const ENTRY_DURATION_MS = 1000
+// A grant that is late by less than this does not delay the following ones.
+const SPACING_TOLERANCE_MS = 100
+
+export function createBucketState () {
+  return { spentEntries: [], waiters: [], nextSpacedAtMs: 0, pausedUntilMs: 0, backgroundPausedUntilMs: 0 }
+}
+
+function getReturnTime (entry) {
+  return entry.spentAtMs + WINDOW_MS + WINDOW_MARGIN_MS
+}
+
+function findEntry (state, { accountId, priority, spentAtMs }) {
+  return state.spentEntries.findLast(entry => entry.accountId === accountId && entry.priority === priority &&
+    Math.floor(entry.spentAtMs / ENTRY_DURATION_MS) === Math.floor(spentAtMs / ENTRY_DURATION_MS))
+}
+
+/** Returns the earliest time at which fewer than `tokenCount` tokens are spent. */
+function getTimeBelowCount (state, tokenCount) {
+  let newerCount = 0
+  const blockingEntry = state.spentEntries.findLast(entry => (newerCount += entry.count) >= tokenCount)
+  return blockingEntry ? getReturnTime(blockingEntry) : 0
+}
+
+export function removeReturnedTokens (state, nowMs) {
+  state.spentEntries = state.spentEntries.filter(entry => entry.count > 0 && getReturnTime(entry) > nowMs)
+}
+
+export function countSpentTokens (state, matchesEntry) {
+  return state.spentEntries.reduce((sum, entry) => matchesEntry(entry) ? sum + entry.count : sum, 0)
+}
+
+/** Returns the earliest time at which a call of `priority` may take a token. */
+export function getReadyTime ({ state, policy, priority }) {
+  if (priority === PRIORITIES.interactive) return Math.max(state.pausedUntilMs, getTimeBelowCount(state, policy.limit))
+  const spacedAtMs = Math.max(state.nextSpacedAtMs, getTimeBelowCount(state, policy.backgroundLimit))
+  const burstAtMs = priority === PRIORITIES.list ? getTimeBelowCount(state, policy.burstLimit) : Infinity
+  return Math.max(state.pausedUntilMs, state.backgroundPausedUntilMs, Math.min(spacedAtMs, burstAtMs))
+}
+
+export function addSpentToken (state, token) {
+  const entry = findEntry(state, token)
+  if (entry) Object.assign(entry, { count: entry.count + 1, spentAtMs: Math.max(entry.spentAtMs, token.spentAtMs) })
+  else state.spentEntries.push({ ...token, count: 1 })
+  state.spentEntries.sort((left, right) => left.spentAtMs - right.spentAtMs)
+}
+
+export function removeSpentToken (state, token) {
+  const entry = findEntry(state, token)
+  if (entry) entry.count--
+}
+
+export function spendToken ({ state, policy, token }) {
+  const isBurst = token.priority === PRIORITIES.list && getTimeBelowCount(state, policy.burstLimit) <= token.spentAtMs
+  if (token.priority !== PRIORITIES.interactive && !isBurst) {
+    const isOnSchedule = token.spentAtMs - state.nextSpacedAtMs < SPACING_TOLERANCE_MS
+    state.nextSpacedAtMs = (isOnSchedule ? state.nextSpacedAtMs : token.spentAtMs) + policy.spacingMs
+  }
+  addSpentToken(state, token)
+}

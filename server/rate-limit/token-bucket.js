@@ -1,0 +1,111 @@
+// The token bucket that all processes share: one PostgreSQL row, replaced by compare-and-swap so that no lock is held.
+
+import { randomUUID } from 'node:crypto'
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { createBackgroundLoop } from '../background-loop.js'
+import { ApiError } from '../errors.js'
+import { addSpentToken, createBucketState, removeSpentToken } from './bucket-state.js'
+import { WINDOW_MARGIN_MS, WINDOW_MS } from './policy.js'
+import { scheduleWaiters } from './scheduler.js'
+
+const SWAP_STATE_SQL = `
+  INSERT INTO token_bucket (version, state) VALUES ($1::bigint + 1, $2)
+  ON CONFLICT (is_singleton) DO UPDATE SET version = excluded.version, state = excluded.state WHERE token_bucket.version = $1
+  RETURNING version`
+
+function createBusyError (retryAfterMs) {
+  return new ApiError(ERROR_CODES.catalogueBusy, 'The catalogue rate limit has no capacity before the request deadline', { retryAfterMs })
+}
+
+export function createTokenBucket ({ database, clock, policy }) {
+  const processId = randomUUID()
+  const waiters = new Set()
+  const pendingUpdates = []
+  const loop = createBackgroundLoop({ clock, runCycle })
+
+  async function commitSchedule () {
+    while (true) {
+      const [{ version, state } = { version: 0, state: createBucketState() }] = await database.query('SELECT version, state FROM token_bucket')
+      const updateCount = pendingUpdates.length
+      for (const updateState of pendingUpdates) updateState(state)
+      const schedule = scheduleWaiters({ state, policy, processId, localWaiters: [...waiters], nowMs: clock.now() })
+      const swappedRows = await database.query(SWAP_STATE_SQL, [version, JSON.stringify(state)])
+      if (swappedRows.length === 1) {
+        pendingUpdates.splice(0, updateCount)
+        return schedule
+      }
+    }
+  }
+
+  async function runCycle () {
+    try {
+      const { grants, rejections, nextRunAtMs } = await commitSchedule()
+      for (const { waiter, token } of grants) {
+        if (removeWaiter(waiter)) waiter.resolve(token)
+        else refundToken(token)
+      }
+      for (const { waiter, readyAtMs } of rejections) rejectWaiter(waiter, createBusyError(readyAtMs - clock.now()))
+      return nextRunAtMs === null ? null : Math.max(Math.ceil(nextRunAtMs - clock.now()), 0)
+    } catch (error) {
+      for (const waiter of waiters) rejectWaiter(waiter, error)
+      return null
+    }
+  }
+
+  function removeWaiter (waiter) {
+    waiter.signal.removeEventListener('abort', waiter.handleAbort)
+    return waiters.delete(waiter)
+  }
+
+  function rejectWaiter (waiter, error) {
+    removeWaiter(waiter)
+    waiter.reject(error)
+  }
+
+  function queueUpdate (updateState) {
+    pendingUpdates.push(updateState)
+    loop.requestCycle()
+  }
+
+  /** Resolves to a token. Rejects with `catalogue_busy` when `signal` aborts, or as soon as `deadlineMs` cannot be met. */
+  async function acquireToken ({ accountId, priority, deadlineMs, signal }) {
+    if (signal.aborted) throw createBusyError(0)
+    const queueLength = [...waiters].filter(waiter => waiter.accountId === accountId && waiter.priority === priority).length
+    if (queueLength >= policy.limit) throw createBusyError(WINDOW_MS)
+    return new Promise((resolve, reject) => {
+      const waiter = { processId, accountId, priority, deadlineMs, queuedAtMs: clock.now(), signal, resolve, reject, handleAbort }
+      function handleAbort () {
+        rejectWaiter(waiter, createBusyError(0))
+        loop.requestCycle()
+      }
+      signal.addEventListener('abort', handleAbort)
+      waiters.add(waiter)
+      loop.requestCycle()
+    })
+  }
+
+  function refundToken (token) {
+    queueUpdate(state => removeSpentToken(state, token))
+  }
+
+  /** Restarts the token's window when its call starts too long after the grant for WINDOW_MARGIN_MS to cover it. */
+  function recordTokenUse (token) {
+    const spentAtMs = clock.now()
+    if (spentAtMs - token.spentAtMs < WINDOW_MARGIN_MS / 3) return
+    queueUpdate(state => {
+      removeSpentToken(state, token)
+      addSpentToken(state, { ...token, spentAtMs })
+    })
+  }
+
+  function pauseCalls ({ pauseMs, backgroundPauseMs }) {
+    if (pauseMs === 0 && backgroundPauseMs === 0) return
+    const nowMs = clock.now()
+    queueUpdate(state => {
+      state.pausedUntilMs = Math.max(state.pausedUntilMs, nowMs + pauseMs)
+      state.backgroundPausedUntilMs = Math.max(state.backgroundPausedUntilMs, nowMs + backgroundPauseMs)
+    })
+  }
+
+  return { acquireToken, refundToken, recordTokenUse, pauseCalls, stop: loop.stop }
+}

@@ -1,0 +1,85 @@
+// The collection routes. The backend passes collections through and never stores them.
+
+import { MAX_RATING } from '@sleevecase/common/limits.js'
+import { getDate } from '../clock.js'
+import { COUNT, createArraySchema, createObjectSchema, ID } from '../json-schema.js'
+import { PRIORITIES } from '../rate-limit/policy.js'
+import { createListSchema, createPageSchema, getModelReference, NO_CONTENT, NOTES, PAGE_QUERY } from './schemas.js'
+
+// Each field value costs a catalogue request.
+const MAX_FIELD_VALUE_COUNT = 10
+
+const COPY_ADDRESS_SCHEMAS = {
+  params: createObjectSchema({ instanceId: ID }),
+  querystring: createObjectSchema({ releaseId: ID, folderId: { ...COUNT, description: 'The folder in which the app last saw the copy' } })
+}
+
+const CHANGE_PROPERTIES = {
+  rating: { ...COUNT, maximum: MAX_RATING },
+  folderId: ID,
+  fieldValues: { ...createArraySchema(createObjectSchema({ fieldId: ID, value: NOTES })), maxItems: MAX_FIELD_VALUE_COUNT }
+}
+
+function getAddressedCopy ({ params, query }) {
+  return { instanceId: params.instanceId, releaseId: query.releaseId, folderId: query.folderId }
+}
+
+export function registerCollectionRoutes (app, { clock, profiles, collectionApi, collectionPages, copyAdder, copyEditor }) {
+  app.get('/folders', {
+    schema: { operationId: 'getFolders', summary: 'List the folders, "All" included', response: { 200: createListSchema('Folder') } }
+  }, async (request, reply) => ({ items: await collectionApi.fetchFolders({ context: reply.createCallContext() }) }))
+
+  app.get('/collection/fields', {
+    schema: { operationId: 'getFields', summary: 'List the field definitions', response: { 200: createListSchema('Field') } }
+  }, async (request, reply) => ({ items: await collectionApi.fetchFields({ context: reply.createCallContext(PRIORITIES.list) }) }))
+
+  app.get('/collection/value', {
+    schema: { operationId: 'getCollectionValue', summary: "Read the catalogue's estimate of the value", response: { 200: getModelReference('CollectionValue') } }
+  }, async (request, reply) => {
+    const context = reply.createCallContext(PRIORITIES.list)
+    const currency = await profiles.getCurrency({ context })
+    return { ...await collectionApi.fetchValue({ context }), currency, fetchedAt: getDate(clock).toISOString() }
+  })
+
+  app.get('/collection', {
+    schema: {
+      operationId: 'getCollectionPage',
+      summary: 'Read a page of the collection, oldest first',
+      querystring: PAGE_QUERY,
+      response: { 200: createPageSchema('CollectionItem') }
+    }
+  }, (request, reply) => collectionPages.fetchPage({ context: reply.createCallContext(PRIORITIES.list), page: request.query.page }))
+
+  app.post('/collection', {
+    schema: {
+      operationId: 'addCopy',
+      summary: 'Add a copy, at most once per Idempotency-Key',
+      headers: createObjectSchema({ 'idempotency-key': { type: 'string', pattern: '^[!-~]{1,128}$' } }),
+      body: createObjectSchema({ releaseId: ID, folderId: ID }),
+      response: { 201: getModelReference('CollectionItem') }
+    }
+  }, async ({ headers, body: { releaseId, folderId } }, reply) => {
+    const item = await copyAdder.addCopy({ context: reply.createCallContext(), idempotencyKey: headers['idempotency-key'], releaseId, folderId })
+    return reply.code(201).send(item)
+  })
+
+  app.patch('/collection/:instanceId', {
+    schema: {
+      operationId: 'editCopy',
+      summary: 'Change the rating, folder or field values of a copy',
+      ...COPY_ADDRESS_SCHEMAS,
+      body: { ...createObjectSchema({}, CHANGE_PROPERTIES), minProperties: 1, additionalProperties: false },
+      response: { 204: NO_CONTENT }
+    }
+  }, async (request, reply) => {
+    await copyEditor.editCopy({ context: reply.createCallContext(), copy: getAddressedCopy(request), changes: request.body })
+    return reply.code(204).send()
+  })
+
+  app.delete('/collection/:instanceId', {
+    schema: { operationId: 'removeCopy', summary: 'Remove a copy; succeeds when it is already gone', ...COPY_ADDRESS_SCHEMAS, response: { 204: NO_CONTENT } }
+  }, async (request, reply) => {
+    await copyEditor.removeCopy({ context: reply.createCallContext(), copy: getAddressedCopy(request) })
+    return reply.code(204).send()
+  })
+}

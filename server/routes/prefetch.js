@@ -1,0 +1,45 @@
+// The prefetch routes. Neither calls the catalogue.
+
+import { MAX_PREFETCH_ID_COUNT } from '@sleevecase/common/limits.js'
+import { COUNT, createArraySchema, createObjectSchema, ID, STRING } from '../json-schema.js'
+import { CURSOR_PATTERN } from '../prefetch/results.js'
+import { getModelReference } from './schemas.js'
+
+const RESOURCE_TYPE = { ...STRING, enum: ['detail', 'price'] }
+
+const RESULT = createObjectSchema({
+  releaseId: ID,
+  resourceType: RESOURCE_TYPE,
+  status: { ...STRING, enum: ['ready', 'notFound', 'failed'] },
+  data: { anyOf: [getModelReference('Release'), getModelReference('PriceInfo'), { type: 'null' }] }
+})
+
+export function registerPrefetchRoutes (app, { prefetchQueue, prefetchWorkers, prefetchResults }) {
+  app.post('/prefetch', {
+    schema: {
+      operationId: 'enqueuePrefetchJobs',
+      summary: 'Queue details or prices to be fetched in the background',
+      body: createObjectSchema({
+        listType: { ...STRING, enum: ['collection', 'wantlist'] },
+        resourceType: RESOURCE_TYPE,
+        releaseIds: { ...createArraySchema(ID), maxItems: MAX_PREFETCH_ID_COUNT }
+      }),
+      response: { 202: createObjectSchema({ pendingCount: COUNT }) }
+    }
+  }, async ({ account, body: { listType, resourceType, releaseIds } }, reply) => {
+    const pendingCount = await prefetchQueue.enqueueJobs({ accountId: account.id, listType, resourceType, releaseIds })
+    prefetchWorkers.pollJobs()
+    return reply.code(202).send({ pendingCount })
+  })
+
+  app.get('/prefetch/results', {
+    // The schema's serializer would validate every item to select a branch of `anyOf`.
+    serializerCompiler: () => JSON.stringify,
+    schema: {
+      operationId: 'getPrefetchResults',
+      summary: 'Read up to 100 finished jobs after a cursor',
+      querystring: createObjectSchema({}, { cursor: { type: 'string', pattern: CURSOR_PATTERN, description: 'The previous nextCursor; omitted at first' } }),
+      response: { 200: createObjectSchema({ items: createArraySchema(RESULT), nextCursor: STRING, pendingCount: COUNT, estimatedRemainingSeconds: COUNT }) }
+    }
+  }, ({ account, query }) => prefetchResults.readResults({ accountId: account.id, cursor: query.cursor }))
+}

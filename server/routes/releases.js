@@ -1,0 +1,27 @@
+// The release routes. They answer from the shared cache and call the catalogue only for what is stale.
+
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { ApiError } from '../errors.js'
+import { createObjectSchema, ID } from '../json-schema.js'
+import { getModelReference } from './schemas.js'
+
+const RELEASE_PARAMS = createObjectSchema({ id: ID })
+
+export function registerReleaseRoutes (app, { details, prices }) {
+  app.get('/releases/:id', {
+    schema: { operationId: 'getRelease', summary: 'Read the details of a release', params: RELEASE_PARAMS, response: { 200: getModelReference('Release') } }
+  }, async ({ params: { id: releaseId } }, reply) => {
+    const release = await details.getRelease({ context: reply.createCallContext(), releaseId })
+    if (!release) throw new ApiError(ERROR_CODES.notFound, `The catalogue has no release with id=${releaseId}`)
+    return release
+  })
+
+  app.get('/releases/:id/price', {
+    schema: {
+      operationId: 'getPrice',
+      summary: 'Read the lowest price and the suggestions; empty for a release that does not exist',
+      params: RELEASE_PARAMS,
+      response: { 200: getModelReference('PriceInfo') }
+    }
+  }, (request, reply) => prices.getPrice({ context: reply.createCallContext(), releaseId: request.params.id }))
+}

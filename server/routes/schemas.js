@@ -1,0 +1,98 @@
+// The response models and the request schemas that several routes share. docs/openapi.json is generated from them.
+
+import { COUNT, createArraySchema, createObjectSchema, ID, makeNullable, NUMBER, STRING } from '../json-schema.js'
+
+const MAX_NOTES_LENGTH = 10_000
+
+const INTEGER = { type: 'integer' }
+const STRINGS = createArraySchema(STRING)
+const DATE_TIME = { type: 'string', format: 'date-time' }
+const NULLABLE_STRING = makeNullable(STRING)
+const NULLABLE_INTEGER = makeNullable(INTEGER)
+const AMOUNT = makeNullable(NUMBER)
+
+export const NOTES = { type: 'string', maxLength: MAX_NOTES_LENGTH }
+export const PAGE_NUMBER = { ...ID, maximum: 100_000, default: 1 }
+export const PAGE_QUERY = createObjectSchema({}, { page: PAGE_NUMBER })
+export const NO_CONTENT = { type: 'null', description: 'Done' }
+
+export function getModelReference (name) {
+  return { $ref: `${name}#` }
+}
+
+export function createListSchema (modelName) {
+  return createObjectSchema({ items: createArraySchema(getModelReference(modelName)) })
+}
+
+export function createPageSchema (modelName) {
+  return createObjectSchema({ page: ID, pageCount: ID, itemCount: COUNT, ...createListSchema(modelName).properties })
+}
+
+const SUMMARY_PROPERTIES = {
+  id: INTEGER,
+  masterId: { ...INTEGER, description: '0 when the release has no master' },
+  title: STRING,
+  artists: { ...STRINGS, description: 'Canonical names' },
+  artistCredit: { ...STRING, description: 'The names as printed, with their joins' },
+  year: NULLABLE_INTEGER,
+  labels: createArraySchema(createObjectSchema({ name: STRING, catno: STRING })),
+  formats: createArraySchema(createObjectSchema({ name: STRING, qty: INTEGER, descriptions: STRINGS, text: NULLABLE_STRING })),
+  genres: STRINGS,
+  styles: STRINGS,
+  coverUrl: { ...STRING, description: 'Empty when the release has no art' },
+  thumbnailUrl: STRING
+}
+
+const SEARCH_ROW_PROPERTIES = { ...SUMMARY_PROPERTIES, country: NULLABLE_STRING, barcodes: STRINGS, have: NULLABLE_INTEGER, want: NULLABLE_INTEGER }
+const LISTED_RELEASE_PROPERTIES = { releaseId: INTEGER, dateAdded: DATE_TIME, release: getModelReference('ReleaseSummary') }
+
+export const MODEL_SCHEMAS = {
+  Error: createObjectSchema({ code: STRING, message: STRING }),
+  Profile: createObjectSchema({ userId: INTEGER, username: STRING, currency: STRING, collectionCount: NULLABLE_INTEGER, wantlistCount: NULLABLE_INTEGER }),
+  Folder: createObjectSchema({ id: INTEGER, name: STRING, count: INTEGER }),
+  Field: createObjectSchema({ id: INTEGER, name: STRING, type: { ...STRING, enum: ['dropdown', 'textarea'] }, position: INTEGER, options: STRINGS }),
+  ReleaseSummary: createObjectSchema(SUMMARY_PROPERTIES),
+  SearchRow: createObjectSchema(SEARCH_ROW_PROPERTIES),
+  Release: createObjectSchema({
+    ...SEARCH_ROW_PROPERTIES,
+    released: NULLABLE_STRING,
+    identifiers: createArraySchema(createObjectSchema({ type: STRING, value: STRING, description: NULLABLE_STRING })),
+    notes: { ...NULLABLE_STRING, description: 'Plain text' },
+    images: { ...STRINGS, description: 'The primary image is first' },
+    tracklist: createArraySchema(createObjectSchema({
+      position: STRING,
+      title: STRING,
+      duration: STRING,
+      type: { ...STRING, enum: ['track', 'heading', 'work', 'subTrack'] },
+      artistCredit: STRING
+    })),
+    detailCachedAt: DATE_TIME
+  }),
+  PriceInfo: createObjectSchema({
+    releaseId: INTEGER,
+    lowest: AMOUNT,
+    currency: STRING,
+    numForSale: INTEGER,
+    suggested: { ...AMOUNT, description: 'The suggestion for Very Good Plus, in suggestionCurrency' },
+    suggestionsByCondition: { type: 'object', additionalProperties: NUMBER },
+    suggestionCurrency: NULLABLE_STRING,
+    hasSellerSettings: { type: 'boolean', description: 'False once the catalogue has refused suggestions to the account' },
+    fetchedAt: DATE_TIME
+  }),
+  CollectionItem: createObjectSchema({
+    instanceId: INTEGER,
+    folderId: INTEGER,
+    rating: INTEGER,
+    fieldValues: createArraySchema(createObjectSchema({ fieldId: INTEGER, value: STRING })),
+    ...LISTED_RELEASE_PROPERTIES
+  }),
+  WantItem: createObjectSchema({ notes: NULLABLE_STRING, ...LISTED_RELEASE_PROPERTIES }),
+  CollectionValue: createObjectSchema({
+    min: AMOUNT,
+    median: AMOUNT,
+    max: AMOUNT,
+    formatted: { ...createObjectSchema({ min: NULLABLE_STRING, median: NULLABLE_STRING, max: NULLABLE_STRING }), description: "The catalogue's own text" },
+    currency: STRING,
+    fetchedAt: DATE_TIME
+  })
+}

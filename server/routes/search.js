@@ -1,0 +1,32 @@
+// The catalogue search routes. Their input is neither stored nor logged.
+
+import { parseBarcode } from '@sleevecase/common/barcodes.js'
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { MAX_QUERY_LENGTH } from '@sleevecase/common/limits.js'
+import { ApiError } from '../errors.js'
+import { createObjectSchema } from '../json-schema.js'
+import { createPageSchema, PAGE_NUMBER } from './schemas.js'
+
+export function registerSearchRoutes (app, { searchApi }) {
+  app.get('/search', {
+    schema: {
+      operationId: 'searchReleases',
+      summary: 'Search the catalogue for releases',
+      querystring: createObjectSchema({ q: { type: 'string', maxLength: MAX_QUERY_LENGTH, pattern: '\\S' } }, { page: PAGE_NUMBER }),
+      response: { 200: createPageSchema('SearchRow') }
+    }
+  }, ({ query }, reply) => searchApi.searchReleases({ context: reply.createCallContext(), text: query.q, page: query.page }))
+
+  app.get('/barcode/:code', {
+    schema: {
+      operationId: 'searchBarcode',
+      summary: 'List the releases that carry a barcode',
+      params: createObjectSchema({ code: { type: 'string', description: 'EAN-13, UPC-A, UPC-E or EAN-8, with its check digit' } }),
+      response: { 200: createPageSchema('SearchRow') }
+    }
+  }, (request, reply) => {
+    const { barcode, errorCode } = parseBarcode(request.params.code)
+    if (errorCode) throw new ApiError(ERROR_CODES.invalidRequest, `params/code is not a barcode: ${errorCode}`)
+    return searchApi.searchBarcode({ context: reply.createCallContext(), barcode })
+  })
+}

@@ -1,0 +1,35 @@
+// The wantlist routes. The backend passes wantlists through and never stores them.
+
+import { createObjectSchema, ID, makeNullable } from '../json-schema.js'
+import { PRIORITIES } from '../rate-limit/policy.js'
+import { createPageSchema, getModelReference, NO_CONTENT, NOTES, PAGE_QUERY } from './schemas.js'
+
+export function registerWantlistRoutes (app, { wantlistApi }) {
+  app.get('/wantlist', {
+    schema: { operationId: 'getWantlistPage', summary: 'Read a page of the wantlist', querystring: PAGE_QUERY, response: { 200: createPageSchema('WantItem') } }
+  }, (request, reply) => wantlistApi.fetchPage({ context: reply.createCallContext(PRIORITIES.list), page: request.query.page }))
+
+  app.post('/wantlist', {
+    schema: {
+      operationId: 'addWant',
+      summary: 'Add a want; safe to repeat',
+      body: createObjectSchema({ releaseId: ID }, { notes: makeNullable(NOTES) }),
+      response: { 201: getModelReference('WantItem') }
+    }
+  }, async ({ body: { releaseId, notes } }, reply) => {
+    const item = await wantlistApi.addWant({ context: reply.createCallContext(), releaseId, notes })
+    return reply.code(201).send(item)
+  })
+
+  app.delete('/wantlist/:releaseId', {
+    schema: {
+      operationId: 'removeWant',
+      summary: 'Remove a want; succeeds when it is already gone',
+      params: createObjectSchema({ releaseId: ID }),
+      response: { 204: NO_CONTENT }
+    }
+  }, async (request, reply) => {
+    await wantlistApi.removeWant({ context: reply.createCallContext(), releaseId: request.params.releaseId })
+    return reply.code(204).send()
+  })
+}

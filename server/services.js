@@ -1,0 +1,86 @@
+// Builds the backend's services in dependency order. Nothing runs until `start` is called.
+
+import { createAccounts } from './auth/accounts.js'
+import { createProfiles } from './auth/profiles.js'
+import { createCipher } from './auth/secrets.js'
+import { createSessions } from './auth/sessions.js'
+import { createSignIn } from './auth/sign-in.js'
+import { createCacheEntries } from './cache/cache-entries.js'
+import { createDetails } from './cache/details.js'
+import { createPrices } from './cache/prices.js'
+import { createReadThroughCache } from './cache/read-through-cache.js'
+import { createCatalogueClient } from './catalogue/client.js'
+import { createCollectionApi } from './catalogue/collection-api.js'
+import { createOauthApi } from './catalogue/oauth-api.js'
+import { createProfileApi } from './catalogue/profile-api.js'
+import { createReleaseApi } from './catalogue/release-api.js'
+import { createSearchApi } from './catalogue/search-api.js'
+import { createTransport } from './catalogue/transport.js'
+import { createWantlistApi } from './catalogue/wantlist-api.js'
+import { createAddLock } from './collection/add-lock.js'
+import { createCopyAdder } from './collection/copy-adder.js'
+import { createCopyEditor } from './collection/copy-editor.js'
+import { createCollectionPages } from './collection/pages.js'
+import { createDatabase } from './database/database.js'
+import { createPruning } from './database/pruning.js'
+import { createPrefetchJobs } from './prefetch/jobs.js'
+import { createPrefetchQueue } from './prefetch/queue.js'
+import { createPrefetchResults } from './prefetch/results.js'
+import { createPrefetchWorkers } from './prefetch/workers.js'
+import { createPolicy } from './rate-limit/policy.js'
+import { createTokenBucket } from './rate-limit/token-bucket.js'
+
+export function createServices ({ config, pool, clock, fetch, logger }) {
+  const database = createDatabase({ pool })
+  const pruning = createPruning({ database, clock, logger })
+  const cipher = createCipher({ key: config.tokenEncryptionKey })
+  const accounts = createAccounts({ database })
+  const sessions = createSessions({ database, clock, cipher })
+
+  const policy = createPolicy(config.catalogue)
+  const tokenBucket = createTokenBucket({ database, clock, policy })
+  const transport = createTransport({ config, clock, fetch })
+  const client = createCatalogueClient({ config, clock, policy, tokenBucket, transport, cipher, accounts })
+  const releaseApi = createReleaseApi({ client })
+  const collectionApi = createCollectionApi({ client })
+  const profiles = createProfiles({ accounts, profileApi: createProfileApi({ client, releaseApi }) })
+
+  const prefetchQueue = createPrefetchQueue({ config, database, clock })
+  const cacheEntries = createCacheEntries({ database, clock })
+  const cache = createReadThroughCache({ config, clock, client, cacheEntries })
+  const details = createDetails({ cache, cacheEntries, releaseApi })
+  const prices = createPrices({ cache, cacheEntries, releaseApi, profiles, onSuggestionsRefused: prefetchQueue.finishCachedJobs })
+  const prefetchWorkers = createPrefetchWorkers({ clock, logger, policy, prefetchJobs: createPrefetchJobs({ database, clock }), details, prices })
+
+  function start () {
+    pruning.start()
+    prefetchWorkers.pollJobs()
+  }
+
+  async function stop () {
+    const stopping = Promise.all([prefetchWorkers.stop(), pruning.stop()])
+    transport.abortRequests()
+    await stopping
+    await tokenBucket.stop()
+  }
+
+  return {
+    database,
+    sessions,
+    signIn: createSignIn({ config, database, clock, cipher, sessions, oauthApi: createOauthApi({ client }) }),
+    profiles,
+    collectionApi,
+    collectionPages: createCollectionPages({ accounts, collectionApi }),
+    copyAdder: createCopyAdder({ database, clock, addLock: createAddLock({ database, clock }), collectionApi, details }),
+    copyEditor: createCopyEditor({ collectionApi }),
+    wantlistApi: createWantlistApi({ client }),
+    searchApi: createSearchApi({ client }),
+    details,
+    prices,
+    prefetchQueue,
+    prefetchWorkers,
+    prefetchResults: createPrefetchResults({ database, clock, policy }),
+    start,
+    stop
+  }
+}
