@@ -1,0 +1,25 @@
+// Component tests run once per platform. Everything else runs on node:test.
+
+const TRANSFORMED_PACKAGES = [
+  'react-native', '@react-native', 'expo', '@expo', '@dr.pogodin', '@gorhom', '@sentry/react-native', '@shopify',
+  'd3-', 'p-limit', 'yocto-queue'
+]
+
+function createProject (platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test/components'],
+    resolver: '<rootDir>/test/components/support/resolver.cjs',
+    testEnvironment: '<rootDir>/test/components/support/environment.cjs',
+    setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/components/support/setup.js'],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`]
+  }
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // React Native loads modules lazily, so the first test of a file may include their transformation.
+  testTimeout: 120_000
+}

@@ -1,0 +1,58 @@
+import { renderAsync, screen } from '@testing-library/react-native'
+import { Platform } from 'react-native'
+import { createCameraPermission } from '#platform/camera-permission.js'
+import { BarcodeCamera } from '../../src/platform/barcode-camera'
+import { device } from './native-modules/device.js'
+
+const onBarcode = jest.fn()
+const onError = jest.fn()
+const createCamera = props => <BarcodeCamera isActive isTorchOn={false} onBarcode={onBarcode} onError={onError} {...props} />
+
+test('BarcodeCamera scans the retail formats and reports only decoded text', async () => {
+  await renderAsync(createCamera())
+  expect(device.camera.formats).toEqual(Platform.select({ ios: ['ean-13', 'upc-e'], android: ['ean-13', 'upc-a', 'upc-e'] }))
+  device.camera.reportCodes([])
+  device.camera.reportCodes([undefined, '0012345678905'])
+  expect(onBarcode.mock.calls).toEqual([['0012345678905']])
+})
+
+test('BarcodeCamera follows isActive and restores the torch after a restart', async () => {
+  await renderAsync(createCamera({ isTorchOn: true }))
+  expect(device.camera).toMatchObject({ isRunning: true, torchMode: 'on' })
+  await screen.rerenderAsync(createCamera({ isTorchOn: true, isActive: false }))
+  expect(device.camera).toMatchObject({ isRunning: false, torchMode: 'off' })
+  await screen.rerenderAsync(createCamera({ isTorchOn: true }))
+  expect(device.camera).toMatchObject({ isRunning: true, torchMode: 'on' })
+  await screen.unmountAsync()
+  expect(device.camera.isRunning).toBe(false)
+  expect(onError).not.toHaveBeenCalled()
+})
+
+test('BarcodeCamera keeps scanning on a device without a torch', async () => {
+  device.camera.hasTorch = false
+  await renderAsync(createCamera({ isTorchOn: true }))
+  expect(device.camera.isRunning).toBe(true)
+  expect(onError).not.toHaveBeenCalled()
+})
+
+test('BarcodeCamera reports an error on a device without a back camera', async () => {
+  device.camera.isPresent = false
+  await renderAsync(createCamera())
+  expect(onError).toHaveBeenCalledTimes(1)
+})
+
+test.each([
+  ['authorized', 'granted'], ['not-determined', 'undetermined'], ['denied', 'denied'], ['restricted', 'denied']
+])('cameraPermission maps %s to %s', async (permissionStatus, expectedStatus) => {
+  device.camera.permissionStatus = permissionStatus
+  expect(await createCameraPermission().getStatus()).toBe(expectedStatus)
+})
+
+test('cameraPermission stays denied after a refusal that Android reports as not-determined', async () => {
+  const cameraPermission = createCameraPermission()
+  device.camera.permissionStatusAfterPrompt = 'not-determined'
+  expect(await cameraPermission.requestAccess()).toBe('denied')
+  expect(await cameraPermission.getStatus()).toBe('denied')
+  device.camera.permissionStatus = 'authorized'
+  expect(await cameraPermission.getStatus()).toBe('granted')
+})

@@ -1,0 +1,71 @@
+// Mocks of the Expo modules that jest-expo does not cover. SQLite is real, compiled to WebAssembly.
+
+import { randomUUID } from 'node:crypto'
+import { device } from './device.js'
+
+const databasesByFile = new WeakMap()
+
+class NativeStatement {
+  readRow () {
+    return this.statement.step() ? this.statement.get([]) : null
+  }
+
+  async runAsync (database, parametersByIndex) {
+    for (const [index, value] of Object.entries(parametersByIndex)) this.statement.bind(Number(index) + 1, value)
+    return { firstRowValues: this.readRow() ?? [] }
+  }
+
+  async getAllAsync () {
+    const rows = []
+    for (let row = this.readRow(); row; row = this.readRow()) rows.push(row)
+    return rows
+  }
+
+  async getColumnNamesAsync () {
+    return this.statement.getColumnNames()
+  }
+
+  async finalizeAsync () {
+    this.statement.finalize()
+  }
+}
+
+class NativeDatabase {
+  constructor (path) {
+    if (!device.files.has(path)) {
+      device.files.set(path, Buffer.from('SQLite format 3'))
+      databasesByFile.set(device.files.get(path), new globalThis.sqlite3.oo1.DB())
+    }
+    this.database = databasesByFile.get(device.files.get(path))
+  }
+
+  async initAsync () {}
+
+  async execAsync (sql) {
+    this.database.exec(sql)
+  }
+
+  async prepareAsync (nativeStatement, sql) {
+    nativeStatement.statement = this.database.prepare(sql)
+  }
+
+  async closeAsync () {
+    this.database = null
+  }
+}
+
+async function getColors (uri, { fallback }) {
+  if (!device.files.has(uri.replace('file://', ''))) throw new Error('Failed to get image')
+  const missingSwatches = Object.fromEntries(['darkVibrant', 'lightVibrant', 'muted', 'darkMuted', 'lightMuted'].map(name => [name, fallback]))
+  return process.env.EXPO_OS === 'ios'
+    ? { platform: 'ios', background: '#12355B', primary: '#FFFFFF', secondary: '#F2C14E', detail: '#FFFFFF' }
+    : { platform: 'android', dominant: '#12355B', average: '#445566', vibrant: '#F2C14E', ...missingSwatches }
+}
+
+export const expoModules = {
+  ExpoCrypto: { randomUUID },
+  ExpoSharing: { shareAsync: jest.fn(async () => {}) },
+  ExpoSplashScreen: { preventAutoHideAsync: async () => true, hide: jest.fn() },
+  ExpoSQLite: { NativeDatabase, NativeStatement, defaultDatabaseDirectory: '/app/Documents/SQLite', async ensureDatabasePathExistsAsync () {} },
+  ImageColors: { getColors }
+}

@@ -1,0 +1,92 @@
+// Mock of react-native-nitro-modules with VisionCamera's hybrid objects, so that the library's own hooks run.
+
+import { View } from 'react-native'
+import { device } from './device.js'
+
+function addListener (listeners, listener) {
+  listeners.add(listener)
+  return { remove: () => listeners.delete(listener) }
+}
+
+const ignoreListener = () => ({ remove () {} })
+
+const controller = {
+  dispose () {},
+  async configure () {},
+  // CameraX rejects under both conditions, even for 'off'.
+  async setTorchMode (torchMode) {
+    if (!device.camera.hasTorch) throw new Error('No flash unit')
+    if (!device.camera.isRunning) throw new Error('Camera is not active')
+    device.camera.torchMode = torchMode
+  }
+}
+
+async function createCameraSession () {
+  const [startListeners, stopListeners] = [new Set(), new Set()]
+
+  async function setRunning (isRunning) {
+    if (isRunning === device.camera.isRunning) return
+    Object.assign(device.camera, { isRunning, torchMode: 'off' })
+    for (const listener of isRunning ? startListeners : stopListeners) listener()
+  }
+
+  return {
+    dispose () {},
+    start: () => setRunning(true),
+    stop: () => setRunning(false),
+    async configure (connections) {
+      if (connections.length > 0 && !device.camera.isPresent) throw new Error('No camera at position back')
+      device.camera.formats = connections.flatMap(({ outputs }) => outputs.flatMap(({ output }) => output.formats ?? []))
+      return connections.map(() => controller)
+    },
+    addOnStartedListener: listener => addListener(startListeners, listener),
+    addOnStoppedListener: listener => addListener(stopListeners, listener),
+    addOnErrorListener: ignoreListener
+  }
+}
+
+const CameraFactory = {
+  get cameraPermissionStatus () {
+    return device.camera.permissionStatus
+  },
+  async requestCameraPermission () {
+    device.camera.promptCount++
+    device.camera.permissionStatus = device.camera.permissionStatusAfterPrompt
+    return device.camera.permissionStatus === 'authorized'
+  },
+  createCameraSession,
+  createDeviceFactory: async () => ({ cameraDevices: [], addOnCameraDevicesChangedListener: ignoreListener }),
+  createOrientationManager: () => ({ startOrientationUpdates () {}, stopOrientationUpdates () {} }),
+  createPreviewOutput: () => ({}),
+  createTapToFocusGestureController: () => ({}),
+  createZoomGestureController: () => ({})
+}
+
+function createObjectOutput ({ enabledObjectTypes }) {
+  return {
+    formats: enabledObjectTypes,
+    setOnObjectsScannedCallback (listener) {
+      device.camera.reportCodes = values => listener(values.map(value => ({ value })))
+    }
+  }
+}
+
+function createBarcodeScannerOutput ({ barcodeFormats, onBarcodeScanned }) {
+  device.camera.reportCodes = values => onBarcodeScanned(values.map(rawValue => ({ rawValue })))
+  return { formats: barcodeFormats }
+}
+
+const hybridObjects = process.env.EXPO_OS === 'ios'
+  ? { CameraFactory: Object.assign(CameraFactory, { createObjectOutput }), FrameConverter: {} }
+  : { CameraFactory, FrameConverter: {}, BarcodeScannerFactory: { createBarcodeScannerOutput } }
+
+export const nitroModules = {
+  NitroModules: {
+    createHybridObject (name) {
+      if (!hybridObjects[name]) throw new Error(`HybridObject ${name} is not registered`)
+      return hybridObjects[name]
+    }
+  },
+  callback: listener => listener,
+  getHostComponent: () => View
+}

@@ -1,0 +1,73 @@
+// Mocks of the Turbo Modules, with the argument orders, results and failures of each library's native source.
+
+import { device } from './device.js'
+
+const JPEG_BYTES = Buffer.from(`${'\xff\xd8\xff'.padEnd(1000, 'x')}\xff\xd9`, 'latin1')
+const EVENT_EMITTER_METHODS = { addListener () {}, removeListeners () {} }
+
+const listPaths = rootPath => [...device.files.keys()].filter(path => `${path}/`.startsWith(`${rootPath}/`))
+
+function assertExists (path) {
+  if (listPaths(path).length === 0) throw new Error(`ENOENT: ${path}`)
+}
+
+function writeBytes (path, bytes) {
+  assertExists(path.slice(0, path.lastIndexOf('/')))
+  device.files.set(path, bytes)
+}
+
+const ReactNativeFs = {
+  getConstants: () => ({ CachesDirectoryPath: '/app/Caches', DocumentDirectoryPath: '/app/Documents', LibraryDirectoryPath: '/app/Library' }),
+  exists: async path => listPaths(path).length > 0,
+  mkdir: async path => { device.files.set(path, null) },
+  readDir: async directory => listPaths(directory).filter(path => path !== directory).map(path => ({ path, name: path.slice(directory.length + 1) })),
+  readFile: async path => device.files.get(path).toString('base64'),
+  read: async (path, length, position) => device.files.get(path).toString('base64', position, position + length),
+  writeFile: async (path, base64) => writeBytes(path, Buffer.from(base64, 'base64')),
+  appendFile: async (path, base64) => writeBytes(path, Buffer.concat([device.files.get(path) ?? Buffer.alloc(0), Buffer.from(base64, 'base64')])),
+  async unlink (rootPath) {
+    assertExists(rootPath)
+    for (const path of listPaths(rootPath)) device.files.delete(path)
+  },
+  async downloadFile ({ jobId, toFile }) {
+    writeBytes(toFile, JPEG_BYTES)
+    return { jobId, statusCode: 200, bytesWritten: JPEG_BYTES.length }
+  },
+  stopDownload () {},
+  onDownloadResumable: () => ({ remove () {} })
+}
+
+const RNAsyncStorage = {
+  getKeys: async () => [...device.preferences.keys()],
+  getValues: async (databaseName, keys) => keys.map(key => ({ key, value: device.preferences.get(key) ?? null })),
+  setValues: async (databaseName, entries) => entries.forEach(({ key, value }) => device.preferences.set(key, value)),
+  removeValues: async (databaseName, keys) => keys.forEach(key => device.preferences.delete(key))
+}
+
+const RNKeychainManager = {
+  getGenericPasswordForOptions: async ({ service }) => device.keychain.get(service) ?? false,
+  resetGenericPasswordForOptions: async ({ service }) => device.keychain.delete(service),
+  async setGenericPasswordForOptions (options, username, password) {
+    device.keychain.set(options.service, { ...options, username, password })
+  }
+}
+
+const RNSentry = {
+  ...EVENT_EMITTER_METHODS,
+  initNativeSdk: jest.fn(async () => true),
+  closeNativeSdk: jest.fn(async () => {}),
+  fetchNativeRelease: async () => ({ id: 'app.sleevecase', version: '1.2.3', build: '45' }),
+  fetchNativeSdkInfo: async () => null,
+  captureEnvelope: async base64 => { device.sentryEnvelopes.push(Buffer.from(base64, 'base64').toString()) }
+}
+
+export const turboModules = {
+  ReactNativeFs,
+  RNAsyncStorage,
+  RNKeychainManager,
+  RNSentry,
+  RNCNetInfo: { ...EVENT_EMITTER_METHODS, configure () {}, getCurrentState: async () => device.networkState },
+  RNCWebViewModule: { shouldStartLoadWithLockIdentifier: jest.fn() },
+  RNDeviceInfo: { ...EVENT_EMITTER_METHODS, appVersion: '1.2.3', getFreeDiskStorage: async () => 64e9 },
+  Networking: { ...EVENT_EMITTER_METHODS, clearCookies: jest.fn() }
+}

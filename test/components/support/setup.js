@@ -1,0 +1,18 @@
+// Registers the mocked native modules. The libraries' JavaScript, the adapters and the app run unmodified.
+
+import { NativeModules } from 'react-native'
+import { resetDevice } from '../native-modules/device.js'
+import { turboModules } from '../native-modules/turbo-modules.js'
+
+Object.defineProperties(NativeModules, Object.getOwnPropertyDescriptors(turboModules))
+
+jest.mock('react-native-nitro-modules', () => jest.requireActual('../native-modules/nitro-modules.js').nitroModules)
+jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default)
+
+Object.assign(globalThis.expo.modules, jest.requireActual('../native-modules/expo-modules.js').expoModules)
+
+resetDevice()
+beforeEach(() => {
+  resetDevice()
+  jest.clearAllMocks()
+})
