@@ -1,0 +1,95 @@
+// Drives the app as a user does: by role and accessible name. Screens behind the front one are hidden from these queries.
+
+import { waitUntil } from '#test/support/wait-until.js'
+
+const FRONT_LAYER_SELECTOR = ':not([inert] *)'
+
+/** Extends the handle that the environment's openApp returns. */
+export function createUser (app) {
+  const { page } = app
+  const getControl = (role, name, scope = page) => scope.getByRole(role, { name, exact: typeof name === 'string' })
+  const getText = (text, scope = page) => scope.getByText(text, { exact: typeof text === 'string' }).and(page.locator(FRONT_LAYER_SELECTOR))
+  const getElement = testId => page.getByTestId(testId).and(page.locator(FRONT_LAYER_SELECTOR))
+  const getRelease = text => getElement('release').filter({ hasText: text }).first()
+  const pressButton = (name, scope) => getControl('button', name, scope).click()
+  const waitForText = (text, scope) => getText(text, scope).first().waitFor()
+  const waitForSheetToClose = () => page.locator('[role=dialog]').waitFor({ state: 'detached' })
+  const typeQuery = query => page.getByRole('searchbox').fill(query)
+
+  async function chooseOption (buttonName, optionName) {
+    await pressButton(buttonName)
+    await getControl('radio', optionName).click()
+    await waitForSheetToClose()
+  }
+
+  // FlashList recycles its cells, so their order in the document is not their order on screen.
+  function readReleases () {
+    return getElement('release').evaluateAll(elements => elements
+      .map(element => ({ rectangle: element.getBoundingClientRect(), text: element.innerText }))
+      .sort((first, second) => first.rectangle.top - second.rectangle.top || first.rectangle.left - second.rectangle.left)
+      .map(({ text }) => text))
+  }
+
+  return {
+    ...app,
+    chooseOption,
+    getControl,
+    getElement,
+    getRelease,
+    getText,
+    pressButton,
+    readReleases,
+    typeQuery,
+    waitForSheetToClose,
+    waitForText,
+    openTab: name => getControl('tab', name).click(),
+    goBack: () => pressButton('Back'),
+    waitForCount: text => getElement('screen-subtitle').filter({ hasText: new RegExp(`^${text}$`) }).waitFor(),
+    scrollTo: (testId, offset) => getElement(testId).evaluate((element, top) => { element.scrollTop = top }, offset),
+    readScrollOffset: testId => getElement(testId).evaluate(element => element.scrollTop),
+
+    async connectAccount (account) {
+      await app.signIn(account)
+      await pressButton('Browse collection')
+    },
+
+    async openRelease ({ title }) {
+      await typeQuery(title)
+      await getRelease(title).click()
+      await getControl('heading', title).waitFor()
+    },
+
+    async sortBy (fieldLabel, directionLabel = 'Ascending') {
+      await pressButton(/^Sort:/)
+      await getControl('radio', directionLabel).click()
+      await getControl('radio', fieldLabel).click()
+      await waitForSheetToClose()
+    },
+
+    async waitForOfflineReadiness () {
+      await pressButton('Settings')
+      await getText('Ready for offline use').waitFor({ timeout: 180_000 })
+      await pressButton('Back')
+    },
+
+    async syncNow () {
+      await pressButton('Settings')
+      await Promise.all([page.waitForResponse(/\/wantlist\?/), pressButton('Sync now')])
+      await getControl('button', 'Sync now').waitFor()
+      await pressButton('Back')
+    },
+
+    async dragHorizontally (locator, { fromX, toX }) {
+      await locator.hover()
+      const { y, height } = await locator.boundingBox()
+      await page.mouse.move(fromX, y + height / 2)
+      await page.mouse.down()
+      await page.mouse.move(toX, y + height / 2, { steps: 12 })
+      await page.mouse.up()
+    },
+
+    async waitForReleases (predicate) {
+      await waitUntil(async () => predicate(await readReleases()))
+    }
+  }
+}
