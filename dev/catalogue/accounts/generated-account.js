@@ -30,11 +30,13 @@ export function createGeneratedAccount ({ itemCount, wantCount = 0, seed = 1, ha
   const random = createRandom(`account:${seed}`)
   const duplicateCount = hasDuplicates ? Math.floor(itemCount * 0.03) : 0
   const releaseIds = generateReleaseIds({ releaseCount: wantCount + itemCount - duplicateCount, seed, random })
-  const ownedIds = releaseIds.slice(wantCount)
+  const generateItem = releaseId => ({ releaseId, folderId: random.pickItem(FOLDER_IDS), ...generateCopyValues(random) })
+  const items = releaseIds.slice(wantCount).map(generateItem)
+  const duplicateItems = items.slice(0, duplicateCount).map(({ releaseId, rating }) => ({ ...generateItem(releaseId), rating }))
   return createAccount({
     username: `generated-${seed}`,
     folders: FOLDERS,
-    collection: [...ownedIds, ...ownedIds.slice(0, duplicateCount)].map(releaseId => ({ releaseId, folderId: random.pickItem(FOLDER_IDS), ...generateCopyValues(random) })),
+    collection: [...items, ...duplicateItems],
     wantlist: releaseIds.slice(0, wantCount),
     ...options
   })

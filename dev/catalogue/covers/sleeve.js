@@ -14,6 +14,9 @@ import { CANVAS_SIZE, drawBackground, drawElement } from './svg.js'
 
 export const DESIGNS = { ...GEOMETRIC_DESIGNS, ...ILLUSTRATION_DESIGNS, ...LANDSCAPE_DESIGNS, ...TEXTURE_DESIGNS, ...TYPOGRAPHIC_DESIGNS }
 
+// Mid grey is too dull for most designs, so a release has to name it.
+const DEFAULT_PALETTE_NAMES = Object.keys(PALETTES).filter(name => name !== 'grey')
+
 function createSleeve (release) {
   const random = createRandom(`sleeve:${release.masterId || release.id}`)
   const [label] = release.labels
@@ -23,7 +26,7 @@ function createSleeve (release) {
     title: release.title,
     artist: formatArtistCredit(release.artists).replace(/^Various$/, 'Various Artists'),
     imprint: label ? `${removeNamesakeSuffix(label.name)} ${label.catno === 'none' ? '' : label.catno}` : '',
-    palette: PALETTES[release.cover?.palette ?? random.pickItem(Object.keys(PALETTES))],
+    palette: PALETTES[release.cover?.palette ?? random.pickItem(DEFAULT_PALETTE_NAMES)],
     designName: release.cover?.design ?? random.pickItem(GENRE_PROFILES[release.profileName].designs)
   }
 }

@@ -4,6 +4,7 @@ import { FONTS, UNITS_PER_EM } from './fonts.js'
 import { drawElement, drawGroup } from './svg.js'
 
 const SHRINK_FACTOR = 0.94
+const BALANCED_WIDTH_RATIOS = [0.6, 0.7, 0.8, 0.9]
 const ALIGNMENT_RATIOS = { start: 0, center: 0.5, end: 1 }
 
 function wrapWords ({ words, font, maxWidth }) {
@@ -16,12 +17,19 @@ function wrapWords ({ words, font, maxWidth }) {
   return lines.map(font.layOutLine)
 }
 
+// Narrows the lines while their count stays the same, so that no short word is left alone on the last one.
+function balanceLines ({ words, font, maxWidth }) {
+  const lines = wrapWords({ words, font, maxWidth })
+  const narrowedLayouts = lines.length > 1 ? BALANCED_WIDTH_RATIOS.map(ratio => wrapWords({ words, font, maxWidth: maxWidth * ratio })) : []
+  return narrowedLayouts.find(narrowedLines => narrowedLines.length === lines.length) ?? lines
+}
+
 export function fitText ({ text, fontName, width, height, maxSize = height }) {
   const font = FONTS[fontName]
   // Control characters and unpaired surrogates are not valid in XML.
   const words = text.normalize('NFC').match(/[^\s\p{C}]+/gu) ?? []
   for (let size = maxSize; ; size *= SHRINK_FACTOR) {
-    const lines = wrapWords({ words, font, maxWidth: width / size })
+    const lines = balanceLines({ words, font, maxWidth: width / size })
     const block = { font, size, lines, width: size * Math.max(0, ...lines.map(line => line.width)), height: size * font.lineHeight * lines.length }
     if (block.width <= width && block.height <= height) return block
   }

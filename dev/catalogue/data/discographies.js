@@ -71,10 +71,10 @@ export const DISCOGRAPHIES = {
     The Xerox Hearts: Copy Of A Copy; Toner; Paper Jam
     Pylon Youth: National Grid; Live Wire Act; Power Cut
     Sister Semaphore: Flags; Distress Signals; Ship To Shore
-    A Certain Distance: Arm's Length; Closer Than That; Remote
+    Middle Distance: Arm's Length; Closer Than That; Remote
     Minor Officials: Forms In Triplicate; Don’t Stop The Queue; Early Retirement
     Veil Of Static: Cathedral Radio; Ash Wednesday Disco; Pale
-    999 Umbrellas: Scattered Showers; Outlook Poor
+    Ninety Umbrellas: Scattered Showers; Outlook Poor
     AM/PM: Clock In; Clock Out
     The Night Buses: Request Stop; Top Deck; Terminus
     Dole Queue Ballet: First Position; Exit Stage Left
@@ -193,7 +193,7 @@ export const DISCOGRAPHIES = {
     Os Girassóis: Os Girassóis; Jardim Elétrico Do Sul`,
   afrobeat: `
     Tunde Afolabi & His Lagos Aces: Go Slow; No Condition Is Permanent; Market Day
-    The Accra Starlite Band: Highlife Time; Dance With The Starlites
+    The Kumasi Starlite Band: Highlife Time; Dance With The Starlites
     Orchestre Étoile Du Fleuve: Bamako By Night; Le Grand Bal`,
   chanson: `
     Cassia Rey: Plein Soleil; Rue Des Étoiles; Après Minuit

@@ -71,7 +71,7 @@ export const GENRE_PROFILES = {
     yearRange: [1989, 2025],
     countries: 'US, UK, Canada, Australia',
     labels: 'Petal:PET, Contour:CON, Paper Route Records (4):PRR, Slow Post:SLOW',
-    designs: 'colorField, waves, contours, horizon, botanical, swimmingPool, forest, triangles, tornPaper, dotGrid'
+    designs: 'colorField, waves, contours, horizon, botanical, forest, triangles, tornPaper, dotGrid'
   }),
   metal: defineProfile({
     ...ROCK,
@@ -79,7 +79,7 @@ export const GENRE_PROFILES = {
     yearRange: [1982, 2022],
     countries: 'Sweden, US, UK',
     labels: 'Barrow:BRW, Cold Forge:CF',
-    designs: 'monolith',
+    designs: 'monolith, eclipse, monolith, forest',
     titleTemplates: 'metal',
     trackCountRange: [6, 8]
   }),

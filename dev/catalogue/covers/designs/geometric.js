@@ -1,6 +1,6 @@
 // Sleeve designs built from repeated shapes. A design takes a sleeve and returns SVG fragments, back to front.
 
-import { CENTER, drawCircle, drawGroup, drawLine, drawPath, drawRect, drawRing, createStroke, getPolarPoint, joinPoints, mapGrid, mapRange } from '../svg.js'
+import { CENTER, drawCircle, drawGroup, drawLine, drawPath, drawRect, drawRing, createStroke, getPolarPoint, mapGrid, mapRange } from '../svg.js'
 import { drawHeading } from '../typography.js'
 
 function drawRainbow (sleeve) {

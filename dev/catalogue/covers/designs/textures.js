@@ -1,6 +1,6 @@
 // Sleeve designs made of lines, dots and soft colour.
 
-import { createStroke, drawBackground, drawCircle, drawGlow, drawLine, drawPath, drawRect, getPolarPoint, joinPoints, mapGrid, mapRange } from '../svg.js'
+import { createStroke, drawBackground, drawGlow, drawLine, drawPath, drawRect, getPolarPoint, joinPoints, mapGrid, mapRange } from '../svg.js'
 import { drawHeading } from '../typography.js'
 
 function drawWaves (sleeve) {
