@@ -34,8 +34,9 @@ export async function registerCollectionRoutes (app, { settings, store, website 
   }
 
   function getItemPage ({ request, includesItem, isFolderIdOmitted = false }) {
-    const sortedItems = sortListItems({ items: requireOwner({ request, store }).collection, query: request.query, store })
-    const { pagination, items } = paginateItems({ request, items: sortedItems.filter(includesItem) })
+    const { collection } = requireOwner({ request, store })
+    const sortedItems = sortListItems({ items: includesItem ? collection.filter(includesItem) : collection, query: request.query, store })
+    const { pagination, items } = paginateItems({ request, items: sortedItems })
     const rows = items.map(item => serializeCollectionItem({ item, release: store.getListedRelease(item.releaseId), publicUrl: settings.publicUrl }))
     return { pagination, releases: isFolderIdOmitted ? rows.map(row => ({ ...row, folder_id: undefined })) : rows }
   }
@@ -54,7 +55,7 @@ export async function registerCollectionRoutes (app, { settings, store, website 
   app.get(`${COLLECTION_PATH}/folders/:folderId/releases`, async request => {
     const { id } = getFolder(request)
     return id === ALL_FOLDER_ID
-      ? getItemPage({ request, includesItem: () => true, isFolderIdOmitted: settings.isFolderIdOmitted })
+      ? getItemPage({ request, isFolderIdOmitted: settings.isFolderIdOmitted })
       : getItemPage({ request, includesItem: item => item.folderId === id })
   })
 
