@@ -11,7 +11,10 @@ export function createFakeNetwork () {
     /** Requests that the backend has not answered yet. */
     activeRequestCount: 0,
     isDown: false,
-    /** `async (request, forwardRequest) => response`. It may throw, never settle, or return `{ status, data, headers }`. */
+    /**
+     * `(request, forwardRequest) => response`. It may throw, never settle, return `{ status, data, headers }`, or
+     * return undefined to forward the request. `forwardRequest` accepts axios options.
+     */
     interceptRequest: null,
 
     /** The backend receives the next request, and its response is lost. */
@@ -23,14 +26,23 @@ export function createFakeNetwork () {
       }
     },
 
-    async adapter (config) {
-      const { method, url, params, data, headers } = config
-      const request = { method: method.toUpperCase(), url, params, headers, body: data && JSON.parse(data) }
-      network.requests.push(request)
-      if (network.isDown) throw new Error('The fake network is down')
-      const response = await (network.interceptRequest?.(request, () => forwardRequest(config)) ?? forwardRequest(config))
-      return { status: 200, headers: {}, ...response }
+    /** Returns `createClient()`. An axios instance that it creates copies the default adapter, and so uses this network. */
+    connectClient (createClient) {
+      const defaultAdapter = axios.defaults.adapter
+      axios.defaults.adapter = handleRequest
+      const client = createClient()
+      axios.defaults.adapter = defaultAdapter
+      return client
     }
+  }
+
+  async function handleRequest (config) {
+    const { method, url, params, data, headers } = config
+    const request = { method: method.toUpperCase(), url, params, headers, body: data && JSON.parse(data) }
+    network.requests.push(request)
+    if (network.isDown) throw new Error('The fake network is down')
+    const response = await (network.interceptRequest?.(request, overrides => forwardRequest({ ...config, ...overrides })) ?? forwardRequest(config))
+    return { status: 200, headers: {}, ...response }
   }
 
   async function forwardRequest (config) {

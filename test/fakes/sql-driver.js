@@ -4,7 +4,9 @@ import initializeSqlite from '@sqlite.org/sqlite-wasm'
 
 import { createWasmConnection } from '#dev/services/wasm-connection.js'
 
-const { capi, oo1, wasm } = await initializeSqlite()
+const { capi, config, oo1, wasm } = await initializeSqlite()
+// sqlite-wasm logs each failed statement before it throws, and tests provoke those failures.
+config.warn = () => {}
 
 function openSerializedDatabase (fileBytes) {
   const database = new oo1.DB()

@@ -3,8 +3,6 @@
 import assert from 'node:assert/strict'
 import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises'
 
-import axios from 'axios'
-
 import { selectAccountStatus, selectSignIn } from '#core/account/selectors.js'
 import { accountActions } from '#core/account/slice.js'
 import { selectReadiness, selectUnqueuedRevision } from '#core/prefetch/selectors.js'
@@ -20,13 +18,8 @@ import { createWasmSqlDriver } from '#test/fakes/sql-driver.js'
 
 const WAIT_TIMEOUT_MS = 30_000
 
-// An axios instance copies the default adapter when it is created.
-function createAppOnNetwork ({ services, network }) {
-  const defaultAdapter = axios.defaults.adapter
-  axios.defaults.adapter = network.adapter
-  const instance = createApp(services)
-  axios.defaults.adapter = defaultAdapter
-  return instance
+export async function hasPendingJobs (backend) {
+  return (await backend.query("SELECT FROM prefetch_jobs WHERE status = 'pending' LIMIT 1")).length > 0
 }
 
 /** `backend` comes from startTestBackend. `services` replaces individual fakes. Resolves when the launch has finished. */
@@ -54,16 +47,17 @@ export async function startTestApp ({ backend, clock = createFakeClock(), servic
 
     /**
      * Resolves with the first truthy `selector(state)`. Whenever the backend owes the app no response, the clock
-     * skips to the app's next timer, unless `isTimeFrozen`.
+     * skips to the app's next timer, unless `isTimeFrozen` is set or `isBackendBusy()` resolves to true.
      */
-    async waitForState (selector, { isTimeFrozen = false } = {}) {
+    async waitForState (selector, { isTimeFrozen = false, isBackendBusy } = {}) {
       const deadlineMs = Date.now() + WAIT_TIMEOUT_MS
       while (true) {
+        const canSkipTime = !isTimeFrozen && !(await isBackendBusy?.())
         await yieldToEventLoop()
         const value = app.select(selector)
         if (value) return value
         assert.ok(Date.now() < deadlineMs, `Timed out waiting for ${selector}; captured errors: ${services.diagnostics.errors.map(error => error.stack)}`)
-        if (isTimeFrozen || network.activeRequestCount > 0 || !clock.fireNextTimer()) await sleep(1)
+        if (!canSkipTime || network.activeRequestCount > 0 || !clock.fireNextTimer()) await sleep(1)
       }
     },
 
@@ -77,12 +71,14 @@ export async function startTestApp ({ backend, clock = createFakeClock(), servic
 
     waitForWrites: () => app.waitForState(state => selectQueuedActions(state).length === 0),
 
-    waitForPrefetch: () => app.waitForState(state =>
-      selectUnqueuedRevision(state) === null && selectReadiness(state).pendingCount === 0 && network.activeRequestCount === 0
+    waitForPrefetch: () => app.waitForState(
+      state => selectUnqueuedRevision(state) === null && selectReadiness(state).pendingCount === 0 && network.activeRequestCount === 0,
+      // Skipping from poll to poll while jobs run would expire their leases on a shared clock.
+      { isBackendBusy: () => hasPendingJobs(backend) }
     ),
 
     async start () {
-      instance = createAppOnNetwork({ services, network })
+      instance = network.connectClient(() => createApp(services))
       await app.waitForState(state => selectAccountStatus(state) !== 'loading', { isTimeFrozen: true })
     },
 

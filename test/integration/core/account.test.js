@@ -1,0 +1,219 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { selectAccountStatus, selectProfile, selectSignIn } from '#core/account/selectors.js'
+import { accountActions } from '#core/account/slice.js'
+import { selectCollectionItems } from '#core/collection/selectors.js'
+import { selectCanWrite } from '#core/connection/selectors.js'
+import { selectPreference } from '#core/preferences/selectors.js'
+import { preferenceActions } from '#core/preferences/slice.js'
+import { selectDetailStats } from '#core/releases/selectors.js'
+import { selectIsDiagnosticsOn } from '#core/settings/selectors.js'
+import { settingsActions } from '#core/settings/slice.js'
+import { syncActions } from '#core/sync/slice.js'
+import { selectFailedActions } from '#core/writes/selectors.js'
+import { writeActions } from '#core/writes/slice.js'
+import { COLLECTION_PAGES, assertDeviceWiped, assertListsMatchCatalogue, createAppFixture } from '#test/support/app-fixture.js'
+import { waitUntil } from '#test/support/wait-until.js'
+
+const startApp = createAppFixture()
+const ACCOUNT = { collection: [1, 2], wantlist: [3] }
+
+const waitForNoAccountRows = backend => waitUntil(async () => (await backend.query('SELECT FROM accounts')).length === 0)
+
+/** Starts an app that has data in every store. */
+async function startUsedApp (testContext) {
+  const context = await startApp(testContext, { ...ACCOUNT, isForeground: true })
+  const { app } = context
+  app.dispatch(preferenceActions.setPreference({ key: 'sortField', value: 'year' }))
+  await app.services.fileSharing.shareTextFile({ fileName: 'collection.csv' })
+  assert.ok(await app.imageCache.loadImage('https://images.test/cover.jpeg'))
+  return context
+}
+
+async function expireSession ({ app, website, username }) {
+  website.revokeTokens({ username })
+  await app.syncNow()
+  assert.equal(app.select(selectAccountStatus), 'expired')
+}
+
+for (const [description, createAction] of Object.entries({
+  cancelled: () => accountActions.cancelSignIn(),
+  denied: callbackUrl => accountActions.completeSignIn({ url: `${callbackUrl}?denied=token` }),
+  rejected: callbackUrl => accountActions.completeSignIn({ url: `${callbackUrl}?oauth_token=unknown&oauth_verifier=unknown` })
+})) {
+  test(`a ${description} sign-in fails, stores nothing and can be retried`, async t => {
+    const context = await startApp(t, { ...ACCOUNT, isSignedIn: false })
+    const { app } = context
+    app.dispatch(accountActions.startSignIn())
+    app.dispatch(createAction(app.select(selectSignIn).callbackUrl))
+    await app.waitForState(state => selectSignIn(state).status === 'failed')
+    assertDeviceWiped(app)
+
+    await app.signIn(context)
+    assertListsMatchCatalogue(context)
+  })
+}
+
+test('a sign-in whose profile request fails deletes its session', async t => {
+  const { app, backend, catalogue, username } = await startApp(t, { isSignedIn: false })
+  catalogue.addFault({ path: /^\/users\/[^/]+$/, type: 'serverError' })
+  await app.authorize({ username })
+  assert.equal(app.select(selectSignIn).status, 'failed')
+  await waitForNoAccountRows(backend)
+})
+
+test('the session token is only in the keychain', async t => {
+  const { app } = await startApp(t, ACCOUNT)
+  const sessionToken = await app.services.secureStore.getItem('sessionToken')
+  await app.stop()
+  assert.ok(sessionToken)
+  assert.equal(JSON.stringify([app.store.getState(), ...app.services.preferences.entries]).includes(sessionToken), false)
+  assert.equal(Buffer.from(app.sqlDriver.fileBytes).includes(sessionToken), false)
+})
+
+test('a 401 clears the session and keeps the cache, also for the next sign-in of the same user', async t => {
+  const context = await startUsedApp(t)
+  const { app } = context
+  await expireSession(context)
+  app.network.requests.length = 0
+  await app.restart()
+  assert.equal(app.select(selectAccountStatus), 'expired')
+  assert.equal(app.services.secureStore.entries.size, 0)
+  assert.equal(app.select(selectCanWrite), false)
+  assert.deepEqual(app.network.requests, [])
+  assertListsMatchCatalogue(context)
+
+  await app.authorize(context)
+  assert.equal(app.select(selectDetailStats).size, 3)
+  assert.equal(app.select(selectPreference, 'sortField'), 'year')
+})
+
+test('a 403 is not an expired sign-in', async t => {
+  const { app, catalogue } = await startApp(t, ACCOUNT)
+  catalogue.addFault({ ...COLLECTION_PAGES, type: 'customBody', status: 403, body: { message: 'Forbidden' } })
+  assert.equal((await app.syncNow()).errorCode, 'forbidden')
+  assert.equal(app.select(selectAccountStatus), 'signedIn')
+})
+
+test('a keychain that cannot be read allows browsing and a new sign-in', async t => {
+  const context = await startApp(t, ACCOUNT)
+  const { app } = context
+  t.mock.method(app.services.secureStore, 'getItem', async () => { throw new Error('Decryption failed') }, { times: 1 })
+  await app.restart()
+  assert.equal(app.select(selectAccountStatus), 'expired')
+  assertListsMatchCatalogue(context)
+  await app.signIn(context)
+})
+
+test('the previous data is wiped before a different user is signed in', async t => {
+  const context = await startUsedApp(t)
+  const { app, catalogue, addAccount } = context
+  await expireSession(context)
+  app.dispatch(writeActions.removeWant({ releaseId: 3 }))
+  const username = addAccount({ collection: [20] })
+  const hold = catalogue.holdReply(COLLECTION_PAGES)
+  await app.authorize({ username })
+
+  assert.equal(app.select(selectProfile).username, username)
+  assert.deepEqual([...app.select(selectCollectionItems), ...app.select(selectDetailStats), ...app.select(selectFailedActions)], [])
+  assert.equal(app.select(selectPreference, 'sortField'), undefined)
+  assert.equal(await app.imageCache.getByteCount(), 0)
+  await hold.received
+  hold.release()
+  await app.waitForSync()
+  assertListsMatchCatalogue({ app, catalogue, username })
+})
+
+test('sign-out leaves only the diagnostics opt-out, on the device and on the backend', async t => {
+  const { app, backend } = await startUsedApp(t)
+  const cleanups = ['clearRendererCaches', 'clearAuthCookies'].map(serviceName => t.mock.method(app.services, serviceName))
+  await app.restart()
+  app.dispatch(settingsActions.setDiagnostics({ isEnabled: false }))
+  await app.signOut()
+
+  assertDeviceWiped(app)
+  assert.deepEqual(cleanups.map(cleanup => cleanup.mock.callCount()), [1, 1])
+  await waitForNoAccountRows(backend)
+  await app.restart()
+  assert.equal(app.select(selectAccountStatus), 'signedOut')
+  assert.equal(app.select(selectIsDiagnosticsOn), false)
+  assertDeviceWiped(app)
+})
+
+test('sign-out works offline and on a full disk', async t => {
+  const { app } = await startUsedApp(t)
+  app.setConnected(false)
+  app.setDiskFull(true)
+  await app.signOut()
+  assertDeviceWiped(app)
+})
+
+test('responses that arrive after a sign-out in the middle of a sync write nothing', async t => {
+  const { app, catalogue } = await startUsedApp(t)
+  const holds = [catalogue.holdReply(COLLECTION_PAGES), catalogue.holdReply({ method: 'DELETE' })]
+  app.dispatch(syncActions.requestSync())
+  app.dispatch(writeActions.removeWant({ releaseId: 3 }))
+  await Promise.all(holds.map(hold => hold.received))
+  app.dispatch(preferenceActions.setPreference({ key: 'viewMode', value: 'list' }))
+  await app.signOut()
+
+  holds.forEach(hold => hold.release())
+  await app.waitForIdle()
+  app.clock.advanceTime(120_000)
+  await app.waitForIdle()
+  assertDeviceWiped(app)
+})
+
+const WIPE_STEPS = {
+  'the keychain entry': app => [app.services.secureStore, 'removeItem'],
+  'the database': app => [app.services.repository, 'destroy'],
+  'the images': app => [app.imageCache, 'clear'],
+  'the renderer caches': app => [app.services, 'clearRendererCaches'],
+  'the exported files': app => [app.services.fileSharing, 'deleteSharedFiles'],
+  'the cookies': app => [app.services, 'clearAuthCookies'],
+  'the preferences': app => [app.services.preferences, 'getAllKeys']
+}
+
+for (const [description, getTarget] of Object.entries(WIPE_STEPS)) {
+  async function signOutWithStep (testContext, implementation) {
+    const { app } = await startUsedApp(testContext)
+    // The saga context copies function services at launch, so they are wrapped before a restart.
+    for (const serviceName of ['clearRendererCaches', 'clearAuthCookies']) testContext.mock.method(app.services, serviceName)
+    await app.restart()
+    const [target, methodName] = getTarget(app)
+    const mock = target[methodName].mock ?? testContext.mock.method(target, methodName).mock
+    mock.mockImplementationOnce(implementation)
+    app.dispatch(accountActions.signOut())
+    await app.waitForState(() => mock.callCount() === 1)
+    return app
+  }
+
+  test(`a wipe that is killed before removing ${description} finishes at the next launch`, async t => {
+    const app = await signOutWithStep(t, () => new Promise(() => {}))
+    assert.equal(app.select(selectAccountStatus), 'signingOut')
+    await app.restart()
+    assert.equal(app.select(selectAccountStatus), 'signedOut')
+    assertDeviceWiped(app)
+  })
+
+  test(`a wipe that fails to remove ${description} reports it and can be retried`, async t => {
+    const app = await signOutWithStep(t, async () => { throw new Error('Input/output error') })
+    await app.waitForState(state => selectAccountStatus(state) === 'storageFailed')
+    app.dispatch(accountActions.retryLaunch())
+    await app.waitForState(state => selectAccountStatus(state) === 'signedOut')
+    assertDeviceWiped(app)
+  })
+}
+
+test('a keychain entry from an earlier install is discarded', async t => {
+  const { app, backend } = await startApp(t, ACCOUNT)
+  await app.stop()
+  app.services.preferences.entries.clear()
+  await app.sqlDriver.deleteDatabase()
+  await app.start()
+
+  assert.equal(app.select(selectAccountStatus), 'signedOut')
+  assertDeviceWiped(app)
+  await waitForNoAccountRows(backend)
+})

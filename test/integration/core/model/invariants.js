@@ -1,0 +1,64 @@
+// The invariants that hold after every command, whatever is still in flight.
+
+import assert from 'node:assert/strict'
+
+import { selectProfile } from '#core/account/selectors.js'
+import { selectStoredTables } from '#core/repository/selectors.js'
+import { selectSync } from '#core/sync/selectors.js'
+import { selectFailedActions } from '#core/writes/selectors.js'
+import { assertSummariesMatchLists } from '#test/support/app-fixture.js'
+
+export function findLoadedAccount ({ accounts }, { app }) {
+  return accounts.find(account => account.username === app.select(selectProfile)?.username)
+}
+
+// Each add by the user or on the website raises copyLimit by one; a retry does not.
+function assertNoDuplicateCopies ({ account, catalogue }) {
+  for (const { instanceId } of catalogue.getAccount(account.username).collection) account.observedInstanceIds.add(instanceId)
+  assert.ok(account.observedInstanceIds.size <= account.copyLimit, `The catalogue created ${account.observedInstanceIds.size} copies, copyLimit=${account.copyLimit}`)
+}
+
+function assertOnlyOwnData ({ account, app }) {
+  const { collectionItems, wantItems, summaries, detailStats, prices, folders } = app.select(selectStoredTables)
+  const releaseIds = [...summaries.keys(), ...detailStats.keys(), ...prices.keys(), ...app.select(selectFailedActions).map(action => action.releaseId)]
+  const texts = [
+    ...[...wantItems.values()].map(item => item.notes),
+    ...[...collectionItems.values()].flatMap(item => item.fieldValues.map(({ value }) => value)),
+    ...[...folders.values()].map(folder => folder.name)
+  ]
+  assert.deepEqual({
+    instanceIds: [...collectionItems.keys()].filter(instanceId => !account.observedInstanceIds.has(instanceId)),
+    releaseIds: releaseIds.filter(releaseId => !account.releaseIds.includes(releaseId)),
+    texts: texts.filter(text => text && ![account.username, 'Uncategorized'].includes(text)),
+    suggestions: [...prices.values()].filter(price => !account.isSeller && price.suggested !== null)
+  }, { instanceIds: [], releaseIds: [], texts: [], suggestions: [] })
+}
+
+function takeSnapshot ({ account, app }) {
+  const { collectionItems, wantItems } = app.select(selectStoredTables)
+  const keys = [...[...collectionItems.keys()].map(id => `copy ${id}`), ...[...wantItems.keys()].map(id => `want ${id}`)]
+  return { account, keys: new Set(keys), lastSyncAt: app.select(selectSync).lastSyncAt }
+}
+
+function assertNoWrongDeletion ({ model: { previousSnapshot, removedKeys }, snapshot, catalogue }) {
+  if (previousSnapshot?.account !== snapshot.account) return
+  const deletedKeys = [...previousSnapshot.keys].filter(key => !snapshot.keys.has(key))
+  if (snapshot.lastSyncAt === previousSnapshot.lastSyncAt) {
+    assert.deepEqual(deletedKeys.filter(key => !removedKeys.has(key)), [], 'Items were deleted without a complete sync')
+  }
+  const remoteCopyKeys = catalogue.getAccount(snapshot.account.username).collection.map(item => `copy ${item.instanceId}`)
+  assert.deepEqual(deletedKeys.filter(key => remoteCopyKeys.includes(key)), [], 'Copies that the catalogue holds were deleted')
+}
+
+export function assertInvariants (model, system) {
+  const { app, catalogue } = system
+  for (const account of model.accounts) assertNoDuplicateCopies({ account, catalogue })
+  const account = findLoadedAccount(model, system)
+  const snapshot = account && takeSnapshot({ account, app })
+  if (account) {
+    assertOnlyOwnData({ account, app })
+    assertSummariesMatchLists(app)
+    assertNoWrongDeletion({ model, snapshot, catalogue })
+  }
+  model.previousSnapshot = snapshot
+}

@@ -1,0 +1,70 @@
+// The system under test for one command sequence: one device, two accounts, and the faults between them and the catalogue.
+
+import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
+import { createIdRange } from '#test/support/app-fixture.js'
+import { startTestApp } from '#test/support/app.js'
+
+export const FOLDER_IDS = [1, 10]
+export const NOTES_FIELD_ID = 3
+const SHARED_RELEASE_ID = 1
+// Two pages, so that one removal shifts a row between pages and two removals drop the last page.
+const COPY_COUNT = 102
+
+let accountCount = 0
+
+function addAccount ({ catalogue, accountIndex }) {
+  const username = `collector-${++accountCount}`
+  const isSeller = accountIndex === 0
+  const firstId = 1000 * (accountIndex + 1)
+  const releaseIds = [SHARED_RELEASE_ID, ...createIdRange(firstId, 5)]
+  catalogue.addAccount(createAccount({
+    username,
+    userId: accountCount,
+    hasSellerSettings: isSeller,
+    folders: [{ id: FOLDER_IDS[1], name: username }],
+    collection: createIdRange(0, COPY_COUNT).map(index => ({ instanceId: firstId + index, releaseId: releaseIds[Math.min(index, 3)] })),
+    wantlist: [releaseIds[1], releaseIds[4]].map(releaseId => ({ releaseId, notes: username })),
+    releases: releaseIds
+  }))
+  return { username, isSeller, releaseIds, copyLimit: COPY_COUNT, observedInstanceIds: new Set() }
+}
+
+const waitForever = () => new Promise(() => {})
+
+export const NETWORK_FAULTS = {
+  timeout: waitForever,
+  timeoutAfterDelivery: forwardRequest => forwardRequest().then(waitForever),
+  lostRequest: () => Promise.reject(new Error('The request was lost')),
+  lostReply: forwardRequest => forwardRequest().then(() => { throw new Error('The response was lost') }),
+  html: () => ({ status: 200, data: '<html>Sign in to this network</html>' })
+}
+
+export async function startSystem ({ backend, clock }) {
+  const { catalogue } = backend
+  const accounts = [0, 1].map(accountIndex => addAccount({ catalogue, accountIndex }))
+  const app = await startTestApp({ backend, clock })
+  const system = { app, catalogue, networkFault: null }
+
+  app.network.interceptRequest = (request, forwardRequest) => {
+    // An abort is not forwarded, so activeRequestCount covers the work that a killed app left on the backend.
+    const forwardToCompletion = () => forwardRequest({ signal: undefined })
+    const fault = system.networkFault
+    const isFaulty = fault && fault.skipCount-- <= 0 && fault.count-- > 0
+    return isFaulty ? NETWORK_FAULTS[fault.type](forwardToCompletion) : forwardToCompletion()
+  }
+  await app.signIn(accounts[0])
+  return { real: system, model: { accounts, previousSnapshot: null, removedKeys: new Set() } }
+}
+
+export function clearFaults (system) {
+  system.networkFault = null
+  system.catalogue.clearFaults()
+  system.app.setDiskFull(false)
+  system.app.setConnected(true)
+}
+
+export async function waitForCompletion ({ app }) {
+  await app.waitForWrites()
+  await app.waitForSync()
+  await app.waitForIdle()
+}

@@ -1,0 +1,246 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { selectCollectionItems, selectFolders } from '#core/collection/selectors.js'
+import { selectLatestNotification } from '#core/notifications/selectors.js'
+import { selectReleaseDetail, selectReleaseSummary, selectSummaries } from '#core/releases/selectors.js'
+import { releaseActions } from '#core/releases/slice.js'
+import { syncActions } from '#core/sync/slice.js'
+import { selectWantItems } from '#core/wantlist/selectors.js'
+import { selectFailedActions, selectIsWritePending } from '#core/writes/selectors.js'
+import { writeActions } from '#core/writes/slice.js'
+import { COLLECTION_PAGES, WANTLIST_PAGES, assertListsMatchCatalogue, createAppFixture, readAppLists } from '#test/support/app-fixture.js'
+
+const startApp = createAppFixture()
+const NEW_RELEASE_ID = 50
+const ACCOUNT = {
+  folders: [{ id: 10, name: 'Jazz' }],
+  collection: [{ releaseId: 7, instanceId: 70, fieldValues: [{ fieldId: 3, value: 'gift' }] }, { releaseId: 7, instanceId: 2_180_000_071 }, { releaseId: 8, instanceId: 80 }],
+  wantlist: [{ releaseId: 9, notes: 'mono only' }],
+  releases: [{ id: NEW_RELEASE_ID, genres: ['Jazz'] }]
+}
+const ADD_REQUESTS = { method: 'POST', path: /\/releases\/\d+$/ }
+const WRITES = {
+  addCollection: writeActions.addCopy({ releaseId: NEW_RELEASE_ID, folderId: 10 }),
+  removeCollection: writeActions.removeCopy({ instanceId: 80 }),
+  editCollection: writeActions.editCopy({
+    instanceId: 70,
+    changes: { folderId: 10, rating: 4, fieldValues: [{ fieldId: 3, value: '' }, { fieldId: 1, value: 'Mint (M)' }] }
+  }),
+  addWant: writeActions.addWant({ releaseId: NEW_RELEASE_ID }),
+  removeWant: writeActions.removeWant({ releaseId: 9 })
+}
+
+async function startWritableApp (testContext) {
+  const context = await startApp(testContext, ACCOUNT)
+  context.app.dispatch(releaseActions.openRelease({ releaseId: NEW_RELEASE_ID }))
+  await context.app.waitForState(state => selectReleaseDetail(state, NEW_RELEASE_ID))
+  await context.app.waitForIdle()
+  return context
+}
+
+async function runWrite (app, action) {
+  app.dispatch(action)
+  await app.waitForWrites()
+}
+
+const listFailures = app => app.select(selectFailedActions).map(({ kind, error }) => ({ kind, error }))
+const retryFailedAction = app => runWrite(app, writeActions.retryAction({ id: app.select(selectFailedActions)[0].id }))
+
+for (const [kind, action] of Object.entries(WRITES)) {
+  test(`${kind} shows immediately, reaches the catalogue and survives a restart`, async t => {
+    const context = await startWritableApp(t)
+    const { app } = context
+    const previousLists = readAppLists(app)
+    app.dispatch(action)
+    assert.notDeepEqual(readAppLists(app), previousLists)
+
+    await app.waitForWrites()
+    app.setConnected(false)
+    await app.restart()
+    assert.notDeepEqual(readAppLists(app), previousLists)
+    assertListsMatchCatalogue(context)
+    assert.deepEqual(listFailures(app), [])
+  })
+
+  test(`${kind} rolls back on failure, and can be retried after a restart`, async t => {
+    const context = await startWritableApp(t)
+    const { app, catalogue } = context
+    const previousLists = readAppLists(app)
+    catalogue.addFault({ type: 'serverError' })
+    await runWrite(app, action)
+    assert.deepEqual(readAppLists(app), previousLists)
+    assert.equal(app.select(selectLatestNotification).type, 'writeFailed')
+
+    catalogue.clearFaults()
+    await app.restart()
+    assert.deepEqual(listFailures(app), [{ kind, error: 'catalogue_unavailable' }])
+    await retryFailedAction(app)
+    assert.notDeepEqual(readAppLists(app), previousLists)
+    assertListsMatchCatalogue(context)
+    assert.deepEqual(listFailures(app), [])
+  })
+
+  test(`a page in flight does not undo ${kind}`, async t => {
+    const context = await startWritableApp(t)
+    const { app, catalogue, website, username } = context
+    // Makes the held page differ from the stored rows.
+    for (const instanceId of [70, 80]) website.editCopy({ username, instanceId, rating: 1 })
+    const hold = catalogue.holdReply(kind.endsWith('Want') ? WANTLIST_PAGES : COLLECTION_PAGES)
+    app.dispatch(syncActions.requestSync())
+    await hold.received
+    await runWrite(app, action)
+    hold.release()
+
+    assert.equal((await app.waitForSync()).syncState, 'idle')
+    assertListsMatchCatalogue(context)
+  })
+}
+
+test('an add updates folder counts immediately and keeps the genres that its response lacks', async t => {
+  const { app } = await startWritableApp(t)
+  app.dispatch(WRITES.addCollection)
+  assert.deepEqual(app.select(selectFolders).map(folder => folder.count), [3, 1])
+  assert.equal(app.select(selectIsWritePending, NEW_RELEASE_ID), true)
+
+  await app.waitForWrites()
+  assert.deepEqual(app.select(selectSummaries).get(NEW_RELEASE_ID).genres, ['Jazz'])
+  const { id, ...notification } = app.select(selectLatestNotification)
+  assert.deepEqual(notification, { type: 'copyAdded', releaseId: NEW_RELEASE_ID, folderId: 10 })
+})
+
+for (const [removedId, remainingId] of [[70, 2_180_000_071], [2_180_000_071, 70]]) {
+  test(`removing instance ${removedId} keeps instance ${remainingId} of the same release`, async t => {
+    const context = await startWritableApp(t)
+    await runWrite(context.app, writeActions.removeCopy({ instanceId: removedId }))
+    assert.deepEqual(new Set(context.app.select(selectCollectionItems).keys()), new Set([remainingId, 80]))
+    assertListsMatchCatalogue(context)
+  })
+}
+
+test('a release whose last copy was removed can still be shown', async t => {
+  const { app } = await startWritableApp(t)
+  await runWrite(app, WRITES.removeCollection)
+  assert.equal(app.select(selectSummaries).has(8), false)
+  assert.equal(app.select(selectReleaseSummary, 8).id, 8)
+})
+
+test('a double tap sends one request', async t => {
+  const { app } = await startWritableApp(t)
+  for (const action of [WRITES.addCollection, WRITES.removeCollection, WRITES.addWant, WRITES.removeWant]) {
+    app.network.requests.length = 0
+    app.dispatch(action)
+    await runWrite(app, action)
+    assert.equal(app.network.requests.length, 1)
+  }
+})
+
+const REPLY_LOSSES = {
+  catalogue: ({ catalogue }) => catalogue.addFault({ ...ADD_REQUESTS, type: 'dropReply', count: 1 }),
+  backend: ({ app }) => app.network.dropNextReply()
+}
+const RETRIES = {
+  Retry: retryFailedAction,
+  'a sync and Retry': app => app.syncNow().then(() => retryFailedAction(app)),
+  'another tap on add': app => runWrite(app, WRITES.addCollection)
+}
+
+for (const [sender, dropReply] of Object.entries(REPLY_LOSSES)) {
+  for (const [description, retryAdd] of Object.entries(RETRIES)) {
+    test(`an add whose ${sender} reply is lost creates one copy after ${description}`, async t => {
+      const context = await startWritableApp(t)
+      const { app, catalogue } = context
+      dropReply(context)
+      await runWrite(app, WRITES.addCollection)
+      assert.equal(app.select(selectFailedActions).length, 1)
+
+      await retryAdd(app)
+      assert.equal(catalogue.getRequests(ADD_REQUESTS).length, 1)
+      assertListsMatchCatalogue(context)
+      assert.deepEqual(listFailures(app), [])
+    })
+  }
+}
+
+test('adding again to another folder after a lost reply moves the one copy there', async t => {
+  const context = await startWritableApp(t)
+  const { app } = context
+  app.network.dropNextReply()
+  await runWrite(app, WRITES.addCollection)
+  await runWrite(app, writeActions.addCopy({ releaseId: NEW_RELEASE_ID, folderId: 1 }))
+  assert.deepEqual(app.select(selectFolders).map(folder => folder.count), [4, 0])
+  assertListsMatchCatalogue(context)
+})
+
+test('a second copy can be added once a sync has shown the copy of a lost reply', async t => {
+  const { app } = await startWritableApp(t)
+  app.network.dropNextReply()
+  await runWrite(app, WRITES.addCollection)
+  await app.syncNow()
+  await runWrite(app, WRITES.addCollection)
+  assert.deepEqual(app.select(selectFolders).map(folder => folder.count), [3, 2])
+})
+
+test('a copy that was moved on the website is found and removed', async t => {
+  const context = await startWritableApp(t)
+  context.website.editCopy({ username: context.username, instanceId: 80, folderId: 10 })
+  await runWrite(context.app, WRITES.removeCollection)
+  assert.equal(context.app.select(selectCollectionItems).has(80), false)
+  assertListsMatchCatalogue(context)
+})
+
+for (const isRemovalConfirmed of [false, true]) {
+  test(`Undo restores a want with its notes ${isRemovalConfirmed ? 'after' : 'before'} the removal is confirmed`, async t => {
+    const context = await startWritableApp(t)
+    const { app } = context
+    app.dispatch(WRITES.removeWant)
+    const { type, releaseId, notes } = app.select(selectLatestNotification)
+    assert.equal(type, 'wantRemoved')
+    if (isRemovalConfirmed) await app.waitForWrites()
+
+    await runWrite(app, writeActions.addWant({ releaseId, notes }))
+    assert.equal(app.select(selectWantItems).get(9).notes, 'mono only')
+    assertListsMatchCatalogue(context)
+  })
+}
+
+test('a write that a kill interrupts is listed as failed until it is dismissed', async t => {
+  const { app } = await startWritableApp(t)
+  app.network.interceptRequest = () => new Promise(() => {})
+  app.dispatch(WRITES.addWant)
+  await app.waitForState(() => app.network.requests.at(-1).url === '/wantlist')
+  await app.restart()
+  assert.deepEqual(listFailures(app), [{ kind: 'addWant', error: 'interrupted' }])
+  assert.equal(app.select(selectWantItems).has(NEW_RELEASE_ID), false)
+
+  await runWrite(app, writeActions.dismissAction({ id: app.select(selectFailedActions)[0].id }))
+  await app.restart()
+  assert.deepEqual(listFailures(app), [])
+})
+
+test('repeating a failed write lists it once, and its success clears the list', async t => {
+  const { app } = await startWritableApp(t)
+  const actions = Object.values(WRITES)
+  app.setConnected(false)
+  for (const action of [...actions, ...actions]) await runWrite(app, action)
+  assert.deepEqual(listFailures(app), Object.keys(WRITES).map(kind => ({ kind, error: 'offline' })))
+
+  app.setConnected(true)
+  for (const action of actions) await runWrite(app, action)
+  assert.deepEqual(listFailures(app), [])
+})
+
+test('a value outside a dropdown is rolled back with the code catalogue_rejected', async t => {
+  const context = await startWritableApp(t)
+  await runWrite(context.app, writeActions.editCopy({ instanceId: 70, changes: { fieldValues: [{ fieldId: 1, value: 'Shiny' }] } }))
+  assert.deepEqual(listFailures(context.app), [{ kind: 'editCollection', error: 'catalogue_rejected' }])
+  assertListsMatchCatalogue(context)
+})
+
+test('removing a copy whose add is unconfirmed is refused', async t => {
+  const { app } = await startWritableApp(t)
+  app.dispatch(WRITES.addCollection)
+  app.dispatch(writeActions.removeCopy({ instanceId: Math.min(...app.select(selectCollectionItems).keys()) }))
+  assert.equal(app.select(selectLatestNotification).errorCode, 'writePending')
+  await app.waitForWrites()
+})

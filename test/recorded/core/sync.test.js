@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { selectCollectionItems } from '#core/collection/selectors.js'
+import { selectSummaries } from '#core/releases/selectors.js'
+import { selectWantItems } from '#core/wantlist/selectors.js'
+import { loadRecordedAccount } from '#dev/catalogue/accounts/recorded-account.js'
+import { assertListsMatchCatalogue } from '#test/support/app-fixture.js'
+import { startTestApp } from '#test/support/app.js'
+import { startTestBackend } from '#test/support/backend.js'
+
+const LIST_SELECTORS = [selectCollectionItems, selectWantItems, selectSummaries]
+
+test('the recorded account syncs in 40 API requests, launches in 2, and a second sync changes nothing', async t => {
+  const account = await loadRecordedAccount({ directory: process.env.RECORDED_RESPONSES_DIRECTORY })
+  const backend = await startTestBackend({ catalogueOptions: { accounts: [account] } })
+  const { catalogue } = backend
+  const app = await startTestApp({ backend })
+  t.after(() => app.stop().finally(backend.stop))
+  // In the background the app queues no prefetch jobs, whose requests are not part of the sync.
+  app.setForeground(false)
+
+  await app.signIn(account)
+  assert.deepEqual(LIST_SELECTORS.map(selector => app.select(selector).size), [3104, 286, 3237])
+  assert.equal(catalogue.getRequests().length, 40)
+
+  catalogue.clearRequests()
+  await app.restart()
+  await app.waitForSync()
+  assert.equal(catalogue.getRequests().length, 2)
+  assertListsMatchCatalogue({ app, catalogue, username: account.username })
+
+  const previousState = app.store.getState()
+  await app.syncNow()
+  assert.deepEqual(LIST_SELECTORS.map(selector => app.select(selector) === selector(previousState)), [true, true, true])
+})

@@ -1,0 +1,29 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { findCopyFields, getFieldValue } from '#core/collection/fields.js'
+
+const GRADES = ['Mint (M)', 'Very Good Plus (VG+)']
+const mediaCondition = { id: 4, name: 'Media Condition', type: 'dropdown', options: GRADES }
+const sleeveCondition = { id: 5, name: 'Sleeve Condition', type: 'dropdown', options: ['Generic', 'No Cover', ...GRADES] }
+const notes = { id: 6, name: 'Notes', type: 'textarea', options: [] }
+const customFields = [{ id: 1, name: 'Price paid', type: 'textarea', options: [] }, { id: 2, name: 'Cleaned', type: 'dropdown', options: ['Yes'] }]
+
+test('findCopyFields ignores custom fields at the usual ids', () => {
+  assert.deepEqual(findCopyFields([...customFields, notes, sleeveCondition, mediaCondition]), { mediaCondition, sleeveCondition, notes })
+  assert.deepEqual(findCopyFields(customFields), { mediaCondition: null, sleeveCondition: null, notes: null })
+})
+
+test('findCopyFields recognizes renamed condition fields by their options', () => {
+  const copyFields = findCopyFields([{ ...sleeveCondition, name: 'Hülle' }, { ...mediaCondition, name: 'Tonträger' }])
+  assert.deepEqual([copyFields.mediaCondition.id, copyFields.sleeveCondition.id], [4, 5])
+})
+
+test('findCopyFields never uses the sleeve condition as the media condition', () => {
+  assert.equal(findCopyFields([sleeveCondition]).mediaCondition, null)
+})
+
+test('getFieldValue returns an empty string for a missing value or field', () => {
+  const item = { fieldValues: [{ fieldId: 6, value: 'Gift' }] }
+  assert.deepEqual([notes, mediaCondition, null].map(field => getFieldValue({ item, field })), ['Gift', '', ''])
+})

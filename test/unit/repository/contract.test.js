@@ -1,0 +1,92 @@
+// The contract that every `repository` service fulfills.
+
+import assert from 'node:assert/strict'
+import { describe, test } from 'node:test'
+
+import fc from 'fast-check'
+
+import { createSqlRepository } from '#core/repository/sql-repository.js'
+import { KEY_PROPERTY_BY_TABLE } from '#core/repository/tables.js'
+import { createFakeRepository } from '#test/fakes/repository.js'
+import { createWasmSqlDriver } from '#test/fakes/sql-driver.js'
+
+const sortById = records => records.sort((first, second) => first.id - second.id)
+
+for (const [name, createRepository] of Object.entries({
+  'SQL repository': () => createSqlRepository({ sqlDriver: createWasmSqlDriver() }),
+  'in-memory repository': createFakeRepository
+})) {
+  describe(name, () => {
+    test('every table starts empty, keeps a record across close() and is empty after destroy()', async () => {
+      const repository = createRepository()
+      for (const [tableName, keyProperty] of Object.entries(KEY_PROPERTY_BY_TABLE)) {
+        assert.deepEqual(await repository.loadRecords(tableName), [])
+        await repository.saveChanges({ upsert: { [tableName]: [{ [keyProperty]: 7 }] } })
+        await repository.close()
+        assert.deepEqual(await repository.loadRecords(tableName), [{ [keyProperty]: 7 }])
+      }
+      await repository.destroy()
+      for (const tableName of Object.keys(KEY_PROPERTY_BY_TABLE)) assert.deepEqual(await repository.loadRecords(tableName), [])
+    })
+
+    test('an upsert replaces the record with the same key, for large integer keys and text keys', async () => {
+      const repository = createRepository()
+      for (const [tableName, keyProperty, keys] of [['collectionItems', 'instanceId', [70, 2 ** 32 + 70]], ['pendingActions', 'id', ['1e3', '1000']]]) {
+        await repository.saveChanges({ upsert: { [tableName]: keys.map(key => ({ [keyProperty]: key, isOld: true })) } })
+        await repository.saveChanges({ upsert: { [tableName]: [{ [keyProperty]: keys[1] }] } })
+        assert.deepEqual(await repository.loadRecords(tableName, [keys[1]]), [{ [keyProperty]: keys[1] }])
+        await repository.saveChanges({ remove: { [tableName]: [keys[1]] } })
+        assert.deepEqual(await repository.loadRecords(tableName), [{ [keyProperty]: keys[0], isOld: true }])
+      }
+    })
+
+    test('a change set clears, then removes, then upserts', async () => {
+      const repository = createRepository()
+      await repository.saveChanges({ upsert: { folders: [{ id: 1 }], fields: [{ id: 1 }, { id: 2 }] } })
+      await repository.saveChanges({ clear: ['folders'], remove: { fields: [1, 2, 99] }, upsert: { folders: [{ id: 2 }], fields: [{ id: 2 }] } })
+      assert.deepEqual([await repository.loadRecords('folders'), await repository.loadRecords('fields')], [[{ id: 2 }], [{ id: 2 }]])
+    })
+
+    test('loadTextLines returns all records, or the existing ones among releaseIds', async () => {
+      const repository = createRepository()
+      const textLines = [{ releaseId: 1, lines: ['So What'] }, { releaseId: 2, lines: [] }]
+      await repository.saveChanges({ upsert: { textLines } })
+      assert.deepEqual(await repository.loadTextLines(), textLines)
+      assert.deepEqual(await repository.loadTextLines([2, 2, 3]), [textLines[1]])
+      assert.deepEqual(await repository.loadTextLines([]), [])
+    })
+
+    test('tables larger than one chunk load completely, and getByteCount follows their size', async () => {
+      const repository = createRepository()
+      const emptyByteCount = await repository.getByteCount()
+      for (const recordCount of [2000, 4001]) {
+        const summaries = Array.from({ length: recordCount }, (_, id) => ({ id }))
+        await repository.saveChanges({ upsert: { summaries } })
+        assert.deepEqual(sortById(await repository.loadRecords('summaries')), summaries)
+      }
+      assert.ok(await repository.getByteCount() > emptyByteCount)
+      await repository.saveChanges({ clear: ['summaries'] })
+      assert.equal(await repository.getByteCount(), emptyByteCount)
+    })
+
+    test('operations run in call order without being awaited', async () => {
+      const repository = createRepository()
+      const [, , , folders] = await Promise.all([
+        repository.saveChanges({ upsert: { folders: [{ id: 1 }] } }),
+        repository.destroy(),
+        repository.saveChanges({ upsert: { folders: [{ id: 2 }] } }),
+        repository.loadRecords('folders')
+      ])
+      assert.deepEqual(folders, [{ id: 2 }])
+    })
+
+    test('any text and any amount round-trip unchanged', async () => {
+      const repository = createRepository()
+      const examples = [["'); DROP TABLE details; --", 0.1], ['\0"\\,]\ud800坂本龍一🎵', 12345.6]]
+      await fc.assert(fc.asyncProperty(fc.string({ unit: 'binary' }), fc.double({ min: 0, max: 1e9, noNaN: true }), async (title, amount) => {
+        await repository.saveChanges({ upsert: { details: [{ id: 1, title, amount }] } })
+        assert.deepEqual(await repository.loadRecords('details'), [{ id: 1, title, amount }])
+      }), { seed: 1, examples })
+    })
+  })
+}
