@@ -16,7 +16,7 @@ module.exports = {
     createRule('no-import-in-common', { path: '^common/' }, { pathNot: '^common/' }),
     createRule('no-platform-outside-entry-point', { path: '^src/(core|views|styles)/' }, { path: '^src/platform/' }),
     createRule('no-views-in-lower-layers', { path: '^src/(core|platform|styles)/' }, { path: '^src/views/' }),
-    createRule('no-react-in-core', { path: '^src/core/' }, { path: '^src/styles/|^node_modules/(@[^/]+/)?@?(react|expo)' })
+    createRule('no-react-in-core', { path: '^src/core/' }, { path: ['^src/styles/', '^node_modules/@?(react|expo)', '^node_modules/@[^/]+/react'] })
   ],
   options: {
     doNotFollow: { path: 'node_modules' },

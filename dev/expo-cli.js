@@ -7,12 +7,13 @@ import { dirname } from 'node:path'
 export const PROJECT_DIRECTORY = dirname(import.meta.dirname)
 
 /** Returns the child process, a promise of its exit code, and a function that returns its output so far. */
-export function spawnExpo (commandArguments, environment) {
+export function spawnExpo (commandArguments, defaultEnvironment) {
   const childProcess = spawn(process.execPath, [createRequire(import.meta.url).resolve('expo/bin/cli'), ...commandArguments], {
     cwd: PROJECT_DIRECTORY,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
+    env: { ...defaultEnvironment, ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'pipe', 'pipe']
   })
+  process.on('exit', () => childProcess.kill())
   let output = ''
   for (const stream of [childProcess.stdout, childProcess.stderr]) stream.on('data', chunk => { output += chunk })
   return { childProcess, exitCode: new Promise(resolve => childProcess.on('close', resolve)), getOutput: () => output }

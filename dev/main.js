@@ -1,6 +1,5 @@
 // `npm run dev`: the fake catalogue, the real backend and the live browser preview, on one loopback origin.
 
-import closeWithGrace from 'close-with-grace'
 import { DEV_PORT, DEV_URL, METRO_PORT } from './addresses.js'
 import { createDemoAccounts } from './catalogue/accounts/demo-accounts.js'
 import { loadRecordedAccount } from './catalogue/accounts/recorded-account.js'
@@ -22,26 +21,36 @@ async function loadAccounts () {
   return [...createDemoAccounts(), recordedAccount]
 }
 
-// Also runs for an uncaught error, including one thrown by the statements below.
-closeWithGrace({ logger: false }, async ({ err: error }) => {
-  if (error) printError(error)
-  await Promise.all(stopFunctions.map(stop => stop()))
-})
-
-await createDatabaseIfMissing()
-if (await findFreePort(DEV_PORT) !== DEV_PORT) {
-  throw new SetupError(`Port ${DEV_PORT} is in use. Stop the other "npm run dev", or set PORT.`)
+// The listeners stay installed, because Ctrl+C can arrive twice: from the terminal and from npm.
+function waitForStopSignal () {
+  return new Promise(resolve => ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach(signal => process.on(signal, resolve)))
 }
 
-console.log('Building the preview. The first build takes about a minute.')
-const metro = startMetro({ port: await findFreePort(METRO_PORT) })
-stopFunctions.push(metro.stop)
-const servers = await startServers({
-  port: DEV_PORT,
-  databaseUrl: getDatabaseUrl(),
-  accounts: await loadAccounts(),
-  bundleRoutes: createLiveBundleRoutes({ metroUrl: metro.url })
-})
-stopFunctions.push(servers.stop)
-await metro.buildPreview()
-console.log(`\nSleevecase is running at ${DEV_URL}\nPress Ctrl+C to stop.\n`)
+async function runServers () {
+  await createDatabaseIfMissing()
+  if (await findFreePort(DEV_PORT) !== DEV_PORT) {
+    throw new SetupError(`Port ${DEV_PORT} is in use. Stop the other "npm run dev", or set PORT.`)
+  }
+  const accounts = await loadAccounts()
+
+  console.log('Building the preview. The first build can take a minute.')
+  const metro = startMetro({ port: await findFreePort(METRO_PORT) })
+  stopFunctions.push(metro.stop)
+  const bundleRoutes = createLiveBundleRoutes({ metroUrl: metro.url })
+  const servers = await startServers({ port: DEV_PORT, databaseUrl: getDatabaseUrl(), accounts, bundleRoutes })
+  stopFunctions.push(servers.stop)
+
+  await metro.buildPreview()
+  console.log(`\nSleevecase is running at ${DEV_URL}\nPress Ctrl+C to stop.\n`)
+  throw new SetupError(`Metro exited with code ${await metro.exitCode}.`)
+}
+
+try {
+  await Promise.race([waitForStopSignal(), runServers()])
+} catch (error) {
+  printError(error)
+  process.exitCode = 1
+}
+await Promise.all(stopFunctions.map(stop => stop()))
+// Ends a start-up that the signal interrupted.
+process.exit()

@@ -14,6 +14,7 @@ export function startMetro ({ port }) {
 
   return {
     url,
+    exitCode,
 
     /** Waits for the first build, then forwards Metro's output. A build error is printed, and Metro keeps running. */
     async buildPreview () {

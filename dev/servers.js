@@ -20,8 +20,6 @@ export async function startServers ({ port, databaseUrl, accounts, bundleRoutes,
 
   async function stop () {
     catalogue.clearFaults()
-    // A browser opens spare connections that never carry a request, and a graceful close would wait for them.
-    backend?.server.close().closeAllConnections()
     await backend?.close()
     await catalogue.close()
   }
@@ -38,6 +36,8 @@ export async function startServers ({ port, databaseUrl, accounts, bundleRoutes,
         ...backendEnvironment
       })
     })
+    // A browser opens spare connections that never carry a request, and a graceful close would wait for them.
+    backend.addHook('preClose', async () => backend.server.closeAllConnections())
     backend.addHook('onRequest', closeBlockedConnection)
     backend.register(addCatalogueProxy, { catalogueUrl: catalogue.url })
     backend.register(async app => {

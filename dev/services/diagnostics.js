@@ -4,7 +4,7 @@ const STORAGE_KEY = 'diagnostics'
 
 let isEnabled = false
 
-export function readCapturedMessages () {
+function readCapturedMessages () {
   return JSON.parse(sessionStorage.getItem(STORAGE_KEY)) ?? []
 }
 

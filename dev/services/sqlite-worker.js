@@ -7,6 +7,9 @@ const POOL_DIRECTORY_NAME = 'database'
 const DATABASE_PATH = '/sleevecase.db'
 const UNLOCK_POLL_INTERVAL_MS = 20
 
+// SQLite warns that its other OPFS backend, which is not used here, needs cross-origin isolation.
+globalThis.sqlite3ApiConfig = { warn: console.debug }
+
 const sqlitePromise = import(SQLITE_MODULE_URL).then(({ default: initializeSqlite }) => initializeSqlite())
 let pool
 let connection

@@ -29,12 +29,8 @@ export async function openApp ({ url, browser, profileDirectory = '', path = '/a
   const signInFrame = page.getByTitle('Sign-in page')
   await page.goto(`${url}${path}${hasInsets ? '?insets' : ''}`)
 
-  function callPreviewModule ({ modulePath, functionName, argument }) {
-    return page.evaluate(async call => (await import(call.modulePath))[call.functionName](call.argument), { modulePath, functionName, argument })
-  }
-
   function changeSettings (changes) {
-    return callPreviewModule({ modulePath: '/preview/device-settings.js', functionName: 'changeDeviceSettings', argument: changes })
+    return page.evaluate(async ([moduleUrl, values]) => (await import(moduleUrl)).changeDeviceSettings(values), ['/preview/device-settings.js', changes])
   }
 
   async function submitAuthorization (buttonName) {
@@ -57,7 +53,7 @@ export async function openApp ({ url, browser, profileDirectory = '', path = '/a
     goOnline: () => changeSettings({ isOffline: false }),
     restart: () => page.reload(),
     readStorage: () => page.evaluate(readStorage),
-    readDiagnostics: () => callPreviewModule({ modulePath: '/preview/services/diagnostics.js', functionName: 'readCapturedMessages' }),
+    readDiagnostics: () => page.evaluate(() => JSON.parse(sessionStorage.getItem('diagnostics')) ?? []),
     close: () => context.close(),
 
     async signIn (account) {
