@@ -1,0 +1,120 @@
+import assert from 'node:assert/strict'
+import { readFileSync } from 'node:fs'
+import { test } from 'node:test'
+import fc from 'fast-check'
+import { startFixture } from './support/fixture.js'
+import { assertError, createRange } from './support/requests.js'
+
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 25 }
+const { paths } = JSON.parse(readFileSync(new URL('../../../docs/openapi.json', import.meta.url)))
+const { backend, catalogue, addUser } = await startFixture()
+
+const anyText = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('', '\0', '\ud800', "'; DROP TABLE accounts; --", '../..', '%', '__proto__', 'x'.repeat(2000)))
+const nonString = fc.oneof(fc.integer(), fc.boolean(), fc.array(fc.jsonValue()), fc.dictionary(fc.string(), fc.jsonValue()))
+const invalidNumber = fc.oneof(fc.integer({ max: -1 }), fc.constantFrom(1.5, 2 ** 53, 1e300), anyText.map(text => `x${text}`))
+const urlNumber = { valid: 1, invalid: fc.oneof(invalidNumber, fc.constantFrom('Infinity', '1e999', 'NaN', 'null', '1,2')) }
+const bodyNumber = { valid: 1, invalid: fc.oneof(invalidNumber, fc.constantFrom('1', true, null, [1], {})) }
+const state = { valid: 'a'.repeat(32), invalid: fc.oneof(anyText, anyText.map(text => `${'a'.repeat(32)} ${text}`)) }
+const notes = { valid: 'notes', invalid: fc.oneof(nonString, fc.constant('x'.repeat(10_001))) }
+const createTokenInput = valid => ({ valid, invalid: fc.oneof(nonString, anyText.map(text => `${text} `)) })
+const createArrayInput = ({ valid, invalid }) => ({ valid: [valid], invalid: fc.oneof(anyText, invalid.map(value => [valid, value])) })
+const copyAddress = { path: { instanceId: urlNumber }, query: { releaseId: urlNumber, folderId: urlNumber } }
+
+const INPUTS_BY_OPERATION = {
+  startSignIn: { query: { state } },
+  createSession: { body: { state, oauthToken: createTokenInput('token'), oauthVerifier: createTokenInput('verifier') } },
+  getCollectionPage: { query: { page: urlNumber } },
+  addCopy: { headers: { 'idempotency-key': { valid: 'key', invalid: fc.constantFrom('', 'a b', 'é', 'k'.repeat(129)) } }, body: { releaseId: bodyNumber, folderId: bodyNumber } },
+  editCopy: {
+    ...copyAddress,
+    body: {
+      rating: bodyNumber,
+      folderId: bodyNumber,
+      fieldValues: createArrayInput({ valid: { fieldId: 3, value: '' }, invalid: fc.oneof(nonString, fc.record({ fieldId: fc.constant(3), value: notes.invalid })) })
+    }
+  },
+  removeCopy: copyAddress,
+  getWantlistPage: { query: { page: urlNumber } },
+  addWant: { body: { releaseId: bodyNumber, notes } },
+  removeWant: { path: { releaseId: urlNumber } },
+  getRelease: { path: { id: urlNumber } },
+  getPrice: { path: { id: urlNumber } },
+  searchReleases: { query: { q: { valid: 'text', invalid: fc.oneof(fc.constantFrom('', ' \n'), fc.string({ minLength: 201 })) }, page: urlNumber } },
+  searchBarcode: { path: { code: { valid: '012345678905', invalid: urlNumber.invalid } } },
+  enqueuePrefetchJobs: { body: { listType: createTokenInput('wantlist'), resourceType: createTokenInput('price'), releaseIds: createArrayInput(bodyNumber) } },
+  getPrefetchResults: { query: { cursor: { valid: '0_0', invalid: fc.oneof(urlNumber.invalid, fc.constant(`0_${'9'.repeat(30)}`)) } } }
+}
+
+/** Generates requests in which exactly one input is invalid. */
+function createInvalidRequests ({ pathTemplate, inputs }) {
+  const mutations = Object.entries(inputs).flatMap(([part, fields]) => Object.entries(fields).map(([name, { invalid }]) => invalid.map(value => ({ part, name, value }))))
+  return fc.oneof(...mutations).map(mutation => {
+    const getValues = part => inputs[part] && Object.fromEntries(Object.entries(inputs[part]).map(([name, { valid }]) => (
+      [name, part === mutation.part && name === mutation.name ? mutation.value : valid]
+    )))
+    const path = pathTemplate.replace(/\{(\w+)\}/, (match, name) => encodeURIComponent(String(getValues('path')[name]).toWellFormed()))
+    return { path: `${path}?${new URLSearchParams(getValues('query'))}`, body: getValues('body'), headers: getValues('headers') }
+  })
+}
+
+function assertRefused ({ status, body }) {
+  assert.ok(status >= 400 && status < 500, `status=${status}`)
+  assert.match(body.code, /^(invalid_request|limit_exceeded)$/)
+}
+
+const operations = Object.entries(paths).flatMap(([pathTemplate, operationsByMethod]) => (
+  Object.entries(operationsByMethod).map(([method, operation]) => ({ ...operation, method: method.toUpperCase(), pathTemplate }))
+))
+
+for (const { method, pathTemplate, operationId } of operations.filter(operation => operation.parameters || operation.requestBody)) {
+  test(`${method} ${pathTemplate} refuses generated invalid input without a catalogue request`, async () => {
+    const { request } = await addUser()
+    const invalidRequests = createInvalidRequests({ pathTemplate, inputs: INPUTS_BY_OPERATION[operationId] })
+    await fc.assert(fc.asyncProperty(invalidRequests, async ({ path, ...options }) => assertRefused(await request(method, path, options))), PROPERTY_OPTIONS)
+    assert.deepEqual(catalogue.getRequests(), [])
+  })
+}
+
+test('every route except health and sign-in requires a session', async () => {
+  const publicOperationIds = []
+  for (const { method, pathTemplate, operationId } of operations) {
+    if ((await backend.request(method, pathTemplate.replace(/\{\w+\}/, '1'))).status !== 401) publicOperationIds.push(operationId)
+  }
+  assert.deepEqual(publicOperationIds, ['getHealth', 'startSignIn', 'getCallbackPage', 'createSession'])
+})
+
+test('a malformed URL, malformed JSON or another content type is refused', async () => {
+  const { request, sessionToken } = await addUser()
+  assertRefused(await request('GET', '/releases/%E0%A4%A'))
+  assertRefused(await request('GET', '/collection?page=1&page=2'))
+  const bodies = [...['', '{', 'null', '[]', '{"__proto__":{"releaseId":1}}'].map(body => ['application/json', body]), ['text/plain', 'text'], ['application/xml', '<a/>']]
+  for (const { method, pathTemplate } of operations.filter(operation => operation.requestBody)) {
+    for (const [contentType, body] of bodies) {
+      const url = `${backend.backendUrl}${pathTemplate.replace(/\{\w+\}/, '1')}?releaseId=1&folderId=1`
+      const response = await fetch(url, { method, body, headers: { authorization: `Bearer ${sessionToken}`, 'content-type': contentType, 'idempotency-key': 'key' } })
+      assertRefused({ status: response.status, body: await response.json() })
+    }
+  }
+})
+
+test('a refusal past a limit names the limit', async () => {
+  const { request } = await addUser()
+  for (const [response, expectedStatus, expectedPattern] of [
+    [await request('GET', `/search?q=${'x'.repeat(201)}`), 422, /200 characters/],
+    [await request('POST', '/prefetch', { body: { listType: 'wantlist', resourceType: 'price', releaseIds: createRange(1, 1001) } }), 422, /1000 items/],
+    [await request('POST', '/wantlist', { body: { releaseId: 1, notes: 'x'.repeat(1024 * 1024) } }), 413, /1 MB/]
+  ]) {
+    assertError(response, expectedStatus, 'limit_exceeded')
+    assert.match(response.body.message, expectedPattern)
+  }
+})
+
+test('any text in a query or in notes reaches the catalogue unchanged', async () => {
+  const { request } = await addUser({ releases: [1] })
+  await fc.assert(fc.asyncProperty(anyText.map(text => `x${text.slice(0, 100).toWellFormed()}`), async text => {
+    assert.equal((await request('GET', `/search?q=${encodeURIComponent(text)}`)).status, 200)
+    assert.equal(catalogue.getRequests().at(-1).query.q, text)
+    assert.equal((await request('POST', '/wantlist', { body: { releaseId: 1, notes: text } })).status, 201)
+    assert.equal(catalogue.getRequests().at(-1).body.notes, text)
+  }), PROPERTY_OPTIONS)
+})

@@ -1,0 +1,120 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { DAY_MS } from '@sleevecase/common/cache-ages.js'
+import { createPruning } from '#server/database/pruning.js'
+import { waitUntil } from '#test/support/wait-until.js'
+import { startFixture } from './support/fixture.js'
+import { assertError, collectResults, createRange, enqueueJobs } from './support/requests.js'
+
+const { backend, catalogue, clock, addUser, countRows, advanceClock } = await startFixture({ environment: { ACCOUNT_MAX_PENDING_JOBS: 500 } })
+
+async function prefetchReleases ({ request, releaseIds, listType, cursor }) {
+  for (const resourceType of ['detail', 'price']) await enqueueJobs({ request, listType, resourceType, releaseIds })
+  return collectResults({ request, cursor })
+}
+
+async function pruneAfter (durationMs) {
+  advanceClock(durationMs)
+  const pruning = createPruning({ database: backend, clock, logger: { warn: ({ err }) => assert.ifError(err) } })
+  pruning.start()
+  await pruning.stop()
+}
+
+test('a cold release costs 2 requests, 3 for a seller, and only suggestions once another account has fetched it', async () => {
+  for (const [firstReleaseId, hasSellerSettings, expectedRequestCount] of [[1, false, 21], [11, true, 30], [1, true, 10], [11, false, 1]]) {
+    const releaseIds = createRange(firstReleaseId, 10)
+    const { request } = await addUser({ hasSellerSettings, collection: releaseIds })
+    const { items } = await prefetchReleases({ request, releaseIds })
+    assert.deepEqual(items.map(item => item.status), Array(20).fill('ready'))
+    assert.equal(catalogue.getRequests().length, expectedRequestCount)
+  }
+})
+
+test('results equal the responses of the release routes, and an unknown release is notFound', async () => {
+  for (const hasSellerSettings of [true, false]) {
+    const { request } = await addUser({ hasSellerSettings, collection: [1] })
+    await prefetchReleases({ request, releaseIds: [1, 999] })
+    const { items } = await collectResults({ request })
+    assert.equal(items.length, 4)
+    for (const { releaseId, resourceType, status, data } of items) {
+      const response = await request('GET', `/releases/${releaseId}${resourceType === 'price' ? '/price' : ''}`)
+      assert.deepEqual([status, data], [releaseId === 1 ? 'ready' : 'notFound', response.status === 200 ? response.body : null])
+    }
+  }
+})
+
+test('results come 100 at a time, and queuing a finished job publishes it again without a request', async () => {
+  const releaseIds = createRange(1, 120)
+  const { request } = await addUser({ collection: releaseIds })
+  await enqueueJobs({ request, releaseIds: [...releaseIds, 1] })
+  const { items, cursor } = await collectResults({ request })
+  assert.deepEqual(items.map(item => item.releaseId).sort((left, right) => left - right), releaseIds)
+  assert.equal((await request('GET', '/prefetch/results')).body.items.length, 100)
+
+  assert.equal(await enqueueJobs({ request, releaseIds: [5, 3] }), 0)
+  assert.deepEqual((await collectResults({ request, cursor })).items.map(item => item.releaseId), [5, 3])
+  assert.equal(catalogue.getRequests().length, 120)
+})
+
+test('a cursor of another account or of an earlier sign-in reads only the current results, from the start', async () => {
+  const [user, otherUser] = [await addUser({ collection: [1, 2, 3] }), await addUser()]
+  const { cursor } = await prefetchReleases({ ...user, releaseIds: [1, 2] })
+  assert.deepEqual((await collectResults({ ...otherUser, cursor })).items, [])
+  await user.request('DELETE', '/auth/session')
+  const { request } = await backend.signIn(user)
+  assert.deepEqual((await prefetchReleases({ request, releaseIds: [3], cursor })).items.map(item => item.releaseId), [3, 3])
+})
+
+test('an owned price is refreshed after a week and a wanted price after a day', async () => {
+  const { request } = await addUser({ collection: [1] })
+  for (const [elapsedDayCount, listType, expectedRequestCount] of [[0, 'collection', 1], [6, 'collection', 1], [1, 'collection', 2], [1, 'wantlist', 3]]) {
+    advanceClock(elapsedDayCount * DAY_MS)
+    await prefetchReleases({ request, listType, releaseIds: [1] })
+    assert.equal(catalogue.getRequests({ path: '/stats' }).length, expectedRequestCount)
+  }
+})
+
+test('a job fails after 5 attempts, 429s not counted, and runs again when it is queued again', async () => {
+  const { request } = await addUser({ collection: [1] })
+  catalogue.addFault({ type: 'rateLimit', count: 6 })
+  const fault = catalogue.addFault({ type: 'serverError' })
+  await enqueueJobs({ request, releaseIds: [1] })
+  // An empty batch makes the workers poll at once instead of after their idle interval.
+  await waitUntil(async () => await enqueueJobs({ request, releaseIds: [] }) === 0)
+  const { items, cursor } = await collectResults({ request })
+  assert.deepEqual(items, [{ releaseId: 1, resourceType: 'detail', status: 'failed', data: null }])
+  assert.deepEqual(catalogue.getRequests().map(({ status }) => status), [...Array(6).fill(429), ...Array(5).fill(500)])
+
+  fault.remove()
+  await enqueueJobs({ request, releaseIds: [1] })
+  assert.equal((await collectResults({ request, cursor })).items[0].status, 'ready')
+})
+
+test("a revoked token drops the account's jobs", async () => {
+  const releaseIds = createRange(1, 100)
+  const user = await addUser({ collection: releaseIds })
+  catalogue.website.revokeTokens(user)
+  await enqueueJobs({ ...user, releaseIds })
+  await waitUntil(async () => await countRows('prefetch_jobs') === 0)
+  assert.ok(catalogue.getRequests().length <= 8)
+  assertError(await user.request('GET', '/prefetch/results'), 401, 'unauthorized')
+})
+
+test('a batch that exceeds the job limit is refused whole', async () => {
+  const { request } = await addUser()
+  const response = await request('POST', '/prefetch', { body: { listType: 'wantlist', resourceType: 'detail', releaseIds: createRange(1, 501) } })
+  assertError(response, 422, 'limit_exceeded')
+  assert.match(response.body.message, /limit of 500/)
+  assert.equal(await countRows('prefetch_jobs'), 0)
+})
+
+test('pruning deletes results, then prices, then details, then the idle account', async () => {
+  const { request } = await addUser({ hasSellerSettings: true, collection: [1] })
+  await prefetchReleases({ request, releaseIds: [1] })
+  await backend.request('GET', `/auth/start?state=${'a'.repeat(32)}`)
+  const tables = ['pending_sign_ins', 'prefetch_jobs', 'cache_entries', 'sessions', 'accounts']
+  for (const [elapsedDayCount, expectedCounts] of [[13, [0, 2, 4, 1, 1]], [2, [0, 0, 4, 1, 1]], [7, [0, 0, 1, 1, 1]], [23, [0, 0, 0, 1, 1]], [45, [0, 0, 0, 0, 0]]]) {
+    await pruneAfter(elapsedDayCount * DAY_MS)
+    assert.deepEqual(await Promise.all(tables.map(countRows)), expectedCounts)
+  }
+})

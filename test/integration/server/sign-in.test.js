@@ -1,0 +1,164 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { DAY_MS } from '@sleevecase/common/cache-ages.js'
+import { startFixture } from './support/fixture.js'
+import { assertError, collectResults, enqueueJobs } from './support/requests.js'
+
+const STATE = 'a'.repeat(32)
+const ACCOUNT_TABLES = ['accounts', 'sessions', 'prefetch_queues', 'prefetch_jobs', 'add_requests', 'add_locks']
+const { backend, catalogue, addUser, countRows, advanceClock } = await startFixture()
+
+async function createExchange ({ username }) {
+  const { searchParams } = new URL(await backend.authorize({ startUrl: `${backend.backendUrl}/auth/start?state=${STATE}`, username }))
+  return { state: STATE, oauthToken: searchParams.get('oauth_token'), oauthVerifier: searchParams.get('oauth_verifier') }
+}
+
+function postExchange (body) {
+  return backend.request('POST', '/auth/session', { body })
+}
+
+test('sign-in costs the two token requests and one identity request, and GET /me one more', async () => {
+  const user = await addUser({ username: 'Ada.Love_lace-1', currency: 'EUR', collection: [1, 2], wantlist: [3] })
+  const { request } = await backend.signIn(user)
+  assert.deepEqual((await request('GET', '/me')).body, { userId: user.userId, username: user.username, currency: 'EUR', collectionCount: 2, wantlistCount: 1 })
+  assert.equal(catalogue.getRequests({ kind: 'token' }).length, 2)
+  assert.deepEqual(catalogue.getRequests().map(({ path }) => path), ['/oauth/identity', `/users/${user.username}`])
+})
+
+test('an exchange succeeds once, also when it is sent twice concurrently', async () => {
+  const exchange = await createExchange(await addUser())
+  const responses = await Promise.all([postExchange(exchange), postExchange(exchange)])
+  assert.deepEqual(responses.map(({ status }) => status).sort(), [200, 400])
+  assertError(await postExchange(exchange), 400, 'sign_in_failed')
+})
+
+test('an exchange fails with another state, a wrong verifier or an expired request token', async () => {
+  const user = await addUser()
+  assertError(await postExchange({ ...await createExchange(user), state: 'b'.repeat(32) }), 400, 'sign_in_failed')
+  assertError(await postExchange({ ...await createExchange(user), oauthVerifier: 'wrong' }), 400, 'sign_in_failed')
+  const exchange = await createExchange(user)
+  advanceClock(16 * 60_000)
+  assertError(await postExchange(exchange), 400, 'sign_in_failed')
+})
+
+test('an exchange can be retried with the same verifier after the identity call failed', async () => {
+  const exchange = await createExchange(await addUser())
+  catalogue.addFault({ type: 'serverError', path: '/oauth/identity', count: 1 })
+  assertError(await postExchange(exchange), 502, 'catalogue_unavailable')
+  assertError(await postExchange({ ...exchange, oauthVerifier: 'wrong' }), 400, 'sign_in_failed')
+  assert.equal((await postExchange(exchange)).status, 200)
+})
+
+test('sign-in completes although a token leg and the identity call answer 429', async () => {
+  const user = await addUser()
+  catalogue.addFault({ type: 'rateLimit', kind: 'token', count: 1 })
+  catalogue.addFault({ type: 'rateLimit', count: 1 })
+  assert.equal((await postExchange(await createExchange(user))).status, 200)
+})
+
+test('the callback page reflects nothing from its URL and is not cacheable', async () => {
+  const { status, headers, body } = await backend.request('GET', '/auth/callback?oauth_verifier=<script>marker</script>')
+  assert.deepEqual([status, headers['cache-control'], headers['referrer-policy']], [200, 'no-store', 'no-referrer'])
+  assert.doesNotMatch(body, /marker/)
+})
+
+test('the database holds neither the session token nor readable credentials', async () => {
+  const { sessionToken } = await addUser()
+  const [row] = await backend.query('SELECT token_hash, encrypted_credentials FROM sessions JOIN accounts ON id = account_id')
+  assert.notEqual(row.token_hash.toString('base64url'), sessionToken)
+  assert.equal(row.token_hash.includes(sessionToken), false)
+  assert.equal(row.encrypted_credentials.includes('secret'), false)
+})
+
+test('a missing, malformed or unknown session token gets 401', async () => {
+  for (const headers of [{}, { authorization: 'Basic abc' }, { authorization: 'Bearer unknown' }]) {
+    assertError(await backend.request('GET', '/me', { headers }), 401, 'unauthorized')
+  }
+})
+
+test('a session expires after 90 days without a request, and a request extends it', async () => {
+  const { request } = await addUser()
+  for (const [idleDayCount, expectedStatus] of [[89, 200], [89, 200], [90, 401]]) {
+    advanceClock(idleDayCount * DAY_MS)
+    assert.equal((await request('GET', '/me')).status, expectedStatus)
+  }
+})
+
+test("the account's rows are deleted with its last session, and the shared cache stays", async () => {
+  const user = await addUser({ hasSellerSettings: true, collection: [1] })
+  const secondDevice = await backend.signIn(user)
+  await enqueueJobs({ ...user, resourceType: 'price', releaseIds: [1] })
+  await collectResults(user)
+  await user.request('POST', '/collection', { body: { releaseId: 1, folderId: 1 }, headers: { 'idempotency-key': 'key' } })
+
+  assert.equal((await user.request('DELETE', '/auth/session')).status, 204)
+  assertError(await user.request('GET', '/me'), 401, 'unauthorized')
+  assert.equal((await collectResults(secondDevice)).items.length, 1)
+
+  await secondDevice.request('DELETE', '/auth/session')
+  for (const table of ACCOUNT_TABLES) assert.equal(await countRows(table), 0, table)
+  assert.deepEqual(await backend.query('SELECT entry_type FROM cache_entries'), [{ entry_type: 'lowestPrice' }])
+})
+
+test('a catalogue response that arrives after sign-out recreates no row', async () => {
+  const { request } = await addUser({ hasSellerSettings: true, collection: [1] })
+  const hold = catalogue.holdReply({ path: '/price_suggestions' })
+  const priceResponse = request('GET', '/releases/1/price')
+  await hold.received
+  await request('DELETE', '/auth/session')
+  hold.release()
+  assertError(await priceResponse, 401, 'unauthorized')
+  assert.equal(await countRows('cache_entries WHERE account_id IS NOT NULL'), 0)
+})
+
+test('a revoked token, which gets 403 on collection routes, ends every session and deletes the credentials', async () => {
+  const user = await addUser()
+  await backend.signIn(user)
+  catalogue.website.revokeTokens(user)
+  assertError(await user.request('GET', '/collection'), 401, 'unauthorized')
+  assert.equal(await countRows('sessions'), 0)
+  assert.equal(await countRows('accounts WHERE encrypted_credentials IS NOT NULL'), 0)
+})
+
+test('a 403 with a valid token, or an HTML page with status 401 or 403, keeps the session', async () => {
+  const { request } = await addUser()
+  catalogue.addFault({ type: 'customBody', status: 403, body: { message: 'Not allowed.' }, count: 1 })
+  assertError(await request('GET', '/folders'), 403, 'forbidden')
+  for (const status of [401, 403]) {
+    catalogue.addFault({ type: 'html', status, count: 1 })
+    assertError(await request('GET', '/folders'), 502, 'catalogue_unavailable')
+  }
+  assert.equal((await request('GET', '/folders')).status, 200)
+})
+
+test('a late 401 for replaced credentials does not end the new session', async () => {
+  const user = await addUser({ collection: [1] })
+  catalogue.website.revokeTokens(user)
+  const hold = catalogue.holdReply({ path: '/releases/1' })
+  const lateResponse = user.request('GET', '/releases/1')
+  await hold.received
+  const { request } = await backend.signIn(user)
+  hold.release()
+  assertError(await lateResponse, 401, 'unauthorized')
+  assert.equal((await request('GET', '/me')).status, 200)
+})
+
+test('GET /me follows a changed username, also when another user has taken the old one', async () => {
+  const otherUser = await addUser()
+  const { userId, username, request } = await addUser({ wantlist: [1] })
+  for (const previousUsername of ['previous-name', otherUser.username]) {
+    await backend.query('UPDATE accounts SET username = $2 WHERE id = $1', [userId, previousUsername])
+    assert.notEqual((await request('DELETE', '/wantlist/1')).status, 204)
+    assert.equal((await request('GET', '/me')).body.username, username)
+    assert.equal((await request('GET', '/wantlist')).body.itemCount, 1)
+  }
+})
+
+test('a profile without a currency takes the currency of the marketplace, asking once', async () => {
+  const { userId, username, request } = await addUser({ currency: 'GBP', releases: [{ id: 249504, lowestPrice: 1 }] })
+  await backend.query('UPDATE accounts SET currency = NULL')
+  catalogue.addFault({ type: 'customBody', path: `/users/${username}`, body: { id: userId, username, curr_abbr: '' } })
+  await request('GET', '/me')
+  assert.deepEqual((await request('GET', '/me')).body, { userId, username, currency: 'GBP', collectionCount: null, wantlistCount: null })
+  assert.equal(catalogue.getRequests({ path: '/marketplace/stats' }).length, 1)
+})

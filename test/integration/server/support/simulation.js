@@ -1,0 +1,92 @@
+// Runs real backends against PostgreSQL and the fake catalogue at 60 requests a minute, on a virtual clock.
+// The clock jumps to its next timer whenever no query and no catalogue request is in flight, so computation takes no time.
+
+import { EventEmitter, once } from 'node:events'
+import { setImmediate } from 'node:timers/promises'
+import FakeTimers from '@sinonjs/fake-timers'
+import { startFakeCatalogue } from '#dev/catalogue/server.js'
+import { buildApp } from '#server/app.js'
+import { sleep } from '#server/clock.js'
+import { loadConfig } from '#server/config.js'
+import { createPool } from '#server/database/database.js'
+import { applyMigrations } from '#server/database/migrate.js'
+import { createTestEnvironment, fetchSessionToken } from '#test/support/backend.js'
+import { createTestDatabase } from '#test/support/database.js'
+
+export const MINUTE_MS = 60_000
+export const REQUESTS_PER_MINUTE = 60
+const LATENCY_MS = 300
+// An injected request passes through a few event loop iterations before its first query.
+const IDLE_ITERATION_COUNT = 10
+
+/** Returns the catalogue's log of API and OAuth requests, which share the rate limit. */
+export function getLimitedRequests (catalogue) {
+  return [...catalogue.getRequests(), ...catalogue.getRequests({ kind: 'token' })]
+}
+
+export function getPeakWindowCount (requests) {
+  return Math.max(...requests.map(first => requests.filter(({ timeMs }) => timeMs >= first.timeMs && timeMs <= first.timeMs + MINUTE_MS).length))
+}
+
+/** Runs `runScenario(simulation)` while the clock advances, and returns its result. Requests rotate between the backends. */
+export async function runSimulation ({ backendCount = 3 }, runScenario) {
+  const timers = FakeTimers.createClock(Date.UTC(2027, 0, 1))
+  const clock = { now: () => timers.now, setTimeout: timers.setTimeout, clearTimeout: timers.clearTimeout }
+  const advanceTime = durationMs => sleep({ clock, durationMs })
+  const { databaseUrl, drop } = await createTestDatabase()
+  const catalogue = await startFakeCatalogue({ getNowMs: clock.now, requestsPerMinute: REQUESTS_PER_MINUTE })
+  const config = loadConfig({ ...createTestEnvironment({ databaseUrl, catalogue }), CATALOGUE_REQUESTS_PER_MINUTE: REQUESTS_PER_MINUTE, DATABASE_POOL_SIZE: 1 })
+  const activity = new EventEmitter()
+  let activeFetchCount = 0
+  let requestCount = 0
+
+  async function fetchWithLatency (url, options) {
+    await advanceTime(LATENCY_MS / 2)
+    activeFetchCount++
+    const response = await fetch(url, options)
+      .then(async result => new Response(await result.text() || null, result))
+      .finally(() => {
+        activeFetchCount--
+        activity.emit('change')
+      })
+    await advanceTime(LATENCY_MS / 2)
+    return response
+  }
+
+  const pools = Array.from({ length: backendCount }, () => createPool(config).on('release', () => activity.emit('change')))
+  const apps = pools.map(pool => buildApp({ config, pool, clock, fetch: fetchWithLatency }))
+  await applyMigrations({ databaseUrl, logger: apps[0].log })
+  await Promise.all(apps.map(app => app.ready()))
+
+  function createInjectFunction (authorizationHeaders) {
+    return async function request (method, url, { body, headers } = {}) {
+      const response = await apps[requestCount++ % backendCount].inject({ method, url, body, headers: { ...authorizationHeaders, ...headers } })
+      return { status: response.statusCode, headers: response.headers, body: response.body && response.json() }
+    }
+  }
+
+  async function addUser (account) {
+    catalogue.addAccount(account)
+    const sessionToken = await fetchSessionToken({ request: createInjectFunction(), catalogue, username: account.username })
+    const request = createInjectFunction({ authorization: `Bearer ${sessionToken}` })
+    await request('GET', '/me')
+    return { ...account, request }
+  }
+
+  const completion = new AbortController()
+  const outcome = runScenario({ catalogue, clock, advanceTime, setTime: timers.setSystemTime, addUser, latencyMs: LATENCY_MS })
+    .finally(() => Promise.all(apps.map(app => app.close())))
+  Promise.allSettled([outcome]).then(() => completion.abort())
+
+  for (let idleCount = 0; !completion.signal.aborted; await setImmediate()) {
+    if (activeFetchCount > 0 || pools.some(pool => pool.waitingCount > 0 || pool.idleCount < pool.totalCount)) {
+      idleCount = 0
+      await once(activity, 'change')
+    } else if (++idleCount % IDLE_ITERATION_COUNT === 0) {
+      timers.next()
+    }
+  }
+  await catalogue.close()
+  await drop()
+  return outcome
+}

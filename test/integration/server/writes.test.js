@@ -1,0 +1,157 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { startFixture } from './support/fixture.js'
+import { assertError } from './support/requests.js'
+
+const FOLDERS = [{ id: 10, name: 'Jazz' }, { id: 11, name: 'Soul' }]
+const COPY_PATH = '/collection/70?releaseId=7&folderId=1'
+const { backend, catalogue, addUser } = await startFixture()
+
+async function addOwner () {
+  const user = await addUser({ folders: FOLDERS, collection: [{ releaseId: 7, instanceId: 70 }], releases: [{ id: 8, genres: ['Jazz'] }] })
+  return { ...user, getCopies: () => catalogue.getAccount(user.username).collection }
+}
+
+function addCopy ({ request }, { key = 'first-key', releaseId = 7, folderId = 10 } = {}) {
+  return request('POST', '/collection', { body: { releaseId, folderId }, headers: { 'idempotency-key': key } })
+}
+
+async function addCopyWithFault (user, type) {
+  catalogue.addFault({ type, method: 'POST', count: 1 })
+  assertError(await addCopy(user), 502, 'catalogue_unavailable')
+}
+
+test('an add costs 2 requests and returns the item with the genres of the cached detail', async () => {
+  const user = await addOwner()
+  await user.request('GET', '/releases/8')
+  const { status, body } = await addCopy(user, { releaseId: 8 })
+  assert.deepEqual([status, body.instanceId, body.folderId, body.release.genres], [201, user.getCopies()[1].instanceId, 10, ['Jazz']])
+  assert.equal(catalogue.getRequests({ path: '/collection' }).length, 2)
+})
+
+test('a retry after a lost reply returns the copy that the first attempt created', async () => {
+  const user = await addOwner()
+  await addCopyWithFault(user, 'dropReply')
+  const { body } = await addCopy(user)
+  assert.deepEqual(user.getCopies().map(copy => copy.instanceId), [70, body.instanceId])
+})
+
+test('a retry after a lost reply, an expired sign-in and a new sign-in adds no second copy', async () => {
+  const user = await addOwner()
+  await addCopyWithFault(user, 'dropReply')
+  catalogue.website.revokeTokens(user)
+  assertError(await addCopy(user), 401, 'unauthorized')
+  assert.equal((await addCopy(await backend.signIn(user))).status, 201)
+  assert.equal(user.getCopies().length, 2)
+})
+
+test('a retry of an add that was not applied does not take the copy of another key', async () => {
+  const user = await addOwner()
+  await addCopyWithFault(user, 'serverError')
+  const otherResponse = await addCopy(user, { key: 'second-key' })
+  const retryResponse = await addCopy(user)
+  assert.deepEqual(user.getCopies().map(copy => copy.instanceId), [70, otherResponse.body.instanceId, retryResponse.body.instanceId])
+})
+
+test('concurrent adds create one copy per key', async () => {
+  const user = await addOwner()
+  const responses = await Promise.all(['a', 'a', 'a', 'b', 'b'].map(key => addCopy(user, { key })))
+  const instanceIds = responses.map(({ body }) => body.instanceId)
+  assert.deepEqual(instanceIds.map(instanceId => instanceIds.indexOf(instanceId)), [0, 0, 0, 3, 3])
+  assert.equal(user.getCopies().length, 3)
+})
+
+test('a key is bound to its account and release, and does not restore a removed copy', async () => {
+  const [user, otherUser] = [await addOwner(), await addOwner()]
+  const { body: { instanceId } } = await addCopy(user)
+  assert.equal((await addCopy(otherUser, { releaseId: 8 })).status, 201)
+  assertError(await addCopy(user, { releaseId: 8 }), 400, 'invalid_request')
+  catalogue.website.removeCopy({ username: user.username, instanceId })
+  assertError(await addCopy(user), 404, 'not_found')
+  assert.equal(user.getCopies().length, 1)
+})
+
+test('an add reads the item when the catalogue answers with the instance id only', async () => {
+  const user = await addOwner()
+  catalogue.beforeRequest({ method: 'POST' }, () => catalogue.website.addCopy({ username: user.username, releaseId: 7, folderId: 10, instanceId: 71 }))
+  catalogue.addFault({ type: 'customBody', method: 'POST', status: 201, body: { instance_id: 71 } })
+  const { body } = await addCopy(user)
+  assert.deepEqual([body.instanceId, body.release.id], [71, 7])
+})
+
+test('an add of an unknown release, to "All" or without a key is refused', async () => {
+  const user = await addOwner()
+  assertError(await addCopy(user, { releaseId: 999 }), 404, 'not_found')
+  assertError(await addCopy(user, { folderId: 0 }), 400, 'invalid_request')
+  assertError(await user.request('POST', '/collection', { body: { releaseId: 7, folderId: 1 } }), 400, 'invalid_request')
+})
+
+test('a removal deletes only the addressed copy, with one request, and is safe to repeat', async () => {
+  const { username, request, getCopies } = await addOwner()
+  catalogue.website.addCopy({ username, releaseId: 7, instanceId: 2_180_000_071 })
+  const path = '/collection/2180000071?releaseId=7&folderId=1'
+  assert.equal((await request('DELETE', path)).status, 204)
+  assert.equal(catalogue.getRequests().length, 1)
+  assert.equal((await request('DELETE', path)).status, 204)
+  assert.deepEqual(getCopies().map(copy => copy.instanceId), [70])
+})
+
+test('a copy that was moved on the website is found and removed', async () => {
+  const { username, request, getCopies } = await addOwner()
+  catalogue.website.editCopy({ username, instanceId: 70, folderId: 11 })
+  assert.equal((await request('DELETE', COPY_PATH)).status, 204)
+  assert.deepEqual(getCopies(), [])
+})
+
+test('a moved copy is removed when the lookup names no folder, and is not reported as removed when the lookup fails', async () => {
+  const { username, request, getCopies } = await addOwner()
+  catalogue.website.editCopy({ username, instanceId: 70, folderId: 11 })
+  const path = '/collection/releases/7'
+  catalogue.addFault({ type: 'html', status: 404, path, count: 1 })
+  assertError(await request('DELETE', COPY_PATH), 502, 'catalogue_unavailable')
+
+  const releases = [{ id: 7, instance_id: 70, date_added: '2024-01-01T00:00:00-08:00', basic_information: { title: '' } }]
+  catalogue.addFault({ type: 'customBody', path, body: { pagination: { page: 1, pages: 1, items: 1 }, releases } })
+  assert.equal((await request('DELETE', COPY_PATH)).status, 204)
+  assert.deepEqual(getCopies(), [])
+})
+
+test('an edit costs one request per field value and one for rating and folder', async () => {
+  const { request, getCopies } = await addOwner()
+  const changes = { rating: 5, folderId: 10, fieldValues: [{ fieldId: 1, value: 'Mint (M)' }, { fieldId: 3, value: '坂本 & "signed" 100%' }] }
+  assert.equal((await request('PATCH', COPY_PATH, { body: changes })).status, 204)
+  const [{ rating, folderId, fieldValues }] = getCopies()
+  assert.deepEqual({ rating, folderId, fieldValues }, changes)
+  assert.equal(catalogue.getRequests().length, 3)
+})
+
+test('an edit clears the rating of a moved copy and leaves it in its new folder', async () => {
+  const { username, request, getCopies } = await addOwner()
+  catalogue.website.editCopy({ username, instanceId: 70, folderId: 11, rating: 3 })
+  assert.equal((await request('PATCH', COPY_PATH, { body: { rating: 0, fieldValues: [{ fieldId: 3, value: 'note' }] } })).status, 204)
+  assert.deepEqual(getCopies().map(copy => [copy.folderId, copy.rating]), [[11, 0]])
+  assert.equal(catalogue.getRequests({ method: 'GET' }).length, 1)
+})
+
+test('an edit reports a rejected value, an unknown field or folder, and a missing copy', async () => {
+  const { username, request } = await addOwner()
+  for (const body of [{ fieldValues: [{ fieldId: 1, value: 'Shiny' }] }, { fieldValues: [{ fieldId: 99, value: '' }] }, { folderId: 99 }]) {
+    assertError(await request('PATCH', COPY_PATH, { body }), 422, 'catalogue_rejected')
+  }
+  catalogue.website.removeCopy({ username, instanceId: 70 })
+  assertError(await request('PATCH', COPY_PATH, { body: { rating: 1 } }), 404, 'not_found')
+})
+
+test('adding and removing a want are safe to repeat, and notes are stored although PUT ignores them', async () => {
+  const { username, request } = await addOwner()
+  const getWants = () => catalogue.getAccount(username).wantlist.map(want => [want.releaseId, want.notes])
+  assert.equal((await request('POST', '/wantlist', { body: { releaseId: 8, notes: null } })).body.notes, null)
+  assert.equal(catalogue.getRequests().length, 1)
+  const { status, body } = await request('POST', '/wantlist', { body: { releaseId: 8, notes: 'mono only' } })
+  assert.deepEqual([status, body.notes, body.release.id], [201, 'mono only', 8])
+  assert.deepEqual(getWants(), [[8, 'mono only']])
+
+  assert.deepEqual([(await request('DELETE', '/wantlist/8')).status, (await request('DELETE', '/wantlist/8')).status], [204, 204])
+  assert.deepEqual(getWants(), [])
+  assertError(await request('POST', '/wantlist', { body: { releaseId: 999 } }), 404, 'not_found')
+})

@@ -1,0 +1,118 @@
+// Runs recorded Discogs bodies through the real backend: the fake catalogue replays each file unchanged.
+
+import assert from 'node:assert/strict'
+import { readdirSync, readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { test } from 'node:test'
+import { startFixture } from '#test/integration/server/support/fixture.js'
+import { assertError } from '#test/integration/server/support/requests.js'
+
+const DIRECTORY = process.env.RECORDED_RESPONSES_DIRECTORY
+const { catalogue, addUser } = await startFixture()
+
+function listFiles (directory) {
+  return readdirSync(join(DIRECTORY, directory)).map(name => `${directory}/${name}`)
+}
+
+function replayFile (file, faultOptions) {
+  const body = JSON.parse(readFileSync(join(DIRECTORY, file)))
+  catalogue.addFault({ type: 'customBody', body, count: 1, ...faultOptions })
+  return body
+}
+
+async function fetchMappedBody ({ request, file, path, ...faultOptions }) {
+  const source = replayFile(file, faultOptions)
+  const { status, body } = await request('GET', path ?? `/${source.wants ? 'wantlist' : 'collection'}?page=${source.pagination.page}`)
+  assert.equal(status, 200, `${file}: ${body.message}`)
+  return { source, body }
+}
+
+test('every recorded release maps with all its tracks, formats, barcodes and images', async () => {
+  const { request } = await addUser()
+  const files = listFiles('recorded/releases')
+  assert.equal(files.length, 44)
+  for (const [index, file] of files.entries()) {
+    const { source, body: release } = await fetchMappedBody({ request, file, path: `/releases/${index + 1}` })
+    const getTrackValues = track => [track.position.trim(), track.title.trim(), track.duration.trim()]
+    assert.deepEqual(release.tracklist.map(getTrackValues), source.tracklist.flatMap(track => [track, ...track.sub_tracks ?? []]).map(getTrackValues), file)
+    assert.deepEqual(release.formats, source.formats.map(({ name, qty, descriptions = [], text }) => ({ name, qty: Number(qty), descriptions, text: text?.trim() || null })), file)
+    assert.deepEqual(release.barcodes, source.identifiers.filter(({ type }) => type === 'Barcode').map(({ value }) => value), file)
+    assert.equal(release.identifiers.length, source.identifiers.length, file)
+    assert.equal(release.images.length, (source.images ?? []).filter(({ uri }) => uri).length, file)
+    assert.deepEqual([release.have, release.want, release.year], [source.community.have, source.community.want, source.year || null], file)
+    assert.doesNotMatch(`${release.notes} ${release.artistCredit}`, /\[\/?url|\[[almr]=|\[[lmr]\d+\]|\r|\(\d+\)$/, file)
+  }
+})
+
+test('the recorded collection and wantlist map completely', async () => {
+  const { request } = await addUser()
+  async function readItems (directory) {
+    const items = []
+    for (const file of listFiles(directory).filter(name => name.includes('/page-'))) items.push(...(await fetchMappedBody({ request, file })).body.items)
+    return items
+  }
+  const collection = await readItems('collection-3104')
+  assert.equal(new Set(collection.map(item => item.instanceId)).size, 3104)
+  assert.equal(collection.filter(item => item.release.year === null).length, 177)
+  assert.deepEqual(collection.filter(({ release }) => /spacer\.gif/.test(release.coverUrl) || /\(\d+\)|,$/.test(release.artistCredit)), [])
+  assert.equal(new Set((await readItems('wantlist-286')).map(item => item.releaseId)).size, 286)
+})
+
+test('recorded folders, fields, pages and searches keep every row', async () => {
+  const { request } = await addUser()
+  for (const [files, path, getSourceRows] of [
+    [['recorded/folders/list.json', 'recorded/folders/list-many.json'], '/folders', source => source.folders],
+    [listFiles('recorded/collection-fields'), '/collection/fields', source => source.fields],
+    [listFiles('recorded/collection-by-folder'), undefined, source => source.releases],
+    [['recorded/wantlist/empty.json', 'recorded/wantlist/page-32-items.json'], undefined, source => source.wants],
+    [listFiles('recorded/search'), '/search?q=text', source => source.results.filter(row => row.type === 'release')]
+  ]) {
+    for (const file of files) {
+      const { source, body } = await fetchMappedBody({ request, file, path })
+      assert.deepEqual(body.items.map(item => item.id ?? item.releaseId), getSourceRows(source).map(row => row.id), file)
+      assert.doesNotMatch(JSON.stringify(body), /per_page=/, file)
+    }
+  }
+})
+
+test('the recorded fuzzy barcode search yields no match, and the exact one yields its 5 rows', async () => {
+  const { request } = await addUser()
+  const fuzzy = await fetchMappedBody({ request, file: 'recorded/search/barcode-unknown-fuzzy.json', path: '/barcode/000000000017', count: 2 })
+  assert.deepEqual([fuzzy.source.results.length, fuzzy.body.items], [50, []])
+  const exact = await fetchMappedBody({ request, file: 'recorded/search/barcode-075678164125.json', path: '/barcode/075678164125', count: 2 })
+  assert.deepEqual(exact.body.items.map(row => row.id), exact.source.results.map(row => row.id))
+  assert.equal(catalogue.getRequests().length, 4)
+})
+
+test('recorded prices, values and write responses map', async () => {
+  const { request } = await addUser()
+  const suggestions = replayFile('recorded/price-suggestions/189766.json', { path: '/price_suggestions' })
+  replayFile('recorded/marketplace-stats/10176645.json', { path: '/stats' })
+  const { body: price } = await request('GET', '/releases/1/price')
+  assert.deepEqual([price.lowest, price.numForSale, price.suggested], [4.49, 2, suggestions['Very Good Plus (VG+)'].value])
+
+  const value = await fetchMappedBody({ request, file: 'recorded/collection-value/eur.json', path: '/collection/value' })
+  assert.equal(value.body.median, Number(value.source.median.replace(/[€,]/g, '')))
+
+  replayFile('recorded/collection-add/201.json', { method: 'POST', status: 201 })
+  const added = await request('POST', '/collection', { body: { releaseId: 5134861, folderId: 1022 }, headers: { 'idempotency-key': 'key' } })
+  assert.deepEqual([added.body.instanceId, added.body.rating], [2_200_000_012, 4])
+
+  replayFile('recorded/wantlist/put-201.json', { status: 201 })
+  assert.equal((await request('POST', '/wantlist', { body: { releaseId: 5134861 } })).body.release.masterId, added.body.release.masterId)
+})
+
+test('recorded errors map to their codes', async () => {
+  const { request } = await addUser()
+  for (const [name, expectedStatus, expectedCode] of [
+    ['403-not-owner', 403, 'forbidden'],
+    ['404-collection-page-out-of-range', 404, 'not_found'],
+    ['404-user', 502, 'catalogue_unavailable'],
+    ['422-field-value', 422, 'catalogue_rejected'],
+    ['500', 502, 'catalogue_unavailable'],
+    ['401-must-authenticate', 401, 'unauthorized']
+  ]) {
+    replayFile(`recorded/errors/${name}.json`, { status: Number.parseInt(name) })
+    assertError(await request('GET', '/collection'), expectedStatus, expectedCode)
+  }
+})

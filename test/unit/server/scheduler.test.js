@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import fc from 'fast-check'
+import { parseRateLimitHeaders } from '#server/catalogue/responses.js'
+import { createBucketState } from '#server/rate-limit/bucket-state.js'
+import { createPolicy, getPauseDurations } from '#server/rate-limit/policy.js'
+import { scheduleWaiters } from '#server/rate-limit/scheduler.js'
+
+const START_MS = 1_000_000
+
+function createWaiter (properties) {
+  return { processId: 'local', accountId: 1, queuedAtMs: START_MS, deadlineMs: Infinity, ...properties }
+}
+
+function createWaiters (count, properties) {
+  return Array.from({ length: count }, (_, index) => createWaiter({ accountId: 100 + index, ...properties }))
+}
+
+function createBucket (requestsPerMinute = 60) {
+  const state = createBucketState()
+  const policy = createPolicy({ requestsPerMinute })
+  const runSchedule = (localWaiters, elapsedMs = 0) => scheduleWaiters({ state, policy, processId: localWaiters[0].processId, localWaiters, nowMs: START_MS + elapsedMs })
+
+  /** Returns the tokens that `waiters` get when each asks again at once. */
+  function runSaturated (waiters, durationMs) {
+    const tokens = []
+    for (let elapsedMs = 0; elapsedMs < durationMs;) {
+      const { grants, nextRunAtMs } = runSchedule(waiters, elapsedMs)
+      tokens.push(...grants.map(grant => grant.token))
+      if (grants.length === 0) elapsedMs = Math.ceil(nextRunAtMs) - START_MS
+    }
+    return tokens
+  }
+
+  return { state, runSchedule, runSaturated }
+}
+
+test('no 60 s window exceeds the limit for any sequence of requests', () => {
+  const steps = fc.array(fc.record({ delayMs: fc.nat(8000), count: fc.integer({ min: 1, max: 25 }), priority: fc.constantFrom('interactive', 'list', 'prefetch') }), { minLength: 20, maxLength: 40 })
+  fc.assert(fc.property(fc.integer({ min: 1, max: 80 }), steps, (limit, requestSteps) => {
+    const { runSchedule } = createBucket(limit)
+    let elapsedMs = 0
+    const timesMs = requestSteps.flatMap(({ delayMs, count, priority }) => runSchedule(createWaiters(count, { priority }), elapsedMs += delayMs).grants.map(() => elapsedMs))
+    assert.ok(timesMs.length > 0)
+    assert.ok(timesMs.slice(limit).every((timeMs, index) => timeMs - timesMs[index] > 60_000))
+  }), { seed: 1, numRuns: 40 })
+})
+
+test('list pages burst to 40 tokens, are then spaced, and leave 8 for users', () => {
+  const { runSchedule, runSaturated } = createBucket()
+  const timesMs = runSaturated([createWaiter({ priority: 'list' })], 30_000).map(token => token.spentAtMs - START_MS)
+  assert.equal(timesMs.length, 52)
+  assert.deepEqual(timesMs.slice(39, 43), [0, 0, 1169, 2337])
+  assert.equal(runSchedule(createWaiters(9, { priority: 'interactive' }), 30_000).grants.length, 8)
+})
+
+test('prefetch is evenly spaced and uses 85% of the real limit and 84% of a high one, with a bounded state', () => {
+  for (const [limit, expectedShare] of [[60, 0.85], [6000, 0.84]]) {
+    const { state, runSaturated } = createBucket(limit)
+    const tokens = runSaturated([createWaiter({ priority: 'prefetch' })], 180_000)
+    assert.ok(tokens.length >= 3 * expectedShare * limit, `limit=${limit}, tokenCount=${tokens.length}`)
+    assert.ok(tokens[10].spentAtMs - tokens[0].spentAtMs > 10 * 60_000 / limit)
+    assert.ok(state.spentEntries.length <= 62)
+  }
+})
+
+test('list pages precede prefetch, which keeps a tenth of the limit, and accounts take turns', () => {
+  const waiters = [createWaiter({ priority: 'prefetch' }), ...createWaiters(3, { priority: 'list', accountId: 2 }), createWaiter({ priority: 'list', accountId: 3 })]
+  const lastWindowTokens = createBucket().runSaturated(waiters, 1_200_000).slice(-52)
+  const [prefetchCount, ...listCounts] = [1, 2, 3].map(accountId => lastWindowTokens.filter(token => token.accountId === accountId).length)
+  assert.equal(prefetchCount, 6)
+  assert.deepEqual(listCounts, [23, 23])
+})
+
+test("one account's requests cannot take the reserve of the others", () => {
+  const { runSchedule, runSaturated } = createBucket()
+  assert.equal(runSaturated([createWaiter({ priority: 'interactive' })], 50_000).length, 52)
+  assert.equal(runSchedule(createWaiters(8, { priority: 'interactive' }), 50_000).grants.length, 8)
+})
+
+test("a process leaves the last token to another process's earlier waiter until that waiter expires", () => {
+  const { state, runSchedule } = createBucket(1)
+  state.pausedUntilMs = START_MS + 100
+  runSchedule([createWaiter({ priority: 'interactive', processId: 'remote' })])
+  const localWaiters = [createWaiter({ priority: 'prefetch' })]
+  assert.deepEqual([100, 3000].map(elapsedMs => runSchedule(localWaiters, elapsedMs).grants.length), [0, 1])
+})
+
+test('a waiter is rejected as soon as no token can return before its deadline', () => {
+  const { runSchedule } = createBucket()
+  const { grants, rejections, nextRunAtMs } = runSchedule(createWaiters(61, { priority: 'interactive', deadlineMs: START_MS + 15_000 }))
+  assert.deepEqual([grants.length, rejections.map(({ readyAtMs }) => readyAtMs - START_MS), nextRunAtMs], [60, [60_750], null])
+})
+
+test('a background pause holds list pages and prefetch but not users', () => {
+  const { state, runSchedule } = createBucket()
+  state.backgroundPausedUntilMs = START_MS + 1000
+  const { grants } = runSchedule(['prefetch', 'list', 'interactive'].map(priority => createWaiter({ priority })))
+  assert.deepEqual(grants.map(({ token }) => token.priority), ['interactive'])
+})
+
+test('getPauseDurations follows Retry-After and the remaining count, and ignores missing headers', () => {
+  const policy = createPolicy({ requestsPerMinute: 60 })
+  for (const [status, headers, expectedDurations] of [
+    [429, {}, [5000, 0]],
+    [429, { 'retry-after': '42' }, [42_000, 0]],
+    [429, { 'retry-after': new Date(30_000).toUTCString() }, [30_000, 0]],
+    [429, { 'retry-after': '999999' }, [600_000, 0]],
+    [200, {}, [0, 0]],
+    [200, { 'x-discogs-ratelimit-remaining': '8', 'x-discogs-ratelimit-used': '60' }, [0, 0]],
+    [200, { 'x-discogs-ratelimit-remaining': '5' }, [0, 3000]],
+    [404, { 'x-discogs-ratelimit-remaining': '0' }, [2000, 8000]]
+  ]) {
+    const { pauseMs, backgroundPauseMs } = getPauseDurations({ policy, status, ...parseRateLimitHeaders({ headers: new Headers(headers), nowMs: 0 }) })
+    assert.deepEqual([pauseMs, backgroundPauseMs], expectedDurations)
+  }
+})
