@@ -10,7 +10,6 @@ const OUTLINE_PATHS = {
   back: 'M17 10H3.5M9 4.5 3.5 10 9 15.5',
   bookmark: 'M5 2.5h10v15l-5-4-5 4z',
   chart: 'M4 17.5v-7M10 17.5v-15M16 17.5v-10',
-  check: 'm3.5 10.5 4.5 4.5 8.5-10',
   chevronDown: 'm5 7.5 5 5 5-5',
   chevronRight: 'm7.5 5 5 5-5 5',
   chevronUp: 'm5 12.5 5-5 5 5',

@@ -6,7 +6,6 @@ import { spacing } from '#styles/metrics.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 import { formatCount } from '#views/text/counts.js'
 
-import { Icon } from './icon.jsx'
 import { Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 
@@ -19,7 +18,7 @@ export function OptionList ({ label, options, value, onChange }) {
         const isSelected = option.value === value
         return (
           <Touchable key={option.value} role='radio' aria-checked={isSelected} style={[styles.option, { borderColor: theme.divider }]} onPress={() => onChange(option.value)}>
-            <View style={styles.mark}>{isSelected && <Icon name='check' color='accent' size={16} />}</View>
+            <View style={[styles.mark, isSelected && styles.selectedMark, { borderColor: isSelected ? theme.accent : theme.textTertiary }]} />
             <View style={styles.labels}>
               <Text variant={isSelected ? 'bodyBold' : 'body'}>{option.label}</Text>
               {Boolean(option.description) && <Text variant='secondary' color='textSecondary'>{option.description}</Text>}
@@ -34,6 +33,7 @@ export function OptionList ({ label, options, value, onChange }) {
 
 const styles = StyleSheet.create({
   option: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 12, borderTopWidth: 1 },
-  mark: { width: 20 },
+  mark: { width: 18, height: 18, marginRight: spacing.xs, borderWidth: 1, borderRadius: 9 },
+  selectedMark: { borderWidth: 7 },
   labels: { flex: 1 }
 })

@@ -45,6 +45,7 @@ export const ReleaseList = memo(function ReleaseList ({ list: { rows, entryCount
   const columnCount = isGrid ? Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_TILE_WIDTH)) : 1
   const indexEntries = useMemo(() => entryCount < MIN_INDEXED_ENTRY_COUNT ? [] : createScrollIndex({ rows, sortField }), [entryCount, rows, sortField])
   const hasIndex = indexEntries.length > 1
+  const hasEmptyMargin = isGrid && headerIndexes.length === 0
 
   useLayoutEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false })
@@ -65,7 +66,7 @@ export const ReleaseList = memo(function ReleaseList ({ list: { rows, entryCount
   )
 
   return (
-    <View style={[styles.container, hasIndex && styles.indexedContainer]}>
+    <View style={[styles.container, hasIndex && { paddingRight: SCROLL_INDEX_WIDTH - (hasEmptyMargin ? spacing.md : 0) }]}>
       <FlashList
         key={columnCount}
         {...COMMON_LIST_PROPS}
@@ -89,7 +90,6 @@ export const ReleaseList = memo(function ReleaseList ({ list: { rows, entryCount
 
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
-  indexedContainer: { paddingRight: SCROLL_INDEX_WIDTH - spacing.md },
   gridContent: { paddingHorizontal: GRID_PADDING },
   gridHeading: { marginHorizontal: -GRID_PADDING }
 })

@@ -8,9 +8,8 @@ import { spacing } from '#styles/metrics.js'
 import { typography } from '#styles/typography.js'
 import { StatusPanel } from '#views/components/status-panel.jsx'
 import { Text } from '#views/components/text.jsx'
-import { useTheme } from '#views/hooks/use-theme.js'
 
-export const SCROLL_INDEX_WIDTH = 32
+export const SCROLL_INDEX_WIDTH = 30
 const MAX_LABEL_HEIGHT = 44
 const MAX_LABEL_LENGTH = 3
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
@@ -26,7 +25,6 @@ function sampleEntries ({ entries, maxCount }) {
 }
 
 export function ScrollIndex ({ entries, onSelect }) {
-  const theme = useTheme()
   const [availableHeight, setAvailableHeight] = useState(0)
   const [storedIndex, setStoredIndex] = useState(0)
   const [isDragging, setIsDragging] = useState(false)
@@ -60,7 +58,7 @@ export function ScrollIndex ({ entries, onSelect }) {
           aria-valuenow={selectedIndex}
           aria-valuetext={entries[selectedIndex].label}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
-          style={[styles.labels, { height, backgroundColor: theme.surface }]}
+          style={[styles.labels, { height }]}
           onAccessibilityAction={({ nativeEvent }) => selectEntry(clampIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1)))}
         >
           {sampleEntries({ entries, maxCount: Math.floor(height / typography.caption.lineHeight) }).map(entry => (

@@ -20,6 +20,8 @@ import { ScreenHeader } from '#views/layouts/screen-header.jsx'
 import { BottomBar, Screen, ScrollContent } from '#views/layouts/screen.jsx'
 import { getErrorMessage } from '#views/text/error-messages.js'
 
+import { CoverPreview } from './cover-preview.jsx'
+
 export function FirstSyncPage ({ onBrowse }) {
   const dispatch = useDispatch()
   const username = useSelector(state => selectProfile(state)?.username)
@@ -52,6 +54,7 @@ export function FirstSyncPage ({ onBrowse }) {
           <RemainingTimeRow />
         </StatusPanel>
         <Note>{BACKGROUND_SAVING_NOTE}</Note>
+        <CoverPreview isLoading={!canBrowse} />
       </ScrollContent>
       <BottomBar>
         {hasFailed ? <ButtonRow buttons={failureButtons} /> : <Button variant='primary' label='Browse collection' isDisabled={!canBrowse} onPress={onBrowse} />}

@@ -36,7 +36,6 @@ function InsightSections ({ insights }) {
   return (
     <>
       <ValuePanel pricedCount={insights.pricedCount} itemCount={insights.itemCount} />
-      <ValueHistorySection />
       <Section title='Rarity' gap={0}>
         <HorizontalBarChart segments={createSegments('rarity', insights.rarity)} />
         <Note>By how many people on Discogs own it: Common from 1,000, Uncommon from 200, Scarce from 50.</Note>
@@ -47,6 +46,7 @@ function InsightSections ({ insights }) {
         <DonutChart segments={createSegments('genre', insights.genres)} />
         <Note>A record with several genres counts once in each.</Note>
       </Section>
+      <ValueHistorySection />
       <DataCredit pageType='collection' />
     </>
   )

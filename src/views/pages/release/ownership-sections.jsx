@@ -6,6 +6,8 @@ import { generatePath } from 'react-router-native'
 
 import { MAX_RATING } from '@sleevecase/common/limits.js'
 
+import { getFieldValue } from '#core/collection/fields.js'
+import { selectFields } from '#core/collection/selectors.js'
 import { formatFormats, formatLabels, formatVariant } from '#core/text/release-text.js'
 import { Button } from '#views/components/button.jsx'
 import { OwnershipBadges } from '#views/components/ownership-badges.jsx'
@@ -20,24 +22,19 @@ import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
 import { formatDate } from '#views/text/dates.js'
 import { joinParts } from '#views/text/labels.js'
 
-function CopiesSection ({ releaseId, copies }) {
+function CopySections ({ releaseId, copies }) {
   const { openScreen } = useAppNavigation()
+  const fields = useSelector(selectFields)
   const isDisabled = useSelector(state => selectIsWriteDisabled(state, releaseId))
-  return (
-    <Section title={copies.length === 1 ? 'Your copy' : `Your ${copies.length} copies`}>
-      {useCopyDetails(copies).map(({ instanceId, ...copy }) => (
-        <Fragment key={instanceId}>
-          <FieldRow label='Folder' value={copy.folderName} />
-          <FieldRow label='Added' value={formatDate(copy.dateAdded)} />
-          <FieldRow label='Rating' value={copy.rating > 0 && `${copy.rating} of ${MAX_RATING}`} />
-          <FieldRow label='Media' value={copy.mediaCondition} />
-          <FieldRow label='Sleeve' value={copy.sleeveCondition} />
-          <FieldRow label='Notes' value={copy.notes} />
-          <Button label='Edit copy' isDisabled={isDisabled} onPress={() => openScreen(generatePath(PATHS.editCopy, { instanceId }))} />
-        </Fragment>
-      ))}
+  return useCopyDetails(copies).map(({ instanceId, ...copy }, index) => (
+    <Section key={instanceId} title={copies.length === 1 ? 'Your copy' : `Your copy ${index + 1} of ${copies.length}`}>
+      <FieldRow label='Folder' value={copy.folderName} />
+      <FieldRow label='Added' value={formatDate(copy.dateAdded)} />
+      <FieldRow label='Rating' value={copy.rating > 0 && `${copy.rating} of ${MAX_RATING}`} />
+      {fields.map(field => <FieldRow key={field.id} label={field.name} value={getFieldValue({ item: copy, field })} />)}
+      <Button label='Edit copy' isDisabled={isDisabled} onPress={() => openScreen(generatePath(PATHS.editCopy, { instanceId }))} />
     </Section>
-  )
+  ))
 }
 
 function PressingsSection ({ pressings }) {
@@ -63,7 +60,7 @@ export function OwnershipSections ({ release }) {
   const pressings = [...new Set([...ownedPressings, ...wantedPressings])]
   return (
     <>
-      {copies.length > 0 && <CopiesSection releaseId={release.id} copies={copies} />}
+      {copies.length > 0 && <CopySections releaseId={release.id} copies={copies} />}
       {wantItem && (
         <Section title='On your wantlist'>
           <FieldRow label='Added' value={formatDate(wantItem.dateAdded)} />

@@ -49,7 +49,6 @@ export function ReleasePage () {
   const detail = useSelector(state => selectReleaseDetail(state, releaseId))
   // A sync can delete the summary while the screen is open.
   const [initialSummary] = useState(summary)
-  const { coverUrl } = initialSummary
   const release = detail ?? summary ?? initialSummary
 
   const appTheme = useTheme()
@@ -62,7 +61,7 @@ export function ReleasePage () {
   const width = windowSize.width - insets.left - insets.right
   const galleryHeight = Math.min(width, Math.round(windowSize.height * MAX_GALLERY_HEIGHT_RATIO))
   const [isPastGallery, setIsPastGallery] = useState(false)
-  const handleScroll = ({ nativeEvent }) => setIsPastGallery(nativeEvent.contentOffset.y > galleryHeight - insets.top - MIN_TOUCH_SIZE)
+  const handleScroll = ({ nativeEvent }) => setIsPastGallery(nativeEvent.contentOffset.y > galleryHeight - MIN_TOUCH_SIZE)
 
   useEffect(() => {
     dispatch(releaseActions.openRelease({ releaseId }))
@@ -71,13 +70,15 @@ export function ReleasePage () {
 
   return (
     <ThemeContext value={theme}>
-      <Screen isFullBleed testID='release-screen'>
+      <Screen testID='release-screen'>
         {isFocused && <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />}
-        <TopBar title={release.title} isOpaque={isPastGallery} />
-        <ScrollView testID='release-scroll' scrollEventThrottle={32} onScroll={handleScroll}>
-          <Gallery coverUrl={coverUrl} imageUrls={detail?.images} title={release.title} width={width} height={galleryHeight} />
-          <ReleaseSections release={release} detail={detail} />
-        </ScrollView>
+        <View style={styles.content}>
+          <TopBar title={release.title} isOpaque={isPastGallery} />
+          <ScrollView testID='release-scroll' scrollEventThrottle={32} onScroll={handleScroll}>
+            <Gallery coverUrl={initialSummary.coverUrl} imageUrls={detail?.images} title={release.title} width={width} height={galleryHeight} />
+            <ReleaseSections release={release} detail={detail} />
+          </ScrollView>
+        </View>
         <ActionBar release={release} cachedAt={detail?.detailCachedAt} />
       </Screen>
     </ThemeContext>
@@ -85,5 +86,6 @@ export function ReleasePage () {
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1 },
   sections: { ...contentColumn, gap: spacing.md, padding: spacing.md }
 })

@@ -1,5 +1,6 @@
 // The answer to "do I own this?". It never says that a record is not owned, because a saved release may lack its barcode.
 
+import { StyleSheet } from 'react-native'
 import { shallowEqual, useSelector } from 'react-redux'
 
 import { selectOwnership } from '#core/ownership/selectors.js'
@@ -66,7 +67,7 @@ function Headline ({ title, color, lines }) {
   useAnnouncement(`${title}. ${message}`)
   return (
     <>
-      <Text role='heading' aria-level={2} variant='title' color={color}>{title}</Text>
+      <Text role='heading' aria-level={2} variant='title' color={color} style={color && styles.matchTitle}>{title}</Text>
       <Text variant='secondary' color='textSecondary'>{message}</Text>
     </>
   )
@@ -82,3 +83,7 @@ export function ScanHeadline ({ scan: { status, uncheckedCount }, releases }) {
   const match = useSelector(state => selectClosestMatch(state, releases), shallowEqual)
   return match ? <MatchHeadline {...match} /> : <Headline {...describeUnmatchedScan({ status, uncheckedCount, releaseCount: releases.length })} />
 }
+
+const styles = StyleSheet.create({
+  matchTitle: { textTransform: 'uppercase' }
+})

@@ -50,7 +50,7 @@ export function Viewfinder ({ isExpanded, hasPermission, barcode, onRead }) {
 
 const styles = StyleSheet.create({
   viewfinder: { backgroundColor: darkTheme.surface },
-  expanded: { flex: 2 },
+  expanded: { flex: 2.5 },
   camera: { flex: 1, overflow: 'hidden' },
   overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   frame: { width: '76%', maxWidth: 360, height: '44%', maxHeight: 180, borderWidth: 1, borderColor: darkTheme.accent },
