@@ -6,6 +6,7 @@ import Papa from 'papaparse'
 import { getFieldValue } from '#core/collection/fields.js'
 import { selectCopyFields, selectFolders } from '#core/collection/selectors.js'
 import { LIST_TABLES } from '#core/lists/list-tables.js'
+import { createListSelector } from '#core/lists/selectors.js'
 import { selectPrices } from '#core/prices/selectors.js'
 import { splitIntoChunks } from '#core/runtime/arrays.js'
 import { formatFormats, formatVariant, joinDistinct } from '#core/text/release-text.js'
@@ -19,7 +20,7 @@ const BYTE_ORDER_MARK = '\ufeff'
 const LINE_BREAK = '\r\n'
 // Papa's default pattern misses multi-line cells, leading spaces and the full-width operators that some locales evaluate.
 const FORMULA_PATTERN = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/
-const CHUNK_ROW_COUNT = 200
+const CHUNK_ROW_COUNT = 400
 
 function formatTime (isoTime) {
   return lightFormat(new Date(isoTime), 'yyyy-MM-dd HH:mm:ss')
@@ -62,7 +63,8 @@ function selectRow (state, { listType, entry: { item, release } }) {
 /** Yields the file in chunks, so that a caller can return to the event loop between them. Rows are in artist order. */
 export function * generateCsvChunks (state, listType) {
   yield BYTE_ORDER_MARK + Papa.unparse([COLUMN_TITLES])
-  for (const entries of splitIntoChunks(LIST_TABLES[listType].selectEntries(state), CHUNK_ROW_COUNT)) {
+  const { rows: sortedEntries } = createListSelector()(state, { listType, sortField: 'artist', sortDirection: 'asc' })
+  for (const entries of splitIntoChunks(sortedEntries, CHUNK_ROW_COUNT)) {
     const rows = entries.map(entry => selectRow(state, { listType, entry }))
     yield LINE_BREAK + Papa.unparse(rows, { columns: COLUMN_TITLES, header: false, newline: LINE_BREAK, escapeFormulae: FORMULA_PATTERN })
   }

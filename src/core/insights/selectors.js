@@ -10,7 +10,7 @@ import { RARITY_BANDS } from './rarity.js'
 
 const TOP_RELEASE_COUNT = 10
 
-const { selectAmounts, selectEntries, selectEntryPrices, selectValuation } = LIST_TABLES.collection
+const { selectAmounts, selectArtistOrder, selectEntries, selectEntryPrices, selectValuation } = LIST_TABLES.collection
 
 function createChartSelector ({ facet, listValues }) {
   return createSelector([state => selectFacetGroups(state, { listType: 'collection', facet })], groups => {
@@ -44,24 +44,27 @@ const selectCoverage = createSelector([selectEntryPrices, selectCurrency], (pric
 })
 
 // One pass with a bounded insertion list. A release is represented by its most valuable copy, and ties keep artist order.
-function findTopIndexes ({ entries, amounts }) {
+function findTopIndexes (entries, amounts, { indexes, ranks }) {
   let topIndexes = []
   let minimumAmount = -Infinity
-  for (let index = 0; index < amounts.length; index++) {
+  for (let rank = 0; rank < indexes.length; rank++) {
+    const index = indexes[rank]
     const amount = amounts[index]
     if (amount === null || amount <= minimumAmount) continue
     const otherCopyIndex = topIndexes.find(topIndex => entries[topIndex].release === entries[index].release)
     if (otherCopyIndex !== undefined && amounts[otherCopyIndex] >= amount) continue
     topIndexes = [...topIndexes.filter(topIndex => topIndex !== otherCopyIndex), index]
-      .sort((first, second) => amounts[second] - amounts[first] || first - second)
+      .sort((first, second) => amounts[second] - amounts[first] || ranks[first] - ranks[second])
       .slice(0, TOP_RELEASE_COUNT)
     if (topIndexes.length === TOP_RELEASE_COUNT) minimumAmount = amounts[topIndexes[TOP_RELEASE_COUNT - 1]]
   }
   return topIndexes
 }
 
-const selectTopReleases = createSelector([selectEntries, selectAmounts, selectEntryPrices, selectValuation], (entries, amounts, prices, getItemValue) =>
-  findTopIndexes({ entries, amounts }).map(index => ({ release: entries[index].release, ...getItemValue(entries[index].item, prices[index]) })))
+const selectTopIndexes = createSelector([selectEntries, selectAmounts, selectArtistOrder], findTopIndexes)
+
+const selectTopReleases = createSelector([selectTopIndexes, selectEntries, selectEntryPrices, selectValuation], (topIndexes, entries, prices, getItemValue) =>
+  topIndexes.map(index => ({ release: entries[index].release, ...getItemValue(entries[index].item, prices[index]) })))
 
 export const selectInsights = createSelector(
   [selectCoverage, selectRarityCounts, selectDecadeCounts, selectGenreCounts, selectTopReleases],

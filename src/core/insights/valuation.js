@@ -2,14 +2,18 @@
 
 import { DEFAULT_CONDITION } from '@sleevecase/common/collection.js'
 
+function findSuggestion (price, mediaCondition) {
+  const amount = mediaCondition && price.suggestionsByCondition[mediaCondition]
+  if (typeof amount === 'number') return { amount, currency: price.suggestionCurrency, basis: 'suggested', condition: mediaCondition }
+  return price.suggested === null ? null : { amount: price.suggested, currency: price.suggestionCurrency, basis: 'suggested', condition: DEFAULT_CONDITION }
+}
+
 /** Returns the suggestion for `mediaCondition`, or else for DEFAULT_CONDITION, in the suggestion's own currency. */
 export function getSuggestedValue ({ price, mediaCondition }) {
-  if (!price) return null
-  const conditionAmount = price.suggestionsByCondition[mediaCondition]
-  const isDefaultCondition = typeof conditionAmount !== 'number'
-  const amount = isDefaultCondition ? price.suggested : conditionAmount
-  if (amount === null) return null
-  return { amount, currency: price.suggestionCurrency, condition: isDefaultCondition ? DEFAULT_CONDITION : mediaCondition, isDefaultCondition }
+  const suggestion = price && findSuggestion(price, mediaCondition)
+  if (!suggestion) return null
+  const { amount, currency, condition } = suggestion
+  return { amount, currency, condition, isDefaultCondition: condition !== mediaCondition }
 }
 
 export function getLowestValue ({ price, currency }) {
@@ -19,7 +23,6 @@ export function getLowestValue ({ price, currency }) {
 
 /** Returns the suggested value, or else the lowest listed price, or null when neither exists in `currency`. */
 export function getCopyValue ({ price, mediaCondition, currency }) {
-  const suggestedValue = getSuggestedValue({ price, mediaCondition })
-  if (suggestedValue === null || suggestedValue.currency !== currency) return getLowestValue({ price, currency })
-  return { amount: suggestedValue.amount, currency, basis: 'suggested', condition: suggestedValue.condition }
+  const suggestion = price && price.suggestionCurrency === currency ? findSuggestion(price, mediaCondition) : null
+  return suggestion ?? getLowestValue({ price, currency })
 }

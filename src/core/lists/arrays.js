@@ -2,7 +2,7 @@
 
 export function areArraysEqual (first, second) {
   if (first.length !== second.length) return false
-  for (let index = 0; index < first.length; index++) {
+  for (let index = first.length - 1; index >= 0; index--) {
     if (first[index] !== second[index]) return false
   }
   return true

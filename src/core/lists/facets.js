@@ -19,48 +19,53 @@ export function getDecade (year) {
   return year ? year - year % 10 : null
 }
 
-function getFormatValues (release) {
-  const values = []
-  for (const format of release.formats) {
-    if (format.name !== ALL_MEDIA_FORMAT_NAME) values.push(format.name)
-    for (const description of format.descriptions) {
-      if (SIZE_DESCRIPTIONS.has(description)) values.push(description)
-    }
-  }
-  return values
-}
-
-function groupByValues (entries, getValues) {
+function groupByFormat (releases) {
   const groups = new Map()
-  for (let index = 0; index < entries.length; index++) {
-    const values = getValues(entries[index].release)
-    if (values.length === 0) addToGroup(groups, UNKNOWN_VALUE, index)
-    for (let offset = 0; offset < values.length; offset++) addToGroup(groups, values[offset], index)
-  }
+  releases.forEach(({ formats }, index) => {
+    if (formats.length === 0) addToGroup(groups, UNKNOWN_VALUE, index)
+    for (let formatIndex = 0; formatIndex < formats.length; formatIndex++) {
+      const { name, descriptions } = formats[formatIndex]
+      if (name !== ALL_MEDIA_FORMAT_NAME) addToGroup(groups, name, index)
+      for (let offset = 0; offset < descriptions.length; offset++) {
+        if (SIZE_DESCRIPTIONS.has(descriptions[offset])) addToGroup(groups, descriptions[offset], index)
+      }
+    }
+  })
   return groups
 }
 
-function groupByDecade (entries) {
-  const groups = groupIndexes(entries.map(entry => getDecade(entry.release.year)))
+function groupByValues (valueLists) {
+  const groups = new Map()
+  valueLists.forEach((values, index) => {
+    addToGroup(groups, values[0] ?? UNKNOWN_VALUE, index)
+    for (let offset = 1; offset < values.length; offset++) addToGroup(groups, values[offset], index)
+  })
+  return groups
+}
+
+function groupByDecade (releases) {
+  const groups = groupIndexes(releases.map(release => getDecade(release.year)))
   return new Map(Array.from(groups, ([decade, indexes]) => [String(decade ?? UNKNOWN_VALUE), indexes]))
 }
 
-const GROUPERS_BY_FACET = {
-  format: entries => groupByValues(entries, getFormatValues),
-  genre: entries => groupByValues(entries, release => release.genres),
-  style: entries => groupByValues(entries, release => release.styles),
-  artist: entries => groupByValues(entries, release => release.artists),
-  label: entries => groupByValues(entries, release => release.labels.map(label => label.name)),
-  folder: entries => groupIndexes(entries.map(entry => entry.item.folderId)),
+const RELEASE_GROUPERS = {
+  format: groupByFormat,
+  genre: releases => groupByValues(releases.map(release => release.genres)),
+  style: releases => groupByValues(releases.map(release => release.styles)),
+  artist: releases => groupByValues(releases.map(release => release.artists)),
+  label: releases => groupByValues(releases.map(release => release.labels.map(label => label.name))),
   decade: groupByDecade
 }
 
-const getEntryGroups = weakMapMemoize((entries, facet) => GROUPERS_BY_FACET[facet](entries))
-const getColumnGroups = weakMapMemoize(groupIndexes)
+const getReleaseGroups = weakMapMemoize((releases, facet) => RELEASE_GROUPERS[facet](releases))
+const getFolderGroups = weakMapMemoize(entries => groupIndexes(entries.map(entry => entry.item.folderId)))
+const getRarityGroups = weakMapMemoize(groupIndexes)
 
 export function selectFacetGroups (state, { listType, facet }) {
   const table = LIST_TABLES[listType]
-  return facet === 'rarity' ? getColumnGroups(table.selectRarityBands(state)) : getEntryGroups(table.selectEntries(state), facet)
+  if (facet === 'folder') return getFolderGroups(table.selectEntries(state))
+  if (facet === 'rarity') return getRarityGroups(table.selectRarityBands(state))
+  return getReleaseGroups(table.selectReleases(state), facet)
 }
 
 /** Sorts `{ value, count }` rows in place: bands from common to rare, decades by time, the rest by descending count. Unknown is last. */

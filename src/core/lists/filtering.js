@@ -10,19 +10,24 @@ import { LIST_TABLES } from './list-tables.js'
 
 const FILTER_FACETS = ['format', 'genre', 'style', 'decade', 'rarity', 'artist', 'label']
 
-const getEntryIndexes = weakMapMemoize((releaseIds, indexesByReleaseId) => {
-  const entryIndexes = []
-  for (let offset = 0; offset < releaseIds.length; offset++) {
-    const copyIndexes = indexesByReleaseId.get(releaseIds[offset])
-    if (copyIndexes === undefined) continue
-    for (let copyOffset = 0; copyOffset < copyIndexes.length; copyOffset++) entryIndexes.push(copyIndexes[copyOffset])
+/** Returns the index of one copy of each of `releaseIds` that the list holds. */
+export function findFirstCopyIndexes (releaseIds, { firstIndexesByReleaseId }) {
+  // Built-in callbacks keep both passes out of the interpreter.
+  return releaseIds.map(Map.prototype.get, firstIndexesByReleaseId).filter(Number.isInteger)
+}
+
+const getEntryIndexes = weakMapMemoize((releaseIds, copyLinks) => {
+  const entryIndexes = findFirstCopyIndexes(releaseIds, copyLinks)
+  const { nextCopyIndexes } = copyLinks
+  for (let offset = entryIndexes.length - 1; offset >= 0; offset--) {
+    for (let index = nextCopyIndexes[entryIndexes[offset]]; index !== -1; index = nextCopyIndexes[index]) entryIndexes.push(index)
   }
   return entryIndexes
 })
 
 export function selectQuerySelection (state, { listType, query }) {
   if (!query?.trim()) return null
-  return getEntryIndexes(searchRevision(selectReleaseIndex(state), query), LIST_TABLES[listType].selectIndexesByReleaseId(state))
+  return getEntryIndexes(searchRevision(selectReleaseIndex(state), query), LIST_TABLES[listType].selectCopyLinks(state))
 }
 
 /** Returns `{ facet, values, groups }` for the folder and each filter that restricts `view`. */

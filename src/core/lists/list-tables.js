@@ -1,5 +1,5 @@
-// The collection and the wantlist as tables: entries in artist order, plus columns (arrays with one value per entry).
-// Only the rarity and amount columns depend on details and prices, so an arriving batch invalidates nothing else.
+// The collection and the wantlist as columns: arrays with one value per item, in storage order. A column keeps its identity
+// until one of its values changes, so an edited copy or an arriving batch invalidates only what depends on it.
 
 import { createSelector } from '@reduxjs/toolkit'
 
@@ -12,8 +12,8 @@ import { selectPrices } from '#core/prices/selectors.js'
 import { selectDetailStats, selectSummaries } from '#core/releases/selectors.js'
 import { selectWantItems } from '#core/wantlist/selectors.js'
 
-import { groupIndexes, STABLE_ARRAY_OPTIONS } from './arrays.js'
-import { sortEntriesByArtist } from './sorting.js'
+import { STABLE_ARRAY_OPTIONS } from './arrays.js'
+import { createArtistOrder } from './sorting.js'
 
 // An entry keeps its identity while its item and release do, so its row is not rendered again.
 const entriesByItem = new WeakMap()
@@ -30,7 +30,18 @@ function createEntries (items, summaries) {
     }
     entries.push(entry)
   })
-  return sortEntriesByArtist(entries)
+  return entries
+}
+
+// The copies of a release form a linked list: `nextCopyIndexes[index]` is another copy's index, or -1.
+function linkCopies (releaseIds) {
+  const firstIndexesByReleaseId = new Map()
+  const nextCopyIndexes = new Int32Array(releaseIds.length)
+  for (let index = releaseIds.length - 1; index >= 0; index--) {
+    nextCopyIndexes[index] = firstIndexesByReleaseId.get(releaseIds[index]) ?? -1
+    firstIndexesByReleaseId.set(releaseIds[index], index)
+  }
+  return { firstIndexesByReleaseId, nextCopyIndexes }
 }
 
 // Values only the entries whose price changed since the previous call.
@@ -52,13 +63,17 @@ function createAmountsUpdater () {
 /** `selectValuation` returns a function (item, price) → value in the account's currency, or null. */
 function createListTable ({ selectItems, selectValuation }) {
   const selectEntries = createSelector([selectItems, selectSummaries], createEntries, STABLE_ARRAY_OPTIONS)
-  const selectReleaseIds = createSelector([selectEntries], entries => entries.map(entry => entry.item.releaseId))
+  const selectItemIds = createSelector([selectEntries], entries => entries.map(({ item }) => item.instanceId ?? item.releaseId), STABLE_ARRAY_OPTIONS)
+  const selectReleases = createSelector([selectEntries], entries => entries.map(entry => entry.release), STABLE_ARRAY_OPTIONS)
+  const selectReleaseIds = createSelector([selectReleases], releases => releases.map(release => release.id))
   const selectEntryPrices = createSelector([selectReleaseIds, selectPrices], (releaseIds, prices) => releaseIds.map(releaseId => prices.get(releaseId)))
   return {
     selectEntries,
+    selectReleases,
     selectEntryPrices,
     selectValuation,
-    selectIndexesByReleaseId: createSelector([selectReleaseIds], groupIndexes),
+    selectArtistOrder: createSelector([selectReleases, selectItemIds], createArtistOrder),
+    selectCopyLinks: createSelector([selectReleaseIds], linkCopies),
     selectAmounts: createSelector([selectEntries, selectEntryPrices, selectValuation], createAmountsUpdater(), STABLE_ARRAY_OPTIONS),
     selectRarityBands: createSelector(
       [selectReleaseIds, selectDetailStats],

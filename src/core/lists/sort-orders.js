@@ -22,7 +22,7 @@ const getSortOrder = weakMapMemoize(createSortOrder)
 
 // Ranks instead of name keys keep two folders whose names fold alike in separate sections.
 const selectFolderRanks = createSelector([LIST_TABLES.collection.selectEntries, selectFolders], (entries, folders) => {
-  const { ranks } = createSortOrder(folders.map(folder => createSortKey(folder.name)), 'asc')
+  const { ranks } = createSortOrder(folders.map(folder => createSortKey(folder.name)), 'asc', [...folders.keys()])
   const ranksByFolderId = new Map(folders.map((folder, index) => [folder.id, ranks[index]]))
   return entries.map(entry => ranksByFolderId.get(entry.item.folderId) ?? null)
 })
@@ -34,5 +34,7 @@ function selectKeyColumn (state, { listType, sortField }) {
 }
 
 export function selectSortOrder (state, { listType, sortField, sortDirection }) {
-  return getSortOrder(selectKeyColumn(state, { listType, sortField }), sortDirection)
+  const artistOrder = LIST_TABLES[listType].selectArtistOrder(state)
+  if (sortField === 'artist' && sortDirection === 'asc') return artistOrder
+  return getSortOrder(selectKeyColumn(state, { listType, sortField }), sortDirection, artistOrder.indexes)
 }

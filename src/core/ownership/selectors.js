@@ -15,9 +15,9 @@ const selectCopiesByReleaseId = createSelector([selectCollectionItems], items =>
   return copiesByReleaseId
 })
 
-const groupReleasesByMasterId = weakMapMemoize(entries => {
+const groupReleasesByMasterId = weakMapMemoize(releases => {
   const releasesByMasterId = new Map()
-  for (const { release } of entries) {
+  for (const release of releases) {
     if (release.masterId) addToGroup(releasesByMasterId, release.masterId, release)
   }
   return releasesByMasterId
@@ -29,7 +29,7 @@ const omitRelease = weakMapMemoize((releases, releaseId) => {
 })
 
 function selectOtherPressings (state, { listType, release }) {
-  const pressings = release?.masterId && groupReleasesByMasterId(LIST_TABLES[listType].selectEntries(state)).get(release.masterId)
+  const pressings = release?.masterId && groupReleasesByMasterId(LIST_TABLES[listType].selectReleases(state)).get(release.masterId)
   return pressings ? omitRelease(pressings, release.id) : EMPTY_ARRAY
 }
 

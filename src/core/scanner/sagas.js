@@ -91,7 +91,7 @@ export function * watchScanner () {
   yield all([
     call(watchLookups),
     call(updateOnReleaseChanges, updateBarcodeIndex),
-    call(retryOnReconnect, { selectLookup, createRetryAction: ({ barcode }) => scannerActions.lookUpBarcode({ barcode }) }),
+    call(retryOnReconnect, { selectLookup, getInput: ({ barcode }) => barcode, createRetryAction: ({ barcode }) => scannerActions.lookUpBarcode({ barcode }) }),
     takeEvery(scannerActions.dismissDeferredBarcode, ({ payload: { barcode } }) => updateDeferredBarcodes({ barcode }))
   ])
 }

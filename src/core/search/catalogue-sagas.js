@@ -2,7 +2,7 @@
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { MAX_QUERY_LENGTH } from '@sleevecase/common/limits.js'
-import { call, cancel, fork, getContext, put, race, select } from 'redux-saga/effects'
+import { call, cancel, fork, getContext, put, race, select, take } from 'redux-saga/effects'
 
 import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
@@ -57,8 +57,8 @@ export function * watchCatalogueSearch () {
     } else if (request?.pageKey === pageKey && request.task.isRunning()) {
       yield pageKeyChange
     } else {
-      if (loadedPageCount === 0) yield race([call(sleep, DEBOUNCE_MS), pageKeyChange])
-      if ((yield select(selectPageKey)) !== pageKey) continue
+      const [keystroke] = loadedPageCount === 0 ? yield race([take(searchActions.searchCatalogue), call(sleep, DEBOUNCE_MS)]) : []
+      if (keystroke) continue
       if (request) yield cancel(request.task)
       request = { pageKey, task: yield fork(requestPage, { query, page: loadedPageCount + 1, pageKey, responseCache }) }
     }

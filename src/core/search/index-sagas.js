@@ -14,8 +14,10 @@ import { indexPendingTexts } from './search-index.js'
 import { searchActions } from './slice.js'
 
 const UPDATE_DELAY_MS = 300
-const STEP_CHARACTER_COUNT = 25_000
-const LOAD_CHUNK_SIZE = 500
+const STEP_CHARACTER_COUNT = 80_000
+const READ_CHUNK_SIZE = 500
+// Each batch copies the table of lines, and a keystroke scans the batch that is not yet indexed.
+const MAX_BATCH_COUNT = 10
 
 /** Calls `updateIndex` now and shortly after each change to the listed releases or their details. */
 export function * updateOnReleaseChanges (updateIndex) {
@@ -34,32 +36,42 @@ function * indexInSteps (selectIndex) {
   while (indexPendingTexts((yield select(selectIndex)).searchIndex, STEP_CHARACTER_COUNT)) yield call(sleep, 0)
 }
 
-function selectUnloadedReleaseIds (state) {
+function selectUnloadedReleaseIds (state, detailStats) {
   const summaries = selectSummaries(state)
   const textLines = selectTextLines(state)
   const releaseIds = []
-  selectDetailStats(state).forEach(({ detailCachedAt }, releaseId) => {
+  detailStats.forEach(({ detailCachedAt }, releaseId) => {
     if (textLines.get(releaseId)?.detailCachedAt !== detailCachedAt && summaries.has(releaseId)) releaseIds.push(releaseId)
   })
   return releaseIds
 }
 
-function * updateTextIndex () {
-  const detailStats = yield select(selectDetailStats)
+// A release that was not found has no stored lines. Its empty entry prevents a second read.
+function * loadTextLines ({ releaseIds, detailStats }) {
   const textLines = new Map(yield select(selectTextLines))
-  for (const releaseId of textLines.keys()) {
-    if (!detailStats.has(releaseId)) textLines.delete(releaseId)
-  }
-  for (const releaseIds of splitIntoChunks(yield select(selectUnloadedReleaseIds), LOAD_CHUNK_SIZE)) {
-    const records = yield call(loadRecords, 'textLines', releaseIds)
+  for (const chunkIds of splitIntoChunks(releaseIds, READ_CHUNK_SIZE)) {
+    const records = yield call(loadRecords, 'textLines', chunkIds)
     const linesByReleaseId = new Map(records.map(({ releaseId, lines }) => [releaseId, lines]))
-    for (const releaseId of releaseIds) {
+    for (const releaseId of chunkIds) {
       textLines.set(releaseId, { lineGroups: linesByReleaseId.get(releaseId) ?? [], detailCachedAt: detailStats.get(releaseId).detailCachedAt })
     }
     yield call(sleep, 0)
   }
   yield put(searchActions.setTextLines(textLines))
+}
+
+function * updateTextIndex () {
+  const detailStats = yield select(selectDetailStats)
+  const loadedIds = [...(yield select(selectTextLines)).keys()]
+  const isCacheCleared = loadedIds.some(releaseId => !detailStats.has(releaseId))
+  if (isCacheCleared) yield put(searchActions.setTextLines(new Map()))
   yield call(indexInSteps, selectTextIndex)
+
+  const unloadedIds = yield select(selectUnloadedReleaseIds, detailStats)
+  for (const releaseIds of splitIntoChunks(unloadedIds, Math.max(READ_CHUNK_SIZE, Math.ceil(unloadedIds.length / MAX_BATCH_COUNT)))) {
+    yield call(loadTextLines, { releaseIds, detailStats })
+    yield call(indexInSteps, selectTextIndex)
+  }
 }
 
 export function * maintainReleaseIndex () {

@@ -6,14 +6,17 @@ import { selectCanWrite } from '#core/connection/selectors.js'
 import { waitForTransition } from '#core/runtime/effects.js'
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
 
-// A timeout is excluded: the request may have reached the catalogue, and a slow query would be repeated without end.
-const RETRIED_ERROR_CODES = [APP_ERROR_CODES.offline, APP_ERROR_CODES.unreachable]
-
-/** `selectLookup` returns null or an object with `errorCode`, which is passed to `createRetryAction`. */
-export function * retryOnReconnect ({ selectLookup, createRetryAction }) {
+/**
+ * `selectLookup` returns null or an object with `errorCode`, and `getInput` returns its query or barcode.
+ * An unreachable backend causes one retry per input: a route can keep failing while the health check succeeds.
+ */
+export function * retryOnReconnect ({ selectLookup, getInput, createRetryAction }) {
+  let retriedInput = null
   while (true) {
     yield call(waitForTransition, selectCanWrite)
     const lookup = yield select(selectLookup)
-    if (RETRIED_ERROR_CODES.includes(lookup?.errorCode)) yield put(createRetryAction(lookup))
+    const isFirstUnreachable = lookup?.errorCode === APP_ERROR_CODES.unreachable && getInput(lookup) !== retriedInput
+    if (isFirstUnreachable) retriedInput = getInput(lookup)
+    if (isFirstUnreachable || lookup?.errorCode === APP_ERROR_CODES.offline) yield put(createRetryAction(lookup))
   }
 }

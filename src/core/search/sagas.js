@@ -13,6 +13,6 @@ export function * watchSearch () {
     call(maintainReleaseIndex),
     call(maintainTextIndex),
     call(watchCatalogueSearch),
-    call(retryOnReconnect, { selectLookup: selectCatalogueSearch, createRetryAction: () => searchActions.retrySearch() })
+    call(retryOnReconnect, { selectLookup: selectCatalogueSearch, getInput: ({ query }) => query, createRetryAction: () => searchActions.retrySearch() })
   ])
 }

@@ -3,7 +3,9 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 
 import { areArraysEqual } from '#core/lists/arrays.js'
+import { findFirstCopyIndexes } from '#core/lists/filtering.js'
 import { LIST_TABLES } from '#core/lists/list-tables.js'
+import { pickInSortOrder } from '#core/lists/sorting.js'
 
 import { searchRevision, selectReleaseIndex, selectTextIndex, selectTextLines } from './index-selectors.js'
 import { parseQuery } from './query.js'
@@ -25,20 +27,13 @@ function selectTextMatchIds (state, query) {
 }
 
 // Returns the listed releases among `releaseIds` in artist order, each once.
-function pickListedReleases (releaseIds, entries, indexesByReleaseId) {
-  const isIndexSelected = new Uint8Array(entries.length)
-  for (let offset = 0; offset < releaseIds.length; offset++) {
-    const copyIndexes = indexesByReleaseId.get(releaseIds[offset])
-    if (copyIndexes !== undefined) isIndexSelected[copyIndexes[0]] = 1
-  }
-  const releases = []
-  for (let index = isIndexSelected.indexOf(1); index !== -1; index = isIndexSelected.indexOf(1, index + 1)) releases.push(entries[index].release)
-  return releases
+function pickListedReleases (releaseIds, releases, copyLinks, sortOrder) {
+  return pickInSortOrder({ elements: releases, selectedIndexes: findFirstCopyIndexes(releaseIds, copyLinks), sortOrder })
 }
 
 function createListedMatchesSelector (selectReleaseIds) {
-  const [selectOwned, selectWanted] = [LIST_TABLES.collection, LIST_TABLES.wantlist].map(({ selectEntries, selectIndexesByReleaseId }) =>
-    createSelector([selectReleaseIds, selectEntries, selectIndexesByReleaseId], pickListedReleases, createQueryOptions(areArraysEqual)))
+  const [selectOwned, selectWanted] = [LIST_TABLES.collection, LIST_TABLES.wantlist].map(({ selectReleases, selectCopyLinks, selectArtistOrder }) =>
+    createSelector([selectReleaseIds, selectReleases, selectCopyLinks, selectArtistOrder], pickListedReleases, createQueryOptions(areArraysEqual)))
   return createSelector([selectOwned, selectWanted], (owned, wanted) => ({ owned, wanted }), createQueryOptions())
 }
 

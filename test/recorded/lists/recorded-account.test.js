@@ -1,0 +1,114 @@
+// The recorded account through the real backend and sync, compared with counts taken directly from the recorded files.
+
+import assert from 'node:assert/strict'
+import { readdirSync, readFileSync } from 'node:fs'
+import path from 'node:path'
+import { before, test } from 'node:test'
+
+import { computeCheckDigit, parseBarcode } from '@sleevecase/common/barcodes.js'
+import Papa from 'papaparse'
+
+import { generateCsvChunks } from '#core/export/csv.js'
+import { selectInsights } from '#core/insights/selectors.js'
+import { createListSelector } from '#core/lists/selectors.js'
+import { selectSummaries } from '#core/releases/selectors.js'
+import { selectSavedReleaseIds } from '#core/scanner/selectors.js'
+import { createSearchIndex, searchReleases } from '#core/search/search-index.js'
+import { selectLocalMatches, selectTextMatches } from '#core/search/selectors.js'
+import { readRelease } from '#dev/catalogue/accounts/account-reader.js'
+import { loadRecordedAccount } from '#dev/catalogue/accounts/recorded-account.js'
+import { mapRelease } from '#server/catalogue/map-release.js'
+import { startTestApp } from '#test/support/app.js'
+import { startTestBackend } from '#test/support/backend.js'
+import { addDetails, addPrices, createState, createView } from '#test/support/store-state.js'
+
+const directory = process.env.RECORDED_RESPONSES_DIRECTORY
+
+function readBodies (subdirectory) {
+  return readdirSync(path.join(directory, subdirectory)).map(fileName => JSON.parse(readFileSync(path.join(directory, subdirectory, fileName), 'utf8')))
+}
+
+function countValues (values) {
+  return Object.fromEntries([...new Set(values)].map(value => [value, values.filter(other => other === value).length]))
+}
+
+const account = await loadRecordedAccount({ directory })
+// The fake catalogue generates the details and prices that were not recorded.
+const recordedRows = readBodies('collection-3104').flatMap(body => body.releases ?? []).map(row => ({ ...row, ...readRelease({ account, releaseId: row.id }) }))
+
+let state
+
+before(async () => {
+  const backend = await startTestBackend({ catalogueOptions: { accounts: [account] } })
+  const app = await startTestApp({ backend })
+  try {
+    await app.signIn({ username: account.username })
+    const prices = recordedRows.map(({ id, stats }) => ({ releaseId: id, lowest: stats.lowest_price?.value ?? null }))
+    state = addPrices(addDetails(app.store.getState(), recordedRows.map(row => mapRelease(row.detail))), prices)
+  } finally {
+    await app.stop().finally(backend.stop)
+  }
+})
+
+test('the 177 items without a year sort last in both directions', () => {
+  const ascendingYears = recordedRows.map(row => row.basic_information.year).filter(Boolean).sort()
+  for (const [sortDirection, expectedYears] of [['asc', ascendingYears], ['desc', ascendingYears.toReversed()]]) {
+    const { rows } = createListSelector()(state, createView({ sortField: 'year', sortDirection }))
+    assert.deepEqual(rows.map(row => row.release.year), [...expectedYears, ...new Array(177).fill(null)])
+  }
+})
+
+test('every release is found by its credit and title, and by each catalogue number with or without spaces', () => {
+  const summaries = [...selectSummaries(state).values()]
+  const searchIndex = createSearchIndex(summaries)
+  for (const { id, artistCredit, title, labels } of summaries) {
+    const catalogueNumbers = labels.map(label => label.catno).filter(catno => /\d/.test(catno))
+    for (const query of [title, `${artistCredit} ${title}`, ...catalogueNumbers.flatMap(catno => [catno, catno.replace(/[ -]/g, '')])]) {
+      assert.ok(searchReleases(searchIndex, query).includes(id), `query=${query}`)
+    }
+  }
+})
+
+test('insights equal an independent count', () => {
+  const { itemCount, pricedCount, decades, genres, rarity, topReleases } = selectInsights(state)
+  const convertCounts = counts => Object.fromEntries(counts.filter(({ count }) => count > 0).map(({ value, count }) => [value, count]))
+  const summaries = recordedRows.map(row => row.basic_information)
+  const bandNames = ['rare', 'scarce', 'uncommon', 'common']
+  const lowestPrices = [...new Map(recordedRows.map(({ id, stats }) => [id, stats.lowest_price?.value ?? 0])).values()]
+  assert.deepEqual([itemCount, pricedCount], [3104, 3104])
+  assert.deepEqual(convertCounts(decades), countValues(summaries.map(({ year }) => year ? `${String(year).slice(0, 3)}0` : 'unknown')))
+  assert.deepEqual(convertCounts(genres), countValues(summaries.flatMap(summary => summary.genres ?? 'unknown')))
+  assert.deepEqual(convertCounts(rarity), countValues(recordedRows.map(({ detail }) => bandNames[[50, 200, 1000].filter(limit => detail.community.have >= limit).length])))
+  assert.deepEqual(topReleases.map(({ amount }) => amount), lowestPrices.sort((first, second) => second - first).slice(0, 10))
+})
+
+test('the export has 3,104 rows that parse back to the same values', () => {
+  const { data, errors } = Papa.parse([...generateCsvChunks(state, 'collection')].join(''), { header: true, transform: cell => cell.replace(/^'(?=\s*[=+\-@])/, '') })
+  const folderNames = new Map(readBodies('collection-3104').flatMap(body => body.folders ?? []).map(({ id, name }) => [id, name]))
+  const expectedRows = recordedRows.map(({ id, rating, folder_id: folderId, date_added: dateAdded, basic_information: { title, year, labels } }) => [
+    id, selectSummaries(state).get(id).artistCredit, title.trim(), year, rating, folderNames.get(folderId),
+    new Date(dateAdded).toLocaleString('sv'), [...new Set(labels.map(label => label.catno.trim()))].filter(Boolean).join(', ')
+  ])
+  const actualRows = data.map(row => [Number(row.release_id), row.Artist, row.Title, Number(row.Released), Number(row.Rating), row.CollectionFolder, row['Date Added'], row['Catalog#']])
+  assert.deepEqual([errors, data.length], [[], 3104])
+  assert.deepEqual(actualRows.sort(), expectedRows.sort())
+})
+
+test('every recorded barcode, track title and runout finds its release', () => {
+  const details = readBodies('recorded/releases').map(mapRelease)
+  const detailedState = addDetails(createState(details.map(({ want, ...summary }) => summary)), details)
+  let barcodeCount = 0
+  for (const { id, barcodes, tracklist, identifiers } of details) {
+    for (const digits of barcodes.filter(text => !/[a-z]/i.test(text)).map(text => text.replace(/\D/g, ''))) {
+      const { barcode } = parseBarcode(digits.length === 11 ? digits + computeCheckDigit(digits) : digits)
+      assert.deepEqual(selectSavedReleaseIds(detailedState, barcode), [id], `digits=${digits}`)
+      barcodeCount++
+    }
+    const lines = [...tracklist.map(track => track.title), ...identifiers.filter(({ type }) => type === 'Matrix / Runout').map(({ value }) => value)]
+    for (const query of lines.filter(line => /\w\w/.test(line))) {
+      const releases = [...selectLocalMatches(detailedState, query).owned, ...selectTextMatches(detailedState, query).map(match => match.release)]
+      assert.ok(releases.some(release => release.id === id), `query=${query}`)
+    }
+  }
+  assert.equal(barcodeCount, 31)
+})
