@@ -2,6 +2,7 @@
 
 import { OWNED_PRICE_MAX_AGE_MS, PRICE_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
 
+import { getOwnedReleaseIds } from '#core/collection/copies.js'
 import { isPriceFresh } from '#core/prices/changes.js'
 import { isDetailFresh } from '#core/releases/changes.js'
 
@@ -15,21 +16,15 @@ export const JOB_GROUPS = [
 
 // A release on both lists belongs to the more urgent group of each resource type.
 function listGroupReleaseIds ({ tables: { collectionItems, wantItems }, listType, resourceType }) {
-  if (listType === 'wantlist') {
-    const wantedIds = new Set(wantItems.keys())
-    if (resourceType === 'detail') collectionItems.forEach(({ releaseId }) => wantedIds.delete(releaseId))
-    return wantedIds
-  }
-  const ownedIds = new Set()
-  collectionItems.forEach(({ releaseId }) => ownedIds.add(releaseId))
-  if (resourceType === 'price') wantItems.forEach(({ releaseId }) => ownedIds.delete(releaseId))
-  return ownedIds
+  const ownedIds = getOwnedReleaseIds(collectionItems)
+  if (listType === 'wantlist') return [...wantItems.keys()].filter(releaseId => resourceType === 'price' || !ownedIds.has(releaseId))
+  return [...ownedIds].filter(releaseId => resourceType === 'detail' || !wantItems.has(releaseId))
 }
 
 /** Returns the ids in `group` whose resource is missing or stale. `candidateIds`, if given, limits the search. */
 export function findDueReleaseIds ({ tables, group, candidateIds, currency, nowMs }) {
   const groupIds = listGroupReleaseIds({ tables, ...group })
-  const releaseIds = candidateIds ? [...new Set(candidateIds)].filter(releaseId => groupIds.has(releaseId)) : [...groupIds]
+  const releaseIds = candidateIds ? groupIds.filter(releaseId => candidateIds.includes(releaseId)) : groupIds
   if (group.resourceType === 'detail') {
     return releaseIds.filter(releaseId => !isDetailFresh({ stats: tables.detailStats.get(releaseId), nowMs }))
   }

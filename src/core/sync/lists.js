@@ -3,6 +3,7 @@
 import { HOUR_MS, isFresh } from '@sleevecase/common/cache-ages.js'
 
 import { api } from '#core/api/api.js'
+import { getOwnedReleaseIds } from '#core/collection/copies.js'
 import { countItemsByFolder } from '#core/collection/folders.js'
 import { createSummaryRecord } from '#core/releases/changes.js'
 import { isRecordStored } from '#core/repository/changes.js'
@@ -58,10 +59,12 @@ export function getCompleteIds (pages) {
 export function createListUpserts ({ list, pages, tables, writtenIds }) {
   const items = []
   const summaries = new Map()
+  // The two lists can describe one release differently. The collection's summary wins, or every sync would rewrite it twice.
+  const skippedReleaseIds = list === WANT_LIST ? getOwnedReleaseIds(tables.collectionItems) : new Set()
   for (const { id, item, summary } of pages.flatMap(page => page?.changedEntries ?? [])) {
     if (writtenIds.includes(id)) continue
     if (tables[list.tableName].get(id) !== item) items.push(item)
-    if (tables.summaries.get(summary.id) !== summary) summaries.set(summary.id, summary)
+    if (tables.summaries.get(summary.id) !== summary && !skippedReleaseIds.has(summary.id)) summaries.set(summary.id, summary)
   }
   return { [list.tableName]: items, summaries: [...summaries.values()] }
 }

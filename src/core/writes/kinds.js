@@ -4,12 +4,9 @@
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 
 import { api } from '#core/api/api.js'
+import { findCopies } from '#core/collection/copies.js'
 import { mergeFieldValues } from '#core/collection/fields.js'
 import { createListRemovals, createSummaryRecord } from '#core/releases/changes.js'
-
-export function findCopies ({ collectionItems, releaseId }) {
-  return [...collectionItems.values()].filter(item => item.releaseId === releaseId)
-}
 
 function createAdditionChanges ({ tables, action, tableName, entry: { release, ...item } }) {
   if (tables.summaries.has(action.releaseId)) return { upsert: { [tableName]: [item] } }

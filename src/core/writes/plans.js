@@ -4,10 +4,11 @@
 import { UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 
+import { findCopies } from '#core/collection/copies.js'
 import { selectCollectionItems } from '#core/collection/selectors.js'
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
 import { selectWantItems } from '#core/wantlist/selectors.js'
-import { findCopies, isEditOverwritten } from './kinds.js'
+import { isEditOverwritten } from './kinds.js'
 import { selectFailedActions, selectQueuedActions } from './selectors.js'
 
 function findFailedActions (state, { kind, releaseId, instanceId = null }) {
