@@ -31,7 +31,7 @@ test('both indexes follow the stored details through a restart, a sync and a cle
   assert.equal(app.select(selectTextLines).size, 0)
 
   app.dispatch(searchActions.loadTextIndex())
-  await app.waitForState(state => selectTextIndex(state).searchIndex.indexedTexts.size === 1)
+  await app.waitForState(state => selectTextLines(state).size === 1 && selectTextIndex(state).searchIndex.pendingTexts.size === 0)
   assert.deepEqual(app.select(selectMatchingLines, 'quixotic'), ['Quixotic Waltz'])
 
   backend.catalogue.website.addCopy({ username: 'collector', releaseId: 2 })
