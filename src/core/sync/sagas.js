@@ -76,7 +76,7 @@ export function * watchSync () {
   while (true) {
     const isConnectionError = errorCode === APP_ERROR_CODES.offline || UNREACHABLE_ERROR_CODES.includes(errorCode)
     yield race([
-      take(syncActions.requestSync),
+      take([syncActions.requestSync, syncActions.resumeSync]),
       call(waitForTransition, selectIsForeground),
       ...(isConnectionError ? [call(waitForConnection, { errorCode, retryIndex })] : [])
     ])

@@ -25,6 +25,8 @@ export const { actions: syncActions, reducer: syncReducer } = createSlice({
     requestSync (state) {
       state.isUserRequested = true
     },
+    /** Starts the same run as a launch, which continues from the pages that a failed sync stored. */
+    resumeSync () {},
     startSync: ({ isUserRequested }) => ({ ...initialState, syncState: 'syncing', isUserRequested }),
     updateProgress (state, { payload }) {
       Object.assign(state.progress, payload)

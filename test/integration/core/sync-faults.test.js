@@ -124,6 +124,21 @@ test('a killed first sync resumes at its last stored page', async t => {
   assertListsMatchCatalogue(context)
 })
 
+for (const [actionName, expectedPages] of Object.entries({ resumeSync: [3], requestSync: [1, 2, 3] })) {
+  test(`${actionName} after a failed first sync requests collection pages ${expectedPages}`, async t => {
+    const context = await startApp(t, { isSignedIn: false, collection: createCollection(250) })
+    const { app, catalogue } = context
+    const fault = catalogue.addFault({ ...WANTLIST_PAGES, type: 'serverError' })
+    await app.signIn(context)
+    fault.remove()
+    app.network.requests.length = 0
+    app.dispatch(syncActions[actionName]())
+
+    assert.equal((await app.waitForSync()).syncState, 'idle')
+    assert.deepEqual(listRequestedPages(app), expectedPages)
+  })
+}
+
 test('a killed sync starts again when its stored pages have shifted', async t => {
   const context = await startApp(t, { isSignedIn: false, collection: createCollection(650) })
   const { app, website, username } = context

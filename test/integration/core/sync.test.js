@@ -11,7 +11,7 @@ import { selectSummaries } from '#core/releases/selectors.js'
 import { selectSync, selectSyncProgress } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { selectWantItems } from '#core/wantlist/selectors.js'
-import { COLLECTION_PAGES, assertListsMatchCatalogue, createAppFixture, createIdRange } from '#test/support/app-fixture.js'
+import { COLLECTION_PAGES, WANTLIST_PAGES, assertListsMatchCatalogue, createAppFixture, createIdRange } from '#test/support/app-fixture.js'
 
 const startApp = createAppFixture()
 const JAZZ_FOLDER = { id: 10, name: 'Jazz' }
@@ -98,6 +98,14 @@ test('a requested sync finds an edit that changes no count, and keeps the identi
   assertListsMatchCatalogue(context)
   assert.equal(app.select(selectCollectionItems).get(71), selectCollectionItems(previousState).get(71))
   for (const selector of [selectSummaries, selectWantItems, selectCopyFields]) assert.equal(app.select(selector), selector(previousState))
+})
+
+test('the collection describes a release that is on both lists', async t => {
+  const { app, catalogue, website } = await startApp(t, { collection: [6], wantlist: [6] })
+  const expectedSummaries = app.select(selectSummaries)
+  catalogue.beforeRequest(WANTLIST_PAGES, () => website.updateRelease({ releaseId: 6, title: 'Wantlist Title' }))
+  await app.syncNow()
+  assert.equal(app.select(selectSummaries), expectedSummaries)
 })
 
 test('a refresh during a running sync starts no second run', async t => {
