@@ -30,7 +30,7 @@ export function TabLayout ({ activeTabPath, onSelectTab, children }) {
           return (
             <Touchable key={path} role='tab' aria-selected={isActive} style={[styles.tab, { paddingBottom }, isActive && { backgroundColor: theme.surface }]} onPress={() => onSelectTab(path)}>
               <Icon name={icon} color={color} />
-              <Text variant={isActive ? 'captionBold' : 'caption'} color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>{label}</Text>
+              <Text variant={isActive ? 'captionBold' : 'caption'} color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.label}>{label}</Text>
             </Touchable>
           )
         })}
@@ -42,5 +42,6 @@ export function TabLayout ({ activeTabPath, onSelectTab, children }) {
 const styles = StyleSheet.create({
   content: { flex: 1 },
   tabBar: { flexDirection: 'row', borderTopWidth: 1 },
-  tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: 10 }
+  tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: 10 },
+  label: { alignSelf: 'stretch', textAlign: 'center' }
 })

@@ -59,6 +59,27 @@ export function createUser (app) {
       await getControl('heading', title).waitFor()
     },
 
+    async searchCatalogue (query) {
+      await getControl('tab', 'Search').click()
+      await typeQuery(query)
+      await getControl('radio', 'Catalogue').click()
+    },
+
+    async typeBarcode (text) {
+      await getControl('textbox', 'Barcode').fill(text)
+      await pressButton('Look up')
+    },
+
+    // Row heights are estimates until they are measured, so the end moves while it is approached.
+    async scrollToEnd (testId) {
+      await waitUntil(() => getElement(testId).evaluate(async element => {
+        const previousOffset = element.scrollTop
+        element.scrollTop = element.scrollHeight
+        await new Promise(resolve => requestAnimationFrame(() => requestIdleCallback(resolve)))
+        return element.scrollTop === previousOffset
+      }))
+    },
+
     async sortBy (fieldLabel, directionLabel = 'Ascending') {
       await pressButton(/^Sort:/)
       await getControl('radio', directionLabel).click()

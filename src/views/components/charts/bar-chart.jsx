@@ -59,7 +59,7 @@ export function ColumnChart ({ segments }) {
         {columns.map(segment => {
           const height = Math.max(1, COLUMN_HEIGHT * getBarRatio({ count: segment.count, maxCount }))
           return (
-            <SegmentButton key={segment.key} segment={segment} style={styles.column}>
+            <SegmentButton key={segment.key} segment={segment} aria-label={formatQuantity(segment.count, `${segment.shortLabel} record`)} style={styles.column}>
               <Text variant='caption' color='textSecondary'>{formatCount(segment.count)}</Text>
               <Svg width='84%' height={height} aria-hidden><Rect width='100%' height={height} fill={theme.selection} /></Svg>
               <Text variant='caption' color='textSecondary'>{segment.shortLabel}</Text>

@@ -17,6 +17,7 @@ export const Gallery = memo(function Gallery ({ coverUrl, imageUrls = [], title,
   const [pageIndex, setPageIndex] = useState(0)
   // The first of imageUrls is the cover again, often under a URL that is not cached.
   const urls = [coverUrl || (imageUrls[0] ?? ''), ...imageUrls.slice(1)]
+  const counterText = `${pageIndex + 1} / ${urls.length}`
 
   const handleScroll = ({ nativeEvent }) => setPageIndex(Math.max(0, Math.min(urls.length - 1, Math.round(nativeEvent.contentOffset.x / width))))
   const showNextImage = () => scrollRef.current.scrollTo({ x: (pageIndex + 1) % urls.length * width, animated: !isMotionReduced })
@@ -33,8 +34,8 @@ export const Gallery = memo(function Gallery ({ coverUrl, imageUrls = [], title,
         ))}
       </ScrollView>
       {urls.length > 1 && (
-        <Touchable aria-label='Next image' style={styles.counterTarget} onPress={showNextImage}>
-          <Text variant='caption' style={[styles.counter, { backgroundColor: theme.surface }]}>{`${pageIndex + 1} / ${urls.length}`}</Text>
+        <Touchable aria-label={`${counterText}, next image`} style={styles.counterTarget} onPress={showNextImage}>
+          <Text variant='caption' style={[styles.counter, { backgroundColor: theme.surface }]}>{counterText}</Text>
         </Touchable>
       )}
     </View>

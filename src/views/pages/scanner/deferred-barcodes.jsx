@@ -20,7 +20,7 @@ export function DeferredBarcodes ({ onSelect }) {
     <Section title='To check when online'>
       {entries.map(({ barcode, scannedAt }) => (
         <View key={barcode} style={styles.row}>
-          <Touchable aria-label={`Check ${formatBarcode(barcode)}`} style={styles.target} onPress={() => onSelect(barcode)}>
+          <Touchable accessibilityHint='Looks this barcode up' style={styles.target} onPress={() => onSelect(barcode)}>
             <Text variant='bodyBold' color='accent'>{formatBarcode(barcode)}</Text>
             <Note>{`Scanned ${formatAge(scannedAt)}`}</Note>
           </Touchable>

@@ -30,8 +30,8 @@ function MatchPrices ({ release }) {
   if (!price && isLoading) return <View style={styles.prices}><Note>loading price…</Note></View>
   return (
     <View style={styles.prices}>
-      <View><LowestPriceLabel price={price} caption={price && `lowest as of ${formatShortTimestamp(price.fetchedAt)}`} /></View>
-      {firstCopy && price?.suggested != null && <View><CopyValueLabel item={firstCopy} /></View>}
+      <View style={styles.price}><LowestPriceLabel price={price} caption={price && `lowest as of ${formatShortTimestamp(price.fetchedAt)}`} /></View>
+      {firstCopy && price?.suggested != null && <View style={styles.price}><CopyValueLabel item={firstCopy} /></View>}
     </View>
   )
 }
@@ -84,5 +84,6 @@ export function ScanResult ({ scan, onRetry }) {
 
 const styles = StyleSheet.create({
   block: { gap: spacing.sm, padding: spacing.md },
+  price: { flexShrink: 1 },
   prices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs, marginTop: spacing.sm }
 })

@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
+import { waitUntil } from '#test/support/wait-until.js'
+
+import { createExampleAccount, startSession } from './flows/session.js'
+
+const account = createExampleAccount({ extraItemCount: 50 })
+const itemCount = account.collection.length
+const ownedReleases = account.collection.map(item => account.releases.find(release => release.id === item.releaseId))
+const jazzCount = ownedReleases.filter(release => release.genres.includes('Jazz')).length
+const { user } = await startSession({ accounts: [account], reducedMotion: 'no-preference' })
+await user.connectAccount()
+
+test('Back and a return to the tab restore the scroll position', async () => {
+  await user.scrollTo('release-list', 1500)
+  await user.page.mouse.click(100, 400)
+  await user.goBack()
+  assert.equal(await user.readScrollOffset('release-list'), 1500)
+  await user.openTab('Wantlist')
+  await user.openTab('Collection')
+  assert.equal(await user.readScrollOffset('release-list'), 1500)
+})
+
+test('a swipe from the left edge closes a stacked screen', async () => {
+  await user.pressButton('Settings')
+  await user.dragHorizontally(user.getControl('heading', 'Account'), { fromX: 6, toX: 320 })
+  await user.page.getByTestId('settings-screen').waitFor({ state: 'detached' })
+  assert.ok(await user.getControl('heading', 'Collection').isVisible())
+})
+
+test('the scroll index follows the sort and jumps to the pressed decade', async () => {
+  const scrollIndex = user.getControl('slider', 'Scroll index')
+  assert.match(await scrollIndex.innerText(), /A\nB\nC/)
+  await user.pressButton('Show as list')
+  await user.sortBy('Year')
+  await scrollIndex.getByText('90s').click()
+  const { y } = await user.getElement('release-list').boundingBox()
+  const readTopRow = () => user.page.evaluate(top => document.elementFromPoint(200, top + 20).closest('[data-testid=release]')?.innerText, y)
+  await waitUntil(async () => /^199\d · /m.test(await readTopRow()))
+  assert.equal(await scrollIndex.getAttribute('aria-valuetext'), '1990s')
+})
+
+test('filters show counts and combine with each other and with the search', async () => {
+  await user.pressButton('Filter')
+  await user.getControl('checkbox', `Jazz ${jazzCount}`).click()
+  await user.pressButton(`Show ${jazzCount} records`)
+  await user.waitForCount(`${jazzCount} of ${itemCount}`)
+  await user.pressButton(/^Filter/)
+  await user.getControl('checkbox', /^2010s/).click()
+  await user.pressButton(/^Show \d+ record/)
+  await user.waitForReleases(texts => texts.length > 0 && texts.every(text => /^201\d · /m.test(text)))
+  await user.typeQuery(EXAMPLE_RELEASES.coloured.title)
+  await user.pressButton('Show all')
+  await user.waitForCount(itemCount)
+  assert.equal(await user.getControl('button', /^Remove filter/).count(), 0)
+})
+
+test('a genre, label or artist on Release Detail opens the collection filtered to it', async () => {
+  await user.openRelease(EXAMPLE_RELEASES.owned)
+  for (const name of ['Jazz', 'Modal', 'Lantern', 'Ada Okonkwo']) {
+    await user.pressButton(new RegExp(`^${name}`))
+    await user.getControl('button', new RegExp(`^Remove filter .*${name}`)).waitFor()
+    assert.match(await user.getElement('screen-subtitle').innerText(), new RegExp(`^[1-9]\\d* of ${itemCount}$`))
+    await user.goBack()
+  }
+  await user.goBack()
+})
+
+test('"Pick a record" shows every record of the view before it repeats one', async () => {
+  await user.typeQuery('light')
+  await user.waitForCount(`\\d of ${itemCount}`)
+  await user.waitForReleases(texts => texts.length > 2)
+  const expectedTitles = new Set((await user.readReleases()).map(text => text.split('\n')[0]))
+  const pickedTitles = new Set()
+  await user.pressButton('Pick a record')
+  for (let pickIndex = 0; pickIndex < expectedTitles.size; pickIndex++) {
+    pickedTitles.add((await user.getElement('picked-release').innerText()).split('\n')[0])
+    await user.pressButton('Pick another')
+  }
+  assert.deepEqual(pickedTitles, expectedTitles)
+  await user.pressButton('Open')
+  await user.goBack()
+})
+
+test('layout, sort and folder survive a restart', async () => {
+  await user.sortBy('Title', 'Descending')
+  await user.chooseOption(/^Folder:/, /^Jazz/)
+  await user.restart()
+  await user.getControl('button', 'Folder: Jazz').waitFor()
+  assert.ok(await user.getControl('button', 'Sort: Title, descending').isVisible())
+  assert.ok(await user.getControl('button', 'Show as grid').isVisible())
+})

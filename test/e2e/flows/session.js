@@ -1,0 +1,31 @@
+// Sets up one environment and one open app for the tests of a file, which run in order as a user's session.
+
+import assert from 'node:assert/strict'
+import { after, afterEach } from 'node:test'
+
+import { createMainAccount } from '#dev/catalogue/accounts/main-account.js'
+import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
+
+import { startEnvironment } from '../support/environment.js'
+import { createUser } from './user.js'
+
+/** The main demo account, cut down to its named examples and `extraItemCount` more, so that its prefetch is short. */
+export function createExampleAccount ({ extraItemCount = 0 } = {}) {
+  const account = createMainAccount()
+  const exampleIds = new Set(Object.values(EXAMPLE_RELEASES).map(release => release.id))
+  return {
+    ...account,
+    collection: account.collection.filter((item, index) => index < extraItemCount || exampleIds.has(item.releaseId)),
+    wantlist: account.wantlist.filter(item => exampleIds.has(item.releaseId))
+  }
+}
+
+export async function startSession ({ accounts = [createExampleAccount()], ...appOptions } = {}) {
+  const environment = await startEnvironment({ accounts, requestsPerMinute: 60_000 })
+  after(() => environment.stop())
+  const user = createUser(await environment.openApp({ reducedMotion: 'reduce', ...appOptions }))
+  afterEach(() => assert.deepEqual(user.errors.splice(0), []))
+  const { catalogue } = environment
+  const { username } = accounts[0]
+  return { environment, catalogue, user, username, getRemoteAccount: () => catalogue.getAccount(username) }
+}

@@ -1,0 +1,74 @@
+import assert from 'node:assert/strict'
+import { readFile } from 'node:fs/promises'
+import { test } from 'node:test'
+
+import Papa from 'papaparse'
+import pg from 'pg'
+
+import { DAY_MS } from '@sleevecase/common/cache-ages.js'
+
+import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
+
+import { startSession } from './flows/session.js'
+
+const { nonLatin, owned, wanted } = EXAMPLE_RELEASES
+const { user, catalogue, environment, getRemoteAccount } = await startSession()
+const itemCount = getRemoteAccount().collection.length
+await user.connectAccount()
+await user.waitForOfflineReadiness()
+
+test('a bar, a legend row and a donut segment each open the collection with that many records', async () => {
+  await user.openTab('Insights')
+  for (const namePattern of [/^Rare: (\d+) records/, /^(\d+) 70s records/, /^Jazz: (\d+) records/]) {
+    const segment = user.getControl('button', namePattern)
+    const [, expectedCount] = namePattern.exec(await segment.getAttribute('aria-label'))
+    await segment.click()
+    assert.equal(await user.getElement('screen-subtitle').innerText(), `${expectedCount} of ${itemCount}`)
+    await user.goBack()
+  }
+  await user.getElement('donut').click({ position: { x: 100, y: 20 } })
+  await user.getControl('button', 'Remove filter Rock').waitFor()
+  await user.goBack()
+})
+
+test('the most valuable release opens Release Detail', async () => {
+  assert.equal(await user.getElement('release').count(), 10)
+  await user.getRelease(owned.title).click()
+  await user.getControl('heading', owned.title).waitFor()
+  await user.goBack()
+})
+
+test('the collection exports as a CSV file with one row per copy', async () => {
+  await user.pressButton('Settings')
+  const [download] = await Promise.all([user.page.waitForEvent('download'), user.pressButton('Export collection')])
+  const { data: rows } = Papa.parse(await readFile(await download.path(), 'utf8'), { header: true, skipEmptyLines: true })
+  assert.equal(rows.length, itemCount)
+  assert.equal(rows.find(row => row.release_id === String(nonLatin.id)).Title, nonLatin.title)
+})
+
+test('two days later, Insights draws the value history and the wantlist marks a dropped price', async () => {
+  catalogue.website.updateRelease({ releaseId: wanted.id, lowestPrice: 25 })
+  catalogue.website.updateRelease({ releaseId: owned.id, suggestedPrice: 900 })
+  // The backend keeps its own clock, so its cache is emptied instead of aged.
+  const client = new pg.Client(environment.databaseUrl)
+  await client.connect()
+  await client.query('DELETE FROM cache_entries').finally(() => client.end())
+  await user.page.clock.setSystemTime(Date.now() + 2 * DAY_MS)
+  await user.restart()
+  await user.openTab('Wantlist')
+  assert.match(await user.getRelease('down $6.00').innerText(), /^Nordlys[^]*\$25\.00/)
+  await user.openTab('Insights')
+  await user.waitForText(/^Up \$[\d,]+ since/)
+  assert.ok(await user.getControl('img', /^Median value from/).isVisible())
+})
+
+test('"Clear cache" removes details, prices and covers after a confirmation, and keeps the lists', async () => {
+  await user.goOffline()
+  await user.pressButton('Settings')
+  await user.pressButton('Clear cache')
+  await user.pressButton('Clear cache', user.getControl('dialog', 'Clear the cache?'))
+  await user.waitForText('Cache cleared')
+  for (const name of ['Details', 'Prices', 'Covers']) await user.getControl('progressbar', name).and(user.page.locator('[aria-valuenow="0"]')).waitFor()
+  await user.goBack()
+  assert.ok(await user.getText(`priced 0 of ${itemCount}`).isVisible())
+})

@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
+import { waitUntil } from '#test/support/wait-until.js'
+
+import { startSession } from './flows/session.js'
+
+const { owned, ownedPressing, punctuation, unlisted, unlistedPressing, upcE } = EXAMPLE_RELEASES
+const { user, catalogue } = await startSession()
+const getSearchRequests = () => catalogue.getRequests({ path: '/database/search' })
+await user.connectAccount()
+await user.waitForOfflineReadiness()
+
+test('local search lists owned and wanted matches in their own sections', async () => {
+  await user.openTab('Search')
+  await user.typeQuery(ownedPressing.title)
+  await user.waitForReleases(texts => texts.length === 2)
+  assert.deepEqual((await user.page.getByRole('heading', { level: 2 }).allTextContents()).sort(), ['In your collection', 'On your wantlist'])
+})
+
+test('local search finds a track title and a runout, and shows the line that matched', async () => {
+  await user.typeQuery(owned.trackTitle)
+  assert.match(await user.getRelease(`Track: ${owned.trackTitle}`).innerText(), /^Blue Meridian/)
+  await user.typeQuery(owned.runout.toLowerCase())
+  assert.match(await user.getRelease(new RegExp(`Runout: .*${owned.runout}`)).innerText(), /^Blue Meridian/)
+})
+
+test('a catalogue query with punctuation arrives intact, and its results survive a visit to Release Detail', async () => {
+  const query = "rock & roll's 100%"
+  await user.searchCatalogue(query)
+  await user.getRelease(punctuation.title).click()
+  await user.waitForText('Lowest listed')
+  await user.goBack()
+  assert.ok(await user.getRelease(punctuation.title).isVisible())
+  assert.equal(await user.page.getByRole('searchbox').inputValue(), query)
+  assert.equal(getSearchRequests().filter(request => request.query.q === query).length, 1)
+})
+
+test('scrolling the catalogue results loads the next page', async () => {
+  await user.typeQuery('the')
+  await user.waitForReleases(texts => texts.length > 3)
+  const request = await waitUntil(async () => {
+    await user.scrollTo('result-list', 100_000)
+    return getSearchRequests().find(({ query }) => Number(query.page) === 2)
+  })
+  assert.equal(request.query.q, 'the')
+})
+
+test('catalogue search has error, no-result and offline states', async () => {
+  catalogue.addFault({ type: 'serverError', query: { q: 'qqqzzz' }, count: 1 })
+  await user.typeQuery('qqqzzz')
+  await user.waitForText('Search didn’t finish')
+  await user.pressButton('Retry')
+  await user.waitForText('No releases found')
+  await user.goOffline()
+  await user.pressButton('Search my collection')
+  assert.ok(await user.getControl('radio', 'My collection').isChecked())
+})
+
+test('offline, a scanned UPC-E code finds its saved release with the copy and a price', async () => {
+  await user.pressButton('Scan a barcode')
+  await user.scanBarcode(upcE.barcode)
+  await user.waitForText(/^1 copy in /)
+  assert.match(await user.getRelease(upcE.title).innerText(), /lowest as of/)
+})
+
+test('offline, an unsaved barcode is kept, and checking it online finds another owned pressing in at most 2 searches', async () => {
+  await user.pressButton('Scan next')
+  await user.scanBarcode(unlistedPressing.barcode)
+  await user.waitForText('No saved barcode matches')
+  await user.pressButton('Scan next')
+  catalogue.clearRequests()
+  await user.goOnline()
+  await user.pressButton(/^8 718469 540167/)
+  await user.getControl('heading', 'You own another pressing').waitFor()
+  assert.ok(getSearchRequests().length <= 2)
+})
+
+test('a typed barcode with a wrong check digit gets a message that says so and keeps its text', async () => {
+  await user.pressButton('Type a barcode')
+  await user.typeBarcode('012345678904')
+  await user.waitForText(/check digit/)
+  assert.equal(await user.getControl('textbox', 'Barcode').inputValue(), '012345678904')
+})
+
+test('a barcode of an unlisted release shows its lowest price, and an unknown one offers a search', async () => {
+  await user.typeBarcode(unlisted.barcode)
+  assert.match(await user.getRelease('lowest as of').innerText(), /^Tangerine Motorway[^]*\$\d/)
+  await user.pressButton('Scan next')
+  await user.scanBarcode('000000000017')
+  await user.waitForText('No release found for this barcode')
+  await user.pressButton('Search by title')
+  assert.ok(await user.getControl('radio', 'Catalogue').isChecked())
+})

@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
+import { waitUntil } from '#test/support/wait-until.js'
+
+import { startSession } from './flows/session.js'
+
+const { owned, wanted, wantedNoneForSale } = EXAMPLE_RELEASES
+const { user, catalogue, getRemoteAccount } = await startSession()
+const getRemoteCopies = release => getRemoteAccount().collection.filter(item => item.releaseId === release.id)
+const getRemoteWant = release => getRemoteAccount().wantlist.find(item => item.releaseId === release.id)
+const getFolderId = name => getRemoteAccount().folders.find(folder => folder.name === name).id
+await user.connectAccount()
+await user.waitForOfflineReadiness()
+
+test('the wantlist shows each lowest price with its time, and "none for sale"', async () => {
+  await user.openTab('Wantlist')
+  assert.match(await user.getRelease(wanted.title).innerText(), /\$31\.00\nas of \d/)
+  assert.match(await user.getRelease(wantedNoneForSale.title).innerText(), /none for sale/)
+  await user.sortBy('Price', 'Descending')
+  await user.waitForReleases(texts => texts[0].startsWith(wanted.title) && texts.at(-1).startsWith(wantedNoneForSale.title))
+})
+
+test('a swipe removes a want, and Undo restores it with its notes', async () => {
+  const expectedNotes = getRemoteWant(wanted).notes
+  await user.dragHorizontally(user.getRelease(wanted.title), { fromX: 340, toX: 120 })
+  await waitUntil(() => !getRemoteWant(wanted))
+  await user.waitForCount('2')
+  await user.pressButton('Undo')
+  await user.waitForText('Added to your wantlist')
+  assert.equal(getRemoteWant(wanted).notes, expectedNotes)
+  assert.equal(getRemoteAccount().wantlist.length, 3)
+})
+
+test('edit mode removes a want without a swipe', async () => {
+  await user.pressButton('Edit')
+  await user.pressButton(`Remove ${wantedNoneForSale.title} from wantlist`)
+  await waitUntil(() => !getRemoteWant(wantedNoneForSale))
+  assert.equal(await user.getRelease(wantedNoneForSale.title).count(), 0)
+})
+
+test('a double tap on Add sends one request, to Uncategorized, and the toast offers to take the release off the wantlist', async () => {
+  await user.openRelease(wanted)
+  await user.pressButton('Add to collection')
+  await user.getControl('button', 'Add').dblclick()
+  await user.pressButton('Take off wantlist')
+  await waitUntil(() => !getRemoteWant(wanted))
+  assert.deepEqual(getRemoteCopies(wanted).map(item => item.folderId), [1])
+  assert.equal(catalogue.getRequests({ method: 'POST', path: `/releases/${wanted.id}` }).length, 1)
+})
+
+test('removing the last copy clears the "In collection" badge', async () => {
+  await user.waitForText('In collection')
+  await user.pressButton('Remove from collection')
+  await user.pressButton('Remove')
+  await user.waitForText('Removed from your collection')
+  assert.equal(await user.getText('In collection').count(), 0)
+  await user.goBack()
+})
+
+test('a second copy needs confirmation; after a lost reply it is rolled back, and Retry in Settings adds it once', async () => {
+  await user.openTab('Collection')
+  await user.openRelease(owned)
+  catalogue.addFault({ type: 'dropReply', method: 'POST', count: 1 })
+  await user.pressButton('Add to collection')
+  await user.pressButton('Add another copy')
+  await user.getControl('radio', /^For Sale/).click()
+  await user.pressButton('Add')
+  await user.waitForText('Not added to your collection')
+  await user.getControl('heading', 'Your copy').waitFor()
+  await user.goBack()
+  await user.pressButton('Settings')
+  await user.pressButton('Retry')
+  await user.waitForText('Added to For Sale')
+  assert.deepEqual(getRemoteCopies(owned).map(item => item.folderId), [getFolderId('Jazz'), getFolderId('For Sale')])
+  assert.equal(await user.getText('Changes not saved').count(), 0)
+  await user.goBack()
+})
+
+test('editing a copy asks before discarding, and saves folder, rating, conditions and notes', async () => {
+  const notes = '=Björk’s <b>copy</b> & 100%'
+  await user.openRelease(owned)
+  await user.getControl('button', 'Edit copy').last().click()
+  await user.chooseOption(/^Folder:/, /^Rock/)
+  await user.getControl('radio', '2 stars').click()
+  await user.chooseOption(/^Media Condition:/, 'Mint (M)')
+  await user.chooseOption(/^Sleeve Condition:/, 'Generic')
+  await user.getControl('textbox', 'Notes').fill(notes)
+  await user.pressButton('Cancel editing')
+  await user.pressButton('Keep editing')
+  await user.pressButton('Save')
+  await user.waitForText('Changes saved')
+  await user.waitForText(notes)
+  await user.waitForText(/your copy in Mint \(M\)/)
+  const { folderId, rating, fieldValues } = getRemoteCopies(owned).at(-1)
+  assert.deepEqual({ folderId, rating, values: fieldValues.map(field => field.value) }, { folderId: getFolderId('Rock'), rating: 2, values: ['Mint (M)', 'Generic', notes] })
+})
+
+test('the gallery advances to the next image', async () => {
+  await user.pressButton(/next image$/)
+  await user.waitForText('2 / 4')
+  assert.equal(await user.getElement('gallery').evaluate(element => element.scrollLeft), 390)
+})
