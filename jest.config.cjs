@@ -1,8 +1,8 @@
 // Component tests run once per platform. Everything else runs on node:test.
 
-const TRANSFORMED_PACKAGES = [
+const TRANSFORMED_PACKAGE_PREFIXES = [
   'react-native', '@react-native', 'expo', '@expo', '@dr.pogodin', '@gorhom', '@sentry/react-native', '@shopify',
-  'd3-', 'p-limit', 'yocto-queue'
+  'react-router-native', 'd3-', 'p-limit', 'yocto-queue'
 ]
 
 function createProject (platform) {
@@ -14,12 +14,14 @@ function createProject (platform) {
     testEnvironment: '<rootDir>/test/components/support/environment.cjs',
     setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
     setupFilesAfterEnv: ['<rootDir>/test/components/support/setup.js'],
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`]
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`]
   }
 }
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  maxWorkers: 2,
   // React Native loads modules lazily, so the first test of a file may include their transformation.
   testTimeout: 120_000
 }

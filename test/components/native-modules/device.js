@@ -9,6 +9,7 @@ export function resetDevice () {
     keychain: new Map(),
     preferences: new Map(),
     networkState: { type: 'wifi', isConnected: true, details: { isConnectionExpensive: false } },
+    requestedRoutes: [],
     sentryEnvelopes: [],
     camera: {
       permissionStatus: 'not-determined',

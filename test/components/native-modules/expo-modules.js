@@ -1,6 +1,5 @@
 // Mocks of the Expo modules that jest-expo does not cover. SQLite is real, compiled to WebAssembly.
 
-import { randomUUID } from 'node:crypto'
 import { device } from './device.js'
 
 const databasesByFile = new WeakMap()
@@ -63,7 +62,6 @@ async function getColors (uri, { fallback }) {
 }
 
 export const expoModules = {
-  ExpoCrypto: { randomUUID },
   ExpoSharing: { shareAsync: jest.fn(async () => {}) },
   ExpoSplashScreen: { preventAutoHideAsync: async () => true, hide: jest.fn() },
   ExpoSQLite: { NativeDatabase, NativeStatement, defaultDatabaseDirectory: '/app/Documents/SQLite', async ensureDatabasePathExistsAsync () {} },

@@ -1,6 +1,7 @@
 // Mocks of the Turbo Modules, with the argument orders, results and failures of each library's native source.
 
 import { device } from './device.js'
+import { networking } from './networking.js'
 
 const JPEG_BYTES = Buffer.from(`${'\xff\xd8\xff'.padEnd(1000, 'x')}\xff\xd9`, 'latin1')
 const EVENT_EMITTER_METHODS = { addListener () {}, removeListeners () {} }
@@ -69,5 +70,5 @@ export const turboModules = {
   RNCNetInfo: { ...EVENT_EMITTER_METHODS, configure () {}, getCurrentState: async () => device.networkState },
   RNCWebViewModule: { shouldStartLoadWithLockIdentifier: jest.fn() },
   RNDeviceInfo: { ...EVENT_EMITTER_METHODS, appVersion: '1.2.3', getFreeDiskStorage: async () => 64e9 },
-  Networking: { ...EVENT_EMITTER_METHODS, clearCookies: jest.fn() }
+  Networking: { ...EVENT_EMITTER_METHODS, ...networking }
 }
