@@ -23,3 +23,18 @@ export function groupIndexes (keys) {
   for (let index = 0; index < keys.length; index++) addToGroup(groups, keys[index], index)
   return groups
 }
+
+/** Returns `length` flags, of which those at `indexes` are 1. */
+export function createMask ({ indexes, length }) {
+  const mask = new Uint8Array(length)
+  for (let offset = indexes.length - 1; offset >= 0; offset--) mask[indexes[offset]] = 1
+  return mask
+}
+
+/** Returns the union of `indexLists`, each of which has distinct indexes below `length`. A single non-empty list is returned without a copy. */
+export function mergeIndexes ({ indexLists, length }) {
+  const nonEmptyLists = indexLists.filter(indexes => indexes.length > 0)
+  if (nonEmptyLists.length === 1) return nonEmptyLists[0]
+  const occurrenceCounts = new Uint16Array(length)
+  return [].concat(...nonEmptyLists).filter(index => occurrenceCounts[index]++ === 0)
+}

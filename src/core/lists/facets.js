@@ -7,7 +7,7 @@ import { ALL_MEDIA_FORMAT_NAME } from '#core/text/release-text.js'
 
 import { addToGroup, groupIndexes } from './arrays.js'
 import { LIST_TABLES } from './list-tables.js'
-import { compareKeys } from './sorting.js'
+import { compareTexts } from './sorting.js'
 
 export const UNKNOWN_VALUE = 'unknown'
 
@@ -74,5 +74,5 @@ export function sortFacetCounts ({ facet, counts }) {
   return counts.sort((first, second) =>
     Number(first.value === UNKNOWN_VALUE) - Number(second.value === UNKNOWN_VALUE) ||
     (facet === 'decade' ? 0 : second.count - first.count) ||
-    compareKeys(first.value, second.value))
+    compareTexts(first.value, second.value))
 }

@@ -1,23 +1,33 @@
-// Applies the query, folder and filters of a view. A selection is an array of entry indexes, or null for every entry.
+// Applies the query, folder and filters of a view. A selection is an array of distinct entry indexes, or null for every entry.
 
 import { weakMapMemoize } from '@reduxjs/toolkit'
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 
 import { searchRevision, selectReleaseIndex } from '#core/search/index-selectors.js'
 
+import { createMask, mergeIndexes } from './arrays.js'
 import { selectFacetGroups, sortFacetCounts } from './facets.js'
 import { LIST_TABLES } from './list-tables.js'
 
 const FILTER_FACETS = ['format', 'genre', 'style', 'decade', 'rarity', 'artist', 'label']
 
-/** Returns the index of one copy of each of `releaseIds` that the list holds. */
-export function findFirstCopyIndexes (releaseIds, { firstIndexesByReleaseId }) {
-  // Built-in callbacks keep both passes out of the interpreter.
-  return releaseIds.map(Map.prototype.get, firstIndexesByReleaseId).filter(Number.isInteger)
+// `releaseIds` only grows, so `slotCount` completes the cache key.
+const getFirstIndexesBySlot = weakMapMemoize(({ firstIndexesByReleaseId }, releaseIds, slotCount) =>
+  releaseIds.slice(0, slotCount).map(releaseId => firstIndexesByReleaseId.get(releaseId) ?? -1))
+
+/** Returns the index of one copy of each matching release that the list holds. */
+export function findFirstCopyIndexes ({ slots, releaseIds }, copyLinks) {
+  const firstIndexesBySlot = getFirstIndexesBySlot(copyLinks, releaseIds, releaseIds.length)
+  const firstIndexes = []
+  for (let offset = slots.length - 1; offset >= 0; offset--) {
+    const index = firstIndexesBySlot[slots[offset]]
+    if (index !== -1) firstIndexes.push(index)
+  }
+  return firstIndexes
 }
 
-const getEntryIndexes = weakMapMemoize((releaseIds, copyLinks) => {
-  const entryIndexes = findFirstCopyIndexes(releaseIds, copyLinks)
+const getEntryIndexes = weakMapMemoize((searchResult, copyLinks) => {
+  const entryIndexes = findFirstCopyIndexes(searchResult, copyLinks)
   const { nextCopyIndexes } = copyLinks
   for (let offset = entryIndexes.length - 1; offset >= 0; offset--) {
     for (let index = nextCopyIndexes[entryIndexes[offset]]; index !== -1; index = nextCopyIndexes[index]) entryIndexes.push(index)
@@ -38,20 +48,12 @@ export function selectActiveFilters (state, { listType, folderId = ALL_FOLDER_ID
     .map(({ facet, values }) => ({ facet, values, groups: selectFacetGroups(state, { listType, facet }) }))
 }
 
-function createMask ({ indexLists, entryCount }) {
-  const mask = new Uint8Array(entryCount)
-  for (const indexes of indexLists) {
-    for (let offset = 0; offset < indexes.length; offset++) mask[indexes[offset]] = 1
-  }
-  return mask
-}
-
-/** An entry passes a filter when it has any of its values. The result may repeat an index. */
+/** An entry passes a filter when it has any of its values. */
 export function applyFilters ({ selection, activeFilters, entryCount }) {
   return activeFilters.reduce((selectedIndexes, { values, groups }) => {
     const indexLists = values.map(value => groups.get(value) ?? [])
-    if (selectedIndexes === null) return [].concat(...indexLists)
-    const mask = createMask({ indexLists, entryCount })
+    if (selectedIndexes === null) return mergeIndexes({ indexLists, length: entryCount })
+    const mask = createMask({ indexes: [].concat(...indexLists), length: entryCount })
     return selectedIndexes.filter(index => mask[index] === 1)
   }, selection)
 }
@@ -66,7 +68,7 @@ function countMasked (indexes, mask) {
 export function countFacetValues ({ facet, groups, selection, activeFilters, entryCount }) {
   const selectedValues = activeFilters.find(filter => filter.facet === facet)?.values ?? []
   const selectedIndexes = applyFilters({ selection, activeFilters: activeFilters.filter(filter => filter.facet !== facet), entryCount })
-  const mask = selectedIndexes && createMask({ indexLists: [selectedIndexes], entryCount })
+  const mask = selectedIndexes && createMask({ indexes: selectedIndexes, length: entryCount })
   const counts = [...new Set([...groups.keys(), ...selectedValues])].map(value => {
     const indexes = groups.get(value) ?? []
     return { value, count: mask ? countMasked(indexes, mask) : indexes.length }

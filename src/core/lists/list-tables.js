@@ -13,7 +13,7 @@ import { selectDetailStats, selectSummaries } from '#core/releases/selectors.js'
 import { selectWantItems } from '#core/wantlist/selectors.js'
 
 import { STABLE_ARRAY_OPTIONS } from './arrays.js'
-import { createArtistOrder } from './sorting.js'
+import { createArtistOrder, rankTexts } from './sorting.js'
 
 // An entry keeps its identity while its item and release do, so its row is not rendered again.
 const entriesByItem = new WeakMap()
@@ -66,13 +66,15 @@ function createListTable ({ selectItems, selectValuation }) {
   const selectItemIds = createSelector([selectEntries], entries => entries.map(({ item }) => item.instanceId ?? item.releaseId), STABLE_ARRAY_OPTIONS)
   const selectReleases = createSelector([selectEntries], entries => entries.map(entry => entry.release), STABLE_ARRAY_OPTIONS)
   const selectReleaseIds = createSelector([selectReleases], releases => releases.map(release => release.id))
+  const selectArtistKeys = createSelector([selectReleases], releases => rankTexts(releases.map(release => release.artistKey)))
   const selectEntryPrices = createSelector([selectReleaseIds, selectPrices], (releaseIds, prices) => releaseIds.map(releaseId => prices.get(releaseId)))
   return {
     selectEntries,
     selectReleases,
     selectEntryPrices,
     selectValuation,
-    selectArtistOrder: createSelector([selectReleases, selectItemIds], createArtistOrder),
+    selectArtistKeys,
+    selectArtistOrder: createSelector([selectArtistKeys, selectReleases, selectItemIds], createArtistOrder),
     selectCopyLinks: createSelector([selectReleaseIds], linkCopies),
     selectAmounts: createSelector([selectEntries, selectEntryPrices, selectValuation], createAmountsUpdater(), STABLE_ARRAY_OPTIONS),
     selectRarityBands: createSelector(

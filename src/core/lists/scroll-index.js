@@ -1,7 +1,6 @@
 // The labels of the fast-scroll index, each with the first row that it covers.
 
 import { getDecade } from './facets.js'
-import { SORT_KEY_GETTERS } from './sort-orders.js'
 
 const UNKNOWN_LABEL = '?'
 const SYMBOL_LABEL = '#'
@@ -13,26 +12,39 @@ const SCRIPT_RANGES = [
 ]
 
 function getInitialLabel (sortKey) {
+  if (sortKey === '') return UNKNOWN_LABEL
   const initial = sortKey[0]
   if (initial < 'a') return SYMBOL_LABEL
-  const scriptRange = initial >= SCRIPT_RANGES[0].first && SCRIPT_RANGES.find(({ first, last }) => initial >= first && initial <= last)
-  return scriptRange ? scriptRange.label : initial.toUpperCase()
+  return SCRIPT_RANGES.find(({ first, last }) => initial >= first && initial <= last)?.label ?? initial.toUpperCase()
 }
 
 const LABEL_GETTERS = {
-  artist: getInitialLabel,
-  title: getInitialLabel,
-  label: getInitialLabel,
-  year: year => `${getDecade(year)}s`,
-  dateAdded: timeMs => String(new Date(timeMs).getFullYear())
+  artist: ({ release }) => getInitialLabel(release.artistKey),
+  title: ({ release }) => getInitialLabel(release.titleKey),
+  label: ({ release }) => getInitialLabel(release.labelKey),
+  year: ({ release }) => release.year ? `${getDecade(release.year)}s` : UNKNOWN_LABEL,
+  dateAdded: ({ item }) => String(new Date(item.dateAdded).getFullYear())
 }
 
 function createFolderIndex (rows) {
   const scrollIndex = []
-  rows.forEach((row, rowIndex) => {
-    if (row.isHeader) scrollIndex.push({ label: row.title ?? UNKNOWN_LABEL, rowIndex })
-  })
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += rows[rowIndex].count + 1) {
+    scrollIndex.push({ label: rows[rowIndex].title ?? UNKNOWN_LABEL, rowIndex })
+  }
   return scrollIndex
+}
+
+// The rows of one label are adjacent, so a binary search finds their end. The index is rebuilt on every keystroke.
+function findNextLabelIndex ({ rows, rowIndex, getLabel }) {
+  const label = getLabel(rows[rowIndex])
+  let low = rowIndex + 1
+  let high = rows.length
+  while (low < high) {
+    const middle = (low + high) >>> 1
+    if (getLabel(rows[middle]) === label) low = middle + 1
+    else high = middle
+  }
+  return low
 }
 
 /** `rows` must be sorted by `sortField`. Sorting by value or price has no index. */
@@ -40,12 +52,9 @@ export function createScrollIndex ({ rows, sortField }) {
   if (sortField === 'folder') return createFolderIndex(rows)
   const getLabel = LABEL_GETTERS[sortField]
   if (!getLabel) return []
-  const getSortKey = SORT_KEY_GETTERS[sortField]
-  const rowIndexesByLabel = new Map()
-  rows.forEach((entry, rowIndex) => {
-    const sortKey = getSortKey(entry)
-    const label = sortKey === null ? UNKNOWN_LABEL : getLabel(sortKey)
-    if (!rowIndexesByLabel.has(label)) rowIndexesByLabel.set(label, rowIndex)
-  })
-  return Array.from(rowIndexesByLabel, ([label, rowIndex]) => ({ label, rowIndex }))
+  const scrollIndex = []
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex = findNextLabelIndex({ rows, rowIndex, getLabel })) {
+    scrollIndex.push({ label: getLabel(rows[rowIndex]), rowIndex })
+  }
+  return scrollIndex
 }

@@ -6,35 +6,37 @@ import { selectFolders } from '#core/collection/selectors.js'
 import { createSortKey } from '#core/text/sort-key.js'
 
 import { LIST_TABLES } from './list-tables.js'
-import { createSortOrder } from './sorting.js'
+import { createNumericKey, createSortOrder, rankTexts } from './sorting.js'
 
-/** Each getter returns the sort key of an entry, or null when the value is unknown. */
-export const SORT_KEY_GETTERS = {
-  artist: entry => entry.release.artistKey || null,
-  title: entry => entry.release.titleKey || null,
-  label: entry => entry.release.labelKey || null,
-  year: entry => entry.release.year || null,
-  dateAdded: entry => Date.parse(entry.item.dateAdded) || null
+const RELEASE_KEY_BUILDERS = {
+  title: releases => rankTexts(releases.map(release => release.titleKey)),
+  label: releases => rankTexts(releases.map(release => release.labelKey)),
+  year: releases => releases.map(release => release.year || null)
 }
 
-const getKeyColumn = weakMapMemoize((entries, sortField) => entries.map(SORT_KEY_GETTERS[sortField]))
+const getReleaseKeys = weakMapMemoize((releases, sortField) => RELEASE_KEY_BUILDERS[sortField](releases))
+const getDateKeys = weakMapMemoize(entries => entries.map(entry => createNumericKey(Date.parse(entry.item.dateAdded) / 1000)))
+const getAmountKeys = weakMapMemoize(amounts => amounts.map(amount => amount === null ? null : createNumericKey(amount * 100)))
 const getSortOrder = weakMapMemoize(createSortOrder)
 
-// Ranks instead of name keys keep two folders whose names fold alike in separate sections.
-const selectFolderRanks = createSelector([LIST_TABLES.collection.selectEntries, selectFolders], (entries, folders) => {
-  const { ranks } = createSortOrder(folders.map(folder => createSortKey(folder.name)), 'asc', [...folders.keys()])
+// Each folder has its own key, so two folders whose names fold alike stay separate sections.
+const selectFolderKeys = createSelector([LIST_TABLES.collection.selectEntries, selectFolders], (entries, folders) => {
+  const { ranks } = createSortOrder(rankTexts(folders.map(folder => createSortKey(folder.name))), 'asc', [...folders.keys()])
   const ranksByFolderId = new Map(folders.map((folder, index) => [folder.id, ranks[index]]))
   return entries.map(entry => ranksByFolderId.get(entry.item.folderId) ?? null)
 })
 
-function selectKeyColumn (state, { listType, sortField }) {
-  if (sortField === 'folder') return selectFolderRanks(state)
-  if (sortField === 'value' || sortField === 'price') return LIST_TABLES[listType].selectAmounts(state)
-  return getKeyColumn(LIST_TABLES[listType].selectEntries(state), sortField)
+function selectSortKeys (state, { table, sortField }) {
+  if (sortField === 'artist') return table.selectArtistKeys(state)
+  if (sortField === 'folder') return selectFolderKeys(state)
+  if (sortField === 'dateAdded') return getDateKeys(table.selectEntries(state))
+  if (sortField === 'value' || sortField === 'price') return getAmountKeys(table.selectAmounts(state))
+  return getReleaseKeys(table.selectReleases(state), sortField)
 }
 
 export function selectSortOrder (state, { listType, sortField, sortDirection }) {
-  const artistOrder = LIST_TABLES[listType].selectArtistOrder(state)
+  const table = LIST_TABLES[listType]
+  const artistOrder = table.selectArtistOrder(state)
   if (sortField === 'artist' && sortDirection === 'asc') return artistOrder
-  return getSortOrder(selectKeyColumn(state, { listType, sortField }), sortDirection, artistOrder.indexes)
+  return getSortOrder(selectSortKeys(state, { table, sortField }), sortDirection, artistOrder.indexes)
 }

@@ -1,65 +1,71 @@
-// Sorts by grouping equal keys and ordering the distinct keys natively, which avoids a JavaScript call per comparison.
+// Sorts with the engine's built-in comparisons, which avoids a JavaScript call per comparison.
 // A sort order is a pair of permutations: `indexes[rank]` is an index in the list, and `ranks[index]` is its rank.
 
-import { addToGroup } from './arrays.js'
+// A key and a tie-break rank are packed into the 53 exact bits of one double.
+const RANK_LIMIT = 2 ** 18
+const MAX_KEY = 2 ** 34
+const UNKNOWN_YEAR_KEY = 9999
 
-/** `keys` are all strings or all numbers; null is unknown and last in both directions. Each group keeps the order of `indexes`. */
-function sortIndexGroups ({ keys, indexes, sortDirection }) {
-  const groups = new Map()
-  for (let rank = 0; rank < indexes.length; rank++) addToGroup(groups, keys[indexes[rank]], indexes[rank])
-  const unknownGroup = groups.get(null)
-  groups.delete(null)
-  const distinctKeys = [...groups.keys()]
-  const sortedKeys = (typeof distinctKeys[0] === 'number' ? new Float64Array(distinctKeys) : distinctKeys).sort()
-  if (sortDirection === 'desc') sortedKeys.reverse()
-  const sortedGroups = []
-  for (let offset = 0; offset < sortedKeys.length; offset++) sortedGroups.push(groups.get(sortedKeys[offset]))
-  if (unknownGroup) sortedGroups.push(unknownGroup)
-  return sortedGroups
+/** Converts `texts` to integer keys in the same order. '' is unknown and gives null. */
+export function rankTexts (texts) {
+  const ranksByText = new Map()
+  Array.from(new Set(texts)).sort().forEach((text, rank) => ranksByText.set(text, rank))
+  ranksByText.set('', null)
+  return texts.map(text => ranksByText.get(text))
 }
 
-function concatenateGroups (groups, indexCount) {
-  const indexes = new Int32Array(indexCount)
-  const ranks = new Int32Array(indexCount)
-  let rank = 0
-  groups.forEach(group => {
-    for (let offset = 0; offset < group.length; offset++) {
-      indexes[rank] = group[offset]
-      ranks[group[offset]] = rank++
-    }
-  })
+function sortIndexes (keys, sortDirection, tieBreakIndexes) {
+  const packedKeys = new Float64Array(keys.length)
+  for (let rank = keys.length - 1; rank >= 0; rank--) {
+    const key = keys[tieBreakIndexes[rank]]
+    const directedKey = sortDirection === 'asc' ? key : MAX_KEY - key
+    packedKeys[rank] = (key === null ? MAX_KEY + 1 : directedKey) * RANK_LIMIT + rank
+  }
+  packedKeys.sort()
+  const indexes = new Int32Array(keys.length)
+  for (let rank = keys.length - 1; rank >= 0; rank--) indexes[rank] = tieBreakIndexes[packedKeys[rank] & (RANK_LIMIT - 1)]
+  return indexes
+}
+
+function addRanks (indexes) {
+  const ranks = new Int32Array(indexes.length)
+  for (let rank = indexes.length - 1; rank >= 0; rank--) ranks[indexes[rank]] = rank
   return { indexes, ranks }
 }
 
-/** Equal keys keep the order of `tieBreakIndexes`. */
-export function createSortOrder (keys, sortDirection, tieBreakIndexes) {
-  return concatenateGroups(sortIndexGroups({ keys, indexes: tieBreakIndexes, sortDirection }), keys.length)
+/** Rounds and clamps `number` to a valid key. NaN is unknown and gives null. */
+export function createNumericKey (number) {
+  return Number.isNaN(number) ? null : Math.min(Math.max(Math.round(number), 0), MAX_KEY)
 }
 
-/** Compares two keys in ascending order. '', 0 and null are unknown and last. */
-export function compareKeys (firstKey, secondKey) {
-  if (!firstKey || !secondKey) return Number(!firstKey) - Number(!secondKey)
-  if (firstKey === secondKey) return 0
-  return firstKey < secondKey ? -1 : 1
+/** `keys` are integers from 0 to MAX_KEY, or null, which is last in both directions. Equal keys keep the order of `tieBreakIndexes`. */
+export function createSortOrder (keys, sortDirection, tieBreakIndexes) {
+  return addRanks(sortIndexes(keys, sortDirection, tieBreakIndexes))
+}
+
+/** Compares in ascending code unit order. '' is unknown and last. */
+export function compareTexts (firstText, secondText) {
+  if (firstText === secondText) return 0
+  return firstText === '' || (secondText !== '' && firstText > secondText) ? 1 : -1
 }
 
 /** Returns the order by artist, year, title and item id, which also breaks the ties of every other sort. */
-export function createArtistOrder (releases, itemIds) {
-  const compareWithinArtist = (first, second) =>
-    compareKeys(releases[first].year, releases[second].year) ||
-    compareKeys(releases[first].titleKey, releases[second].titleKey) ||
-    itemIds[first] - itemIds[second]
-  const groups = sortIndexGroups({ keys: releases.map(release => release.artistKey || null), indexes: [...releases.keys()], sortDirection: 'asc' })
-  return concatenateGroups(groups.map(group => group.length === 1 ? group : group.sort(compareWithinArtist)), releases.length)
+export function createArtistOrder (artistKeys, releases, itemIds) {
+  const keys = releases.map(({ year }, index) => (artistKeys[index] ?? releases.length) * (UNKNOWN_YEAR_KEY + 1) + (year || UNKNOWN_YEAR_KEY))
+  const compareWithinYear = (first, second) => compareTexts(releases[first].titleKey, releases[second].titleKey) || itemIds[first] - itemIds[second]
+  const indexes = sortIndexes(keys, 'asc', keys.map((key, index) => index))
+  for (let start = 0, end = 1; start < indexes.length; start = end++) {
+    while (end < indexes.length && keys[indexes[end]] === keys[indexes[start]]) end++
+    if (end - start > 1) indexes.subarray(start, end).sort(compareWithinYear)
+  }
+  return addRanks(indexes)
 }
 
-/** Returns the `elements` at `selectedIndexes` (null for all) in `sortOrder`, each once, without comparisons. */
+/** Returns the `elements` at the distinct `selectedIndexes` (null for all) in `sortOrder`. */
 export function pickInSortOrder ({ elements, selectedIndexes, sortOrder: { indexes, ranks } }) {
   if (selectedIndexes === null) return elements.map((element, rank) => elements[indexes[rank]])
-  const elementsByRank = new Array(elements.length).fill(null)
-  for (let offset = selectedIndexes.length - 1; offset >= 0; offset--) {
-    const index = selectedIndexes[offset]
-    elementsByRank[ranks[index]] = elements[index]
-  }
-  return elementsByRank.filter(Boolean)
+  const selectedRanks = new Int32Array(selectedIndexes.length)
+  for (let offset = selectedIndexes.length - 1; offset >= 0; offset--) selectedRanks[offset] = ranks[selectedIndexes[offset]]
+  selectedRanks.sort()
+  return selectedIndexes.map((index, offset) => elements[indexes[selectedRanks[offset]]])
 }

@@ -1,13 +1,13 @@
 // Keeps the two search indexes in step with the store: one over release fields and barcodes, one over track titles and runouts.
 
-import { lruMemoize } from '@reduxjs/toolkit'
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
 
 import { selectDetailStats, selectSummaries } from '#core/releases/selectors.js'
 
-import { createSearchIndex, searchReleases, setSearchText } from './search-index.js'
+import { createSearchIndex, findMatchingSlots, setSearchText } from './search-index.js'
 
-// One per mounted screen that searches: Collection, Wantlist, and Search in both indexes.
-const CACHED_QUERY_COUNT = 4
+// Exceeds the number of mounted screens, each of which has its own query.
+const CACHED_QUERY_COUNT = 8
 
 function createEmptyRevision () {
   return { searchIndex: createSearchIndex([]), summaries: new Map(), supplements: new Map() }
@@ -21,7 +21,7 @@ function createIndexSelector ({ selectSupplements, getSearchText }) {
     const supplements = selectSupplements(state)
     if (summaries === revision.summaries && supplements === revision.supplements) return revision
     // Callers ignore releases that are no longer listed, so those stay indexed until they are the majority.
-    const previous = summaries.size < revision.searchIndex.indexedTexts.size / 2 ? createEmptyRevision() : revision
+    const previous = summaries.size < revision.searchIndex.texts.length / 2 ? createEmptyRevision() : revision
     const hasSameSummaries = summaries === previous.summaries
     summaries.forEach((summary, releaseId) => {
       const supplement = supplements.get(releaseId)
@@ -46,4 +46,10 @@ export const selectTextIndex = createIndexSelector({
   getSearchText: (summary, lines) => lines ? summary.searchText + lines.lineGroups.map(group => group.searchText).join('') : ''
 })
 
-export const searchRevision = lruMemoize((revision, query) => searchReleases(revision.searchIndex, query), { maxSize: CACHED_QUERY_COUNT })
+const getCachedSearch = weakMapMemoize(({ searchIndex }) =>
+  lruMemoize(query => ({ slots: findMatchingSlots(searchIndex, query), releaseIds: searchIndex.releaseIds }), { maxSize: CACHED_QUERY_COUNT }))
+
+/** Returns a search result: the matching `slots`, and the `releaseIds` of all slots. */
+export function searchRevision (revision, query) {
+  return getCachedSearch(revision)(query.trim())
+}

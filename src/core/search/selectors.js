@@ -14,46 +14,41 @@ import { findMatchingLine } from './text-lines.js'
 const MAX_TEXT_MATCH_COUNT = 100
 // One Latin letter or digit starts a word in almost every tracklist.
 const SHORT_QUERY_PATTERN = /^\s*[!-~]?\s*$/
-const NO_RELEASE_IDS = []
+const EMPTY_RESULT = { slots: [], releaseIds: [] }
 
 export const selectCatalogueSearch = state => state.search.catalogue
 
-function selectFieldMatchIds (state, query) {
-  return query.trim() === '' ? NO_RELEASE_IDS : searchRevision(selectReleaseIndex(state), query)
-}
-
-function selectTextMatchIds (state, query) {
-  return SHORT_QUERY_PATTERN.test(query) || selectTextLines(state).size === 0 ? NO_RELEASE_IDS : searchRevision(selectTextIndex(state), query)
-}
-
-// Returns the listed releases among `releaseIds` in artist order, each once.
-function pickListedReleases (releaseIds, releases, copyLinks, sortOrder) {
-  return pickInSortOrder({ elements: releases, selectedIndexes: findFirstCopyIndexes(releaseIds, copyLinks), sortOrder })
-}
-
-function createListedMatchesSelector (selectReleaseIds) {
-  const [selectOwned, selectWanted] = [LIST_TABLES.collection, LIST_TABLES.wantlist].map(({ selectReleases, selectCopyLinks, selectArtistOrder }) =>
-    createSelector([selectReleaseIds, selectReleases, selectCopyLinks, selectArtistOrder], pickListedReleases, createQueryOptions(areArraysEqual)))
-  return createSelector([selectOwned, selectWanted], (owned, wanted) => ({ owned, wanted }), createQueryOptions())
-}
-
 // The default memoizer would retain the result of every query typed.
-function createQueryOptions (resultEqualityCheck) {
+function createMemoizeOptions (resultEqualityCheck) {
   return { memoize: lruMemoize, argsMemoize: lruMemoize, memoizeOptions: { resultEqualityCheck } }
 }
 
-/** (state, query) → { owned, wanted }. A blank query matches nothing. */
-export const selectLocalMatches = createListedMatchesSelector(selectFieldMatchIds)
+function pickListedReleases (searchResult, releases, copyLinks, sortOrder) {
+  return pickInSortOrder({ elements: releases, selectedIndexes: findFirstCopyIndexes(searchResult, copyLinks), sortOrder })
+}
 
-function findTextMatches ({ owned, wanted }, fieldMatchIds, textLines, query) {
-  const candidates = owned.concat(wanted)
-  const skippedIds = new Set(candidates.length > 0 ? fieldMatchIds : [])
+function createListedMatchesSelector (selectSearchResult) {
+  const [selectOwned, selectWanted] = [LIST_TABLES.collection, LIST_TABLES.wantlist].map(({ selectReleases, selectCopyLinks, selectArtistOrder }) =>
+    createSelector([selectSearchResult, selectReleases, selectCopyLinks, selectArtistOrder], pickListedReleases, createMemoizeOptions(areArraysEqual)))
+  return createSelector([selectOwned, selectWanted], (owned, wanted) => ({ owned, wanted }), createMemoizeOptions())
+}
+
+/** (state, query) → { owned, wanted }, each in artist order. A blank query matches nothing. */
+export const selectLocalMatches = createListedMatchesSelector((state, query) =>
+  query.trim() === '' ? EMPTY_RESULT : searchRevision(selectReleaseIndex(state), query))
+
+const selectTextCandidates = createListedMatchesSelector((state, query) =>
+  SHORT_QUERY_PATTERN.test(query) || selectTextLines(state).size === 0 ? EMPTY_RESULT : searchRevision(selectTextIndex(state), query))
+
+function findTextMatches (candidates, localMatches, textLines, query) {
+  const releases = candidates.owned.concat(candidates.wanted)
+  const skippedReleases = new Set(releases.length > 0 ? localMatches.owned.concat(localMatches.wanted) : [])
   const clauses = parseQuery(query)
   const matches = []
-  for (const release of candidates) {
+  for (const release of releases) {
     if (matches.length === MAX_TEXT_MATCH_COUNT) break
-    if (skippedIds.has(release.id)) continue
-    skippedIds.add(release.id)
+    if (skippedReleases.has(release)) continue
+    skippedReleases.add(release)
     const matchingLine = findMatchingLine({ lineGroups: textLines.get(release.id).lineGroups, releaseSearchText: release.searchText, clauses })
     if (matchingLine) matches.push({ release, ...matchingLine })
   }
@@ -67,7 +62,7 @@ function areTextMatchesEqual (firstMatches, secondMatches) {
 
 /** (state, query) → up to MAX_TEXT_MATCH_COUNT of { release, line, lineType }, owned releases first, without those of selectLocalMatches. */
 export const selectTextMatches = createSelector(
-  [createListedMatchesSelector(selectTextMatchIds), selectFieldMatchIds, selectTextLines, (state, query) => query],
+  [selectTextCandidates, selectLocalMatches, selectTextLines, (state, query) => query],
   findTextMatches,
-  createQueryOptions(areTextMatchesEqual)
+  createMemoizeOptions(areTextMatchesEqual)
 )
