@@ -91,6 +91,15 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
     return unsubscribe
   }
 
+  /** Failed images get another attempt under the new conditions. */
+  function setConditions (changes) {
+    conditions = { ...conditions, ...changes }
+    if (!conditions.isConnected) queue.abortDownloads()
+    queue.clearFailures()
+    coverTracker.refreshRejectedUrls()
+    publishChanges()
+  }
+
   fileStore.waitUntilReady().then(() => {
     isIndexLoaded = true
     for (const url of subscriptions.getUrls()) fileStore.touchFile(getFileName(url))
@@ -130,6 +139,7 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
 
     // The remaining methods are for the sagas in this directory.
 
+    setConditions,
     waitUntilReady: fileStore.waitUntilReady,
     flushJournal: fileStore.flush,
     reconcileFiles: () => fileStore.reconcileFiles().then(publishChanges),
@@ -150,13 +160,11 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
       publishChanges()
     },
 
-    /** Failed images get another attempt under the new conditions. */
-    setConditions (changes) {
-      conditions = { ...conditions, ...changes }
-      if (!conditions.isConnected) queue.abortDownloads()
-      queue.clearFailures()
-      coverTracker.refreshRejectedUrls()
-      publishChanges()
+    /** Stops downloads and timers, and forgets the account's URLs. The files stay. */
+    stop () {
+      coverTracker.setUrls([])
+      filesByUrl.clear()
+      setConditions({ isConnected: false })
     }
   }
 }

@@ -1,11 +1,12 @@
 // Gives the image cache the network conditions and the covers to prefetch, and copies its progress into the store.
 
 import { DAY_MS, isFresh } from '@sleevecase/common/cache-ages.js'
+import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 import { buffers, eventChannel } from 'redux-saga'
 import { all, call, getContext, put, select, take } from 'redux-saga/effects'
 
 import { selectIsConnected, selectIsForeground, selectIsMetered, selectIsReachable } from '#core/connection/selectors.js'
-import { LIST_TABLES } from '#core/lists/list-tables.js'
+import { createListSelector } from '#core/lists/selectors.js'
 import { selectPreference } from '#core/preferences/selectors.js'
 import { preferenceActions } from '#core/preferences/slice.js'
 import { selectSummaries } from '#core/releases/selectors.js'
@@ -17,6 +18,7 @@ import { isImageUrl } from './image-files.js'
 import { selectCoverProgress } from './selectors.js'
 import { imageActions } from './slice.js'
 
+const DEFAULT_VIEW = { sortField: 'artist', sortDirection: 'asc', folderId: ALL_FOLDER_ID, query: '', filters: {} }
 const HOST_LIMIT_KEY = 'imageHostLimit'
 // Keeps the cover list off the launch path, and lets a new screen request its own images first.
 const COVER_LIST_DELAY_MS = 1000
@@ -29,6 +31,11 @@ const COVERS_PER_DISK_CHECK = 200
 const selectLastSyncAt = state => selectSync(state).lastSyncAt
 const selectIsFirstSyncRunning = state => selectSync(state).syncState === 'syncing' && selectLastSyncAt(state) === null
 const selectDiskCheckIndex = state => Math.floor(selectCoverProgress(state).savedCount / COVERS_PER_DISK_CHECK)
+
+function selectCoverUrls (state) {
+  const entries = ['collection', 'wantlist'].flatMap(listType => createListSelector()(state, { ...DEFAULT_VIEW, listType }).rows)
+  return entries.map(({ release }) => release.coverUrl).filter(isImageUrl)
+}
 
 /** Calls `worker(imageCache, ...values)` now, and again whenever one of the selected values has changed. */
 function * watchValues (selectors, worker) {
@@ -55,8 +62,7 @@ function * updateCoverUrls (imageCache) {
   // Covers download in the grid's default order, which is unknown until the first sync ends.
   yield call(waitForState, state => !selectIsFirstSyncRunning(state))
   yield call(sleep, COVER_LIST_DELAY_MS)
-  const entries = yield select(state => LIST_TABLES.collection.selectEntries(state).concat(LIST_TABLES.wantlist.selectEntries(state)))
-  const urls = entries.map(({ release }) => release.coverUrl).filter(isImageUrl)
+  const urls = yield select(selectCoverUrls)
   for (const chunk of splitIntoChunks(urls, HASH_CHUNK_SIZE)) {
     yield call(imageCache.hashUrls, chunk)
     yield call(sleep, 0)
@@ -109,6 +115,6 @@ export function * watchImages () {
     ])
   } finally {
     statusChannel.close()
-    imageCache.setConditions({ isConnected: false })
+    imageCache.stop()
   }
 }

@@ -82,12 +82,13 @@ test('the measured host limit survives a restart, so the next launch gets no 429
   assert.equal(host.refusedCount, 0)
 })
 
-test('cancelling watchImages stops every download and timer', async () => {
-  const { host, task } = startSaga({ coverUrls: createImageUrls(200), host: createImageHost({ requestsPerMinute: 40 }) })
+test('cancelling watchImages stops every download and timer, and leaves no cover for the next account', async () => {
+  const { host, task, imageCache } = startSaga({ coverUrls: createImageUrls(200), host: createImageHost({ requestsPerMinute: 40 }) })
   await host.advanceTime(5000)
   task.cancel()
   const requestCount = host.fileSystem.requestedUrls.length
   await host.advanceTime(100)
   assert.equal(host.countTimers(), 0)
   assert.equal(host.fileSystem.requestedUrls.length, requestCount)
+  assert.equal(imageCache.getCoverProgress().totalCount, 0)
 })

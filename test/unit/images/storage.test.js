@@ -115,7 +115,7 @@ test('after a sign-out, a late download writes nothing', async () => {
   cache.subscribe(URLS[0], () => {})
   const lateUri = cache.loadImage(URLS[3])
   await host.advanceTime(50)
-  cache.setConditions({ isConnected: false })
+  cache.stop()
   await cache.clear()
   await host.fileSystem.createDirectory()
   await host.advanceTime(1000)
