@@ -26,7 +26,7 @@ import { acquireTabLock } from './services/tab-lock.js'
 
 const services = {
   backendUrl: window.location.origin,
-  repository: createSqlRepository({ sqlDriver: createSqlDriver() }),
+  repository: createSqlRepository({ sqlDriver: createSqlDriver({ worker: window.sqliteWorker }) }),
   secureStore,
   preferences,
   connectivity,

@@ -4,6 +4,8 @@
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover">
   <title>Sleevecase</title>
+  <!-- Started here, so that SQLite compiles while the bundle loads. -->
+  <script>window.sqliteWorker = new Worker('/preview/services/sqlite-worker.js', { type: 'module' })</script>
   <link rel="stylesheet" href="/preview/theme.css">
   <style>
     html, body, #root { height: 100%; margin: 0; }

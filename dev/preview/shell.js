@@ -21,7 +21,7 @@ async function sendControlRequest ({ path, successText = '', ...options }) {
 function connectPhone () {
   appFrame.src = '/app?insets'
   addListener('#restart', 'click', restartApp)
-  addListener('#appearance', 'change', ({ target }) => { appFrame.style.colorScheme = target.value })
+  addListener('#appearance', 'change', ({ target }) => { document.documentElement.style.colorScheme = target.value })
   addListener('#size', 'change', ({ target }) => {
     const [width, height] = target.value.split('x')
     Object.assign(appFrame.parentElement.style, { width: `${width}px`, height: `${height}px` })

@@ -1,7 +1,6 @@
 // The preview's SQL driver: forwards each call to SQLite in sqlite-worker.js.
 
-export function createSqlDriver () {
-  const worker = new Worker('/preview/services/sqlite-worker.js', { type: 'module' })
+export function createSqlDriver ({ worker }) {
   const pendingCalls = new Map()
   let nextCallId = 0
 

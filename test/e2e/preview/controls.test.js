@@ -59,7 +59,7 @@ test('a fault switch fails the sign-in until it is turned off, and the expiry bu
   await clickAndWaitForServer(faultSwitch)
   await phone.getByRole('button', { name: 'Try again' }).click()
   await approveButton.click()
-  await phone.getByRole('button', { name: 'Browse collection' }).waitFor()
+  await phone.getByRole('button', { name: 'Browse collection' }).click()
 
   await clickAndWaitForServer(page.getByRole('button', { name: 'Expire the sign-in' }))
   await page.getByRole('button', { name: 'Restart the app' }).click()

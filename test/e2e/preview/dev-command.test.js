@@ -51,7 +51,7 @@ test('npm run dev creates its database, prints one URL, stops cleanly and keeps 
   const profileRequest = app.page.waitForRequest(`${url}/me`)
   await app.signIn()
   const { authorization } = (await profileRequest).headers()
-  await app.page.getByRole('button', { name: 'Browse collection' }).waitFor()
+  await app.page.getByRole('button', { name: 'Browse collection' }).click()
   assert.deepEqual(app.errors, [])
 
   assert.equal(await command.stop(), 0, command.output)

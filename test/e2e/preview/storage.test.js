@@ -14,7 +14,7 @@ async function openSyncedApp (t, options) {
   const app = await environment.openApp(options)
   t.after(app.close)
   await app.signIn(account)
-  await app.page.getByRole('button', { name: 'Browse collection' }).waitFor()
+  await app.page.getByRole('button', { name: 'Browse collection' }).click()
   return app
 }
 
