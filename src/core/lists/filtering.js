@@ -15,29 +15,22 @@ const FILTER_FACETS = ['format', 'genre', 'style', 'decade', 'rarity', 'artist',
 const getFirstIndexesBySlot = weakMapMemoize(({ firstIndexesByReleaseId }, releaseIds, slotCount) =>
   releaseIds.slice(0, slotCount).map(releaseId => firstIndexesByReleaseId.get(releaseId) ?? -1))
 
-/** Returns the index of one copy of each matching release that the list holds. */
-export function findFirstCopyIndexes ({ slots, releaseIds }, copyLinks) {
+/** Returns the indexes of the list's copies of the releases in a search result. */
+export const findEntryIndexes = weakMapMemoize(({ slots, releaseIds }, copyLinks) => {
   const firstIndexesBySlot = getFirstIndexesBySlot(copyLinks, releaseIds, releaseIds.length)
-  const firstIndexes = []
-  for (let offset = slots.length - 1; offset >= 0; offset--) {
-    const index = firstIndexesBySlot[slots[offset]]
-    if (index !== -1) firstIndexes.push(index)
-  }
-  return firstIndexes
-}
-
-const getEntryIndexes = weakMapMemoize((searchResult, copyLinks) => {
-  const entryIndexes = findFirstCopyIndexes(searchResult, copyLinks)
   const { nextCopyIndexes } = copyLinks
-  for (let offset = entryIndexes.length - 1; offset >= 0; offset--) {
-    for (let index = nextCopyIndexes[entryIndexes[offset]]; index !== -1; index = nextCopyIndexes[index]) entryIndexes.push(index)
+  const entryIndexes = new Array(slots.length)
+  let entryCount = 0
+  for (let offset = slots.length - 1; offset >= 0; offset--) {
+    for (let index = firstIndexesBySlot[slots[offset]]; index !== -1; index = nextCopyIndexes[index]) entryIndexes[entryCount++] = index
   }
+  entryIndexes.length = entryCount
   return entryIndexes
 })
 
 export function selectQuerySelection (state, { listType, query }) {
   if (!query?.trim()) return null
-  return getEntryIndexes(searchRevision(selectReleaseIndex(state), query), LIST_TABLES[listType].selectCopyLinks(state))
+  return findEntryIndexes(searchRevision(selectReleaseIndex(state), query), LIST_TABLES[listType].selectCopyLinks(state))
 }
 
 /** Returns `{ facet, values, groups }` for the folder and each filter that restricts `view`. */

@@ -16,21 +16,19 @@ import { STABLE_ARRAY_OPTIONS } from './arrays.js'
 import { createArtistOrder, rankTexts } from './sorting.js'
 
 // An entry keeps its identity while its item and release do, so its row is not rendered again.
-const entriesByItem = new WeakMap()
-
-function createEntries (items, summaries) {
-  const entries = []
-  items.forEach((item, itemId) => {
-    const release = summaries.get(item.releaseId)
-    if (release === undefined) return
-    let entry = entriesByItem.get(item)
-    if (entry?.release !== release) {
-      entry = { key: String(itemId), item, release }
-      entriesByItem.set(item, entry)
-    }
-    entries.push(entry)
-  })
-  return entries
+function createEntriesUpdater () {
+  let entries = []
+  return (items, summaries) => {
+    const previousEntriesByItem = new Map()
+    entries.forEach(entry => previousEntriesByItem.set(entry.item, entry))
+    entries = []
+    items.forEach((item, itemId) => {
+      const release = summaries.get(item.releaseId)
+      const previousEntry = previousEntriesByItem.get(item)
+      if (release) entries.push(previousEntry?.release === release ? previousEntry : { key: `${itemId}`, item, release })
+    })
+    return entries
+  }
 }
 
 // The copies of a release form a linked list: `nextCopyIndexes[index]` is another copy's index, or -1.
@@ -62,7 +60,7 @@ function createAmountsUpdater () {
 
 /** `selectValuation` returns a function (item, price) → value in the account's currency, or null. */
 function createListTable ({ selectItems, selectValuation }) {
-  const selectEntries = createSelector([selectItems, selectSummaries], createEntries, STABLE_ARRAY_OPTIONS)
+  const selectEntries = createSelector([selectItems, selectSummaries], createEntriesUpdater(), STABLE_ARRAY_OPTIONS)
   const selectItemIds = createSelector([selectEntries], entries => entries.map(({ item }) => item.instanceId ?? item.releaseId), STABLE_ARRAY_OPTIONS)
   const selectReleases = createSelector([selectEntries], entries => entries.map(entry => entry.release), STABLE_ARRAY_OPTIONS)
   const selectReleaseIds = createSelector([selectReleases], releases => releases.map(release => release.id))

@@ -64,8 +64,11 @@ export function createArtistOrder (artistKeys, releases, itemIds) {
 /** Returns the `elements` at the distinct `selectedIndexes` (null for all) in `sortOrder`. */
 export function pickInSortOrder ({ elements, selectedIndexes, sortOrder: { indexes, ranks } }) {
   if (selectedIndexes === null) return elements.map((element, rank) => elements[indexes[rank]])
-  const selectedRanks = new Int32Array(selectedIndexes.length)
-  for (let offset = selectedIndexes.length - 1; offset >= 0; offset--) selectedRanks[offset] = ranks[selectedIndexes[offset]]
+  const selectedCount = selectedIndexes.length
+  const selectedRanks = new Int32Array(selectedCount)
+  for (let offset = 0; offset < selectedCount; offset++) selectedRanks[offset] = ranks[selectedIndexes[offset]]
   selectedRanks.sort()
-  return selectedIndexes.map((index, offset) => elements[indexes[selectedRanks[offset]]])
+  const sortedElements = new Array(selectedCount)
+  for (let offset = 0; offset < selectedCount; offset++) sortedElements[offset] = elements[indexes[selectedRanks[offset]]]
+  return sortedElements
 }

@@ -3,7 +3,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 
 import { areArraysEqual } from '#core/lists/arrays.js'
-import { findFirstCopyIndexes } from '#core/lists/filtering.js'
+import { findEntryIndexes } from '#core/lists/filtering.js'
 import { LIST_TABLES } from '#core/lists/list-tables.js'
 import { pickInSortOrder } from '#core/lists/sorting.js'
 
@@ -24,7 +24,7 @@ function createMemoizeOptions (resultEqualityCheck) {
 }
 
 function pickListedReleases (searchResult, releases, copyLinks, sortOrder) {
-  return pickInSortOrder({ elements: releases, selectedIndexes: findFirstCopyIndexes(searchResult, copyLinks), sortOrder })
+  return [...new Set(pickInSortOrder({ elements: releases, selectedIndexes: findEntryIndexes(searchResult, copyLinks), sortOrder }))]
 }
 
 function createListedMatchesSelector (selectSearchResult) {
