@@ -7,7 +7,7 @@ import Svg, { Rect } from 'react-native-svg'
 import { spacing } from '#styles/metrics.js'
 import { Text } from '#views/components/text.jsx'
 import { useTheme } from '#views/hooks/use-theme.js'
-import { formatCount } from '#views/text/counts.js'
+import { formatCount, formatQuantity } from '#views/text/counts.js'
 
 import { SegmentButton } from './segment-button.jsx'
 
