@@ -8,26 +8,33 @@ import { openConnection, runTransaction } from './sql-connection.js'
 import { runStorageOperation } from './storage-errors.js'
 import { KEY_PROPERTY_BY_TABLE } from './tables.js'
 
-const READ_CHUNK_SIZE = 2000
+const READ_CHUNK_SIZE = 4000
 const WRITE_CHUNK_SIZE = 250
-const JSON_ARRAY_COLUMN = "'[' || coalesce(group_concat(body), '') || ']' AS json"
 const ID_FILTER = 'id IN (SELECT value FROM json_each(?))'
 
+const parseBodies = ({ bodies }) => JSON.parse(`[${bodies ?? ''}]`)
+
 async function readTable (connection, tableName) {
-  const sql = `SELECT ${JSON_ARRAY_COLUMN}, max(rowKey) AS lastRowKey, count(*) AS rowCount
+  const sql = `SELECT group_concat(body) AS bodies, max(rowKey) AS lastRowKey, count(*) AS rowCount
     FROM (SELECT rowid AS rowKey, body FROM ${tableName} WHERE rowid > ? ORDER BY rowid LIMIT ${READ_CHUNK_SIZE})`
+  const readChunk = async lastRowKey => (await connection.getAll(sql, [lastRowKey]))[0]
   const records = []
-  let chunk = { lastRowKey: Number.MIN_SAFE_INTEGER }
-  do {
-    [chunk] = await connection.getAll(sql, [chunk.lastRowKey])
-    records.push(...JSON.parse(chunk.json))
-  } while (chunk.rowCount === READ_CHUNK_SIZE)
+  let chunk = await readChunk(Number.MIN_SAFE_INTEGER)
+  while (chunk) {
+    // SQLite reads the next chunk on its own thread while this one is parsed.
+    const nextChunk = chunk.rowCount === READ_CHUNK_SIZE ? readChunk(chunk.lastRowKey) : null
+    try {
+      records.push(...parseBodies(chunk))
+    } finally {
+      chunk = await nextChunk
+    }
+  }
   return records
 }
 
 async function readRecords (connection, tableName, ids) {
-  const [{ json }] = await connection.getAll(`SELECT ${JSON_ARRAY_COLUMN} FROM ${tableName} WHERE ${ID_FILTER}`, [JSON.stringify(ids)])
-  return JSON.parse(json)
+  const [row] = await connection.getAll(`SELECT group_concat(body) AS bodies FROM ${tableName} WHERE ${ID_FILTER}`, [JSON.stringify(ids)])
+  return parseBodies(row)
 }
 
 async function writeChanges (connection, { clear = [], remove = {}, upsert = {} }) {

@@ -59,7 +59,7 @@ for (const [name, createRepository] of Object.entries({
     test('tables larger than one chunk load completely, and getByteCount follows their size', async () => {
       const repository = createRepository()
       const emptyByteCount = await repository.getByteCount()
-      for (const recordCount of [2000, 4001]) {
+      for (const recordCount of [4000, 8001]) {
         const summaries = Array.from({ length: recordCount }, (_, id) => ({ id }))
         await repository.saveChanges({ upsert: { summaries } })
         assert.deepEqual(sortById(await repository.loadRecords('summaries')), summaries)
