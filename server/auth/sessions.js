@@ -2,6 +2,7 @@
 
 import { DAY_MS, HOUR_MS } from '@sleevecase/common/cache-ages.js'
 import { getDate } from '../clock.js'
+import { createBatchedLookup } from '../database/batched-lookup.js'
 import { ACCOUNT_COLUMNS } from './accounts.js'
 import { createSessionToken, hashToken } from './secrets.js'
 
@@ -9,11 +10,14 @@ export const SESSION_MAX_IDLE_MS = 90 * DAY_MS
 // Activity is recorded at this resolution, so that an ordinary request writes nothing.
 const ACTIVITY_RESOLUTION_MS = HOUR_MS
 
-const FIND_ACCOUNT_SQL = `
-  SELECT ${ACCOUNT_COLUMNS}, session.last_used_at AS "lastUsedAt"
-  FROM sessions session JOIN accounts account ON account.id = session.account_id WHERE session.token_hash = $1`
+const FIND_ACCOUNTS_SQL = `
+  SELECT input.position, ${ACCOUNT_COLUMNS}, session.last_used_at AS "lastUsedAt"
+  FROM unnest($1::bytea[]) WITH ORDINALITY AS input (token_hash, position)
+  JOIN sessions session USING (token_hash) JOIN accounts account ON account.id = session.account_id`
 
 export function createSessions ({ database, clock, cipher }) {
+  const findAccountRow = createBatchedLookup({ database, sql: FIND_ACCOUNTS_SQL })
+
   async function createSession ({ transaction, identity: { userId, username }, credentials }) {
     const sessionToken = createSessionToken()
     await transaction.query(`
@@ -30,7 +34,7 @@ export function createSessions ({ database, clock, cipher }) {
   /** Returns the session's account and extends the session, or returns null when it is unknown or expired. */
   async function findAccount (sessionToken) {
     const tokenHash = hashToken(sessionToken)
-    const [row] = await database.query(FIND_ACCOUNT_SQL, [tokenHash])
+    const row = await findAccountRow([tokenHash])
     if (!row) return null
     const { lastUsedAt, ...account } = row
     const idleMs = clock.now() - lastUsedAt

@@ -1,21 +1,23 @@
 // The rows of the shared cache. A key is `{ releaseId, entryType, scope, accountId? }`.
 
 import { getDate } from '../clock.js'
+import { createBatchedLookup } from '../database/batched-lookup.js'
 
-const KEY_CONDITION = 'release_id = $1 AND entry_type = $2 AND scope = $3'
+const FIND_ENTRIES_SQL = `
+  SELECT input.position, data, fetched_at AS "fetchedAt", leased_until AS "leasedUntil"
+  FROM unnest($1::bigint[], $2::text[], $3::text[]) WITH ORDINALITY AS input (release_id, entry_type, scope, position)
+  JOIN cache_entries USING (release_id, entry_type, scope)`
 
 function getKeyParameters ({ releaseId, entryType, scope }) {
   return [releaseId, entryType, scope]
 }
 
 export function createCacheEntries ({ database, clock }) {
+  const findEntryRow = createBatchedLookup({ database, sql: FIND_ENTRIES_SQL })
+
   /** Returns `{ data, fetchedAt, leasedUntil }` of any age. `fetchedAt` is null when nothing is cached. */
   async function readEntry (key) {
-    const [entry] = await database.query(
-      `SELECT data, fetched_at AS "fetchedAt", leased_until AS "leasedUntil" FROM cache_entries WHERE ${KEY_CONDITION}`,
-      getKeyParameters(key)
-    )
-    return entry ?? { data: null, fetchedAt: null, leasedUntil: null }
+    return await findEntryRow(getKeyParameters(key)) ?? { data: null, fetchedAt: null, leasedUntil: null }
   }
 
   /** Returns false when the entry is fresh or another call holds its lease. */
@@ -30,7 +32,10 @@ export function createCacheEntries ({ database, clock }) {
   }
 
   async function clearLease ({ key, leasedUntil }) {
-    await database.query(`UPDATE cache_entries SET leased_until = NULL WHERE ${KEY_CONDITION} AND leased_until = $4`, [...getKeyParameters(key), leasedUntil])
+    await database.query(
+      'UPDATE cache_entries SET leased_until = NULL WHERE release_id = $1 AND entry_type = $2 AND scope = $3 AND leased_until = $4',
+      [...getKeyParameters(key), leasedUntil]
+    )
   }
 
   /** Stores `data` as fetched now, ends the lease and returns the entry. */

@@ -36,9 +36,8 @@ export function splitSearchTitle (text) {
 export function convertMarkupToText (markup) {
   return normalizeText(markup)
     .replace(/\r\n?/g, '\n')
-    .replace(/\[([almrgt])=?(\d[\d.]*)\]/g, (match, tag, id) => /^\[[al]=/.test(match) ? id : `${ENTITY_NAME_BY_TAG[tag]} ${id}`)
-    .replace(/\[([MR])=(\d+)\]/g, (match, tag, id) => `${ENTITY_NAME_BY_TAG[tag.toLowerCase()]} ${id}`)
     .replace(/\[[alu]=([^[\]]+)\]/gi, (match, name) => removeNameSuffix(name))
+    .replace(/\[([almrgt]=?|[MR]=)(\d[\d.]*)\]/g, (match, tag, id) => `${ENTITY_NAME_BY_TAG[tag[0].toLowerCase()]} ${id}`)
     .replace(/\[(?:url(?:=[^[\]]*)?|\/url|img=[^[\]]*)\]/gi, '')
     .replace(/\[\/?[bius]\]/g, '')
     .replace(/\[([BIUS])\]([^[]*)\[\/\1\]/g, '$2')

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict'
+import { once } from 'node:events'
 import { readFileSync } from 'node:fs'
+import http from 'node:http'
+import { json } from 'node:stream/consumers'
 import { test } from 'node:test'
 import fc from 'fast-check'
 import { startFixture } from './support/fixture.js'
@@ -99,14 +102,23 @@ test('a malformed URL, malformed JSON or another content type is refused', async
 
 test('a refusal past a limit names the limit', async () => {
   const { request } = await addUser()
-  for (const [response, expectedStatus, expectedPattern] of [
-    [await request('GET', `/search?q=${'x'.repeat(201)}`), 422, /200 characters/],
-    [await request('POST', '/prefetch', { body: { listType: 'wantlist', resourceType: 'price', releaseIds: createRange(1, 1001) } }), 422, /1000 items/],
-    [await request('POST', '/wantlist', { body: { releaseId: 1, notes: 'x'.repeat(1024 * 1024) } }), 413, /1 MB/]
+  for (const [response, expectedPattern] of [
+    [await request('GET', `/search?q=${'x'.repeat(201)}`), /200 characters/],
+    [await request('POST', '/prefetch', { body: { listType: 'wantlist', resourceType: 'price', releaseIds: createRange(1, 1001) } }), /1000 items/]
   ]) {
-    assertError(response, expectedStatus, 'limit_exceeded')
+    assertError(response, 422, 'limit_exceeded')
     assert.match(response.body.message, expectedPattern)
   }
+})
+
+test('a body over 1 MB is refused before it is sent', async t => {
+  const headers = { 'content-type': 'application/json', 'content-length': 1024 * 1024 + 1 }
+  const clientRequest = http.request(`${backend.backendUrl}/auth/session`, { method: 'POST', headers })
+  t.after(() => clientRequest.destroy())
+  clientRequest.flushHeaders()
+  const [response] = await once(clientRequest, 'response')
+  assert.equal(response.statusCode, 413)
+  assert.deepEqual(await json(response), { code: 'limit_exceeded', message: 'The body exceeds the limit of 1048576 bytes (1 MB)' })
 })
 
 test('any text in a query or in notes reaches the catalogue unchanged', async () => {

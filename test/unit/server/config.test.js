@@ -25,6 +25,7 @@ test('loadConfig names an invalid variable and omits its value', () => {
     PUBLIC_URL: 'backend.example',
     TOKEN_ENCRYPTION_KEY: Buffer.alloc(16, 1).toString('base64'),
     PORT: '70000',
+    TRUST_PROXY: '1',
     CATALOGUE_REQUESTS_PER_MINUTE: '-5'
   })) {
     assert.throws(() => loadConfig({ ...ENVIRONMENT, [name]: value }), ({ message }) => message.includes(name) && !message.includes(value))

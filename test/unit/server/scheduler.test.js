@@ -40,7 +40,10 @@ test('no 60 s window exceeds the limit for any sequence of requests', () => {
   fc.assert(fc.property(fc.integer({ min: 1, max: 80 }), steps, (limit, requestSteps) => {
     const { runSchedule } = createBucket(limit)
     let elapsedMs = 0
-    const timesMs = requestSteps.flatMap(({ delayMs, count, priority }) => runSchedule(createWaiters(count, { priority }), elapsedMs += delayMs).grants.map(() => elapsedMs))
+    const timesMs = requestSteps.flatMap(({ delayMs, count, priority }) => {
+      elapsedMs += delayMs
+      return runSchedule(createWaiters(count, { priority }), elapsedMs).grants.map(({ token }) => token.spentAtMs)
+    })
     assert.ok(timesMs.length > 0)
     assert.ok(timesMs.slice(limit).every((timeMs, index) => timeMs - timesMs[index] > 60_000))
   }), { seed: 1, numRuns: 40 })

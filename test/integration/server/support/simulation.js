@@ -60,7 +60,9 @@ export async function runSimulation ({ backendCount = 3 }, runScenario) {
 
   function createInjectFunction (authorizationHeaders) {
     return async function request (method, url, { body, headers } = {}) {
-      const response = await apps[requestCount++ % backendCount].inject({ method, url, body, headers: { ...authorizationHeaders, ...headers } })
+      // The limits per address count on the real clock, so the injected requests name varying addresses.
+      const remoteAddress = `127.0.0.${requestCount % 250 + 1}`
+      const response = await apps[requestCount++ % backendCount].inject({ method, url, body, remoteAddress, headers: { ...authorizationHeaders, ...headers } })
       return { status: response.statusCode, headers: response.headers, body: response.body && response.json() }
     }
   }

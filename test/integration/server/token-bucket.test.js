@@ -1,0 +1,42 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import { systemClock } from '#server/clock.js'
+import { createPolicy } from '#server/rate-limit/policy.js'
+import { createTokenBucket } from '#server/rate-limit/token-bucket.js'
+import { startFixture } from './support/fixture.js'
+import { createRange } from './support/requests.js'
+
+const { backend } = await startFixture()
+let nowMs = Date.UTC(2027, 0, 1)
+
+function createBucket (t, requestsPerMinute) {
+  const bucket = createTokenBucket({ database: backend, clock: { ...systemClock, now: () => nowMs }, policy: createPolicy({ requestsPerMinute }) })
+  t.after(bucket.stop)
+  return bucket
+}
+
+function acquireWithoutWait (bucket, accountId = 1) {
+  return bucket.acquireToken({ accountId, priority: 'interactive', deadlineMs: nowMs, signal: new AbortController().signal })
+}
+
+test('buckets that race for one row grant exactly the limit', async t => {
+  const buckets = createRange(0, 5).map(() => createBucket(t, 60))
+  const outcomes = await Promise.allSettled(createRange(0, 100).map(index => acquireWithoutWait(buckets[index % 5], index)))
+  assert.deepEqual(outcomes.filter(({ reason }) => reason).map(({ reason }) => reason.code), Array(40).fill('catalogue_busy'))
+})
+
+test('a refunded token is available again at once', async t => {
+  const bucket = createBucket(t, 1)
+  const token = await acquireWithoutWait(bucket)
+  await assert.rejects(acquireWithoutWait(bucket), { code: 'catalogue_busy' })
+  bucket.refundToken(token)
+  assert.deepEqual(await acquireWithoutWait(bucket), token)
+})
+
+test('a token that is used late returns a whole window after its use', async t => {
+  const bucket = createBucket(t, 1)
+  const token = await acquireWithoutWait(bucket)
+  nowMs += 5000
+  bucket.recordTokenUse(token)
+  await assert.rejects(acquireWithoutWait(bucket), { retryAfterMs: 60_750 })
+})
