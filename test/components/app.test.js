@@ -72,16 +72,16 @@ describe('when signed in', () => {
   })
 
   test('Search and Insights render with native components', async () => {
-    await pressControl('Search', 'tab')
+    await pressControl('Search')
     await fireEventAsync.changeText(screen.getByLabelText('Search my collection'), 'okonkwo')
     await runUntilIdle()
     expect(getHeading('In your collection')).toBeOnTheScreen()
-    await pressControl('Insights', 'tab')
+    await pressControl('Insights')
     expect(screen.getByRole('button', { name: 'Jazz: 1 record' })).toBeOnTheScreen()
   })
 
   test('a toast is announced', async () => {
-    await pressControl('Wantlist', 'tab')
+    await pressControl('Wantlist')
     await pressControl('Edit')
     await pressControl('Remove Blue Meridian from wantlist')
     expect(getAnnouncements().at(-1)).toMatch(/^Removed from .*wantlist/)
@@ -127,7 +127,7 @@ describe('when signed in', () => {
 
   test('a denied camera permission is read again on return from Settings', async () => {
     await openScanner('denied')
-    await pressControl('Open Settings', 'link')
+    await pressControl('Open Settings')
     expect(Linking.openSettings).toHaveBeenCalledTimes(1)
     await changeAppState('background')
     device.camera.permissionStatus = 'authorized'
@@ -138,7 +138,7 @@ describe('when signed in', () => {
   if (Platform.OS === 'android') {
     test('Back closes a sheet, then a screen, then returns to Collection, then leaves the app', async () => {
       const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {})
-      await pressControl('Wantlist', 'tab')
+      await pressControl('Wantlist')
       await pressControl(/Blue Meridian/)
       await pressControl('Remove from collection')
       expect(getHeading('Remove this copy?')).toBeOnTheScreen()

@@ -34,8 +34,8 @@ export async function launchApp () {
   await runUntilIdle()
 }
 
-export async function pressControl (name, role = 'button') {
-  await fireEventAsync.press(screen.getByRole(role, { name }))
+export async function pressControl (name) {
+  await fireEventAsync.press(screen.getByRole(/^(button|link|tab)$/, { name }))
   await runUntilIdle()
 }
 
