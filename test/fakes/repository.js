@@ -16,7 +16,6 @@ export function createFakeRepository () {
   return {
     async open () {},
     loadRecords,
-    loadTextLines: releaseIds => loadRecords('textLines', releaseIds),
     async saveChanges (changes) {
       tables = applyChanges(tables, copyAsJson(changes))
     },

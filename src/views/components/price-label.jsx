@@ -13,7 +13,7 @@ import { getPriceBasisLabel } from '#views/text/labels.js'
 import { Note } from './section.jsx'
 import { Text } from './text.jsx'
 
-export function PriceLabel ({ amount, currency, caption }) {
+function PriceLabel ({ amount, currency, caption }) {
   return (
     <>
       <Text variant='bodyBold'>{formatMoney({ amount, currency })}</Text>

@@ -6,16 +6,18 @@ import { spacing } from '#styles/metrics.js'
 import { COMPACT_MAX_FONT_SCALE } from '#styles/typography.js'
 import { IconButton } from '#views/components/button.jsx'
 import { Text } from '#views/components/text.jsx'
+import { useAccessibilityFocus } from '#views/hooks/use-accessibility-focus.js'
 import { PATHS } from '#views/navigation/paths.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
 
 /** `leadingButton` holds the props of the IconButton that leaves the screen. */
 export function ScreenHeader ({ title, subtitle, leadingButton, children }) {
+  const titleRef = useAccessibilityFocus()
   return (
     <View style={[styles.header, !leadingButton && styles.indented]}>
       {leadingButton && <IconButton icon='back' label='Back' {...leadingButton} />}
       <View style={styles.titles}>
-        <Text role='heading' variant='title' maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.title}>{title}</Text>
+        <Text ref={leadingButton ? titleRef : null} role='heading' variant='title' maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.title}>{title}</Text>
         {Boolean(subtitle) && <Text testID='screen-subtitle' variant='caption' color='textTertiary'>{subtitle}</Text>}
       </View>
       {children}

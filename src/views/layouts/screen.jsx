@@ -1,10 +1,12 @@
 // The parts of a screen that keep its content clear of the status bar, the home bar and the keyboard.
 
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native'
+import { useRef } from 'react'
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, TextInput, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { contentColumn, spacing } from '#styles/metrics.js'
 import { useTheme } from '#views/hooks/use-theme.js'
+import { useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
 
 /** A full-bleed screen draws under the status bar and applies the top inset itself. */
 export function Screen ({ isFullBleed = false, avoidsKeyboard = false, testID, children }) {
@@ -21,8 +23,23 @@ export function Screen ({ isFullBleed = false, avoidsKeyboard = false, testID, c
 export function ScrollContent ({ reachesBottomEdge = false, style, children }) {
   const insets = useSafeAreaInsets()
   const paddingBottom = spacing.md + (reachesBottomEdge ? insets.bottom : 0)
+  const scrollRef = useRef(null)
+
+  // The keyboard shrinks the scroll view. Android then scrolls to the focused input by itself; iOS does not.
+  function revealFocusedInput ({ nativeEvent: { layout } }) {
+    TextInput.State.currentlyFocusedInput()?.measureLayout(scrollRef.current.getInnerViewRef(), (left, top, width, height) => {
+      scrollRef.current.scrollTo({ y: Math.max(0, top + height + spacing.md - layout.height) })
+    })
+  }
   return (
-    <ScrollView keyboardShouldPersistTaps='handled' style={styles.fill} contentContainerStyle={[styles.scrollContent, { paddingBottom }, style]}>
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps='handled'
+      scrollsToTop={useIsScreenFocused()}
+      style={styles.fill}
+      contentContainerStyle={[styles.scrollContent, { paddingBottom }, style]}
+      onLayout={Platform.OS === 'ios' ? revealFocusedInput : undefined}
+    >
       {children}
     </ScrollView>
   )

@@ -1,6 +1,6 @@
 // The frame around the tabs: the connection banner above, the progress strip and the tab bar below.
 
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { spacing } from '#styles/metrics.js'
@@ -15,6 +15,9 @@ import { ConnectionBanner } from './connection-banner.jsx'
 import { ProgressStrip } from './progress-strip.jsx'
 import { Screen } from './screen.jsx'
 
+// iOS has no trait for the role 'tab', so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
+
 export function TabLayout ({ activeTabPath, onSelectTab, children }) {
   const theme = useTheme()
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.sm)
@@ -28,7 +31,7 @@ export function TabLayout ({ activeTabPath, onSelectTab, children }) {
           const isActive = path === activeTabPath
           const color = isActive ? 'accent' : 'textSecondary'
           return (
-            <Touchable key={path} role='tab' aria-selected={isActive} style={[styles.tab, { paddingBottom }, isActive && { backgroundColor: theme.surface }]} onPress={() => onSelectTab(path)}>
+            <Touchable key={path} role={TAB_ROLE} aria-selected={isActive} style={[styles.tab, { paddingBottom }, isActive && { backgroundColor: theme.surface }]} onPress={() => onSelectTab(path)}>
               <Icon name={icon} color={color} />
               <Text variant={isActive ? 'captionBold' : 'caption'} color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.label}>{label}</Text>
             </Touchable>

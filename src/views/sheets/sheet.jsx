@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { contentColumn, MOVE_DURATION_MS, OVERLAY_SHADOW, spacing } from '#styles/metrics.js'
 import { ButtonRow, IconButton } from '#views/components/button.jsx'
 import { Text } from '#views/components/text.jsx'
+import { useAccessibilityFocus } from '#views/hooks/use-accessibility-focus.js'
 import { useHardwareBack } from '#views/hooks/use-hardware-back.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
@@ -39,6 +40,7 @@ function Handle () {
 
 export function Sheet ({ title, buttons, children }) {
   const sheetRef = useRef(null)
+  const titleRef = useAccessibilityFocus()
   const insets = useSafeAreaInsets()
   const maxHeight = useWindowDimensions().height - insets.top - MIN_TOP_GAP
   const { closeSheet } = useSheet()
@@ -70,10 +72,10 @@ export function Sheet ({ title, buttons, children }) {
       <BottomSheetView>
         <View role='dialog' aria-modal aria-label={title} style={[styles.dialog, { maxHeight, paddingBottom: insets.bottom + spacing.md }]} onAccessibilityEscape={closeSheet}>
           <View style={styles.header}>
-            <Text role='heading' aria-level={2} variant='bodyBold' style={styles.title}>{title}</Text>
+            <Text ref={titleRef} role='heading' aria-level={2} variant='bodyBold' style={styles.title}>{title}</Text>
             <IconButton icon='close' label='Close' color='textSecondary' onPress={closeSheet} />
           </View>
-          <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.content}>{children}</ScrollView>
+          <ScrollView tabIndex={0} scrollsToTop={false} alwaysBounceVertical={false} contentContainerStyle={styles.content}>{children}</ScrollView>
           {buttons && <View style={styles.buttons}><ButtonRow buttons={buttons} /></View>}
         </View>
       </BottomSheetView>

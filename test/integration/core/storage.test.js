@@ -148,7 +148,7 @@ test('"Clear cache" removes images, details and prices, frees their space, and k
   await app.waitForPrefetch()
   assertListsMatchCatalogue(context)
   const { detailCount, priceCount } = app.select(selectReadiness)
-  assert.deepEqual([detailCount, priceCount, await app.services.repository.loadTextLines()], [0, 0, []])
+  assert.deepEqual([detailCount, priceCount, await app.services.repository.loadRecords('textLines')], [0, 0, []])
   await app.syncNow()
   await app.waitForPrefetch()
   assert.equal(app.select(selectReadiness).detailCount, 20)

@@ -47,13 +47,13 @@ for (const [name, createRepository] of Object.entries({
       assert.deepEqual([await repository.loadRecords('folders'), await repository.loadRecords('fields')], [[{ id: 2 }], [{ id: 2 }]])
     })
 
-    test('loadTextLines returns all records, or the existing ones among releaseIds', async () => {
+    test('loadRecords returns all records, or the existing ones among the given ids', async () => {
       const repository = createRepository()
       const textLines = [{ releaseId: 1, lines: ['So What'] }, { releaseId: 2, lines: [] }]
       await repository.saveChanges({ upsert: { textLines } })
-      assert.deepEqual(await repository.loadTextLines(), textLines)
-      assert.deepEqual(await repository.loadTextLines([2, 2, 3]), [textLines[1]])
-      assert.deepEqual(await repository.loadTextLines([]), [])
+      assert.deepEqual(await repository.loadRecords('textLines'), textLines)
+      assert.deepEqual(await repository.loadRecords('textLines', [2, 2, 3]), [textLines[1]])
+      assert.deepEqual(await repository.loadRecords('textLines', []), [])
     })
 
     test('tables larger than one chunk load completely, and getByteCount follows their size', async () => {

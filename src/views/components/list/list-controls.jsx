@@ -20,7 +20,7 @@ import { getFilterValueLabel, getFolderName, SORT_LABELS } from '#views/text/lab
 
 export function ChipBar ({ children }) {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.bar}>
+    <ScrollView horizontal scrollsToTop={false} showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.bar}>
       {children}
     </ScrollView>
   )

@@ -51,7 +51,7 @@ export function ScrollIndex ({ entries, onSelect }) {
       <GestureDetector gesture={drag}>
         <View
           accessible
-          role='slider'
+          accessibilityRole='adjustable'
           aria-label='Scroll index'
           aria-valuemin={0}
           aria-valuemax={entries.length - 1}

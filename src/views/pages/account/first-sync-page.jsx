@@ -34,7 +34,7 @@ export function FirstSyncPage ({ onBrowse }) {
   const failureButtons = [
     { label: 'Sign out', onPress: () => dispatch(accountActions.signOut()) },
     releaseCount > 0 && { label: 'Browse anyway', onPress: onBrowse },
-    { label: 'Retry', variant: 'primary', onPress: () => dispatch(syncActions.requestSync()) }
+    { label: 'Retry', variant: 'primary', onPress: () => dispatch(syncActions.resumeSync()) }
   ]
   useAnnouncement(message)
 

@@ -24,7 +24,7 @@ export const Gallery = memo(function Gallery ({ coverUrl, imageUrls = [], title,
 
   return (
     <View style={{ height, backgroundColor: theme.surfaceSecondary }}>
-      <ScrollView ref={scrollRef} testID='gallery' horizontal pagingEnabled bounces={false} tabIndex={0} showsHorizontalScrollIndicator={false} scrollEventThrottle={32} onScroll={handleScroll}>
+      <ScrollView ref={scrollRef} testID='gallery' horizontal pagingEnabled bounces={false} scrollsToTop={false} tabIndex={0} showsHorizontalScrollIndicator={false} scrollEventThrottle={32} onScroll={handleScroll}>
         {urls.map((url, index) => (
           <View key={index} accessible role='img' aria-label={url ? `${title}, image ${index + 1} of ${urls.length}` : 'No cover art'} style={[styles.page, { width }]}>
             {Math.abs(index - pageIndex) <= 1 && (

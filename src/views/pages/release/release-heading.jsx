@@ -9,6 +9,7 @@ import { Icon } from '#views/components/icon.jsx'
 import { OwnershipBadges } from '#views/components/ownership-badges.jsx'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
+import { useAccessibilityFocus } from '#views/hooks/use-accessibility-focus.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
 import { PickerSheet } from '#views/sheets/picker-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
@@ -29,6 +30,7 @@ function FilterLink ({ variant, color, onPress, children }) {
 export function ReleaseHeading ({ release }) {
   const { openFilteredCollection } = useAppNavigation()
   const { openSheet } = useSheet()
+  const titleRef = useAccessibilityFocus()
   const artists = [...new Set(release.artists)]
   const labelNames = [...new Set(release.labels.map(label => label.name))]
   const origin = joinParts([release.year, release.country])
@@ -45,7 +47,7 @@ export function ReleaseHeading ({ release }) {
   return (
     <View style={styles.heading}>
       {artists.length > 0 && <FilterLink variant='bodyBold' color='accent' onPress={openArtist}>{release.artistCredit}</FilterLink>}
-      <Text selectable role='heading' variant={release.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'bodyBold' : 'title'}>{release.title}</Text>
+      <Text ref={titleRef} selectable role='heading' variant={release.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'bodyBold' : 'title'}>{release.title}</Text>
       <View style={styles.facts}>
         {origin !== '' && <Text variant='secondary' color='textSecondary'>{origin}</Text>}
         {release.formats.map((format, index) => (

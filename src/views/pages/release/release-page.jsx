@@ -74,7 +74,7 @@ export function ReleasePage () {
         {isFocused && <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />}
         <View style={styles.content}>
           <TopBar title={release.title} isOpaque={isPastGallery} />
-          <ScrollView testID='release-scroll' scrollEventThrottle={32} onScroll={handleScroll}>
+          <ScrollView testID='release-scroll' scrollsToTop={isFocused} scrollEventThrottle={32} onScroll={handleScroll}>
             <Gallery coverUrl={initialSummary.coverUrl} imageUrls={detail?.images} title={release.title} width={width} height={galleryHeight} />
             <ReleaseSections release={release} detail={detail} />
           </ScrollView>

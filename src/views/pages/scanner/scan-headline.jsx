@@ -55,11 +55,10 @@ function selectClosestMatch (state, releases) {
 
 function describeUnmatchedScan ({ status, uncheckedCount, releaseCount }) {
   const uncheckedLine = uncheckedCount > 0 && `${formatQuantity(uncheckedCount, 'record')} of yours ${uncheckedCount === 1 ? 'is' : 'are'} not checked yet, because the details are still being saved.`
-  if (status !== 'ready') {
-    return { title: 'No saved barcode matches', lines: [uncheckedLine || 'All your records were checked, but Discogs lists no barcode for some pressings.', 'Search by title to be sure.'] }
-  }
-  if (releaseCount === 0) return { title: 'No release found for this barcode', lines: ['Discogs may list the record without its barcode. Try its title or catalogue number.'] }
-  return { title: 'Found on Discogs', lines: ['Neither your collection nor your wantlist has a release listed below.'] }
+  const hasCatalogueAnswer = status === 'ready'
+  if (releaseCount > 0) return { title: 'Found on Discogs', lines: ['Neither your collection nor your wantlist has a release listed below.', !hasCatalogueAnswer && uncheckedLine] }
+  if (hasCatalogueAnswer) return { title: 'No release found for this barcode', lines: ['Discogs may list the record without its barcode. Try its title or catalogue number.'] }
+  return { title: 'No saved barcode matches', lines: [uncheckedLine || 'All your records were checked, but Discogs lists no barcode for some pressings.', 'Search by title to be sure.'] }
 }
 
 function Headline ({ title, color, lines }) {

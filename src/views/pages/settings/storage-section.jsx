@@ -12,8 +12,8 @@ import { ConfirmSheet } from '#views/sheets/confirm-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
 import { formatByteCount } from '#views/text/counts.js'
 
-const CLEAR_CACHE_MESSAGE = 'This removes saved covers, release details and prices. Until they download again, you will have no covers, ' +
-  'tracklists, prices or barcode matches offline. Your lists and sign-in stay.'
+const CLEAR_CACHE_MESSAGE = 'This removes saved covers, release details and prices. They download again at the next sync. ' +
+  'Until then you will have no covers, tracklists, prices or barcode matches offline. Your lists and sign-in stay.'
 
 export function StorageSection () {
   const dispatch = useDispatch()
