@@ -80,7 +80,6 @@ export function createSqlRepository ({ sqlDriver }) {
     /** Returns the records of `tableName` in no defined order: all of them, or the existing ones among `ids`. */
     loadRecords,
 
-
     /** Applies `{ clear: tableNames, remove: { tableName: ids }, upsert: { tableName: records } }` in that order, atomically. */
     saveChanges: changes => enqueueQuery(() => runTransaction(connection, () => writeChanges(connection, changes))),
 
