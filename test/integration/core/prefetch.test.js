@@ -176,12 +176,16 @@ test('a change of currency replaces every price and the value, and compares noth
 test('a new sign-in queues the jobs that the backend dropped with the revoked token', async t => {
   const context = await startApp(t, { collection: [1] })
   const { app, catalogue, website, username } = context
+  const hasQueuedJobs = () => app.services.preferences.entries.has('prefetchRevision')
   catalogue.beforeRequest({ path: /^\/releases\/1$/, count: 1 }, async () => {
-    await waitUntil(() => app.services.preferences.entries.has('prefetchRevision'))
+    await waitUntil(hasQueuedJobs)
     website.revokeTokens({ username })
   })
   app.setForeground(true)
-  await app.waitForState(state => selectAccountStatus(state) === 'expired', { isBackendBusy: () => hasPendingJobs(context.backend) })
+  await waitUntil(async () => hasQueuedJobs() && !(await hasPendingJobs(context.backend)))
+  // A poll that overlaps the revocation reports no pending job instead of a 401, and polling then stops.
+  await app.syncNow()
+  await app.waitForState(state => selectAccountStatus(state) === 'expired')
 
   await app.signIn(context)
   await app.waitForPrefetch()
