@@ -4,8 +4,11 @@ import { DEFAULT_CONDITION } from '@sleevecase/common/collection.js'
 
 const SLEEVE_ONLY_OPTION = 'No Cover'
 
-export function getFieldValue ({ item, field }) {
-  return item.fieldValues.find(({ fieldId }) => fieldId === field?.id)?.value ?? ''
+export function getFieldValue ({ fieldValues }, field) {
+  for (let index = 0; index < fieldValues.length; index++) {
+    if (fieldValues[index].fieldId === field?.id) return fieldValues[index].value
+  }
+  return ''
 }
 
 /** Returns `fieldValues` with `changedValues` applied. Like the catalogue, it omits empty values. */

@@ -43,9 +43,9 @@ function selectCopyCells (state, item) {
   return {
     Rating: item.rating || null,
     CollectionFolder: selectFolders(state).find(folder => folder.id === item.folderId)?.name,
-    'Collection Media Condition': getFieldValue({ item, field: mediaCondition }),
-    'Collection Sleeve Condition': getFieldValue({ item, field: sleeveCondition }),
-    'Collection Notes': getFieldValue({ item, field: notes })
+    'Collection Media Condition': getFieldValue(item, mediaCondition),
+    'Collection Sleeve Condition': getFieldValue(item, sleeveCondition),
+    'Collection Notes': getFieldValue(item, notes)
   }
 }
 

@@ -22,7 +22,7 @@ export function getLowestValue ({ price, currency }) {
 }
 
 /** Returns the suggested value, or else the lowest listed price, or null when neither exists in `currency`. */
-export function getCopyValue ({ price, mediaCondition, currency }) {
+export function getCopyValue (price, mediaCondition, currency) {
   const suggestion = price && price.suggestionCurrency === currency ? findSuggestion(price, mediaCondition) : null
   return suggestion ?? getLowestValue({ price, currency })
 }

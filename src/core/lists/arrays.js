@@ -20,7 +20,11 @@ export function addToGroup (groups, key, element) {
 /** Returns a Map from each distinct key to its ascending indexes in `keys`. */
 export function groupIndexes (keys) {
   const groups = new Map()
-  for (let index = 0; index < keys.length; index++) addToGroup(groups, keys[index], index)
+  for (let index = 0; index < keys.length; index++) {
+    const group = groups.get(keys[index])
+    if (group === undefined) groups.set(keys[index], [index])
+    else group.push(index)
+  }
   return groups
 }
 

@@ -36,10 +36,14 @@ function groupByFormat (releases) {
 
 function groupByValues (valueLists) {
   const groups = new Map()
-  valueLists.forEach((values, index) => {
-    addToGroup(groups, values[0] ?? UNKNOWN_VALUE, index)
+  for (let index = 0; index < valueLists.length; index++) {
+    const values = valueLists[index]
+    // A first value cannot be a repeat, so it joins an existing group without addToGroup's check.
+    const firstGroup = groups.get(values[0])
+    if (firstGroup === undefined) addToGroup(groups, values[0] ?? UNKNOWN_VALUE, index)
+    else firstGroup.push(index)
     for (let offset = 1; offset < values.length; offset++) addToGroup(groups, values[offset], index)
-  })
+  }
   return groups
 }
 

@@ -88,7 +88,7 @@ export const LIST_TABLES = {
     selectItems: selectCollectionItems,
     selectValuation: createSelector(
       [selectCurrency, state => selectCopyFields(state).mediaCondition],
-      (currency, field) => (item, price) => getCopyValue({ price, mediaCondition: getFieldValue({ item, field }), currency })
+      (currency, field) => (item, price) => getCopyValue(price, getFieldValue(item, field), currency)
     )
   }),
   wantlist: createListTable({

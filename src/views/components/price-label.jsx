@@ -35,10 +35,7 @@ export function LowestPriceLabel ({ price, caption }) {
 }
 
 export function CopyValueLabel ({ item }) {
-  const value = useSelector(state => getCopyValue({
-    price: selectPrice(state, item.releaseId),
-    mediaCondition: getFieldValue({ item, field: selectCopyFields(state).mediaCondition }),
-    currency: selectProfile(state)?.currency
-  }), shallowEqual)
+  const mediaCondition = useSelector(state => getFieldValue(item, selectCopyFields(state).mediaCondition))
+  const value = useSelector(state => getCopyValue(selectPrice(state, item.releaseId), mediaCondition, selectProfile(state)?.currency), shallowEqual)
   return value ? <PriceLabel amount={value.amount} currency={value.currency} caption={getPriceBasisLabel(value)} /> : <Note>no price</Note>
 }

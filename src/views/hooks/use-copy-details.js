@@ -12,8 +12,8 @@ export function useCopyDetails (copies) {
   return copies.map(item => ({
     ...item,
     folderName: getFolderName({ folders, folderId: item.folderId }),
-    mediaCondition: getFieldValue({ item, field: copyFields.mediaCondition }),
-    sleeveCondition: getFieldValue({ item, field: copyFields.sleeveCondition }),
-    notes: getFieldValue({ item, field: copyFields.notes })
+    mediaCondition: getFieldValue(item, copyFields.mediaCondition),
+    sleeveCondition: getFieldValue(item, copyFields.sleeveCondition),
+    notes: getFieldValue(item, copyFields.notes)
   }))
 }

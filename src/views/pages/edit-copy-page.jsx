@@ -30,7 +30,7 @@ import { formatCount } from '#views/text/counts.js'
 /** Returns only what differs from `item`, since each changed field costs one catalogue request. */
 function getChanges ({ item, fields, draft }) {
   const fieldValues = fields
-    .filter(field => field.id in draft.valuesByFieldId && draft.valuesByFieldId[field.id] !== getFieldValue({ item, field }))
+    .filter(field => field.id in draft.valuesByFieldId && draft.valuesByFieldId[field.id] !== getFieldValue(item, field))
     .map(field => ({ fieldId: field.id, value: draft.valuesByFieldId[field.id] }))
   return {
     ...(draft.folderId !== item.folderId && { folderId: draft.folderId }),
@@ -90,7 +90,7 @@ export function EditCopyPage () {
           <CollectionField
             key={field.id}
             field={field}
-            value={draft.valuesByFieldId[field.id] ?? getFieldValue({ item, field })}
+            value={draft.valuesByFieldId[field.id] ?? getFieldValue(item, field)}
             onChange={value => setDraft({ ...draft, valuesByFieldId: { ...draft.valuesByFieldId, [field.id]: value } })}
           />
         ))}

@@ -25,5 +25,5 @@ test('findCopyFields never uses the sleeve condition as the media condition', ()
 
 test('getFieldValue returns an empty string for a missing value or field', () => {
   const item = { fieldValues: [{ fieldId: 6, value: 'Gift' }] }
-  assert.deepEqual([notes, mediaCondition, null].map(field => getFieldValue({ item, field })), ['Gift', '', ''])
+  assert.deepEqual([notes, mediaCondition, null].map(field => getFieldValue(item, field)), ['Gift', '', ''])
 })

@@ -34,10 +34,10 @@ test('the suggested value uses the media condition, or else the default grade', 
 
 test('getCopyValue uses only amounts in the account currency', () => {
   const price = createPrice({ lowest: 5, suggested: 9000, suggestionCurrency: 'JPY' })
-  assert.deepEqual(getCopyValue({ price, currency: 'USD' }), { amount: 5, currency: 'USD', basis: 'lowest', condition: null })
-  assert.deepEqual(getCopyValue({ price, currency: 'JPY' }), { amount: 9000, currency: 'JPY', basis: 'suggested', condition: DEFAULT_GRADE })
-  assert.equal(getCopyValue({ price, currency: 'EUR' }), null)
-  assert.equal(getCopyValue({ price: null, currency: 'USD' }), null)
+  assert.deepEqual(getCopyValue(price, '', 'USD'), { amount: 5, currency: 'USD', basis: 'lowest', condition: null })
+  assert.deepEqual(getCopyValue(price, '', 'JPY'), { amount: 9000, currency: 'JPY', basis: 'suggested', condition: DEFAULT_GRADE })
+  assert.equal(getCopyValue(price, '', 'EUR'), null)
+  assert.equal(getCopyValue(null, '', 'USD'), null)
 })
 
 test('charts count owned copies and group missing data as unknown', () => {

@@ -1,5 +1,6 @@
 // Insights: value, rarity, the most valuable releases, decades and genres. A chart segment opens the collection filtered to it.
 
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -13,7 +14,7 @@ import { EmptyState } from '#views/components/empty-state.jsx'
 import { Note, Section } from '#views/components/section.jsx'
 import { TabHeader } from '#views/layouts/screen-header.jsx'
 import { ScrollContent } from '#views/layouts/screen.jsx'
-import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
+import { useAppNavigation, useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
 import { getFilterValueLabel } from '#views/text/labels.js'
 
 import { TopReleasesSection } from './top-releases-section.jsx'
@@ -52,9 +53,18 @@ function InsightSections ({ insights }) {
   )
 }
 
+// The tab stays mounted behind other screens. It keeps its last figures there, so writes and arriving prices do not recompute them.
+function useInsights () {
+  const isFocused = useIsScreenFocused()
+  const [lastInsights, setLastInsights] = useState(null)
+  const insights = useSelector(state => isFocused || lastInsights === null ? selectInsights(state) : lastInsights)
+  if (insights !== lastInsights) setLastInsights(insights)
+  return insights
+}
+
 export function InsightsPage () {
   const dispatch = useDispatch()
-  const insights = useSelector(selectInsights)
+  const insights = useInsights()
   const syncButton = { label: 'Sync now', variant: 'primary', onPress: () => dispatch(syncActions.requestSync()) }
   return (
     <View testID='insights-screen' style={styles.screen}>

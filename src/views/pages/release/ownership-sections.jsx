@@ -31,7 +31,7 @@ function CopySections ({ releaseId, copies }) {
       <FieldRow label='Folder' value={copy.folderName} />
       <FieldRow label='Added' value={formatDate(copy.dateAdded)} />
       <FieldRow label='Rating' value={copy.rating > 0 && `${copy.rating} of ${MAX_RATING}`} />
-      {fields.map(field => <FieldRow key={field.id} label={field.name} value={getFieldValue({ item: copy, field })} />)}
+      {fields.map(field => <FieldRow key={field.id} label={field.name} value={getFieldValue(copy, field)} />)}
       <Button label='Edit copy' isDisabled={isDisabled} onPress={() => openScreen(generatePath(PATHS.editCopy, { instanceId }))} />
     </Section>
   ))
