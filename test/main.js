@@ -36,12 +36,14 @@ function runNodeTests (suiteName) {
   return runNode(['--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`, `--test-timeout=${FILE_TIMEOUT_MS}`, ...paths])
 }
 
+const runBrowserTests = suiteName => buildPreview().then(() => runNodeTests(suiteName))
+
 const SUITES = {
   unit: { checks: [], runTests: runNodeTests },
   integration: { checks: [checkPostgres], runTests: runNodeTests },
   components: { checks: [], runTests: () => runNode([createRequire(import.meta.url).resolve('jest/bin/jest')]) },
-  e2e: { checks: [checkPostgres, findChromium], runTests: suiteName => buildPreview().then(() => runNodeTests(suiteName)) },
-  recorded: { checks: [checkRecordedResponses, checkPostgres], runTests: runNodeTests }
+  e2e: { checks: [checkPostgres, findChromium], runTests: runBrowserTests },
+  recorded: { checks: [checkRecordedResponses, checkPostgres, findChromium], runTests: runBrowserTests }
 }
 
 async function runSuites (suiteNames) {

@@ -28,8 +28,12 @@ function pickListedReleases (searchResult, releases, copyLinks, sortOrder) {
 }
 
 function createListedMatchesSelector (selectSearchResult) {
-  const [selectOwned, selectWanted] = [LIST_TABLES.collection, LIST_TABLES.wantlist].map(({ selectReleases, selectCopyLinks, selectArtistOrder }) =>
-    createSelector([selectSearchResult, selectReleases, selectCopyLinks, selectArtistOrder], pickListedReleases, createMemoizeOptions(areArraysEqual)))
+  // The table's selectors must not receive the query, which would become part of their cache keys.
+  const [selectOwned, selectWanted] = [LIST_TABLES.collection, LIST_TABLES.wantlist].map(table => createSelector(
+    [selectSearchResult, state => table.selectReleases(state), state => table.selectCopyLinks(state), state => table.selectArtistOrder(state)],
+    pickListedReleases,
+    createMemoizeOptions(areArraysEqual)
+  ))
   return createSelector([selectOwned, selectWanted], (owned, wanted) => ({ owned, wanted }), createMemoizeOptions())
 }
 

@@ -66,6 +66,9 @@ async function visitReleases ({ user, visit }) {
 async function visitTabs ({ user, visit }) {
   await user.openTab('Wantlist')
   await visit('wantlist')
+  await user.pressButton('Show as grid')
+  await user.pressButton('Edit')
+  await visit('wantlist-grid')
   await user.openTab('Insights')
   await visit('insights')
   await user.getControl('heading', 'By decade').evaluate(element => element.scrollIntoView())

@@ -23,7 +23,7 @@ export const Gallery = memo(function Gallery ({ coverUrl, imageUrls = [], title,
   const showNextImage = () => scrollRef.current.scrollTo({ x: (pageIndex + 1) % urls.length * width, animated: !isMotionReduced })
 
   return (
-    <View style={{ height, backgroundColor: theme.surfaceSecondary }}>
+    <View style={{ height }}>
       <ScrollView ref={scrollRef} testID='gallery' horizontal pagingEnabled bounces={false} scrollsToTop={false} tabIndex={0} showsHorizontalScrollIndicator={false} scrollEventThrottle={32} onScroll={handleScroll}>
         {urls.map((url, index) => (
           <View key={index} accessible role='img' aria-label={url ? `${title}, image ${index + 1} of ${urls.length}` : 'No cover art'} style={[styles.page, { width }]}>
