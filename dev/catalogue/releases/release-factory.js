@@ -24,7 +24,7 @@ export function getGeneratedReleaseId ({ artistIndex, albumIndex, pressingIndex 
   return FIRST_GENERATED_ID + (artistIndex * ALBUMS_PER_ARTIST + albumIndex) * PRESSINGS_PER_ALBUM + pressingIndex
 }
 
-function inventAlbum ({ artistKey, profileNames, albumIndex, masterId }) {
+function generateArtistAlbum ({ artistKey, profileNames, albumIndex, masterId }) {
   const random = createRandom(`artist:${artistKey}`)
   const profileName = random.pickItem(profileNames)
   const { artistTemplates, titleTemplates } = GENRE_PROFILES[profileName]
@@ -40,7 +40,7 @@ function inventAlbum ({ artistKey, profileNames, albumIndex, masterId }) {
 // A generated id encodes its artist, album and pressing, so neighbouring ids share an artist or a master.
 function createGeneratedRelease (id) {
   const albumNumber = Math.floor((id - FIRST_GENERATED_ID) / PRESSINGS_PER_ALBUM)
-  const album = inventAlbum({
+  const album = generateArtistAlbum({
     artistKey: Math.floor(albumNumber / ALBUMS_PER_ARTIST),
     profileNames: WEIGHTED_PROFILE_NAMES,
     albumIndex: albumNumber % ALBUMS_PER_ARTIST,
@@ -50,7 +50,7 @@ function createGeneratedRelease (id) {
 }
 
 function createCompleteRelease (id) {
-  const album = inventAlbum({ artistKey: `custom:${id}`, profileNames: COMMON_PROFILE_NAMES, albumIndex: 0, masterId: CUSTOM_MASTER_ID_OFFSET + id })
+  const album = generateArtistAlbum({ artistKey: `custom:${id}`, profileNames: COMMON_PROFILE_NAMES, albumIndex: 0, masterId: CUSTOM_MASTER_ID_OFFSET + id })
   return { ...generatePressing({ id, album }), barcodes: [generateBarcode({ id })] }
 }
 

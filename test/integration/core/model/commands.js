@@ -9,7 +9,7 @@ import { selectCollectionItems } from '#core/collection/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { syncActions } from '#core/sync/slice.js'
 import { selectWantItems } from '#core/wantlist/selectors.js'
-import { selectFailedActions } from '#core/writes/selectors.js'
+import { selectFailedActions, selectQueuedActions } from '#core/writes/selectors.js'
 import { writeActions } from '#core/writes/slice.js'
 import { COLLECTION_PAGES, assertDeviceWiped, assertListsMatchCatalogue } from '#test/support/app-fixture.js'
 import { assertInvariants, findLoadedAccount } from './invariants.js'
@@ -91,7 +91,14 @@ const WEBSITE_EDITS = {
     account.copyLimit++
     website.addCopy({ username, releaseId })
   },
-  removeCopy: ({ website, username, instanceId }) => website.removeCopy({ username, instanceId }),
+  removeCopy ({ app, website, account, username, collection, instanceId }) {
+    // If this copy is the result of an add whose reply was lost, the retry of that add replaces it and is no duplicate.
+    const { releaseId } = collection.find(item => item.instanceId === instanceId)
+    const hasUnconfirmedAdd = [...app.select(selectQueuedActions), ...app.select(selectFailedActions)]
+      .some(action => action.kind === 'addCollection' && action.releaseId === releaseId)
+    if (hasUnconfirmedAdd && !account.initialInstanceIds.includes(instanceId)) account.copyLimit++
+    website.removeCopy({ username, instanceId })
+  },
   replaceCopy (edit) {
     WEBSITE_EDITS.removeCopy(edit)
     WEBSITE_EDITS.addCopy(edit)
@@ -113,7 +120,7 @@ function editOnWebsite ({ app, catalogue, account, kind, index, isBetweenPages }
   function applyEdit () {
     const { username, collection, wantlist } = catalogue.getAccount(account.username)
     const { instanceId } = pickElement(collection, index)
-    WEBSITE_EDITS[kind]({ website: catalogue.website, account, username, wantlist, instanceId, releaseId: pickElement(account.releaseIds, index) })
+    WEBSITE_EDITS[kind]({ app, website: catalogue.website, account, username, collection, wantlist, instanceId, releaseId: pickElement(account.releaseIds, index) })
   }
   if (!isBetweenPages) return applyEdit()
   catalogue.beforeRequest({ ...COLLECTION_PAGES, query: { page: 2 }, count: 1 }, applyEdit)

@@ -17,16 +17,17 @@ function addAccount ({ catalogue, accountIndex }) {
   const isSeller = accountIndex === 0
   const firstId = 1000 * (accountIndex + 1)
   const releaseIds = [SHARED_RELEASE_ID, ...createIdRange(firstId, 5)]
+  const initialInstanceIds = createIdRange(firstId, COPY_COUNT)
   catalogue.addAccount(createAccount({
     username,
     userId: accountCount,
     hasSellerSettings: isSeller,
     folders: [{ id: FOLDER_IDS[1], name: username }],
-    collection: createIdRange(0, COPY_COUNT).map(index => ({ instanceId: firstId + index, releaseId: releaseIds[Math.min(index, 3)] })),
+    collection: initialInstanceIds.map((instanceId, index) => ({ instanceId, releaseId: releaseIds[Math.min(index, 3)] })),
     wantlist: [releaseIds[1], releaseIds[4]].map(releaseId => ({ releaseId, notes: username })),
     releases: releaseIds
   }))
-  return { username, isSeller, releaseIds, copyLimit: COPY_COUNT, observedInstanceIds: new Set() }
+  return { username, isSeller, releaseIds, initialInstanceIds, copyLimit: COPY_COUNT, observedInstanceIds: new Set() }
 }
 
 const waitForever = () => new Promise(() => {})
