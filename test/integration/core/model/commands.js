@@ -97,6 +97,8 @@ const WEBSITE_EDITS = {
     const hasUnconfirmedAdd = [...app.select(selectQueuedActions), ...app.select(selectFailedActions)]
       .some(action => action.kind === 'addCollection' && action.releaseId === releaseId)
     if (hasUnconfirmedAdd && !account.initialInstanceIds.includes(instanceId)) account.copyLimit++
+    // The copy may have been created since the invariants were last checked.
+    account.observedInstanceIds.add(instanceId)
     website.removeCopy({ username, instanceId })
   },
   replaceCopy (edit) {
