@@ -87,6 +87,33 @@ describe('when signed in', () => {
     expect(getAnnouncements().at(-1)).toMatch(/^Removed from .*wantlist/)
   })
 
+  test('a stacked screen and a sheet move the screen reader to their heading', async () => {
+    const getFocusedText = () => AccessibilityInfo.sendAccessibilityEvent.mock.lastCall[0].props.children
+    await pressControl(/Blue Meridian/)
+    expect(getFocusedText()).toBe('Blue Meridian')
+    await pressControl('Remove from collection')
+    expect(getFocusedText()).toBe('Remove this copy?')
+  })
+
+  test('only the scroll view in front accepts a tap on the status bar', async () => {
+    await pressControl('Insights')
+    await pressControl('Wantlist')
+    await pressControl(/Blue Meridian/)
+    const scrollViews = screen.root.findAll(({ type, props }) => type === 'RCTScrollView' && props.scrollsToTop !== false)
+    expect(scrollViews.map(scrollView => scrollView.props.testID)).toEqual(['release-scroll'])
+  })
+
+  test('Insights shows a removal that happened while another tab was in front', async () => {
+    await pressControl('Insights')
+    await pressControl('Collection')
+    await pressControl(/Blue Meridian/)
+    await pressControl('Remove from collection')
+    await pressControl(/^Remove( copy)?$/)
+    await pressControl('Back')
+    await pressControl('Insights')
+    expect(screen.getByText('Sync a collection to see insights')).toBeOnTheScreen()
+  })
+
   test('the status bar is light over a dark cover and over the scanner', async () => {
     await pressControl(/Blue Meridian/)
     expect(getStatusBarStyle()).toBe('light-content')

@@ -77,8 +77,10 @@ test('offline, an unsaved barcode is kept, and checking it online finds another 
   assert.ok(getSearchRequests().length <= 2)
 })
 
-test('a typed barcode with a wrong check digit gets a message that says so and keeps its text', async () => {
+test('a blank barcode or a wrong check digit gets a message that says so, and the text is kept', async () => {
   await user.pressButton('Type a barcode')
+  await user.typeBarcode(' ')
+  await user.waitForText(/^Type the digits/)
   await user.typeBarcode('012345678904')
   await user.waitForText(/check digit/)
   assert.equal(await user.getControl('textbox', 'Barcode').inputValue(), '012345678904')
@@ -92,4 +94,17 @@ test('a barcode of an unlisted release shows its lowest price, and an unknown on
   await user.waitForText('No release found for this barcode')
   await user.pressButton('Search by title')
   assert.ok(await user.getControl('radio', 'Catalogue').isChecked())
+})
+
+test('offline, the barcode of an unlisted release that was opened before is reported as found', async () => {
+  await user.searchCatalogue(unlisted.title)
+  await user.getRelease(unlisted.title).click()
+  await user.waitForText(/^Details cached on/)
+  await user.goBack()
+  await user.goOffline()
+  await user.restart()
+  await user.pressButton('Scan a barcode')
+  await user.scanBarcode(unlisted.barcode)
+  await user.waitForText('Discogs was not checked')
+  assert.ok(await user.getControl('heading', 'Found on Discogs').isVisible())
 })

@@ -33,6 +33,7 @@ function createBodiesByRoute (fetchedAt) {
     'GET /collection/fields': { items: [{ id: 3, name: 'Notes', type: 'textarea', position: 1, options: [] }] },
     'GET /collection': createPage([{ ...COLLECTION_ITEM, release: SUMMARY }]),
     'GET /wantlist': createPage([{ releaseId: 7, dateAdded: COLLECTION_ITEM.dateAdded, notes: 'A cleaner copy', release: SUMMARY }]),
+    'DELETE /collection/2180000071': null,
     'DELETE /wantlist/7': null,
     'GET /collection/value': { min: 40, median: 90, max: 200, currency: 'USD', fetchedAt },
     'GET /releases/7': { ...SEARCH_ROW, released: '1961', identifiers: [], notes: null, images: [SUMMARY.coverUrl], tracklist: [TRACK], detailCachedAt: fetchedAt },
