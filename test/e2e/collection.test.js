@@ -10,7 +10,7 @@ const account = createExampleAccount({ extraItemCount: 50 })
 const itemCount = account.collection.length
 const ownedReleases = account.collection.map(item => account.releases.find(release => release.id === item.releaseId))
 const jazzCount = ownedReleases.filter(release => release.genres.includes('Jazz')).length
-const { user } = await startSession({ accounts: [account], reducedMotion: 'no-preference' })
+const { user, catalogue, username } = await startSession({ accounts: [account], reducedMotion: 'no-preference' })
 await user.connectAccount()
 
 test('Back and a return to the tab restore the scroll position', async () => {
@@ -91,4 +91,20 @@ test('layout, sort and folder survive a restart', async () => {
   await user.getControl('button', 'Folder: Jazz').waitFor()
   assert.ok(await user.getControl('button', 'Sort: Title, descending').isVisible())
   assert.ok(await user.getControl('button', 'Show as grid').isVisible())
+})
+
+test('Retry after a failed refresh finds an edit that changes no count', async () => {
+  const { instanceId, rating: previousRating } = account.collection.find(item => item.releaseId === EXAMPLE_RELEASES.owned.id)
+  const rating = previousRating === 1 ? 2 : 1
+  catalogue.website.editCopy({ username, instanceId, rating })
+  const fault = catalogue.addFault({ type: 'html', path: '/collection/fields' })
+  await user.pressButton('Settings')
+  await user.pressButton('Sync now')
+  await user.waitForText(/^The last sync didn’t finish/)
+  fault.remove()
+  await user.goBack()
+  await user.pressButton(/^Sync didn’t finish/)
+  await user.openTab('Search')
+  await user.openRelease(EXAMPLE_RELEASES.owned)
+  assert.equal(await user.getText(`${rating} of 5`).innerText(), `${rating} of 5`)
 })

@@ -54,7 +54,7 @@ export function ProgressStrip () {
   if (!activity) return null
 
   function handlePress () {
-    if (activity.isFailure) dispatch(syncActions.resumeSync())
+    if (activity.isFailure) dispatch(syncActions.requestSync())
     else openSheet(<Sheet title='Saving to this phone'><OfflineReadiness /></Sheet>)
   }
   return (
