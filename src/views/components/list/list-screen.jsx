@@ -21,14 +21,14 @@ import { useListView } from './use-list-view.js'
 /** `renderControls` receives `{ view, rows, updateView }`; `renderEntry` is passed to ReleaseList and must be stable. */
 export function ListScreen ({ listType, title, totalCount, defaultOptions, isStacked = false, emptyState, renderControls, renderEntry }) {
   const { goBack, openSearch } = useAppNavigation()
-  const { view, layout, queryText, setQueryText, updateView } = useListView({ listType, defaultOptions, isStacked })
+  const { view, layout, setQuery, updateView } = useListView({ listType, defaultOptions, isStacked })
   const [selectList] = useState(createListSelector)
   const list = useSelector(state => selectList(state, view))
   const otherLayout = layout === 'grid' ? 'list' : 'grid'
   const Header = isStacked ? ScreenHeader : TabHeader
 
   function showAllEntries () {
-    setQueryText('')
+    setQuery('')
     updateView({ folderId: ALL_FOLDER_ID, filters: {} })
   }
   const noMatchButtons = [
@@ -49,7 +49,7 @@ export function ListScreen ({ listType, title, totalCount, defaultOptions, isSta
       {totalCount > 0 && (
         <View>
           <View style={styles.searchField}>
-            <SearchField label={`Search ${listType}`} placeholder='Artist, title, label…' value={queryText} onChangeText={setQueryText} />
+            <SearchField label={`Search ${listType}`} placeholder='Artist, title, label…' value={view.query} onChangeText={setQuery} />
           </View>
           {renderControls({ view, rows: list.rows, updateView })}
         </View>

@@ -1,6 +1,6 @@
 // A list's view state. Layout, sort, folder and filters live in the route's query; a tab also stores the first three for the next launch.
 
-import { useDeferredValue, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 import { useSearchParams } from 'react-router-native'
 
@@ -21,8 +21,7 @@ export function useListView ({ listType, defaultOptions, isStacked }) {
   const preferenceKey = `${listType}View`
   const storedOptions = useSelector(state => selectPreference(state, preferenceKey))
   const [searchParams, setSearchParams] = useSearchParams()
-  const [queryText, setQueryText] = useState('')
-  const query = useDeferredValue(queryText)
+  const [query, setQuery] = useState('')
 
   const fallbackOptions = { ...defaultOptions, ...storedOptions, ...(isStacked && { folderId: ALL_FOLDER_ID }) }
   const [layout, sortField, sortDirection, requestedFolderId] = ['layout', 'sortField', 'sortDirection', 'folderId']
@@ -41,5 +40,5 @@ export function useListView ({ listType, defaultOptions, isStacked }) {
     if (!isStacked) dispatch(preferenceActions.setPreference({ key: preferenceKey, value: options }))
   }
 
-  return { view, layout, queryText, setQueryText, updateView }
+  return { view, layout, setQuery, updateView }
 }

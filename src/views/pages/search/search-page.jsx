@@ -1,6 +1,6 @@
 // Search: one field for the saved lists and for the online catalogue. Other screens preset it through the location's state.
 
-import { useDeferredValue, useState } from 'react'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useLocation } from 'react-router-native'
 
@@ -18,7 +18,6 @@ export function SearchPage () {
   const preset = useLocation().state
   const [search, setSearch] = useState({ preset: null, scope: 'local', query: '' })
   if (preset !== search.preset) setSearch({ ...search, ...preset, preset })
-  const deferredQuery = useDeferredValue(search.query)
   const isLocal = search.scope === 'local'
   const setScope = scope => setSearch({ ...search, scope })
 
@@ -35,7 +34,7 @@ export function SearchPage () {
         />
       </View>
       {isLocal
-        ? <LocalResults query={deferredQuery} onSearchCatalogue={() => setScope('catalogue')} />
+        ? <LocalResults query={search.query} onSearchCatalogue={() => setScope('catalogue')} />
         : <CatalogueResults query={search.query} onSearchLocally={() => setScope('local')} />}
     </View>
   )
