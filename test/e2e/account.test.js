@@ -3,6 +3,7 @@ import { test } from 'node:test'
 
 import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
 import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
+import { waitForAssertions } from '#test/support/wait-until.js'
 
 import { createExampleAccount, startSession } from './flows/session.js'
 
@@ -74,7 +75,7 @@ test('a different user sees the empty states and none of the previous records', 
   await user.openTab('Wantlist')
   await user.waitForText('Nothing on your wantlist yet')
   await user.pressButton('Search')
-  assert.ok(await user.getControl('radio', 'Catalogue').isChecked())
+  await waitForAssertions(async () => assert.ok(await user.getControl('radio', 'Catalogue').isChecked()))
   assert.deepEqual((await user.readStorage()).imageFileNames.filter(name => !name.includes('journal')), [])
 })
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
-import { waitUntil } from '#test/support/wait-until.js'
+import { waitForAssertions, waitUntil } from '#test/support/wait-until.js'
 
 import { createExampleAccount, startSession } from './flows/session.js'
 
@@ -14,8 +14,9 @@ const { user, catalogue, username } = await startSession({ accounts: [account], 
 await user.connectAccount()
 
 test('Back and a return to the tab restore the scroll position', async () => {
+  await user.waitForReleases(texts => texts.length > 4)
   await user.scrollTo('release-list', 1500)
-  await user.page.mouse.click(100, 400)
+  await user.openReleaseAt({ x: 100, y: 400 })
   await user.goBack()
   assert.equal(await user.readScrollOffset('release-list'), 1500)
   await user.openTab('Wantlist')
@@ -32,14 +33,14 @@ test('a swipe from the left edge closes a stacked screen', async () => {
 
 test('the scroll index follows the sort and jumps to the pressed decade', async () => {
   const scrollIndex = user.getControl('slider', 'Scroll index')
-  assert.match(await scrollIndex.innerText(), /A\nB\nC/)
+  await waitForAssertions(async () => assert.match(await scrollIndex.innerText(), /A\nB\nC/))
   await user.pressButton('Show as list')
   await user.sortBy('Year')
   await scrollIndex.getByText('90s').click()
   const { y } = await user.getElement('release-list').boundingBox()
   const readTopRow = () => user.page.evaluate(top => document.elementFromPoint(200, top + 20).closest('[data-testid=release]')?.innerText, y)
   await waitUntil(async () => /^199\d · /m.test(await readTopRow()))
-  assert.equal(await scrollIndex.getAttribute('aria-valuetext'), '1990s')
+  await waitForAssertions(async () => assert.equal(await scrollIndex.getAttribute('aria-valuetext'), '1990s'))
 })
 
 test('filters show counts and combine with each other and with the search', async () => {
@@ -71,8 +72,10 @@ test('a genre, label or artist on Release Detail opens the collection filtered t
 test('"Pick a record" shows every record of the view before it repeats one', async () => {
   await user.typeQuery('light')
   await user.waitForCount(`\\d of ${itemCount}`)
-  await user.waitForReleases(texts => texts.length > 2)
-  const expectedTitles = new Set((await user.readReleases()).map(text => text.split('\n')[0]))
+  const matchCount = parseInt(await user.getElement('screen-subtitle').innerText())
+  const releaseTexts = await user.waitForReleases(texts => texts.length === matchCount)
+  const expectedTitles = new Set(releaseTexts.map(text => text.split('\n')[0]))
+  assert.ok(expectedTitles.size > 2)
   const pickedTitles = new Set()
   await user.pressButton('Pick a record')
   for (let pickIndex = 0; pickIndex < expectedTitles.size; pickIndex++) {

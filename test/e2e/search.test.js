@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
-import { waitUntil } from '#test/support/wait-until.js'
+import { waitForAssertions, waitUntil } from '#test/support/wait-until.js'
 
 import { startSession } from './flows/session.js'
 
@@ -16,7 +16,8 @@ test('local search lists owned and wanted matches in their own sections', async 
   await user.openTab('Search')
   await user.typeQuery(ownedPressing.title)
   await user.waitForReleases(texts => texts.length === 2)
-  assert.deepEqual((await user.page.getByRole('heading', { level: 2 }).allTextContents()).sort(), ['In your collection', 'On your wantlist'])
+  const headings = user.page.getByRole('heading', { level: 2 })
+  await waitForAssertions(async () => assert.deepEqual((await headings.allTextContents()).sort(), ['In your collection', 'On your wantlist']))
 })
 
 test('local search finds a track title and a runout, and shows the line that matched', async () => {
@@ -55,7 +56,7 @@ test('catalogue search has error, no-result and offline states', async () => {
   await user.waitForText('No releases found')
   await user.goOffline()
   await user.pressButton('Search my collection')
-  assert.ok(await user.getControl('radio', 'My collection').isChecked())
+  await waitForAssertions(async () => assert.ok(await user.getControl('radio', 'My collection').isChecked()))
 })
 
 test('offline, a scanned UPC-E code finds its saved release with the copy and a price', async () => {
@@ -93,7 +94,7 @@ test('a barcode of an unlisted release shows its lowest price, and an unknown on
   await user.scanBarcode('000000000017')
   await user.waitForText('No release found for this barcode')
   await user.pressButton('Search by title')
-  assert.ok(await user.getControl('radio', 'Catalogue').isChecked())
+  await waitForAssertions(async () => assert.ok(await user.getControl('radio', 'Catalogue').isChecked()))
 })
 
 test('offline, the barcode of an unlisted release that was opened before is reported as found', async () => {
@@ -106,5 +107,5 @@ test('offline, the barcode of an unlisted release that was opened before is repo
   await user.pressButton('Scan a barcode')
   await user.scanBarcode(unlisted.barcode)
   await user.waitForText('Discogs was not checked')
-  assert.ok(await user.getControl('heading', 'Found on Discogs').isVisible())
+  await waitForAssertions(async () => assert.ok(await user.getControl('heading', 'Found on Discogs').isVisible()))
 })

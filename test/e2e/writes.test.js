@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
-import { waitUntil } from '#test/support/wait-until.js'
+import { waitForAssertions, waitUntil } from '#test/support/wait-until.js'
 
 import { startSession } from './flows/session.js'
 
@@ -37,7 +37,7 @@ test('edit mode removes a want without a swipe', async () => {
   await user.pressButton('Edit')
   await user.pressButton(`Remove ${wantedNoneForSale.title} from wantlist`)
   await waitUntil(() => !getRemoteWant(wantedNoneForSale))
-  assert.equal(await user.getRelease(wantedNoneForSale.title).count(), 0)
+  await waitForAssertions(async () => assert.equal(await user.getRelease(wantedNoneForSale.title).count(), 0))
 })
 
 test('a double tap on Add sends one request, to Uncategorized, and the toast offers to take the release off the wantlist', async () => {
@@ -100,5 +100,5 @@ test('editing a copy asks before discarding, and saves folder, rating, condition
 test('the gallery advances to the next image', async () => {
   await user.pressButton(/next image$/)
   await user.waitForText('2 / 4')
-  assert.equal(await user.getElement('gallery').evaluate(element => element.scrollLeft), 390)
+  await waitForAssertions(async () => assert.equal(await user.getElement('gallery').evaluate(element => element.scrollLeft), 390))
 })

@@ -14,3 +14,16 @@ export async function waitUntil (getValue, { timeoutMs = 20_000, description = S
     await setTimeout(POLL_INTERVAL_MS)
   }
 }
+
+/** Repeats `runAssertions` until it does not throw. After the timeout it rejects with the last failure. */
+export async function waitForAssertions (runAssertions) {
+  let lastError
+  await waitUntil(async () => {
+    try {
+      await runAssertions()
+      return true
+    } catch (error) {
+      lastError = error
+    }
+  }).catch(() => { throw lastError })
+}

@@ -38,7 +38,6 @@ export function createUser (app) {
     getRelease,
     getText,
     pressButton,
-    readReleases,
     typeQuery,
     waitForSheetToClose,
     waitForText,
@@ -59,6 +58,13 @@ export function createUser (app) {
       await getControl('heading', title).waitFor()
     },
 
+    // Playwright's own click would scroll a partly hidden row into view. Rows are rendered some frames after a scroll.
+    async openReleaseAt ({ x, y }) {
+      await page.waitForFunction(point => document.elementFromPoint(...point).closest('[data-testid=release]'), [x, y])
+      await page.mouse.click(x, y)
+      await getElement('release-screen').waitFor()
+    },
+
     async searchCatalogue (query) {
       await getControl('tab', 'Search').click()
       await typeQuery(query)
@@ -71,13 +77,14 @@ export function createUser (app) {
     },
 
     // Row heights are estimates until they are measured, so the end moves while it is approached.
-    async scrollToEnd (testId) {
-      await waitUntil(() => getElement(testId).evaluate(async element => {
+    async readLastRelease () {
+      await waitUntil(() => getElement('release-list').evaluate(async element => {
         const previousOffset = element.scrollTop
         element.scrollTop = element.scrollHeight
         await new Promise(resolve => requestAnimationFrame(() => requestIdleCallback(resolve)))
         return element.scrollTop === previousOffset
       }))
+      return (await readReleases()).at(-1)
     },
 
     async sortBy (fieldLabel, directionLabel = 'Ascending') {
@@ -109,8 +116,12 @@ export function createUser (app) {
       await page.mouse.up()
     },
 
-    async waitForReleases (predicate) {
-      await waitUntil(async () => predicate(await readReleases()))
+    /** Resolves to the texts of the rendered releases, once there are some and they satisfy `predicate`. */
+    waitForReleases (predicate) {
+      return waitUntil(async () => {
+        const texts = await readReleases()
+        return texts.length > 0 && predicate(texts) && texts
+      }, { description: String(predicate) })
     }
   }
 }

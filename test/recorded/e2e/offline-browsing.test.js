@@ -6,6 +6,7 @@ import { test } from 'node:test'
 import { readAccountItems } from '#dev/catalogue/accounts/account-reader.js'
 import { loadRecordedAccount } from '#dev/catalogue/accounts/recorded-account.js'
 import { startSession } from '#test/e2e/flows/session.js'
+import { waitForAssertions } from '#test/support/wait-until.js'
 
 const account = await loadRecordedAccount({ directory: process.env.RECORDED_RESPONSES_DIRECTORY })
 const releases = readAccountItems(account).collection.map(item => item.basic_information)
@@ -29,8 +30,7 @@ test('sorting by year starts at the oldest or newest year and ends without a yea
   for (const [directionLabel, firstYear] of [['Ascending', Math.min(...years)], ['Descending', Math.max(...years)]]) {
     await user.sortBy('Year', directionLabel)
     await user.waitForReleases(([firstText]) => hasTitleFromYear(firstText, firstYear))
-    await user.scrollToEnd('release-list')
-    assert.ok(hasTitleFromYear((await user.readReleases()).at(-1), 0))
+    await waitForAssertions(async () => assert.ok(hasTitleFromYear(await user.readLastRelease(), 0)))
   }
 })
 
