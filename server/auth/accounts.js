@@ -1,8 +1,17 @@
 // Account rows, keyed by the catalogue's numeric user id because a username can change.
 
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { ApiError } from '../errors.js'
+
 /** The columns of an account object, for a query that names the table `account`. */
 export const ACCOUNT_COLUMNS = `account.id, account.username, account.currency,
   account.encrypted_credentials AS "encryptedCredentials", account.folder_counts AS "folderCounts"`
+
+/** A revocation or sign-out can commit after a request was authenticated. In a transaction, this also delays a later one. */
+export async function assertAccountAuthorized ({ query, accountId }) {
+  const rows = await query('SELECT FROM accounts WHERE id = $1 AND encrypted_credentials IS NOT NULL FOR SHARE', [accountId])
+  if (rows.length === 0) throw new ApiError(ERROR_CODES.unauthorized, 'The account has no credentials')
+}
 
 export function createAccounts ({ database }) {
   async function saveProfile ({ id, username, currency }) {

@@ -3,6 +3,7 @@
 
 import { DETAIL_MAX_AGE_MS, OWNED_PRICE_MAX_AGE_MS, PRICE_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { assertAccountAuthorized } from '../auth/accounts.js'
 import { getDate } from '../clock.js'
 import { ApiError } from '../errors.js'
 import { ARE_SUGGESTIONS_REFUSED, JOBS_WITH_ENTRIES } from './job-sql.js'
@@ -48,6 +49,7 @@ const FINISH_CACHED_JOBS_SQL = `
 export function createPrefetchQueue ({ config, database, clock }) {
   function runWithLockedQueue (accountId, runStatements) {
     return database.runTransaction(async ({ query }) => {
+      await assertAccountAuthorized({ query, accountId })
       await query('INSERT INTO prefetch_queues (account_id) VALUES ($1) ON CONFLICT DO NOTHING', [accountId])
       await query('SELECT FROM prefetch_queues WHERE account_id = $1 FOR NO KEY UPDATE', [accountId])
       return runStatements(query)

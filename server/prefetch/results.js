@@ -1,6 +1,7 @@
 // Reads an account's finished prefetch jobs with their cached data. It never calls the catalogue.
 
 import { PAGE_SIZE } from '@sleevecase/common/limits.js'
+import { assertAccountAuthorized } from '../auth/accounts.js'
 import { buildRelease } from '../cache/details.js'
 import { buildPriceInfo } from '../cache/prices.js'
 import { getDate } from '../clock.js'
@@ -54,7 +55,11 @@ export function createPrefetchResults ({ database, clock, policy }) {
   async function readResults ({ accountId, cursor = INITIAL_CURSOR }) {
     // The count is read first: when it is 0, the following query sees every result.
     const [queue] = await database.query(READ_QUEUE_SQL, [accountId])
-    if (!queue) return { items: [], nextCursor: INITIAL_CURSOR, pendingCount: 0, estimatedRemainingSeconds: 0 }
+    if (!queue) {
+      // A revocation deletes the queue, and the app stops polling when no job is pending.
+      await assertAccountAuthorized({ query: database.query, accountId })
+      return { items: [], nextCursor: INITIAL_CURSOR, pendingCount: 0, estimatedRemainingSeconds: 0 }
+    }
     const [epoch, resultNumber] = cursor.split('_')
     const lastResultNumber = epoch === queue.epoch ? Number(resultNumber) : 0
     const rows = await database.query(READ_RESULTS_SQL, [accountId, lastResultNumber])

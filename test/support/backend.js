@@ -64,7 +64,7 @@ export async function startTestBackend ({ catalogueOptions, environment: overrid
   // The ephemeral port is known only after listening.
   config.publicUrl = overrides?.PUBLIC_URL ?? backendUrl
   const pool = createPool({ databaseUrl, databasePoolSize: 1 })
-  const { query } = createDatabase({ pool })
+  const { query, runTransaction } = createDatabase({ pool })
   const request = createRequestFunction({ backendUrl })
 
   /** Approves the authorization as `username` and returns the callback URL. */
@@ -88,5 +88,5 @@ export async function startTestBackend ({ catalogueOptions, environment: overrid
     await drop()
   }
 
-  return { backendUrl, catalogue, databaseName, databaseUrl, environment, query, request, authorize, signIn, reset, stop }
+  return { backendUrl, catalogue, databaseName, databaseUrl, environment, query, runTransaction, request, authorize, signIn, reset, stop }
 }

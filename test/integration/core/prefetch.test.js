@@ -182,9 +182,6 @@ test('a new sign-in queues the jobs that the backend dropped with the revoked to
     website.revokeTokens({ username })
   })
   app.setForeground(true)
-  await waitUntil(async () => hasQueuedJobs() && !(await hasPendingJobs(context.backend)))
-  // A poll that overlaps the revocation reports no pending job instead of a 401, and polling then stops.
-  await app.syncNow()
   await app.waitForState(state => selectAccountStatus(state) === 'expired')
 
   await app.signIn(context)

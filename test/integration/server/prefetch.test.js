@@ -2,6 +2,8 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 import { createPruning } from '#server/database/pruning.js'
+import { createPrefetchQueue } from '#server/prefetch/queue.js'
+import { createPrefetchResults } from '#server/prefetch/results.js'
 import { waitUntil } from '#test/support/wait-until.js'
 import { startFixture } from './support/fixture.js'
 import { assertError, collectResults, createRange, enqueueJobs } from './support/requests.js'
@@ -98,6 +100,17 @@ test("a revoked token drops the account's jobs", async () => {
   await waitUntil(async () => await countRows('prefetch_jobs') === 0)
   assert.ok(catalogue.getRequests().length <= 8)
   assertError(await user.request('GET', '/prefetch/results'), 401, 'unauthorized')
+})
+
+test('a poll or a batch that was authenticated just before a revocation is unauthorized, and queues nothing', async () => {
+  const user = await addUser({ collection: [1] })
+  catalogue.website.revokeTokens(user)
+  assertError(await user.request('GET', '/me'), 401, 'unauthorized')
+  const dependencies = { config: { accountMaxPendingJobs: 1 }, database: backend, clock }
+  const batch = { accountId: user.userId, listType: 'collection', resourceType: 'detail', releaseIds: [1] }
+  await assert.rejects(createPrefetchResults(dependencies).readResults(batch), { code: 'unauthorized' })
+  await assert.rejects(createPrefetchQueue(dependencies).enqueueJobs(batch), { code: 'unauthorized' })
+  assert.deepEqual(await Promise.all(['accounts', 'prefetch_queues'].map(countRows)), [1, 0])
 })
 
 test('a batch that exceeds the job limit is refused whole', async () => {
