@@ -5,8 +5,12 @@ import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { getDate } from '../clock.js'
 import { ApiError } from '../errors.js'
 
+// The catalogue may still be processing a POST that timed out, so it is not repeated within this time.
+const REPOST_DELAY_MS = 60_000
+
 const READ_REQUESTS_SQL = `
-  SELECT idempotency_key AS "idempotencyKey", release_id AS "releaseId", previous_instance_ids AS "previousInstanceIds", instance_id AS "instanceId"
+  SELECT idempotency_key AS "idempotencyKey", release_id AS "releaseId", previous_instance_ids AS "previousInstanceIds",
+    instance_id AS "instanceId", timed_out_at AS "timedOutAt"
   FROM add_requests WHERE account_id = $1 AND (idempotency_key = $2 OR release_id = $3)`
 
 const INSERT_REQUEST_SQL = `
@@ -38,6 +42,19 @@ export function createCopyAdder ({ database, clock, addLock, collectionApi, deta
     return { ...item, release: { ...item.release, genres, styles } }
   }
 
+  async function createCopy ({ context, releaseId, folderId, keyParameters, timedOutAt }) {
+    const retryAfterMs = timedOutAt ? timedOutAt.getTime() + REPOST_DELAY_MS - clock.now() : 0
+    if (retryAfterMs > 0) throw new ApiError(ERROR_CODES.catalogueBusy, `A timed-out add of releaseId=${releaseId} may still be applied`, { retryAfterMs })
+    try {
+      return await collectionApi.createCopy({ context, releaseId, folderId })
+    } catch (error) {
+      if (error.code === ERROR_CODES.catalogueTimeout) {
+        await database.query('UPDATE add_requests SET timed_out_at = $3 WHERE account_id = $1 AND idempotency_key = $2', [...keyParameters, getDate(clock)])
+      }
+      throw error
+    }
+  }
+
   async function findOrCreateCopy ({ context, idempotencyKey, releaseId, folderId }) {
     const keyParameters = [context.account.id, idempotencyKey]
     const storedRequests = await database.query(READ_REQUESTS_SQL, [...keyParameters, releaseId])
@@ -53,7 +70,7 @@ export function createCopyAdder ({ database, clock, addLock, collectionApi, deta
     }
 
     const existingCopy = storedRequest && findUnclaimedCopy({ copies, storedRequest, storedRequests, folderId })
-    const { instanceId, item } = existingCopy ?? await collectionApi.createCopy({ context, releaseId, folderId })
+    const { instanceId, item } = existingCopy ?? await createCopy({ context, releaseId, folderId, keyParameters, timedOutAt: storedRequest?.timedOutAt })
     await database.query('UPDATE add_requests SET instance_id = $3 WHERE account_id = $1 AND idempotency_key = $2', [...keyParameters, instanceId])
     return existingCopy ?? completeItem({ context, releaseId, instanceId, item })
   }

@@ -75,6 +75,7 @@ CREATE TABLE add_requests (
   release_id bigint NOT NULL,
   previous_instance_ids json NOT NULL,
   instance_id bigint, -- null until the new copy is known
+  timed_out_at timestamptz, -- when the latest POST to the catalogue timed out
   created_at timestamptz NOT NULL,
   PRIMARY KEY (account_id, idempotency_key)
 );

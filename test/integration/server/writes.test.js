@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { waitUntil } from '#test/support/wait-until.js'
 import { startFixture } from './support/fixture.js'
 import { assertError } from './support/requests.js'
 
 const FOLDERS = [{ id: 10, name: 'Jazz' }, { id: 11, name: 'Soul' }]
 const COPY_PATH = '/collection/70?releaseId=7&folderId=1'
-const { backend, catalogue, addUser } = await startFixture()
+const CATALOGUE_TIMEOUT_MS = 10_000
+const { backend, catalogue, clock, addUser, advanceClock } = await startFixture({ environment: { CATALOGUE_TIMEOUT_MS } })
 
 async function addOwner () {
   const user = await addUser({ folders: FOLDERS, collection: [{ releaseId: 7, instanceId: 70 }], releases: [{ id: 8, genres: ['Jazz'] }] })
@@ -19,6 +21,19 @@ function addCopy ({ request }, { key = 'first-key', releaseId = 7, folderId = 10
 async function addCopyWithFault (user, type) {
   catalogue.addFault({ type, method: 'POST', count: 1 })
   assertError(await addCopy(user), 502, 'catalogue_unavailable')
+}
+
+/** Times out an add before the catalogue applies it, and returns the function that lets it be applied. */
+async function addCopyWithTimeout (t, user) {
+  const { mock: timerMock } = t.mock.method(clock, 'setTimeout')
+  let applyAdd
+  catalogue.beforeRequest({ method: 'POST', count: 1 }, () => new Promise(resolve => {
+    applyAdd = resolve
+    const [abortRequest] = timerMock.calls.map(call => call.arguments).findLast(([, delayMs]) => delayMs === CATALOGUE_TIMEOUT_MS)
+    abortRequest()
+  }))
+  assertError(await addCopy(user), 504, 'catalogue_timeout')
+  return applyAdd
 }
 
 test('an add costs 2 requests and returns the item with the genres of the cached detail', async () => {
@@ -43,6 +58,24 @@ test('a retry after a lost reply, an expired sign-in and a new sign-in adds no s
   assertError(await addCopy(user), 401, 'unauthorized')
   assert.equal((await addCopy(await backend.signIn(user))).status, 201)
   assert.equal(user.getCopies().length, 2)
+})
+
+test('a retry does not post while a timed-out add may still be applied', async t => {
+  const user = await addOwner()
+  const applyAdd = await addCopyWithTimeout(t, user)
+  assertError(await addCopy(user), 429, 'catalogue_busy')
+  applyAdd()
+  await waitUntil(() => user.getCopies().length === 2)
+  const { body } = await addCopy(user)
+  assert.deepEqual(user.getCopies().map(copy => copy.instanceId), [70, body.instanceId])
+})
+
+test('a timed-out add that was never applied is posted again after Retry-After', async t => {
+  const user = await addOwner()
+  await addCopyWithTimeout(t, user)
+  advanceClock((await addCopy(user)).headers['retry-after'] * 1000)
+  const { body } = await addCopy(user)
+  assert.deepEqual(user.getCopies().map(copy => copy.instanceId), [70, body.instanceId])
 })
 
 test('a retry of an add that was not applied does not take the copy of another key', async () => {
