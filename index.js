@@ -5,7 +5,7 @@ import * as SplashScreen from 'expo-splash-screen'
 import { createElement } from 'react'
 import { createSqlRepository } from '#core/repository/sql-repository.js'
 import { appState } from '#platform/app-state.js'
-import { clearAuthCookies } from '#platform/auth-cookies.js'
+import { clearAuthStorage } from '#platform/auth-storage.js'
 import { AuthView } from '#platform/auth-view.jsx'
 import { parseBuildSettings } from '#platform/build-settings.js'
 import { createCameraPermission } from '#platform/camera-permission.js'
@@ -43,7 +43,7 @@ const services = {
   clearRendererCaches,
   extractPalette,
   AuthView,
-  clearAuthCookies,
+  clearAuthStorage,
   BarcodeCamera,
   cameraPermission: createCameraPermission(),
   purchases,

@@ -11,6 +11,7 @@ import { ANDROID_ONLY_PACKAGE, findSourceViolations } from './check-native-sourc
 
 const PROJECT_ROOT = path.resolve(import.meta.dirname, '..')
 const BACKEND_URL = 'https://backend.example'
+const LOCAL_MODULE_NAME = 'web-view-storage'
 const HERMESC_PATH_BY_HOST = { darwin: 'osx-bin/hermesc', linux: 'linux64-bin/hermesc', win32: 'win64-bin/hermesc.exe' }
 
 const resolveModulePath = (...segments) => path.join(PROJECT_ROOT, 'node_modules', ...segments)
@@ -53,7 +54,7 @@ async function checkAutolinking ({ platform, nativePackageNames }) {
   const { duplicates } = await runAutolinking(['verify', '--platform', platform])
   const linkedNames = new Set([...Object.keys(dependencies), ...modules.map(({ packageName }) => packageName)])
   assert.deepEqual({ unlinkedNames: nativePackageNames.filter(name => !linkedNames.has(name)), duplicates }, { unlinkedNames: [], duplicates: [] })
-  assert.equal(linkedNames.has(ANDROID_ONLY_PACKAGE), platform === 'android', `${ANDROID_ONLY_PACKAGE} must be linked on Android only`)
+  for (const name of [ANDROID_ONLY_PACKAGE, LOCAL_MODULE_NAME]) assert.equal(linkedNames.has(name), platform === 'android', `${name} must be linked on Android only`)
   return `${linkedNames.size} packages`
 }
 

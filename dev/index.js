@@ -12,7 +12,7 @@ import { preferences } from '#platform/preferences.js'
 import { createRandomId } from '#platform/random-id.js'
 import { clearRendererCaches } from '#platform/renderer-caches.js'
 import { Root } from '#views/root.jsx'
-import { AuthView, clearAuthCookies } from './services/auth-view.jsx'
+import { AuthView, clearAuthStorage } from './services/auth-view.jsx'
 import { BarcodeCamera } from './services/barcode-camera.jsx'
 import { cameraPermission } from './services/camera-permission.js'
 import { deviceInfo } from './services/device-info.js'
@@ -36,7 +36,7 @@ const services = {
   clearRendererCaches,
   extractPalette,
   AuthView,
-  clearAuthCookies,
+  clearAuthStorage,
   BarcodeCamera,
   cameraPermission,
   purchases,

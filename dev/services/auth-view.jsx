@@ -15,4 +15,4 @@ export function AuthView ({ startUrl, callbackUrl, onCallback, onError }) {
 }
 
 /** The fake catalogue's authorization page sets no cookies. */
-export async function clearAuthCookies () {}
+export async function clearAuthStorage () {}

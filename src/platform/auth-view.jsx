@@ -2,7 +2,7 @@
 
 import { useEffect, useRef } from 'react'
 import { WebView } from 'react-native-webview'
-import { clearAuthCookies } from './auth-cookies.js'
+import { clearAuthStorage } from './auth-storage.js'
 
 // The library hands a URL outside originWhitelist to another app, so every URL goes to shouldStartLoad instead.
 const ALL_ORIGINS = ['*']
@@ -15,7 +15,7 @@ const removeQuery = url => url.split(/[?#]/)[0]
 export function AuthView ({ startUrl, callbackUrl, onCallback, onError }) {
   const isSettledRef = useRef(false)
 
-  useEffect(() => () => { clearAuthCookies() }, [])
+  useEffect(() => () => { clearAuthStorage() }, [])
 
   function settleOnce (reportResult) {
     if (isSettledRef.current) return

@@ -69,9 +69,10 @@ test.each([
   expect(onError).toHaveBeenCalledTimes(1)
 })
 
-test('AuthView is incognito and clears cookies when it unmounts', () => {
+test('AuthView is incognito and, when it unmounts, clears cookies and on Android the web view storage', () => {
   expect(getWebViewProps().incognito).toBe(true)
   expect(turboModules.Networking.clearCookies).not.toHaveBeenCalled()
   screen.unmount()
   expect(turboModules.Networking.clearCookies).toHaveBeenCalledTimes(1)
+  expect(globalThis.expo.modules.WebViewStorage.clearStorage).toHaveBeenCalledTimes(process.env.EXPO_OS === 'android' ? 1 : 0)
 })

@@ -58,6 +58,6 @@ export function createFakeServices () {
     createRandomId: () => randomUUID(),
     extractPalette: async () => FAKE_PALETTE,
     clearRendererCaches: async () => {},
-    clearAuthCookies: async () => {}
+    clearAuthStorage: async () => {}
   }
 }

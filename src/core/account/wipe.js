@@ -24,7 +24,7 @@ export function * wipeAccount () {
     call([yield getContext('imageCache'), 'clear']),
     call(yield getContext('clearRendererCaches')),
     call([yield getContext('fileSharing'), 'deleteSharedFiles']),
-    call(yield getContext('clearAuthCookies')),
+    call(yield getContext('clearAuthStorage')),
     call([yield getContext('preferenceStorage'), 'removeAccountValues'])
   ]
   const errors = []

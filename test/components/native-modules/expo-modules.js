@@ -65,5 +65,6 @@ export const expoModules = {
   ExpoSharing: { shareAsync: jest.fn(async () => {}) },
   ExpoSplashScreen: { preventAutoHideAsync: async () => true, hide: jest.fn() },
   ExpoSQLite: { NativeDatabase, NativeStatement, defaultDatabaseDirectory: '/app/Documents/SQLite', async ensureDatabasePathExistsAsync () {} },
-  ImageColors: { getColors }
+  ImageColors: { getColors },
+  WebViewStorage: { clearStorage: jest.fn(async () => {}) }
 }

@@ -127,7 +127,7 @@ test('the previous data is wiped before a different user is signed in', async t 
 
 test('sign-out leaves only the diagnostics opt-out, on the device and on the backend', async t => {
   const { app, backend } = await startUsedApp(t)
-  const cleanups = ['clearRendererCaches', 'clearAuthCookies'].map(serviceName => t.mock.method(app.services, serviceName))
+  const cleanups = ['clearRendererCaches', 'clearAuthStorage'].map(serviceName => t.mock.method(app.services, serviceName))
   await app.restart()
   app.dispatch(settingsActions.setDiagnostics({ isEnabled: false }))
   await app.signOut()
@@ -171,7 +171,7 @@ const WIPE_STEPS = {
   'the images': app => [app.imageCache, 'clear'],
   'the renderer caches': app => [app.services, 'clearRendererCaches'],
   'the exported files': app => [app.services.fileSharing, 'deleteSharedFiles'],
-  'the cookies': app => [app.services, 'clearAuthCookies'],
+  'the web view storage': app => [app.services, 'clearAuthStorage'],
   'the preferences': app => [app.services.preferences, 'getAllKeys']
 }
 
@@ -179,7 +179,7 @@ for (const [description, getTarget] of Object.entries(WIPE_STEPS)) {
   async function signOutWithStep (testContext, implementation) {
     const { app } = await startUsedApp(testContext)
     // The saga context copies function services at launch, so they are wrapped before a restart.
-    for (const serviceName of ['clearRendererCaches', 'clearAuthCookies']) testContext.mock.method(app.services, serviceName)
+    for (const serviceName of ['clearRendererCaches', 'clearAuthStorage']) testContext.mock.method(app.services, serviceName)
     await app.restart()
     const [target, methodName] = getTarget(app)
     const mock = target[methodName].mock ?? testContext.mock.method(target, methodName).mock
