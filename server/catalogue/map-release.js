@@ -44,7 +44,6 @@ function mapCatalogueFacts (body) {
 
 export function mapSummary (body) {
   const artists = normalizeList(body.artists)
-  const thumbnailUrl = mapImageUrl(body.thumb)
   return {
     id: body.id,
     masterId: body.master_id ?? 0,
@@ -56,8 +55,7 @@ export function mapSummary (body) {
     formats: normalizeList(body.formats).map(mapFormat),
     genres: normalizeList(body.genres),
     styles: normalizeList(body.styles),
-    coverUrl: mapImageUrl(body.cover_image) || thumbnailUrl,
-    thumbnailUrl
+    coverUrl: mapImageUrl(body.cover_image) || mapImageUrl(body.thumb)
   }
 }
 
@@ -76,7 +74,7 @@ export function mapSearchRow (row) {
   })
   // `barcode` holds every identifier, matrix numbers included.
   const barcodes = normalizeList(row.barcode).map(String).filter(text => getStoredBarcodeKey(text) !== null)
-  return { ...summary, ...mapCatalogueFacts(row), barcodes }
+  return { ...summary, ...mapCatalogueFacts(row), barcodes, thumbnailUrl: mapImageUrl(row.thumb) }
 }
 
 /** The result is shared between accounts, so it omits `lowest_price`, which is in the requesting user's currency. */
@@ -88,7 +86,7 @@ export function mapRelease (body) {
     { type: normalizeText(type), value: String(value ?? ''), description: convertMarkupToText(description) || null }
   ))
   return {
-    ...mapSummary({ ...body, cover_image: images[0]?.uri, thumb: body.thumb || images[0]?.uri150 }),
+    ...mapSummary({ ...body, cover_image: images[0]?.uri }),
     ...mapCatalogueFacts(body),
     released: normalizeText(body.released) || null,
     barcodes: identifiers.filter(identifier => identifier.type === 'Barcode').map(identifier => identifier.value),

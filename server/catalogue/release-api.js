@@ -9,6 +9,15 @@ import { mapRelease } from './map-release.js'
 const PARAMETER_CURRENCIES = ['USD', 'GBP', 'EUR', 'CAD', 'AUD', 'JPY', 'CHF', 'MXN', 'BRL', 'NZD', 'SEK', 'ZAR']
 const REFUSAL_CODES = [ERROR_CODES.forbidden, ERROR_CODES.catalogueRejected]
 
+/** The catalogue sends unrounded amounts, such as 9.193846153846152. */
+export function mapSuggestions (body) {
+  const entries = Object.entries(body)
+  return {
+    amountsByCondition: Object.fromEntries(entries.map(([condition, { value }]) => [condition, Math.round(value * 100) / 100])),
+    currency: entries[0]?.[1].currency ?? null
+  }
+}
+
 export function createReleaseApi ({ client }) {
   /** Returns null when the release does not exist. A merged release keeps the requested id, which the lists refer to. */
   async function fetchRelease ({ context, releaseId }) {
@@ -27,11 +36,7 @@ export function createReleaseApi ({ client }) {
   async function fetchSuggestions ({ context, releaseId }) {
     try {
       const request = { context, path: `/marketplace/price_suggestions/${releaseId}`, isUnauthorizedAmbiguous: true }
-      const entries = Object.entries(await client.fetchJson(request).then(checkSuggestions, ignoreNotFound) ?? {})
-      return {
-        amountsByCondition: Object.fromEntries(entries.map(([condition, { value }]) => [condition, value])),
-        currency: entries[0]?.[1].currency ?? null
-      }
+      return mapSuggestions(await client.fetchJson(request).then(checkSuggestions, ignoreNotFound) ?? {})
     } catch (error) {
       if (REFUSAL_CODES.includes(error.code)) return null
       throw error

@@ -38,11 +38,10 @@ const SUMMARY_PROPERTIES = {
   formats: createArraySchema(createObjectSchema({ name: STRING, qty: INTEGER, descriptions: STRINGS, text: NULLABLE_STRING })),
   genres: STRINGS,
   styles: STRINGS,
-  coverUrl: { ...STRING, description: 'Empty when the release has no art' },
-  thumbnailUrl: STRING
+  coverUrl: { ...STRING, description: 'Empty when the release has no art' }
 }
 
-const SEARCH_ROW_PROPERTIES = { ...SUMMARY_PROPERTIES, country: NULLABLE_STRING, barcodes: STRINGS, have: NULLABLE_INTEGER, want: NULLABLE_INTEGER }
+const CATALOGUE_RELEASE_PROPERTIES = { ...SUMMARY_PROPERTIES, country: NULLABLE_STRING, barcodes: STRINGS, have: NULLABLE_INTEGER, want: NULLABLE_INTEGER }
 const LISTED_RELEASE_PROPERTIES = { releaseId: INTEGER, dateAdded: DATE_TIME, release: getModelReference('ReleaseSummary') }
 
 export const MODEL_SCHEMAS = {
@@ -51,9 +50,9 @@ export const MODEL_SCHEMAS = {
   Folder: createObjectSchema({ id: INTEGER, name: STRING, count: INTEGER }),
   Field: createObjectSchema({ id: INTEGER, name: STRING, type: { ...STRING, enum: ['dropdown', 'textarea'] }, position: INTEGER, options: STRINGS }),
   ReleaseSummary: createObjectSchema(SUMMARY_PROPERTIES),
-  SearchRow: createObjectSchema(SEARCH_ROW_PROPERTIES),
+  SearchRow: createObjectSchema({ ...CATALOGUE_RELEASE_PROPERTIES, thumbnailUrl: STRING }),
   Release: createObjectSchema({
-    ...SEARCH_ROW_PROPERTIES,
+    ...CATALOGUE_RELEASE_PROPERTIES,
     released: NULLABLE_STRING,
     identifiers: createArraySchema(createObjectSchema({ type: STRING, value: STRING, description: NULLABLE_STRING })),
     notes: { ...NULLABLE_STRING, description: 'Plain text' },

@@ -1,5 +1,6 @@
 // Builds store states for selector tests through the real reducers, without sagas.
 
+import { addPriceKeys } from '#core/lists/release-keys.js'
 import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { preferenceActions } from '#core/preferences/slice.js'
 import { rootReducer } from '#core/reducers.js'
@@ -19,7 +20,7 @@ const FOLDERS = [{ id: 1, name: 'Uncategorized' }, { id: 10, name: 'Jazz' }, { i
 
 export function createSummary ({ id, artists = ['Artist'], ...overrides }) {
   const formats = [{ name: 'Vinyl', qty: 1, descriptions: [], text: null }]
-  const defaults = { masterId: 0, title: `Title ${id}`, year: 1970, labels: [], formats, genres: [], styles: [], coverUrl: '', thumbnailUrl: '' }
+  const defaults = { masterId: 0, title: `Title ${id}`, year: 1970, labels: [], formats, genres: [], styles: [], coverUrl: '' }
   return { id, artists, artistCredit: artists.join(', '), ...defaults, ...overrides }
 }
 
@@ -37,7 +38,7 @@ export function setCurrency (state, currency) {
 }
 
 export function addPrices (state, prices) {
-  return applyTableChanges(state, { upsert: { prices: prices.map(createPrice) } })
+  return applyTableChanges(state, { upsert: { prices: prices.map(createPrice).map(addPriceKeys) } })
 }
 
 /** Stores partial Release objects and loads their track titles and runouts. */

@@ -3,14 +3,15 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { selectCurrency } from '#core/account/selectors.js'
-import { selectFacetGroups, sortFacetCounts, UNKNOWN_VALUE } from '#core/lists/facets.js'
+import { UNKNOWN_VALUE } from '#core/lists/facet-keys.js'
+import { selectFacetGroups, sortFacetCounts } from '#core/lists/facets.js'
 import { LIST_TABLES } from '#core/lists/list-tables.js'
 
 import { RARITY_BANDS } from './rarity.js'
 
 const TOP_RELEASE_COUNT = 10
 
-const { selectAmounts, selectArtistOrder, selectEntries, selectEntryPrices, selectValuation } = LIST_TABLES.collection
+const { selectArtistOrder, selectEntries, selectEntryPrices, selectValuation } = LIST_TABLES.collection
 
 function createChartSelector ({ facet, listValues }) {
   return createSelector([state => selectFacetGroups(state, { listType: 'collection', facet })], groups => {
@@ -43,28 +44,29 @@ const selectCoverage = createSelector([selectEntryPrices, selectCurrency], (pric
   return { itemCount: prices.length, pricedCount, isProvisional: pricedCount < prices.length || hasForeignPrice }
 })
 
-// One pass with a bounded insertion list. A release is represented by its most valuable copy, and ties keep artist order.
-function findTopIndexes (entries, amounts, { indexes, ranks }) {
-  let topIndexes = []
-  let minimumAmount = -Infinity
-  for (let rank = 0; rank < indexes.length; rank++) {
-    const index = indexes[rank]
-    const amount = amounts[index]
-    if (amount === null || amount <= minimumAmount) continue
-    const otherCopyIndex = topIndexes.find(topIndex => entries[topIndex].release === entries[index].release)
-    if (otherCopyIndex !== undefined && amounts[otherCopyIndex] >= amount) continue
-    topIndexes = [...topIndexes.filter(topIndex => topIndex !== otherCopyIndex), index]
-      .sort((first, second) => amounts[second] - amounts[first] || ranks[first] - ranks[second])
-      .slice(0, TOP_RELEASE_COUNT)
-    if (topIndexes.length === TOP_RELEASE_COUNT) minimumAmount = amounts[topIndexes[TOP_RELEASE_COUNT - 1]]
-  }
-  return topIndexes
+// A release is represented by its most valuable copy. Rows arrive in artist order, which the stable sort keeps for ties.
+function insertTopRow (topRows, row) {
+  if (topRows.some(({ release, amount }) => release === row.release && amount >= row.amount)) return topRows
+  return [...topRows.filter(({ release }) => release !== row.release), row]
+    .sort((first, second) => second.amount - first.amount)
+    .slice(0, TOP_RELEASE_COUNT)
 }
 
-const selectTopIndexes = createSelector([selectEntries, selectAmounts, selectArtistOrder], findTopIndexes)
-
-const selectTopReleases = createSelector([selectTopIndexes, selectEntries, selectEntryPrices, selectValuation], (topIndexes, entries, prices, getItemValue) =>
-  topIndexes.map(index => ({ release: entries[index].release, ...getItemValue(entries[index].item, prices[index]) })))
+// Values only the copies whose price could reach the ranking.
+const selectTopReleases = createSelector([selectEntries, selectEntryPrices, selectArtistOrder, selectValuation], (entries, prices, { indexes }, getItemValue) => {
+  let topRows = []
+  let minimumAmount = -Infinity
+  for (let rank = 0; rank < indexes.length; rank++) {
+    const price = prices[indexes[rank]]
+    if (price === undefined || price.maxAmount <= minimumAmount) continue
+    const { item, release } = entries[indexes[rank]]
+    const value = getItemValue(item, price)
+    if (value === null || value.amount <= minimumAmount) continue
+    topRows = insertTopRow(topRows, { release, ...value })
+    minimumAmount = topRows[TOP_RELEASE_COUNT - 1]?.amount ?? -Infinity
+  }
+  return topRows
+})
 
 export const selectInsights = createSelector(
   [selectCoverage, selectRarityCounts, selectDecadeCounts, selectGenreCounts, selectTopReleases],

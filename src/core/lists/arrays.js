@@ -17,6 +17,12 @@ export function addToGroup (groups, key, element) {
   else if (group[group.length - 1] !== element) group.push(element)
 }
 
+export function findAllIndexes (values, value) {
+  const indexes = []
+  for (let index = values.indexOf(value); index !== -1; index = values.indexOf(value, index + 1)) indexes.push(index)
+  return indexes
+}
+
 /** Returns a Map from each distinct key to its ascending indexes in `keys`. */
 export function groupIndexes (keys) {
   const groups = new Map()

@@ -3,62 +3,31 @@
 import { weakMapMemoize } from '@reduxjs/toolkit'
 
 import { RARITY_BANDS } from '#core/insights/rarity.js'
-import { ALL_MEDIA_FORMAT_NAME } from '#core/text/release-text.js'
 
 import { addToGroup, groupIndexes } from './arrays.js'
+import { createFacetKey, splitFacetKey, UNKNOWN_VALUE } from './facet-keys.js'
 import { LIST_TABLES } from './list-tables.js'
 import { compareTexts } from './sorting.js'
-
-export const UNKNOWN_VALUE = 'unknown'
-
-// The catalogue lists record sizes as descriptions, but collectors regard them as formats.
-const SIZE_DESCRIPTIONS = new Set(['LP', '7"', '10"', '12"'])
 
 /** Returns null for a missing year or year 0. */
 export function getDecade (year) {
   return year ? year - year % 10 : null
 }
 
-function groupByFormat (releases) {
+function groupByValues (keys, getValues = splitFacetKey) {
   const groups = new Map()
-  releases.forEach(({ formats }, index) => {
-    if (formats.length === 0) addToGroup(groups, UNKNOWN_VALUE, index)
-    for (let formatIndex = 0; formatIndex < formats.length; formatIndex++) {
-      const { name, descriptions } = formats[formatIndex]
-      if (name !== ALL_MEDIA_FORMAT_NAME) addToGroup(groups, name, index)
-      for (let offset = 0; offset < descriptions.length; offset++) {
-        if (SIZE_DESCRIPTIONS.has(descriptions[offset])) addToGroup(groups, descriptions[offset], index)
-      }
-    }
-  })
+  groupIndexes(keys).forEach((indexes, key) => getValues(key).forEach(value => addToGroup(groups, value, indexes)))
+  groups.forEach((indexLists, value) => groups.set(value, [].concat(...indexLists)))
   return groups
-}
-
-function groupByValues (valueLists) {
-  const groups = new Map()
-  for (let index = 0; index < valueLists.length; index++) {
-    const values = valueLists[index]
-    // A first value cannot be a repeat, so it joins an existing group without addToGroup's check.
-    const firstGroup = groups.get(values[0])
-    if (firstGroup === undefined) addToGroup(groups, values[0] ?? UNKNOWN_VALUE, index)
-    else firstGroup.push(index)
-    for (let offset = 1; offset < values.length; offset++) addToGroup(groups, values[offset], index)
-  }
-  return groups
-}
-
-function groupByDecade (releases) {
-  const groups = groupIndexes(releases.map(release => getDecade(release.year)))
-  return new Map(Array.from(groups, ([decade, indexes]) => [String(decade ?? UNKNOWN_VALUE), indexes]))
 }
 
 const RELEASE_GROUPERS = {
-  format: groupByFormat,
-  genre: releases => groupByValues(releases.map(release => release.genres)),
-  style: releases => groupByValues(releases.map(release => release.styles)),
-  artist: releases => groupByValues(releases.map(release => release.artists)),
-  label: releases => groupByValues(releases.map(release => release.labels.map(label => label.name))),
-  decade: groupByDecade
+  format: releases => groupByValues(releases.map(release => release.formatKey)),
+  genre: releases => groupByValues(releases.map(release => release.genreKey)),
+  style: releases => groupByValues(releases.map(release => release.styleKey)),
+  artist: releases => groupByValues(releases.map(release => createFacetKey(release.artists))),
+  label: releases => groupByValues(releases.map(release => createFacetKey(release.labels.map(label => label.name)))),
+  decade: releases => groupByValues(releases.map(release => release.year), year => [String(getDecade(year) ?? UNKNOWN_VALUE)])
 }
 
 const getReleaseGroups = weakMapMemoize((releases, facet) => RELEASE_GROUPERS[facet](releases))

@@ -25,7 +25,7 @@ function createEntriesUpdater () {
     items.forEach((item, itemId) => {
       const release = summaries.get(item.releaseId)
       const previousEntry = previousEntriesByItem.get(item)
-      if (release) entries.push(previousEntry?.release === release ? previousEntry : { key: `${itemId}`, item, release })
+      if (release) entries.push(previousEntry?.release === release ? previousEntry : { key: itemId, item, release })
     })
     return entries
   }
@@ -61,7 +61,7 @@ function createAmountsUpdater () {
 /** `selectValuation` returns a function (item, price) → value in the account's currency, or null. */
 function createListTable ({ selectItems, selectValuation }) {
   const selectEntries = createSelector([selectItems, selectSummaries], createEntriesUpdater(), STABLE_ARRAY_OPTIONS)
-  const selectItemIds = createSelector([selectEntries], entries => entries.map(({ item }) => item.instanceId ?? item.releaseId), STABLE_ARRAY_OPTIONS)
+  const selectItemIds = createSelector([selectEntries], entries => entries.map(entry => entry.key), STABLE_ARRAY_OPTIONS)
   const selectReleases = createSelector([selectEntries], entries => entries.map(entry => entry.release), STABLE_ARRAY_OPTIONS)
   const selectReleaseIds = createSelector([selectReleases], releases => releases.map(release => release.id))
   const selectArtistKeys = createSelector([selectReleases], releases => rankTexts(releases.map(release => release.artistKey)))
@@ -69,6 +69,7 @@ function createListTable ({ selectItems, selectValuation }) {
   return {
     selectEntries,
     selectReleases,
+    selectReleaseIds,
     selectEntryPrices,
     selectValuation,
     selectArtistKeys,

@@ -1,9 +1,11 @@
-// Search text and sort keys, computed once when a summary or detail is stored instead of at every launch.
+// Search text, sort keys and facet keys, computed once when a record is stored instead of at every launch.
 
 import { getStoredBarcodeKey } from '@sleevecase/common/barcodes.js'
 
 import { createBarcodeSearchText, createReleaseSearchText } from '#core/search/search-text.js'
 import { createSortKey } from '#core/text/sort-key.js'
+
+import { createFacetKey, createFormatKey } from './facet-keys.js'
 
 // Sorts before any further word, so an artist's collaborations precede longer names with the same start.
 const ARTIST_SEPARATOR = '  '
@@ -14,7 +16,10 @@ export function addReleaseKeys (summary) {
     searchText: createReleaseSearchText(summary),
     artistKey: summary.artists.map(createSortKey).join(ARTIST_SEPARATOR),
     titleKey: createSortKey(summary.title),
-    labelKey: createSortKey(summary.labels[0]?.name ?? '')
+    labelKey: createSortKey(summary.labels[0]?.name ?? ''),
+    formatKey: createFormatKey(summary.formats),
+    genreKey: createFacetKey(summary.genres),
+    styleKey: createFacetKey(summary.styles)
   }
 }
 
@@ -24,4 +29,9 @@ export function addDetailKeys (detailStats) {
     barcodeText: createBarcodeSearchText(detailStats.barcodes),
     barcodeKeys: [...new Set(detailStats.barcodes.map(getStoredBarcodeKey))].filter(Boolean)
   }
+}
+
+/** No copy of the release has a higher value than `maxAmount`, whatever its condition. */
+export function addPriceKeys (price) {
+  return { ...price, maxAmount: Math.max(price.lowest, price.suggested, ...Object.values(price.suggestionsByCondition)) }
 }

@@ -1,42 +1,34 @@
 // Whether the user owns or wants a release or another pressing of it. Computed from stored data alone.
+// A lookup scans a column with the engine's own indexOf, so the first one after a launch has no index to build.
 
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
+import { weakMapMemoize } from '@reduxjs/toolkit'
 
-import { selectCollectionItems } from '#core/collection/selectors.js'
-import { addToGroup } from '#core/lists/arrays.js'
+import { findAllIndexes } from '#core/lists/arrays.js'
 import { LIST_TABLES } from '#core/lists/list-tables.js'
 import { selectWantItems } from '#core/wantlist/selectors.js'
 
 const EMPTY_ARRAY = []
 
-const selectCopiesByReleaseId = createSelector([selectCollectionItems], items => {
-  const copiesByReleaseId = new Map()
-  items.forEach(item => addToGroup(copiesByReleaseId, item.releaseId, item))
-  return copiesByReleaseId
-})
+const reuseEmptyArray = elements => elements.length > 0 ? elements : EMPTY_ARRAY
+const getMasterIds = weakMapMemoize(releases => releases.map(release => release.masterId))
 
-const groupReleasesByMasterId = weakMapMemoize(releases => {
-  const releasesByMasterId = new Map()
-  for (const release of releases) {
-    if (release.masterId) addToGroup(releasesByMasterId, release.masterId, release)
-  }
-  return releasesByMasterId
-})
+const findItems = weakMapMemoize((entries, releaseIds, releaseId) =>
+  reuseEmptyArray(findAllIndexes(releaseIds, releaseId).map(index => entries[index].item)))
 
-const omitRelease = weakMapMemoize((releases, releaseId) => {
-  const otherReleases = [...new Set(releases)].filter(release => release.id !== releaseId)
-  return otherReleases.length > 0 ? otherReleases : EMPTY_ARRAY
+const findOtherPressings = weakMapMemoize((releases, masterId, releaseId) => {
+  const pressings = new Set(findAllIndexes(getMasterIds(releases), masterId).map(index => releases[index]))
+  return reuseEmptyArray([...pressings].filter(pressing => pressing.id !== releaseId))
 })
 
 function selectOtherPressings (state, { listType, release }) {
-  const pressings = release?.masterId && groupReleasesByMasterId(LIST_TABLES[listType].selectReleases(state)).get(release.masterId)
-  return pressings ? omitRelease(pressings, release.id) : EMPTY_ARRAY
+  return release?.masterId ? findOtherPressings(LIST_TABLES[listType].selectReleases(state), release.masterId, release.id) : EMPTY_ARRAY
 }
 
 /** Returns a new object on each call. Its fields keep their identity while the lists do, so compare it shallowly. */
 export function selectOwnership (state, release) {
+  const { selectEntries, selectReleaseIds } = LIST_TABLES.collection
   return {
-    copies: selectCopiesByReleaseId(state).get(release?.id) ?? EMPTY_ARRAY,
+    copies: findItems(selectEntries(state), selectReleaseIds(state), release?.id),
     wantItem: selectWantItems(state).get(release?.id) ?? null,
     ownedPressings: selectOtherPressings(state, { listType: 'collection', release }),
     wantedPressings: selectOtherPressings(state, { listType: 'wantlist', release })

@@ -3,6 +3,7 @@
 import { isFresh } from '@sleevecase/common/cache-ages.js'
 
 import { selectCurrency } from '#core/account/selectors.js'
+import { addPriceKeys } from '#core/lists/release-keys.js'
 import { selectPrices } from './selectors.js'
 
 export function isPriceFresh ({ price, currency, maxAgeMs, nowMs }) {
@@ -26,6 +27,6 @@ export function createPriceRecords (state, prices) {
   return prices.flatMap(price => {
     const storedPrice = selectPrices(state).get(price.releaseId)
     if (storedPrice && isOutdated({ price, storedPrice, currency })) return []
-    return { ...price, previousLowest: getPreviousLowest({ price, storedPrice }) }
+    return addPriceKeys({ ...price, previousLowest: getPreviousLowest({ price, storedPrice }) })
   })
 }

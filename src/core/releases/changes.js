@@ -6,8 +6,8 @@ import { addDetailKeys, addReleaseKeys } from '#core/lists/release-keys.js'
 import { getTextLines } from '#core/search/text-lines.js'
 
 /** Accepts a summary, a search row or a detail. */
-export function createSummaryRecord ({ id, masterId, title, artists, artistCredit, year, labels, formats, genres, styles, coverUrl, thumbnailUrl }) {
-  return addReleaseKeys({ id, masterId, title, artists, artistCredit, year, labels, formats, genres, styles, coverUrl, thumbnailUrl })
+export function createSummaryRecord ({ id, masterId, title, artists, artistCredit, year, labels, formats, genres, styles, coverUrl }) {
+  return addReleaseKeys({ id, masterId, title, artists, artistCredit, year, labels, formats, genres, styles, coverUrl })
 }
 
 /** Returns the `remove` part of a change set: the given list items, and the summaries that only they refer to. */

@@ -14,10 +14,9 @@ const SUMMARY = {
   formats: [{ name: 'Vinyl', qty: 1, descriptions: ['LP', 'Mono'], text: null }],
   genres: ['Jazz'],
   styles: ['Hard Bop'],
-  coverUrl: 'https://images.example/7.jpeg',
-  thumbnailUrl: ''
+  coverUrl: 'https://images.example/7.jpeg'
 }
-const SEARCH_ROW = { ...SUMMARY, country: 'US', barcodes: ['0 12345-67890 5'], have: 120, want: 480 }
+const SEARCH_ROW = { ...SUMMARY, country: 'US', barcodes: ['0 12345-67890 5'], have: 120, want: 480, thumbnailUrl: '' }
 const COLLECTION_ITEM = { instanceId: 2_180_000_071, releaseId: 7, folderId: 1, dateAdded: '2020-11-12T12:00:00.000Z', rating: 0, fieldValues: [] }
 const TRACK = { position: 'A1', title: 'Harbour Walk', duration: '5:18', type: 'track', artistCredit: '' }
 const PRICE = { releaseId: 7, lowest: 84, currency: 'USD', numForSale: 7, suggested: null, suggestionsByCondition: {}, suggestionCurrency: null, hasSellerSettings: false }

@@ -10,14 +10,13 @@ import { addReleaseKeys } from '#core/lists/release-keys.js'
 import { rootReducer } from '#core/reducers.js'
 import { tableActions } from '#core/repository/slice.js'
 import { createImageHost, createImageUrls } from '#test/support/image-host.js'
+import { createSummary } from '#test/support/store-state.js'
 
 const MINUTE_MS = 60_000
 
 // Artists sort in the order of `coverUrls`, while the tables hold them in reverse. The first release is wanted, the rest are owned.
 function createTables (coverUrls) {
-  const summaries = coverUrls.map((coverUrl, id) => {
-    return addReleaseKeys({ id, title: 'Title', artists: [`Artist ${id}`], artistCredit: `Artist ${id}`, year: null, labels: [], coverUrl })
-  })
+  const summaries = coverUrls.map((coverUrl, id) => addReleaseKeys(createSummary({ id, artists: [`Artist ${id}`], coverUrl })))
   const [wantItem, ...collectionItems] = summaries.map(({ id }) => ({ instanceId: id, releaseId: id }))
   return { summaries: summaries.reverse(), collectionItems: collectionItems.reverse(), wantItems: [wantItem] }
 }

@@ -55,7 +55,7 @@ test('ties break by artist, year, title and instance in both directions', () => 
     { id: 5, artists: ['A'], year: 1960, title: 'Z' }
   ])
   for (const sortDirection of ['asc', 'desc']) {
-    assert.deepEqual(selectRows(state, { sortField: 'dateAdded', sortDirection }).map(row => row.key), ['50', '40', '70', '2180000071', '20', '10'])
+    assert.deepEqual(selectRows(state, { sortField: 'dateAdded', sortDirection }).map(row => row.key), [50, 40, 70, 2_180_000_071, 20, 10])
   }
 })
 

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import { createPriceRecords } from '#core/prices/changes.js'
 
-const createPrice = ({ day, lowest, currency = 'USD' }) => ({ releaseId: 1, lowest, currency, fetchedAt: `2027-01-0${day}T00:00:00.000Z` })
+const createPrice = ({ day, lowest, currency = 'USD' }) => ({ releaseId: 1, lowest, currency, suggested: null, suggestionsByCondition: {}, fetchedAt: `2027-01-0${day}T00:00:00.000Z` })
 const STORED_PRICE = { ...createPrice({ day: 2, lowest: 20 }), previousLowest: 25 }
 
 function listPreviousLowest ({ accountCurrency = 'USD', ...price }) {

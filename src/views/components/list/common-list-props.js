@@ -1,4 +1,4 @@
-// FlashList props shared by every list of releases. A row has a string `key`, and a heading row has `isHeader`.
+// FlashList props shared by every list of releases. A row has a unique `key`, and a heading row has `isHeader`.
 // FlashList changes its layout table during render, so `data` must never change in a transition or through useDeferredValue.
 
 import { Keyboard } from 'react-native'
@@ -7,7 +7,7 @@ import { ListCell } from './list-cell.jsx'
 
 export const COMMON_LIST_PROPS = {
   CellRendererComponent: ListCell,
-  keyExtractor: row => row.key,
+  keyExtractor: row => String(row.key),
   getItemType: row => row.isHeader ? 'header' : 'entry',
   keyboardShouldPersistTaps: 'handled',
   onScrollBeginDrag: () => Keyboard.dismiss(),
