@@ -1,12 +1,12 @@
 // The parts of a screen that keep its content clear of the status bar, the home bar and the keyboard.
 
 import { useRef } from 'react'
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, TextInput, View } from 'react-native'
+import { KeyboardAvoidingView, Platform, StyleSheet, TextInput, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { contentColumn, spacing } from '#styles/metrics.js'
+import { ScreenScrollView } from '#views/components/screen-scroll-view.jsx'
 import { useTheme } from '#views/hooks/use-theme.js'
-import { useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
 
 /** A full-bleed screen draws under the status bar and applies the top inset itself. */
 export function Screen ({ isFullBleed = false, avoidsKeyboard = false, testID, children }) {
@@ -32,16 +32,15 @@ export function ScrollContent ({ reachesBottomEdge = false, style, children }) {
     })
   }
   return (
-    <ScrollView
+    <ScreenScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps='handled'
-      scrollsToTop={useIsScreenFocused()}
       style={styles.fill}
       contentContainerStyle={[styles.scrollContent, { paddingBottom }, style]}
       onLayout={Platform.OS === 'ios' ? revealFocusedInput : undefined}
     >
       {children}
-    </ScrollView>
+    </ScreenScrollView>
   )
 }
 

@@ -10,10 +10,7 @@ export function useAppNavigation () {
   return useContext(NavigationContext)
 }
 
-/**
- * Returns false while the screen is mounted behind another screen or tab. Scroll views pass it as `scrollsToTop`,
- * because iOS ignores a tap on the status bar unless exactly one scroll view accepts it.
- */
+/** Returns false while the screen is mounted behind another screen or tab. */
 export function useIsScreenFocused () {
   return useContext(ScreenFocusContext)
 }

@@ -3,10 +3,13 @@
 
 import { Keyboard } from 'react-native'
 
+import { ScreenScrollView } from '#views/components/screen-scroll-view.jsx'
+
 import { ListCell } from './list-cell.jsx'
 
 export const COMMON_LIST_PROPS = {
   CellRendererComponent: ListCell,
+  renderScrollComponent: ScreenScrollView,
   keyExtractor: row => String(row.key),
   getItemType: row => row.isHeader ? 'header' : 'entry',
   keyboardShouldPersistTaps: 'handled',

@@ -14,7 +14,6 @@ import { ListHeading } from '#views/components/list-heading.jsx'
 import { ReleaseRow } from '#views/components/release-row.jsx'
 import { ReleaseTile, TILE_PADDING } from '#views/components/release-tile.jsx'
 import { useTheme } from '#views/hooks/use-theme.js'
-import { useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
 import { UNKNOWN_FOLDER_NAME } from '#views/text/labels.js'
 
 import { COMMON_LIST_PROPS } from './common-list-props.js'
@@ -78,7 +77,6 @@ export const ReleaseList = memo(function ReleaseList ({ list: { rows, entryCount
         renderItem={renderItem}
         overrideItemLayout={setRowSpan}
         stickyHeaderIndices={headerIndexes}
-        scrollsToTop={useIsScreenFocused()}
         showsVerticalScrollIndicator={!hasIndex}
         contentContainerStyle={isGrid ? styles.gridContent : undefined}
         refreshControl={refreshControl}

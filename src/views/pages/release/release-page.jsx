@@ -1,7 +1,7 @@
 // Release Detail. It paints from the summary at once, in the cover's colours, and fills in as the detail and the price arrive.
 
 import { memo, useEffect, useMemo, useState } from 'react'
-import { ScrollView, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 import { useParams } from 'react-router-native'
@@ -11,6 +11,7 @@ import { releaseActions } from '#core/releases/slice.js'
 import { createCoverTheme } from '#styles/cover-theme.js'
 import { contentColumn, MIN_TOUCH_SIZE, spacing } from '#styles/metrics.js'
 import { DataCredit } from '#views/components/data-credit.jsx'
+import { ScreenScrollView } from '#views/components/screen-scroll-view.jsx'
 import { ThemeContext, useTheme } from '#views/hooks/use-theme.js'
 import { Screen } from '#views/layouts/screen.jsx'
 import { useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
@@ -74,10 +75,10 @@ export function ReleasePage () {
         {isFocused && <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />}
         <View style={styles.content}>
           <TopBar title={release.title} isOpaque={isPastGallery} />
-          <ScrollView testID='release-scroll' scrollsToTop={isFocused} scrollEventThrottle={32} onScroll={handleScroll}>
+          <ScreenScrollView testID='release-scroll' scrollEventThrottle={32} onScroll={handleScroll}>
             <Gallery coverUrl={initialSummary.coverUrl} imageUrls={detail?.images} title={release.title} width={width} height={galleryHeight} />
             <ReleaseSections release={release} detail={detail} />
-          </ScrollView>
+          </ScreenScrollView>
         </View>
         <ActionBar release={release} cachedAt={detail?.detailCachedAt} />
       </Screen>

@@ -17,7 +17,7 @@ import { ResultRow } from '#views/components/result-row.jsx'
 import { Note } from '#views/components/section.jsx'
 import { RowSkeleton } from '#views/components/skeleton.jsx'
 import { useOwnership } from '#views/hooks/use-ownership.js'
-import { useAppNavigation, useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
+import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
 import { formatShortTimestamp } from '#views/text/dates.js'
 import { getErrorMessage } from '#views/text/error-messages.js'
 
@@ -76,7 +76,6 @@ export function ScanResult ({ scan, onRetry }) {
       {...COMMON_LIST_PROPS}
       data={createRows(scan)}
       renderItem={renderRow}
-      scrollsToTop={useIsScreenFocused()}
       ListHeaderComponent={header}
       ListFooterComponent={<LookupStatus scan={scan} onRetry={onRetry} />}
     />
