@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 import { useParams } from 'react-router-native'
 
-import { selectPalette, selectReleaseDetail, selectReleaseSummary } from '#core/releases/selectors.js'
+import { selectIsStorageRead, selectPalette, selectReleaseDetail, selectReleaseSummary } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { createCoverTheme } from '#styles/cover-theme.js'
 import { contentColumn, MIN_TOUCH_SIZE, spacing } from '#styles/metrics.js'
@@ -30,15 +30,21 @@ import { TracklistSection } from './tracklist-section.jsx'
 const MAX_GALLERY_HEIGHT_RATIO = 0.58
 
 const ReleaseSections = memo(function ReleaseSections ({ release, detail }) {
+  // The sections below the tracklist wait for the stored detail, so they are rendered and positioned once.
+  const isStorageRead = useSelector(state => selectIsStorageRead(state, release.id))
   return (
     <View style={styles.sections}>
       <ReleaseHeading release={release} />
       {detail ? <TracklistSection tracklist={detail.tracklist} /> : <DetailPlaceholder releaseId={release.id} />}
-      <CommunitySection have={release.have} want={release.want} />
-      <PriceSection release={release} />
-      <OwnershipSections release={release} />
-      {detail && <PressingNotes detail={detail} />}
-      <DataCredit pageType='release' releaseId={release.id} />
+      {isStorageRead && (
+        <>
+          <CommunitySection have={release.have} want={release.want} />
+          <PriceSection release={release} />
+          <OwnershipSections release={release} />
+          {detail && <PressingNotes detail={detail} />}
+          <DataCredit pageType='release' releaseId={release.id} />
+        </>
+      )}
     </View>
   )
 })
