@@ -97,6 +97,16 @@ test('editing a copy asks before discarding, and saves folder, rating, condition
   assert.deepEqual({ folderId, rating, values: fieldValues.map(field => field.value) }, { folderId: getFolderId('Rock'), rating: 2, values: ['Mint (M)', 'Generic', notes] })
 })
 
+test('opening a sheet hides the toast that would cover it', async () => {
+  catalogue.addFault({ type: 'serverError', method: 'PUT', count: 1 })
+  await user.pressButton('Add to wantlist')
+  await user.waitForText('Not added to your wantlist')
+  await user.pressButton('Remove from collection')
+  await user.getControl('dialog', 'Remove which copy?').waitFor()
+  assert.equal(await user.page.getByRole('alert').count(), 0)
+  await user.pressButton('Cancel')
+})
+
 test('the gallery advances to the next image', async () => {
   await user.pressButton(/next image$/)
   await user.waitForText('2 / 4')

@@ -14,7 +14,7 @@ import { FILTER_LABELS, getFilterValueLabel } from '#views/text/labels.js'
 import { Sheet } from './sheet.jsx'
 import { useSheet } from './use-sheet.js'
 
-const FACET_NAMES = ['format', 'genre', 'style', 'decade', 'rarity']
+const FACET_NAMES = ['format', 'decade', 'genre', 'style', 'rarity']
 const FOLDED_VALUE_COUNT = 9
 
 export function toggleFilterValue ({ filters, filterName, value }) {

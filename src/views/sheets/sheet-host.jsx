@@ -2,6 +2,7 @@
 
 import { useMemo, useState } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
+import Toast from 'react-native-toast-message'
 
 import { Layer } from '#views/layouts/layer.jsx'
 
@@ -11,7 +12,9 @@ export function SheetHost ({ children }) {
   const [sheet, setSheet] = useState({ key: 0, element: null, isClosing: false })
   const controls = useMemo(() => ({
     openSheet (element) {
+      // Both would cover the sheet.
       Keyboard.dismiss()
+      Toast.hide()
       setSheet(({ key }) => ({ key: key + 1, element, isClosing: false }))
     },
     closeSheet: () => setSheet(current => ({ ...current, isClosing: true }))

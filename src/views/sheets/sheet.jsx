@@ -44,6 +44,7 @@ export function Sheet ({ title, buttons, children }) {
   const insets = useSafeAreaInsets()
   const maxHeight = useWindowDimensions().height - insets.top - MIN_TOP_GAP
   const { closeSheet } = useSheet()
+  const theme = useTheme()
   const { isClosing, onClosed } = useContext(SheetStateContext)
   useHardwareBack(() => !isClosing && closeSheet())
 
@@ -75,8 +76,10 @@ export function Sheet ({ title, buttons, children }) {
             <Text ref={titleRef} role='heading' aria-level={2} variant='bodyBold' style={styles.title}>{title}</Text>
             <IconButton icon='close' label='Close' color='textSecondary' onPress={closeSheet} />
           </View>
-          <ScrollView tabIndex={0} scrollsToTop={false} alwaysBounceVertical={false} contentContainerStyle={styles.content}>{children}</ScrollView>
-          {buttons && <View style={styles.buttons}><ButtonRow buttons={buttons} /></View>}
+          <ScrollView tabIndex={0} scrollsToTop={false} alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={[styles.content, buttons && styles.contentAboveButtons]}>
+            {children}
+          </ScrollView>
+          {buttons && <View style={[styles.buttons, { borderColor: theme.border }]}><ButtonRow buttons={buttons} /></View>}
         </View>
       </BottomSheetView>
     </BottomSheet>
@@ -91,5 +94,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md, paddingRight: spacing.xs },
   title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
-  buttons: { paddingHorizontal: spacing.md, paddingTop: spacing.md }
+  contentAboveButtons: { paddingBottom: spacing.md },
+  buttons: { paddingHorizontal: spacing.md, paddingTop: 12, borderTopWidth: 1 }
 })
