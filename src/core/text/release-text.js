@@ -2,6 +2,8 @@
 
 const ABSENT_CATALOGUE_NUMBER_PATTERN = /^[\s[(]*(?:none)?[\s\])]*$/i
 
+export const NO_BREAK_SPACE = '\u00a0'
+
 /** A format entry that holds descriptions of the whole release and is not a medium. */
 export const ALL_MEDIA_FORMAT_NAME = 'All Media'
 
@@ -29,9 +31,10 @@ export function formatVariant (formats) {
   return joinDistinct(formats.map(format => format.text?.trim()), ' · ')
 }
 
+/** A catalogue number has no-break spaces, so it wraps as a whole. */
 export function formatLabels (labels) {
   return joinDistinct(labels.map(({ name }) => {
-    const catalogueNumbers = labels.filter(label => label.name === name).map(getCatalogueNumber)
+    const catalogueNumbers = labels.filter(label => label.name === name).map(label => getCatalogueNumber(label).replaceAll(' ', NO_BREAK_SPACE))
     return `${name} ${joinDistinct(catalogueNumbers, ', ')}`.trim()
   }), ' · ')
 }

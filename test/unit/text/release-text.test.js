@@ -21,7 +21,7 @@ test('discs that differ only in colour are counted together and keep each colour
 
 test('formatLabels lists each label once with all its catalogue numbers and omits "none"', () => {
   const labels = [['Lantern', 'LN 4012'], ['Other', 'none'], ['Lantern', 'LN 4012'], ['Lantern', '4012-1'], ['Third', 'None']].map(([name, catno]) => ({ name, catno }))
-  assert.equal(formatLabels(labels), 'Lantern LN 4012, 4012-1 · Other · Third')
+  assert.equal(formatLabels(labels), 'Lantern LN\u00a04012, 4012-1 · Other · Third')
 })
 
 test('formatMoney uses the precision of the currency unless isRounded', () => {

@@ -1,7 +1,7 @@
 // The chips above a list. Each takes the list's `view` and its `updateView` function.
 
 import { useState } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
@@ -18,6 +18,9 @@ import { SortSheet } from '#views/sheets/sort-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
 import { getFilterValueLabel, getFolderName, SORT_LABELS } from '#views/text/labels.js'
 
+// Below this width, Collection's four chips fit only with a shorter folder label.
+const MIN_FULL_LABEL_WIDTH = 375
+
 export function ChipBar ({ children }) {
   return (
     <ScrollView horizontal scrollsToTop={false} showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.bar}>
@@ -30,9 +33,11 @@ export function FolderChip ({ view, updateView }) {
   const { openSheet } = useSheet()
   const itemCount = useSelector(state => selectCollectionItems(state).size)
   const folders = [{ id: ALL_FOLDER_ID, name: 'All folders', count: itemCount }, ...useSelector(selectFolders)]
-  const label = getFolderName({ folders, folderId: view.folderId })
+  const folderName = getFolderName({ folders, folderId: view.folderId })
+  const isActive = view.folderId !== ALL_FOLDER_ID
+  const label = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH && !isActive ? 'All' : folderName
   const sheet = <PickerSheet title='Folder' options={createFolderOptions(folders)} value={view.folderId} onChange={folderId => updateView({ folderId })} />
-  return <Chip aria-label={`Folder: ${label}`} label={label} icon='chevronDown' isActive={view.folderId !== ALL_FOLDER_ID} onPress={() => openSheet(sheet)} />
+  return <Chip aria-label={`Folder: ${folderName}`} label={label} icon='chevronDown' isActive={isActive} onPress={() => openSheet(sheet)} />
 }
 
 export function SortChip ({ sortFields, view, updateView }) {

@@ -3,6 +3,7 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { NO_BREAK_SPACE } from '#core/text/release-text.js'
 import { spacing } from '#styles/metrics.js'
 import { DisclosureButton } from '#views/components/disclosure-button.jsx'
 import { Note, Section } from '#views/components/section.jsx'
@@ -11,7 +12,6 @@ import { Text } from '#views/components/text.jsx'
 const MAX_UNFOLDED_ROW_COUNT = 20
 const FOLDED_ROW_COUNT = 12
 const MAX_ALIGNED_POSITION_LENGTH = 6
-const NO_BREAK_SPACE = '\u00a0'
 
 function TrackRow ({ track: { type, position, title, artistCredit, duration }, positionLength }) {
   if (type === 'heading') return <Text role='heading' aria-level={3} variant='label' color='accent' style={styles.heading}>{title}</Text>
