@@ -1,12 +1,13 @@
 // A drawn record, used for missing covers and empty states.
 
+import { memo } from 'react'
 import Svg, { Circle } from 'react-native-svg'
 
 import { useTheme } from '#views/hooks/use-theme.js'
 
 const GROOVE_RADII = [42, 35, 28]
 
-export function Disc ({ size }) {
+export const Disc = memo(function Disc ({ size }) {
   const theme = useTheme()
   return (
     <Svg width={size} height={size} viewBox='0 0 100 100' aria-hidden>
@@ -15,4 +16,4 @@ export function Disc ({ size }) {
       <Circle cx={50} cy={50} r={10} fill={theme.surfaceSecondary} stroke={theme.accent} strokeWidth={15} />
     </Svg>
   )
-}
+})

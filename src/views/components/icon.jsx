@@ -1,5 +1,6 @@
 // Hairline icons on a 20 px grid. They are decorative: the enclosing control carries the accessible name.
 
+import { memo } from 'react'
 import Svg, { Path } from 'react-native-svg'
 
 import { useTheme } from '#views/hooks/use-theme.js'
@@ -28,11 +29,11 @@ const OUTLINE_PATHS = {
 
 const FILLED_PATHS = { bookmarkFilled: OUTLINE_PATHS.bookmark, starFilled: OUTLINE_PATHS.star, torchFilled: OUTLINE_PATHS.torch }
 
-export function Icon ({ name, color = 'text', size = 20 }) {
+export const Icon = memo(function Icon ({ name, color = 'text', size = 20 }) {
   const strokeColor = useTheme()[color]
   return (
     <Svg width={size} height={size} viewBox='0 0 20 20' aria-hidden style={{ flexShrink: 0 }}>
       <Path d={OUTLINE_PATHS[name] ?? FILLED_PATHS[name]} stroke={strokeColor} strokeWidth={1.4} fill={name in FILLED_PATHS ? strokeColor : 'none'} />
     </Svg>
   )
-}
+})
