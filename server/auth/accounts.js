@@ -7,7 +7,7 @@ import { ApiError } from '../errors.js'
 export const ACCOUNT_COLUMNS = `account.id, account.username, account.currency,
   account.encrypted_credentials AS "encryptedCredentials", account.folder_counts AS "folderCounts"`
 
-/** A revocation or sign-out can commit after a request was authenticated. In a transaction, this also delays a later one. */
+/** A revocation or sign-out can commit after a request was authenticated. In a transaction, the row lock blocks both until the commit. */
 export async function assertAccountAuthorized ({ query, accountId }) {
   const rows = await query('SELECT FROM accounts WHERE id = $1 AND encrypted_credentials IS NOT NULL FOR SHARE', [accountId])
   if (rows.length === 0) throw new ApiError(ERROR_CODES.unauthorized, 'The account has no credentials')

@@ -1,4 +1,5 @@
-// Maps the catalogue's three release shapes (list summary, search row, full body) to the app's. Any key but `id` and `title` may be absent or null.
+// Maps the catalogue's three release shapes (list summary, search row, full body) and its price suggestions to the app's.
+// Any key of a release but `id` and `title` may be absent or null.
 
 import { getStoredBarcodeKey } from '@sleevecase/common/barcodes.js'
 import { convertMarkupToText, formatArtistCredit, normalizeText, removeNameSuffix, splitSearchTitle } from './text.js'
@@ -94,5 +95,14 @@ export function mapRelease (body) {
     notes: convertMarkupToText(body.notes) || null,
     images: images.map(image => mapImageUrl(image.uri)),
     tracklist: mapTracks(body.tracklist, 'track')
+  }
+}
+
+/** The catalogue sends unrounded amounts, such as 9.193846153846152. */
+export function mapSuggestions (body) {
+  const entries = Object.entries(body)
+  return {
+    amountsByCondition: Object.fromEntries(entries.map(([condition, { value }]) => [condition, Math.round(value * 100) / 100])),
+    currency: entries[0]?.[1].currency ?? null
   }
 }

@@ -3,20 +3,11 @@
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { ignoreNotFound } from '../errors.js'
 import { checkMarketplaceStats, checkRelease, checkSuggestions } from './body-checks.js'
-import { mapRelease } from './map-release.js'
+import { mapRelease, mapSuggestions } from './map-release.js'
 
 // The documented values of `curr_abbr`. Without the parameter, the catalogue uses the user's own currency.
 const PARAMETER_CURRENCIES = ['USD', 'GBP', 'EUR', 'CAD', 'AUD', 'JPY', 'CHF', 'MXN', 'BRL', 'NZD', 'SEK', 'ZAR']
 const REFUSAL_CODES = [ERROR_CODES.forbidden, ERROR_CODES.catalogueRejected]
-
-/** The catalogue sends unrounded amounts, such as 9.193846153846152. */
-export function mapSuggestions (body) {
-  const entries = Object.entries(body)
-  return {
-    amountsByCondition: Object.fromEntries(entries.map(([condition, { value }]) => [condition, Math.round(value * 100) / 100])),
-    currency: entries[0]?.[1].currency ?? null
-  }
-}
 
 export function createReleaseApi ({ client }) {
   /** Returns null when the release does not exist. A merged release keeps the requested id, which the lists refer to. */

@@ -15,10 +15,11 @@ export function getDecade (year) {
 }
 
 function groupByValues (keys, getValues = splitFacetKey) {
-  const groups = new Map()
-  groupIndexes(keys).forEach((indexes, key) => getValues(key).forEach(value => addToGroup(groups, value, indexes)))
-  groups.forEach((indexLists, value) => groups.set(value, [].concat(...indexLists)))
-  return groups
+  const indexListsByValue = new Map()
+  groupIndexes(keys).forEach((indexes, key) => getValues(key).forEach(value => addToGroup(indexListsByValue, value, indexes)))
+  const indexesByValue = new Map()
+  indexListsByValue.forEach((indexLists, value) => indexesByValue.set(value, [].concat(...indexLists)))
+  return indexesByValue
 }
 
 const RELEASE_GROUPERS = {

@@ -12,7 +12,7 @@ const EMPTY_ARRAY = []
 const reuseEmptyArray = elements => elements.length > 0 ? elements : EMPTY_ARRAY
 const getMasterIds = weakMapMemoize(releases => releases.map(release => release.masterId))
 
-const findItems = weakMapMemoize((entries, releaseIds, releaseId) =>
+const findOwnedItems = weakMapMemoize((entries, releaseIds, releaseId) =>
   reuseEmptyArray(findAllIndexes(releaseIds, releaseId).map(index => entries[index].item)))
 
 const findOtherPressings = weakMapMemoize((releases, masterId, releaseId) => {
@@ -28,7 +28,7 @@ function selectOtherPressings (state, { listType, release }) {
 export function selectOwnership (state, release) {
   const { selectEntries, selectReleaseIds } = LIST_TABLES.collection
   return {
-    copies: findItems(selectEntries(state), selectReleaseIds(state), release?.id),
+    copies: findOwnedItems(selectEntries(state), selectReleaseIds(state), release?.id),
     wantItem: selectWantItems(state).get(release?.id) ?? null,
     ownedPressings: selectOtherPressings(state, { listType: 'collection', release }),
     wantedPressings: selectOtherPressings(state, { listType: 'wantlist', release })

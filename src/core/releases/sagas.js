@@ -22,10 +22,10 @@ function * showStoredRelease ({ payload: { releaseId } }) {
   if (summary) yield put(releaseActions.receiveCatalogueSummaries([summary]))
   try {
     const [[detail], [paletteRecord]] = yield all([call(loadRecords, 'details', [releaseId]), call(loadRecords, 'palettes', [releaseId])])
-    yield put(releaseActions.updateOpenRelease({ releaseId, isStorageRead: true, ...(detail && { detail }), ...(paletteRecord && { palette: paletteRecord.palette }) }))
+    yield put(releaseActions.updateOpenRelease({ releaseId, hasReadStoredDetail: true, ...(detail && { detail }), ...(paletteRecord && { palette: paletteRecord.palette }) }))
   } catch (error) {
     yield call(reportError, error)
-    yield put(releaseActions.updateOpenRelease({ releaseId, isStorageRead: true, status: 'failed' }))
+    yield put(releaseActions.updateOpenRelease({ releaseId, hasReadStoredDetail: true, status: 'failed' }))
   }
 }
 

@@ -10,7 +10,7 @@ export const selectDetailStats = state => selectStoredTables(state).detailStats
 export const selectOpenReleaseIds = state => Object.keys(state.releases.openReleases).map(Number)
 export const selectReleaseDetail = (state, releaseId) => state.releases.openReleases[releaseId]?.detail ?? null
 export const selectPalette = (state, releaseId) => state.releases.openReleases[releaseId]?.palette ?? null
-export const selectIsStorageRead = (state, releaseId) => state.releases.openReleases[releaseId]?.isStorageRead ?? false
+export const selectHasReadStoredDetail = (state, releaseId) => state.releases.openReleases[releaseId]?.hasReadStoredDetail ?? false
 
 export function selectReleaseSummary (state, releaseId) {
   return selectSummaries(state).get(releaseId) ?? state.releases.catalogueSummaries.get(releaseId) ?? selectReleaseDetail(state, releaseId)

@@ -14,7 +14,7 @@ const openReleaseSlice = createSlice({
   reducers: {
     /** Counts references, because one release can be open twice in the screen stack. */
     openRelease (state, { payload: { releaseId } }) {
-      state[releaseId] ??= { referenceCount: 0, detail: null, palette: null, status: 'loading', isStorageRead: false }
+      state[releaseId] ??= { referenceCount: 0, detail: null, palette: null, status: 'loading', hasReadStoredDetail: false }
       state[releaseId].referenceCount++
     },
     closeRelease (state, { payload: { releaseId } }) {

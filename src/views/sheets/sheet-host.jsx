@@ -12,7 +12,7 @@ export function SheetHost ({ children }) {
   const [sheet, setSheet] = useState({ key: 0, element: null, isClosing: false })
   const controls = useMemo(() => ({
     openSheet (element) {
-      // Both would cover the sheet.
+      // The keyboard and a toast are drawn above the sheet.
       Keyboard.dismiss()
       Toast.hide()
       setSheet(({ key }) => ({ key: key + 1, element, isClosing: false }))

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { mapCollectionItem } from '#server/catalogue/map-lists.js'
-import { mapRelease, mapSearchRow, mapSummary } from '#server/catalogue/map-release.js'
-import { mapSuggestions } from '#server/catalogue/release-api.js'
+import { mapRelease, mapSearchRow, mapSuggestions, mapSummary } from '#server/catalogue/map-release.js'
 import { convertMarkupToText, formatArtistCredit, parseAmount, removeNameSuffix, splitSearchTitle } from '#server/catalogue/text.js'
 
 function assertConversions (convert, expectedByInput) {

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 import { useParams } from 'react-router-native'
 
-import { selectIsStorageRead, selectPalette, selectReleaseDetail, selectReleaseSummary } from '#core/releases/selectors.js'
+import { selectHasReadStoredDetail, selectPalette, selectReleaseDetail, selectReleaseSummary } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { createCoverTheme } from '#styles/cover-theme.js'
 import { contentColumn, MIN_TOUCH_SIZE, spacing } from '#styles/metrics.js'
@@ -31,12 +31,12 @@ const MAX_GALLERY_HEIGHT_RATIO = 0.58
 
 const ReleaseSections = memo(function ReleaseSections ({ release, detail }) {
   // The sections below the tracklist wait for the stored detail, so they are rendered and positioned once.
-  const isStorageRead = useSelector(state => selectIsStorageRead(state, release.id))
+  const hasReadStoredDetail = useSelector(state => selectHasReadStoredDetail(state, release.id))
   return (
     <View style={styles.sections}>
       <ReleaseHeading release={release} />
       {detail ? <TracklistSection tracklist={detail.tracklist} /> : <DetailPlaceholder releaseId={release.id} />}
-      {isStorageRead && (
+      {hasReadStoredDetail && (
         <>
           <CommunitySection have={release.have} want={release.want} />
           <PriceSection release={release} />
