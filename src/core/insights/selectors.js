@@ -7,7 +7,7 @@ import { UNKNOWN_VALUE } from '#core/lists/facet-keys.js'
 import { selectFacetGroups, sortFacetCounts } from '#core/lists/facets.js'
 import { LIST_TABLES } from '#core/lists/list-tables.js'
 
-import { RARITY_BANDS } from './rarity.js'
+import { RARITY_BANDS } from '@sleevecase/common/rarity.js'
 
 const TOP_RELEASE_COUNT = 10
 

@@ -2,7 +2,7 @@
 
 import { weakMapMemoize } from '@reduxjs/toolkit'
 
-import { RARITY_BANDS } from '#core/insights/rarity.js'
+import { RARITY_BANDS } from '@sleevecase/common/rarity.js'
 
 import { addToGroup, groupIndexes } from './arrays.js'
 import { createFacetKey, splitFacetKey, UNKNOWN_VALUE } from './facet-keys.js'

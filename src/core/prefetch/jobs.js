@@ -1,18 +1,8 @@
 // Decides which details and prices the backend should fetch.
 
-import { OWNED_PRICE_MAX_AGE_MS, PRICE_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
-
 import { getOwnedReleaseIds } from '#core/collection/copies.js'
 import { isPriceFresh } from '#core/prices/changes.js'
 import { isDetailFresh } from '#core/releases/changes.js'
-
-/** In the order in which the backend serves them. */
-export const JOB_GROUPS = [
-  { listType: 'collection', resourceType: 'detail' },
-  { listType: 'wantlist', resourceType: 'price' },
-  { listType: 'wantlist', resourceType: 'detail' },
-  { listType: 'collection', resourceType: 'price' }
-]
 
 // A release on both lists belongs to the more urgent group of each resource type.
 function listGroupReleaseIds ({ tables: { collectionItems, wantItems }, listType, resourceType }) {
@@ -28,6 +18,6 @@ export function findDueReleaseIds ({ tables, group, candidateIds, currency, nowM
   if (group.resourceType === 'detail') {
     return releaseIds.filter(releaseId => !isDetailFresh({ stats: tables.detailStats.get(releaseId), nowMs }))
   }
-  const maxAgeMs = group.listType === 'wantlist' ? PRICE_MAX_AGE_MS : OWNED_PRICE_MAX_AGE_MS
+  const { maxAgeMs } = group
   return releaseIds.filter(releaseId => !isPriceFresh({ price: tables.prices.get(releaseId), currency, maxAgeMs, nowMs }))
 }

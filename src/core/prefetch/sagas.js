@@ -2,6 +2,7 @@
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { MAX_PREFETCH_ID_COUNT, PAGE_SIZE } from '@sleevecase/common/limits.js'
+import { PREFETCH_GROUPS } from '@sleevecase/common/prefetch-groups.js'
 import { call, put, race, select, take } from 'redux-saga/effects'
 
 import { selectAreDeferredTablesLoaded, selectCurrency } from '#core/account/selectors.js'
@@ -22,7 +23,7 @@ import { isStorageErrorCode } from '#core/runtime/errors.js'
 import { reportError } from '#core/runtime/supervision.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
-import { JOB_GROUPS, findDueReleaseIds } from './jobs.js'
+import { findDueReleaseIds } from './jobs.js'
 import { selectAddedReleaseIds, selectUnqueuedRevision } from './selectors.js'
 import { prefetchActions } from './slice.js'
 
@@ -50,7 +51,7 @@ function * queueJobs () {
   const revision = yield select(selectUnqueuedRevision)
   const addedReleaseIds = yield select(selectAddedReleaseIds)
   try {
-    for (const group of JOB_GROUPS) yield call(queueGroup, { group, candidateIds: revision ? null : addedReleaseIds })
+    for (const group of PREFETCH_GROUPS) yield call(queueGroup, { group, candidateIds: revision ? null : addedReleaseIds })
   } catch (error) {
     // The account's queue is full. The next sync queues the remainder.
     if (error.code !== ERROR_CODES.limitExceeded) throw error
