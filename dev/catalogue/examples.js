@@ -1,18 +1,36 @@
-// Named releases of the main demo account, for tests and the preview's sample barcodes. It has no imports, so a browser bundle can include it.
+// Named releases of the main demo account, for tests and the preview's sample barcodes.
+// It has no imports, so a browser bundle can include it.
 
 const LATE_HARVEST = { title: 'Late Harvest', artist: 'The Brass Orchards' }
 const CARTOGRAPHY = { title: 'Cartography', artist: 'Hollow Atlas', barcode: '656605214320' }
 
 export const EXAMPLE_RELEASES = {
   // In the collection
-  owned: { id: 1_204_012, title: 'Blue Meridian', artist: 'Ada Okonkwo Quartet', barcode: '012345678905', trackTitle: 'Sextant Blues', runout: 'STEADY AS SHE GOES' },
+  owned: {
+    id: 1_204_012,
+    title: 'Blue Meridian',
+    artist: 'Ada Okonkwo Quartet',
+    barcode: '012345678905',
+    trackTitle: 'Sextant Blues',
+    runout: 'STEADY AS SHE GOES'
+  },
   duplicate: { id: 1_204_020, title: 'Porch Light', artist: 'Gilda & The Moths' },
   boxSet: { id: 1_204_031, title: 'Notturni', artist: 'Elio Marchetti' },
-  classical: { id: 1_204_047, title: 'Symphony No. 3 "The Northern"', artist: 'Halvorsrud - Bergen Radio Symphony, Ilse Brandauer' },
-  compilation: { id: 1_204_055, title: 'Sweet As Honeycomb: Rare Soul Sides 1966-1972', artist: 'Various', barcode: '5012093551029' },
+  classical: {
+    id: 1_204_047,
+    title: 'Symphony No. 3 "The Northern"',
+    artist: 'Halvorsrud - Bergen Radio Symphony, Ilse Brandauer'
+  },
+  compilation: {
+    id: 1_204_055,
+    title: 'Sweet As Honeycomb: Rare Soul Sides 1966-1972',
+    artist: 'Various',
+    barcode: '5012093551029'
+  },
   longTitle: {
     id: 1_204_068,
-    title: 'We Left The Lights On In Every House We Ever Lived In So That The Ships Would Have Something To Steer By (And Other Songs For The End Of The Shipping Forecast)',
+    title: 'We Left The Lights On In Every House We Ever Lived In So That The Ships Would Have Something To Steer By ' +
+      '(And Other Songs For The End Of The Shipping Forecast)',
     artist: 'We Were Lighthouses With The Greater Yarmouth Amateur Orchestral Society'
   },
   withoutArt: { id: 1_204_073, title: 'Basement Demos', artist: 'Pylon Youth' },

@@ -3,7 +3,8 @@
 import { createApiError } from './errors.js'
 
 export function sendHtmlPage ({ reply, status, title }) {
-  return reply.code(status).type('text/html; charset=utf-8').send(`<!DOCTYPE html><html lang="en"><title>${title}</title><h1>${title}</h1></html>`)
+  const page = `<!DOCTYPE html><html lang="en"><title>${title}</title><h1>${title}</h1></html>`
+  return reply.code(status).type('text/html; charset=utf-8').send(page)
 }
 
 export const FAULT_HANDLERS = {
@@ -18,7 +19,9 @@ export const FAULT_HANDLERS = {
     throw createApiError('internalError', { statusCode: status })
   },
   html: ({ reply }, { status = 200 }) => sendHtmlPage({ reply, status, title: 'Down for maintenance' }),
-  customBody: ({ reply }, { body, status = 200, headers = {} }) => reply.code(status).type('application/json').headers(headers).send(body),
+  customBody ({ reply }, { body, status = 200, headers = {} }) {
+    return reply.code(status).type('application/json').headers(headers).send(body)
+  },
   latency: (context, { delayMs }) => new Promise(resolve => setTimeout(resolve, delayMs)),
   timeout ({ request, reply, removed }) {
     reply.hijack()

@@ -19,7 +19,9 @@ export function createInterceptors () {
       async run ({ request, reply }) {
         if (!matchesRequest({ matcher, entry: request.logEntry })) return
         matchCount++
-        if (matchCount % every === 0 && matchCount / every <= count) await handleRequest({ request, reply, removed: removal.promise })
+        const isDue = matchCount % every === 0
+        const isWithinCount = matchCount / every <= count
+        if (isDue && isWithinCount) await handleRequest({ request, reply, removed: removal.promise })
       },
       remove () {
         interceptors.delete(interceptor)

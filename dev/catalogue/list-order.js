@@ -20,8 +20,9 @@ export function sortListItems ({ items, query, store }) {
   const lastResult = lastResultsByList.get(items)
   if (lastResult?.sortField === sortField && lastResult.direction === direction) return lastResult.sortedItems
 
+  const readSortKey = SORT_KEY_READERS[sortField]
   const sortedItems = items
-    .map(item => ({ item, key: SORT_KEY_READERS[sortField]({ item, getRelease: () => store.getListedRelease(item.releaseId) }) }))
+    .map(item => ({ item, key: readSortKey({ item, getRelease: () => store.getListedRelease(item.releaseId) }) }))
     .sort((left, right) => direction * (Number(left.key > right.key) - Number(left.key < right.key)))
     .map(({ item }) => item)
   lastResultsByList.set(items, { sortField, direction, sortedItems })

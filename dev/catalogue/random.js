@@ -1,4 +1,4 @@
-// Seeded random values. Every invented value derives from a text key, so the same key gives the same data in every process.
+// Seeded random values. Every invented value derives from a text key, so a key gives the same data in every process.
 
 import { crc32 } from 'node:zlib'
 
@@ -20,7 +20,10 @@ export function createRandom (key) {
   const getInteger = (min, max) => Math.floor(getFloat(min, max + 1))
 
   function shuffleItems (items) {
-    return items.map(item => ({ item, rank: getFloat() })).sort((left, right) => left.rank - right.rank).map(({ item }) => item)
+    return items
+      .map(item => ({ item, rank: getFloat() }))
+      .sort((left, right) => left.rank - right.rank)
+      .map(({ item }) => item)
   }
 
   function getLogNormal ({ median, sigma }) {

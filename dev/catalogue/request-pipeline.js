@@ -49,7 +49,8 @@ export function addRequestPipeline (app, { settings, tokenStore, interceptors, r
       reply.header('access-control-allow-origin', '*')
       if (!admitImageRequest(settings.imagesPerMinute).isAdmitted) throw createApiError('rateLimited')
     } else {
-      if (!APPLICATION_AGENT_PATTERN.test(request.headers['user-agent'] ?? '')) return sendHtmlPage({ reply, status: 403, title: 'Access denied' })
+      const hasApplicationAgent = APPLICATION_AGENT_PATTERN.test(request.headers['user-agent'] ?? '')
+      if (!hasApplicationAgent) return sendHtmlPage({ reply, status: 403, title: 'Access denied' })
       enforceApiLimit(request, reply)
     }
     await interceptors.interceptRequest({ request, reply })

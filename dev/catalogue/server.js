@@ -28,6 +28,10 @@ function getRequestToken (authorizeUrl) {
   return new URL(authorizeUrl).searchParams.get('oauth_token')
 }
 
+function sendError (error, request, reply) {
+  return reply.code(error.statusCode ?? 500).send({ detail: error.detail, message: error.message })
+}
+
 export async function startFakeCatalogue ({
   accounts = [],
   releases = [],
@@ -48,7 +52,7 @@ export async function startFakeCatalogue ({
   const app = Fastify({ forceCloseConnections: true })
   app.register(formBody)
   addRequestPipeline(app, { settings, tokenStore, interceptors, requestLog, getNowMs })
-  app.setErrorHandler((error, request, reply) => reply.code(error.statusCode ?? 500).send({ detail: error.detail, message: error.message }))
+  app.setErrorHandler(sendError)
   app.setNotFoundHandler(() => { throw createApiError('unknownResource') })
   for (const plugin of ROUTE_PLUGINS) app.register(plugin, { settings, store, website, tokenStore })
 
@@ -73,7 +77,9 @@ export async function startFakeCatalogue ({
     getAccount: username => ({ ...store.getAccount(username) }),
     website: { ...website, revokeTokens: tokenStore.revokeTokens },
 
-    approveAuthorization: ({ authorizeUrl, username }) => tokenStore.approveRequestToken({ token: getRequestToken(authorizeUrl), username }),
+    approveAuthorization ({ authorizeUrl, username }) {
+      return tokenStore.approveRequestToken({ token: getRequestToken(authorizeUrl), username })
+    },
     denyAuthorization: ({ authorizeUrl }) => tokenStore.denyRequestToken(getRequestToken(authorizeUrl)),
     issueAccessToken: tokenStore.issueAccessToken,
 

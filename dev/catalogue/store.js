@@ -1,4 +1,5 @@
-// The accounts and releases of one running server. Lists are replaced, never mutated, so account definitions can be shared.
+// The accounts and releases of one running server.
+// Lists are replaced, never mutated, so account definitions can be shared.
 
 import { createApiError } from './errors.js'
 import { createRelease, isGeneratedReleaseId } from './releases/release-factory.js'

@@ -1,4 +1,5 @@
-// Every change to accounts and releases. API routes call these after validation; tests call them to act as the Discogs website.
+// Every change to accounts and releases.
+// API routes call these after validation; tests call them to act as the Discogs website.
 
 import { UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
 
@@ -10,7 +11,8 @@ const FIRST_ADDED_FOLDER_ID = 9_000_001
 // An empty value clears its field.
 function mergeFieldValues ({ currentValues, changedValues }) {
   const valuesById = new Map([...currentValues, ...changedValues].map(fieldValue => [fieldValue.fieldId, fieldValue]))
-  return [...valuesById.values()].filter(({ value }) => value !== '').sort((left, right) => left.fieldId - right.fieldId)
+  const nonEmptyValues = [...valuesById.values()].filter(({ value }) => value !== '')
+  return nonEmptyValues.sort((left, right) => left.fieldId - right.fieldId)
 }
 
 export function createWebsite ({ store, getNowMs }) {
@@ -19,11 +21,14 @@ export function createWebsite ({ store, getNowMs }) {
 
   const getTimestamp = () => new Date(Math.floor(getNowMs() / 1000) * 1000).toISOString()
 
-  function addCopy ({ username, releaseId, folderId = UNCATEGORIZED_FOLDER_ID, instanceId = nextInstanceId++, rating, fieldValues = [] }) {
+  function addCopy ({
+    username, releaseId, folderId = UNCATEGORIZED_FOLDER_ID, instanceId = nextInstanceId++, rating, fieldValues = []
+  }) {
     const account = store.getAccount(username)
     store.declareRelease(releaseId)
     const releaseRating = account.collection.find(item => item.releaseId === releaseId)?.rating ?? 0
-    const item = { instanceId, releaseId, folderId, dateAdded: getTimestamp(), rating: rating ?? releaseRating, fieldValues }
+    const dateAdded = getTimestamp()
+    const item = { instanceId, releaseId, folderId, dateAdded, rating: rating ?? releaseRating, fieldValues }
     account.collection = [...account.collection, item]
     return item
   }
@@ -54,7 +59,8 @@ export function createWebsite ({ store, getNowMs }) {
     store.declareRelease(releaseId)
     const existingWant = account.wantlist.find(want => want.releaseId === releaseId)
     const want = { releaseId, dateAdded: getTimestamp(), ...existingWant, notes: notes ?? existingWant?.notes ?? '' }
-    account.wantlist = existingWant ? account.wantlist.map(item => item === existingWant ? want : item) : [...account.wantlist, want]
+    if (existingWant) account.wantlist = account.wantlist.map(item => item === existingWant ? want : item)
+    else account.wantlist = [...account.wantlist, want]
     return want
   }
 

@@ -1,4 +1,5 @@
-// Verifies OAuth 1.0a signatures (RFC 5849). It shares no code with the backend's signer, so that it can detect a signing fault.
+// Verifies OAuth 1.0a signatures (RFC 5849).
+// It shares no code with the backend's signer, so that it can detect a signing fault.
 
 import { createHmac } from 'node:crypto'
 import querystring from 'node:querystring'
@@ -10,7 +11,8 @@ const MAX_NONCE_LENGTH = 64
 const TIMESTAMP_IN_SECONDS_PATTERN = /^\d{1,10}$/
 
 function encodeParameter (text) {
-  return encodeURIComponent(text).replace(/[!'()*]/g, character => `%${character.charCodeAt(0).toString(16).toUpperCase()}`)
+  const encodeCharacter = character => `%${character.charCodeAt(0).toString(16).toUpperCase()}`
+  return encodeURIComponent(text).replace(/[!'()*]/g, encodeCharacter)
 }
 
 function parseAuthorizationHeader (header = '') {
@@ -25,14 +27,16 @@ function createBaseString ({ request, parameters }) {
     .sort(([leftName], [rightName]) => leftName < rightName ? -1 : 1)
     .map(entry => entry.map(encodeParameter).join('='))
     .join('&')
-  return [request.method, `http://${request.host}${request.url.split('?')[0]}`, parameterText].map(encodeParameter).join('&')
+  const baseUrl = `http://${request.host}${request.url.split('?')[0]}`
+  return [request.method, baseUrl, parameterText].map(encodeParameter).join('&')
 }
 
 function hasValidSignature ({ request, parameters }) {
   const signingKey = `${CONSUMER_SECRET}&${parameters.oauth_token ? getTokenSecret(parameters.oauth_token) : ''}`
   if (parameters.oauth_signature_method === 'PLAINTEXT') return parameters.oauth_signature === signingKey
-  return parameters.oauth_signature_method === 'HMAC-SHA1' &&
-    parameters.oauth_signature === createHmac('sha1', signingKey).update(createBaseString({ request, parameters })).digest('base64')
+  if (parameters.oauth_signature_method !== 'HMAC-SHA1') return false
+  const baseString = createBaseString({ request, parameters })
+  return parameters.oauth_signature === createHmac('sha1', signingKey).update(baseString).digest('base64')
 }
 
 function findFailure ({ request, parameters, tokenStore }) {
@@ -44,11 +48,15 @@ function findFailure ({ request, parameters, tokenStore }) {
   return null
 }
 
-/** Returns `{ parameters, failure, account }`. `account` is set only for a valid signature with an unrevoked access token. */
+/**
+ * Returns `{ parameters, failure, account }`.
+ * `account` is set only for a valid signature with an unrevoked access token.
+ */
 export function authenticateRequest ({ request, tokenStore }) {
   const parameters = parseAuthorizationHeader(request.headers.authorization)
   const failure = findFailure({ request, parameters, tokenStore })
-  return { parameters, failure, account: failure ? undefined : tokenStore.findAccountByAccessToken(parameters.oauth_token ?? '') }
+  const account = failure ? undefined : tokenStore.findAccountByAccessToken(parameters.oauth_token ?? '')
+  return { parameters, failure, account }
 }
 
 export function requireAccount (request) {

@@ -1,4 +1,5 @@
-// OAuth 1.0a tokens and nonces. An access token encodes its account and serial number, so it stays valid after a restart.
+// OAuth 1.0a tokens and nonces.
+// An access token encodes its account and serial number, so it stays valid after a restart.
 
 import { createHmac, randomBytes } from 'node:crypto'
 
@@ -49,7 +50,9 @@ export function createTokenStore ({ store, getNowMs }) {
   }
 
   function approveRequestToken ({ token, username }) {
-    const authorization = Object.assign(getAuthorization(token), { username: store.getAccount(username).username, verifier: createRandomToken() })
+    const authorization = getAuthorization(token)
+    authorization.username = store.getAccount(username).username
+    authorization.verifier = createRandomToken()
     return appendQuery(authorization.callbackUrl, { oauth_token: token, oauth_verifier: authorization.verifier })
   }
 
@@ -73,7 +76,8 @@ export function createTokenStore ({ store, getNowMs }) {
 
   function findAccountByAccessToken (token) {
     const [userId, serial] = Buffer.from(token, 'hex').toString().split(':').map(Number)
-    return store.getAccounts().find(account => account.userId === userId && serial > (revokedSerialsByUsername.get(account.username) ?? 0))
+    const getRevokedSerial = account => revokedSerialsByUsername.get(account.username) ?? 0
+    return store.getAccounts().find(account => account.userId === userId && serial > getRevokedSerial(account))
   }
 
   function revokeTokens ({ username }) {

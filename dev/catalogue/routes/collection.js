@@ -13,14 +13,26 @@ import { serializeCollectionValue } from '../serializers/prices.js'
 const COLLECTION_PATH = '/users/:username/collection'
 const RELEASE_PATH = `${COLLECTION_PATH}/folders/:folderId/releases/:releaseId`
 const INSTANCE_PATH = `${RELEASE_PATH}/instances/:instanceId`
+const COPY_ID_PARAMETERS = ['instanceId', 'releaseId', 'folderId']
 
 function acceptsItems ({ account, folderId }) {
   return folderId === UNCATEGORIZED_FOLDER_ID || account.folders.some(folder => folder.id === folderId)
 }
 
+function isValidRating (rating) {
+  return Number.isInteger(rating) && rating >= 0 && rating <= MAX_RATING
+}
+
+function isValidFieldValue ({ field, value }) {
+  if (typeof value !== 'string') return false
+  return field.type !== 'dropdown' || value === '' || field.options.includes(value)
+}
+
 export async function registerCollectionRoutes (app, { settings, store, website }) {
+  const getFolders = request => serializeFolders(requireOwner({ request, store }))
+
   function getFolder (request) {
-    const folder = serializeFolders(requireOwner({ request, store })).find(({ id }) => id === Number(request.params.folderId))
+    const folder = getFolders(request).find(({ id }) => id === Number(request.params.folderId))
     if (!folder) throw createApiError('unknownFolder')
     return folder
   }
@@ -28,20 +40,27 @@ export async function registerCollectionRoutes (app, { settings, store, website 
   // The path must name the copy's current folder: a stale folderId gives 404 although the copy exists.
   function resolveCopy (request) {
     const account = requireOwner({ request, store })
-    const copy = account.collection.find(item => ['instanceId', 'releaseId', 'folderId'].every(key => item[key] === Number(request.params[key])))
+    const matchesPath = item => COPY_ID_PARAMETERS.every(name => item[name] === Number(request.params[name]))
+    const copy = account.collection.find(matchesPath)
     if (!copy) throw createApiError('unknownInstance')
     return { account, instanceId: copy.instanceId }
   }
 
+  function serializeRow (item) {
+    const release = store.getListedRelease(item.releaseId)
+    return serializeCollectionItem({ item, release, publicUrl: settings.publicUrl })
+  }
+
   function getItemPage ({ request, includesItem, isFolderIdOmitted = false }) {
     const { collection } = requireOwner({ request, store })
-    const sortedItems = sortListItems({ items: includesItem ? collection.filter(includesItem) : collection, query: request.query, store })
+    const includedItems = includesItem ? collection.filter(includesItem) : collection
+    const sortedItems = sortListItems({ items: includedItems, query: request.query, store })
     const { pagination, items } = paginateItems({ request, items: sortedItems })
-    const rows = items.map(item => serializeCollectionItem({ item, release: store.getListedRelease(item.releaseId), publicUrl: settings.publicUrl }))
+    const rows = items.map(serializeRow)
     return { pagination, releases: isFolderIdOmitted ? rows.map(row => ({ ...row, folder_id: undefined })) : rows }
   }
 
-  app.get(`${COLLECTION_PATH}/folders`, async request => ({ folders: serializeFolders(requireOwner({ request, store })) }))
+  app.get(`${COLLECTION_PATH}/folders`, async request => ({ folders: getFolders(request) }))
 
   app.get(`${COLLECTION_PATH}/folders/:folderId`, async request => getFolder(request))
 
@@ -49,7 +68,8 @@ export async function registerCollectionRoutes (app, { settings, store, website 
 
   app.get(`${COLLECTION_PATH}/value`, async request => {
     const { collection, currency } = requireOwner({ request, store })
-    return serializeCollectionValue({ releases: collection.map(item => store.getListedRelease(item.releaseId)), currency })
+    const releases = collection.map(item => store.getListedRelease(item.releaseId))
+    return serializeCollectionValue({ releases, currency })
   })
 
   app.get(`${COLLECTION_PATH}/folders/:folderId/releases`, async request => {
@@ -68,7 +88,8 @@ export async function registerCollectionRoutes (app, { settings, store, website 
     if (!acceptsItems({ account, folderId })) throw createApiError('unknownFolder')
     const release = store.getRelease(Number(request.params.releaseId))
     const item = website.addCopy({ username: account.username, releaseId: release.id, folderId })
-    return reply.code(201).send(serializeAddedItem({ item, release, username: account.username, publicUrl: settings.publicUrl }))
+    const addedItem = serializeAddedItem({ item, release, username: account.username, publicUrl: settings.publicUrl })
+    return reply.code(201).send(addedItem)
   })
 
   app.delete(INSTANCE_PATH, async (request, reply) => {
@@ -81,7 +102,7 @@ export async function registerCollectionRoutes (app, { settings, store, website 
     const { account, instanceId } = resolveCopy(request)
     const { rating, folder_id: folderId } = request.body ?? {}
     if (folderId !== undefined && !acceptsItems({ account, folderId })) throw createApiError('invalidTargetFolder')
-    if (rating !== undefined && !(Number.isInteger(rating) && rating >= 0 && rating <= MAX_RATING)) throw createValidationError('rating')
+    if (rating !== undefined && !isValidRating(rating)) throw createValidationError('rating')
     website.editCopy({ username: account.username, instanceId, folderId, rating })
     return reply.code(204).send()
   })
@@ -91,7 +112,7 @@ export async function registerCollectionRoutes (app, { settings, store, website 
     const field = account.fields.find(({ id }) => id === Number(request.params.fieldId))
     if (!field) throw createApiError('unknownResource')
     const value = request.body?.value
-    if (typeof value !== 'string' || (field.type === 'dropdown' && value !== '' && !field.options.includes(value))) throw createValidationError('value')
+    if (!isValidFieldValue({ field, value })) throw createValidationError('value')
     website.editCopy({ username: account.username, instanceId, fieldValues: [{ fieldId: field.id, value }] })
     return reply.code(204).send()
   })

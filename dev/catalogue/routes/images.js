@@ -8,7 +8,8 @@ const FILE_NAME_PATTERN = new RegExp(`^(\\d+)-(${IMAGE_SIZE}|${THUMBNAIL_SIZE})\
 const TRANSPARENT_GIF = Buffer.from('R0lGODlhAQABAIAAAAAAAP///yH5BAEAAAAALAAAAAABAAEAAAIBRAA7', 'base64')
 
 export async function registerImageRoutes (app, { store }) {
-  app.get('/images/spacer.gif', IMAGE_ROUTE_OPTIONS, async (request, reply) => reply.type('image/gif').send(TRANSPARENT_GIF))
+  app.get('/images/spacer.gif', IMAGE_ROUTE_OPTIONS, async (request, reply) =>
+    reply.type('image/gif').send(TRANSPARENT_GIF))
 
   app.get('/images/:releaseId/:fileName', IMAGE_ROUTE_OPTIONS, async ({ params }, reply) => {
     const release = store.getListedRelease(Number(params.releaseId))

@@ -32,9 +32,15 @@ export async function registerOauthRoutes (app, { store, tokenStore }) {
     return reply.type(HTML_TYPE).send(renderAuthorizationPage(store.getAccounts()))
   })
 
-  app.post('/oauth/authorize', PAGE_ROUTE_OPTIONS, async ({ query: { oauth_token: token }, body }, reply) =>
-    reply.redirect(body?.decision === 'approve' ? tokenStore.approveRequestToken({ token, username: body.username }) : tokenStore.denyRequestToken(token)))
+  app.post('/oauth/authorize', PAGE_ROUTE_OPTIONS, async ({ query: { oauth_token: token }, body }, reply) => {
+    const callbackUrl = body?.decision === 'approve'
+      ? tokenStore.approveRequestToken({ token, username: body.username })
+      : tokenStore.denyRequestToken(token)
+    return reply.redirect(callbackUrl)
+  })
 
-  app.post('/oauth/access_token', TOKEN_ROUTE_OPTIONS, async ({ credentials: { parameters } }, reply) =>
-    sendToken(reply, tokenStore.exchangeRequestToken({ token: parameters.oauth_token, verifier: parameters.oauth_verifier })))
+  app.post('/oauth/access_token', TOKEN_ROUTE_OPTIONS, async ({ credentials }, reply) => {
+    const { oauth_token: token, oauth_verifier: verifier } = credentials.parameters
+    return sendToken(reply, tokenStore.exchangeRequestToken({ token, verifier }))
+  })
 }

@@ -9,8 +9,10 @@ export async function registerReleaseRoutes (app, { settings, store }) {
   const getRelease = request => store.getRelease(Number(request.params.releaseId))
   const getBuyerCurrency = request => request.headers.authorization ? requireAccount(request).currency : 'USD'
 
-  app.get('/releases/:releaseId', async request =>
-    serializeReleaseDetail({ currency: getBuyerCurrency(request), release: getRelease(request), publicUrl: settings.publicUrl }))
+  app.get('/releases/:releaseId', async request => {
+    const currency = getBuyerCurrency(request)
+    return serializeReleaseDetail({ release: getRelease(request), currency, publicUrl: settings.publicUrl })
+  })
 
   app.get('/marketplace/stats/:releaseId', async request => {
     const currency = [request.query.curr_abbr, getBuyerCurrency(request), 'USD'].find(isSupportedCurrency)

@@ -1,4 +1,4 @@
-// Catalogue search by text or barcode. Like the real one, a barcode search also returns rows that do not carry the code.
+// Catalogue search by text or barcode. As on Discogs, a barcode search also returns rows that do not carry the code.
 
 import { requireAccount } from '../oauth/authentication.js'
 import { paginateItems } from '../serializers/pagination.js'
@@ -20,7 +20,9 @@ function splitWords (text) {
 function getSearchText (release) {
   if (!searchTextsByRelease.has(release)) {
     const { title, artists, labels, barcodes, year } = release
-    const fields = [title, year, ...artists.flatMap(({ name, anv }) => [name, anv]), ...labels.flatMap(({ name, catno }) => [name, catno]), ...barcodes.map(extractDigits)]
+    const artistNames = artists.flatMap(({ name, anv }) => [name, anv])
+    const labelFields = labels.flatMap(({ name, catno }) => [name, catno])
+    const fields = [title, year, ...artistNames, ...labelFields, ...barcodes.map(extractDigits)]
     searchTextsByRelease.set(release, ` ${splitWords(fields.join(' ')).join(' ')}`)
   }
   return searchTextsByRelease.get(release)
@@ -36,30 +38,45 @@ function searchByText ({ releases, text }) {
     .sort((left, right) => getScore(right) - getScore(left))
 }
 
-// A 12-digit query finds a code stored with a leading zero. The reverse is unverified on Discogs, so it finds nothing here.
+function isPartialBarcode (digits) {
+  return digits.length >= MIN_PARTIAL_BARCODE_LENGTH && digits.length < UPC_A_LENGTH
+}
+
+function filterByBarcode (releases, matchesDigits) {
+  return releases.filter(release => release.barcodes.map(extractDigits).some(matchesDigits))
+}
+
+// A 12-digit query finds a code stored with a leading zero.
+// The reverse is unverified on Discogs, so it finds nothing here.
 function searchByBarcode ({ releases, barcode }) {
   const queryDigits = extractDigits(barcode)
   if (!queryDigits) return []
-  const isPartOfQuery = digits => digits.length >= MIN_PARTIAL_BARCODE_LENGTH && digits.length < UPC_A_LENGTH && queryDigits.includes(digits)
-  const filterByDigits = matchesDigits => releases.filter(release => release.barcodes.map(extractDigits).some(matchesDigits))
-  const matches = filterByDigits(digits => digits.includes(queryDigits) || isPartOfQuery(digits))
-  const unrelatedReleases = filterByDigits(digits => !queryDigits.includes(digits)).filter(release => !matches.includes(release))
+  const isPartOfQuery = digits => isPartialBarcode(digits) && queryDigits.includes(digits)
+  const matches = filterByBarcode(releases, digits => digits.includes(queryDigits) || isPartOfQuery(digits))
+  const releasesWithOtherBarcode = filterByBarcode(releases, digits => !queryDigits.includes(digits))
+  const unrelatedReleases = releasesWithOtherBarcode.filter(release => !matches.includes(release))
   return [...matches, ...unrelatedReleases.slice(0, UNRELATED_ROW_COUNT)]
 }
 
 function listMasterResults (releases) {
-  const releasesByMasterId = new Map(releases.filter(release => release.masterId).map(release => [release.masterId, release]))
+  const releasesWithMaster = releases.filter(release => release.masterId)
+  const releasesByMasterId = new Map(releasesWithMaster.map(release => [release.masterId, release]))
   return [...releasesByMasterId.values()].map(release => ({ type: 'master', release }))
+}
+
+function findResults ({ releases, query: { q: text = '', barcode, type } }) {
+  let matches = searchByText({ releases, text: String(text) })
+  if (barcode !== undefined) matches = searchByBarcode({ releases: matches, barcode: String(barcode) })
+  const releaseResults = matches.map(release => ({ type: 'release', release }))
+  return [...listMasterResults(matches), ...releaseResults].filter(result => !type || result.type === type)
 }
 
 export async function registerSearchRoutes (app, { settings, store }) {
   app.get('/database/search', async request => {
     const account = requireAccount(request)
-    const { q: text = '', barcode, type } = request.query
-    const textMatches = searchByText({ releases: store.getSearchableReleases(account), text: String(text) })
-    const releases = barcode === undefined ? textMatches : searchByBarcode({ releases: textMatches, barcode: String(barcode) })
-    const results = [...listMasterResults(releases), ...releases.map(release => ({ type: 'release', release }))].filter(result => !type || result.type === type)
-    const { pagination, items } = paginateItems({ request, items: results, maxItemCount: MAX_RESULT_COUNT, reportedPageCount: 1 })
-    return { pagination, results: items.map(result => serializeSearchRow({ ...result, account, publicUrl: settings.publicUrl })) }
+    const results = findResults({ releases: store.getSearchableReleases(account), query: request.query })
+    const page = paginateItems({ request, items: results, maxItemCount: MAX_RESULT_COUNT, reportedPageCount: 1 })
+    const rows = page.items.map(result => serializeSearchRow({ ...result, account, publicUrl: settings.publicUrl }))
+    return { pagination: page.pagination, results: rows }
   })
 }

@@ -7,8 +7,15 @@ function serializeIdentity ({ userId, username }) {
   return { id: userId, username, resource_url: getUserUrl(username) }
 }
 
+function serializePrivateFields ({ userId, collection, wantlist }) {
+  return { num_collection: collection.length, num_wantlist: wantlist.length, email: `user${userId}@example.com` }
+}
+
 export async function registerUserRoutes (app, { store }) {
-  app.get('/oauth/identity', async request => ({ ...serializeIdentity(requireAccount(request)), consumer_name: 'Sleevecase' }))
+  app.get('/oauth/identity', async request => {
+    const identity = serializeIdentity(requireAccount(request))
+    return { ...identity, consumer_name: 'Sleevecase' }
+  })
 
   app.get('/users/:username', async request => {
     const viewer = request.headers.authorization && requireAccount(request)
@@ -25,7 +32,7 @@ export async function registerUserRoutes (app, { store }) {
       avatar_url: '',
       curr_abbr: account.currency,
       activated: true,
-      ...(viewer === account && { num_collection: account.collection.length, num_wantlist: account.wantlist.length, email: `user${account.userId}@example.com` })
+      ...(viewer === account && serializePrivateFields(account))
     }
   })
 }

@@ -10,7 +10,8 @@ const WANT_PATH = '/users/:username/wants/:releaseId'
 
 export async function registerWantlistRoutes (app, { settings, store, website }) {
   function serializeRow ({ want, username }) {
-    return serializeWant({ want, username, release: store.getListedRelease(want.releaseId), publicUrl: settings.publicUrl })
+    const release = store.getListedRelease(want.releaseId)
+    return serializeWant({ want, username, release, publicUrl: settings.publicUrl })
   }
 
   function resolveWant (request) {
@@ -22,7 +23,8 @@ export async function registerWantlistRoutes (app, { settings, store, website })
 
   app.get('/users/:username/wants', async request => {
     const { username, wantlist } = requireOwner({ request, store })
-    const { pagination, items } = paginateItems({ request, items: sortListItems({ items: wantlist, query: request.query, store }), reportedPageCount: 1 })
+    const sortedWants = sortListItems({ items: wantlist, query: request.query, store })
+    const { pagination, items } = paginateItems({ request, items: sortedWants, reportedPageCount: 1 })
     return { pagination, wants: items.map(want => serializeRow({ want, username })) }
   })
 
@@ -34,7 +36,8 @@ export async function registerWantlistRoutes (app, { settings, store, website })
 
   app.post(WANT_PATH, async request => {
     const { username, releaseId } = resolveWant(request)
-    return serializeRow({ want: website.addWant({ username, releaseId, notes: request.body?.notes ?? request.query.notes }), username })
+    const notes = request.body?.notes ?? request.query.notes
+    return serializeRow({ want: website.addWant({ username, releaseId, notes }), username })
   })
 
   app.delete(WANT_PATH, async (request, reply) => {

@@ -15,9 +15,16 @@ export function paginateItems ({ request, items, maxItemCount = Infinity, report
   const page = parsePositiveInteger(request.query.page, 1)
   const pageSize = Math.min(parsePositiveInteger(request.query.per_page, DEFAULT_PAGE_SIZE), MAX_PAGE_SIZE)
   const pageCount = Math.max(1, Math.ceil(Math.min(items.length, maxItemCount) / pageSize))
-  if (page > pageCount) throw createHttpError({ statusCode: 404, message: `Page ${page} is outside of valid range [1, ${reportedPageCount ?? pageCount}].` })
+  if (page > pageCount) {
+    const message = `Page ${page} is outside of valid range [1, ${reportedPageCount ?? pageCount}].`
+    throw createHttpError({ statusCode: 404, message })
+  }
 
-  const getPageUrl = pageNumber => `${API_URL}${request.logEntry.path}?${new URLSearchParams({ ...request.query, page: pageNumber, per_page: pageSize })}`
+  function getPageUrl (pageNumber) {
+    const query = new URLSearchParams({ ...request.query, page: pageNumber, per_page: pageSize })
+    return `${API_URL}${request.logEntry.path}?${query}`
+  }
+
   const urls = {
     ...(page > 1 && { first: getPageUrl(1), prev: getPageUrl(page - 1) }),
     ...(page < pageCount && { last: getPageUrl(pageCount), next: getPageUrl(page + 1) })

@@ -45,12 +45,14 @@ export function serializeStats ({ release, currency }) {
 export function serializePriceSuggestions ({ release, currency }) {
   if (release.suggestedPrice === null) return {}
   const amount = release.suggestedPrice * getCurrencyFormat(currency).rate
-  return Object.fromEntries(Object.entries(WEIGHTS_BY_GRADE).map(([grade, weight]) => [grade, { currency, value: amount * (weight / SUGGESTED_PRICE_WEIGHT) }]))
+  const getPrice = weight => ({ currency, value: amount * (weight / SUGGESTED_PRICE_WEIGHT) })
+  return Object.fromEntries(Object.entries(WEIGHTS_BY_GRADE).map(([grade, weight]) => [grade, getPrice(weight)]))
 }
 
 export function serializeCollectionValue ({ releases, currency }) {
   const { rate, prefix, fractionDigitCount } = getCurrencyFormat(currency)
   const median = rate * releases.reduce((sum, release) => sum + (release.suggestedPrice ?? release.lowestPrice ?? 0), 0)
-  const formatAmount = amount => prefix + amount.toLocaleString('en-US', { minimumFractionDigits: fractionDigitCount, maximumFractionDigits: fractionDigitCount })
+  const digitOptions = { minimumFractionDigits: fractionDigitCount, maximumFractionDigits: fractionDigitCount }
+  const formatAmount = amount => prefix + amount.toLocaleString('en-US', digitOptions)
   return { maximum: formatAmount(median * 2.13), median: formatAmount(median), minimum: formatAmount(median * 0.52) }
 }

@@ -11,7 +11,10 @@ import { API_URL, getCoverUrls, getImageUrl, IMAGE_SIZE, THUMBNAIL_SIZE, WEBSITE
 const VARIOUS_ARTIST_ID = 194
 
 const getEntityId = name => 1000 + hashText(name) % 9_000_000
-const getMasterUrl = ({ masterId }) => masterId ? `${API_URL}/masters/${masterId}` : null
+
+function serializeMasterFields ({ masterId }) {
+  return { master_id: masterId, master_url: masterId ? `${API_URL}/masters/${masterId}` : null }
+}
 
 function serializeArtist ({ name, anv = '', join = '' }) {
   const id = name === 'Various' ? VARIOUS_ARTIST_ID : getEntityId(name)
@@ -21,6 +24,10 @@ function serializeArtist ({ name, anv = '', join = '' }) {
 function serializeLabel ({ name, catno }) {
   const id = getEntityId(name)
   return { name, catno, entity_type: '1', entity_type_name: 'Label', id, resource_url: `${API_URL}/labels/${id}` }
+}
+
+function serializeTrack (track) {
+  return track.artists ? { ...track, artists: track.artists.map(serializeArtist) } : track
 }
 
 function serializeImages ({ release, publicUrl }) {
@@ -39,11 +46,21 @@ function serializeImages ({ release, publicUrl }) {
 }
 
 function serializeSharedFields ({ id, title, year, formats, labels, artists, genres, styles }) {
-  return { id, resource_url: `${API_URL}/releases/${id}`, title, year, formats, labels: labels.map(serializeLabel), artists: artists.map(serializeArtist), genres, styles }
+  return {
+    id,
+    resource_url: `${API_URL}/releases/${id}`,
+    title,
+    year,
+    formats,
+    labels: labels.map(serializeLabel),
+    artists: artists.map(serializeArtist),
+    genres,
+    styles
+  }
 }
 
 export function serializeSummary ({ release, recordedSummary, publicUrl }) {
-  const summary = recordedSummary ?? { ...serializeSharedFields(release), master_id: release.masterId, master_url: getMasterUrl(release) }
+  const summary = recordedSummary ?? { ...serializeSharedFields(release), ...serializeMasterFields(release) }
   return { ...summary, ...getCoverUrls({ release, publicUrl }) }
 }
 
@@ -52,7 +69,7 @@ function serializeGeneratedDetail ({ release, currency }) {
   const stats = serializeStats({ release, currency })
   return {
     ...serializeSharedFields(release),
-    ...(release.masterId !== 0 && { master_id: release.masterId, master_url: getMasterUrl(release) }),
+    ...(release.masterId !== 0 && serializeMasterFields(release)),
     status: 'Accepted',
     data_quality: 'Correct',
     uri: `${WEBSITE_URL}/release/${release.id}`,
@@ -61,7 +78,7 @@ function serializeGeneratedDetail ({ release, currency }) {
     released: getReleaseDate(release),
     notes: getNotes(release),
     identifiers: getIdentifiers(release),
-    tracklist: getTracklist(release).map(track => track.artists ? { ...track, artists: track.artists.map(serializeArtist) } : track),
+    tracklist: getTracklist(release).map(serializeTrack),
     series: [],
     companies: [],
     format_quantity: countDiscs(release.formats),
@@ -98,8 +115,7 @@ export function serializeSearchRow ({ type, release, account, publicUrl }) {
     style: release.styles,
     barcode: getIdentifiers(release).map(identifier => identifier.value),
     user_data: { in_wantlist: isListed(account.wantlist), in_collection: isListed(account.collection) },
-    master_id: release.masterId,
-    master_url: getMasterUrl(release),
+    ...serializeMasterFields(release),
     uri: `/${type}/${id}`,
     resource_url: `${API_URL}/${type}s/${id}`,
     ...getCoverUrls({ release, publicUrl }),

@@ -16,5 +16,8 @@ export function getImageUrl ({ release, publicUrl, imageIndex = 0, size }) {
 
 export function getCoverUrls ({ release, publicUrl }) {
   if (release.imageCount === 0) return { thumb: '', cover_image: `${publicUrl}/images/spacer.gif` }
-  return { thumb: getImageUrl({ release, publicUrl, size: THUMBNAIL_SIZE }), cover_image: getImageUrl({ release, publicUrl, size: IMAGE_SIZE }) }
+  return {
+    thumb: getImageUrl({ release, publicUrl, size: THUMBNAIL_SIZE }),
+    cover_image: getImageUrl({ release, publicUrl, size: IMAGE_SIZE })
+  }
 }
