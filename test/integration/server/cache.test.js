@@ -11,26 +11,26 @@ function countRequests (path) {
   return catalogue.getRequests({ path }).length
 }
 
-async function getPrice ({ request }, releaseId = PRICED_RELEASE.id) {
-  const { status, body } = await request('GET', `/releases/${releaseId}/price`)
+async function getPrice ({ sendRequest }, releaseId = PRICED_RELEASE.id) {
+  const { status, body } = await sendRequest('GET', `/releases/${releaseId}/price`)
   assert.equal(status, 200)
   return body
 }
 
 test('a detail is shared between accounts for 30 days and keeps the time of the catalogue response', async () => {
   const [user, otherUser] = [await addUser({ collection: [1] }), await addUser()]
-  const { body: release } = await user.request('GET', '/releases/1')
+  const { body: release } = await user.sendRequest('GET', '/releases/1')
   advanceClock(29 * DAY_MS)
-  assert.deepEqual((await otherUser.request('GET', '/releases/1')).body, release)
+  assert.deepEqual((await otherUser.sendRequest('GET', '/releases/1')).body, release)
   assert.equal(countRequests('/releases/1'), 1)
   advanceClock(DAY_MS)
-  assert.ok((await otherUser.request('GET', '/releases/1')).body.detailCachedAt > release.detailCachedAt)
+  assert.ok((await otherUser.sendRequest('GET', '/releases/1')).body.detailCachedAt > release.detailCachedAt)
   assert.equal(countRequests('/releases/1'), 2)
 })
 
 test('concurrent requests for one release make one call per resource', async () => {
   const users = [await addUser({ collection: [1], hasSellerSettings: true }), await addUser()]
-  const responses = await Promise.all(createRange(0, 10).flatMap(index => ['', '/price'].map(suffix => users[index % 2].request('GET', `/releases/1${suffix}`))))
+  const responses = await Promise.all(createRange(0, 10).flatMap(index => ['', '/price'].map(suffix => users[index % 2].sendRequest('GET', `/releases/1${suffix}`))))
   assert.ok(responses.every(({ status }) => status === 200))
   assert.deepEqual(['/releases/1', '/stats', '/price_suggestions'].map(countRequests), [1, 1, 2])
 })
@@ -39,10 +39,10 @@ test("one account's revoked token does not fail another account's concurrent req
   const [revokedUser, otherUser] = [await addUser({ collection: [1] }), await addUser()]
   catalogue.website.revokeTokens(revokedUser)
   const hold = catalogue.holdReply({ path: '/releases/1' })
-  const revokedResponse = revokedUser.request('GET', '/releases/1')
+  const revokedResponse = revokedUser.sendRequest('GET', '/releases/1')
   await hold.received
-  const otherResponse = otherUser.request('GET', '/releases/1')
-  await otherUser.request('GET', '/folders')
+  const otherResponse = otherUser.sendRequest('GET', '/releases/1')
+  await otherUser.sendRequest('GET', '/folders')
   hold.release()
   assert.deepEqual([(await revokedResponse).status, (await otherResponse).status], [401, 200])
 })
@@ -50,7 +50,7 @@ test("one account's revoked token does not fail another account's concurrent req
 test('a 404 is cached as final, with an empty price and no suggestion request', async () => {
   const user = await addUser({ hasSellerSettings: true })
   for (let index = 0; index < 2; index++) {
-    assertError(await user.request('GET', '/releases/999'), 404, 'not_found')
+    assertError(await user.sendRequest('GET', '/releases/999'), 404, 'not_found')
     const { fetchedAt, ...price } = await getPrice(user, 999)
     assert.deepEqual(price, { releaseId: 999, lowest: null, currency: 'USD', numForSale: 0, suggested: null, suggestionsByCondition: {}, suggestionCurrency: null, hasSellerSettings: true })
   }
@@ -67,7 +67,7 @@ test('a transient failure is never cached as a missing price', async () => {
   for (const path of ['/stats', '/price_suggestions']) {
     for (const fault of [{ type: 'serverError' }, { type: 'html', status: 404 }, { type: 'customBody', body: { message: 'Maintenance' } }]) {
       catalogue.addFault({ ...fault, path, count: 1 })
-      assertError(await user.request('GET', '/releases/100/price'), 502, 'catalogue_unavailable')
+      assertError(await user.sendRequest('GET', '/releases/100/price'), 502, 'catalogue_unavailable')
     }
   }
   const price = await getPrice(user)
@@ -92,7 +92,7 @@ test("a change of the account's currency takes effect with the next GET /me", as
   const user = await addUser({ releases: [PRICED_RELEASE] })
   await getPrice(user)
   catalogue.website.updateAccount({ username: user.username, currency: 'JPY' })
-  await user.request('GET', '/me')
+  await user.sendRequest('GET', '/me')
   assert.equal((await getPrice(user)).currency, 'JPY')
 })
 
@@ -118,7 +118,7 @@ test('a suggestion that is refused with 401, 403 or 422 is not an expired sign-i
       const user = await addUser({ releases: [PRICED_RELEASE] })
       catalogue.addFault({ type: 'customBody', path: '/price_suggestions', status, body: { message }, count: 1 })
       assert.equal((await getPrice(user)).hasSellerSettings, false)
-      assert.equal((await user.request('GET', '/me')).status, 200)
+      assert.equal((await user.sendRequest('GET', '/me')).status, 200)
     }
   }
 })

@@ -71,9 +71,9 @@ const operations = Object.entries(paths).flatMap(([pathTemplate, operationsByMet
 
 for (const { method, pathTemplate, operationId } of operations.filter(operation => operation.parameters || operation.requestBody)) {
   test(`${method} ${pathTemplate} refuses generated invalid input without a catalogue request`, async () => {
-    const { request } = await addUser()
+    const { sendRequest } = await addUser()
     const invalidRequests = createInvalidRequests({ pathTemplate, inputs: INPUTS_BY_OPERATION[operationId] })
-    await fc.assert(fc.asyncProperty(invalidRequests, async ({ path, ...options }) => assertRefused(await request(method, path, options))), PROPERTY_OPTIONS)
+    await fc.assert(fc.asyncProperty(invalidRequests, async ({ path, ...options }) => assertRefused(await sendRequest(method, path, options))), PROPERTY_OPTIONS)
     assert.deepEqual(catalogue.getRequests(), [])
   })
 }
@@ -81,15 +81,15 @@ for (const { method, pathTemplate, operationId } of operations.filter(operation 
 test('every route except health and sign-in requires a session', async () => {
   const publicOperationIds = []
   for (const { method, pathTemplate, operationId } of operations) {
-    if ((await backend.request(method, pathTemplate.replace(/\{\w+\}/, '1'))).status !== 401) publicOperationIds.push(operationId)
+    if ((await backend.sendRequest(method, pathTemplate.replace(/\{\w+\}/, '1'))).status !== 401) publicOperationIds.push(operationId)
   }
   assert.deepEqual(publicOperationIds, ['getHealth', 'startSignIn', 'getCallbackPage', 'createSession'])
 })
 
 test('a malformed URL, malformed JSON or another content type is refused', async () => {
-  const { request, sessionToken } = await addUser()
-  assertRefused(await request('GET', '/releases/%E0%A4%A'))
-  assertRefused(await request('GET', '/collection?page=1&page=2'))
+  const { sendRequest, sessionToken } = await addUser()
+  assertRefused(await sendRequest('GET', '/releases/%E0%A4%A'))
+  assertRefused(await sendRequest('GET', '/collection?page=1&page=2'))
   const bodies = [...['', '{', 'null', '[]', '{"__proto__":{"releaseId":1}}'].map(body => ['application/json', body]), ['text/plain', 'text'], ['application/xml', '<a/>']]
   for (const { method, pathTemplate } of operations.filter(operation => operation.requestBody)) {
     for (const [contentType, body] of bodies) {
@@ -101,10 +101,10 @@ test('a malformed URL, malformed JSON or another content type is refused', async
 })
 
 test('a refusal past a limit names the limit', async () => {
-  const { request } = await addUser()
+  const { sendRequest } = await addUser()
   for (const [response, expectedPattern] of [
-    [await request('GET', `/search?q=${'x'.repeat(201)}`), /200 characters/],
-    [await request('POST', '/prefetch', { body: { listType: 'wantlist', resourceType: 'price', releaseIds: createRange(1, 1001) } }), /1000 items/]
+    [await sendRequest('GET', `/search?q=${'x'.repeat(201)}`), /200 characters/],
+    [await sendRequest('POST', '/prefetch', { body: { listType: 'wantlist', resourceType: 'price', releaseIds: createRange(1, 1001) } }), /1000 items/]
   ]) {
     assertError(response, 422, 'limit_exceeded')
     assert.match(response.body.message, expectedPattern)
@@ -122,11 +122,11 @@ test('a body over 1 MB is refused before it is sent', async t => {
 })
 
 test('any text in a query or in notes reaches the catalogue unchanged', async () => {
-  const { request } = await addUser({ releases: [1] })
+  const { sendRequest } = await addUser({ releases: [1] })
   await fc.assert(fc.asyncProperty(anyText.map(text => `x${text.slice(0, 100).toWellFormed()}`), async text => {
-    assert.equal((await request('GET', `/search?q=${encodeURIComponent(text)}`)).status, 200)
+    assert.equal((await sendRequest('GET', `/search?q=${encodeURIComponent(text)}`)).status, 200)
     assert.equal(catalogue.getRequests().at(-1).query.q, text)
-    assert.equal((await request('POST', '/wantlist', { body: { releaseId: 1, notes: text } })).status, 201)
+    assert.equal((await sendRequest('POST', '/wantlist', { body: { releaseId: 1, notes: text } })).status, 201)
     assert.equal(catalogue.getRequests().at(-1).body.notes, text)
   }), PROPERTY_OPTIONS)
 })

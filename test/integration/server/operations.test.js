@@ -30,7 +30,7 @@ async function startSecondBackend (t, { environment, sessionToken }) {
 async function startBackendProcess (t, { sessionToken }) {
   const child = await startServerProcess({ environment: backend.environment })
   t.after(() => child.stop('SIGKILL'))
-  return { ...child, request: createRequestFunction({ backendUrl: child.url, sessionToken }) }
+  return { ...child, sendRequest: createRequestFunction({ backendUrl: child.url, sessionToken }) }
 }
 
 async function getStatuses (requestCount, sendRequest) {
@@ -39,16 +39,16 @@ async function getStatuses (requestCount, sendRequest) {
   return statuses
 }
 
-async function startStalledPrefetch ({ request, releaseIds }) {
+async function startStalledPrefetch ({ sendRequest, releaseIds }) {
   const fault = catalogue.addFault({ type: 'timeout' })
-  await enqueueJobs({ request, releaseIds })
+  await enqueueJobs({ sendRequest, releaseIds })
   await waitUntil(() => catalogue.getRequests().length >= 8)
   return fault
 }
 
-async function assertJobsFinishAfterLease ({ request, releaseIds }) {
+async function assertJobsFinishAfterLease ({ sendRequest, releaseIds }) {
   advanceClock(61_000)
-  const { items } = await collectResults({ request })
+  const { items } = await collectResults({ sendRequest })
   assert.deepEqual(new Map(items.map(item => [item.releaseId, item.status])), new Map(releaseIds.map(releaseId => [releaseId, 'ready'])))
 }
 
@@ -61,7 +61,7 @@ test('the entry point exits with status 1 and names an invalid variable without 
 test('SIGTERM lets a request in flight finish, then exits with status 0', async t => {
   const child = await startBackendProcess(t, await addUser())
   const hold = catalogue.holdReply({ path: '/folders' })
-  const response = child.request('GET', '/folders')
+  const response = child.sendRequest('GET', '/folders')
   await hold.received
   child.stop()
   await waitUntil(() => child.getOutput().includes('Shutting down'))
@@ -82,17 +82,17 @@ test('a backend that is killed during its jobs loses none of them', async t => {
 
 test('the backend answers 503 while PostgreSQL refuses connections, then recovers with its jobs', async () => {
   const releaseIds = createRange(1, 20)
-  const { request } = await addUser({ collection: releaseIds })
-  const fault = await startStalledPrefetch({ request, releaseIds })
+  const { sendRequest } = await addUser({ collection: releaseIds })
+  const fault = await startStalledPrefetch({ sendRequest, releaseIds })
   await runMaintenanceStatement(`ALTER DATABASE ${backend.databaseName} ALLOW_CONNECTIONS false`)
   await runMaintenanceStatement(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${backend.databaseName}' AND usename = current_user`)
   fault.remove()
-  await waitUntil(async () => (await request('GET', '/health')).status === 503)
-  assertError(await request('GET', '/me'), 503, 'database_unavailable')
+  await waitUntil(async () => (await sendRequest('GET', '/health')).status === 503)
+  assertError(await sendRequest('GET', '/me'), 503, 'database_unavailable')
 
   await runMaintenanceStatement(`ALTER DATABASE ${backend.databaseName} ALLOW_CONNECTIONS true`)
-  await waitUntil(async () => (await request('GET', '/health')).status === 200)
-  await assertJobsFinishAfterLease({ request, releaseIds })
+  await waitUntil(async () => (await sendRequest('GET', '/health')).status === 200)
+  await assertJobsFinishAfterLease({ sendRequest, releaseIds })
 })
 
 test('backends that start together on an empty database all start', async t => {
@@ -103,66 +103,66 @@ test('backends that start together on an empty database all start', async t => {
 })
 
 test('a catalogue that does not answer gives catalogue_timeout', async t => {
-  const request = await startSecondBackend(t, { ...await addUser(), environment: { CATALOGUE_TIMEOUT_MS: 20 } })
+  const sendRequest = await startSecondBackend(t, { ...await addUser(), environment: { CATALOGUE_TIMEOUT_MS: 20 } })
   catalogue.addFault({ type: 'timeout' })
-  assertError(await request('GET', '/folders'), 504, 'catalogue_timeout')
+  assertError(await sendRequest('GET', '/folders'), 504, 'catalogue_timeout')
 })
 
 test('a backend with another encryption key answers 401 and deletes nothing', async t => {
   const user = await addUser()
-  const request = await startSecondBackend(t, { ...user, environment: { TOKEN_ENCRYPTION_KEY: Buffer.alloc(32).toString('base64') } })
-  assertError(await request('GET', '/me'), 401, 'unauthorized')
-  assert.equal((await user.request('GET', '/me')).status, 200)
+  const sendRequest = await startSecondBackend(t, { ...user, environment: { TOKEN_ENCRYPTION_KEY: Buffer.alloc(32).toString('base64') } })
+  assertError(await sendRequest('GET', '/me'), 401, 'unauthorized')
+  assert.equal((await user.sendRequest('GET', '/me')).status, 200)
 })
 
 test('a search whose client disconnects while it waits for a token is never sent', async () => {
-  const { request } = await addUser()
+  const { sendRequest } = await addUser()
   const countWaiters = async () => (await backend.query('SELECT state FROM token_bucket'))[0].state.waiters.length
   catalogue.addFault({ type: 'rateLimit', retryAfterSeconds: 14, count: 1 })
-  await request('GET', '/folders')
+  await sendRequest('GET', '/folders')
   const controller = new AbortController()
-  const response = request('GET', '/search?q=outdated', { signal: controller.signal })
+  const response = sendRequest('GET', '/search?q=outdated', { signal: controller.signal })
   await waitUntil(async () => await countWaiters() === 1)
   controller.abort()
   await assert.rejects(response)
   await waitUntil(async () => await countWaiters() === 0)
   advanceClock(14_000)
-  await request('GET', '/search?q=current')
+  await sendRequest('GET', '/search?q=current')
   assert.deepEqual(catalogue.getRequests({ path: '/search' }).map(({ query }) => query.q), ['current'])
 })
 
 test("the limit per account covers all of its routes and no other account's", async t => {
   const [user, otherUser] = [await addUser(), await addUser()]
-  const request = await startSecondBackend(t, { ...user, environment: { ACCOUNT_REQUESTS_PER_MINUTE: 2 } })
-  assert.deepEqual(await getStatuses(2, () => request('GET', '/folders')), [200, 200])
-  const response = await request('GET', '/me')
+  const sendRequest = await startSecondBackend(t, { ...user, environment: { ACCOUNT_REQUESTS_PER_MINUTE: 2 } })
+  assert.deepEqual(await getStatuses(2, () => sendRequest('GET', '/folders')), [200, 200])
+  const response = await sendRequest('GET', '/me')
   assertError(response, 429, 'rate_limited')
   assert.match(response.headers['retry-after'], /^\d+$/)
-  assert.equal((await request('GET', '/me', { headers: { authorization: `Bearer ${otherUser.sessionToken}` } })).status, 200)
+  assert.equal((await sendRequest('GET', '/me', { headers: { authorization: `Bearer ${otherUser.sessionToken}` } })).status, 200)
 })
 
 test('the limit per address uses X-Forwarded-For only from a trusted proxy', async t => {
   for (const [trustProxy, expectedStatuses] of [['false', [200, 429]], ['loopback', [200, 200]]]) {
-    const request = await startSecondBackend(t, { environment: { ADDRESS_REQUESTS_PER_MINUTE: 1, TRUST_PROXY: trustProxy } })
-    assert.deepEqual(await getStatuses(2, index => request('GET', '/health', { headers: { 'x-forwarded-for': `192.0.2.${index}` } })), expectedStatuses)
+    const sendRequest = await startSecondBackend(t, { environment: { ADDRESS_REQUESTS_PER_MINUTE: 1, TRUST_PROXY: trustProxy } })
+    assert.deepEqual(await getStatuses(2, index => sendRequest('GET', '/health', { headers: { 'x-forwarded-for': `192.0.2.${index}` } })), expectedStatuses)
   }
 })
 
 test('one address can start sign-ins for a third of the catalogue limit', async t => {
-  const request = await startSecondBackend(t, { environment: { CATALOGUE_REQUESTS_PER_MINUTE: 60 } })
-  assert.deepEqual(await getStatuses(21, () => request('GET', `/auth/start?state=${'a'.repeat(32)}`)), [...Array(20).fill(302), 429])
+  const sendRequest = await startSecondBackend(t, { environment: { CATALOGUE_REQUESTS_PER_MINUTE: 60 } })
+  assert.deepEqual(await getStatuses(21, () => sendRequest('GET', `/auth/start?state=${'a'.repeat(32)}`)), [...Array(20).fill(302), 429])
 })
 
 test('logs hold no token, verifier, username, search text or notes', async () => {
-  const { request, sessionToken } = await addUser({ username: 'private-name' })
-  await request('GET', '/auth/callback?oauth_verifier=private-verifier')
-  await request('GET', '/private-path')
-  await request('GET', '/releases/%private')
+  const { sendRequest, sessionToken } = await addUser({ username: 'private-name' })
+  await sendRequest('GET', '/auth/callback?oauth_verifier=private-verifier')
+  await sendRequest('GET', '/private-path')
+  await sendRequest('GET', '/releases/%private')
   for (const type of ['dropReply', 'customBody']) {
     catalogue.addFault({ type, status: 500, body: { message: 'private-echo' }, count: 3 })
-    await request('GET', '/search?q=private-text')
-    await request('GET', '/barcode/5012093551029')
-    await request('POST', '/wantlist', { body: { releaseId: 1, notes: 'private-notes' } })
+    await sendRequest('GET', '/search?q=private-text')
+    await sendRequest('GET', '/barcode/5012093551029')
+    await sendRequest('POST', '/wantlist', { body: { releaseId: 1, notes: 'private-notes' } })
   }
   const oauthSecrets = [...authorizationHeaders.join().matchAll(/oauth_(?:token|verifier|signature)="(.+?)"/g)].flatMap(match => match[1].split('%26')).filter(Boolean)
   const log = logLines.join('')

@@ -10,9 +10,9 @@ import { assertError, collectResults, createRange, enqueueJobs } from './support
 
 const { backend, catalogue, clock, addUser, countRows, advanceClock } = await startFixture({ environment: { ACCOUNT_MAX_PENDING_JOBS: 500 } })
 
-async function prefetchReleases ({ request, releaseIds, listType, cursor }) {
-  for (const resourceType of ['detail', 'price']) await enqueueJobs({ request, listType, resourceType, releaseIds })
-  return collectResults({ request, cursor })
+async function prefetchReleases ({ sendRequest, releaseIds, listType, cursor }) {
+  for (const resourceType of ['detail', 'price']) await enqueueJobs({ sendRequest, listType, resourceType, releaseIds })
+  return collectResults({ sendRequest, cursor })
 }
 
 async function pruneAfter (durationMs) {
@@ -25,8 +25,8 @@ async function pruneAfter (durationMs) {
 test('a cold release costs 2 requests, 3 for a seller, and only suggestions once another account has fetched it', async () => {
   for (const [firstReleaseId, hasSellerSettings, expectedRequestCount] of [[1, false, 21], [11, true, 30], [1, true, 10], [11, false, 1]]) {
     const releaseIds = createRange(firstReleaseId, 10)
-    const { request } = await addUser({ hasSellerSettings, collection: releaseIds })
-    const { items } = await prefetchReleases({ request, releaseIds })
+    const { sendRequest } = await addUser({ hasSellerSettings, collection: releaseIds })
+    const { items } = await prefetchReleases({ sendRequest, releaseIds })
     assert.deepEqual(items.map(item => item.status), Array(20).fill('ready'))
     assert.equal(catalogue.getRequests().length, expectedRequestCount)
   }
@@ -34,12 +34,12 @@ test('a cold release costs 2 requests, 3 for a seller, and only suggestions once
 
 test('results equal the responses of the release routes, and an unknown release is notFound', async () => {
   for (const hasSellerSettings of [true, false]) {
-    const { request } = await addUser({ hasSellerSettings, collection: [1] })
-    await prefetchReleases({ request, releaseIds: [1, 999] })
-    const { items } = await collectResults({ request })
+    const { sendRequest } = await addUser({ hasSellerSettings, collection: [1] })
+    await prefetchReleases({ sendRequest, releaseIds: [1, 999] })
+    const { items } = await collectResults({ sendRequest })
     assert.equal(items.length, 4)
     for (const { releaseId, resourceType, status, data } of items) {
-      const response = await request('GET', `/releases/${releaseId}${resourceType === 'price' ? '/price' : ''}`)
+      const response = await sendRequest('GET', `/releases/${releaseId}${resourceType === 'price' ? '/price' : ''}`)
       assert.deepEqual([status, data], [releaseId === 1 ? 'ready' : 'notFound', response.status === 200 ? response.body : null])
     }
   }
@@ -47,14 +47,14 @@ test('results equal the responses of the release routes, and an unknown release 
 
 test('results come 100 at a time, and queuing a finished job publishes it again without a request', async () => {
   const releaseIds = createRange(1, 120)
-  const { request } = await addUser({ collection: releaseIds })
-  await enqueueJobs({ request, releaseIds: [...releaseIds, 1] })
-  const { items, cursor } = await collectResults({ request })
+  const { sendRequest } = await addUser({ collection: releaseIds })
+  await enqueueJobs({ sendRequest, releaseIds: [...releaseIds, 1] })
+  const { items, cursor } = await collectResults({ sendRequest })
   assert.deepEqual(items.map(item => item.releaseId).sort((left, right) => left - right), releaseIds)
-  assert.equal((await request('GET', '/prefetch/results')).body.items.length, 100)
+  assert.equal((await sendRequest('GET', '/prefetch/results')).body.items.length, 100)
 
-  assert.equal(await enqueueJobs({ request, releaseIds: [5, 3] }), 0)
-  assert.deepEqual((await collectResults({ request, cursor })).items.map(item => item.releaseId), [5, 3])
+  assert.equal(await enqueueJobs({ sendRequest, releaseIds: [5, 3] }), 0)
+  assert.deepEqual((await collectResults({ sendRequest, cursor })).items.map(item => item.releaseId), [5, 3])
   assert.equal(catalogue.getRequests().length, 120)
 })
 
@@ -62,34 +62,34 @@ test('a cursor of another account or of an earlier sign-in reads only the curren
   const [user, otherUser] = [await addUser({ collection: [1, 2, 3] }), await addUser()]
   const { cursor } = await prefetchReleases({ ...user, releaseIds: [1, 2] })
   assert.deepEqual((await collectResults({ ...otherUser, cursor })).items, [])
-  await user.request('DELETE', '/auth/session')
-  const { request } = await backend.signIn(user)
-  assert.deepEqual((await prefetchReleases({ request, releaseIds: [3], cursor })).items.map(item => item.releaseId), [3, 3])
+  await user.sendRequest('DELETE', '/auth/session')
+  const { sendRequest } = await backend.signIn(user)
+  assert.deepEqual((await prefetchReleases({ sendRequest, releaseIds: [3], cursor })).items.map(item => item.releaseId), [3, 3])
 })
 
 test('an owned price is refreshed after a week and a wanted price after a day', async () => {
-  const { request } = await addUser({ collection: [1] })
+  const { sendRequest } = await addUser({ collection: [1] })
   for (const [elapsedDayCount, listType, expectedRequestCount] of [[0, 'collection', 1], [6, 'collection', 1], [1, 'collection', 2], [1, 'wantlist', 3]]) {
     advanceClock(elapsedDayCount * DAY_MS)
-    await prefetchReleases({ request, listType, releaseIds: [1] })
+    await prefetchReleases({ sendRequest, listType, releaseIds: [1] })
     assert.equal(catalogue.getRequests({ path: '/stats' }).length, expectedRequestCount)
   }
 })
 
 test('a job fails after 5 attempts, 429s not counted, and runs again when it is queued again', async () => {
-  const { request } = await addUser({ collection: [1] })
+  const { sendRequest } = await addUser({ collection: [1] })
   catalogue.addFault({ type: 'rateLimit', count: 6 })
   const fault = catalogue.addFault({ type: 'serverError' })
-  await enqueueJobs({ request, releaseIds: [1] })
+  await enqueueJobs({ sendRequest, releaseIds: [1] })
   // An empty batch makes the workers poll at once instead of after their idle interval.
-  await waitUntil(async () => await enqueueJobs({ request, releaseIds: [] }) === 0)
-  const { items, cursor } = await collectResults({ request })
+  await waitUntil(async () => await enqueueJobs({ sendRequest, releaseIds: [] }) === 0)
+  const { items, cursor } = await collectResults({ sendRequest })
   assert.deepEqual(items, [{ releaseId: 1, resourceType: 'detail', status: 'failed', data: null }])
   assert.deepEqual(catalogue.getRequests().map(({ status }) => status), [...Array(6).fill(429), ...Array(5).fill(500)])
 
   fault.remove()
-  await enqueueJobs({ request, releaseIds: [1] })
-  assert.equal((await collectResults({ request, cursor })).items[0].status, 'ready')
+  await enqueueJobs({ sendRequest, releaseIds: [1] })
+  assert.equal((await collectResults({ sendRequest, cursor })).items[0].status, 'ready')
 })
 
 test("a revoked token drops the account's jobs", async () => {
@@ -99,13 +99,13 @@ test("a revoked token drops the account's jobs", async () => {
   await enqueueJobs({ ...user, releaseIds })
   await waitUntil(async () => await countRows('prefetch_jobs') === 0)
   assert.ok(catalogue.getRequests().length <= 8)
-  assertError(await user.request('GET', '/prefetch/results'), 401, 'unauthorized')
+  assertError(await user.sendRequest('GET', '/prefetch/results'), 401, 'unauthorized')
 })
 
 test('a poll or a batch that was authenticated just before a revocation is unauthorized, and queues nothing', async () => {
   const user = await addUser({ collection: [1] })
   catalogue.website.revokeTokens(user)
-  assertError(await user.request('GET', '/me'), 401, 'unauthorized')
+  assertError(await user.sendRequest('GET', '/me'), 401, 'unauthorized')
   const dependencies = { config: { accountMaxPendingJobs: 1 }, database: backend, clock }
   const batch = { accountId: user.userId, listType: 'collection', resourceType: 'detail', releaseIds: [1] }
   await assert.rejects(createPrefetchResults(dependencies).readResults(batch), { code: 'unauthorized' })
@@ -114,17 +114,17 @@ test('a poll or a batch that was authenticated just before a revocation is unaut
 })
 
 test('a batch that exceeds the job limit is refused whole', async () => {
-  const { request } = await addUser()
-  const response = await request('POST', '/prefetch', { body: { listType: 'wantlist', resourceType: 'detail', releaseIds: createRange(1, 501) } })
+  const { sendRequest } = await addUser()
+  const response = await sendRequest('POST', '/prefetch', { body: { listType: 'wantlist', resourceType: 'detail', releaseIds: createRange(1, 501) } })
   assertError(response, 422, 'limit_exceeded')
   assert.match(response.body.message, /limit of 500/)
   assert.equal(await countRows('prefetch_jobs'), 0)
 })
 
 test('pruning deletes results, then prices, then details, then the idle account', async () => {
-  const { request } = await addUser({ hasSellerSettings: true, collection: [1] })
-  await prefetchReleases({ request, releaseIds: [1] })
-  await backend.request('GET', `/auth/start?state=${'a'.repeat(32)}`)
+  const { sendRequest } = await addUser({ hasSellerSettings: true, collection: [1] })
+  await prefetchReleases({ sendRequest, releaseIds: [1] })
+  await backend.sendRequest('GET', `/auth/start?state=${'a'.repeat(32)}`)
   const tables = ['pending_sign_ins', 'prefetch_jobs', 'cache_entries', 'sessions', 'accounts']
   for (const [elapsedDayCount, expectedCounts] of [[13, [0, 2, 4, 1, 1]], [2, [0, 0, 4, 1, 1]], [7, [0, 0, 1, 1, 1]], [23, [0, 0, 0, 1, 1]], [45, [0, 0, 0, 0, 0]]]) {
     await pruneAfter(elapsedDayCount * DAY_MS)

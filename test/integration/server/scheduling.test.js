@@ -15,36 +15,36 @@ test('three backends share one limit, use 85% of it, and give a late small accou
   await startPrefetch({ addUser, username: 'large', releaseIds: createRange(1, 1000) })
   await advanceTime(MINUTE_MS)
   catalogue.clearRequests()
-  const { request } = await startPrefetch({ addUser, username: 'small', releaseIds: createRange(2001, 100) })
+  const { sendRequest } = await startPrefetch({ addUser, username: 'small', releaseIds: createRange(2001, 100) })
   await advanceTime(MINUTE_MS)
   const [largeCount, smallCount] = ['large', 'small'].map(username => catalogue.getRequests({ username, path: '/releases/' }).length)
   assert.ok(Math.abs(largeCount - smallCount) <= 10, `largeCount=${largeCount}, smallCount=${smallCount}`)
   assert.ok(getLimitedRequests(catalogue).length >= 51)
 
-  const { pendingCount, estimatedRemainingSeconds } = (await request('GET', '/prefetch/results')).body
+  const { pendingCount, estimatedRemainingSeconds } = (await sendRequest('GET', '/prefetch/results')).body
   assert.equal(estimatedRemainingSeconds, Math.ceil(2 * pendingCount * (60_750 / 52) / 1000))
 
   const searchStartMs = clock.now()
-  await Promise.all(createRange(0, 6).map(() => request('GET', '/search?q=unmatched')))
+  await Promise.all(createRange(0, 6).map(() => sendRequest('GET', '/search?q=unmatched')))
   assert.equal(clock.now() - searchStartMs, latencyMs, 'searches take reserved tokens without a wait on the virtual clock')
 
-  await Promise.all(createRange(0, 40).map(() => request('GET', '/folders')))
+  await Promise.all(createRange(0, 40).map(() => sendRequest('GET', '/folders')))
   assert.ok(getPeakWindowCount(getLimitedRequests(catalogue)) <= 60)
   assert.ok(getLimitedRequests(catalogue).every(({ status }) => status !== 429))
 }))
 
 test('a request that cannot get a token in time is refused at once, and Retry-After is long enough', () => runSimulation({}, async ({ catalogue, addUser, advanceTime }) => {
-  const { request } = await addUser(createAccount({ collection: [1] }))
+  const { sendRequest } = await addUser(createAccount({ collection: [1] }))
   catalogue.addFault({ type: 'rateLimit', retryAfterSeconds: 40, count: 1 })
   catalogue.clearRequests()
-  assertError(await request('GET', '/folders'), 429, 'rate_limited')
+  assertError(await sendRequest('GET', '/folders'), 429, 'rate_limited')
   await advanceTime(10_000)
-  for (const response of await Promise.all(createRange(0, 3).map(() => request('GET', '/folders')))) {
+  for (const response of await Promise.all(createRange(0, 3).map(() => sendRequest('GET', '/folders')))) {
     assertError(response, 429, 'catalogue_busy')
     assert.equal(response.headers['retry-after'], '30')
   }
   await advanceTime(30_000)
-  const responses = await Promise.all(createRange(0, 9).map(() => request('GET', '/releases/1')))
+  const responses = await Promise.all(createRange(0, 9).map(() => sendRequest('GET', '/releases/1')))
   assert.ok(responses.every(({ status }) => status === 200))
   assert.deepEqual(catalogue.getRequests().map(({ status }) => status), [429, 200], 'three backends make one call for one release')
 }))
@@ -52,13 +52,13 @@ test('a request that cannot get a token in time is refused at once, and Retry-Af
 test('jobs run as owned details alternating with wanted prices, wanted details, then owned prices by rarity', () => runSimulation({ backendCount: 1 }, async ({ catalogue, addUser, advanceTime }) => {
   const releases = [[1, 90], [2, 10], [3, 50], [4, 30]].map(([id, have]) => ({ id, have, want: 100 - have }))
   const [collection, wantlist, earlierIds] = [[1, 2, 3, 4], [11, 12, 13, 14], [21, 22, 23, 24]]
-  const { request } = await addUser(createAccount({ collection, wantlist, releases: [...releases, ...earlierIds] }))
-  await request('GET', '/releases/4')
-  await request('GET', '/releases/21/price')
+  const { sendRequest } = await addUser(createAccount({ collection, wantlist, releases: [...releases, ...earlierIds] }))
+  await sendRequest('GET', '/releases/4')
+  await sendRequest('GET', '/releases/21/price')
   // These jobs occupy the workers while the others are queued.
-  await enqueueJobs({ request, listType: 'wantlist', releaseIds: earlierIds.slice(1) })
+  await enqueueJobs({ sendRequest, listType: 'wantlist', releaseIds: earlierIds.slice(1) })
   for (const [listType, resourceType] of [['collection', 'price'], ['wantlist', 'detail'], ['collection', 'detail'], ['wantlist', 'price']]) {
-    await enqueueJobs({ request, listType, resourceType, releaseIds: { collection, wantlist }[listType] })
+    await enqueueJobs({ sendRequest, listType, resourceType, releaseIds: { collection, wantlist }[listType] })
   }
   catalogue.clearRequests()
   await advanceTime(MINUTE_MS)
@@ -70,18 +70,18 @@ test('jobs run as owned details alternating with wanted prices, wanted details, 
 }))
 
 test("an opened release does not wait for its queued job, and prefetch stops 7 days after the account's last request", () => runSimulation({ backendCount: 1 }, async ({ catalogue, clock, addUser, advanceTime, setTime, latencyMs }) => {
-  const { request } = await startPrefetch({ addUser, username: 'collector', releaseIds: createRange(1, 30) })
+  const { sendRequest } = await startPrefetch({ addUser, username: 'collector', releaseIds: createRange(1, 30) })
   await advanceTime(100)
   const openStartMs = clock.now()
-  await request('GET', '/releases/3')
+  await sendRequest('GET', '/releases/3')
   assert.equal(clock.now() - openStartMs, latencyMs)
 
   setTime(clock.now() + 7 * DAY_MS)
   await advanceTime(MINUTE_MS)
   assert.ok(catalogue.getRequests({ path: '/releases/' }).length <= 4)
 
-  await request('GET', '/prefetch/results')
+  await sendRequest('GET', '/prefetch/results')
   await advanceTime(MINUTE_MS)
-  assert.equal((await request('GET', '/prefetch/results')).body.items.length, 30)
+  assert.equal((await sendRequest('GET', '/prefetch/results')).body.items.length, 30)
   assert.equal(catalogue.getRequests({ path: '/releases/' }).length, 30)
 }))

@@ -14,13 +14,13 @@ async function createExchange ({ username }) {
 }
 
 function postExchange (body) {
-  return backend.request('POST', '/auth/session', { body })
+  return backend.sendRequest('POST', '/auth/session', { body })
 }
 
 test('sign-in costs the two token requests and one identity request, and GET /me one more', async () => {
   const user = await addUser({ username: 'Ada.Love_lace-1', currency: 'EUR', collection: [1, 2], wantlist: [3] })
-  const { request } = await backend.signIn(user)
-  assert.deepEqual((await request('GET', '/me')).body, { userId: user.userId, username: user.username, currency: 'EUR', collectionCount: 2, wantlistCount: 1 })
+  const { sendRequest } = await backend.signIn(user)
+  assert.deepEqual((await sendRequest('GET', '/me')).body, { userId: user.userId, username: user.username, currency: 'EUR', collectionCount: 2, wantlistCount: 1 })
   assert.equal(catalogue.getRequests({ kind: 'token' }).length, 2)
   assert.deepEqual(catalogue.getRequests().map(({ path }) => path), ['/oauth/identity', `/users/${user.username}`])
 })
@@ -57,7 +57,7 @@ test('sign-in completes although a token leg and the identity call answer 429', 
 })
 
 test('the callback page reflects nothing from its URL and is not cacheable', async () => {
-  const { status, headers, body } = await backend.request('GET', '/auth/callback?oauth_verifier=<script>marker</script>')
+  const { status, headers, body } = await backend.sendRequest('GET', '/auth/callback?oauth_verifier=<script>marker</script>')
   assert.deepEqual([status, headers['cache-control'], headers['referrer-policy']], [200, 'no-store', 'no-referrer'])
   assert.doesNotMatch(body, /marker/)
 })
@@ -72,15 +72,15 @@ test('the database holds neither the session token nor readable credentials', as
 
 test('a missing, malformed or unknown session token gets 401', async () => {
   for (const headers of [{}, { authorization: 'Basic abc' }, { authorization: 'Bearer unknown' }]) {
-    assertError(await backend.request('GET', '/me', { headers }), 401, 'unauthorized')
+    assertError(await backend.sendRequest('GET', '/me', { headers }), 401, 'unauthorized')
   }
 })
 
 test('a session expires after 90 days without a request, and a request extends it', async () => {
-  const { request } = await addUser()
+  const { sendRequest } = await addUser()
   for (const [idleDayCount, expectedStatus] of [[89, 200], [89, 200], [90, 401]]) {
     advanceClock(idleDayCount * DAY_MS)
-    assert.equal((await request('GET', '/me')).status, expectedStatus)
+    assert.equal((await sendRequest('GET', '/me')).status, expectedStatus)
   }
 })
 
@@ -89,23 +89,23 @@ test("the account's rows are deleted with its last session, and the shared cache
   const secondDevice = await backend.signIn(user)
   await enqueueJobs({ ...user, resourceType: 'price', releaseIds: [1] })
   await collectResults(user)
-  await user.request('POST', '/collection', { body: { releaseId: 1, folderId: 1 }, headers: { 'idempotency-key': 'key' } })
+  await user.sendRequest('POST', '/collection', { body: { releaseId: 1, folderId: 1 }, headers: { 'idempotency-key': 'key' } })
 
-  assert.equal((await user.request('DELETE', '/auth/session')).status, 204)
-  assertError(await user.request('GET', '/me'), 401, 'unauthorized')
+  assert.equal((await user.sendRequest('DELETE', '/auth/session')).status, 204)
+  assertError(await user.sendRequest('GET', '/me'), 401, 'unauthorized')
   assert.equal((await collectResults(secondDevice)).items.length, 1)
 
-  await secondDevice.request('DELETE', '/auth/session')
+  await secondDevice.sendRequest('DELETE', '/auth/session')
   for (const table of ACCOUNT_TABLES) assert.equal(await countRows(table), 0, table)
   assert.deepEqual(await backend.query('SELECT entry_type FROM cache_entries'), [{ entry_type: 'lowestPrice' }])
 })
 
 test('a catalogue response that arrives after sign-out recreates no row', async () => {
-  const { request } = await addUser({ hasSellerSettings: true, collection: [1] })
+  const { sendRequest } = await addUser({ hasSellerSettings: true, collection: [1] })
   const hold = catalogue.holdReply({ path: '/price_suggestions' })
-  const priceResponse = request('GET', '/releases/1/price')
+  const priceResponse = sendRequest('GET', '/releases/1/price')
   await hold.received
-  await request('DELETE', '/auth/session')
+  await sendRequest('DELETE', '/auth/session')
   hold.release()
   assertError(await priceResponse, 401, 'unauthorized')
   assert.equal(await countRows('cache_entries WHERE account_id IS NOT NULL'), 0)
@@ -115,50 +115,50 @@ test('a revoked token, which gets 403 on collection routes, ends every session a
   const user = await addUser()
   await backend.signIn(user)
   catalogue.website.revokeTokens(user)
-  assertError(await user.request('GET', '/collection'), 401, 'unauthorized')
+  assertError(await user.sendRequest('GET', '/collection'), 401, 'unauthorized')
   assert.equal(await countRows('sessions'), 0)
   assert.equal(await countRows('accounts WHERE encrypted_credentials IS NOT NULL'), 0)
 })
 
 test('a 403 with a valid token, or an HTML page with status 401 or 403, keeps the session', async () => {
-  const { request } = await addUser()
+  const { sendRequest } = await addUser()
   catalogue.addFault({ type: 'customBody', status: 403, body: { message: 'Not allowed.' }, count: 1 })
-  assertError(await request('GET', '/folders'), 403, 'forbidden')
+  assertError(await sendRequest('GET', '/folders'), 403, 'forbidden')
   for (const status of [401, 403]) {
     catalogue.addFault({ type: 'html', status, count: 1 })
-    assertError(await request('GET', '/folders'), 502, 'catalogue_unavailable')
+    assertError(await sendRequest('GET', '/folders'), 502, 'catalogue_unavailable')
   }
-  assert.equal((await request('GET', '/folders')).status, 200)
+  assert.equal((await sendRequest('GET', '/folders')).status, 200)
 })
 
 test('a late 401 for replaced credentials does not end the new session', async () => {
   const user = await addUser({ collection: [1] })
   catalogue.website.revokeTokens(user)
   const hold = catalogue.holdReply({ path: '/releases/1' })
-  const lateResponse = user.request('GET', '/releases/1')
+  const lateResponse = user.sendRequest('GET', '/releases/1')
   await hold.received
-  const { request } = await backend.signIn(user)
+  const { sendRequest } = await backend.signIn(user)
   hold.release()
   assertError(await lateResponse, 401, 'unauthorized')
-  assert.equal((await request('GET', '/me')).status, 200)
+  assert.equal((await sendRequest('GET', '/me')).status, 200)
 })
 
 test('GET /me follows a changed username, also when another user has taken the old one', async () => {
   const otherUser = await addUser()
-  const { userId, username, request } = await addUser({ wantlist: [1] })
+  const { userId, username, sendRequest } = await addUser({ wantlist: [1] })
   for (const previousUsername of ['previous-name', otherUser.username]) {
     await backend.query('UPDATE accounts SET username = $2 WHERE id = $1', [userId, previousUsername])
-    assert.notEqual((await request('DELETE', '/wantlist/1')).status, 204)
-    assert.equal((await request('GET', '/me')).body.username, username)
-    assert.equal((await request('GET', '/wantlist')).body.itemCount, 1)
+    assert.notEqual((await sendRequest('DELETE', '/wantlist/1')).status, 204)
+    assert.equal((await sendRequest('GET', '/me')).body.username, username)
+    assert.equal((await sendRequest('GET', '/wantlist')).body.itemCount, 1)
   }
 })
 
 test('a profile without a currency takes the currency of the marketplace, asking once', async () => {
-  const { userId, username, request } = await addUser({ currency: 'GBP', releases: [{ id: 249504, lowestPrice: 1 }] })
+  const { userId, username, sendRequest } = await addUser({ currency: 'GBP', releases: [{ id: 249504, lowestPrice: 1 }] })
   await backend.query('UPDATE accounts SET currency = NULL')
   catalogue.addFault({ type: 'customBody', path: `/users/${username}`, body: { id: userId, username, curr_abbr: '' } })
-  await request('GET', '/me')
-  assert.deepEqual((await request('GET', '/me')).body, { userId, username, currency: 'GBP', collectionCount: null, wantlistCount: null })
+  await sendRequest('GET', '/me')
+  assert.deepEqual((await sendRequest('GET', '/me')).body, { userId, username, currency: 'GBP', collectionCount: null, wantlistCount: null })
   assert.equal(catalogue.getRequests({ path: '/marketplace/stats' }).length, 1)
 })

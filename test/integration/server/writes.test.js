@@ -14,8 +14,8 @@ async function addOwner () {
   return { ...user, getCopies: () => catalogue.getAccount(user.username).collection }
 }
 
-function addCopy ({ request }, { key = 'first-key', releaseId = 7, folderId = 10 } = {}) {
-  return request('POST', '/collection', { body: { releaseId, folderId }, headers: { 'idempotency-key': key } })
+function addCopy ({ sendRequest }, { key = 'first-key', releaseId = 7, folderId = 10 } = {}) {
+  return sendRequest('POST', '/collection', { body: { releaseId, folderId }, headers: { 'idempotency-key': key } })
 }
 
 async function addCopyWithFault (user, type) {
@@ -38,7 +38,7 @@ async function addCopyWithTimeout (t, user) {
 
 test('an add costs 2 requests and returns the item with the genres of the cached detail', async () => {
   const user = await addOwner()
-  await user.request('GET', '/releases/8')
+  await user.sendRequest('GET', '/releases/8')
   const { status, body } = await addCopy(user, { releaseId: 8 })
   assert.deepEqual([status, body.instanceId, body.folderId, body.release.genres], [201, user.getCopies()[1].instanceId, 10, ['Jazz']])
   assert.equal(catalogue.getRequests({ path: '/collection' }).length, 2)
@@ -116,75 +116,75 @@ test('an add of an unknown release, to "All" or without a key is refused', async
   const user = await addOwner()
   assertError(await addCopy(user, { releaseId: 999 }), 404, 'not_found')
   assertError(await addCopy(user, { folderId: 0 }), 400, 'invalid_request')
-  assertError(await user.request('POST', '/collection', { body: { releaseId: 7, folderId: 1 } }), 400, 'invalid_request')
+  assertError(await user.sendRequest('POST', '/collection', { body: { releaseId: 7, folderId: 1 } }), 400, 'invalid_request')
 })
 
 test('a removal deletes only the addressed copy, with one request, and is safe to repeat', async () => {
-  const { username, request, getCopies } = await addOwner()
+  const { username, sendRequest, getCopies } = await addOwner()
   catalogue.website.addCopy({ username, releaseId: 7, instanceId: 2_180_000_071 })
   const path = '/collection/2180000071?releaseId=7&folderId=1'
-  assert.equal((await request('DELETE', path)).status, 204)
+  assert.equal((await sendRequest('DELETE', path)).status, 204)
   assert.equal(catalogue.getRequests().length, 1)
-  assert.equal((await request('DELETE', path)).status, 204)
+  assert.equal((await sendRequest('DELETE', path)).status, 204)
   assert.deepEqual(getCopies().map(copy => copy.instanceId), [70])
 })
 
 test('a copy that was moved on the website is found and removed', async () => {
-  const { username, request, getCopies } = await addOwner()
+  const { username, sendRequest, getCopies } = await addOwner()
   catalogue.website.editCopy({ username, instanceId: 70, folderId: 11 })
-  assert.equal((await request('DELETE', COPY_PATH)).status, 204)
+  assert.equal((await sendRequest('DELETE', COPY_PATH)).status, 204)
   assert.deepEqual(getCopies(), [])
 })
 
 test('a moved copy is removed when the lookup names no folder, and is not reported as removed when the lookup fails', async () => {
-  const { username, request, getCopies } = await addOwner()
+  const { username, sendRequest, getCopies } = await addOwner()
   catalogue.website.editCopy({ username, instanceId: 70, folderId: 11 })
   const path = '/collection/releases/7'
   catalogue.addFault({ type: 'html', status: 404, path, count: 1 })
-  assertError(await request('DELETE', COPY_PATH), 502, 'catalogue_unavailable')
+  assertError(await sendRequest('DELETE', COPY_PATH), 502, 'catalogue_unavailable')
 
   const releases = [{ id: 7, instance_id: 70, date_added: '2024-01-01T00:00:00-08:00', basic_information: { title: '' } }]
   catalogue.addFault({ type: 'customBody', path, body: { pagination: { page: 1, pages: 1, items: 1 }, releases } })
-  assert.equal((await request('DELETE', COPY_PATH)).status, 204)
+  assert.equal((await sendRequest('DELETE', COPY_PATH)).status, 204)
   assert.deepEqual(getCopies(), [])
 })
 
 test('an edit costs one request per field value and one for rating and folder', async () => {
-  const { request, getCopies } = await addOwner()
+  const { sendRequest, getCopies } = await addOwner()
   const changes = { rating: 5, folderId: 10, fieldValues: [{ fieldId: 1, value: 'Mint (M)' }, { fieldId: 3, value: '坂本 & "signed" 100%' }] }
-  assert.equal((await request('PATCH', COPY_PATH, { body: changes })).status, 204)
+  assert.equal((await sendRequest('PATCH', COPY_PATH, { body: changes })).status, 204)
   const [{ rating, folderId, fieldValues }] = getCopies()
   assert.deepEqual({ rating, folderId, fieldValues }, changes)
   assert.equal(catalogue.getRequests().length, 3)
 })
 
 test('an edit clears the rating of a moved copy and leaves it in its new folder', async () => {
-  const { username, request, getCopies } = await addOwner()
+  const { username, sendRequest, getCopies } = await addOwner()
   catalogue.website.editCopy({ username, instanceId: 70, folderId: 11, rating: 3 })
-  assert.equal((await request('PATCH', COPY_PATH, { body: { rating: 0, fieldValues: [{ fieldId: 3, value: 'note' }] } })).status, 204)
+  assert.equal((await sendRequest('PATCH', COPY_PATH, { body: { rating: 0, fieldValues: [{ fieldId: 3, value: 'note' }] } })).status, 204)
   assert.deepEqual(getCopies().map(copy => [copy.folderId, copy.rating]), [[11, 0]])
   assert.equal(catalogue.getRequests({ method: 'GET' }).length, 1)
 })
 
 test('an edit reports a rejected value, an unknown field or folder, and a missing copy', async () => {
-  const { username, request } = await addOwner()
+  const { username, sendRequest } = await addOwner()
   for (const body of [{ fieldValues: [{ fieldId: 1, value: 'Shiny' }] }, { fieldValues: [{ fieldId: 99, value: '' }] }, { folderId: 99 }]) {
-    assertError(await request('PATCH', COPY_PATH, { body }), 422, 'catalogue_rejected')
+    assertError(await sendRequest('PATCH', COPY_PATH, { body }), 422, 'catalogue_rejected')
   }
   catalogue.website.removeCopy({ username, instanceId: 70 })
-  assertError(await request('PATCH', COPY_PATH, { body: { rating: 1 } }), 404, 'not_found')
+  assertError(await sendRequest('PATCH', COPY_PATH, { body: { rating: 1 } }), 404, 'not_found')
 })
 
 test('adding and removing a want are safe to repeat, and notes are stored although PUT ignores them', async () => {
-  const { username, request } = await addOwner()
+  const { username, sendRequest } = await addOwner()
   const getWants = () => catalogue.getAccount(username).wantlist.map(want => [want.releaseId, want.notes])
-  assert.equal((await request('POST', '/wantlist', { body: { releaseId: 8, notes: null } })).body.notes, null)
+  assert.equal((await sendRequest('POST', '/wantlist', { body: { releaseId: 8, notes: null } })).body.notes, null)
   assert.equal(catalogue.getRequests().length, 1)
-  const { status, body } = await request('POST', '/wantlist', { body: { releaseId: 8, notes: 'mono only' } })
+  const { status, body } = await sendRequest('POST', '/wantlist', { body: { releaseId: 8, notes: 'mono only' } })
   assert.deepEqual([status, body.notes, body.release.id], [201, 'mono only', 8])
   assert.deepEqual(getWants(), [[8, 'mono only']])
 
-  assert.deepEqual([(await request('DELETE', '/wantlist/8')).status, (await request('DELETE', '/wantlist/8')).status], [204, 204])
+  assert.deepEqual([(await sendRequest('DELETE', '/wantlist/8')).status, (await sendRequest('DELETE', '/wantlist/8')).status], [204, 204])
   assert.deepEqual(getWants(), [])
-  assertError(await request('POST', '/wantlist', { body: { releaseId: 999 } }), 404, 'not_found')
+  assertError(await sendRequest('POST', '/wantlist', { body: { releaseId: 999 } }), 404, 'not_found')
 })

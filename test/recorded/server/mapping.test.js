@@ -20,19 +20,19 @@ function replayFile (file, faultOptions) {
   return body
 }
 
-async function fetchMappedBody ({ request, file, path, ...faultOptions }) {
+async function fetchMappedBody ({ sendRequest, file, path, ...faultOptions }) {
   const source = replayFile(file, faultOptions)
-  const { status, body } = await request('GET', path ?? `/${source.wants ? 'wantlist' : 'collection'}?page=${source.pagination.page}`)
+  const { status, body } = await sendRequest('GET', path ?? `/${source.wants ? 'wantlist' : 'collection'}?page=${source.pagination.page}`)
   assert.equal(status, 200, `${file}: ${body.message}`)
   return { source, body }
 }
 
 test('every recorded release maps with all its tracks, formats, barcodes and images', async () => {
-  const { request } = await addUser()
+  const { sendRequest } = await addUser()
   const files = listFiles('recorded/releases')
   assert.equal(files.length, 44)
   for (const [index, file] of files.entries()) {
-    const { source, body: release } = await fetchMappedBody({ request, file, path: `/releases/${index + 1}` })
+    const { source, body: release } = await fetchMappedBody({ sendRequest, file, path: `/releases/${index + 1}` })
     const getTrackValues = track => [track.position.trim(), track.title.trim(), track.duration.trim()]
     assert.deepEqual(release.tracklist.map(getTrackValues), source.tracklist.flatMap(track => [track, ...track.sub_tracks ?? []]).map(getTrackValues), file)
     assert.deepEqual(release.formats, source.formats.map(({ name, qty, descriptions = [], text }) => ({ name, qty: Number(qty), descriptions, text: text?.trim() || null })), file)
@@ -45,10 +45,10 @@ test('every recorded release maps with all its tracks, formats, barcodes and ima
 })
 
 test('the recorded collection and wantlist map completely', async () => {
-  const { request } = await addUser()
+  const { sendRequest } = await addUser()
   async function readItems (directory) {
     const items = []
-    for (const file of listFiles(directory).filter(name => name.includes('/page-'))) items.push(...(await fetchMappedBody({ request, file })).body.items)
+    for (const file of listFiles(directory).filter(name => name.includes('/page-'))) items.push(...(await fetchMappedBody({ sendRequest, file })).body.items)
     return items
   }
   const collection = await readItems('collection-3104')
@@ -59,7 +59,7 @@ test('the recorded collection and wantlist map completely', async () => {
 })
 
 test('recorded folders, fields, pages and searches keep every row', async () => {
-  const { request } = await addUser()
+  const { sendRequest } = await addUser()
   for (const [files, path, getSourceRows] of [
     [['recorded/folders/list.json', 'recorded/folders/list-many.json'], '/folders', source => source.folders],
     [listFiles('recorded/collection-fields'), '/collection/fields', source => source.fields],
@@ -68,7 +68,7 @@ test('recorded folders, fields, pages and searches keep every row', async () => 
     [listFiles('recorded/search'), '/search?q=text', source => source.results.filter(row => row.type === 'release')]
   ]) {
     for (const file of files) {
-      const { source, body } = await fetchMappedBody({ request, file, path })
+      const { source, body } = await fetchMappedBody({ sendRequest, file, path })
       assert.deepEqual(body.items.map(item => item.id ?? item.releaseId), getSourceRows(source).map(row => row.id), file)
       assert.doesNotMatch(JSON.stringify(body), /per_page=/, file)
     }
@@ -76,34 +76,34 @@ test('recorded folders, fields, pages and searches keep every row', async () => 
 })
 
 test('the recorded fuzzy barcode search yields no match, and the exact one yields its 5 rows', async () => {
-  const { request } = await addUser()
-  const fuzzy = await fetchMappedBody({ request, file: 'recorded/search/barcode-unknown-fuzzy.json', path: '/barcode/000000000017', count: 2 })
+  const { sendRequest } = await addUser()
+  const fuzzy = await fetchMappedBody({ sendRequest, file: 'recorded/search/barcode-unknown-fuzzy.json', path: '/barcode/000000000017', count: 2 })
   assert.deepEqual([fuzzy.source.results.length, fuzzy.body.items], [50, []])
-  const exact = await fetchMappedBody({ request, file: 'recorded/search/barcode-075678164125.json', path: '/barcode/075678164125', count: 2 })
+  const exact = await fetchMappedBody({ sendRequest, file: 'recorded/search/barcode-075678164125.json', path: '/barcode/075678164125', count: 2 })
   assert.deepEqual(exact.body.items.map(row => row.id), exact.source.results.map(row => row.id))
   assert.equal(catalogue.getRequests().length, 4)
 })
 
 test('recorded prices, values and write responses map', async () => {
-  const { request } = await addUser()
+  const { sendRequest } = await addUser()
   const suggestions = replayFile('recorded/price-suggestions/189766.json', { path: '/price_suggestions' })
   replayFile('recorded/marketplace-stats/10176645.json', { path: '/stats' })
-  const { body: price } = await request('GET', '/releases/1/price')
+  const { body: price } = await sendRequest('GET', '/releases/1/price')
   assert.deepEqual([price.lowest, price.numForSale, price.suggested], [4.49, 2, Number(suggestions['Very Good Plus (VG+)'].value.toFixed(2))])
 
-  const value = await fetchMappedBody({ request, file: 'recorded/collection-value/eur.json', path: '/collection/value' })
+  const value = await fetchMappedBody({ sendRequest, file: 'recorded/collection-value/eur.json', path: '/collection/value' })
   assert.equal(value.body.median, Number(value.source.median.replace(/[€,]/g, '')))
 
   replayFile('recorded/collection-add/201.json', { method: 'POST', status: 201 })
-  const added = await request('POST', '/collection', { body: { releaseId: 5134861, folderId: 1022 }, headers: { 'idempotency-key': 'key' } })
+  const added = await sendRequest('POST', '/collection', { body: { releaseId: 5134861, folderId: 1022 }, headers: { 'idempotency-key': 'key' } })
   assert.deepEqual([added.body.instanceId, added.body.rating], [2_200_000_012, 4])
 
   replayFile('recorded/wantlist/put-201.json', { status: 201 })
-  assert.equal((await request('POST', '/wantlist', { body: { releaseId: 5134861 } })).body.release.masterId, added.body.release.masterId)
+  assert.equal((await sendRequest('POST', '/wantlist', { body: { releaseId: 5134861 } })).body.release.masterId, added.body.release.masterId)
 })
 
 test('recorded errors map to their codes', async () => {
-  const { request } = await addUser()
+  const { sendRequest } = await addUser()
   for (const [name, expectedStatus, expectedCode] of [
     ['403-not-owner', 403, 'forbidden'],
     ['404-collection-page-out-of-range', 404, 'not_found'],
@@ -113,6 +113,6 @@ test('recorded errors map to their codes', async () => {
     ['401-must-authenticate', 401, 'unauthorized']
   ]) {
     replayFile(`recorded/errors/${name}.json`, { status: Number.parseInt(name) })
-    assertError(await request('GET', '/collection'), expectedStatus, expectedCode)
+    assertError(await sendRequest('GET', '/collection'), expectedStatus, expectedCode)
   }
 })

@@ -24,7 +24,7 @@ export async function startFixture (options) {
     const account = createAccount({ username: `collector-${++accountCount}`, ...accountOptions })
     catalogue.addAccount(account)
     const session = await backend.signIn(account)
-    await session.request('GET', '/me')
+    await session.sendRequest('GET', '/me')
     catalogue.clearRequests()
     return { ...account, ...session }
   }

@@ -59,7 +59,7 @@ export async function runSimulation ({ backendCount = 3 }, runScenario) {
   await Promise.all(apps.map(app => app.ready()))
 
   function createInjectFunction (authorizationHeaders) {
-    return async function request (method, url, { body, headers } = {}) {
+    return async function sendRequest (method, url, { body, headers } = {}) {
       // The limits per address count on the real clock, so the injected requests name varying addresses.
       const remoteAddress = `127.0.0.${requestCount % 250 + 1}`
       const response = await apps[requestCount++ % backendCount].inject({ method, url, body, remoteAddress, headers: { ...authorizationHeaders, ...headers } })
@@ -69,10 +69,10 @@ export async function runSimulation ({ backendCount = 3 }, runScenario) {
 
   async function addUser (account) {
     catalogue.addAccount(account)
-    const sessionToken = await fetchSessionToken({ request: createInjectFunction(), catalogue, username: account.username })
-    const request = createInjectFunction({ authorization: `Bearer ${sessionToken}` })
-    await request('GET', '/me')
-    return { ...account, request }
+    const sessionToken = await fetchSessionToken({ sendRequest: createInjectFunction(), catalogue, username: account.username })
+    const sendRequest = createInjectFunction({ authorization: `Bearer ${sessionToken}` })
+    await sendRequest('GET', '/me')
+    return { ...account, sendRequest }
   }
 
   const completion = new AbortController()
