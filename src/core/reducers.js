@@ -3,26 +3,32 @@
 import { combineReducers } from '@reduxjs/toolkit'
 
 import { accountActions, accountReducer } from '#core/account/slice.js'
-import { connectionReducer } from '#core/connection/slice.js'
+import { connectionReducer } from '#core/api/slice.js'
+import { catalogueReducer } from '#core/catalogue/slice.js'
+import { pendingActionReducer } from '#core/entities/pending-action-slice.js'
+import { deferredLoadReducer, tableReducer } from '#core/entities/slice.js'
 import { imageReducer } from '#core/images/slice.js'
 import { notificationReducer } from '#core/notifications/slice.js'
 import { preferenceReducer } from '#core/preferences/slice.js'
 import { prefetchReducer } from '#core/prefetch/slice.js'
-import { priceReducer } from '#core/prices/slice.js'
 import { purchaseReducer } from '#core/purchases/slice.js'
+import { priceReducer } from '#core/releases/price-slice.js'
 import { releaseReducer } from '#core/releases/slice.js'
-import { tableReducer } from '#core/repository/slice.js'
+import { cacheScopeReducer } from '#core/runtime/memoization.js'
 import { scannerReducer } from '#core/scanner/slice.js'
 import { searchReducer } from '#core/search/slice.js'
 import { settingsReducer } from '#core/settings/slice.js'
 import { syncReducer } from '#core/sync/slice.js'
-import { writeReducer } from '#core/writes/slice.js'
 
 const combinedReducer = combineReducers({
   account: accountReducer,
+  areDeferredTablesLoaded: deferredLoadReducer,
+  cacheScope: cacheScopeReducer,
+  catalogue: catalogueReducer,
   connection: connectionReducer,
   images: imageReducer,
   notifications: notificationReducer,
+  pendingActions: pendingActionReducer,
   preferences: preferenceReducer,
   prefetch: prefetchReducer,
   prices: priceReducer,
@@ -32,8 +38,7 @@ const combinedReducer = combineReducers({
   search: searchReducer,
   settings: settingsReducer,
   sync: syncReducer,
-  tables: tableReducer,
-  writes: writeReducer
+  tables: tableReducer
 })
 
 export function rootReducer (state, action) {

@@ -3,22 +3,23 @@
 import { all, call } from 'redux-saga/effects'
 
 import { watchAccount } from '#core/account/sagas.js'
-import { watchConnection } from '#core/connection/sagas.js'
+import { watchConnection } from '#core/api/sagas.js'
+import { watchCatalogueSearch } from '#core/catalogue/sagas.js'
 import { watchExport } from '#core/export/sagas.js'
 import { watchImages } from '#core/images/sagas.js'
 import { watchPreferences } from '#core/preferences/sagas.js'
 import { watchPrefetch } from '#core/prefetch/sagas.js'
-import { watchPrices } from '#core/prices/sagas.js'
 import { watchPurchases } from '#core/purchases/sagas.js'
+import { watchPrices } from '#core/releases/price-sagas.js'
 import { watchReleases } from '#core/releases/sagas.js'
 import { superviseSaga } from '#core/runtime/supervision.js'
 import { watchScanner } from '#core/scanner/sagas.js'
-import { watchSearch } from '#core/search/sagas.js'
-import { startDiagnostics, watchDiagnostics, watchStorage } from '#core/settings/sagas.js'
+import { watchSearchIndexes } from '#core/search/sagas.js'
+import { startDiagnostics, watchDiagnostics, watchStorage, watchStorageFailures } from '#core/settings/sagas.js'
 import { watchSync } from '#core/sync/sagas.js'
 import { watchWrites } from '#core/writes/sagas.js'
 
-const DEVICE_SAGAS = [watchConnection, watchDiagnostics, watchPurchases]
+const DEVICE_SAGAS = [watchConnection, watchDiagnostics, watchPurchases, watchStorageFailures]
 
 const ACCOUNT_SAGAS = [
   watchPreferences,
@@ -28,7 +29,8 @@ const ACCOUNT_SAGAS = [
   watchReleases,
   watchPrices,
   watchStorage,
-  watchSearch,
+  watchSearchIndexes,
+  watchCatalogueSearch,
   watchScanner,
   watchExport,
   watchImages

@@ -1,7 +1,7 @@
 // In-memory `repository` service. The contract suite runs on it and on the SQL repository.
 
+import { KEY_PROPERTY_BY_TABLE } from '#core/entities/tables.js'
 import { applyChanges } from '#core/repository/changes.js'
-import { KEY_PROPERTY_BY_TABLE } from '#core/repository/tables.js'
 
 const createEmptyTables = () => Object.fromEntries(Object.keys(KEY_PROPERTY_BY_TABLE).map(tableName => [tableName, new Map()]))
 const copyAsJson = value => JSON.parse(JSON.stringify(value))

@@ -3,9 +3,9 @@
 import assert from 'node:assert/strict'
 import { after, before } from 'node:test'
 
-import { selectCollectionItems, selectFolders } from '#core/collection/selectors.js'
-import { selectSummaries } from '#core/releases/selectors.js'
-import { selectWantItems } from '#core/wantlist/selectors.js'
+import {
+  selectCollectionItems, selectFolders, selectSummaries, selectWantItems
+} from '#core/entities/list-selectors.js'
 import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
 import { createFakeClock } from '#test/fakes/clock.js'
 import { startTestApp } from './app.js'
@@ -48,14 +48,14 @@ export function assertListsMatchCatalogue ({ app, catalogue, username }) {
 }
 
 export function assertDeviceWiped ({ services, sqlDriver, store }) {
-  const { tables, writes, preferences, releases } = store.getState()
+  const { tables, pendingActions, preferences, releases } = store.getState()
   assert.deepEqual({
     databaseFile: sqlDriver.fileBytes,
     keychainKeys: [...services.secureStore.entries.keys()],
     preferenceKeys: [...services.preferences.entries.keys()].filter(key => key !== 'diagnosticsOn'),
     fileNames: [...services.fileSystem.files.keys(), ...services.fileSharing.sharedFiles.map(file => file.fileName)],
     recordsInMemory: [...Object.values(tables), releases.catalogueSummaries].flatMap(table => [...table.values()])
-      .concat(writes, Object.values(preferences), Object.values(releases.openReleases))
+      .concat(pendingActions, Object.values(preferences), Object.values(releases.openReleases))
   }, { databaseFile: null, keychainKeys: [], preferenceKeys: [], fileNames: [], recordsInMemory: [] })
 }
 

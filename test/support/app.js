@@ -5,12 +5,12 @@ import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:time
 
 import { selectAccountStatus, selectSignIn } from '#core/account/selectors.js'
 import { accountActions } from '#core/account/slice.js'
-import { selectReadiness, selectUnqueuedRevision } from '#core/prefetch/selectors.js'
+import { selectQueuedActions } from '#core/entities/list-selectors.js'
+import { selectCacheProgress, selectUnqueuedRevision } from '#core/prefetch/selectors.js'
 import { createSqlRepository } from '#core/repository/sql-repository.js'
 import { createApp } from '#core/store.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
-import { selectQueuedActions } from '#core/writes/selectors.js'
 import { createFakeClock } from '#test/fakes/clock.js'
 import { createFakeNetwork } from '#test/fakes/network.js'
 import { createFakeServices } from '#test/fakes/services.js'
@@ -72,7 +72,7 @@ export async function startTestApp ({ backend, clock = createFakeClock(), servic
     waitForWrites: () => app.waitForState(state => selectQueuedActions(state).length === 0),
 
     waitForPrefetch: () => app.waitForState(
-      state => selectUnqueuedRevision(state) === null && selectReadiness(state).pendingCount === 0 && network.activeRequestCount === 0,
+      state => selectUnqueuedRevision(state) === null && selectCacheProgress(state).pendingCount === 0 && network.activeRequestCount === 0,
       // Skipping from poll to poll while jobs run would expire their leases on a shared clock.
       { isBackendBusy: () => hasPendingJobs(backend) }
     ),

@@ -1,12 +1,13 @@
 // Builds store states for selector tests through the real reducers, without sagas.
 
-import { addPriceKeys } from '#core/lists/release-keys.js'
+import { createDetailResult } from '#core/entities/details.js'
+import { addPriceKeys } from '#core/entities/stored-keys.js'
+import { createSummaryRecord } from '#core/entities/summaries.js'
 import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { preferenceActions } from '#core/preferences/slice.js'
 import { rootReducer } from '#core/reducers.js'
-import { createDetailResult, createSummaryRecord } from '#core/releases/changes.js'
-import { tableActions } from '#core/repository/slice.js'
-import { selectTextLines } from '#core/search/index-selectors.js'
+import { repositoryActions } from '#core/repository/actions.js'
+import { selectTextLines } from '#core/search/selectors.js'
 import { searchActions } from '#core/search/slice.js'
 
 const TIMESTAMP = '2026-06-15T12:00:00.000Z'
@@ -30,7 +31,7 @@ export function createPrice (overrides) {
 }
 
 export function applyTableChanges (state, changes) {
-  return rootReducer(state, tableActions.receiveChanges(changes))
+  return rootReducer(state, repositoryActions.receiveChanges(changes))
 }
 
 export function setCurrency (state, currency) {

@@ -4,12 +4,12 @@ import { call, getContext, select } from 'redux-saga/effects'
 
 import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
+import { selectProfile } from '#core/entities/selectors.js'
 import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { storePreference } from '#core/preferences/sagas.js'
 import { isRecordStored } from '#core/repository/changes.js'
 import { runStorageOperation } from '#core/repository/storage-errors.js'
 import { runOptionalTask } from '#core/runtime/supervision.js'
-import { selectProfile } from './selectors.js'
 
 const SESSION_TOKEN_KEY = 'sessionToken'
 

@@ -3,12 +3,14 @@
 
 import { all, call, getContext, put, race, setContext, take, takeEvery } from 'redux-saga/effects'
 
+import { connectionActions } from '#core/api/slice.js'
+import { entityActions } from '#core/entities/slice.js'
+import { DEFERRED_TABLE_NAMES, LAUNCH_TABLE_NAMES } from '#core/entities/tables.js'
 import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { storePreference } from '#core/preferences/sagas.js'
 import { preferenceActions } from '#core/preferences/slice.js'
+import { repositoryActions } from '#core/repository/actions.js'
 import { createPersistence } from '#core/repository/persistence.js'
-import { tableActions } from '#core/repository/slice.js'
-import { DEFERRED_TABLE_NAMES, LAUNCH_TABLE_NAMES } from '#core/repository/tables.js'
 import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
 import { reportError, runOptionalTask, superviseSaga } from '#core/runtime/supervision.js'
 import { restorePendingActions } from '#core/writes/sagas.js'
@@ -57,7 +59,7 @@ function * prepareStorage ({ signOut, credentials, corruption }) {
 function * finishLaunch ({ persistence, hasSession }) {
   yield put(accountActions.finishLaunch({ hasSession }))
   yield call(persistence.loadTables, DEFERRED_TABLE_NAMES)
-  yield put(accountActions.finishDeferredLoad())
+  yield put(entityActions.finishDeferredLoad())
 }
 
 function * runAccountSagas ({ accountSagas, signInProfile }) {
@@ -72,7 +74,7 @@ function * runAccountSagas ({ accountSagas, signInProfile }) {
     ])
     apiClient.setSessionToken(sessionToken)
     yield all([
-      takeEvery(accountActions.expireSession, runOptionalTask, removeSessionToken),
+      takeEvery(connectionActions.reportSessionExpiry, runOptionalTask, removeSessionToken),
       ...accountSagas.map(saga => call(superviseSaga, saga)),
       call(finishLaunch, { persistence, hasSession: Boolean(sessionToken) })
     ])
@@ -90,7 +92,7 @@ function * runLifecyclePass ({ event, accountSagas }) {
   }
   const nextEvent = yield race({
     signOut: take(accountActions.signOut),
-    corruption: take(tableActions.reportCorruption),
+    corruption: take(repositoryActions.reportCorruption),
     credentials: call(waitForCredentials),
     accountSagas: call(runAccountSagas, { accountSagas, signInProfile: event.credentials?.profile })
   })

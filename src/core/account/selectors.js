@@ -1,10 +1,13 @@
-import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
-import { selectPreference } from '#core/preferences/selectors.js'
+// The account's status, and what it permits together with the connection.
+
+import { selectIsConnected, selectIsForeground, selectIsReachable } from '#core/api/selectors.js'
 
 export const selectAccountStatus = state => state.account.status
 export const selectSignIn = state => state.account.signIn
-export const selectProfile = state => selectPreference(state, PREFERENCE_KEYS.profile) ?? null
-export const selectCurrency = state => selectProfile(state)?.currency ?? null
 
-/** Detail stats and prices are empty until this is true, shortly after the first screen. */
-export const selectAreDeferredTablesLoaded = state => state.account.areDeferredTablesLoaded
+/** Writes stay enabled while the catalogue is busy: the backend reserves tokens for them, and a 429 is retried. */
+export function selectCanWrite (state) {
+  return selectAccountStatus(state) === 'signedIn' && selectIsConnected(state) && selectIsReachable(state)
+}
+
+export const selectCanRunBackgroundRequests = state => selectCanWrite(state) && selectIsForeground(state)

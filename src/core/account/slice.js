@@ -2,11 +2,13 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
+import { connectionActions } from '#core/api/slice.js'
+
 const createSignInState = status => ({ status, startUrl: null, callbackUrl: null })
 
 export const { actions: accountActions, reducer: accountReducer } = createSlice({
   name: 'account',
-  initialState: { status: 'loading', areDeferredTablesLoaded: false, signIn: createSignInState('idle') },
+  initialState: { status: 'loading', signIn: createSignInState('idle') },
   reducers: {
     startSignIn () {},
     startAuthorization (state, { payload: { startUrl, callbackUrl } }) {
@@ -26,12 +28,9 @@ export const { actions: accountActions, reducer: accountReducer } = createSlice(
     },
     finishLaunch (state, { payload: { hasSession } }) {
       state.status = hasSession ? 'signedIn' : 'expired'
-    },
-    finishDeferredLoad (state) {
-      state.areDeferredTablesLoaded = true
-    },
-    expireSession (state) {
-      if (state.status === 'signedIn') state.status = 'expired'
     }
-  }
+  },
+  extraReducers: builder => builder.addCase(connectionActions.reportSessionExpiry, state => {
+    if (state.status === 'signedIn') state.status = 'expired'
+  })
 })

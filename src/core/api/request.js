@@ -4,11 +4,10 @@ import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { REQUEST_TIMEOUT_MS } from '@sleevecase/common/limits.js'
 import { call, getContext, put, race, select } from 'redux-saga/effects'
 
-import { accountActions } from '#core/account/slice.js'
-import { selectIsConnected, selectIsReachable } from '#core/connection/selectors.js'
-import { connectionActions } from '#core/connection/slice.js'
 import { getBackoffDelayMs, getNowMs, sleep } from '#core/runtime/effects.js'
 import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
+import { selectIsConnected, selectIsReachable } from './selectors.js'
+import { connectionActions } from './slice.js'
 
 // Five retries wait 2 + 4 + 8 + 16 + 32 = 62 s, which exceeds the catalogue's 60 s window.
 const BASE_RETRY_DELAY_MS = 2000
@@ -55,7 +54,7 @@ function * sendAttempt ({ request, sessionToken }) {
   } catch (error) {
     const apiClient = yield getContext('apiClient')
     if (error.code === ERROR_CODES.unauthorized && sessionToken && sessionToken === apiClient.getSessionToken()) {
-      yield put(accountActions.expireSession())
+      yield put(connectionActions.reportSessionExpiry())
     }
     yield call(assertConnected)
     yield call(updateReachability, !UNREACHABLE_ERROR_CODES.includes(error.code))

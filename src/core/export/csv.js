@@ -3,11 +3,11 @@
 import { lightFormat } from 'date-fns/lightFormat'
 import Papa from 'papaparse'
 
-import { getFieldValue } from '#core/collection/fields.js'
-import { selectCopyFields, selectFolders } from '#core/collection/selectors.js'
+import { getFieldValue } from '#core/entities/fields.js'
+import { selectCopyFields, selectFolders } from '#core/entities/list-selectors.js'
+import { selectPrices } from '#core/entities/selectors.js'
 import { LIST_TABLES } from '#core/lists/list-tables.js'
 import { createListSelector } from '#core/lists/selectors.js'
-import { selectPrices } from '#core/prices/selectors.js'
 import { splitIntoChunks } from '#core/runtime/arrays.js'
 import { formatFormats, formatVariant, joinDistinct } from '#core/text/release-text.js'
 

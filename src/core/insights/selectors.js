@@ -1,13 +1,12 @@
 // Collection statistics. Charts and coverage count copies; the ranking has one row per release.
 
 import { createSelector } from '@reduxjs/toolkit'
+import { RARITY_BANDS } from '@sleevecase/common/rarity.js'
 
-import { selectCurrency } from '#core/account/selectors.js'
-import { UNKNOWN_VALUE } from '#core/lists/facet-keys.js'
+import { UNKNOWN_VALUE } from '#core/entities/facet-keys.js'
+import { selectCurrency } from '#core/entities/selectors.js'
 import { selectFacetGroups, sortFacetCounts } from '#core/lists/facets.js'
 import { LIST_TABLES } from '#core/lists/list-tables.js'
-
-import { RARITY_BANDS } from '@sleevecase/common/rarity.js'
 
 const TOP_RELEASE_COUNT = 10
 

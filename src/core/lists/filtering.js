@@ -3,9 +3,8 @@
 import { weakMapMemoize } from '@reduxjs/toolkit'
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 
-import { searchRevision, selectReleaseIndex } from '#core/search/index-selectors.js'
-
-import { createMask, mergeIndexes } from './arrays.js'
+import { createMask, mergeIndexes } from '#core/runtime/arrays.js'
+import { searchRevision, selectReleaseIndex } from '#core/search/selectors.js'
 import { selectFacetGroups, sortFacetCounts } from './facets.js'
 import { LIST_TABLES } from './list-tables.js'
 

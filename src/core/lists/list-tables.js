@@ -2,34 +2,15 @@
 // until one of its values changes, so an edited copy or an arriving batch invalidates only what depends on it.
 
 import { createSelector } from '@reduxjs/toolkit'
-
-import { selectCurrency } from '#core/account/selectors.js'
-import { getFieldValue } from '#core/collection/fields.js'
-import { selectCollectionItems, selectCopyFields } from '#core/collection/selectors.js'
 import { getRarityBand } from '@sleevecase/common/rarity.js'
-import { getCopyValue, getLowestValue } from '#core/insights/valuation.js'
-import { selectPrices } from '#core/prices/selectors.js'
-import { selectDetailStats, selectSummaries } from '#core/releases/selectors.js'
-import { selectWantItems } from '#core/wantlist/selectors.js'
 
-import { STABLE_ARRAY_OPTIONS } from './arrays.js'
+import { getFieldValue } from '#core/entities/fields.js'
+import { LIST_COLUMNS } from '#core/entities/list-columns.js'
+import { selectCopyFields } from '#core/entities/list-selectors.js'
+import { selectCurrency, selectDetailStats, selectPrices } from '#core/entities/selectors.js'
+import { getCopyValue, getLowestValue } from '#core/entities/valuation.js'
+import { STABLE_ARRAY_OPTIONS } from '#core/runtime/memoization.js'
 import { createArtistOrder, rankTexts } from './sorting.js'
-
-// An entry keeps its identity while its item and release do, so its row is not rendered again.
-function createEntriesUpdater () {
-  let entries = []
-  return (items, summaries) => {
-    const previousEntriesByItem = new Map()
-    entries.forEach(entry => previousEntriesByItem.set(entry.item, entry))
-    entries = []
-    items.forEach((item, itemId) => {
-      const release = summaries.get(item.releaseId)
-      const previousEntry = previousEntriesByItem.get(item)
-      if (release) entries.push(previousEntry?.release === release ? previousEntry : { key: itemId, item, release })
-    })
-    return entries
-  }
-}
 
 // The copies of a release form a linked list: `nextCopyIndexes[index]` is another copy's index, or -1.
 function linkCopies (releaseIds) {
@@ -59,11 +40,7 @@ function createAmountsUpdater () {
 }
 
 /** `selectValuation` returns a function (item, price) → value in the account's currency, or null. */
-function createListTable ({ selectItems, selectValuation }) {
-  const selectEntries = createSelector([selectItems, selectSummaries], createEntriesUpdater(), STABLE_ARRAY_OPTIONS)
-  const selectItemIds = createSelector([selectEntries], entries => entries.map(entry => entry.key), STABLE_ARRAY_OPTIONS)
-  const selectReleases = createSelector([selectEntries], entries => entries.map(entry => entry.release), STABLE_ARRAY_OPTIONS)
-  const selectReleaseIds = createSelector([selectReleases], releases => releases.map(release => release.id))
+function createListTable ({ columns: { selectEntries, selectItemIds, selectReleases, selectReleaseIds }, selectValuation }) {
   const selectArtistKeys = createSelector([selectReleases], releases => rankTexts(releases.map(release => release.artistKey)))
   const selectEntryPrices = createSelector([selectReleaseIds, selectPrices], (releaseIds, prices) => releaseIds.map(releaseId => prices.get(releaseId)))
   return {
@@ -86,14 +63,14 @@ function createListTable ({ selectItems, selectValuation }) {
 
 export const LIST_TABLES = {
   collection: createListTable({
-    selectItems: selectCollectionItems,
+    columns: LIST_COLUMNS.collection,
     selectValuation: createSelector(
       [selectCurrency, state => selectCopyFields(state).mediaCondition],
       (currency, field) => (item, price) => getCopyValue(price, getFieldValue(item, field), currency)
     )
   }),
   wantlist: createListTable({
-    selectItems: selectWantItems,
+    columns: LIST_COLUMNS.wantlist,
     selectValuation: createSelector([selectCurrency], currency => (item, price) => getLowestValue({ price, currency }))
   })
 }

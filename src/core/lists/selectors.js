@@ -3,9 +3,8 @@
 
 import { lruMemoize } from '@reduxjs/toolkit'
 
-import { selectFolders } from '#core/collection/selectors.js'
-
-import { areArraysEqual } from './arrays.js'
+import { selectFolders } from '#core/entities/list-selectors.js'
+import { areArraysEqual } from '#core/runtime/arrays.js'
 import { selectFacetGroups } from './facets.js'
 import { applyFilters, countFacetValues, selectActiveFilters, selectQuerySelection } from './filtering.js'
 import { LIST_TABLES } from './list-tables.js'

@@ -2,9 +2,8 @@
 
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit'
 
-import { selectFolders } from '#core/collection/selectors.js'
+import { selectFolders } from '#core/entities/list-selectors.js'
 import { createSortKey } from '#core/text/sort-key.js'
-
 import { LIST_TABLES } from './list-tables.js'
 import { createNumericKey, createSortOrder, rankTexts } from './sorting.js'
 

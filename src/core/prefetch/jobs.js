@@ -1,8 +1,8 @@
 // Decides which details and prices the backend should fetch.
 
-import { getOwnedReleaseIds } from '#core/collection/copies.js'
-import { isPriceFresh } from '#core/prices/changes.js'
-import { isDetailFresh } from '#core/releases/changes.js'
+import { getOwnedReleaseIds } from '#core/entities/copies.js'
+import { isDetailFresh } from '#core/entities/details.js'
+import { isPriceFresh } from '#core/entities/prices.js'
 
 // A release on both lists belongs to the more urgent group of each resource type.
 function listGroupReleaseIds ({ tables: { collectionItems, wantItems }, listType, resourceType }) {

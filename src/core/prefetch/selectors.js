@@ -1,10 +1,10 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit'
+import { lruMemoize } from '@reduxjs/toolkit'
 
-import { selectCurrency } from '#core/account/selectors.js'
+import { selectSummaries } from '#core/entities/list-selectors.js'
+import { selectCurrency, selectDetailStats, selectPrices } from '#core/entities/selectors.js'
 import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { selectPreference } from '#core/preferences/selectors.js'
-import { selectPrices } from '#core/prices/selectors.js'
-import { selectDetailStats, selectSummaries } from '#core/releases/selectors.js'
+import { createAccountSelector } from '#core/runtime/memoization.js'
 import { selectSync } from '#core/sync/selectors.js'
 
 function countListedRecords (summaries, table) {
@@ -15,11 +15,11 @@ function countListedRecords (summaries, table) {
   return count
 }
 
-export const selectReadiness = createSelector(
+export const selectCacheProgress = createAccountSelector(
   [
     state => selectSummaries(state).size,
-    createSelector([selectSummaries, selectDetailStats], countListedRecords),
-    createSelector([selectSummaries, selectPrices], countListedRecords),
+    createAccountSelector([selectSummaries, selectDetailStats], countListedRecords),
+    createAccountSelector([selectSummaries, selectPrices], countListedRecords),
     state => state.prefetch.pendingCount,
     state => state.prefetch.estimatedRemainingSeconds
   ],

@@ -2,7 +2,7 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
-import { tableActions } from '#core/repository/slice.js'
+import { repositoryActions } from '#core/repository/actions.js'
 
 export const { actions: prefetchActions, reducer: prefetchReducer } = createSlice({
   name: 'prefetch',
@@ -16,7 +16,7 @@ export const { actions: prefetchActions, reducer: prefetchReducer } = createSlic
       state.addedReleaseIds.splice(0, count)
     }
   },
-  extraReducers: builder => builder.addCase(tableActions.receiveChanges, (state, { payload: { confirmedAction } }) => {
+  extraReducers: builder => builder.addCase(repositoryActions.receiveChanges, (state, { payload: { confirmedAction } }) => {
     if (['addCollection', 'addWant'].includes(confirmedAction?.kind)) state.addedReleaseIds.push(confirmedAction.releaseId)
   })
 })

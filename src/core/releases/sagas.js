@@ -3,15 +3,17 @@
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { all, call, getContext, put, select, takeEvery } from 'redux-saga/effects'
 
-import { selectAreDeferredTablesLoaded } from '#core/account/selectors.js'
+import { selectCanRunBackgroundRequests } from '#core/account/selectors.js'
 import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
-import { selectCanRunBackgroundRequests } from '#core/connection/selectors.js'
+import { createDetailResult, createDetailUpserts, isDetailFresh } from '#core/entities/details.js'
+import { selectAreDeferredTablesLoaded, selectDetailStats } from '#core/entities/selectors.js'
 import { commitChanges, loadRecords } from '#core/repository/sagas.js'
-import { getNowMs, getTimestamp, takeLeadingPerRelease, waitForState, waitForTransition } from '#core/runtime/effects.js'
+import {
+  getNowMs, getTimestamp, takeLeadingPerRelease, waitForState, waitForTransition
+} from '#core/runtime/effects.js'
 import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
-import { createDetailResult, createDetailUpserts, isDetailFresh } from './changes.js'
-import { selectDetailStats, selectDetailStatus, selectOpenReleaseIds, selectReleaseSummary } from './selectors.js'
+import { selectDetailStatus, selectOpenReleaseIds, selectReleaseSummary } from './selectors.js'
 import { releaseActions } from './slice.js'
 
 const LOAD_ACTIONS = [releaseActions.openRelease, releaseActions.reloadRelease]

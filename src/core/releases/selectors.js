@@ -1,11 +1,5 @@
-import { selectStoredTables } from '#core/repository/selectors.js'
-import { selectOptimisticTables } from '#core/writes/selectors.js'
-
-/** Map of id to the summary of each owned or wanted release, with its search text and sort keys. */
-export const selectSummaries = state => selectOptimisticTables(state).summaries
-
-/** Map of releaseId to the small part of each stored detail. */
-export const selectDetailStats = state => selectStoredTables(state).detailStats
+import { selectSummaries } from '#core/entities/list-selectors.js'
+import { selectPrices } from '#core/entities/selectors.js'
 
 export const selectOpenReleaseIds = state => Object.keys(state.releases.openReleases).map(Number)
 export const selectReleaseDetail = (state, releaseId) => state.releases.openReleases[releaseId]?.detail ?? null
@@ -19,4 +13,9 @@ export function selectReleaseSummary (state, releaseId) {
 /** A stale detail is 'ready' whatever happens to its refresh. */
 export function selectDetailStatus (state, releaseId) {
   return selectReleaseDetail(state, releaseId) ? 'ready' : state.releases.openReleases[releaseId]?.status ?? 'idle'
+}
+
+/** With 'loading' and 'failed', selectPrice may still return a stale price. */
+export function selectPriceStatus (state, releaseId) {
+  return state.prices.requestStatuses[releaseId] ?? (selectPrices(state).has(releaseId) ? 'ready' : 'idle')
 }

@@ -2,7 +2,7 @@
 
 import { combineReducers, createSlice } from '@reduxjs/toolkit'
 
-import { tableActions } from '#core/repository/slice.js'
+import { repositoryActions } from '#core/repository/actions.js'
 
 function updateOpenRelease (state, { payload: { releaseId, ...properties } }) {
   if (state[releaseId]) Object.assign(state[releaseId], properties)
@@ -25,7 +25,7 @@ const openReleaseSlice = createSlice({
     updateOpenRelease,
     receiveCatalogueSummaries () {}
   },
-  extraReducers: builder => builder.addCase(tableActions.receiveChanges, (state, { payload: { upsert } }) => {
+  extraReducers: builder => builder.addCase(repositoryActions.receiveChanges, (state, { payload: { upsert } }) => {
     for (const detail of upsert?.details ?? []) updateOpenRelease(state, { payload: { releaseId: detail.id, detail } })
   })
 })

@@ -1,6 +1,6 @@
 // Applies a repository change set to in-memory tables. A table is a Map, copied once per change set that affects it.
 
-import { KEY_PROPERTY_BY_TABLE } from './tables.js'
+import { KEY_PROPERTY_BY_TABLE } from '#core/entities/tables.js'
 
 function applyTableChanges ({ table, tableName, changes }) {
   const isCleared = changes.clear?.includes(tableName) && table.size > 0

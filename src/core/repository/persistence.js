@@ -4,7 +4,7 @@
 import pLimit from 'p-limit'
 
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
-import { tableActions } from './slice.js'
+import { repositoryActions } from './actions.js'
 
 export function createPersistence ({ repository, store }) {
   const runExclusively = pLimit(1)
@@ -20,7 +20,7 @@ export function createPersistence ({ repository, store }) {
       try {
         return await operation()
       } catch (error) {
-        if (error.code === APP_ERROR_CODES.storageCorrupt) dispatchIfOpen(tableActions.reportCorruption())
+        if (error.code === APP_ERROR_CODES.storageCorrupt) dispatchIfOpen(repositoryActions.reportCorruption())
         throw error
       }
     })
@@ -35,13 +35,13 @@ export function createPersistence ({ repository, store }) {
       for (const tableName of tableNames) {
         if (!isClosed) upsert[tableName] = await repository.loadRecords(tableName)
       }
-      dispatchIfOpen(tableActions.receiveChanges({ upsert }))
+      dispatchIfOpen(repositoryActions.receiveChanges({ upsert }))
     }),
 
     commitChanges: createChanges => enqueueOperation(async () => {
       const changes = createChanges(store.getState())
       await repository.saveChanges(changes)
-      dispatchIfOpen(tableActions.receiveChanges(changes))
+      dispatchIfOpen(repositoryActions.receiveChanges(changes))
     }),
 
     /** Drops queued operations and later dispatches, so that nothing is written after a wipe has started. */

@@ -1,7 +1,7 @@
 // Opens and migrates the SQLite database, and runs transactions on its connection.
 
+import { MIGRATIONS } from '#core/entities/migrations.js'
 import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
-import { MIGRATIONS } from './migrations.js'
 
 // Both take effect only on an empty file. Large pages reduce reads at launch; auto_vacuum shrinks the file
 // after a deletion without VACUUM, which needs free space for a copy.

@@ -3,10 +3,10 @@
 
 import pLimit from 'p-limit'
 
+import { KEY_PROPERTY_BY_TABLE } from '#core/entities/tables.js'
 import { splitIntoChunks } from '#core/runtime/arrays.js'
 import { openConnection, runTransaction } from './sql-connection.js'
 import { runStorageOperation } from './storage-errors.js'
-import { KEY_PROPERTY_BY_TABLE } from './tables.js'
 
 const READ_CHUNK_SIZE = 4000
 const WRITE_CHUNK_SIZE = 250

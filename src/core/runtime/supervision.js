@@ -1,25 +1,25 @@
 // Error reporting for sagas. An uncaught error would otherwise cancel the whole saga tree.
 
+import { createAction } from '@reduxjs/toolkit'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { call, getContext, put } from 'redux-saga/effects'
 
-import { notificationActions } from '#core/notifications/slice.js'
 import { getBackoffDelayMs, getNowMs, sleep } from './effects.js'
 import { AppError, isStorageErrorCode } from './errors.js'
 
 const RESTART_BACKOFF = { baseDelayMs: 500, maxDelayMs: 60_000 }
 const STABLE_RUN_DURATION_MS = 60_000
 
-/** Sends an unexpected error to diagnostics, notifies the user of a storage error, and returns the error's code. */
+export const reportStorageFailure = createAction('runtime/reportStorageFailure')
+
+/** Sends an unexpected error to diagnostics, reports a storage error to the store, and returns the error's code. */
 export function * reportError (error) {
   if (!(error instanceof AppError)) {
     const diagnostics = yield getContext('diagnostics')
     diagnostics.captureError(error)
     return ERROR_CODES.internalError
   }
-  if (isStorageErrorCode(error.code)) {
-    yield put(notificationActions.showNotification({ type: 'storageFailed', errorCode: error.code }))
-  }
+  if (isStorageErrorCode(error.code)) yield put(reportStorageFailure({ errorCode: error.code }))
   return error.code
 }
 

@@ -2,21 +2,23 @@
 
 import { all, call, getContext, put, race, select, takeEvery } from 'redux-saga/effects'
 
-import { selectAreDeferredTablesLoaded } from '#core/account/selectors.js'
 import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
+import { retryOnReconnect } from '#core/catalogue/reconnect-retry.js'
+import { createResponseCache } from '#core/catalogue/response-cache.js'
+import { selectSummaries } from '#core/entities/list-selectors.js'
+import { selectAreDeferredTablesLoaded } from '#core/entities/selectors.js'
 import { preferenceActions } from '#core/preferences/slice.js'
-import { priceActions } from '#core/prices/slice.js'
-import { selectReleaseSummary, selectSummaries } from '#core/releases/selectors.js'
+import { priceActions } from '#core/releases/price-slice.js'
+import { selectReleaseSummary } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { loadRecords } from '#core/repository/sagas.js'
 import { getTimestamp, waitForState } from '#core/runtime/effects.js'
 import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
-import { updateOnReleaseChanges } from '#core/search/index-sagas.js'
-import { retryOnReconnect } from '#core/search/reconnect-retry.js'
-import { createResponseCache } from '#core/search/response-cache.js'
-
-import { DEFERRED_BARCODES_KEY, selectBarcodeIndex, selectDeferredBarcodes, selectLookup, selectSavedReleaseIds, selectScan } from './selectors.js'
+import { updateOnReleaseChanges } from '#core/search/sagas.js'
+import {
+  DEFERRED_BARCODES_KEY, selectBarcodeIndex, selectDeferredBarcodes, selectLookup, selectSavedReleaseIds, selectScan
+} from './selectors.js'
 import { scannerActions } from './slice.js'
 
 const MAX_DEFERRED_BARCODE_COUNT = 20

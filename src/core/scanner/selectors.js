@@ -3,11 +3,12 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit'
 import { getBarcodeLookupKeys } from '@sleevecase/common/barcodes.js'
 
-import { addToGroup, areArraysEqual } from '#core/lists/arrays.js'
-import { selectOwnership } from '#core/ownership/selectors.js'
+import { sortByOwnership } from '#core/entities/ownership.js'
+import { selectDetailStats } from '#core/entities/selectors.js'
 import { selectPreference } from '#core/preferences/selectors.js'
-import { selectReadiness } from '#core/prefetch/selectors.js'
-import { selectDetailStats, selectReleaseSummary } from '#core/releases/selectors.js'
+import { selectCacheProgress } from '#core/prefetch/selectors.js'
+import { selectReleaseSummary } from '#core/releases/selectors.js'
+import { addToGroup, areArraysEqual } from '#core/runtime/arrays.js'
 
 export const DEFERRED_BARCODES_KEY = 'deferredBarcodes'
 
@@ -24,18 +25,6 @@ export const selectBarcodeIndex = createSelector([selectDetailStats], detailStat
   })
   return releaseIdsByKey
 })
-
-function selectOwnershipRank (state, release) {
-  const { copies, wantItem, ownedPressings, wantedPressings } = selectOwnership(state, release)
-  return [copies.length > 0, wantItem !== null, ownedPressings.length > 0, wantedPressings.length > 0, true].indexOf(true)
-}
-
-function sortByOwnership (state, releases) {
-  return releases
-    .map((release, index) => ({ release, index, rank: selectOwnershipRank(state, release) }))
-    .sort((first, second) => first.rank - second.rank || first.index - second.index)
-    .map(({ release }) => release)
-}
 
 /** Returns the releases, listed or not, whose stored details carry `barcode`. */
 export function selectSavedReleaseIds (state, barcode) {
@@ -60,6 +49,6 @@ export function selectScan (state) {
   const lookup = selectLookup(state)
   if (lookup === null) return null
   const savedReleases = selectSavedReleases(state, lookup.barcode)
-  const { releaseCount, detailCount } = selectReadiness(state)
+  const { releaseCount, detailCount } = selectCacheProgress(state)
   return getScan(lookup, savedReleases, selectCatalogueReleases(state, savedReleases), releaseCount - detailCount)
 }

@@ -3,7 +3,7 @@
 import { getBarcodeLookupKeys, parseBarcode } from '@sleevecase/common/barcodes.js'
 import { MAX_QUERY_LENGTH } from '@sleevecase/common/limits.js'
 
-import { getSymbolWord, joinSegments, tokenizeText } from './tokenizer.js'
+import { getSymbolWord, joinSegments, tokenizeText } from '#core/text/tokenizer.js'
 
 const DIGIT_PATTERN = /\d/
 

@@ -2,11 +2,10 @@
 // New text is pending until indexPendingTexts inserts it into the trie. Queries scan pending text, so results
 // are complete at all times and the trie can be built in short background steps.
 
-import { createMask, mergeIndexes } from '#core/lists/arrays.js'
-
-import { createPrefixTree, findCandidateSlots, insertSearchText, MAX_INDEXED_NEEDLE_LENGTH } from './prefix-tree.js'
+import { createBarcodeSearchText, createReleaseSearchText } from '#core/entities/search-text.js'
+import { createMask, mergeIndexes } from '#core/runtime/arrays.js'
+import { MAX_INDEXED_NEEDLE_LENGTH, createPrefixTree, findCandidateSlots, insertSearchText } from './prefix-tree.js'
 import { matchesTerm, parseQuery } from './query.js'
-import { createBarcodeSearchText, createReleaseSearchText } from './search-text.js'
 
 /** `releases` are Release objects. A stored `searchText` key is used when present. */
 export function createSearchIndex (releases) {

@@ -1,72 +1,55 @@
-// Results of the Search screen: local matches by release fields, by track title or runout, and the catalogue's.
+// Keeps the two search indexes in step with the store: one over release fields and barcodes, one over track titles and runouts.
 
-import { createSelector, lruMemoize } from '@reduxjs/toolkit'
+import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
 
-import { areArraysEqual } from '#core/lists/arrays.js'
-import { findEntryIndexes } from '#core/lists/filtering.js'
-import { LIST_TABLES } from '#core/lists/list-tables.js'
-import { pickInSortOrder } from '#core/lists/sorting.js'
+import { selectSummaries } from '#core/entities/list-selectors.js'
+import { selectDetailStats } from '#core/entities/selectors.js'
+import { createSearchIndex, findMatchingSlots, setSearchText } from './search-index.js'
 
-import { searchRevision, selectReleaseIndex, selectTextIndex, selectTextLines } from './index-selectors.js'
-import { parseQuery } from './query.js'
-import { findMatchingLine } from './text-lines.js'
+// Exceeds the number of mounted screens, each of which has its own query.
+const CACHED_QUERY_COUNT = 8
 
-const MAX_TEXT_MATCH_COUNT = 100
-// One Latin letter or digit starts a word in almost every tracklist.
-const SHORT_QUERY_PATTERN = /^\s*[!-~]?\s*$/
-const EMPTY_RESULT = { slots: [], releaseIds: [] }
-
-export const selectCatalogueSearch = state => state.search.catalogue
-
-// The default memoizer would retain the result of every query typed.
-function createMemoizeOptions (resultEqualityCheck) {
-  return { memoize: lruMemoize, argsMemoize: lruMemoize, memoizeOptions: { resultEqualityCheck } }
+function createEmptyRevision () {
+  return { searchIndex: createSearchIndex([]), summaries: new Map(), supplements: new Map() }
 }
 
-function pickListedReleases (searchResult, releases, copyLinks, sortOrder) {
-  return [...new Set(pickInSortOrder({ elements: releases, selectedIndexes: findEntryIndexes(searchResult, copyLinks), sortOrder }))]
-}
-
-function createListedMatchesSelector (selectSearchResult) {
-  // The table's selectors must not receive the query, which would become part of their cache keys.
-  const [selectOwned, selectWanted] = [LIST_TABLES.collection, LIST_TABLES.wantlist].map(table => createSelector(
-    [selectSearchResult, state => table.selectReleases(state), state => table.selectCopyLinks(state), state => table.selectArtistOrder(state)],
-    pickListedReleases,
-    createMemoizeOptions(areArraysEqual)
-  ))
-  return createSelector([selectOwned, selectWanted], (owned, wanted) => ({ owned, wanted }), createMemoizeOptions())
-}
-
-/** (state, query) → { owned, wanted }, each in artist order. A blank query matches nothing. */
-export const selectLocalMatches = createListedMatchesSelector((state, query) =>
-  query.trim() === '' ? EMPTY_RESULT : searchRevision(selectReleaseIndex(state), query))
-
-const selectTextCandidates = createListedMatchesSelector((state, query) =>
-  SHORT_QUERY_PATTERN.test(query) || selectTextLines(state).size === 0 ? EMPTY_RESULT : searchRevision(selectTextIndex(state), query))
-
-function findTextMatches (candidates, localMatches, textLines, query) {
-  const releases = candidates.owned.concat(candidates.wanted)
-  const skippedReleases = new Set(releases.length > 0 ? localMatches.owned.concat(localMatches.wanted) : [])
-  const clauses = parseQuery(query)
-  const matches = []
-  for (const release of releases) {
-    if (matches.length === MAX_TEXT_MATCH_COUNT) break
-    if (skippedReleases.has(release)) continue
-    skippedReleases.add(release)
-    const matchingLine = findMatchingLine({ lineGroups: textLines.get(release.id).lineGroups, releaseSearchText: release.searchText, clauses })
-    if (matchingLine) matches.push({ release, ...matchingLine })
+// The index is mutable, so the selector returns a revision: a wrapper whose identity changes with each update.
+function createIndexSelector ({ selectSupplements, getSearchText }) {
+  let revision = createEmptyRevision()
+  return state => {
+    const summaries = selectSummaries(state)
+    const supplements = selectSupplements(state)
+    if (summaries === revision.summaries && supplements === revision.supplements) return revision
+    // Callers ignore releases that are no longer listed, so those stay indexed until they are the majority.
+    const previous = summaries.size < revision.searchIndex.texts.length / 2 ? createEmptyRevision() : revision
+    const hasSameSummaries = summaries === previous.summaries
+    summaries.forEach((summary, releaseId) => {
+      const supplement = supplements.get(releaseId)
+      if (supplement === previous.supplements.get(releaseId) && (hasSameSummaries || summary === previous.summaries.get(releaseId))) return
+      setSearchText(previous.searchIndex, releaseId, getSearchText(summary, supplement))
+    })
+    revision = { searchIndex: previous.searchIndex, summaries, supplements }
+    return revision
   }
-  return matches
 }
 
-function areTextMatchesEqual (firstMatches, secondMatches) {
-  return firstMatches.length === secondMatches.length &&
-    firstMatches.every(({ release, line }, index) => release === secondMatches[index].release && line === secondMatches[index].line)
-}
+export const selectIsTextIndexRequested = state => state.search.isRequested
+export const selectTextLines = state => state.search.textLines
 
-/** (state, query) → up to MAX_TEXT_MATCH_COUNT of { release, line, lineType }, owned releases first, without those of selectLocalMatches. */
-export const selectTextMatches = createSelector(
-  [selectTextCandidates, selectLocalMatches, selectTextLines, (state, query) => query],
-  findTextMatches,
-  createMemoizeOptions(areTextMatchesEqual)
-)
+export const selectReleaseIndex = createIndexSelector({
+  selectSupplements: selectDetailStats,
+  getSearchText: (summary, detailStats) => detailStats ? summary.searchText + detailStats.barcodeText : summary.searchText
+})
+
+export const selectTextIndex = createIndexSelector({
+  selectSupplements: selectTextLines,
+  getSearchText: (summary, lines) => lines ? summary.searchText + lines.lineGroups.map(group => group.searchText).join('') : ''
+})
+
+const getCachedSearch = weakMapMemoize(({ searchIndex }) =>
+  lruMemoize(query => ({ slots: findMatchingSlots(searchIndex, query), releaseIds: searchIndex.releaseIds }), { maxSize: CACHED_QUERY_COUNT }))
+
+/** Returns a search result: the matching `slots`, and the `releaseIds` of all slots. */
+export function searchRevision (revision, query) {
+  return getCachedSearch(revision)(query.trim())
+}

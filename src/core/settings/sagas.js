@@ -5,7 +5,7 @@ import { all, call, getContext, put, takeEvery, takeLatest, takeLeading } from '
 import { notificationActions } from '#core/notifications/slice.js'
 import { commitChanges } from '#core/repository/sagas.js'
 import { runStorageOperation } from '#core/repository/storage-errors.js'
-import { runOptionalTask } from '#core/runtime/supervision.js'
+import { reportStorageFailure, runOptionalTask } from '#core/runtime/supervision.js'
 import { settingsActions } from './slice.js'
 
 const CACHE_TABLE_NAMES = ['details', 'detailStats', 'textLines', 'palettes', 'prices']
@@ -30,6 +30,12 @@ function * changeDiagnosticsSetting ({ payload: { isEnabled } }) {
 
 export function * watchDiagnostics () {
   yield takeEvery(settingsActions.setDiagnostics, runOptionalTask, changeDiagnosticsSetting)
+}
+
+export function * watchStorageFailures () {
+  yield takeEvery(reportStorageFailure, function * ({ payload: { errorCode } }) {
+    yield put(notificationActions.showNotification({ type: 'storageFailed', errorCode }))
+  })
 }
 
 function * measureStorage () {

@@ -3,11 +3,11 @@
 import { HOUR_MS, isFresh } from '@sleevecase/common/cache-ages.js'
 
 import { api } from '#core/api/api.js'
-import { getOwnedReleaseIds } from '#core/collection/copies.js'
-import { countItemsByFolder } from '#core/collection/folders.js'
-import { createSummaryRecord } from '#core/releases/changes.js'
+import { getOwnedReleaseIds } from '#core/entities/copies.js'
+import { countItemsByFolder } from '#core/entities/folders.js'
+import { createSummaryRecord } from '#core/entities/summaries.js'
+import { KEY_PROPERTY_BY_TABLE } from '#core/entities/tables.js'
 import { isRecordStored } from '#core/repository/changes.js'
-import { KEY_PROPERTY_BY_TABLE } from '#core/repository/tables.js'
 
 const LIST_MAX_AGE_MS = 6 * HOUR_MS
 

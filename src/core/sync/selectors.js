@@ -1,10 +1,11 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit'
+import { lruMemoize } from '@reduxjs/toolkit'
 
-import { selectBusyUntilMs } from '#core/connection/selectors.js'
+import { selectBusyUntilMs } from '#core/api/selectors.js'
 import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { selectPreference } from '#core/preferences/selectors.js'
+import { createAccountSelector } from '#core/runtime/memoization.js'
 
-export const selectSync = createSelector(
+export const selectSync = createAccountSelector(
   [
     state => state.sync.syncState,
     state => state.sync.isUserRequested,

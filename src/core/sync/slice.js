@@ -2,8 +2,8 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
-import { tableActions } from '#core/repository/slice.js'
-import { KEY_PROPERTY_BY_TABLE } from '#core/repository/tables.js'
+import { KEY_PROPERTY_BY_TABLE } from '#core/entities/tables.js'
+import { repositoryActions } from '#core/repository/actions.js'
 
 const initialState = {
   syncState: 'idle',
@@ -37,7 +37,7 @@ export const { actions: syncActions, reducer: syncReducer } = createSlice({
       state.errorCode = errorCode
     }
   },
-  extraReducers: builder => builder.addCase(tableActions.receiveChanges, (state, { payload: { confirmedAction, upsert, remove } }) => {
+  extraReducers: builder => builder.addCase(repositoryActions.receiveChanges, (state, { payload: { confirmedAction, upsert, remove } }) => {
     if (!confirmedAction || state.syncState !== 'syncing') return
     for (const [tableName, ids] of Object.entries(state.writtenIds)) {
       const upsertedIds = upsert?.[tableName]?.map(record => record[KEY_PROPERTY_BY_TABLE[tableName]])

@@ -4,12 +4,12 @@
 import { UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 
-import { findCopies } from '#core/collection/copies.js'
-import { selectCollectionItems } from '#core/collection/selectors.js'
+import { findCopies } from '#core/entities/copies.js'
+import {
+  selectCollectionItems, selectFailedActions, selectQueuedActions, selectWantItems
+} from '#core/entities/list-selectors.js'
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
-import { selectWantItems } from '#core/wantlist/selectors.js'
 import { isEditOverwritten } from './kinds.js'
-import { selectFailedActions, selectQueuedActions } from './selectors.js'
 
 function findFailedActions (state, { kind, releaseId, instanceId = null }) {
   return selectFailedActions(state).filter(action => action.kind === kind && action.releaseId === releaseId && action.instanceId === instanceId)

@@ -5,19 +5,21 @@ import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { all, call, getContext, put, select, takeEvery } from 'redux-saga/effects'
 
 import { sendRequest } from '#core/api/request.js'
+import { createActionChanges } from '#core/entities/action-changes.js'
+import { selectFailedActions, selectQueuedActions } from '#core/entities/list-selectors.js'
+import { pendingActionEvents } from '#core/entities/pending-action-slice.js'
+import { selectStoredTables } from '#core/entities/selectors.js'
+import { createSummaryRecord } from '#core/entities/summaries.js'
+import { PAGE_TABLE_NAMES } from '#core/entities/tables.js'
 import { notificationActions } from '#core/notifications/slice.js'
-import { createSummaryRecord } from '#core/releases/changes.js'
 import { selectReleaseSummary } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { commitChanges, loadRecords } from '#core/repository/sagas.js'
-import { selectStoredTables } from '#core/repository/selectors.js'
-import { PAGE_TABLE_NAMES } from '#core/repository/tables.js'
 import { getTimestamp, waitForState } from '#core/runtime/effects.js'
 import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
+import { writeActions } from './actions.js'
 import { WRITE_KINDS } from './kinds.js'
 import { planAddCopy, planAddWant, planEditCopy, planRemoveCopy, planRemoveWant } from './plans.js'
-import { selectFailedActions, selectQueuedActions } from './selectors.js'
-import { writeActions } from './slice.js'
 
 const selectIsFirstForRelease = (state, { id, releaseId }) => selectQueuedActions(state).find(action => action.releaseId === releaseId).id === id
 
@@ -30,8 +32,8 @@ function * notifyFailure ({ kind, releaseId, errorCode }) {
 }
 
 function createConfirmedChanges ({ state, action, response }) {
-  const { createChanges, isObsolete } = WRITE_KINDS[action.kind]
-  const { upsert, remove } = createChanges({ tables: selectStoredTables(state), action, response })
+  const { isObsolete } = WRITE_KINDS[action.kind]
+  const { upsert, remove } = createActionChanges({ tables: selectStoredTables(state), action, response })
   const obsoleteActions = selectFailedActions(state).filter(other => other.releaseId === action.releaseId && isObsolete(other, action))
   return {
     confirmedAction: action,
@@ -61,7 +63,7 @@ function * sendAction (action) {
 function * runAction (properties) {
   const action = { ...properties, state: 'queued', error: null }
   yield put(releaseActions.receiveCatalogueSummaries([action.release]))
-  yield put(writeActions.queueAction(action))
+  yield put(pendingActionEvents.queueAction(action))
   if (action.kind === 'removeWant') {
     yield put(notificationActions.showNotification({ type: 'wantRemoved', releaseId: action.releaseId, notes: action.notes }))
   }
@@ -69,7 +71,7 @@ function * runAction (properties) {
     yield call(sendAction, action)
   } catch (error) {
     const failedAction = { ...action, state: 'failed', error: yield call(reportError, error) }
-    yield put(writeActions.failAction(failedAction))
+    yield put(pendingActionEvents.failAction(failedAction))
     yield call(runOptionalTask, storeAction, failedAction)
     yield call(notifyFailure, { ...action, errorCode: failedAction.error })
   }
@@ -103,7 +105,7 @@ function * retryAction ({ payload: { id } }) {
 
 function * dismissAction ({ payload: { id } }) {
   if (!(yield call(findFailedAction, id))) return
-  yield put(writeActions.removeAction({ id }))
+  yield put(pendingActionEvents.removeAction({ id }))
   yield call(commitChanges, () => ({ remove: { pendingActions: [id] } }))
 }
 
@@ -112,7 +114,7 @@ export function * restorePendingActions () {
   const actions = yield call(loadRecords, 'pendingActions')
   actions.sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt))
   yield put(releaseActions.receiveCatalogueSummaries(actions.map(action => action.release)))
-  yield put(writeActions.restoreActions(actions))
+  yield put(pendingActionEvents.restoreActions(actions))
 }
 
 export function * watchWrites () {

@@ -4,7 +4,7 @@ import { Linking, StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 import { createSearchParams } from 'react-router-native'
 
-import { selectProfile } from '#core/account/selectors.js'
+import { selectProfile } from '#core/entities/selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { DATA_CREDIT } from '#views/text/labels.js'
 

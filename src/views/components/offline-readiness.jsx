@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectCoverProgress } from '#core/images/selectors.js'
-import { selectReadiness } from '#core/prefetch/selectors.js'
+import { selectCacheProgress } from '#core/prefetch/selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { formatRemainingTime } from '#views/text/counts.js'
 
@@ -22,12 +22,12 @@ const COVER_PAUSE_MESSAGES = {
 }
 
 export function RemainingTimeRow () {
-  const { pendingCount, estimatedRemainingSeconds } = useSelector(selectReadiness)
+  const { pendingCount, estimatedRemainingSeconds } = useSelector(selectCacheProgress)
   return <FieldRow label='Time left' value={pendingCount > 0 && estimatedRemainingSeconds !== null && formatRemainingTime(estimatedRemainingSeconds)} />
 }
 
 export function OfflineReadiness () {
-  const { releaseCount, detailCount, priceCount } = useSelector(selectReadiness)
+  const { releaseCount, detailCount, priceCount } = useSelector(selectCacheProgress)
   const covers = useSelector(selectCoverProgress)
   const hasAllCovers = covers.savedCount >= covers.totalCount
   const isComplete = detailCount >= releaseCount && priceCount >= releaseCount && hasAllCovers

@@ -2,11 +2,10 @@
 
 import { shallowEqual, useSelector } from 'react-redux'
 
-import { selectProfile } from '#core/account/selectors.js'
-import { getFieldValue } from '#core/collection/fields.js'
-import { selectCopyFields } from '#core/collection/selectors.js'
-import { getCopyValue } from '#core/insights/valuation.js'
-import { selectPrice } from '#core/prices/selectors.js'
+import { getFieldValue } from '#core/entities/fields.js'
+import { selectCopyFields } from '#core/entities/list-selectors.js'
+import { selectPrice, selectProfile } from '#core/entities/selectors.js'
+import { getCopyValue } from '#core/entities/valuation.js'
 import { formatMoney } from '#core/text/money.js'
 import { getPriceBasisLabel } from '#views/text/labels.js'
 

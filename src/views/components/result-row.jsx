@@ -3,7 +3,7 @@
 import { memo } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectSummaries } from '#core/releases/selectors.js'
+import { selectSummaries } from '#core/entities/list-selectors.js'
 import { useReleaseActions } from '#views/hooks/use-release-actions.jsx'
 
 import { IconButton } from './button.jsx'

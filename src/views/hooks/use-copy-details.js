@@ -2,8 +2,8 @@
 
 import { useSelector } from 'react-redux'
 
-import { getFieldValue } from '#core/collection/fields.js'
-import { selectCopyFields, selectFolders } from '#core/collection/selectors.js'
+import { getFieldValue } from '#core/entities/fields.js'
+import { selectCopyFields, selectFolders } from '#core/entities/list-selectors.js'
 import { getFolderName } from '#views/text/labels.js'
 
 export function useCopyDetails (copies) {

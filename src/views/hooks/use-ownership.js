@@ -2,7 +2,7 @@
 
 import { shallowEqual, useSelector } from 'react-redux'
 
-import { selectOwnership } from '#core/ownership/selectors.js'
+import { selectOwnership } from '#core/entities/ownership.js'
 
 export function useOwnership (release) {
   return useSelector(state => selectOwnership(state, release), shallowEqual)

@@ -2,9 +2,9 @@
 
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectCanWrite } from '#core/connection/selectors.js'
-import { selectIsWritePending } from '#core/writes/selectors.js'
-import { writeActions } from '#core/writes/slice.js'
+import { selectCanWrite } from '#core/account/selectors.js'
+import { selectIsWritePending } from '#core/entities/list-selectors.js'
+import { writeActions } from '#core/writes/actions.js'
 import { AddCopySheet } from '#views/sheets/add-copy-sheet.jsx'
 import { RemoveCopySheet } from '#views/sheets/remove-copy-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'

@@ -3,7 +3,8 @@
 import { useEffect, useState } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectAccountStatus, selectProfile, selectSignIn } from '#core/account/selectors.js'
+import { selectAccountStatus, selectSignIn } from '#core/account/selectors.js'
+import { selectProfile } from '#core/entities/selectors.js'
 import { selectPurchase } from '#core/purchases/selectors.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { AuthorizationPage } from '#views/pages/account/authorization-page.jsx'

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectAccountStatus } from '#core/account/selectors.js'
 import { accountActions } from '#core/account/slice.js'
-import { selectConnectionStatus } from '#core/connection/selectors.js'
+import { selectConnectionStatus } from '#core/api/selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'

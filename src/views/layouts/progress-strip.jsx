@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 
 import { selectCoverProgress } from '#core/images/selectors.js'
-import { selectReadiness } from '#core/prefetch/selectors.js'
+import { selectCacheProgress } from '#core/prefetch/selectors.js'
 import { selectSync, selectSyncProgress } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { spacing } from '#styles/metrics.js'
@@ -38,7 +38,7 @@ function selectActivity (state) {
   if (selectConnectionProblem(state)) return null
   if (syncState === 'error') return { title: 'Sync didn’t finish', detail: 'Retry', isFailure: true }
 
-  const readiness = selectReadiness(state)
+  const readiness = selectCacheProgress(state)
   if (readiness.pendingCount > 0) {
     const seconds = readiness.estimatedRemainingSeconds
     return { title: describePrefetch(readiness), detail: seconds === null ? '' : formatRemainingTime(seconds) }

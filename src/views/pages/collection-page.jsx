@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 
-import { selectCollectionItems } from '#core/collection/selectors.js'
+import { selectCollectionItems } from '#core/entities/list-selectors.js'
 import { EmptyListState } from '#views/components/list/empty-list-state.jsx'
 import { ActiveFilterBar, ChipBar, FilterChip, FolderChip, RandomPickChip, SortChip } from '#views/components/list/list-controls.jsx'
 import { ListScreen } from '#views/components/list/list-screen.jsx'

@@ -5,8 +5,8 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
 
-import { selectFolders } from '#core/collection/selectors.js'
-import { writeActions } from '#core/writes/slice.js'
+import { selectFolders } from '#core/entities/list-selectors.js'
+import { writeActions } from '#core/writes/actions.js'
 import { OptionList } from '#views/components/option-list.jsx'
 import { formatCopyCount } from '#views/text/counts.js'
 

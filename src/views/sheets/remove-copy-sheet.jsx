@@ -3,7 +3,7 @@
 import { useState } from 'react'
 import { useDispatch } from 'react-redux'
 
-import { writeActions } from '#core/writes/slice.js'
+import { writeActions } from '#core/writes/actions.js'
 import { OptionList } from '#views/components/option-list.jsx'
 import { useCopyDetails } from '#views/hooks/use-copy-details.js'
 import { formatDate } from '#views/text/dates.js'

@@ -1,10 +1,9 @@
 // Turns a notification from the store into a toast's title, message and optional button.
 
-import { selectFolders } from '#core/collection/selectors.js'
+import { selectFolders, selectWantItems } from '#core/entities/list-selectors.js'
 import { selectReleaseSummary } from '#core/releases/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
-import { selectWantItems } from '#core/wantlist/selectors.js'
-import { writeActions } from '#core/writes/slice.js'
+import { writeActions } from '#core/writes/actions.js'
 
 import { getErrorMessage, getWriteFailureTitle } from './error-messages.js'
 import { getFolderName } from './labels.js'

@@ -4,12 +4,12 @@ import { test } from 'node:test'
 import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 
 import { selectAccountStatus } from '#core/account/selectors.js'
-import { selectReadiness } from '#core/prefetch/selectors.js'
-import { selectPrice, selectPrices } from '#core/prices/selectors.js'
-import { selectDetailStats, selectSummaries } from '#core/releases/selectors.js'
+import { selectSummaries } from '#core/entities/list-selectors.js'
+import { selectDetailStats, selectPrice, selectPrices } from '#core/entities/selectors.js'
+import { selectCollectionValue, selectValueHistory } from '#core/entities/value-selectors.js'
+import { selectCacheProgress } from '#core/prefetch/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
-import { selectCollectionValue, selectValueHistory } from '#core/value/selectors.js'
-import { writeActions } from '#core/writes/slice.js'
+import { writeActions } from '#core/writes/actions.js'
 import { createAppFixture, createIdRange } from '#test/support/app-fixture.js'
 import { hasPendingJobs } from '#test/support/app.js'
 import { waitUntil } from '#test/support/wait-until.js'
@@ -29,7 +29,7 @@ async function syncAfter ({ app, dayCount }) {
 test('prefetch stores a detail and a price for every listed release without touching the summaries', async t => {
   const { app } = await startApp(t, { collection: [1, 1, 2], wantlist: [2, 3] })
   const summaries = app.select(selectSummaries)
-  assert.deepEqual(app.select(selectReadiness), { releaseCount: 3, detailCount: 0, priceCount: 0, pendingCount: 0, estimatedRemainingSeconds: null })
+  assert.deepEqual(app.select(selectCacheProgress), { releaseCount: 3, detailCount: 0, priceCount: 0, pendingCount: 0, estimatedRemainingSeconds: null })
   app.setForeground(true)
   await app.waitForPrefetch()
 
@@ -38,7 +38,7 @@ test('prefetch stores a detail and a price for every listed release without touc
   assert.equal(app.select(selectSummaries), summaries)
   app.setConnected(false)
   await app.restart()
-  assert.deepEqual(app.select(selectReadiness), { releaseCount: 3, detailCount: 3, priceCount: 3, pendingCount: 0, estimatedRemainingSeconds: null })
+  assert.deepEqual(app.select(selectCacheProgress), { releaseCount: 3, detailCount: 3, priceCount: 3, pendingCount: 0, estimatedRemainingSeconds: null })
 })
 
 test('polling stops when no job is pending', async t => {
@@ -59,7 +59,7 @@ test('a killed prefetch resumes without fetching or downloading a stored detail 
   const hold = catalogue.holdReply({ path: /^\/releases\/130$/ })
   app.setForeground(true)
   await hold.received
-  await app.waitForState(state => selectReadiness(state).detailCount > 0 && app.network.activeRequestCount === 0)
+  await app.waitForState(state => selectCacheProgress(state).detailCount > 0 && app.network.activeRequestCount === 0)
   await app.stop()
   hold.release()
   await waitUntil(async () => !(await hasPendingJobs(backend)))
@@ -86,7 +86,7 @@ for (const setterName of ['setForeground', 'setConnected']) {
 
     app[setterName](true)
     await app.waitForPrefetch()
-    assert.equal(app.select(selectReadiness).detailCount, 1)
+    assert.equal(app.select(selectCacheProgress).detailCount, 1)
   })
 }
 
@@ -186,5 +186,5 @@ test('a new sign-in queues the jobs that the backend dropped with the revoked to
 
   await app.signIn(context)
   await app.waitForPrefetch()
-  assert.equal(app.select(selectReadiness).detailCount, 1)
+  assert.equal(app.select(selectCacheProgress).detailCount, 1)
 })

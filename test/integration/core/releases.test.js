@@ -3,8 +3,10 @@ import { test } from 'node:test'
 
 import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 
-import { selectPrice, selectPriceStatus } from '#core/prices/selectors.js'
-import { selectDetailStats, selectDetailStatus, selectPalette, selectReleaseDetail, selectReleaseSummary } from '#core/releases/selectors.js'
+import { selectDetailStats, selectPrice } from '#core/entities/selectors.js'
+import {
+  selectDetailStatus, selectPalette, selectPriceStatus, selectReleaseDetail, selectReleaseSummary
+} from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { FAKE_PALETTE } from '#test/fakes/services.js'
 import { createAppFixture } from '#test/support/app-fixture.js'

@@ -3,17 +3,17 @@ import { test } from 'node:test'
 
 import { selectAccountStatus } from '#core/account/selectors.js'
 import { accountActions } from '#core/account/slice.js'
+import { selectFailedActions } from '#core/entities/list-selectors.js'
 import { selectLatestNotification } from '#core/notifications/selectors.js'
 import { selectPreference } from '#core/preferences/selectors.js'
 import { preferenceActions } from '#core/preferences/slice.js'
-import { selectReadiness } from '#core/prefetch/selectors.js'
+import { selectCacheProgress } from '#core/prefetch/selectors.js'
 import { selectDetailStatus } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { selectIsDiagnosticsOn, selectStorageUsage } from '#core/settings/selectors.js'
 import { settingsActions } from '#core/settings/slice.js'
 import { selectSync } from '#core/sync/selectors.js'
-import { selectFailedActions } from '#core/writes/selectors.js'
-import { writeActions } from '#core/writes/slice.js'
+import { writeActions } from '#core/writes/actions.js'
 import { assertListsMatchCatalogue, createAppFixture, createIdRange, readAppLists } from '#test/support/app-fixture.js'
 
 const startApp = createAppFixture()
@@ -56,7 +56,7 @@ test('damage that shows only when a release is opened rebuilds the database too'
   await app.waitForSync()
   await app.waitForPrefetch()
   assertListsMatchCatalogue(context)
-  assert.equal(app.select(selectReadiness).detailCount, 3)
+  assert.equal(app.select(selectCacheProgress).detailCount, 3)
 })
 
 for (const hasProfile of [true, false]) {
@@ -126,7 +126,7 @@ test('prefetch results that a full disk refused are collected after the next syn
   app.sqlDriver.isFull = false
   await app.syncNow()
   await app.waitForPrefetch()
-  const { detailCount, priceCount } = app.select(selectReadiness)
+  const { detailCount, priceCount } = app.select(selectCacheProgress)
   assert.deepEqual([detailCount, priceCount], [3, 3])
 })
 
@@ -147,11 +147,11 @@ test('"Clear cache" removes images, details and prices, frees their space, and k
   await app.restart()
   await app.waitForPrefetch()
   assertListsMatchCatalogue(context)
-  const { detailCount, priceCount } = app.select(selectReadiness)
+  const { detailCount, priceCount } = app.select(selectCacheProgress)
   assert.deepEqual([detailCount, priceCount, await app.services.repository.loadRecords('textLines')], [0, 0, []])
   await app.syncNow()
   await app.waitForPrefetch()
-  assert.equal(app.select(selectReadiness).detailCount, 20)
+  assert.equal(app.select(selectCacheProgress).detailCount, 20)
 })
 
 test('a preference survives a restart', async t => {

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectCollectionItems } from '#core/collection/selectors.js'
-import { selectConnectionStatus } from '#core/connection/selectors.js'
+import { selectConnectionStatus } from '#core/api/selectors.js'
+import { selectCollectionItems } from '#core/entities/list-selectors.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
-import { writeActions } from '#core/writes/slice.js'
+import { writeActions } from '#core/writes/actions.js'
 import { COLLECTION_PAGES, WANTLIST_PAGES, assertListsMatchCatalogue, createAppFixture, createIdRange, readAppLists } from '#test/support/app-fixture.js'
 
 const startApp = createAppFixture()

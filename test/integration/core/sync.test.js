@@ -3,14 +3,14 @@ import { test } from 'node:test'
 
 import { HOUR_MS } from '@sleevecase/common/cache-ages.js'
 
-import { selectProfile } from '#core/account/selectors.js'
-import { selectCollectionItems, selectCopyFields, selectFolders } from '#core/collection/selectors.js'
-import { selectConnectionStatus } from '#core/connection/selectors.js'
+import { selectConnectionStatus } from '#core/api/selectors.js'
+import {
+  selectCollectionItems, selectCopyFields, selectFolders, selectSummaries, selectWantItems
+} from '#core/entities/list-selectors.js'
+import { selectProfile } from '#core/entities/selectors.js'
 import { selectLatestNotification } from '#core/notifications/selectors.js'
-import { selectSummaries } from '#core/releases/selectors.js'
 import { selectSync, selectSyncProgress } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
-import { selectWantItems } from '#core/wantlist/selectors.js'
 import { COLLECTION_PAGES, WANTLIST_PAGES, assertListsMatchCatalogue, createAppFixture, createIdRange } from '#test/support/app-fixture.js'
 
 const startApp = createAppFixture()

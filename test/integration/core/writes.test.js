@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectCollectionItems, selectFolders } from '#core/collection/selectors.js'
+import {
+  selectCollectionItems, selectFailedActions, selectFolders, selectIsWritePending, selectSummaries, selectWantItems
+} from '#core/entities/list-selectors.js'
 import { selectLatestNotification } from '#core/notifications/selectors.js'
-import { selectReleaseDetail, selectReleaseSummary, selectSummaries } from '#core/releases/selectors.js'
+import { selectReleaseDetail, selectReleaseSummary } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { syncActions } from '#core/sync/slice.js'
-import { selectWantItems } from '#core/wantlist/selectors.js'
-import { selectFailedActions, selectIsWritePending } from '#core/writes/selectors.js'
-import { writeActions } from '#core/writes/slice.js'
+import { writeActions } from '#core/writes/actions.js'
 import { COLLECTION_PAGES, WANTLIST_PAGES, assertListsMatchCatalogue, createAppFixture, readAppLists } from '#test/support/app-fixture.js'
 
 const startApp = createAppFixture()

@@ -3,10 +3,9 @@ import { after, afterEach, before, beforeEach, test } from 'node:test'
 
 import { computeCheckDigit, parseBarcode } from '@sleevecase/common/barcodes.js'
 
-import { selectOwnership } from '#core/ownership/selectors.js'
-import { selectReadiness } from '#core/prefetch/selectors.js'
-import { selectPrice } from '#core/prices/selectors.js'
-import { selectDetailStats } from '#core/releases/selectors.js'
+import { selectOwnership } from '#core/entities/ownership.js'
+import { selectDetailStats, selectPrice } from '#core/entities/selectors.js'
+import { selectCacheProgress } from '#core/prefetch/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { selectDeferredBarcodes, selectScan } from '#core/scanner/selectors.js'
 import { scannerActions } from '#core/scanner/slice.js'
@@ -42,7 +41,7 @@ before(async () => {
 beforeEach(async () => {
   app = await startTestApp({ backend })
   await app.signIn()
-  await app.waitForState(state => selectReadiness(state).detailCount === 1)
+  await app.waitForState(state => selectCacheProgress(state).detailCount === 1)
   backend.catalogue.clearRequests()
 })
 

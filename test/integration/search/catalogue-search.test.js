@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict'
 import { after, before, beforeEach, test } from 'node:test'
 
-import { selectConnectionStatus } from '#core/connection/selectors.js'
+import { selectConnectionStatus } from '#core/api/selectors.js'
+import { selectCatalogueSearch } from '#core/catalogue/selectors.js'
+import { catalogueActions } from '#core/catalogue/slice.js'
 import { selectReleaseSummary } from '#core/releases/selectors.js'
-import { selectCatalogueSearch } from '#core/search/selectors.js'
-import { searchActions } from '#core/search/slice.js'
 import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
 import { startTestApp } from '#test/support/app.js'
 import { startTestBackend } from '#test/support/backend.js'
@@ -17,7 +17,7 @@ const releases = [
 
 let backend, app
 
-const typeQuery = query => app.dispatch(searchActions.searchCatalogue({ query }))
+const typeQuery = query => app.dispatch(catalogueActions.searchCatalogue({ query }))
 const getSentQueries = () => backend.catalogue.getRequests(SEARCH_MATCHER).map(({ query }) => `${query.q} (page ${query.page})`)
 
 async function waitForStatus (status) {
@@ -64,14 +64,14 @@ test('pages load once each and repeat no release', async () => {
     const page = JSON.parse((await forwardRequest()).data)
     return { data: { ...page, items: [firstPage.releases[49], ...page.items] } }
   }
-  app.dispatch(searchActions.loadNextPage())
-  app.dispatch(searchActions.loadNextPage())
+  app.dispatch(catalogueActions.loadNextPage())
+  app.dispatch(catalogueActions.loadNextPage())
   const search = await waitForStatus('ready')
   assert.deepEqual([search.releases.length, search.hasNextPage], [60, false])
 
   for (const query of ['zymurgy ', '', ' ZYMURGY']) typeQuery(query)
-  app.dispatch(searchActions.loadNextPage())
-  app.dispatch(searchActions.loadNextPage())
+  app.dispatch(catalogueActions.loadNextPage())
+  app.dispatch(catalogueActions.loadNextPage())
   assert.equal((await waitForStatus('ready')).releases.length, 60)
   assert.deepEqual(getSentQueries(), ['zymurgy (page 1)', 'zymurgy (page 2)'])
 })
@@ -124,10 +124,10 @@ test('a failed page keeps the earlier rows, and a retry requests only that page'
   typeQuery('zymurgy')
   await waitForStatus('ready')
   backend.catalogue.addFault({ type: 'serverError', ...SEARCH_MATCHER, count: 1 })
-  app.dispatch(searchActions.loadNextPage())
+  app.dispatch(catalogueActions.loadNextPage())
   const failedSearch = await waitForStatus('failed')
   assert.deepEqual([failedSearch.errorCode, failedSearch.releases.length], ['catalogue_unavailable', 50])
-  app.dispatch(searchActions.retrySearch())
+  app.dispatch(catalogueActions.retrySearch())
   const search = await waitForStatus('ready')
   assert.deepEqual([search.errorCode, search.releases.length], [null, 60])
   assert.deepEqual(getSentQueries(), ['zymurgy (page 1)', 'zymurgy (page 2)', 'zymurgy (page 2)'])

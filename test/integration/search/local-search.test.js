@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectReadiness } from '#core/prefetch/selectors.js'
-import { selectReleaseIndex, selectTextIndex, selectTextLines } from '#core/search/index-selectors.js'
-import { selectLocalMatches, selectTextMatches } from '#core/search/selectors.js'
+import { selectLocalMatches, selectTextMatches } from '#core/lists/search-results.js'
+import { selectCacheProgress } from '#core/prefetch/selectors.js'
+import { selectReleaseIndex, selectTextIndex, selectTextLines } from '#core/search/selectors.js'
 import { searchActions } from '#core/search/slice.js'
 import { settingsActions } from '#core/settings/slice.js'
 import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
@@ -22,7 +22,7 @@ test('both indexes follow the stored details through a restart, a sync and a cle
   const app = await startTestApp({ backend })
   context.after(() => app.stop().finally(backend.stop))
   await app.signIn()
-  await app.waitForState(state => selectReadiness(state).detailCount === 1)
+  await app.waitForState(state => selectCacheProgress(state).detailCount === 1)
   app.setConnected(false)
   await app.restart()
 

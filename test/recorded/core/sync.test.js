@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectCollectionItems } from '#core/collection/selectors.js'
-import { selectSummaries } from '#core/releases/selectors.js'
-import { selectWantItems } from '#core/wantlist/selectors.js'
+import { selectCollectionItems, selectSummaries, selectWantItems } from '#core/entities/list-selectors.js'
 import { loadRecordedAccount } from '#dev/catalogue/accounts/recorded-account.js'
 import { assertListsMatchCatalogue } from '#test/support/app-fixture.js'
 import { startTestApp } from '#test/support/app.js'

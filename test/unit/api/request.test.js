@@ -4,13 +4,12 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
 
 import { runSaga } from 'redux-saga'
 
-import { accountActions } from '#core/account/slice.js'
 import { api } from '#core/api/api.js'
 import { createApiClient } from '#core/api/client.js'
 import { sendRequest } from '#core/api/request.js'
+import { selectConnectionStatus } from '#core/api/selectors.js'
+import { connectionActions, connectionReducer } from '#core/api/slice.js'
 import { createTokenBucket } from '#core/api/token-bucket.js'
-import { selectConnectionStatus } from '#core/connection/selectors.js'
-import { connectionReducer } from '#core/connection/slice.js'
 import { createFakeClock } from '#test/fakes/clock.js'
 import { createFakeNetwork } from '#test/fakes/network.js'
 
@@ -78,7 +77,7 @@ test('a 401 expires the session only when it refers to the current token', async
   const responses = [createFailure(401, 'unauthorized')]
   for (const [sessionToken, isExpiryExpected] of [[undefined, true], ['earlier-token', false]]) {
     const { actions } = await runRequest({ responses, options: { sessionToken } })
-    assert.equal(actions.some(accountActions.expireSession.match), isExpiryExpected)
+    assert.equal(actions.some(connectionActions.reportSessionExpiry.match), isExpiryExpected)
   }
 })
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { findCopyFields, getFieldValue } from '#core/collection/fields.js'
+import { findCopyFields, getFieldValue } from '#core/entities/fields.js'
 
 const GRADES = ['Mint (M)', 'Very Good Plus (VG+)']
 const mediaCondition = { id: 4, name: 'Media Condition', type: 'dropdown', options: GRADES }

@@ -2,13 +2,13 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { configureStore } from '@reduxjs/toolkit'
 import createSagaMiddleware from 'redux-saga'
-import { connectionActions } from '#core/connection/slice.js'
+import { connectionActions } from '#core/api/slice.js'
+import { addReleaseKeys } from '#core/entities/stored-keys.js'
 import { createImageCache } from '#core/images/image-cache.js'
 import { watchImages } from '#core/images/sagas.js'
 import { selectCoverProgress } from '#core/images/selectors.js'
-import { addReleaseKeys } from '#core/lists/release-keys.js'
 import { rootReducer } from '#core/reducers.js'
-import { tableActions } from '#core/repository/slice.js'
+import { repositoryActions } from '#core/repository/actions.js'
 import { createImageHost, createImageUrls } from '#test/support/image-host.js'
 import { createSummary } from '#test/support/store-state.js'
 
@@ -27,7 +27,7 @@ function startSaga ({ coverUrls, host = createImageHost(), isMetered = false, fr
   const sagaMiddleware = createSagaMiddleware({ context: { imageCache, deviceInfo, clock: host.clock, diagnostics: { captureError: assert.ifError } } })
   const store = configureStore({ reducer: rootReducer, middleware: () => [sagaMiddleware], preloadedState })
   store.dispatch(connectionActions.setNetworkState({ isConnected: true, isMetered }))
-  store.dispatch(tableActions.receiveChanges({ upsert: createTables(coverUrls) }))
+  store.dispatch(repositoryActions.receiveChanges({ upsert: createTables(coverUrls) }))
   const task = sagaMiddleware.run(watchImages)
 
   async function getProgressAfter (durationMs) {

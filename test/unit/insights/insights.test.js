@@ -4,8 +4,8 @@ import { test } from 'node:test'
 import fc from 'fast-check'
 
 import { getRarityBand, getRarityScore } from '@sleevecase/common/rarity.js'
+import { getCopyValue, getSuggestedValue } from '#core/entities/valuation.js'
 import { selectInsights } from '#core/insights/selectors.js'
-import { getCopyValue, getSuggestedValue } from '#core/insights/valuation.js'
 import { addDetails, addPrices, createPrice, createState, setCurrency } from '#test/support/store-state.js'
 
 const DEFAULT_GRADE = 'Very Good Plus (VG+)'

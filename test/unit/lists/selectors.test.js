@@ -4,8 +4,8 @@ import { test } from 'node:test'
 import fc from 'fast-check'
 
 import { createFacetSelector, createListSelector } from '#core/lists/selectors.js'
-import { selectReleaseIndex } from '#core/search/index-selectors.js'
 import { indexPendingTexts } from '#core/search/search-index.js'
+import { selectReleaseIndex } from '#core/search/selectors.js'
 import { addDetails, addPrices, addReleases, applyTableChanges, createState, createView, setCurrency } from '#test/support/store-state.js'
 
 const createFormat = (name, descriptions = []) => ({ name, qty: 1, descriptions, text: null })

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectOwnership } from '#core/ownership/selectors.js'
+import { selectOwnership } from '#core/entities/ownership.js'
 import { addPrices, applyTableChanges, createState } from '#test/support/store-state.js'
 
 const initialState = createState([{ id: 1, masterId: 5, copies: [{}, {}] }, { id: 2, masterId: 5, want: {} }, { id: 3, masterId: 0 }])

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { createPriceRecords } from '#core/prices/changes.js'
+import { createPriceRecords } from '#core/entities/prices.js'
 
 const createPrice = ({ day, lowest, currency = 'USD' }) => ({ releaseId: 1, lowest, currency, suggested: null, suggestionsByCondition: {}, fetchedAt: `2027-01-0${day}T00:00:00.000Z` })
 const STORED_PRICE = { ...createPrice({ day: 2, lowest: 20 }), previousLowest: 25 }

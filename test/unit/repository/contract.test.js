@@ -5,8 +5,8 @@ import { describe, test } from 'node:test'
 
 import fc from 'fast-check'
 
+import { KEY_PROPERTY_BY_TABLE } from '#core/entities/tables.js'
 import { createSqlRepository } from '#core/repository/sql-repository.js'
-import { KEY_PROPERTY_BY_TABLE } from '#core/repository/tables.js'
 import { createFakeRepository } from '#test/fakes/repository.js'
 import { createWasmSqlDriver } from '#test/fakes/sql-driver.js'
 

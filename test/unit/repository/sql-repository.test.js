@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { MIGRATIONS } from '#core/repository/migrations.js'
+import { MIGRATIONS } from '#core/entities/migrations.js'
 import { createSqlRepository } from '#core/repository/sql-repository.js'
 import { createWasmSqlDriver } from '#test/fakes/sql-driver.js'
 

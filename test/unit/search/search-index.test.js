@@ -3,8 +3,8 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
+import { createBarcodeSearchText, createNameSearchText, createReleaseSearchText } from '#core/entities/search-text.js'
 import { createSearchIndex, indexPendingTexts, searchReleases, setSearchText } from '#core/search/search-index.js'
-import { createBarcodeSearchText, createNameSearchText, createReleaseSearchText } from '#core/search/search-text.js'
 
 // Release objects of the specification, without stored keys.
 const RELEASES = [

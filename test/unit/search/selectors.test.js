@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { selectLocalMatches, selectTextMatches } from '#core/search/selectors.js'
+import { selectLocalMatches, selectTextMatches } from '#core/lists/search-results.js'
 import { addDetails, createState } from '#test/support/store-state.js'
 
 const createTracklist = titles => titles.map(title => ({ title }))

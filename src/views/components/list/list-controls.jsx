@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux'
 
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 
-import { selectCollectionItems, selectFolders } from '#core/collection/selectors.js'
+import { selectCollectionItems, selectFolders } from '#core/entities/list-selectors.js'
 import { createRandomPicker } from '#core/lists/random-picker.js'
 import { spacing } from '#styles/metrics.js'
 import { Chip } from '#views/components/chip.jsx'

@@ -6,7 +6,7 @@ import { useSearchParams } from 'react-router-native'
 
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 
-import { selectFolders } from '#core/collection/selectors.js'
+import { selectFolders } from '#core/entities/list-selectors.js'
 import { selectPreference } from '#core/preferences/selectors.js'
 import { preferenceActions } from '#core/preferences/slice.js'
 import { FILTER_LABELS } from '#views/text/labels.js'

@@ -4,7 +4,7 @@ import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectSummaries } from '#core/releases/selectors.js'
+import { selectSummaries } from '#core/entities/list-selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { Cover } from '#views/components/cover.jsx'
 

@@ -2,9 +2,9 @@
 
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectProfile } from '#core/account/selectors.js'
 import { accountActions } from '#core/account/slice.js'
-import { selectReadiness } from '#core/prefetch/selectors.js'
+import { selectProfile } from '#core/entities/selectors.js'
+import { selectCacheProgress } from '#core/prefetch/selectors.js'
 import { selectSync, selectSyncProgress } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { Button, ButtonRow } from '#views/components/button.jsx'
@@ -27,7 +27,7 @@ export function FirstSyncPage ({ onBrowse }) {
   const username = useSelector(state => selectProfile(state)?.username)
   const { syncState, errorCode, lastSyncAt, pausedUntilMs } = useSelector(selectSync)
   const { folderCount, collection, wantlist } = useSelector(selectSyncProgress)
-  const { detailCount, releaseCount } = useSelector(selectReadiness)
+  const { detailCount, releaseCount } = useSelector(selectCacheProgress)
   const canBrowse = lastSyncAt !== null
   const hasFailed = !canBrowse && syncState === 'error'
   const message = canBrowse ? 'Your lists are on this phone. You can start browsing while the rest is saved.' : `Copying the records of ${username} to this phone.`

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectSignIn } from '#core/account/selectors.js'
 import { accountActions } from '#core/account/slice.js'
-import { selectIsConnected } from '#core/connection/selectors.js'
+import { selectIsConnected } from '#core/api/selectors.js'
 import { Button } from '#views/components/button.jsx'
 import { Notice } from '#views/components/notice.jsx'
 import { Note } from '#views/components/section.jsx'

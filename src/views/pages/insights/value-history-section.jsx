@@ -3,8 +3,8 @@
 import { parseISO } from 'date-fns/parseISO'
 import { useSelector } from 'react-redux'
 
+import { selectCollectionValue, selectValueHistory } from '#core/entities/value-selectors.js'
 import { formatMoney } from '#core/text/money.js'
-import { selectCollectionValue, selectValueHistory } from '#core/value/selectors.js'
 import { LineChart } from '#views/components/charts/line-chart.jsx'
 import { FieldRow, Note, Section } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'

@@ -3,8 +3,8 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { selectCollectionValue } from '#core/entities/value-selectors.js'
 import { formatMoney } from '#core/text/money.js'
-import { selectCollectionValue } from '#core/value/selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { ProgressBar } from '#views/components/progress-bar.jsx'
 import { FieldRow, Note } from '#views/components/section.jsx'

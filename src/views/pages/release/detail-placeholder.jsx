@@ -2,7 +2,7 @@
 
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectCanWrite } from '#core/connection/selectors.js'
+import { selectCanWrite } from '#core/account/selectors.js'
 import { selectDetailStatus } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { Button } from '#views/components/button.jsx'

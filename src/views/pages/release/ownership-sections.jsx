@@ -6,8 +6,8 @@ import { generatePath } from 'react-router-native'
 
 import { MAX_RATING } from '@sleevecase/common/limits.js'
 
-import { getFieldValue } from '#core/collection/fields.js'
-import { selectFields } from '#core/collection/selectors.js'
+import { getFieldValue } from '#core/entities/fields.js'
+import { selectFields } from '#core/entities/list-selectors.js'
 import { formatFormats, formatLabels, formatVariant } from '#core/text/release-text.js'
 import { Button } from '#views/components/button.jsx'
 import { OwnershipBadges } from '#views/components/ownership-badges.jsx'

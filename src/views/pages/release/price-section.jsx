@@ -3,9 +3,10 @@
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { getSuggestedValue } from '#core/insights/valuation.js'
-import { selectPrice, selectPriceStatus } from '#core/prices/selectors.js'
-import { priceActions } from '#core/prices/slice.js'
+import { selectPrice } from '#core/entities/selectors.js'
+import { getSuggestedValue } from '#core/entities/valuation.js'
+import { priceActions } from '#core/releases/price-slice.js'
+import { selectPriceStatus } from '#core/releases/selectors.js'
 import { formatMoney } from '#core/text/money.js'
 import { spacing } from '#styles/metrics.js'
 import { Divider, Note, Section } from '#views/components/section.jsx'

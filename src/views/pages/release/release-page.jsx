@@ -6,7 +6,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useDispatch, useSelector } from 'react-redux'
 import { useParams } from 'react-router-native'
 
-import { selectHasReadStoredDetail, selectPalette, selectReleaseDetail, selectReleaseSummary } from '#core/releases/selectors.js'
+import {
+  selectHasReadStoredDetail, selectPalette, selectReleaseDetail, selectReleaseSummary
+} from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { createCoverTheme } from '#styles/cover-theme.js'
 import { contentColumn, MIN_TOUCH_SIZE, spacing } from '#styles/metrics.js'

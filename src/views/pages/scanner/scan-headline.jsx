@@ -3,7 +3,7 @@
 import { StyleSheet } from 'react-native'
 import { shallowEqual, useSelector } from 'react-redux'
 
-import { selectOwnership } from '#core/ownership/selectors.js'
+import { selectOwnership } from '#core/entities/ownership.js'
 import { formatFormats, formatLabels, formatVariant } from '#core/text/release-text.js'
 import { Text } from '#views/components/text.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'

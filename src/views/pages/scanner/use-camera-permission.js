@@ -3,7 +3,7 @@
 import { useEffect, useState } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectIsForeground } from '#core/connection/selectors.js'
+import { selectIsForeground } from '#core/api/selectors.js'
 import { useServices } from '#views/hooks/use-services.js'
 
 /** Returns 'granted', 'denied', or null until the user has answered. */

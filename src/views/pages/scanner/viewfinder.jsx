@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 
-import { selectIsForeground } from '#core/connection/selectors.js'
+import { selectIsForeground } from '#core/api/selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { darkTheme } from '#styles/themes.js'
 import { IconButton } from '#views/components/button.jsx'

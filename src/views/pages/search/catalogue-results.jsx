@@ -4,9 +4,9 @@ import { useEffect, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectIsConnected } from '#core/connection/selectors.js'
-import { selectCatalogueSearch } from '#core/search/selectors.js'
-import { searchActions } from '#core/search/slice.js'
+import { selectIsConnected } from '#core/api/selectors.js'
+import { selectCatalogueSearch } from '#core/catalogue/selectors.js'
+import { catalogueActions } from '#core/catalogue/slice.js'
 import { spacing } from '#styles/metrics.js'
 import { DataCredit } from '#views/components/data-credit.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
@@ -52,10 +52,10 @@ export function CatalogueResults ({ query, onSearchLocally }) {
   const search = useSelector(selectCatalogueSearch)
   const rows = useMemo(() => search.releases.map(release => ({ key: String(release.id), release })), [search.releases])
   const hasRows = rows.length > 0
-  const retrySearch = () => dispatch(searchActions.retrySearch())
+  const retrySearch = () => dispatch(catalogueActions.retrySearch())
 
   useEffect(() => {
-    dispatch(searchActions.searchCatalogue({ query }))
+    dispatch(catalogueActions.searchCatalogue({ query }))
   }, [dispatch, query])
 
   return (
@@ -66,7 +66,7 @@ export function CatalogueResults ({ query, onSearchLocally }) {
       ListHeaderComponent={hasRows ? <ListHeading title='On Discogs' count={search.itemCount} /> : null}
       ListEmptyComponent={<NoResults search={search} onRetry={retrySearch} onSearchLocally={onSearchLocally} />}
       ListFooterComponent={hasRows ? <ResultFooter search={search} onRetry={retrySearch} /> : null}
-      onEndReached={() => dispatch(searchActions.loadNextPage())}
+      onEndReached={() => dispatch(catalogueActions.loadNextPage())}
     />
   )
 }

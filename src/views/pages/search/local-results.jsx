@@ -3,7 +3,7 @@
 import { memo, useEffect, useMemo } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectLocalMatches, selectTextMatches } from '#core/search/selectors.js'
+import { selectLocalMatches, selectTextMatches } from '#core/lists/search-results.js'
 import { searchActions } from '#core/search/slice.js'
 import { DataCredit } from '#views/components/data-credit.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'

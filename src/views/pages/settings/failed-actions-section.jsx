@@ -3,9 +3,9 @@
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectCanWrite } from '#core/connection/selectors.js'
-import { selectFailedActions } from '#core/writes/selectors.js'
-import { writeActions } from '#core/writes/slice.js'
+import { selectCanWrite } from '#core/account/selectors.js'
+import { selectFailedActions } from '#core/entities/list-selectors.js'
+import { writeActions } from '#core/writes/actions.js'
 import { spacing } from '#styles/metrics.js'
 import { ButtonRow } from '#views/components/button.jsx'
 import { Note, Section } from '#views/components/section.jsx'

@@ -2,13 +2,12 @@
 
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectProfile } from '#core/account/selectors.js'
 import { accountActions } from '#core/account/slice.js'
-import { selectCollectionItems } from '#core/collection/selectors.js'
+import { selectCollectionItems, selectWantItems } from '#core/entities/list-selectors.js'
+import { selectProfile } from '#core/entities/selectors.js'
 import { exportActions } from '#core/export/actions.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
-import { selectWantItems } from '#core/wantlist/selectors.js'
 import { Button, ButtonRow } from '#views/components/button.jsx'
 import { OfflineReadiness } from '#views/components/offline-readiness.jsx'
 import { FieldRow, Note, Section } from '#views/components/section.jsx'

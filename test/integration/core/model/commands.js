@@ -5,12 +5,12 @@ import assert from 'node:assert/strict'
 import fc from 'fast-check'
 
 import { selectAccountStatus } from '#core/account/selectors.js'
-import { selectCollectionItems } from '#core/collection/selectors.js'
+import {
+  selectCollectionItems, selectFailedActions, selectQueuedActions, selectWantItems
+} from '#core/entities/list-selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { syncActions } from '#core/sync/slice.js'
-import { selectWantItems } from '#core/wantlist/selectors.js'
-import { selectFailedActions, selectQueuedActions } from '#core/writes/selectors.js'
-import { writeActions } from '#core/writes/slice.js'
+import { writeActions } from '#core/writes/actions.js'
 import { COLLECTION_PAGES, assertDeviceWiped, assertListsMatchCatalogue } from '#test/support/app-fixture.js'
 import { assertInvariants, findLoadedAccount } from './invariants.js'
 import { FOLDER_IDS, NETWORK_FAULTS, NOTES_FIELD_ID, clearFaults, waitForCompletion } from './system.js'

@@ -2,10 +2,9 @@
 
 import assert from 'node:assert/strict'
 
-import { selectProfile } from '#core/account/selectors.js'
-import { selectStoredTables } from '#core/repository/selectors.js'
+import { selectFailedActions } from '#core/entities/list-selectors.js'
+import { selectProfile, selectStoredTables } from '#core/entities/selectors.js'
 import { selectSync } from '#core/sync/selectors.js'
-import { selectFailedActions } from '#core/writes/selectors.js'
 import { assertSummariesMatchLists } from '#test/support/app-fixture.js'
 
 export function findLoadedAccount ({ accounts }, { app }) {

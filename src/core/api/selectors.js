@@ -1,4 +1,4 @@
-import { selectAccountStatus } from '#core/account/selectors.js'
+// The state of the connection to the backend.
 
 export const selectIsConnected = state => state.connection.isConnected
 export const selectIsMetered = state => state.connection.isMetered
@@ -11,8 +11,3 @@ export function selectConnectionStatus (state) {
   if (!selectIsReachable(state)) return 'unreachable'
   return selectBusyUntilMs(state) === null ? 'online' : 'busy'
 }
-
-/** Writes stay enabled while the catalogue is busy: the backend reserves tokens for them, and a 429 is retried. */
-export const selectCanWrite = state => selectAccountStatus(state) === 'signedIn' && selectIsConnected(state) && selectIsReachable(state)
-
-export const selectCanRunBackgroundRequests = state => selectCanWrite(state) && selectIsForeground(state)

@@ -1,6 +1,6 @@
 // Splits stored text and queries into tokens by the same rules.
 
-import { createCharacterReplacer, foldText } from '#core/text/fold-text.js'
+import { createCharacterReplacer, foldText } from './fold-text.js'
 
 // Thai, Lao, Tibetan, Myanmar, Hangul, Khmer, kana and Han.
 const UNSPACED_CHARACTER = /[\u0e00-\u109f\u1100-\u11ff\u1780-\u17ff\u3005-\u3007\u3041-\u309f\u30fc\u3400-\u9fff\u{20000}-\u{323af}]/u.source

@@ -1,10 +1,9 @@
 // The track titles and runouts of a release, in the form that the repository stores for the second search index.
 
-import { matchesTerm } from './query.js'
 import { createCodeSearchText, createNameSearchText } from './search-text.js'
 
 const RUNOUT_IDENTIFIER_TYPE = 'Matrix / Runout'
-const LINE_SEPARATOR = '\n'
+export const LINE_SEPARATOR = '\n'
 
 // One string per group instead of one object per line keeps 20,000 tracklists small and quick to parse.
 function createLineGroup ({ lineType, texts, createSearchText }) {
@@ -20,16 +19,4 @@ export function getTextLines ({ tracklist, identifiers }) {
     createLineGroup({ lineType: 'track', texts: trackTitles, createSearchText: createNameSearchText }),
     createLineGroup({ lineType: 'runout', texts: runouts, createSearchText: createCodeSearchText })
   ].filter(group => group.text !== '')
-}
-
-/** Returns the first `{ line, lineType }` with every term that the release's own fields lack, or null. `clauses` come from parseQuery. */
-export function findMatchingLine ({ lineGroups, releaseSearchText, clauses }) {
-  for (const terms of clauses) {
-    const lineTerms = terms.filter(term => !matchesTerm(releaseSearchText, term))
-    for (const { lineType, text, searchText } of lineGroups) {
-      const lineIndex = searchText.split(LINE_SEPARATOR).findIndex(lineSearchText => lineTerms.every(term => matchesTerm(lineSearchText, term)))
-      if (lineIndex !== -1) return { line: text.split(LINE_SEPARATOR)[lineIndex], lineType }
-    }
-  }
-  return null
 }

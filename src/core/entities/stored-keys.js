@@ -2,10 +2,9 @@
 
 import { getStoredBarcodeKey } from '@sleevecase/common/barcodes.js'
 
-import { createBarcodeSearchText, createReleaseSearchText } from '#core/search/search-text.js'
 import { createSortKey } from '#core/text/sort-key.js'
-
 import { createFacetKey, createFormatKey } from './facet-keys.js'
+import { createBarcodeSearchText, createReleaseSearchText } from './search-text.js'
 
 // Sorts before any further word, so an artist's collaborations precede longer names with the same start.
 const ARTIST_SEPARATOR = '  '

@@ -1,9 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit'
+import { createAccountSelector } from '#core/runtime/memoization.js'
+import { selectCurrency, selectStoredTables } from './selectors.js'
 
-import { selectCurrency } from '#core/account/selectors.js'
-import { selectStoredTables } from '#core/repository/selectors.js'
-
-const selectValuePoints = createSelector(
+const selectValuePoints = createAccountSelector(
   [state => selectStoredTables(state).valuePoints],
   valuePoints => [...valuePoints.values()].sort((first, second) => Date.parse(first.value.fetchedAt) - Date.parse(second.value.fetchedAt))
 )
@@ -11,7 +9,7 @@ const selectValuePoints = createSelector(
 /** The latest CollectionValue. Its currency differs from the account's until the first sync after a currency change. */
 export const selectCollectionValue = state => selectValuePoints(state).at(-1)?.value ?? null
 
-export const selectValueHistory = createSelector(
+export const selectValueHistory = createAccountSelector(
   [selectValuePoints, selectCurrency],
   (valuePoints, currency) => valuePoints
     .filter(({ value }) => value.currency === currency && value.median !== null)

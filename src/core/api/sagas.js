@@ -3,10 +3,10 @@
 import { buffers, eventChannel } from 'redux-saga'
 import { all, call, getContext, put, race, select, take, takeLatest } from 'redux-saga/effects'
 
-import { api } from '#core/api/api.js'
-import { sendRequest } from '#core/api/request.js'
 import { getBackoffDelayMs, getNowMs, sleep, waitForState } from '#core/runtime/effects.js'
 import { runOptionalTask } from '#core/runtime/supervision.js'
+import { api } from './api.js'
+import { sendRequest } from './request.js'
 import { selectBusyUntilMs, selectConnectionStatus, selectIsForeground } from './selectors.js'
 import { connectionActions } from './slice.js'
 

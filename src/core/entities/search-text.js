@@ -4,8 +4,7 @@
 import { convertToUpcA, getStoredBarcodeKey, removeBarcodeAnnotations } from '@sleevecase/common/barcodes.js'
 
 import { getCatalogueNumber, joinDistinct } from '#core/text/release-text.js'
-
-import { getSymbolWord, joinSegments, tokenizeText } from './tokenizer.js'
+import { getSymbolWord, joinSegments, tokenizeText } from '#core/text/tokenizer.js'
 
 const AMPERSAND_PATTERN = /[&＆]| \+ /
 const NAMESAKE_SUFFIX_PATTERN = / \(\d+\)$/

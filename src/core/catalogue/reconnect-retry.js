@@ -2,7 +2,7 @@
 
 import { call, put, select } from 'redux-saga/effects'
 
-import { selectCanWrite } from '#core/connection/selectors.js'
+import { selectCanWrite } from '#core/account/selectors.js'
 import { waitForTransition } from '#core/runtime/effects.js'
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
 

@@ -2,17 +2,17 @@
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { MAX_QUERY_LENGTH } from '@sleevecase/common/limits.js'
-import { call, cancel, fork, getContext, put, race, select, take } from 'redux-saga/effects'
+import { all, call, cancel, fork, getContext, put, race, select, take } from 'redux-saga/effects'
 
 import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { sleep, waitForState } from '#core/runtime/effects.js'
 import { reportError } from '#core/runtime/supervision.js'
-
+import { retryOnReconnect } from './reconnect-retry.js'
 import { createResponseCache } from './response-cache.js'
 import { selectCatalogueSearch } from './selectors.js'
-import { searchActions } from './slice.js'
+import { catalogueActions } from './slice.js'
 
 const DEBOUNCE_MS = 500
 
@@ -24,7 +24,7 @@ function selectPageKey (state) {
 
 function * showPage (response) {
   yield put(releaseActions.receiveCatalogueSummaries(response.items))
-  yield put(searchActions.receivePage(response))
+  yield put(catalogueActions.receivePage(response))
 }
 
 function * requestPage ({ query, page, pageKey, responseCache }) {
@@ -34,12 +34,12 @@ function * requestPage ({ query, page, pageKey, responseCache }) {
     if ((yield select(selectPageKey)) === pageKey) yield call(showPage, response)
   } catch (error) {
     const errorCode = yield call(reportError, error)
-    if ((yield select(selectPageKey)) === pageKey) yield put(searchActions.failSearch({ errorCode }))
+    if ((yield select(selectPageKey)) === pageKey) yield put(catalogueActions.failSearch({ errorCode }))
   }
 }
 
 // An outdated request continues during the next debounce, so correcting a typo in that time reuses its response.
-export function * watchCatalogueSearch () {
+function * requestAwaitedPages () {
   const responseCache = createResponseCache({ clock: yield getContext('clock') })
   let request = null
   while (true) {
@@ -53,14 +53,25 @@ export function * watchCatalogueSearch () {
     } else if (cachedResponse) {
       yield call(showPage, cachedResponse)
     } else if (query.length > MAX_QUERY_LENGTH) {
-      yield put(searchActions.failSearch({ errorCode: ERROR_CODES.limitExceeded }))
+      yield put(catalogueActions.failSearch({ errorCode: ERROR_CODES.limitExceeded }))
     } else if (request?.pageKey === pageKey && request.task.isRunning()) {
       yield pageKeyChange
     } else {
-      const [keystroke] = loadedPageCount === 0 ? yield race([take(searchActions.searchCatalogue), call(sleep, DEBOUNCE_MS)]) : []
+      const [keystroke] = loadedPageCount === 0 ? yield race([take(catalogueActions.searchCatalogue), call(sleep, DEBOUNCE_MS)]) : []
       if (keystroke) continue
       if (request) yield cancel(request.task)
       request = { pageKey, task: yield fork(requestPage, { query, page: loadedPageCount + 1, pageKey, responseCache }) }
     }
   }
+}
+
+export function * watchCatalogueSearch () {
+  yield all([
+    call(requestAwaitedPages),
+    call(retryOnReconnect, {
+      selectLookup: selectCatalogueSearch,
+      getInput: ({ query }) => query,
+      createRetryAction: () => catalogueActions.retrySearch()
+    })
+  ])
 }

@@ -3,27 +3,20 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
-import { tableActions } from '#core/repository/slice.js'
+import { repositoryActions } from '#core/repository/actions.js'
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
 
-export const { actions: writeActions, reducer: writeReducer } = createSlice({
-  name: 'writes',
+export const { actions: pendingActionEvents, reducer: pendingActionReducer } = createSlice({
+  name: 'pendingActions',
   initialState: [],
   reducers: {
-    addCopy () {},
-    removeCopy () {},
-    editCopy () {},
-    addWant () {},
-    removeWant () {},
-    retryAction () {},
-    dismissAction () {},
     queueAction: (state, { payload: action }) => [...state.filter(({ id }) => id !== action.id), action],
     failAction: (state, { payload: action }) => state.map(other => other.id === action.id ? action : other),
     removeAction: (state, { payload: { id } }) => state.filter(action => action.id !== id),
     restoreActions: (state, { payload: actions }) =>
       actions.map(action => ({ ...action, state: 'failed', error: action.error ?? APP_ERROR_CODES.interrupted }))
   },
-  extraReducers: builder => builder.addCase(tableActions.receiveChanges, (state, { payload: { remove } }) => {
+  extraReducers: builder => builder.addCase(repositoryActions.receiveChanges, (state, { payload: { remove } }) => {
     if (remove?.pendingActions) return state.filter(({ id }) => !remove.pendingActions.includes(id))
   })
 })

@@ -2,7 +2,7 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
-import { tableActions } from '#core/repository/slice.js'
+import { repositoryActions } from '#core/repository/actions.js'
 
 export const { actions: priceActions, reducer: priceReducer } = createSlice({
   name: 'prices',
@@ -19,7 +19,7 @@ export const { actions: priceActions, reducer: priceReducer } = createSlice({
       state.requestStatuses[releaseId] = 'failed'
     }
   },
-  extraReducers: builder => builder.addCase(tableActions.receiveChanges, (state, { payload: { upsert } }) => {
+  extraReducers: builder => builder.addCase(repositoryActions.receiveChanges, (state, { payload: { upsert } }) => {
     for (const [releaseId, status] of Object.entries(state.requestStatuses)) {
       if (status === 'failed' && upsert?.prices?.some(price => price.releaseId === Number(releaseId))) delete state.requestStatuses[releaseId]
     }

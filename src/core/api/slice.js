@@ -23,6 +23,8 @@ export const { actions: connectionActions, reducer: connectionReducer } = create
     },
     endBusyPeriod (state) {
       state.busyUntilMs = null
-    }
+    },
+    /** The backend answered 401 to the current session token. */
+    reportSessionExpiry () {}
   }
 })

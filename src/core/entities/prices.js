@@ -2,9 +2,8 @@
 
 import { isFresh } from '@sleevecase/common/cache-ages.js'
 
-import { selectCurrency } from '#core/account/selectors.js'
-import { addPriceKeys } from '#core/lists/release-keys.js'
-import { selectPrices } from './selectors.js'
+import { selectCurrency, selectPrices } from './selectors.js'
+import { addPriceKeys } from './stored-keys.js'
 
 export function isPriceFresh ({ price, currency, maxAgeMs, nowMs }) {
   return price?.currency === currency && isFresh({ fetchedAt: price.fetchedAt, maxAgeMs, nowMs })

@@ -3,16 +3,15 @@
 import { PRICE_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
 import { call, put, select } from 'redux-saga/effects'
 
-import { selectAreDeferredTablesLoaded, selectCurrency } from '#core/account/selectors.js'
 import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
-import { releaseActions } from '#core/releases/slice.js'
+import { createPriceRecords, isPriceFresh } from '#core/entities/prices.js'
+import { selectAreDeferredTablesLoaded, selectCurrency, selectPrice } from '#core/entities/selectors.js'
 import { commitChanges } from '#core/repository/sagas.js'
 import { getNowMs, takeLeadingPerRelease, waitForState } from '#core/runtime/effects.js'
 import { reportError } from '#core/runtime/supervision.js'
-import { createPriceRecords, isPriceFresh } from './changes.js'
-import { selectPrice } from './selectors.js'
-import { priceActions } from './slice.js'
+import { priceActions } from './price-slice.js'
+import { releaseActions } from './slice.js'
 
 function * loadPrice (releaseId) {
   yield call(waitForState, selectAreDeferredTablesLoaded)

@@ -1,28 +1,9 @@
-// Builds the stored records of releases. A summary is stored exactly as long as a list refers to it.
+// Builds the stored records of a release detail, and decides when they are stale.
 
 import { DETAIL_MAX_AGE_MS, isFresh } from '@sleevecase/common/cache-ages.js'
 
-import { addDetailKeys, addReleaseKeys } from '#core/lists/release-keys.js'
-import { getTextLines } from '#core/search/text-lines.js'
-
-/** Accepts a summary, a search row or a detail. */
-export function createSummaryRecord ({ id, masterId, title, artists, artistCredit, year, labels, formats, genres, styles, coverUrl }) {
-  return addReleaseKeys({ id, masterId, title, artists, artistCredit, year, labels, formats, genres, styles, coverUrl })
-}
-
-/** Returns the `remove` part of a change set: the given list items, and the summaries that only they refer to. */
-export function createListRemovals ({ tables, instanceIds = [], wantedReleaseIds = [] }) {
-  const removedInstanceIds = new Set(instanceIds)
-  const unlistedReleaseIds = new Set(wantedReleaseIds)
-  for (const instanceId of instanceIds) {
-    const item = tables.collectionItems.get(instanceId)
-    if (item && !tables.wantItems.has(item.releaseId)) unlistedReleaseIds.add(item.releaseId)
-  }
-  tables.collectionItems.forEach(({ instanceId, releaseId }) => {
-    if (unlistedReleaseIds.has(releaseId) && !removedInstanceIds.has(instanceId)) unlistedReleaseIds.delete(releaseId)
-  })
-  return { collectionItems: instanceIds, wantItems: wantedReleaseIds, summaries: [...unlistedReleaseIds] }
-}
+import { addDetailKeys } from './stored-keys.js'
+import { getTextLines } from './text-lines.js'
 
 export function isDetailFresh ({ stats, nowMs }) {
   return stats !== undefined && isFresh({ fetchedAt: stats.detailCachedAt, maxAgeMs: DETAIL_MAX_AGE_MS, nowMs })

@@ -1,0 +1,1 @@
+export const selectCatalogueSearch = state => state.catalogue

@@ -1,0 +1,48 @@
+// The change set of each kind of PendingAction. The same function builds the optimistic view, without a
+// `response`, and the changes that are stored once the backend has confirmed the write.
+
+import { findCopies } from './copies.js'
+import { mergeFieldValues } from './fields.js'
+import { createListRemovals, createSummaryRecord } from './summaries.js'
+
+function createAdditionChanges ({ tables, action, tableName, entry: { release, ...item } }) {
+  if (tables.summaries.has(action.releaseId)) return { upsert: { [tableName]: [item] } }
+  // The catalogue's response to an add lacks genres and styles.
+  const { genres, styles } = release?.genres.length > 0 ? release : action.release
+  const summary = release ? createSummaryRecord({ ...release, genres, styles }) : action.release
+  return { upsert: { [tableName]: [item], summaries: [summary] } }
+}
+
+function createEditChanges ({ tables: { collectionItems }, action: { instanceId, releaseId, changes } }) {
+  const editedItems = findCopies({ collectionItems, releaseId }).flatMap(item => {
+    // The catalogue keeps one rating per release, so a rating applies to every copy.
+    const rating = changes.rating ?? item.rating
+    if (item.instanceId !== instanceId) return rating === item.rating ? [] : { ...item, rating }
+    const fieldValues = mergeFieldValues({ fieldValues: item.fieldValues, changedValues: changes.fieldValues ?? [] })
+    return { ...item, rating, fieldValues, folderId: changes.folderId ?? item.folderId }
+  })
+  return { upsert: { collectionItems: editedItems } }
+}
+
+const CHANGE_BUILDERS = {
+  addCollection ({ tables, action, response }) {
+    const { releaseId, folderId, createdAt: dateAdded } = action
+    const entry = response ?? { instanceId: -releaseId, releaseId, folderId, dateAdded, rating: 0, fieldValues: [] }
+    return createAdditionChanges({ tables, action, tableName: 'collectionItems', entry })
+  },
+  removeCollection ({ tables, action }) {
+    return { remove: createListRemovals({ tables, instanceIds: [action.instanceId] }) }
+  },
+  editCollection: createEditChanges,
+  addWant ({ tables, action, response }) {
+    const entry = response ?? { releaseId: action.releaseId, dateAdded: action.createdAt, notes: action.notes }
+    return createAdditionChanges({ tables, action, tableName: 'wantItems', entry })
+  },
+  removeWant ({ tables, action }) {
+    return { remove: createListRemovals({ tables, wantedReleaseIds: [action.releaseId] }) }
+  }
+}
+
+export function createActionChanges ({ tables, action, response }) {
+  return CHANGE_BUILDERS[action.kind]({ tables, action, response })
+}

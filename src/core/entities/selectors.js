@@ -1,0 +1,21 @@
+// Base selectors over what is stored. The lists, with pending writes applied, are in list-selectors.js.
+
+import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
+import { selectPreference } from '#core/preferences/selectors.js'
+
+/** The tables as stored, without pending writes. */
+export const selectStoredTables = state => state.tables
+
+/** Detail stats and prices are empty until this is true, shortly after the first screen. */
+export const selectAreDeferredTablesLoaded = state => state.areDeferredTablesLoaded
+
+export const selectProfile = state => selectPreference(state, PREFERENCE_KEYS.profile) ?? null
+export const selectCurrency = state => selectProfile(state)?.currency ?? null
+
+/** Map of releaseId to DetailStats. */
+export const selectDetailStats = state => selectStoredTables(state).detailStats
+
+/** Map of releaseId to PriceRecord. */
+export const selectPrices = state => selectStoredTables(state).prices
+
+export const selectPrice = (state, releaseId) => selectPrices(state).get(releaseId) ?? null

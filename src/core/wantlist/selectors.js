@@ -1,4 +1,0 @@
-import { selectOptimisticTables } from '#core/writes/selectors.js'
-
-/** Map of releaseId to WantItem. */
-export const selectWantItems = state => selectOptimisticTables(state).wantItems

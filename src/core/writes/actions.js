@@ -1,0 +1,13 @@
+// What the user asks the write sagas to do.
+
+import { createAction } from '@reduxjs/toolkit'
+
+export const writeActions = {
+  addCopy: createAction('writes/addCopy'),
+  removeCopy: createAction('writes/removeCopy'),
+  editCopy: createAction('writes/editCopy'),
+  addWant: createAction('writes/addWant'),
+  removeWant: createAction('writes/removeWant'),
+  retryAction: createAction('writes/retryAction'),
+  dismissAction: createAction('writes/dismissAction')
+}
