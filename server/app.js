@@ -2,11 +2,11 @@
 
 import Fastify, { LogController } from 'fastify'
 import { MAX_BODY_BYTE_COUNT, REQUEST_TIMEOUT_MS } from '@sleevecase/common/limits.js'
-import { systemClock } from './clock.js'
 import { registerApi } from './http/api.js'
 import { handleError, handleUnknownRoute } from './http/error-handler.js'
 import { createLoggerOptions } from './http/logging.js'
 import { createServices } from './services.js'
+import { systemClock } from './shared/clock.js'
 
 export function buildApp ({ config, pool, clock = systemClock, fetch = globalThis.fetch, logStream }) {
   const app = Fastify({

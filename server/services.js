@@ -22,13 +22,14 @@ import { createCopyAdder } from './collection/copy-adder.js'
 import { createCopyEditor } from './collection/copy-editor.js'
 import { createCollectionPages } from './collection/pages.js'
 import { createDatabase } from './database/database.js'
-import { createPruning } from './database/pruning.js'
 import { createPrefetchJobs } from './prefetch/jobs.js'
 import { createPrefetchQueue } from './prefetch/queue.js'
 import { createPrefetchResults } from './prefetch/results.js'
 import { createPrefetchWorkers } from './prefetch/workers.js'
+import { createPruning } from './pruning.js'
 import { createPolicy } from './rate-limit/policy.js'
 import { createTokenBucket } from './rate-limit/token-bucket.js'
+import { VERSION } from './version.js'
 
 export function createServices ({ config, pool, clock, fetch, logger }) {
   const database = createDatabase({ pool })
@@ -39,7 +40,7 @@ export function createServices ({ config, pool, clock, fetch, logger }) {
 
   const policy = createPolicy(config.catalogue)
   const tokenBucket = createTokenBucket({ database, clock, policy })
-  const transport = createTransport({ config, clock, fetch })
+  const transport = createTransport({ config, clock, fetch, version: VERSION })
   const client = createCatalogueClient({ config, clock, policy, tokenBucket, transport, cipher, accounts })
   const releaseApi = createReleaseApi({ client })
   const collectionApi = createCollectionApi({ client })

@@ -1,7 +1,7 @@
 // Account rows, keyed by the catalogue's numeric user id because a username can change.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { ApiError } from '../errors.js'
+import { ApiError } from '../shared/errors.js'
 
 /** The columns of an account object, for a query that names the table `account`. */
 export const ACCOUNT_COLUMNS = `account.id, account.username, account.currency,

@@ -1,8 +1,8 @@
 // Issues, resolves and deletes session tokens. Only their hashes are stored.
 
 import { DAY_MS, HOUR_MS } from '@sleevecase/common/cache-ages.js'
-import { getDate } from '../clock.js'
 import { createBatchedLookup } from '../database/batched-lookup.js'
+import { getDate } from '../shared/clock.js'
 import { ACCOUNT_COLUMNS } from './accounts.js'
 import { createSessionToken, hashToken } from './secrets.js'
 

@@ -1,8 +1,8 @@
 // The OAuth 1.0a flow. The app's `state` binds the exchange to the device that started it, and an exchange succeeds once.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { getDate } from '../clock.js'
-import { ApiError } from '../errors.js'
+import { getDate } from '../shared/clock.js'
+import { ApiError } from '../shared/errors.js'
 import { hashToken } from './secrets.js'
 
 const REQUEST_TOKEN_MAX_AGE_MS = 15 * 60 * 1000

@@ -1,7 +1,7 @@
 // The rows of the shared cache. A key is `{ releaseId, entryType, scope, accountId? }`.
 
-import { getDate } from '../clock.js'
 import { createBatchedLookup } from '../database/batched-lookup.js'
+import { getDate } from '../shared/clock.js'
 
 const FIND_ENTRIES_SQL = `
   SELECT input.position, data, fetched_at AS "fetchedAt", leased_until AS "leasedUntil"

@@ -1,8 +1,8 @@
 // Loads a missing or stale cache entry with one catalogue call, however many requests and processes ask for it.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { getDate, sleep } from '../clock.js'
-import { ApiError } from '../errors.js'
+import { getDate, sleep } from '../shared/clock.js'
+import { ApiError } from '../shared/errors.js'
 
 const LEASE_POLL_INTERVAL_MS = 50
 const LEASE_MARGIN_MS = 1000

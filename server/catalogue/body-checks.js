@@ -2,7 +2,7 @@
 // so the mappers default those instead. Each check returns its body or throws `catalogue_unavailable`.
 
 import Ajv from 'ajv'
-import { COUNT, createArraySchema, createObjectSchema, ID, makeNullable, NUMBER, STRING } from '../json-schema.js'
+import { COUNT, createArraySchema, createObjectSchema, ID, makeNullable, NUMBER, STRING } from '../shared/json-schema.js'
 import { createInvalidResponseError } from './responses.js'
 
 const ajv = new Ajv()

@@ -1,8 +1,8 @@
 // The single path to the catalogue: every call takes a token, and every response updates the bucket.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { ApiError } from '../errors.js'
 import { getPauseDurations } from '../rate-limit/policy.js'
+import { ApiError } from '../shared/errors.js'
 import { parseJsonResponse, parseRateLimitHeaders, SellerSettingsError } from './responses.js'
 
 // A call starts only when this much time remains before the context's deadline.

@@ -1,6 +1,6 @@
 // The catalogue's collection calls. A `copy` is `{ instanceId, releaseId, folderId }`, with the folder that it is in now.
 
-import { ignoreNotFound } from '../errors.js'
+import { ignoreNotFound } from '../shared/errors.js'
 import { checkAddedCopy, checkCollectionPage, checkCollectionValue, checkFields, checkFolders } from './body-checks.js'
 import { getUserPath } from './client.js'
 import { createListQuery, mapCollectionItem, mapListPage } from './map-lists.js'

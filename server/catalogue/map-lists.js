@@ -2,7 +2,7 @@
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { MAX_LIST_ITEM_COUNT, PAGE_SIZE } from '@sleevecase/common/limits.js'
-import { ApiError } from '../errors.js'
+import { ApiError } from '../shared/errors.js'
 import { mapSummary, normalizeList } from './map-release.js'
 import { createInvalidResponseError } from './responses.js'
 

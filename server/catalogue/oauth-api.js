@@ -1,7 +1,7 @@
 // The catalogue's sign-in calls, made before an account exists. The token legs answer with form-encoded text.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { ApiError } from '../errors.js'
+import { ApiError } from '../shared/errors.js'
 import { checkUser } from './body-checks.js'
 import { IDENTITY_PATH } from './client.js'
 import { createInvalidResponseError, parseJsonResponse } from './responses.js'

@@ -1,7 +1,7 @@
 // The catalogue's release and marketplace calls. Null is a final answer; a transient failure always throws.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { ignoreNotFound } from '../errors.js'
+import { ignoreNotFound } from '../shared/errors.js'
 import { checkMarketplaceStats, checkRelease, checkSuggestions } from './body-checks.js'
 import { mapRelease, mapSuggestions } from './map-release.js'
 

@@ -1,7 +1,7 @@
 // Interprets the status, headers and error bodies of catalogue responses.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { ApiError } from '../errors.js'
+import { ApiError } from '../shared/errors.js'
 
 const CODE_BY_STATUS = {
   400: ERROR_CODES.catalogueRejected,

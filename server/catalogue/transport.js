@@ -2,10 +2,9 @@
 
 import OAuth from 'oauth-1.0a'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { ApiError } from '../errors.js'
-import { VERSION } from '../version.js'
+import { ApiError } from '../shared/errors.js'
 
-export function createTransport ({ config, clock, fetch }) {
+export function createTransport ({ config, clock, fetch, version }) {
   const { apiUrl, consumerKey, consumerSecret } = config.catalogue
   // Discogs recommends PLAINTEXT signatures over HTTPS.
   const oauth = new OAuth({ consumer: { key: consumerKey, secret: consumerSecret }, signature_method: 'PLAINTEXT' })
@@ -14,7 +13,7 @@ export function createTransport ({ config, clock, fetch }) {
   function createHeaders ({ method, url, body, credentials, oauthParameters }) {
     const headers = {
       ...oauth.toHeader({ ...oauth.authorize({ method, url }, credentials), ...oauthParameters }),
-      'User-Agent': `Sleevecase/${VERSION} +${config.publicUrl}`,
+      'User-Agent': `Sleevecase/${version} +${config.publicUrl}`,
       Accept: 'application/vnd.discogs.v2.discogs+json'
     }
     if (oauthParameters) headers['Content-Type'] = 'application/x-www-form-urlencoded'

@@ -1,6 +1,6 @@
 // The catalogue's wantlist calls. Both writes are safe to repeat.
 
-import { ignoreNotFound } from '../errors.js'
+import { ignoreNotFound } from '../shared/errors.js'
 import { checkWant, checkWantlistPage } from './body-checks.js'
 import { getUserPath } from './client.js'
 import { createListQuery, mapListPage, mapWantItem } from './map-lists.js'

@@ -1,8 +1,8 @@
 // Serializes adds per account and release across processes. The lock is an expiring row, so no connection is held during a catalogue call.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { getDate, sleep } from '../clock.js'
-import { ApiError } from '../errors.js'
+import { getDate, sleep } from '../shared/clock.js'
+import { ApiError } from '../shared/errors.js'
 
 const POLL_INTERVAL_MS = 50
 const MAX_WAIT_MS = 10_000

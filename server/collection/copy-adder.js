@@ -2,8 +2,8 @@
 // release's instance ids before the POST, and a retry looks for a copy that has appeared since.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { getDate } from '../clock.js'
-import { ApiError } from '../errors.js'
+import { getDate } from '../shared/clock.js'
+import { ApiError } from '../shared/errors.js'
 
 // The catalogue may still be processing a POST that timed out, so it is not repeated within this time.
 const REPOST_DELAY_MS = 60_000

@@ -3,7 +3,7 @@
 
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { ApiError, ignoreNotFound } from '../errors.js'
+import { ApiError, ignoreNotFound } from '../shared/errors.js'
 
 export function createCopyEditor ({ collectionApi }) {
   /** Returns the copy's current folder, or every folder with items when the catalogue does not name it. */

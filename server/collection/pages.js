@@ -3,7 +3,7 @@
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { PAGE_SIZE } from '@sleevecase/common/limits.js'
-import { ApiError } from '../errors.js'
+import { ApiError } from '../shared/errors.js'
 
 export function createCollectionPages ({ accounts, collectionApi }) {
   /** Numbers the pages of all folders consecutively, so a page before the last can hold fewer than PAGE_SIZE items. */

@@ -2,7 +2,7 @@
 
 import pg from 'pg'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { ApiError } from '../errors.js'
+import { ApiError } from '../shared/errors.js'
 
 const TIMEOUT_MS = 15_000
 // SQLSTATE values: connection exception, invalid authorization, invalid catalog name, deadlock, insufficient

@@ -2,7 +2,7 @@
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { MAX_BODY_BYTE_COUNT } from '@sleevecase/common/limits.js'
-import { ApiError } from '../errors.js'
+import { ApiError } from '../shared/errors.js'
 
 const LIMIT_KEYWORDS = ['maxLength', 'maxItems']
 

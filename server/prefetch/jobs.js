@@ -2,7 +2,7 @@
 
 import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 import { ACCOUNT_COLUMNS } from '../auth/accounts.js'
-import { getDate } from '../clock.js'
+import { getDate } from '../shared/clock.js'
 import { RARITY_STAGE } from './queue.js'
 
 export const JOB_LEASE_MS = 60_000

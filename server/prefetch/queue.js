@@ -4,8 +4,8 @@
 import { DETAIL_MAX_AGE_MS, OWNED_PRICE_MAX_AGE_MS, PRICE_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { assertAccountAuthorized } from '../auth/accounts.js'
-import { getDate } from '../clock.js'
-import { ApiError } from '../errors.js'
+import { getDate } from '../shared/clock.js'
+import { ApiError } from '../shared/errors.js'
 import { ARE_SUGGESTIONS_REFUSED, JOBS_WITH_ENTRIES } from './job-sql.js'
 
 /** The stage of owned prices. Its sort key is the rarity score, because rare releases decide the most valuable list. */

@@ -4,7 +4,7 @@ import { PAGE_SIZE } from '@sleevecase/common/limits.js'
 import { assertAccountAuthorized } from '../auth/accounts.js'
 import { buildRelease } from '../cache/details.js'
 import { buildPriceInfo } from '../cache/prices.js'
-import { getDate } from '../clock.js'
+import { getDate } from '../shared/clock.js'
 import { ARE_SUGGESTIONS_REFUSED, JOBS_WITH_ENTRIES } from './job-sql.js'
 import { PREFETCH_MAX_IDLE_MS } from './jobs.js'
 

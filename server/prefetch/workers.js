@@ -1,9 +1,9 @@
 // Runs prefetch jobs in the background, a few at a time. The token bucket sets the pace.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { createBackgroundLoop } from '../background-loop.js'
 import { createCallContext } from '../catalogue/call-context.js'
 import { PRIORITIES } from '../rate-limit/policy.js'
+import { createBackgroundLoop } from '../shared/background-loop.js'
 import { JOB_LEASE_MS } from './jobs.js'
 
 const POLL_INTERVAL_MS = 1000

@@ -2,8 +2,8 @@
 
 import { randomUUID } from 'node:crypto'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { createBackgroundLoop } from '../background-loop.js'
-import { ApiError } from '../errors.js'
+import { createBackgroundLoop } from '../shared/background-loop.js'
+import { ApiError } from '../shared/errors.js'
 import { addSpentToken, createBucketState, removeSpentToken } from './bucket-state.js'
 import { WINDOW_MARGIN_MS, WINDOW_MS } from './policy.js'
 import { scheduleWaiters } from './scheduler.js'

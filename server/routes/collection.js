@@ -1,9 +1,9 @@
 // The collection routes. The backend passes collections through and never stores them.
 
 import { MAX_RATING } from '@sleevecase/common/limits.js'
-import { getDate } from '../clock.js'
-import { COUNT, createArraySchema, createObjectSchema, ID } from '../json-schema.js'
 import { PRIORITIES } from '../rate-limit/policy.js'
+import { getDate } from '../shared/clock.js'
+import { COUNT, createArraySchema, createObjectSchema, ID } from '../shared/json-schema.js'
 import { createListSchema, createPageSchema, getModelReference, NO_CONTENT, NOTES, PAGE_QUERY } from './schemas.js'
 
 // Each field value costs a catalogue request.

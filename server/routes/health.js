@@ -1,6 +1,6 @@
 // The health check. It needs no session and never calls the catalogue.
 
-import { createObjectSchema, STRING } from '../json-schema.js'
+import { createObjectSchema, STRING } from '../shared/json-schema.js'
 
 export function registerHealthRoute (app, { database }) {
   app.get('/health', {

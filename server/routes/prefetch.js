@@ -1,8 +1,8 @@
 // The prefetch routes. Neither calls the catalogue.
 
 import { MAX_PREFETCH_ID_COUNT } from '@sleevecase/common/limits.js'
-import { COUNT, createArraySchema, createObjectSchema, ID, STRING } from '../json-schema.js'
 import { CURSOR_PATTERN } from '../prefetch/results.js'
+import { COUNT, createArraySchema, createObjectSchema, ID, STRING } from '../shared/json-schema.js'
 import { getModelReference } from './schemas.js'
 
 const RESOURCE_TYPE = { ...STRING, enum: ['detail', 'price'] }

@@ -1,8 +1,8 @@
 // The release routes. They answer from the shared cache and call the catalogue only for what is stale.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { ApiError } from '../errors.js'
-import { createObjectSchema, ID } from '../json-schema.js'
+import { ApiError } from '../shared/errors.js'
+import { createObjectSchema, ID } from '../shared/json-schema.js'
 import { getModelReference } from './schemas.js'
 
 const RELEASE_PARAMS = createObjectSchema({ id: ID })

@@ -1,7 +1,7 @@
 // The response models and the request schemas that several routes share. docs/openapi.json is generated from them.
 
 import { MAX_NOTES_LENGTH } from '@sleevecase/common/limits.js'
-import { COUNT, createArraySchema, createObjectSchema, ID, makeNullable, NUMBER, STRING } from '../json-schema.js'
+import { COUNT, createArraySchema, createObjectSchema, ID, makeNullable, NUMBER, STRING } from '../shared/json-schema.js'
 
 const INTEGER = { type: 'integer' }
 const STRINGS = createArraySchema(STRING)

@@ -3,8 +3,8 @@
 import { parseBarcode } from '@sleevecase/common/barcodes.js'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { MAX_QUERY_LENGTH } from '@sleevecase/common/limits.js'
-import { ApiError } from '../errors.js'
-import { createObjectSchema } from '../json-schema.js'
+import { ApiError } from '../shared/errors.js'
+import { createObjectSchema } from '../shared/json-schema.js'
 import { createPageSchema, PAGE_NUMBER } from './schemas.js'
 
 export function registerSearchRoutes (app, { searchApi }) {

@@ -1,7 +1,7 @@
 // The sign-in routes. They need no session but spend catalogue requests, so each has a low limit per address.
 
-import { createRequestLimitHook } from '../http/request-limits.js'
-import { createObjectSchema, STRING } from '../json-schema.js'
+import { createRequestLimitHook } from './request-limits.js'
+import { createObjectSchema, STRING } from '../shared/json-schema.js'
 
 const STATE = { type: 'string', pattern: '^[\\w.~-]{32,128}$', description: "The app's random value" }
 const OAUTH_VALUE = { type: 'string', pattern: '^[!-~]{1,256}$' }

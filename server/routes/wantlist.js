@@ -1,7 +1,7 @@
 // The wantlist routes. The backend passes wantlists through and never stores them.
 
-import { createObjectSchema, ID, makeNullable } from '../json-schema.js'
 import { PRIORITIES } from '../rate-limit/policy.js'
+import { createObjectSchema, ID, makeNullable } from '../shared/json-schema.js'
 import { createPageSchema, getModelReference, NO_CONTENT, NOTES, PAGE_QUERY } from './schemas.js'
 
 export function registerWantlistRoutes (app, { wantlistApi }) {

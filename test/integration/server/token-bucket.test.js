@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { systemClock } from '#server/clock.js'
 import { createPolicy } from '#server/rate-limit/policy.js'
 import { createTokenBucket } from '#server/rate-limit/token-bucket.js'
+import { systemClock } from '#server/shared/clock.js'
 import { startFixture } from './support/fixture.js'
 import { createRange } from './support/requests.js'
 

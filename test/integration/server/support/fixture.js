@@ -2,7 +2,7 @@
 
 import { after, beforeEach } from 'node:test'
 import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
-import { systemClock } from '#server/clock.js'
+import { systemClock } from '#server/shared/clock.js'
 import { startTestBackend } from '#test/support/backend.js'
 
 export async function startFixture (options) {

@@ -3,9 +3,9 @@
 import assert from 'node:assert/strict'
 import { readFileSync } from 'node:fs'
 import { createBackend } from '#server/backend.js'
-import { systemClock } from '#server/clock.js'
 import { loadConfig } from '#server/config.js'
 import { createPool } from '#server/database/database.js'
+import { systemClock } from '#server/shared/clock.js'
 import { createRequestFunction } from '#test/support/backend.js'
 import { createTestDatabase } from '#test/support/database.js'
 

@@ -1,10 +1,10 @@
 // Deletes expired rows at start-up and then hourly. Every process may run it; the statements are idempotent.
 
 import { DAY_MS, DETAIL_MAX_AGE_MS, HOUR_MS, OWNED_PRICE_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
-import { SESSION_MAX_IDLE_MS } from '../auth/sessions.js'
-import { createBackgroundLoop } from '../background-loop.js'
-import { getDate } from '../clock.js'
-import { PREFETCH_MAX_IDLE_MS } from '../prefetch/jobs.js'
+import { SESSION_MAX_IDLE_MS } from './auth/sessions.js'
+import { PREFETCH_MAX_IDLE_MS } from './prefetch/jobs.js'
+import { createBackgroundLoop } from './shared/background-loop.js'
+import { getDate } from './shared/clock.js'
 
 // Cache entries outlive their maximum age by this time, so that an uncollected result still has its data.
 const RESULT_RETENTION_MS = 14 * DAY_MS

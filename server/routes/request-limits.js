@@ -1,7 +1,7 @@
 // The backend's own request limits, counted in each process's memory by @fastify/rate-limit.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { ApiError } from '../errors.js'
+import { ApiError } from '../shared/errors.js'
 
 /** Returns an onRequest hook. Without a `keyGenerator` option it counts per address. */
 export function createRequestLimitHook ({ app, subject, requestsPerMinute, ...options }) {
