@@ -10,8 +10,8 @@ import { AuthView } from '#platform/auth-view.jsx'
 import { parseBuildSettings } from '#platform/build-settings.js'
 import { createCameraPermission } from '#platform/camera-permission.js'
 import { connectivity } from '#platform/connectivity.js'
+import { createCrashReporter } from '#platform/crash-reporter.js'
 import { deviceInfo } from '#platform/device-info.js'
-import { createDiagnostics } from '#platform/diagnostics.js'
 import { fileSharing } from '#platform/file-sharing.js'
 import { fileSystem } from '#platform/file-system.js'
 import { extractPalette } from '#platform/palette.js'
@@ -47,7 +47,7 @@ const services = {
   BarcodeCamera,
   cameraPermission: createCameraPermission(),
   purchases,
-  diagnostics: createDiagnostics({ dsn: sentryDsn }),
+  diagnostics: createCrashReporter({ dsn: sentryDsn }),
   fileSharing,
   deviceInfo
 }

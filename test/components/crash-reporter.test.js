@@ -2,7 +2,7 @@
 
 import * as Sentry from '@sentry/react-native'
 import { Platform } from 'react-native'
-import { createDiagnostics } from '#platform/diagnostics.js'
+import { createCrashReporter } from '#platform/crash-reporter.js'
 import { device } from './native-modules/device.js'
 import { turboModules } from './native-modules/turbo-modules.js'
 
@@ -23,7 +23,7 @@ beforeAll(() => {
 })
 
 beforeEach(() => {
-  diagnostics = createDiagnostics({ dsn: DSN })
+  diagnostics = createCrashReporter({ dsn: DSN })
 })
 
 afterEach(() => diagnostics.setEnabled(false))
@@ -83,6 +83,6 @@ test('reports resume when opt-in follows opt-out immediately', async () => {
 
 test('Sentry does not start for a stored opt-out or without a DSN', async () => {
   await diagnostics.setEnabled(false)
-  await createDiagnostics({ dsn: null }).setEnabled(true)
+  await createCrashReporter({ dsn: null }).setEnabled(true)
   expect(RNSentry.initNativeSdk).not.toHaveBeenCalled()
 })

@@ -20,7 +20,7 @@ const NATIVE_TRANSPORT_OPTIONS = {
   maxBreadcrumbs: 0
 }
 
-export function createDiagnostics ({ dsn }) {
+export function createCrashReporter ({ dsn }) {
   const operatingSystem = { name: Platform.OS, version: String(Platform.Version) }
   // Sentry.close() ends by closing the native SDK, so it must finish before the next Sentry.init().
   const runSerially = pLimit(1)
