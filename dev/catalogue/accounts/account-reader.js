@@ -15,7 +15,8 @@ function getRelease ({ account, releaseId }) {
 
 export function readAccountItems (account) {
   const { username, folders, fields } = account
-  const getContext = ({ releaseId }) => ({ release: getRelease({ account, releaseId }), username, publicUrl: WEBSITE_URL })
+  const publicUrl = WEBSITE_URL
+  const getContext = ({ releaseId }) => ({ release: getRelease({ account, releaseId }), username, publicUrl })
   return {
     folders,
     fields,

@@ -1,16 +1,21 @@
 // The default collection fields of a Discogs account, and invented values for them.
 
-const GRADES = ['Mint (M)', 'Near Mint (NM or M-)', 'Very Good Plus (VG+)', 'Very Good (VG)', 'Good Plus (G+)', 'Good (G)', 'Fair (F)', 'Poor (P)']
+const GRADES = [
+  'Mint (M)', 'Near Mint (NM or M-)', 'Very Good Plus (VG+)', 'Very Good (VG)',
+  'Good Plus (G+)', 'Good (G)', 'Fair (F)', 'Poor (P)'
+]
+const SLEEVE_GRADES = ['Generic', 'No Cover', ...GRADES]
 const WEIGHTED_GRADE_INDEXES = [0, 1, 1, 1, 1, 1, 2, 2, 2, 2, 2, 2, 3, 3, 4]
 const COPY_NOTES = [
-  'Record fair find', 'Birthday present', "From Dad's collection", 'Bought at the merch table', 'Still in shrink', 'Small seam split at the top',
-  'Name written on the back', 'Plays better than it looks', 'Insert missing', 'Upgrade when a cleaner one turns up', 'Found on holiday in Lisbon',
+  'Record fair find', 'Birthday present', "From Dad's collection", 'Bought at the merch table', 'Still in shrink',
+  'Small seam split at the top', 'Name written on the back', 'Plays better than it looks', 'Insert missing',
+  'Upgrade when a cleaner one turns up', 'Found on holiday in Lisbon',
   'Original price sticker on the front', 'Signed on the inner sleeve', 'Charity shop, still amazed'
 ]
 
 export const DEFAULT_FIELDS = [
   { id: 1, name: 'Media Condition', type: 'dropdown', position: 1, public: false, options: GRADES },
-  { id: 2, name: 'Sleeve Condition', type: 'dropdown', position: 2, public: false, options: ['Generic', 'No Cover', ...GRADES] },
+  { id: 2, name: 'Sleeve Condition', type: 'dropdown', position: 2, public: false, options: SLEEVE_GRADES },
   { id: 3, name: 'Notes', type: 'textarea', position: 3, public: false, lines: 3 }
 ]
 
@@ -21,6 +26,9 @@ export function createFieldValues (values) {
 
 export function generateCopyValues (random) {
   const gradeIndex = random.pickItem(WEIGHTED_GRADE_INDEXES)
-  const values = [GRADES[gradeIndex], GRADES[gradeIndex + random.getInteger(0, 1)], random.getBoolean(0.15) && random.pickItem(COPY_NOTES)]
-  return { rating: random.pickItem([0, 0, 0, 3, 4, 4, 5]), fieldValues: random.getBoolean(0.85) ? createFieldValues(values) : [] }
+  const sleeveGradeIndex = gradeIndex + random.getInteger(0, 1)
+  const notes = random.getBoolean(0.15) && random.pickItem(COPY_NOTES)
+  const rating = random.pickItem([0, 0, 0, 3, 4, 4, 5])
+  const values = random.getBoolean(0.85) ? [GRADES[gradeIndex], GRADES[sleeveGradeIndex], notes] : []
+  return { rating, fieldValues: createFieldValues(values) }
 }

@@ -21,7 +21,14 @@ function completeEntries (entries, getDefaults) {
   }))
 }
 
-/** An entry of `collection` or `wantlist` is a release id or a partial item. An entry of `releases` is an id or `createRelease` options. */
+function getItemDefaults (instanceId) {
+  return { instanceId, folderId: UNCATEGORIZED_FOLDER_ID, rating: 0, fieldValues: [] }
+}
+
+/**
+ * An entry of `collection` or `wantlist` is a release id or a partial item.
+ * An entry of `releases` is an id or `createRelease` options.
+ */
 export function createAccount ({
   username = 'collector',
   userId = 1 + hashText(username) % 1_000_000_000,
@@ -45,7 +52,7 @@ export function createAccount ({
     sellerCurrency,
     folders,
     fields,
-    collection: completeEntries(collection, index => ({ instanceId: firstInstanceId + index, folderId: UNCATEGORIZED_FOLDER_ID, rating: 0, fieldValues: [] })),
+    collection: completeEntries(collection, index => getItemDefaults(firstInstanceId + index)),
     wantlist: completeEntries(wantlist, () => ({ notes: '' })),
     releases
   }

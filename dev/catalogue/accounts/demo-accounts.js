@@ -4,7 +4,12 @@ import { createAccount } from './custom-account.js'
 import { createGeneratedAccount } from './generated-account.js'
 import { createMainAccount, MAIN_USERNAME } from './main-account.js'
 
-export const DEMO_USERNAMES = { main: MAIN_USERNAME, empty: 'newcomer', buyer: 'Sunday_Listener', large: 'radio-archive' }
+export const DEMO_USERNAMES = {
+  main: MAIN_USERNAME,
+  empty: 'newcomer',
+  buyer: 'Sunday_Listener',
+  large: 'radio-archive'
+}
 
 export function createDemoAccounts () {
   const mainAccount = createMainAccount()
@@ -20,6 +25,13 @@ export function createDemoAccounts () {
       wantlist: sharedReleaseIds.slice(0, 8),
       releases: mainAccount.releases
     }),
-    createGeneratedAccount({ username: DEMO_USERNAMES.large, description: "A radio station's library", currency: 'GBP', itemCount: 20_000, wantCount: 400, seed: 0 })
+    createGeneratedAccount({
+      username: DEMO_USERNAMES.large,
+      description: "A radio station's library",
+      currency: 'GBP',
+      itemCount: 20_000,
+      wantCount: 400,
+      seed: 0
+    })
   ]
 }

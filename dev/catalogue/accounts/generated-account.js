@@ -10,7 +10,8 @@ import { createAccount } from './custom-account.js'
 // Each seed has its own range of artists. The product of both constants keeps release ids below 2^31.
 const SEED_COUNT = 1000
 const ARTISTS_PER_SEED = 120_000
-const FOLDERS = ['Living Room', 'Studio', 'Storage', 'DJ Bag', 'For Sale', 'To Clean'].map((name, index) => ({ id: 5_100_001 + index, name }))
+const FOLDER_NAMES = ['Living Room', 'Studio', 'Storage', 'DJ Bag', 'For Sale', 'To Clean']
+const FOLDERS = FOLDER_NAMES.map((name, index) => ({ id: 5_100_001 + index, name }))
 const FOLDER_IDS = [UNCATEGORIZED_FOLDER_ID, ...FOLDERS.map(folder => folder.id)]
 
 function generateReleaseIds ({ releaseCount, seed, random }) {
@@ -18,21 +19,27 @@ function generateReleaseIds ({ releaseCount, seed, random }) {
   for (let artistIndex = seed % SEED_COUNT * ARTISTS_PER_SEED; releaseIds.size < releaseCount; artistIndex++) {
     const albumCount = Math.ceil(ALBUMS_PER_ARTIST * random.getFloat() ** 3)
     for (let albumIndex = 0; albumIndex < albumCount; albumIndex++) {
-      const pressingIndex = Number(random.getBoolean(0.25))
-      releaseIds.add(getGeneratedReleaseId({ artistIndex, albumIndex, pressingIndex }))
-      if (random.getBoolean(0.06)) releaseIds.add(getGeneratedReleaseId({ artistIndex, albumIndex, pressingIndex: (pressingIndex + 1) % PRESSINGS_PER_ALBUM }))
+      const getReleaseId = pressingIndex => getGeneratedReleaseId({ artistIndex, albumIndex, pressingIndex })
+      const firstPressingIndex = Number(random.getBoolean(0.25))
+      const hasSecondPressing = random.getBoolean(0.06)
+      releaseIds.add(getReleaseId(firstPressingIndex))
+      if (hasSecondPressing) releaseIds.add(getReleaseId((firstPressingIndex + 1) % PRESSINGS_PER_ALBUM))
     }
   }
   return random.shuffleItems([...releaseIds].slice(0, releaseCount))
+}
+
+function generateItem ({ releaseId, random }) {
+  return { releaseId, folderId: random.pickItem(FOLDER_IDS), ...generateCopyValues(random) }
 }
 
 export function createGeneratedAccount ({ itemCount, wantCount = 0, seed = 1, hasDuplicates = true, ...options }) {
   const random = createRandom(`account:${seed}`)
   const duplicateCount = hasDuplicates ? Math.floor(itemCount * 0.03) : 0
   const releaseIds = generateReleaseIds({ releaseCount: wantCount + itemCount - duplicateCount, seed, random })
-  const generateItem = releaseId => ({ releaseId, folderId: random.pickItem(FOLDER_IDS), ...generateCopyValues(random) })
-  const items = releaseIds.slice(wantCount).map(generateItem)
-  const duplicateItems = items.slice(0, duplicateCount).map(({ releaseId, rating }) => ({ ...generateItem(releaseId), rating }))
+  const items = releaseIds.slice(wantCount).map(releaseId => generateItem({ releaseId, random }))
+  const generateDuplicate = ({ releaseId, rating }) => ({ ...generateItem({ releaseId, random }), rating })
+  const duplicateItems = items.slice(0, duplicateCount).map(generateDuplicate)
   return createAccount({
     username: `generated-${seed}`,
     folders: FOLDERS,

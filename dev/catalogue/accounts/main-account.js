@@ -1,4 +1,5 @@
-// Assembles the main demo account from the featured releases and the discographies. Releases that it does not list stay in the catalogue.
+// Assembles the main demo account from the featured releases and the discographies.
+// Releases that it does not list stay in the catalogue.
 
 import { UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
 
@@ -22,22 +23,47 @@ const PRESSING_COUNT = 3
 const FIRST_RELEASE_ID = 31_000_000
 const FIRST_MASTER_ID = 3_100_000
 const SPARE_FOLDER_NAME = 'For Sale'
-const WANT_NOTES = ['Original pressing only', 'VG+ or better', 'Under $30 would be a steal', 'Heard it at the listening bar', 'Check for the insert', 'To replace my worn copy']
+const SPARE_COPY_VALUES = ['Good (G)', 'Very Good (VG)', 'Spare copy']
+const WANT_NOTES = [
+  'Original pressing only', 'VG+ or better', 'Under $30 would be a steal', 'Heard it at the listening bar',
+  'Check for the insert', 'To replace my worn copy'
+]
 
-const FOLDERS = [...new Set(Object.values(GENRE_PROFILES).map(profile => profile.folderName)), SPARE_FOLDER_NAME].map((name, index) => ({ id: 4_200_101 + index, name }))
+const GENRE_FOLDER_NAMES = new Set(Object.values(GENRE_PROFILES).map(profile => profile.folderName))
+const FOLDERS = [...GENRE_FOLDER_NAMES, SPARE_FOLDER_NAME].map((name, index) => ({ id: 4_200_101 + index, name }))
 
 function getFolderId ({ release, folderName = GENRE_PROFILES[release.profileName].folderName }) {
   return FOLDERS.find(folder => folder.name === folderName).id
+}
+
+function createFeaturedItem ({ release, copy: { rating, values, folderName } }) {
+  const folderId = getFolderId({ release, folderName })
+  return { releaseId: release.id, rating, folderId, fieldValues: createFieldValues(values) }
+}
+
+function generateItem ({ release, random }) {
+  const folderId = random.getBoolean(0.03) ? UNCATEGORIZED_FOLDER_ID : getFolderId({ release })
+  return { releaseId: release.id, folderId, ...generateCopyValues(random) }
+}
+
+function createDuplicateItem (item) {
+  const folderId = getFolderId({ folderName: SPARE_FOLDER_NAME })
+  return { ...item, folderId, fieldValues: createFieldValues(SPARE_COPY_VALUES) }
+}
+
+function generateWant ({ release, random }) {
+  return { releaseId: release.id, notes: random.getBoolean(0.25) ? random.pickItem(WANT_NOTES) : '' }
 }
 
 function createFeaturedEntries () {
   return Object.entries(FEATURED_RELEASES).map(([name, { copies = [], wantNotes, market, ...options }]) => {
     const { id, title, artist, barcode } = EXAMPLE_RELEASES[name]
     const { genres } = GENRE_PROFILES[options.profileName]
-    const release = { id, title, artists: [artist], barcodes: barcode ? [barcode] : [], genres, imageCount: 4, ...market, ...options }
+    const barcodes = barcode ? [barcode] : []
+    const release = { id, title, artists: [artist], barcodes, genres, imageCount: 4, ...market, ...options }
     return {
       release,
-      items: copies.map(({ rating, values, folderName }) => ({ releaseId: id, rating, folderId: getFolderId({ release, folderName }), fieldValues: createFieldValues(values) })),
+      items: copies.map(copy => createFeaturedItem({ release, copy })),
       wants: wantNotes === undefined ? [] : [{ releaseId: id, notes: wantNotes }]
     }
   })
@@ -57,9 +83,10 @@ function listAlbums ([profileName, discography]) {
 function createPressingGroups () {
   return Object.entries(DISCOGRAPHIES).flatMap(listAlbums).map(({ design, ...options }, index) => {
     const album = generateAlbum({ ...options, masterId: FIRST_MASTER_ID + index })
-    return Array.from({ length: PRESSING_COUNT }, (_, pressingIndex) => (
-      { ...addDataGaps(generatePressing({ id: FIRST_RELEASE_ID + index * PRESSING_COUNT + pressingIndex, album, pressingIndex })), cover: { design } }
-    ))
+    return Array.from({ length: PRESSING_COUNT }, (_, pressingIndex) => {
+      const id = FIRST_RELEASE_ID + index * PRESSING_COUNT + pressingIndex
+      return { ...addDataGaps(generatePressing({ id, album, pressingIndex })), cover: { design } }
+    })
   })
 }
 
@@ -69,21 +96,23 @@ export function createMainAccount () {
   const featuredItems = featuredEntries.flatMap(entry => entry.items).reverse()
   const featuredWants = featuredEntries.flatMap(entry => entry.wants).reverse()
   // The first pressing of a group is the one that the account lists.
-  const groups = random.shuffleItems(createPressingGroups()).map(pressings => random.getBoolean(0.7) ? pressings : random.shuffleItems(pressings))
+  const groups = random.shuffleItems(createPressingGroups()).map(pressings => {
+    const isOriginalFirst = random.getBoolean(0.7)
+    return isOriginalFirst ? pressings : random.shuffleItems(pressings)
+  })
   const ownedGroups = groups.slice(WANTED_ALBUM_COUNT + UNLISTED_ALBUM_COUNT)
 
   const secondPressingCount = ITEM_COUNT - featuredItems.length - DUPLICATE_COUNT - ownedGroups.length
-  const ownedReleases = [...ownedGroups.map(pressings => pressings[0]), ...ownedGroups.slice(0, secondPressingCount).map(pressings => pressings[1])]
-  const items = ownedReleases.map(release => (
-    { releaseId: release.id, folderId: random.getBoolean(0.03) ? UNCATEGORIZED_FOLDER_ID : getFolderId({ release }), ...generateCopyValues(random) }
-  ))
-  const duplicateItems = items.slice(secondPressingCount, secondPressingCount + DUPLICATE_COUNT).map(item => (
-    { ...item, folderId: getFolderId({ folderName: SPARE_FOLDER_NAME }), fieldValues: createFieldValues(['Good (G)', 'Very Good (VG)', 'Spare copy']) }
-  ))
+  const firstPressings = ownedGroups.map(pressings => pressings[0])
+  const secondPressings = ownedGroups.slice(0, secondPressingCount).map(pressings => pressings[1])
+  const items = [...firstPressings, ...secondPressings].map(release => generateItem({ release, random }))
+  const itemsToDuplicate = items.slice(secondPressingCount, secondPressingCount + DUPLICATE_COUNT)
+  const duplicateItems = itemsToDuplicate.map(createDuplicateItem)
 
   const wantedPressingCount = WANT_COUNT - WANTED_ALBUM_COUNT - featuredWants.length
-  const wantedReleases = [...groups.slice(0, WANTED_ALBUM_COUNT).map(pressings => pressings[0]), ...ownedGroups.slice(-wantedPressingCount).map(pressings => pressings[1])]
-  const wants = wantedReleases.map(release => ({ releaseId: release.id, notes: random.getBoolean(0.25) ? random.pickItem(WANT_NOTES) : '' }))
+  const unownedAlbumPressings = groups.slice(0, WANTED_ALBUM_COUNT).map(pressings => pressings[0])
+  const ownedAlbumPressings = ownedGroups.slice(-wantedPressingCount).map(pressings => pressings[1])
+  const wants = [...unownedAlbumPressings, ...ownedAlbumPressings].map(release => generateWant({ release, random }))
 
   return createAccount({
     username: MAIN_USERNAME,

@@ -1,4 +1,4 @@
-// Loads an account from recorded Discogs responses. Recorded bodies are served as they are, apart from their image URLs.
+// Loads an account from recorded Discogs responses. Recorded bodies are served unchanged, apart from their image URLs.
 
 import { readdir, readFile } from 'node:fs/promises'
 import path from 'node:path'
@@ -8,6 +8,10 @@ import { DEFAULT_CONDITION, UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/c
 import { FIRST_BARCODE_YEAR } from '../releases/pressings.js'
 import { createAccount } from './custom-account.js'
 
+const SUBDIRECTORIES = [
+  'collection-3104', 'wantlist-286', 'recorded/releases', 'recorded/marketplace-stats', 'recorded/price-suggestions'
+]
+
 // `thumbnail_url` is the picture of an artist or label, for which no generated image exists.
 function parseBody (text) {
   return JSON.parse(text, (key, value) => key === 'thumbnail_url' ? undefined : value)
@@ -15,12 +19,14 @@ function parseBody (text) {
 
 async function readBodiesByName (directory) {
   const fileNames = (await readdir(directory)).filter(fileName => fileName.endsWith('.json')).sort()
-  const readEntry = async fileName => [path.basename(fileName, '.json'), parseBody(await readFile(path.join(directory, fileName), 'utf8'))]
+  const readBody = async fileName => parseBody(await readFile(path.join(directory, fileName), 'utf8'))
+  const readEntry = async fileName => [path.basename(fileName, '.json'), await readBody(fileName)]
   return new Map(await Promise.all(fileNames.map(readEntry)))
 }
 
 function convertRow (row) {
-  return { releaseId: row.id, dateAdded: new Date(row.date_added).toISOString(), rating: row.rating, recordedSummary: row.basic_information }
+  const dateAdded = new Date(row.date_added).toISOString()
+  return { releaseId: row.id, dateAdded, rating: row.rating, recordedSummary: row.basic_information }
 }
 
 function convertCollectionRow (row) {
@@ -28,7 +34,8 @@ function convertCollectionRow (row) {
   return { ...convertRow(row), instanceId: row.instance_id, folderId: row.folder_id, fieldValues }
 }
 
-function convertSummary ({ id, master_id: masterId, title, year, artists, labels, formats, genres, styles = [], thumb }) {
+function convertSummary (summary) {
+  const { id, master_id: masterId, title, year, artists, labels, formats, genres, styles = [], thumb } = summary
   return {
     id,
     masterId: masterId ?? 0,
@@ -59,18 +66,26 @@ function convertDetail (detail) {
   }
 }
 
+function convertStats (stats) {
+  return { lowestPrice: stats.lowest_price?.value ?? null, numForSale: stats.num_for_sale }
+}
+
 export async function loadRecordedAccount ({ directory }) {
-  const subdirectories = ['collection-3104', 'wantlist-286', 'recorded/releases', 'recorded/marketplace-stats', 'recorded/price-suggestions']
-  const [collectionBodies, wantlistBodies, details, stats, suggestions] = await Promise.all(subdirectories.map(name => readBodiesByName(path.join(directory, name))))
+  const readSubdirectory = name => readBodiesByName(path.join(directory, name))
+  const bodyMaps = await Promise.all(SUBDIRECTORIES.map(readSubdirectory))
+  const [collectionBodies, wantlistBodies, details, stats, suggestions] = bodyMaps
   const collectionRows = [...collectionBodies.values()].flatMap(body => body.releases ?? [])
   const wantRows = [...wantlistBodies.values()].flatMap(body => body.wants)
+  const userFolders = collectionBodies.get('folders').folders.filter(({ id }) => id > UNCATEGORIZED_FOLDER_ID)
+  const summaryReleases = [...collectionRows, ...wantRows].map(row => convertSummary(row.basic_information))
+  const detailReleases = [...details.values()].map(convertDetail)
 
   function addRecordedPrices (release) {
     const recordedStats = stats.get(String(release.id))
     const recordedSuggestions = suggestions.get(String(release.id))
     return {
       ...release,
-      ...(recordedStats && { lowestPrice: recordedStats.lowest_price?.value ?? null, numForSale: recordedStats.num_for_sale }),
+      ...(recordedStats && convertStats(recordedStats)),
       ...(recordedSuggestions && { suggestedPrice: recordedSuggestions[DEFAULT_CONDITION]?.value ?? null })
     }
   }
@@ -78,10 +93,10 @@ export async function loadRecordedAccount ({ directory }) {
   return createAccount({
     username: 'recorded',
     description: 'A real collection, with drawn covers',
-    folders: collectionBodies.get('folders').folders.filter(({ id }) => id > UNCATEGORIZED_FOLDER_ID).map(({ id, name }) => ({ id, name })),
+    folders: userFolders.map(({ id, name }) => ({ id, name })),
     collection: collectionRows.map(convertCollectionRow),
     wantlist: wantRows.map(row => ({ ...convertRow(row), notes: row.notes })),
     // A later entry replaces an earlier one with the same id, so a recorded detail takes precedence over a summary.
-    releases: [...[...collectionRows, ...wantRows].map(row => convertSummary(row.basic_information)), ...[...details.values()].map(convertDetail)].map(addRecordedPrices)
+    releases: [...summaryReleases, ...detailReleases].map(addRecordedPrices)
   })
 }

@@ -1,4 +1,5 @@
-// The invented artists and albums of the main demo account, by genre profile. Each line is `Artist: Title; Title`, oldest album first.
+// The invented artists and albums of the main demo account, by genre profile.
+// Each line is `Artist: Title; Title`, oldest album first.
 
 export const DISCOGRAPHIES = {
   hardBop: `

@@ -28,16 +28,22 @@ const CARTOGRAPHY = { ...defineAlbum('indieRock', 'Indie Rock, Dream Pop', ['con
 export const FEATURED_RELEASES = {
   owned: {
     ...defineAlbum('hardBop', 'Hard Bop, Modal', ['sunset', 'midnight']),
-    ...definePressing(2015, 'US', ['Lantern', 'LN 4012'], defineFormat('Vinyl', 'LP, Album, Reissue, Mono', { text: '180 Gram' })),
+    ...definePressing(2015, 'US', ['Lantern', 'LN 4012'],
+      defineFormat('Vinyl', 'LP, Album, Reissue, Mono', { text: '180 Gram' })),
     barcodes: ['0 12345-67890 5'],
     identifiers: [
       { type: 'Barcode', value: '0 12345-67890 5', description: 'Text' },
-      { type: 'Matrix / Runout', value: `LN-4012-A RKM ${EXAMPLE_RELEASES.owned.runout}`, description: 'Side A, etched' },
+      {
+        type: 'Matrix / Runout',
+        value: `LN-4012-A RKM ${EXAMPLE_RELEASES.owned.runout}`,
+        description: 'Side A, etched'
+      },
       { type: 'Matrix / Runout', value: 'LN-4012-B RKM', description: 'Side B, etched' },
       { type: 'Rights Society', value: 'BMI' }
     ],
     notes: 'Recorded on March 14, 1961 at [l=Pier Nine Sound], New York, by [a=Ruth K. Mandel].\r\n\r\n' +
-      'Cut from the [b]original mono tapes[/b]. See the [url=https://example.com/lantern]Lantern discography[/url] for earlier pressings.',
+      'Cut from the [b]original mono tapes[/b]. ' +
+      'See the [url=https://example.com/lantern]Lantern discography[/url] for earlier pressings.',
     tracklist: BLUE_MERIDIAN_TRACKS,
     market: { have: 1840, want: 2615, lowestPrice: 84, numForSale: 7, suggestedPrice: 142.5 },
     copies: [{ rating: 5, values: [VERY_GOOD_PLUS, NEAR_MINT, 'Numbered 212 of 1,500'] }]
@@ -45,11 +51,16 @@ export const FEATURED_RELEASES = {
   duplicate: {
     ...defineAlbum('postPunk', 'Post-Punk, New Wave', ['halftone', 'ember']),
     ...definePressing(1979, 'UK', ['Sidecar', 'SIDE 7'], defineFormat('Vinyl', '7", 45 RPM, Single')),
-    copies: [{ rating: 5, values: [NEAR_MINT, NEAR_MINT, 'Signed by Gilda'] }, { rating: 5, values: ['Good Plus (G+)', 'Generic', 'Play copy'], folderName: 'For Sale' }]
+    copies: [
+      { rating: 5, values: [NEAR_MINT, NEAR_MINT, 'Signed by Gilda'] },
+      { rating: 5, values: ['Good Plus (G+)', 'Generic', 'Play copy'], folderName: 'For Sale' }
+    ]
   },
   boxSet: {
     ...defineAlbum('classical', 'Romantic', ['nestedSquares', 'lemon']),
-    ...definePressing(1968, 'Italy', ['Aurora', 'AUR 2709-3'], defineFormat('Box Set', 'Limited Edition'), defineFormat('Vinyl', 'LP, Album, Stereo', { qty: '3' })),
+    ...definePressing(1968, 'Italy', ['Aurora', 'AUR 2709-3'],
+      defineFormat('Box Set', 'Limited Edition'),
+      defineFormat('Vinyl', 'LP, Album, Stereo', { qty: '3' })),
     tracklist: NOTTURNI_TRACKS,
     market: { have: 38, want: 412, lowestPrice: 245, numForSale: 2, suggestedPrice: 310 },
     copies: ONE_COPY
@@ -57,14 +68,22 @@ export const FEATURED_RELEASES = {
   classical: {
     ...defineAlbum('classical', 'Romantic', ['cartouche', 'fjord']),
     ...definePressing(1972, 'Germany', ['Edition Lindenhof', 'EL 2530 118'], defineFormat('Vinyl', 'LP, Stereo')),
-    artists: [{ name: 'Edvard Halvorsrud', anv: 'Halvorsrud', join: '-' }, { name: 'Bergen Radio Symphony (2)', join: ',' }, { name: 'Ilse Brandauer' }],
+    artists: [
+      { name: 'Edvard Halvorsrud', anv: 'Halvorsrud', join: '-' },
+      { name: 'Bergen Radio Symphony (2)', join: ',' },
+      { name: 'Ilse Brandauer' }
+    ],
     tracklist: SYMPHONY_TRACKS,
     copies: ONE_COPY
   },
   compilation: {
     ...defineAlbum('soul', 'Soul, Rhythm & Blues, Funk', ['stripes', 'cocoa']),
     ...definePressing(2004, 'UK', ['Honeycomb', 'HC-301'], defineFormat('Vinyl', 'LP, Compilation, Mono')),
-    labels: [{ name: 'Honeycomb', catno: 'HC-301' }, { name: 'Honeycomb', catno: 'HCLP 301' }, { name: 'Second Spin (2)', catno: 'none' }],
+    labels: [
+      { name: 'Honeycomb', catno: 'HC-301' },
+      { name: 'Honeycomb', catno: 'HCLP 301' },
+      { name: 'Second Spin (2)', catno: 'none' }
+    ],
     barcodes: ['5 012093 551029 >'],
     tracklist: COMPILATION_TRACKS,
     copies: ONE_COPY
@@ -72,7 +91,11 @@ export const FEATURED_RELEASES = {
   longTitle: {
     ...defineAlbum('indieRock', 'Post Rock, Modern Classical, Drone, Field Recording', ['horizon', 'fjord']),
     ...definePressing(2018, 'UK & Europe', ['Slow Post', 'SLOW-118-LTD'],
-      defineFormat('Vinyl', 'LP, Album, Limited Edition, Numbered', { qty: '2', text: 'Sea Foam Green With White Splatter, Gatefold, 180 Gram' }), defineFormat('All Media', 'Deluxe Edition')),
+      defineFormat('Vinyl', 'LP, Album, Limited Edition, Numbered', {
+        qty: '2',
+        text: 'Sea Foam Green With White Splatter, Gatefold, 180 Gram'
+      }),
+      defineFormat('All Media', 'Deluxe Edition')),
     copies: ONE_COPY
   },
   withoutArt: {
@@ -84,16 +107,33 @@ export const FEATURED_RELEASES = {
     market: { have: 4, want: 31, lowestPrice: null, suggestedPrice: null },
     copies: [{ rating: 0, values: [] }]
   },
-  withoutYear: { ...defineAlbum('reggae', 'Dub'), ...definePressing(0, 'Jamaica', ['Ibis', 'IB 009'], LP), copies: ONE_COPY },
-  oldest: { ...defineAlbum('hardBop', 'Bop'), ...definePressing(1953, 'US', ['Lantern', 'LN 501'], defineFormat('Vinyl', '10", Album, Mono')), copies: ONE_COPY },
+  withoutYear: {
+    ...defineAlbum('reggae', 'Dub'),
+    ...definePressing(0, 'Jamaica', ['Ibis', 'IB 009'], LP),
+    copies: ONE_COPY
+  },
+  oldest: {
+    ...defineAlbum('hardBop', 'Bop'),
+    ...definePressing(1953, 'US', ['Lantern', 'LN 501'], defineFormat('Vinyl', '10", Album, Mono')),
+    copies: ONE_COPY
+  },
   coloured: {
     ...CARTOGRAPHY,
-    ...definePressing(2014, 'US', ['Contour', 'CON-143'], defineFormat('Vinyl', 'LP, Album, Limited Edition', { text: 'Hot Pink [Opaque]' })),
+    ...definePressing(2014, 'US', ['Contour', 'CON-143'],
+      defineFormat('Vinyl', 'LP, Album, Limited Edition', { text: 'Hot Pink [Opaque]' })),
     barcodes: ['6 56605 21432 0', EXAMPLE_RELEASES.coloured.barcode],
     copies: ONE_COPY
   },
-  nonLatin: { ...defineAlbum('cityPop', 'City Pop', ['skyline', 'neon']), ...definePressing(1984, 'Japan', ['Nagisa', 'NGS 2814'], LP), copies: ONE_COPY },
-  cyrillic: { ...defineAlbum('sovietWave', 'New Wave'), ...definePressing(1988, 'USSR', ['Волна', 'С60 27415'], LP), copies: ONE_COPY },
+  nonLatin: {
+    ...defineAlbum('cityPop', 'City Pop', ['skyline', 'neon']),
+    ...definePressing(1984, 'Japan', ['Nagisa', 'NGS 2814'], LP),
+    copies: ONE_COPY
+  },
+  cyrillic: {
+    ...defineAlbum('sovietWave', 'New Wave'),
+    ...definePressing(1988, 'USSR', ['Волна', 'С60 27415'], LP),
+    copies: ONE_COPY
+  },
   upcE: {
     ...defineAlbum('indieRock', 'Shoegaze', ['colorField', 'plum']),
     ...definePressing(1991, 'US', ['Petal', 'PETCD26'], defineFormat('CD', 'Album')),
@@ -106,10 +146,26 @@ export const FEATURED_RELEASES = {
     barcodes: ['0 7464-45400-2'],
     copies: ONE_COPY
   },
-  whiteCover: { ...defineAlbum('ambient', 'Ambient', ['plain', 'white']), ...definePressing(1979, 'UK', ['Still Air', 'AIR 004'], LP), copies: ONE_COPY },
-  blackCover: { ...defineAlbum('postPunk', 'Goth Rock', ['ridgelines', 'black']), ...definePressing(1980, 'UK', ['Works Canteen', 'WORK 31'], LP), copies: ONE_COPY },
-  greyCover: { ...defineAlbum('postPunk', 'Post-Punk', ['cubes', 'grey']), ...definePressing(1980, 'UK', ['Works Canteen', 'WORK 44'], LP), copies: ONE_COPY },
-  ownedPressing: { ...LATE_HARVEST, ...definePressing(1974, 'UK', ['Windmill', 'WM 2041'], { ...LP, qty: '2', text: 'Gatefold' }), copies: ONE_COPY },
+  whiteCover: {
+    ...defineAlbum('ambient', 'Ambient', ['plain', 'white']),
+    ...definePressing(1979, 'UK', ['Still Air', 'AIR 004'], LP),
+    copies: ONE_COPY
+  },
+  blackCover: {
+    ...defineAlbum('postPunk', 'Goth Rock', ['ridgelines', 'black']),
+    ...definePressing(1980, 'UK', ['Works Canteen', 'WORK 31'], LP),
+    copies: ONE_COPY
+  },
+  greyCover: {
+    ...defineAlbum('postPunk', 'Post-Punk', ['cubes', 'grey']),
+    ...definePressing(1980, 'UK', ['Works Canteen', 'WORK 44'], LP),
+    copies: ONE_COPY
+  },
+  ownedPressing: {
+    ...LATE_HARVEST,
+    ...definePressing(1974, 'UK', ['Windmill', 'WM 2041'], { ...LP, qty: '2', text: 'Gatefold' }),
+    copies: ONE_COPY
+  },
   wanted: {
     ...defineAlbum('ambient', 'Ambient, Drone', ['waves', 'pine']),
     ...definePressing(2019, 'Norway', ['Littoral Editions', 'LE-190'], { ...LP, text: 'Clear' }),
@@ -122,10 +178,15 @@ export const FEATURED_RELEASES = {
     market: { have: 23, want: 388, lowestPrice: null, suggestedPrice: 96 },
     wantNotes: ''
   },
-  wantedPressing: { ...LATE_HARVEST, ...definePressing(1975, 'Japan', ['Windmill', 'WJ-9012~3'], { ...LP, qty: '2' }), wantNotes: 'Must have the obi' },
+  wantedPressing: {
+    ...LATE_HARVEST,
+    ...definePressing(1975, 'Japan', ['Windmill', 'WJ-9012~3'], { ...LP, qty: '2' }),
+    wantNotes: 'Must have the obi'
+  },
   unlistedPressing: {
     ...LATE_HARVEST,
-    ...definePressing(2016, 'Europe', ['Windmill', 'WM-2041R'], defineFormat('Vinyl', 'LP, Album, Reissue, Remastered', { qty: '2', text: 'Orange, 180 Gram' }))
+    ...definePressing(2016, 'Europe', ['Windmill', 'WM-2041R'],
+      defineFormat('Vinyl', 'LP, Album, Reissue, Remastered', { qty: '2', text: 'Orange, 180 Gram' }))
   },
   sharedBarcode: { ...CARTOGRAPHY, ...definePressing(2014, 'Europe', ['Contour', 'CON-143'], LP) },
   unlisted: {
@@ -133,5 +194,8 @@ export const FEATURED_RELEASES = {
     ...definePressing(2021, 'UK', ['Slow Post', 'SLOW-171'], LP),
     market: { have: 912, want: 140, lowestPrice: 18.5, numForSale: 24, suggestedPrice: 21 }
   },
-  punctuation: { ...defineAlbum('classicRock', 'Hard Rock'), ...definePressing(1976, 'US', ['Big Acre', 'BA 7100'], LP) }
+  punctuation: {
+    ...defineAlbum('classicRock', 'Hard Rock'),
+    ...definePressing(1976, 'US', ['Big Acre', 'BA 7100'], LP)
+  }
 }

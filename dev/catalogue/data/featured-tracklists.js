@@ -1,8 +1,9 @@
-// Tracklists of featured releases whose structure the generator does not produce: headings, works with sub-tracks and track artists.
+// Tracklists of featured releases whose structure the generator does not produce:
+// headings, works with sub-tracks and track artists.
 
 const createTrack = (position, title, duration) => ({ position, type_: 'track', title, duration })
 const createHeading = title => ({ position: '', type_: 'heading', title, duration: '' })
-const createWork = (title, duration, subTracks) => ({ position: '', type_: 'index', title, duration, sub_tracks: subTracks })
+const createWork = (title, duration, tracks) => ({ position: '', type_: 'index', title, duration, sub_tracks: tracks })
 const addArtists = (track, ...artists) => ({ ...track, artists })
 
 export const BLUE_MERIDIAN_TRACKS = [
@@ -50,7 +51,11 @@ export const COMPILATION_TRACKS = [
   addArtists(createTrack('A3', 'Two Fools', '3:05'), { name: 'Otis Merriweather', join: '&' }, { name: 'Pearl Odom' }),
   addArtists(createTrack('A4', 'Do The Turnstile', '2:19'), { name: 'Little Eddie Vale (2)' }),
   addArtists(createTrack('B1', 'Postage Due', '2:42'), { name: 'The Satinettes' }),
-  addArtists(createTrack('B2', 'Gravy Train (Part 1)', '3:11'), { name: 'Brick City Funk Authority', join: 'Feat.' }, { name: 'Curtis Lovell' }),
+  addArtists(
+    createTrack('B2', 'Gravy Train (Part 1)', '3:11'),
+    { name: 'Brick City Funk Authority', join: 'Feat.' },
+    { name: 'Curtis Lovell' }
+  ),
   addArtists(createTrack('B3', 'Nobody Home', '2:56'), { name: 'Betty Larkspur' }),
   addArtists(createTrack('B4', 'Last Dance At The Elks Lodge', '3:38'), { name: 'The Honeycomb House Band' })
 ]

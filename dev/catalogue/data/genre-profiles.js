@@ -1,4 +1,5 @@
-// What the releases of one genre and period have in common. A label is written `Name:CATALOGUE PREFIX`; all labels are invented.
+// What the releases of one genre and period have in common.
+// A label is written `Name:CATALOGUE PREFIX`; all labels are invented.
 
 import { parseList } from './parse-list.js'
 
@@ -15,7 +16,9 @@ function defineProfile ({ styles, countries, labels, designs, ...options }) {
   }
 }
 
-const JAZZ = { genres: ['Jazz'], folderName: 'Jazz', titleTemplates: 'jazz', artistTemplates: 'ensemble', trackCountRange: [4, 7] }
+const JAZZ = {
+  genres: ['Jazz'], folderName: 'Jazz', titleTemplates: 'jazz', artistTemplates: 'ensemble', trackCountRange: [4, 7]
+}
 const ROCK = { genres: ['Rock'], folderName: 'Rock' }
 const ELECTRONIC = { genres: ['Electronic'], folderName: 'Electronic', artistTemplates: 'producer' }
 const GROOVE = { folderName: 'Soul, Reggae & Hip Hop' }

@@ -11,7 +11,9 @@ const SPELLINGS_BY_LENGTH = {
 }
 
 export function generateBarcode ({ id, country }) {
-  const payloadDigits = (EAN_PREFIXES_BY_COUNTRY[country] ?? '6') + String(BigInt(id) * ID_MULTIPLIER).slice(-10).padStart(10, '0')
+  const prefix = EAN_PREFIXES_BY_COUNTRY[country] ?? '6'
+  const itemDigits = String(BigInt(id) * ID_MULTIPLIER).slice(-10).padStart(10, '0')
+  const payloadDigits = prefix + itemDigits
   return payloadDigits + computeCheckDigit(payloadDigits)
 }
 

@@ -5,7 +5,9 @@ import { hasFormat } from './formats.js'
 import { expandTemplate } from './templates.js'
 import { getSideLetters } from './tracklist.js'
 
-const RIGHTS_SOCIETIES_BY_COUNTRY = { US: 'BMI', UK: 'MCPS', Germany: 'GEMA', France: 'SACEM', Japan: 'JASRAC', Italy: 'SIAE', Europe: 'BIEM' }
+const RIGHTS_SOCIETIES_BY_COUNTRY = {
+  US: 'BMI', UK: 'MCPS', Germany: 'GEMA', France: 'SACEM', Japan: 'JASRAC', Italy: 'SIAE', Europe: 'BIEM'
+}
 const RECORDING_NOTES = [
   'Recorded at [l={surname} Sound], {place}.',
   'Recorded and mixed at {adjective} {noun} Studios by [a={firstName} {surname}].',
@@ -18,22 +20,35 @@ const PACKAGING_NOTES = [
   'Liner notes by {firstName} {surname}.'
 ]
 
+function generateInscription (random) {
+  return expandTemplate({ template: ' {MIND THE|FOLLOW THE|ANOTHER|BLAME THE} {noun}', random }).toUpperCase()
+}
+
+function listBarcodeIdentifiers (barcodes) {
+  return barcodes.map((value, index) => {
+    const description = index === 0 ? 'Text' : 'Scanned'
+    return { type: 'Barcode', value, ...(barcodes.length > 1 && { description }) }
+  })
+}
+
 export function getIdentifiers (release) {
   if (release.identifiers) return release.identifiers
   const random = createRandom(`identifiers:${release.id}`)
   const { barcodes, country, labels } = release
-  const matrixNumber = labels.find(({ catno }) => catno !== 'none')?.catno.replace(/ /g, '-') ?? random.getInteger(10000, 99999)
+  const catalogueNumber = labels.find(({ catno }) => catno !== 'none')?.catno
+  const matrixNumber = catalogueNumber?.replace(/ /g, '-') ?? random.getInteger(10000, 99999)
   const cutterMark = expandTemplate({ template: '{RKM|JT|HTM|Δ|LW|ORB|TY}', random })
-  const inscription = random.getBoolean(0.2) ? expandTemplate({ template: ' {MIND THE|FOLLOW THE|ANOTHER|BLAME THE} {noun}', random }).toUpperCase() : ''
+  const inscription = random.getBoolean(0.2) ? generateInscription(random) : ''
   const runouts = (hasFormat(release, 'Vinyl') ? getSideLetters(release) : []).map((side, index) => ({
     type: 'Matrix / Runout',
     value: `${matrixNumber}-${side}${random.getInteger(1, 4)} ${cutterMark}${index === 0 ? inscription : ''}`,
     description: `Side ${side}, ${inscription ? 'etched' : 'stamped'}`
   }))
+  const rightsSociety = RIGHTS_SOCIETIES_BY_COUNTRY[country]
   return [
-    ...barcodes.map((value, index) => ({ type: 'Barcode', value, ...(barcodes.length > 1 && { description: index === 0 ? 'Text' : 'Scanned' }) })),
+    ...listBarcodeIdentifiers(barcodes),
     ...runouts,
-    ...(country in RIGHTS_SOCIETIES_BY_COUNTRY ? [{ type: 'Rights Society', value: RIGHTS_SOCIETIES_BY_COUNTRY[country] }] : [])
+    ...(rightsSociety ? [{ type: 'Rights Society', value: rightsSociety }] : [])
   ]
 }
 
@@ -52,5 +67,7 @@ export function getNotes (release) {
 export function getReleaseDate ({ id, year }) {
   if (!year) return undefined
   const random = createRandom(`date:${id}`)
-  return random.getBoolean(0.5) ? String(year) : expandTemplate({ template: `${year}-{02|03|04|05|06|09|10|11}-{00|00|04|12|17|23|28}`, random })
+  const hasYearOnly = random.getBoolean(0.5)
+  if (hasYearOnly) return String(year)
+  return expandTemplate({ template: `${year}-{02|03|04|05|06|09|10|11}-{00|00|04|12|17|23|28}`, random })
 }

@@ -43,7 +43,8 @@ function generateMarket ({ formats, year, random }) {
   const have = Math.ceil(random.getLogNormal({ median: 620, sigma: 1.5 }))
   const demandRatio = random.getLogNormal({ median: 0.4 * (620 / have) ** 0.25, sigma: 0.7 })
   const basePrice = formats[0].descriptions.includes('LP') ? (year < 1970 ? 38 : 26) : 11
-  const suggestedPrice = Number((1.5 + random.getLogNormal({ median: basePrice * demandRatio ** 0.55, sigma: 0.4 })).toFixed(2))
+  const demandPrice = random.getLogNormal({ median: basePrice * demandRatio ** 0.55, sigma: 0.4 })
+  const suggestedPrice = Number((1.5 + demandPrice).toFixed(2))
   return {
     have,
     want: Math.round(have * demandRatio),
@@ -53,14 +54,26 @@ function generateMarket ({ formats, year, random }) {
   }
 }
 
+function generateReissueYear ({ album, pressingIndex, random }) {
+  const earliestYear = pressingIndex % 2 === 1 ? 2009 : 1987
+  return random.getInteger(Math.max(album.year, earliestYear), LAST_YEAR)
+}
+
+function generateCatalogueNumber ({ label, formats, year, random }) {
+  if (year < 1990) return `${label.prefix} ${random.getInteger(1001, 9899)}`
+  const infix = formats[0].name === 'CD' ? 'CD' : '-'
+  return `${label.prefix}${infix}${random.getInteger(101, 489)}`
+}
+
 /** `pressingIndex` 0 is the original pressing. The result has a year, art and prices; `addDataGaps` removes some. */
 export function generatePressing ({ id, album, pressingIndex = 0 }) {
   const random = createRandom(`pressing:${id}`)
   const { masterId, title, artists, genres, styles, profileName, label } = album
-  const year = pressingIndex === 0 ? album.year : random.getInteger(Math.max(album.year, pressingIndex % 2 === 1 ? 2009 : 1987), LAST_YEAR)
+  const year = pressingIndex === 0 ? album.year : generateReissueYear({ album, pressingIndex, random })
   const country = pressingIndex === 0 ? album.country : random.pickItem(REISSUE_COUNTRIES)
   const formats = generateFormats({ album, year, random })
-  const catalogueNumber = year < 1990 ? `${label.prefix} ${random.getInteger(1001, 9899)}` : `${label.prefix}${formats[0].name === 'CD' ? 'CD' : '-'}${random.getInteger(101, 489)}`
+  const catalogueNumber = generateCatalogueNumber({ label, formats, year, random })
+  const hasBarcode = year >= FIRST_BARCODE_YEAR
   return {
     id,
     masterId,
@@ -73,7 +86,7 @@ export function generatePressing ({ id, album, pressingIndex = 0 }) {
     country,
     formats,
     labels: [{ name: label.name, catno: catalogueNumber }],
-    barcodes: year >= FIRST_BARCODE_YEAR ? generateBarcodeSpellings({ barcode: generateBarcode({ id, country }), random }) : [],
+    barcodes: hasBarcode ? generateBarcodeSpellings({ barcode: generateBarcode({ id, country }), random }) : [],
     imageCount: random.getInteger(2, 4),
     primaryImageIndex: 0,
     ...generateMarket({ formats, year, random })

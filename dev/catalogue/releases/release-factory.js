@@ -14,7 +14,9 @@ const FIRST_GENERATED_ID = 100_000_000
 const CUSTOM_MASTER_ID_OFFSET = 5_000_000
 const LABEL_TEMPLATES = ['{coined}', '{surname} Records', '{adjective} {noun}', '{term} Recordings']
 const COMMON_PROFILE_NAMES = ['hardBop', 'classicRock', 'postPunk', 'indieRock', 'indieRock', 'techno', 'soul', 'folk']
-const WEIGHTED_PROFILE_NAMES = [...Object.keys(GENRE_PROFILES), ...COMMON_PROFILE_NAMES, ...COMMON_PROFILE_NAMES, ...COMMON_PROFILE_NAMES]
+const WEIGHTED_PROFILE_NAMES = [
+  ...Object.keys(GENRE_PROFILES), ...COMMON_PROFILE_NAMES, ...COMMON_PROFILE_NAMES, ...COMMON_PROFILE_NAMES
+]
 
 export function isGeneratedReleaseId (id) {
   return id >= FIRST_GENERATED_ID
@@ -28,7 +30,8 @@ function generateArtistAlbum ({ artistKey, profileNames, albumIndex, masterId })
   const random = createRandom(`artist:${artistKey}`)
   const profileName = random.pickItem(profileNames)
   const { artistTemplates, titleTemplates } = GENRE_PROFILES[profileName]
-  const career = generateCareer({ artistName: generateText({ templates: ARTIST_TEMPLATES[artistTemplates], random }), profileName })
+  const artistName = generateText({ templates: ARTIST_TEMPLATES[artistTemplates], random })
+  const career = generateCareer({ artistName, profileName })
   if (random.getBoolean(0.6)) {
     const name = generateText({ templates: LABEL_TEMPLATES, random })
     career.label = { name, prefix: name.slice(0, 3).toUpperCase() }
@@ -50,13 +53,20 @@ function createGeneratedRelease (id) {
 }
 
 function createCompleteRelease (id) {
-  const album = generateArtistAlbum({ artistKey: `custom:${id}`, profileNames: COMMON_PROFILE_NAMES, albumIndex: 0, masterId: CUSTOM_MASTER_ID_OFFSET + id })
+  const album = generateArtistAlbum({
+    artistKey: `custom:${id}`,
+    profileNames: COMMON_PROFILE_NAMES,
+    albumIndex: 0,
+    masterId: CUSTOM_MASTER_ID_OFFSET + id
+  })
   return { ...generatePressing({ id, album }), barcodes: [generateBarcode({ id })] }
 }
 
 /** An entry of `options.artists` is a name or `{ name, anv, join }`. */
 export function createRelease (options) {
-  const release = { ...(isGeneratedReleaseId(options.id) ? createGeneratedRelease(options.id) : createCompleteRelease(options.id)), ...options }
+  const { id } = options
+  const defaults = isGeneratedReleaseId(id) ? createGeneratedRelease(id) : createCompleteRelease(id)
+  const release = { ...defaults, ...options }
   release.artists = release.artists.map(artist => typeof artist === 'string' ? { name: artist } : artist)
   return release
 }

@@ -11,7 +11,9 @@ const SINGLE_TRACK_DURATION_SECONDS = 230
 const SIDE_LETTERS = 'ABCDEFGH'
 
 export function getSideLetters (release) {
-  return hasFormat(release, 'Vinyl') || hasFormat(release, 'Cassette') ? [...SIDE_LETTERS.slice(0, 2 * Math.max(1, countDiscs(release.formats)))] : []
+  const hasSides = hasFormat(release, 'Vinyl') || hasFormat(release, 'Cassette')
+  const sideCount = hasSides ? 2 * Math.max(1, countDiscs(release.formats)) : 0
+  return [...SIDE_LETTERS.slice(0, sideCount)]
 }
 
 function formatDuration (seconds) {
@@ -19,8 +21,13 @@ function formatDuration (seconds) {
 }
 
 function listPositions ({ sideLetters, trackCount }) {
-  const sides = Array.from({ length: trackCount }, (_, index) => sideLetters[Math.floor(index * sideLetters.length / trackCount)] ?? '')
-  return sides.map((side, index) => side && sides.indexOf(side) === sides.lastIndexOf(side) ? side : `${side}${index - sides.indexOf(side) + 1}`)
+  const getSide = trackIndex => sideLetters[Math.floor(trackIndex * sideLetters.length / trackCount)] ?? ''
+  const sides = Array.from({ length: trackCount }, (_, index) => getSide(index))
+  return sides.map((side, index) => {
+    const firstIndex = sides.indexOf(side)
+    const isOnlyTrackOfSide = side !== '' && firstIndex === sides.lastIndexOf(side)
+    return isOnlyTrackOfSide ? side : `${side}${index - firstIndex + 1}`
+  })
 }
 
 export function getTracklist (release) {
@@ -36,7 +43,8 @@ export function getTracklist (release) {
   const titles = new Set(hasTitleTrack ? [release.title] : [])
   while (titles.size < trackCount) titles.add(generateText({ templates: TITLE_TEMPLATES[titleTemplates], random }))
   const positions = listPositions({ sideLetters: getSideLetters(release), trackCount })
+  const generateDuration = () => formatDuration(meanSeconds * random.getFloat(0.6, 1.4))
   return [...titles].map((title, index) => (
-    { position: positions[index], type_: 'track', title, duration: hasDurations ? formatDuration(meanSeconds * random.getFloat(0.6, 1.4)) : '' }
+    { position: positions[index], type_: 'track', title, duration: hasDurations ? generateDuration() : '' }
   ))
 }
