@@ -23,16 +23,24 @@ function loadSubsets (packageEntryPath, variant = '400-normal') {
 const FALLBACK_SUBSETS = loadSubsets(require.resolve('@fontsource/jost'), '700-normal')
 
 // A character outside every subset, such as a kanji, is left to the machine's fonts in a cell of one em.
+function createSystemGlyph (character) {
+  const attributeText = `font-family="sans-serif" font-weight="700" font-size="${UNITS_PER_EM * 0.94}"`
+  return { advance: UNITS_PER_EM, svg: `<text ${attributeText}>${escapeHtml(character)}</text>` }
+}
+
 function loadGlyph ({ subsets, character }) {
   const subset = [...subsets, ...FALLBACK_SUBSETS].find(candidate => candidate.charToGlyphIndex(character) > 0)
-  if (!subset) return { advance: UNITS_PER_EM, svg: `<text font-family="sans-serif" font-weight="700" font-size="${UNITS_PER_EM * 0.94}">${escapeHtml(character)}</text>` }
+  if (!subset) return createSystemGlyph(character)
   const glyph = subset.charToGlyph(character)
   const pathData = glyph.getPath(0, 0, UNITS_PER_EM).toPathData({ decimalPlaces: 0, flipY: false, optimize: false })
-  return { subset, index: glyph.index, advance: glyph.advanceWidth * UNITS_PER_EM / subset.unitsPerEm, svg: `<path d="${pathData}"/>` }
+  const advance = glyph.advanceWidth * UNITS_PER_EM / subset.unitsPerEm
+  return { subset, index: glyph.index, advance, svg: `<path d="${pathData}"/>` }
 }
 
 function getKerning (left, right) {
-  return left?.subset && left.subset === right.subset ? left.subset.getKerningValue(left.index, right.index) * UNITS_PER_EM / left.subset.unitsPerEm : 0
+  const subset = left?.subset
+  if (!subset || subset !== right.subset) return 0
+  return subset.getKerningValue(left.index, right.index) * UNITS_PER_EM / subset.unitsPerEm
 }
 
 /** `capHeight`, `lineHeight` and `tracking` are fractions of the font size. */
@@ -58,13 +66,14 @@ function createFont (subsets, { capHeight = 0.7, lineHeight = 1.1, tracking = 0,
 }
 
 const SANS_SUBSETS = loadSubsets(require.resolve('@fontsource/jost'), '500-normal')
+const CONDENSED_SUBSETS = loadSubsets(require.resolve('@fontsource/anton'))
 
 export const FONTS = {
   sans: createFont(SANS_SUBSETS),
   spacedCapitals: createFont(SANS_SUBSETS, { isUpperCase: true, tracking: 0.16, lineHeight: 1.25 }),
   bold: createFont(FALLBACK_SUBSETS, { tracking: -0.02, lineHeight: 1.02 }),
   boldCapitals: createFont(FALLBACK_SUBSETS, { isUpperCase: true, lineHeight: 1 }),
-  condensed: createFont(loadSubsets(require.resolve('@fontsource/anton')), { isUpperCase: true, capHeight: 0.86, lineHeight: 1.04 }),
+  condensed: createFont(CONDENSED_SUBSETS, { isUpperCase: true, capHeight: 0.86, lineHeight: 1.04 }),
   serif: createFont(loadSubsets(require.resolve('@fontsource/playfair-display'), '700-normal')),
   italic: createFont(loadSubsets(require.resolve('@fontsource/playfair-display'), '500-italic')),
   display: createFont(loadSubsets(require.resolve('@fontsource/shrikhand')), { lineHeight: 1.02 }),

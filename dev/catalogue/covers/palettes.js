@@ -4,7 +4,8 @@ import { colord } from 'colord'
 
 function definePalette (hexValues) {
   const [background, foreground, ...accents] = hexValues.split(' ').map(hexValue => `#${hexValue}`)
-  const [dark, light] = colord(background).brightness() < colord(foreground).brightness() ? [background, foreground] : [foreground, background]
+  const isBackgroundDarker = colord(background).brightness() < colord(foreground).brightness()
+  const [dark, light] = isBackgroundDarker ? [background, foreground] : [foreground, background]
   return { background, foreground, accents, dark, light }
 }
 

@@ -1,4 +1,5 @@
-// Rasterizes sleeve images to JPEG. The cache is keyed by content, so servers in one process can define the same id differently.
+// Rasterizes sleeve images to JPEG.
+// The cache is keyed by content, so servers in one process can define the same id differently.
 
 import { hash } from 'node:crypto'
 
@@ -9,10 +10,14 @@ import { drawImage } from './sleeve.js'
 
 const MAX_CACHE_BYTE_COUNT = 64 * 1024 * 1024
 
+function convertToJpeg (svg) {
+  return sharp(Buffer.from(svg)).removeAlpha().jpeg({ quality: 88, optimiseCoding: false }).toBuffer()
+}
+
 const imageCache = new LRUCache({
   maxSize: MAX_CACHE_BYTE_COUNT,
   sizeCalculation: image => image.length,
-  fetchMethod: (key, staleImage, { context: svg }) => sharp(Buffer.from(svg)).removeAlpha().jpeg({ quality: 88, optimiseCoding: false }).toBuffer()
+  fetchMethod: (key, staleImage, { context: svg }) => convertToJpeg(svg)
 })
 
 export function renderImage ({ release, imageIndex, size }) {

@@ -12,7 +12,9 @@ import { drawBackCover, drawMedium } from './gallery.js'
 import { PALETTES } from './palettes.js'
 import { CANVAS_SIZE, drawBackground, drawElement } from './svg.js'
 
-export const DESIGNS = { ...GEOMETRIC_DESIGNS, ...ILLUSTRATION_DESIGNS, ...LANDSCAPE_DESIGNS, ...TEXTURE_DESIGNS, ...TYPOGRAPHIC_DESIGNS }
+export const DESIGNS = {
+  ...GEOMETRIC_DESIGNS, ...ILLUSTRATION_DESIGNS, ...LANDSCAPE_DESIGNS, ...TEXTURE_DESIGNS, ...TYPOGRAPHIC_DESIGNS
+}
 
 // Mid grey is too dull for most designs, so a release has to name it.
 const DEFAULT_PALETTE_NAMES = Object.keys(PALETTES).filter(name => name !== 'grey')
@@ -38,6 +40,7 @@ function drawContent ({ sleeve, imageIndex }) {
 
 export function drawImage ({ release, imageIndex, size }) {
   const sleeve = createSleeve(release)
-  const attributes = { xmlns: 'http://www.w3.org/2000/svg', width: size, height: size, viewBox: `0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}` }
-  return drawElement('svg', attributes, [drawBackground(sleeve.palette.background), drawContent({ sleeve, imageIndex })])
+  const viewBox = `0 0 ${CANVAS_SIZE} ${CANVAS_SIZE}`
+  const layers = [drawBackground(sleeve.palette.background), drawContent({ sleeve, imageIndex })]
+  return drawElement('svg', { xmlns: 'http://www.w3.org/2000/svg', width: size, height: size, viewBox }, layers)
 }

@@ -3,6 +3,9 @@
 import { FONTS, UNITS_PER_EM } from './fonts.js'
 import { drawElement, drawGroup } from './svg.js'
 
+/** The options that center text in its box on both axes. */
+export const CENTERED = { align: 'center', verticalAlign: 'center' }
+
 const SHRINK_FACTOR = 0.94
 const BALANCED_WIDTH_RATIOS = [0.6, 0.7, 0.8, 0.9]
 const ALIGNMENT_RATIOS = { start: 0, center: 0.5, end: 1 }
@@ -20,7 +23,8 @@ function wrapWords ({ words, font, maxWidth }) {
 // Narrows the lines while their count stays the same, so that no short word is left alone on the last one.
 function balanceLines ({ words, font, maxWidth }) {
   const lines = wrapWords({ words, font, maxWidth })
-  const narrowedLayouts = lines.length > 1 ? BALANCED_WIDTH_RATIOS.map(ratio => wrapWords({ words, font, maxWidth: maxWidth * ratio })) : []
+  if (lines.length <= 1) return lines
+  const narrowedLayouts = BALANCED_WIDTH_RATIOS.map(ratio => wrapWords({ words, font, maxWidth: maxWidth * ratio }))
   return narrowedLayouts.find(narrowedLines => narrowedLines.length === lines.length) ?? lines
 }
 
@@ -30,7 +34,8 @@ export function fitText ({ text, fontName, width, height, maxSize = height }) {
   const words = text.normalize('NFC').match(/[^\s\p{C}]+/gu) ?? []
   for (let size = maxSize; ; size *= SHRINK_FACTOR) {
     const lines = balanceLines({ words, font, maxWidth: width / size })
-    const block = { font, size, lines, width: size * Math.max(0, ...lines.map(line => line.width)), height: size * font.lineHeight * lines.length }
+    const widthEm = Math.max(0, ...lines.map(line => line.width))
+    const block = { font, size, lines, width: size * widthEm, height: size * font.lineHeight * lines.length }
     if (block.width <= width && block.height <= height) return block
   }
 }
@@ -39,21 +44,25 @@ export function drawBlock ({ block: { font, size, lines }, x, y, width = 0, alig
   return drawElement('g', { fill }, lines.map((line, index) => {
     const left = x + (width - line.width * size) * ALIGNMENT_RATIOS[align]
     const baseline = y + size * (font.lineHeight * (index + 0.5) + font.capHeight / 2)
-    return drawGroup(`translate(${left} ${baseline}) scale(${size / UNITS_PER_EM})`, line.glyphs.map(({ offset, svg }) => drawGroup(`translate(${offset})`, svg)))
+    const glyphs = line.glyphs.map(({ offset, svg }) => drawGroup(`translate(${offset})`, svg))
+    return drawGroup(`translate(${left} ${baseline}) scale(${size / UNITS_PER_EM})`, glyphs)
   }))
 }
 
-export function drawText ({ text, fontName, box: [x, y, width, height], maxSize, fill, align, verticalAlign = 'center' }) {
+export function drawText ({ text, fontName, box, maxSize, fill, align, verticalAlign = 'center' }) {
+  const [x, y, width, height] = box
   const block = fitText({ text, fontName, width, height, maxSize })
   return drawBlock({ block, x, y: y + (height - block.height) * ALIGNMENT_RATIOS[verticalAlign], width, align, fill })
 }
 
 /** Draws the title with the artist below it. */
 export function drawHeading ({ title, artist, palette }, options) {
-  const { box: [x, y, width, height], fontName, artistFontName = 'spacedCapitals', maxSize = 66, align, verticalAlign = 'start' } = options
+  const { box: [x, y, width, height], align, verticalAlign = 'start' } = options
+  const { fontName, artistFontName = 'spacedCapitals', maxSize = 66 } = options
   const { fill = palette.foreground, artistFill = fill } = options
   const gap = 8
-  const artistBlock = fitText({ text: artist, fontName: artistFontName, width, height: height * 0.3, maxSize: Math.min(26, maxSize * 0.62) })
+  const artistLimits = { width, height: height * 0.3, maxSize: Math.min(26, maxSize * 0.62) }
+  const artistBlock = fitText({ text: artist, fontName: artistFontName, ...artistLimits })
   const titleBlock = fitText({ text: title, fontName, width, height: height - artistBlock.height - gap, maxSize })
   const top = y + (height - titleBlock.height - gap - artistBlock.height) * ALIGNMENT_RATIOS[verticalAlign]
   return [

@@ -1,7 +1,16 @@
 // Sleeve designs built from repeated shapes. A design takes a sleeve and returns SVG fragments, back to front.
 
-import { CENTER, drawCircle, drawGroup, drawLine, drawPath, drawRect, drawRing, createStroke, getPolarPoint, mapGrid, mapRange } from '../svg.js'
-import { drawHeading } from '../typography.js'
+import {
+  CENTER, createStroke, drawCircle, drawGroup, drawLine, drawPath, drawRect, drawRing, getPolarPoint, mapGrid, mapRange
+} from '../svg.js'
+import { CENTERED, drawHeading } from '../typography.js'
+
+const BAUHAUS_SHAPES = [
+  'M-75 -75H75A150 150 0 0 1 -75 75Z',
+  'M-75 0A75 75 0 0 1 75 0ZM-75 75A75 75 0 0 1 75 75Z',
+  'M-58 0A58 58 0 0 1 58 0A58 58 0 0 1 -58 0',
+  'M-75 75A150 150 0 0 1 75 -75A150 150 0 0 1 -75 75'
+]
 
 function drawRainbow (sleeve) {
   const { palette: { accents, background }, random } = sleeve
@@ -9,19 +18,18 @@ function drawRainbow (sleeve) {
   const colors = [...accents, random.pickItem([background, accents[1]])]
   return [
     mapRange(9, index => drawCircle([centerX, 620, 410 - index * 44], colors[index % colors.length])),
-    drawHeading(sleeve, { box: [40, 30, 520, 160], fontName: 'display', align: 'center', verticalAlign: 'center' })
+    drawHeading(sleeve, { box: [40, 30, 520, 160], ...CENTERED, fontName: 'display' })
   ]
 }
 
 function drawTriangles (sleeve) {
   const { palette: { accents, foreground }, random } = sleeve
-  return [
-    mapGrid([6, 4], (column, row) => drawGroup(
-      `translate(${column * 100 + 50} ${row * 100 + 250}) rotate(${random.getInteger(0, 3) * 90})`,
-      drawPath('M-50 -50H50L-50 50Z', random.pickItem([...accents, accents[1], foreground]))
-    )),
-    drawHeading(sleeve, { box: [36, 24, 528, 156], fontName: random.pickItem(['serif', 'boldCapitals']), verticalAlign: 'center' })
-  ]
+  const triangles = mapGrid([6, 4], (column, row) => drawGroup(
+    `translate(${column * 100 + 50} ${row * 100 + 250}) rotate(${random.getInteger(0, 3) * 90})`,
+    drawPath('M-50 -50H50L-50 50Z', random.pickItem([...accents, accents[1], foreground]))
+  ))
+  const fontName = random.pickItem(['serif', 'boldCapitals'])
+  return [triangles, drawHeading(sleeve, { box: [36, 24, 528, 156], verticalAlign: 'center', fontName })]
 }
 
 function drawNestedSquares (sleeve) {
@@ -39,16 +47,16 @@ function drawNestedSquares (sleeve) {
 
 function drawBauhaus (sleeve) {
   const { palette: { accents, dark, light }, random } = sleeve
-  const shapes = ['M-75 -75H75A150 150 0 0 1 -75 75Z', 'M-75 0A75 75 0 0 1 75 0ZM-75 75A75 75 0 0 1 75 75Z', 'M-58 0A58 58 0 0 1 58 0A58 58 0 0 1 -58 0', 'M-75 75A150 150 0 0 1 75 -75A150 150 0 0 1 -75 75']
+  const headingStyle = { fontName: 'bold', artistFontName: 'sans', maxSize: 56 }
   return [
     mapGrid([4, 3], (column, row) => {
       const [tileColor, shapeColor] = random.shuffleItems([...accents, dark, light])
       return drawGroup(
         `translate(${column * 150 + 75} ${row * 150 + 75}) rotate(${random.getInteger(0, 3) * 90})`,
-        [drawRect([-75, -75, 150, 150], tileColor), drawPath(random.pickItem(shapes), shapeColor)]
+        [drawRect([-75, -75, 150, 150], tileColor), drawPath(random.pickItem(BAUHAUS_SHAPES), shapeColor)]
       )
     }),
-    drawHeading(sleeve, { box: [32, 464, 536, 118], fontName: 'bold', artistFontName: 'sans', maxSize: 56, verticalAlign: 'center' })
+    drawHeading(sleeve, { box: [32, 464, 536, 118], verticalAlign: 'center', ...headingStyle })
   ]
 }
 
@@ -61,7 +69,7 @@ function drawOpArt (sleeve) {
       mapRange(26, index => drawRing([CENTER + offset, 225, (index + 0.5) * spacing], color, spacing * 0.36))
     )),
     drawRect([0, 450, 600, 150], background),
-    drawHeading(sleeve, { box: [32, 464, 536, 118], fontName: 'boldCapitals', maxSize: 50, align: 'center', verticalAlign: 'center' })
+    drawHeading(sleeve, { box: [32, 464, 536, 118], ...CENTERED, fontName: 'boldCapitals', maxSize: 50 })
   ]
 }
 
@@ -70,13 +78,16 @@ function drawSunburst (sleeve) {
   const rayCount = random.pickItem([18, 24, 36])
   const twist = random.pickItem([0, 0.09, -0.12])
   const getPoint = (radius, turns) => getPolarPoint([CENTER, CENTER], radius, turns)
+  const headingStyle = { fontName: 'display', fill: light, artistFill: accents[0] }
   return [
     mapRange(rayCount, index => {
       const [start, end] = [index / rayCount, (index + 1.03) / rayCount]
-      return drawPath(`M300 300Q${getPoint(280, start)} ${getPoint(480, start + twist)}L${getPoint(480, end + twist)}Q${getPoint(280, end)} 300 300`, accents[index % 3])
+      const outwardCurve = `Q${getPoint(280, start)} ${getPoint(480, start + twist)}`
+      const inwardCurve = `Q${getPoint(280, end)} 300 300`
+      return drawPath(`M300 300${outwardCurve}L${getPoint(480, end + twist)}${inwardCurve}`, accents[index % 3])
     }),
     drawCircle([CENTER, CENTER, 196], dark, createStroke(light, 8)),
-    drawHeading(sleeve, { box: [148, 196, 304, 208], fontName: 'display', fill: light, artistFill: accents[0], align: 'center', verticalAlign: 'center' })
+    drawHeading(sleeve, { box: [148, 196, 304, 208], ...CENTERED, ...headingStyle })
   ]
 }
 
@@ -98,7 +109,8 @@ function drawDotGrid (sleeve) {
   return [
     mapGrid([7, 5], (column, row) => {
       const circle = [72 + column * 76, 72 + row * 76, random.pickItem([33, 33, 33, 22, 10])]
-      return random.getBoolean(0.14) ? drawRing(circle, foreground, 3) : drawCircle(circle, random.pickItem([...accents, foreground]))
+      const isRing = random.getBoolean(0.14)
+      return isRing ? drawRing(circle, foreground, 3) : drawCircle(circle, random.pickItem([...accents, foreground]))
     }),
     drawHeading(sleeve, { box: [40, 436, 520, 132], fontName: 'bold', artistFontName: 'sans', verticalAlign: 'end' })
   ]
@@ -107,10 +119,11 @@ function drawDotGrid (sleeve) {
 function drawCubes (sleeve) {
   const { palette: { accents, background }, random } = sleeve
   const faces = ['M0 0L-60 -35L0 -70L60 -35Z', 'M0 0L-60 -35V35L0 70Z', 'M0 0L60 -35V35L0 70Z']
+  const drawFace = (face, index) => drawPath(face, random.getBoolean(0.07) ? background : accents[index])
   return [
     mapGrid([6, 4], (column, row) => drawGroup(
       `translate(${column * 120 + row % 2 * 60} ${270 + row * 105})`,
-      row === 0 && random.getBoolean(0.4) ? [] : faces.map((face, index) => drawPath(face, random.getBoolean(0.07) ? background : accents[index]))
+      row === 0 && random.getBoolean(0.4) ? [] : faces.map(drawFace)
     )),
     drawHeading(sleeve, { box: [36, 34, 528, 150], fontName: 'boldCapitals', maxSize: 60 })
   ]
@@ -125,7 +138,7 @@ function drawArches (sleeve) {
     }),
     drawCircle([random.getInteger(270, 330), random.getInteger(370, 410), 36], accents[0]),
     mapRange(5, index => drawRect([274 - index * 20, 500 + index * 21, 52 + index * 40, 14], light)),
-    drawHeading(sleeve, { box: [40, 22, 520, 142], fontName: 'italic', align: 'center', verticalAlign: 'center' })
+    drawHeading(sleeve, { box: [40, 22, 520, 142], ...CENTERED, fontName: 'italic' })
   ]
 }
 

@@ -1,6 +1,8 @@
 // Sleeve designs made of lines, dots and soft colour.
 
-import { createStroke, drawBackground, drawGlow, drawLine, drawPath, drawRect, getPolarPoint, joinPoints, mapGrid, mapRange } from '../svg.js'
+import {
+  createStroke, drawBackground, drawGlow, drawLine, drawPath, drawRect, getPolarPoint, joinPoints, mapGrid, mapRange
+} from '../svg.js'
 import { drawHeading } from '../typography.js'
 
 function drawWaves (sleeve) {
@@ -8,11 +10,11 @@ function drawWaves (sleeve) {
   const [phase, wavelength] = [random.getFloat(0, 6), random.getFloat(60, 105)]
   const colors = background === dark ? accents : accents.toReversed()
   return [
-    mapRange(15, row => drawLine(
-      joinPoints(mapRange(63, index => [index * 10 - 10, 235 + row * 28 + 36 * Math.sin(index * 10 / wavelength + phase + row * 0.24)])),
-      colors[Math.floor(row / 6)],
-      11
-    )),
+    mapRange(15, row => {
+      const getY = x => 235 + row * 28 + 36 * Math.sin(x / wavelength + phase + row * 0.24)
+      const points = mapRange(63, index => [index * 10 - 10, getY(index * 10)])
+      return drawLine(joinPoints(points), colors[Math.floor(row / 6)], 11)
+    }),
     drawHeading(sleeve, { box: [40, 32, 520, 146], fontName: 'serif' })
   ]
 }
@@ -22,7 +24,8 @@ function drawWaveform (sleeve) {
   return [
     mapRange(44, index => {
       const height = 10 + 320 * Math.sin(Math.PI * (index + 0.5) / 44) * random.getFloat(0.12, 1)
-      return drawRect([38 + index * 12, 380 - height / 2, 7, height], index % 7 === 3 ? accents[1] : foreground, { rx: 3.5 })
+      const fill = index % 7 === 3 ? accents[1] : foreground
+      return drawRect([38 + index * 12, 380 - height / 2, 7, height], fill, { rx: 3.5 })
     }),
     drawHeading(sleeve, { box: [38, 36, 524, 150], fontName: 'boldCapitals', maxSize: 58 })
   ]
@@ -34,7 +37,8 @@ function drawRidgelines (sleeve) {
   return [
     mapRange(24, row => {
       const peakIndex = 26 + 13 * Math.sin(row / 4 + phase)
-      const points = mapRange(53, index => [40 + index * 10, 110 + row * 14 - 72 * Math.exp(-(((index - peakIndex) / 7) ** 2)) * random.getFloat(0.6, 1)])
+      const generateHeight = index => 72 * Math.exp(-(((index - peakIndex) / 7) ** 2)) * random.getFloat(0.6, 1)
+      const points = mapRange(53, index => [40 + index * 10, 110 + row * 14 - generateHeight(index)])
       return drawPath(joinPoints(points), background, createStroke(foreground, 2.2, { 'stroke-linejoin': 'round' }))
     }),
     drawHeading(sleeve, { box: [40, 456, 520, 116], fontName: 'sans', maxSize: 50, verticalAlign: 'center' })
@@ -45,12 +49,21 @@ function drawContours (sleeve) {
   const { palette: { accents, background, foreground }, random } = sleeve
   const center = [random.getInteger(280, 420), random.getInteger(460, 500)]
   const phases = mapRange(3, () => random.getFloat(0, 7))
-  const getDistortion = (turns, level) => phases.reduce((sum, phase, index) => sum + Math.sin(2 * Math.PI * turns * (2 * index + 3) + phase + level * 0.16) * 0.07 / (index + 1), 1)
+
+  function getContourPoint ({ level, turns }) {
+    const distortion = phases.reduce((sum, phase, index) => {
+      const radians = 2 * Math.PI * turns * (2 * index + 3) + phase + level * 0.16
+      return sum + Math.sin(radians) * 0.07 / (index + 1)
+    }, 1)
+    const [x, y] = getPolarPoint([0, 0], (262 - level * 20) * distortion, turns)
+    return [center[0] + x * 1.45, center[1] + y - level * 3]
+  }
+
   return [
     mapRange(13, level => {
-      const points = mapRange(120, index => getPolarPoint([0, 0], (262 - level * 20) * getDistortion(index / 120, level), index / 120))
+      const points = mapRange(120, index => getContourPoint({ level, turns: index / 120 }))
       const fill = [background, ...accents][Math.ceil((level - 1) / 4)]
-      return drawPath(`${joinPoints(points.map(([x, y]) => [center[0] + x * 1.45, center[1] + y - level * 3]))}Z`, fill, createStroke(foreground, 1.5))
+      return drawPath(`${joinPoints(points)}Z`, fill, createStroke(foreground, 1.5))
     }),
     drawHeading(sleeve, { box: [40, 30, 520, 132], fontName: 'serif' })
   ]
@@ -64,18 +77,20 @@ function drawHalftone (sleeve) {
     const radius = (13.5 * (1 - (Math.hypot(x - centerX, y - centerY) / 250) ** 1.5)).toFixed(1)
     return radius > 1 ? `M${x} ${y}m-${radius} 0a1 1 0 0 0 ${2 * radius} 0a1 1 0 0 0 -${2 * radius} 0` : ''
   })
+  const headingStyle = { fontName: 'condensed', maxSize: 104, fill: light, artistFill: accents[0] }
   return [
     drawBackground(dark),
     drawPath(dots.join(''), accents[1]),
-    drawHeading(sleeve, { box: [36, 410, 528, 160], fontName: 'condensed', maxSize: 104, fill: light, artistFill: accents[0], verticalAlign: 'end' })
+    drawHeading(sleeve, { box: [36, 410, 528, 160], verticalAlign: 'end', ...headingStyle })
   ]
 }
 
 function drawColorField (sleeve) {
   const { palette: { accents, dark, light }, random } = sleeve
+  const generateCenter = () => [random.getInteger(120, 480), random.getInteger(120, 260)]
   return [
     drawBackground(dark),
-    accents.toReversed().map((color, index) => drawGlow([random.getInteger(120, 480), random.getInteger(120, 260), 480 - index * 140], color)),
+    accents.toReversed().map((color, index) => drawGlow([...generateCenter(), 480 - index * 140], color)),
     drawHeading(sleeve, { box: [44, 420, 512, 140], fontName: 'italic', fill: light, verticalAlign: 'end' })
   ]
 }
