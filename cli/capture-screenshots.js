@@ -1,4 +1,5 @@
-// `npm run screenshots` regenerates the README's pictures. With `--all` it writes every screen to build/screenshots for review.
+// `npm run screenshots` regenerates the README's pictures.
+// With `--all` it writes every screen to build/screenshots for review.
 
 import { mkdir } from 'node:fs/promises'
 import { join } from 'node:path'
@@ -23,7 +24,8 @@ const IMAGE_LOAD_DELAY_MS = 400
 
 /** Returns a Map from screen name to PNG. */
 async function captureScreens ({ environment, width, ...options }) {
-  const app = await environment.openApp({ width, height: HEIGHTS_BY_WIDTH[width], settings: { isPurchaseLocked: true }, ...options })
+  const height = HEIGHTS_BY_WIDTH[width]
+  const app = await environment.openApp({ width, height, settings: { isPurchaseLocked: true }, ...options })
   const images = new Map()
   await visitScreens({
     user: createUser(app),
@@ -48,9 +50,11 @@ async function writeImageRow ({ images, outputDirectory, fileName }) {
 }
 
 async function writeReadmeImages (environment) {
+  const outputDirectory = join(PROJECT_DIRECTORY, 'docs/images')
   for (const [colorScheme, names] of Object.entries(README_SCREENS)) {
-    const images = await captureScreens({ environment, width: 390, colorScheme, deviceScaleFactor: 1.5 })
-    await writeImageRow({ images: names.map(name => images.get(name)), outputDirectory: join(PROJECT_DIRECTORY, 'docs/images'), fileName: `screens-${colorScheme}.png` })
+    const imagesByName = await captureScreens({ environment, width: 390, colorScheme, deviceScaleFactor: 1.5 })
+    const images = names.map(name => imagesByName.get(name))
+    await writeImageRow({ images, outputDirectory, fileName: `screens-${colorScheme}.png` })
   }
 }
 

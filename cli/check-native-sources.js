@@ -6,10 +6,16 @@ export const ANDROID_ONLY_PACKAGE = 'react-native-vision-camera-barcode-scanner'
 const ALLOWED_PATH_PATTERN = /^((src|common|assets|node_modules)\/|\0|[^/]+$)/
 const PREVIEW_PACKAGES = ['react-dom', 'react-native-web', '@sqlite.org/sqlite-wasm']
 
+function getProjectPath ({ source, projectRoot }) {
+  const relativePath = source.startsWith(projectRoot) ? source.slice(projectRoot.length) : source
+  return relativePath.replaceAll('\\', '/').replace(/^\//, '')
+}
+
 export function findSourceViolations ({ platform, sources, projectRoot }) {
-  const paths = sources.map(source => (source.startsWith(projectRoot) ? source.slice(projectRoot.length) : source).replaceAll('\\', '/').replace(/^\//, ''))
+  const paths = sources.map(source => getProjectPath({ source, projectRoot }))
   const forbiddenPackages = platform === 'ios' ? [...PREVIEW_PACKAGES, ANDROID_ONLY_PACKAGE] : PREVIEW_PACKAGES
-  const isForbidden = path => !ALLOWED_PATH_PATTERN.test(path) || forbiddenPackages.some(name => path.includes(`node_modules/${name}/`))
+  const isInForbiddenPackage = path => forbiddenPackages.some(name => path.includes(`node_modules/${name}/`))
+  const isForbidden = path => !ALLOWED_PATH_PATTERN.test(path) || isInForbiddenPackage(path)
   const requiredPaths = ['index.js', 'src/views/root.jsx', `src/platform/barcode-camera.${platform}.jsx`]
   return [
     ...paths.filter(isForbidden).map(path => `Forbidden source: ${path}`),

@@ -1,4 +1,5 @@
-// Runs every step of the iOS and Android release builds that needs no platform SDK. Output goes to a temporary directory.
+// Runs every step of the iOS and Android release builds that needs no platform SDK.
+// Output goes to a temporary directory.
 
 import assert from 'node:assert/strict'
 import { execFile } from 'node:child_process'
@@ -12,6 +13,7 @@ import { ANDROID_ONLY_PACKAGE, findSourceViolations } from './check-native-sourc
 const PROJECT_ROOT = path.resolve(import.meta.dirname, '..')
 const BACKEND_URL = 'https://backend.example'
 const LOCAL_MODULE_NAME = 'web-view-storage'
+const GRADLE_FILE_NAMES = ['build.gradle', 'build.gradle.kts']
 const HERMESC_PATH_BY_HOST = { darwin: 'osx-bin/hermesc', linux: 'linux64-bin/hermesc', win32: 'win64-bin/hermesc.exe' }
 
 const resolveModulePath = (...segments) => path.join(PROJECT_ROOT, 'node_modules', ...segments)
@@ -26,8 +28,14 @@ async function runCommand (executablePath, commandArguments) {
   return stdout
 }
 
-const runNodeScript = (modulePath, scriptArguments) => runCommand(process.execPath, [resolveModulePath(modulePath), ...scriptArguments])
-const runAutolinking = async commandArguments => JSON.parse(await runNodeScript('expo/bin/autolinking', [...commandArguments, '--json']))
+function runNodeScript (modulePath, scriptArguments) {
+  return runCommand(process.execPath, [resolveModulePath(modulePath), ...scriptArguments])
+}
+
+async function runAutolinking (commandArguments) {
+  const output = await runNodeScript('expo/bin/autolinking', [...commandArguments, '--json'])
+  return JSON.parse(output)
+}
 
 async function checkBundle ({ platform, bundlePath }) {
   await runNodeScript('expo/bin/cli', [
@@ -36,12 +44,14 @@ async function checkBundle ({ platform, bundlePath }) {
   ])
   const { sources } = await readJson(`${bundlePath}.map`)
   assert.deepEqual(findSourceViolations({ platform, sources, projectRoot: PROJECT_ROOT }), [])
-  assert.ok((await readFile(bundlePath, 'utf8')).includes(BACKEND_URL), 'The bundle does not contain EXPO_PUBLIC_BACKEND_URL')
+  const bundleText = await readFile(bundlePath, 'utf8')
+  assert.ok(bundleText.includes(BACKEND_URL), 'The bundle does not contain EXPO_PUBLIC_BACKEND_URL')
   return `${sources.length} modules, all from index.js, src, common, assets or node_modules`
 }
 
 async function checkBytecode ({ bundlePath }) {
-  if (process.platform === 'linux' && process.arch !== 'x64') return `SKIPPED, hermes-compiler has no binary for linux-${process.arch}`
+  const isUnsupportedHost = process.platform === 'linux' && process.arch !== 'x64'
+  if (isUnsupportedHost) return `SKIPPED, hermes-compiler has no binary for linux-${process.arch}`
   const compilerPath = resolveModulePath('hermes-compiler/hermesc', HERMESC_PATH_BY_HOST[process.platform])
   await runCommand(compilerPath, ['-O', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath])
   const { size } = await stat(`${bundlePath}.hbc`)
@@ -53,13 +63,17 @@ async function checkAutolinking ({ platform, nativePackageNames }) {
   const { modules } = await runAutolinking(['resolve', '--platform', platform === 'ios' ? 'apple' : platform])
   const { duplicates } = await runAutolinking(['verify', '--platform', platform])
   const linkedNames = new Set([...Object.keys(dependencies), ...modules.map(({ packageName }) => packageName)])
-  assert.deepEqual({ unlinkedNames: nativePackageNames.filter(name => !linkedNames.has(name)), duplicates }, { unlinkedNames: [], duplicates: [] })
-  for (const name of [ANDROID_ONLY_PACKAGE, LOCAL_MODULE_NAME]) assert.equal(linkedNames.has(name), platform === 'android', `${name} must be linked on Android only`)
+  const unlinkedNames = nativePackageNames.filter(name => !linkedNames.has(name))
+  assert.deepEqual({ unlinkedNames, duplicates }, { unlinkedNames: [], duplicates: [] })
+  for (const name of [ANDROID_ONLY_PACKAGE, LOCAL_MODULE_NAME]) {
+    assert.equal(linkedNames.has(name), platform === 'android', `${name} must be linked on Android only`)
+  }
   return `${linkedNames.size} packages`
 }
 
 async function checkCodegen ({ platform, nativePackageNames, codegenDirectory }) {
-  await runNodeScript('react-native/scripts/generate-codegen-artifacts.js', ['-p', PROJECT_ROOT, '-t', platform, '-o', codegenDirectory])
+  const scriptArguments = ['-p', PROJECT_ROOT, '-t', platform, '-o', codegenDirectory]
+  await runNodeScript('react-native/scripts/generate-codegen-artifacts.js', scriptArguments)
   const generatedPaths = await readdir(codegenDirectory, { recursive: true })
   const packages = await Promise.all(nativePackageNames.map(name => readJson(resolveModulePath(name, 'package.json'))))
   const specNames = packages.flatMap(({ codegenConfig }) => codegenConfig?.name ?? [])
@@ -68,10 +82,14 @@ async function checkCodegen ({ platform, nativePackageNames, codegenDirectory })
   return `${specNames.length} specs`
 }
 
+function hasNativeCode (packageName) {
+  return GRADLE_FILE_NAMES.some(fileName => existsSync(resolveModulePath(packageName, 'android', fileName)))
+}
+
 async function listNativePackageNames (platform) {
   const { dependencies } = await readJson(path.join(PROJECT_ROOT, 'package.json'))
-  const hasNativeCode = name => ['build.gradle', 'build.gradle.kts'].some(fileName => existsSync(resolveModulePath(name, 'android', fileName)))
-  return Object.keys(dependencies).filter(name => hasNativeCode(name) && (platform === 'android' || name !== ANDROID_ONLY_PACKAGE))
+  const supportsPlatform = name => platform === 'android' || name !== ANDROID_ONLY_PACKAGE
+  return Object.keys(dependencies).filter(name => hasNativeCode(name) && supportsPlatform(name))
 }
 
 const CHECKS = { autolinking: checkAutolinking, codegen: checkCodegen, bundle: checkBundle, bytecode: checkBytecode }
@@ -85,7 +103,10 @@ try {
       bundlePath: path.join(outputDirectory, `${platform}.bundle`),
       codegenDirectory: path.join(outputDirectory, `${platform}-codegen`)
     }
-    for (const [name, runCheck] of Object.entries(CHECKS)) console.log(`${platform} ${name}: ${await runCheck(context)}`)
+    for (const [name, runCheck] of Object.entries(CHECKS)) {
+      const summary = await runCheck(context)
+      console.log(`${platform} ${name}: ${summary}`)
+    }
   }
 } finally {
   await rm(outputDirectory, { recursive: true })

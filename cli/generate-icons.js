@@ -25,9 +25,10 @@ const GROOVE_RADII = [18, 22.5, 27]
 
 function drawLetter () {
   const [left, top] = [34 - PIXEL_SIZE * 2.5, 50 - PIXEL_SIZE * 3.5]
-  const commands = LETTER_BITMAP.flatMap((row, rowIndex) => [...row].map((pixel, columnIndex) => (
-    pixel === '#' ? `M${left + columnIndex * PIXEL_SIZE} ${top + rowIndex * PIXEL_SIZE}h${PIXEL_SIZE}v${PIXEL_SIZE}h-${PIXEL_SIZE}z` : ''
-  )))
+  const commands = LETTER_BITMAP.flatMap((row, rowIndex) => [...row].map((pixel, columnIndex) => {
+    const [x, y] = [left + columnIndex * PIXEL_SIZE, top + rowIndex * PIXEL_SIZE]
+    return pixel === '#' ? `M${x} ${y}h${PIXEL_SIZE}v${PIXEL_SIZE}h-${PIXEL_SIZE}z` : ''
+  }))
   return commands.join('')
 }
 
@@ -63,34 +64,43 @@ async function writeImage ({ filePath, pixelSize, colors, logoScale, backgroundC
   await image.png({ compressionLevel: 9 }).toFile(outputPath)
 }
 
+function describeIosIcon (appearance, options) {
+  const filePath = `${IOS_ASSET_DIRECTORY}/AppIcon.appiconset/icon-${appearance}.png`
+  return { filePath, pixelSize: 1024, logoScale: 0.76, ...options }
+}
+
+function describeIosLaunchLogos (appearance, colors) {
+  return [2, 3].map(scale => {
+    const filePath = `${IOS_ASSET_DIRECTORY}/SplashScreenLogo.imageset/logo-${appearance}@${scale}x.png`
+    return { filePath, pixelSize: 160 * scale, logoScale: 0.9, colors }
+  })
+}
+
 function listIosImages () {
-  const describeIcon = (appearance, options) => (
-    { filePath: `${IOS_ASSET_DIRECTORY}/AppIcon.appiconset/icon-${appearance}.png`, pixelSize: 1024, logoScale: 0.76, ...options }
-  )
-  const describeLaunchLogos = (appearance, colors) => [2, 3].map(scale => (
-    { filePath: `${IOS_ASSET_DIRECTORY}/SplashScreenLogo.imageset/logo-${appearance}@${scale}x.png`, pixelSize: 160 * scale, logoScale: 0.9, colors }
-  ))
   return [
-    describeIcon('light', { colors: COLOR_SCHEMES.onAccent, backgroundColor: ACCENT_COLOR }),
-    describeIcon('dark', { colors: COLOR_SCHEMES.onDark }),
-    describeIcon('tinted', { colors: COLOR_SCHEMES.tinted, backgroundColor: '#000000' }),
-    ...describeLaunchLogos('light', COLOR_SCHEMES.onLight),
-    ...describeLaunchLogos('dark', COLOR_SCHEMES.onDark)
+    describeIosIcon('light', { colors: COLOR_SCHEMES.onAccent, backgroundColor: ACCENT_COLOR }),
+    describeIosIcon('dark', { colors: COLOR_SCHEMES.onDark }),
+    describeIosIcon('tinted', { colors: COLOR_SCHEMES.tinted, backgroundColor: '#000000' }),
+    ...describeIosLaunchLogos('light', COLOR_SCHEMES.onLight),
+    ...describeIosLaunchLogos('dark', COLOR_SCHEMES.onDark)
   ]
 }
 
 // Android may mask an adaptive icon to its central 66 of 108 dp, and a launch logo to its central 192 of 288 dp.
 function listAndroidImages () {
+  const background = { backgroundColor: ACCENT_COLOR, cornerRadius: 12 }
   const resources = [
-    { type: 'mipmap', name: 'ic_launcher', sizeDp: 48, logoScale: 0.76, colors: COLOR_SCHEMES.onAccent, backgroundColor: ACCENT_COLOR, cornerRadius: 12 },
+    { type: 'mipmap', name: 'ic_launcher', sizeDp: 48, logoScale: 0.76, colors: COLOR_SCHEMES.onAccent, ...background },
     { type: 'mipmap', name: 'ic_launcher_foreground', sizeDp: 108, logoScale: 0.45, colors: COLOR_SCHEMES.onAccent },
     { type: 'mipmap', name: 'ic_launcher_monochrome', sizeDp: 108, logoScale: 0.42, colors: COLOR_SCHEMES.monochrome },
     { type: 'drawable', name: 'splashscreen_logo', sizeDp: 288, logoScale: 0.5, colors: COLOR_SCHEMES.onLight },
     { type: 'drawable-night', name: 'splashscreen_logo', sizeDp: 288, logoScale: 0.5, colors: COLOR_SCHEMES.onDark }
   ]
-  return Object.entries(SCALE_BY_ANDROID_DENSITY).flatMap(([density, scale]) => resources.map(({ type, name, sizeDp, ...options }) => (
-    { filePath: `${ANDROID_RESOURCE_DIRECTORY}/${type}-${density}/${name}.png`, pixelSize: sizeDp * scale, ...options }
-  )))
+  const describeResources = ([density, scale]) => resources.map(({ type, name, sizeDp, ...options }) => {
+    const filePath = `${ANDROID_RESOURCE_DIRECTORY}/${type}-${density}/${name}.png`
+    return { filePath, pixelSize: sizeDp * scale, ...options }
+  })
+  return Object.entries(SCALE_BY_ANDROID_DENSITY).flatMap(describeResources)
 }
 
 const images = [...listIosImages(), ...listAndroidImages()]

@@ -1,4 +1,5 @@
-// Writes docs/openapi.json from the backend's route schemas. With --check, exits with status 1 when that file is outdated.
+// Writes docs/openapi.json from the backend's route schemas.
+// With --check, exits with status 1 when that file is outdated.
 
 import { readFile, writeFile } from 'node:fs/promises'
 import { parseArgs } from 'node:util'

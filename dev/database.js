@@ -9,7 +9,10 @@ const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp']
 const CONNECTION_TIMEOUT_MS = 5000
 const MISSING_DATABASE_CODE = '3D000'
 
-/** Returns DATABASE_URL, or `sleevecase_dev` on the local server. The socket is preferred because it needs no password. */
+/**
+ * Returns DATABASE_URL, or `sleevecase_dev` on the local server.
+ * The socket is preferred because it needs no password.
+ */
 export function getDatabaseUrl () {
   if (process.env.DATABASE_URL) return process.env.DATABASE_URL
   const socketDirectory = SOCKET_DIRECTORIES.find(directory => existsSync(`${directory}/.s.PGSQL.5432`))
@@ -23,17 +26,25 @@ export function replaceDatabaseName ({ databaseUrl, databaseName }) {
   return url.href
 }
 
+function describeFailure ({ client, error }) {
+  const address = `${client.host}:${client.port}`
+  if (error instanceof pg.DatabaseError) {
+    return `PostgreSQL at ${address} refused the request: ${error.message}.\n` +
+      `Run "sudo -u postgres createuser --createdb ${client.user}", ` +
+      'or set DATABASE_URL to a role that can create databases.'
+  }
+  return `PostgreSQL does not answer at ${address}.\n` +
+    'Start it ("brew services start postgresql" or "sudo service postgresql start"), ' +
+    'or set DATABASE_URL to another server.'
+}
+
 async function runStatement ({ databaseUrl, sql }) {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS })
   try {
     await client.connect()
     await client.query(sql)
   } catch (error) {
-    const address = `${client.host}:${client.port}`
-    const message = error instanceof pg.DatabaseError
-      ? `PostgreSQL at ${address} refused the request: ${error.message}.\nRun "sudo -u postgres createuser --createdb ${client.user}", or set DATABASE_URL to a role that can create databases.`
-      : `PostgreSQL does not answer at ${address}.\nStart it ("brew services start postgresql" or "sudo service postgresql start"), or set DATABASE_URL to another server.`
-    throw new SetupError(message, { cause: error })
+    throw new SetupError(describeFailure({ client, error }), { cause: error })
   } finally {
     await client.end()
   }
@@ -41,7 +52,8 @@ async function runStatement ({ databaseUrl, sql }) {
 
 /** Runs `sql` in the maintenance database of the server that getDatabaseUrl names. */
 export function runMaintenanceStatement (sql) {
-  return runStatement({ databaseUrl: replaceDatabaseName({ databaseUrl: getDatabaseUrl(), databaseName: 'postgres' }), sql })
+  const databaseUrl = replaceDatabaseName({ databaseUrl: getDatabaseUrl(), databaseName: 'postgres' })
+  return runStatement({ databaseUrl, sql })
 }
 
 export async function createDatabaseIfMissing () {

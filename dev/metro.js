@@ -10,7 +10,8 @@ const POLL_INTERVAL_MS = 200
 
 export function startMetro ({ port }) {
   const url = `http://${DEV_HOST}:${port}`
-  const { childProcess, exitCode, getOutput } = spawnExpo(['start', '--localhost', '--port', String(port)], { EXPO_PUBLIC_BACKEND_URL: DEV_URL })
+  const commandArguments = ['start', '--localhost', '--port', String(port)]
+  const { childProcess, exitCode, getOutput } = spawnExpo(commandArguments, { EXPO_PUBLIC_BACKEND_URL: DEV_URL })
 
   return {
     url,
@@ -20,7 +21,8 @@ export function startMetro ({ port }) {
     async buildPreview () {
       let response
       while (!(response = await fetch(`${url}${BUNDLE_PATH}?platform=web`).catch(() => null))) {
-        if (childProcess.exitCode !== null) throw new SetupError(`Metro exited with code ${childProcess.exitCode}:\n${getOutput()}`)
+        const hasExited = childProcess.exitCode !== null
+        if (hasExited) throw new SetupError(`Metro exited with code ${childProcess.exitCode}:\n${getOutput()}`)
         await sleep(POLL_INTERVAL_MS)
       }
       await response.body.cancel()

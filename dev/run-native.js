@@ -1,17 +1,18 @@
-// `npm run ios` and `npm run android`: installs a debug build that uses the backend and Metro of a running `npm run dev`.
-// Further arguments, such as --device, are passed to `expo run`.
+// `npm run ios` and `npm run android`: installs a debug build that uses the backend and Metro of a running
+// `npm run dev`. Further arguments, such as --device, are passed to `expo run`.
 
 import { execFileSync, spawnSync } from 'node:child_process'
-import { createRequire } from 'node:module'
 import { join } from 'node:path'
 import { DEV_PORT, DEV_URL, METRO_PORT } from './addresses.js'
+import { EXPO_CLI_PATH } from './expo-cli.js'
 
 const [platform, ...expoArguments] = process.argv.slice(2)
 
 /** The iOS simulator shares the host's loopback address. An Android device or emulator reaches it through adb. */
 function forwardAndroidPort (port) {
   const adbPath = process.env.ANDROID_HOME ? join(process.env.ANDROID_HOME, 'platform-tools', 'adb') : 'adb'
-  for (const [, serialNumber] of execFileSync(adbPath, ['devices'], { encoding: 'utf8' }).matchAll(/^(\S+)\tdevice/gm)) {
+  const deviceListText = execFileSync(adbPath, ['devices'], { encoding: 'utf8' })
+  for (const [, serialNumber] of deviceListText.matchAll(/^(\S+)\tdevice/gm)) {
     execFileSync(adbPath, ['-s', serialNumber, 'reverse', `tcp:${port}`, `tcp:${port}`])
   }
 }
@@ -25,7 +26,7 @@ if (!healthResponse?.ok) {
 // Expo finds this project's Metro on METRO_PORT, so it exits after launching the app.
 const { status } = spawnSync(
   process.execPath,
-  [createRequire(import.meta.url).resolve('expo/bin/cli'), `run:${platform}`, '--port', String(METRO_PORT), ...expoArguments],
+  [EXPO_CLI_PATH, `run:${platform}`, '--port', String(METRO_PORT), ...expoArguments],
   { stdio: 'inherit', env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_BACKEND_URL: DEV_URL } }
 )
 if (status === 0 && platform === 'android') forwardAndroidPort(DEV_PORT)

@@ -13,9 +13,18 @@ const DEMO_REQUESTS_PER_MINUTE = 2400
 // Constant, so that a signed-in preview survives a restart. It encrypts only the fake catalogue's tokens.
 const DEMO_ENCRYPTION_KEY = Buffer.alloc(32, 'sleevecase').toString('base64')
 
-export async function startServers ({ port, databaseUrl, accounts, bundleRoutes, requestsPerMinute = DEMO_REQUESTS_PER_MINUTE, catalogueOptions, backendEnvironment }) {
+export async function startServers ({
+  port,
+  databaseUrl,
+  accounts,
+  bundleRoutes,
+  requestsPerMinute = DEMO_REQUESTS_PER_MINUTE,
+  catalogueOptions,
+  backendEnvironment
+}) {
   const url = `http://${DEV_HOST}:${port}`
-  const catalogue = await startFakeCatalogue({ accounts, requestsPerMinute, publicUrl: url + CATALOGUE_PREFIX, ...catalogueOptions })
+  const publicUrl = url + CATALOGUE_PREFIX
+  const catalogue = await startFakeCatalogue({ accounts, requestsPerMinute, publicUrl, ...catalogueOptions })
   let backend
 
   async function stop () {

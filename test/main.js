@@ -19,7 +19,9 @@ const checkPostgres = () => runMaintenanceStatement('SELECT 1')
 
 function checkRecordedResponses () {
   if (!existsSync(process.env.RECORDED_RESPONSES_DIRECTORY ?? '')) {
-    throw new SetupError('The recorded suite needs RECORDED_RESPONSES_DIRECTORY to name a directory of recorded Discogs responses.')
+    const message = 'The recorded suite needs RECORDED_RESPONSES_DIRECTORY ' +
+      'to name a directory of recorded Discogs responses.'
+    throw new SetupError(message)
   }
 }
 
@@ -30,10 +32,12 @@ function runNode (nodeArguments) {
 // Node 20 expands no globs after --test, so the files are listed here.
 function runNodeTests (suiteName) {
   const directory = join(import.meta.dirname, suiteName)
-  const paths = readdirSync(directory, { recursive: true }).filter(name => name.endsWith('.test.js')).map(name => join(directory, name))
+  const relativePaths = readdirSync(directory, { recursive: true }).filter(name => name.endsWith('.test.js'))
+  const paths = relativePaths.map(relativePath => join(directory, relativePath))
   if (paths.length === 0) throw new SetupError(`No *.test.js file in ${directory}.`)
   const concurrency = Math.min(availableParallelism(), MAX_CONCURRENCY)
-  return runNode(['--test', '--test-reporter=spec', `--test-concurrency=${concurrency}`, `--test-timeout=${FILE_TIMEOUT_MS}`, ...paths])
+  const options = ['--test-reporter=spec', `--test-concurrency=${concurrency}`, `--test-timeout=${FILE_TIMEOUT_MS}`]
+  return runNode(['--test', ...options, ...paths])
 }
 
 const runBrowserTests = suiteName => buildPreview().then(() => runNodeTests(suiteName))
@@ -48,7 +52,9 @@ const SUITES = {
 
 async function runSuites (suiteNames) {
   const unknownName = suiteNames.find(name => !Object.hasOwn(SUITES, name))
-  if (unknownName !== undefined) throw new SetupError(`Unknown suite "${unknownName}". The suites are ${Object.keys(SUITES).join(', ')}.`)
+  if (unknownName !== undefined) {
+    throw new SetupError(`Unknown suite "${unknownName}". The suites are ${Object.keys(SUITES).join(', ')}.`)
+  }
   for (const check of new Set(suiteNames.flatMap(name => SUITES[name].checks))) await check()
 
   const summaryLines = []
@@ -57,7 +63,8 @@ async function runSuites (suiteNames) {
     const startMs = Date.now()
     const hasPassed = await SUITES[name].runTests(name)
     if (!hasPassed) process.exitCode = 1
-    summaryLines.push(`${name.padEnd(12)} ${hasPassed ? 'passed' : 'FAILED'} in ${Math.round((Date.now() - startMs) / 1000)} s`)
+    const durationSeconds = Math.round((Date.now() - startMs) / 1000)
+    summaryLines.push(`${name.padEnd(12)} ${hasPassed ? 'passed' : 'FAILED'} in ${durationSeconds} s`)
   }
   console.log(`\n${summaryLines.join('\n')}`)
 }

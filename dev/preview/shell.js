@@ -1,6 +1,9 @@
-// Connects the dev controls to the device settings, the phone frame and the fake catalogue. At /controls there is no frame.
+// Connects the dev controls to the device settings, the phone frame and the fake catalogue.
+// At /controls there is no frame.
 
 import { addSettingsListener, changeDeviceSettings, getDeviceSettings } from './device-settings.js'
+
+const FAILURE_TEXT = 'The server did not answer. Is "npm run dev" running?'
 
 const appFrame = document.querySelector('iframe')
 
@@ -14,7 +17,7 @@ function restartApp () {
 
 async function sendControlRequest ({ path, successText = '', ...options }) {
   const isSuccessful = await fetch(`/controls${path}`, options).then(response => response.ok, () => false)
-  document.querySelector('#status').textContent = isSuccessful ? successText : 'The server did not answer. Is "npm run dev" running?'
+  document.querySelector('#status').textContent = isSuccessful ? successText : FAILURE_TEXT
   return isSuccessful
 }
 
@@ -26,6 +29,10 @@ function connectPhone () {
     const [width, height] = target.value.split('x')
     Object.assign(appFrame.parentElement.style, { width: `${width}px`, height: `${height}px` })
   })
+}
+
+function removePhoneElements () {
+  document.querySelectorAll('[data-needs-phone]').forEach(element => element.remove())
 }
 
 function connectSetting (input) {
@@ -43,14 +50,15 @@ function addFaultSwitch ({ name, label, isEnabled }) {
   input.checked = isEnabled
   input.addEventListener('change', async () => {
     const body = JSON.stringify({ isEnabled: input.checked })
-    const isSuccessful = await sendControlRequest({ path: `/faults/${name}`, method: 'PUT', headers: { 'content-type': 'application/json' }, body })
+    const headers = { 'content-type': 'application/json' }
+    const isSuccessful = await sendControlRequest({ path: `/faults/${name}`, method: 'PUT', headers, body })
     if (!isSuccessful) input.checked = !input.checked
   })
   row.prepend(label)
   document.querySelector('#faults').append(row)
 }
 
-if (location.pathname === '/controls') document.querySelectorAll('[data-needs-phone]').forEach(element => element.remove())
+if (location.pathname === '/controls') removePhoneElements()
 else connectPhone()
 
 document.querySelectorAll('[data-setting]').forEach(connectSetting)

@@ -13,7 +13,8 @@ const METRO_WEBSOCKET_PATHS = ['/hot', '/message']
 export function createLiveBundleRoutes ({ metroUrl }) {
   return async app => {
     for (const prefix of [...METRO_HTTP_PATHS, ...METRO_WEBSOCKET_PATHS]) {
-      app.register(httpProxy, { upstream: metroUrl, prefix, rewritePrefix: prefix, destroyAgent: true, websocket: METRO_WEBSOCKET_PATHS.includes(prefix) })
+      const websocket = METRO_WEBSOCKET_PATHS.includes(prefix)
+      app.register(httpProxy, { upstream: metroUrl, prefix, rewritePrefix: prefix, destroyAgent: true, websocket })
     }
   }
 }

@@ -15,7 +15,10 @@ const FAULTS = {
   html: { label: 'HTML instead of JSON', start: createFaultStarter({ type: 'html' }) },
   latency: { label: 'Two seconds of latency', start: createFaultStarter({ type: 'latency', delayMs: 2000 }) },
   timeout: { label: 'Calls time out', start: createFaultStarter({ type: 'timeout' }) },
-  dropReply: { label: 'Adds apply, replies are lost', start: createFaultStarter({ type: 'dropReply', method: 'POST' }) },
+  dropReply: {
+    label: 'Adds apply, replies are lost',
+    start: createFaultStarter({ type: 'dropReply', method: 'POST' })
+  },
   imageLimit: { label: '40 images a minute', start: limitImageHost }
 }
 

@@ -37,8 +37,9 @@ export function BarcodeCamera ({ isActive, isTorchOn, onBarcode, onError }) {
     }
   }, [])
 
+  const testId = isActive ? 'active-camera' : 'inactive-camera'
   return (
-    <View testID={isActive ? 'active-camera' : 'inactive-camera'} style={[styles.viewfinder, isTorchOn && styles.torchOn]}>
+    <View testID={testId} style={[styles.viewfinder, isTorchOn && styles.torchOn]}>
       <View style={barcode === null && styles.unfocused}>
         <BarcodeImage barcode={barcode ?? SAMPLE_BARCODES[0].barcode} />
       </View>
@@ -61,12 +62,25 @@ export function BarcodeCamera ({ isActive, isTorchOn, onBarcode, onError }) {
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', backgroundColor: '#14100d' },
+  viewfinder: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: '#14100d'
+  },
   torchOn: { backgroundColor: '#40372f' },
   unfocused: { opacity: 0.6, filter: 'blur(1px)' },
   strip: { position: 'absolute', right: 0, bottom: 0, left: 0 },
   samples: { alignItems: 'center', gap: 8, paddingHorizontal: 16, paddingVertical: 8 },
-  sample: { justifyContent: 'center', height: 44, paddingHorizontal: 12, borderWidth: 1, borderColor: '#6e675f', backgroundColor: '#221c17' },
+  sample: {
+    justifyContent: 'center',
+    height: 44,
+    paddingHorizontal: 12,
+    borderWidth: 1,
+    borderColor: '#6e675f',
+    backgroundColor: '#221c17'
+  },
   selectedSample: { borderColor: '#ff6a52' },
   text: { color: '#f3ede4', fontFamily: 'CommitMono-400Regular', fontSize: 12 }
 })

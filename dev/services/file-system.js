@@ -1,4 +1,5 @@
-// The image cache's directory in the origin private file system. It survives reloads, and file-worker.js serves its files.
+// The image cache's directory in the origin private file system.
+// It survives reloads, and file-worker.js serves its files.
 
 import { REQUEST_TIMEOUT_MS } from '@sleevecase/common/limits.js'
 
@@ -46,13 +47,15 @@ export const fileSystem = {
 
   async deleteDirectory () {
     const rootDirectory = await navigator.storage.getDirectory()
-    await navigator.locks.request(DIRECTORY_NAME, () => rootDirectory.removeEntry(DIRECTORY_NAME, { recursive: true }).catch(ignoreMissingFile))
+    const removeDirectory = () => rootDirectory.removeEntry(DIRECTORY_NAME, { recursive: true })
+    await navigator.locks.request(DIRECTORY_NAME, () => removeDirectory().catch(ignoreMissingFile))
   },
 
   listFileNames: () => Array.fromAsync(directory.keys()),
 
   async downloadFile ({ url, fileName, signal }) {
-    const response = await fetch(url, { cache: 'no-store', signal: AbortSignal.any([signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]) })
+    const timeoutSignal = AbortSignal.timeout(REQUEST_TIMEOUT_MS)
+    const response = await fetch(url, { cache: 'no-store', signal: AbortSignal.any([signal, timeoutSignal]) })
     const data = await response.arrayBuffer()
     if (response.ok) await writeFile({ fileName, data })
     return { statusCode: response.status, byteCount: data.byteLength }

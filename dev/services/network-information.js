@@ -1,4 +1,5 @@
-// Replaces the browser's Network Information API with the device settings, so that the real NetInfo adapter reports them.
+// Replaces the browser's Network Information API with the device settings,
+// so that the real NetInfo adapter reports them.
 
 import { addSettingsListener, getDeviceSettings } from '#dev/preview/device-settings.js'
 

@@ -8,7 +8,15 @@ import { startFakeCatalogue } from '#dev/catalogue/server.js'
 export const COLLECTION_PATH = '/users/collector/collection'
 export const ALL_ITEMS_PATH = `${COLLECTION_PATH}/folders/0/releases`
 
-/** Starts a server that closes when the test ends. `sendRequest` acts as the first account unless `credentials` is given. */
+function formatAuthorizationHeader (parameters) {
+  const pairs = Object.entries(parameters).map(([name, value]) => `${name}="${encodeURIComponent(value)}"`)
+  return `OAuth ${pairs.join(', ')}`
+}
+
+/**
+ * Starts a server that closes when the test ends.
+ * `sendRequest` acts as the first account unless `credentials` is given.
+ */
 export async function startClient (testContext, { account, accounts = [createAccount(account)], ...options } = {}) {
   const catalogue = await startFakeCatalogue({ accounts, ...options })
   testContext.after(() => catalogue.close())
@@ -28,14 +36,15 @@ export async function startClient (testContext, { account, accounts = [createAcc
       method,
       body: JSON.stringify(body),
       headers: {
-        authorization: `OAuth ${Object.entries(parameters).map(([name, value]) => `${name}="${encodeURIComponent(value)}"`).join(', ')}`,
+        authorization: formatAuthorizationHeader(parameters),
         'user-agent': 'CatalogueTest/1.0',
         ...(body && { 'content-type': 'application/json' }),
         ...headers
       }
     })
     const isJson = response.headers.get('content-type')?.includes('json')
-    return { status: response.status, headers: response.headers, body: isJson ? await response.json() : await response.text() }
+    const responseBody = isJson ? await response.json() : await response.text()
+    return { status: response.status, headers: response.headers, body: responseBody }
   }
 
   return {

@@ -22,7 +22,9 @@ test('the rate limit is a moving 60-second window with headers on errors too', a
 
   const { headers, body } = await client.sendRequest('GET', '/oauth/identity')
   assert.deepEqual(body, { message: 'You are making requests too quickly.' })
-  const headerNames = ['x-discogs-ratelimit', 'x-discogs-ratelimit-used', 'x-discogs-ratelimit-remaining', 'retry-after']
+  const headerNames = [
+    'x-discogs-ratelimit', 'x-discogs-ratelimit-used', 'x-discogs-ratelimit-remaining', 'retry-after'
+  ]
   assert.deepEqual(headerNames.map(name => headers.get(name)), ['3', '3', '0', null])
 })
 
@@ -48,7 +50,8 @@ test('a fault matches by method, path and query until it is removed', async t =>
 test('a fault that answers a write does not apply it', async t => {
   const { catalogue, getStatus } = await startClient(t, { releases: [7] })
   catalogue.addFault({ type: 'latency', delayMs: 1 })
-  for (const [type, expectedStatus] of [['unauthorized', 401], ['serverError', 500], ['html', 200], ['customBody', 200], ['rateLimit', 429]]) {
+  const expectedStatusesByType = { unauthorized: 401, serverError: 500, html: 200, customBody: 200, rateLimit: 429 }
+  for (const [type, expectedStatus] of Object.entries(expectedStatusesByType)) {
     catalogue.addFault({ type, count: 1, body: {} })
     assert.equal(await getStatus('POST', ADD_PATH), expectedStatus)
   }

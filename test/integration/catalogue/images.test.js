@@ -11,25 +11,30 @@ async function downloadImage (url) {
 }
 
 test('every gallery URL serves a JPEG of its size with CORS and without credentials', async t => {
-  const releases = ['Vinyl', 'CD', 'Cassette'].map((name, index) => ({ id: index + 1, imageCount: 3, formats: [{ name, qty: '1' }] }))
+  const formatNames = ['Vinyl', 'CD', 'Cassette']
+  const releases = formatNames.map((name, index) => ({ id: index + 1, imageCount: 3, formats: [{ name, qty: '1' }] }))
   const { getBody } = await startClient(t, { releases })
-  const images = (await Promise.all(releases.map(({ id }) => getBody(`/releases/${id}`)))).flatMap(detail => detail.images)
+  const details = await Promise.all(releases.map(({ id }) => getBody(`/releases/${id}`)))
+  const images = details.flatMap(detail => detail.images)
   assert.equal(images.length, 9)
   for (const [url, expectedWidth] of images.flatMap(({ uri, uri150 }) => [[uri, 600], [uri150, 150]])) {
     const { headers, bytes } = await downloadImage(url)
-    assert.deepEqual([headers.get('access-control-allow-origin'), (await sharp(bytes).metadata()).width], ['*', expectedWidth])
+    const { width } = await sharp(bytes).metadata()
+    assert.deepEqual([headers.get('access-control-allow-origin'), width], ['*', expectedWidth])
   }
   assert.equal((await downloadImage(images[0].uri.replace('-600', '-1200'))).status, 404)
 })
 
 test('a release without art has an empty thumb and spacer.gif under publicUrl', async t => {
-  const { getBody } = await startClient(t, { account: { collection: [7], releases: [{ id: 7, imageCount: 0 }] }, publicUrl: 'http://127.0.0.1/catalogue' })
+  const account = { collection: [7], releases: [{ id: 7, imageCount: 0 }] }
+  const { getBody } = await startClient(t, { account, publicUrl: 'http://127.0.0.1/catalogue' })
   const summary = (await getBody(ALL_ITEMS_PATH)).releases[0].basic_information
   assert.deepEqual([summary.thumb, summary.cover_image], ['', 'http://127.0.0.1/catalogue/images/spacer.gif'])
 })
 
 test('the image host has its own faults and its own limit', async t => {
-  const { catalogue, getBody, getStatus } = await startClient(t, { releases: [7], imagesPerMinute: 4, getNowMs: () => 0 })
+  const options = { releases: [7], imagesPerMinute: 4, getNowMs: () => 0 }
+  const { catalogue, getBody, getStatus } = await startClient(t, options)
   const { thumb: url } = await getBody('/releases/7')
   function downloadWithFault (type) {
     catalogue.addFault({ type, count: 1 })

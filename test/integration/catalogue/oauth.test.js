@@ -14,16 +14,23 @@ function parseToken (body) {
 }
 
 async function startAuthorization ({ catalogue, sendRequest }) {
-  const { body } = await sendRequest('GET', '/oauth/request_token', { credentials: {}, oauthParameters: { oauth_callback: CALLBACK_URL } })
+  const options = { credentials: {}, oauthParameters: { oauth_callback: CALLBACK_URL } }
+  const { body } = await sendRequest('GET', '/oauth/request_token', options)
   const requestToken = parseToken(body)
   const authorizeUrl = `${catalogue.authorizeUrl}?oauth_token=${requestToken.token}`
-  return {
-    requestToken,
-    authorizeUrl,
-    submitForm: async fields => (await fetch(authorizeUrl, { method: 'POST', body: new URLSearchParams(fields), redirect: 'manual' })).headers.get('location'),
-    exchangeToken: (callbackUrl, credentials = requestToken) =>
-      sendRequest('POST', '/oauth/access_token', { credentials, oauthParameters: { oauth_verifier: new URL(callbackUrl).searchParams.get('oauth_verifier') } })
+
+  async function submitForm (fields) {
+    const form = new URLSearchParams(fields)
+    const response = await fetch(authorizeUrl, { method: 'POST', body: form, redirect: 'manual' })
+    return response.headers.get('location')
   }
+
+  function exchangeToken (callbackUrl, credentials = requestToken) {
+    const verifier = new URL(callbackUrl).searchParams.get('oauth_verifier')
+    return sendRequest('POST', '/oauth/access_token', { credentials, oauthParameters: { oauth_verifier: verifier } })
+  }
+
+  return { requestToken, authorizeUrl, submitForm, exchangeToken }
 }
 
 test('approval yields an access token for the chosen account, once', async t => {
@@ -69,14 +76,16 @@ test('an invalid consumer, signature, timestamp or nonce gives 401', async t => 
 
 test('an HMAC-SHA1 signature covers the query', async t => {
   const { catalogue, accessToken, getStatus } = await startClient(t)
-  const parameterText = `oauth_consumer_key=${catalogue.consumerKey}&oauth_nonce=n&oauth_signature_method=HMAC-SHA1&oauth_timestamp=1800000000` +
+  const parameterText = `oauth_consumer_key=${catalogue.consumerKey}` +
+    '&oauth_nonce=n&oauth_signature_method=HMAC-SHA1&oauth_timestamp=1800000000' +
     `&oauth_token=${accessToken.token}&q=roll%27s%20100%25`
   const baseString = ['GET', `${catalogue.url}/database/search`, parameterText].map(encodeURIComponent).join('&')
+  const signingKey = `${catalogue.consumerSecret}&${accessToken.tokenSecret}`
   const oauthParameters = {
     oauth_nonce: 'n',
     oauth_timestamp: 1_800_000_000,
     oauth_signature_method: 'HMAC-SHA1',
-    oauth_signature: createHmac('sha1', `${catalogue.consumerSecret}&${accessToken.tokenSecret}`).update(baseString).digest('base64')
+    oauth_signature: createHmac('sha1', signingKey).update(baseString).digest('base64')
   }
   assert.equal(await getStatus('GET', '/database/search?q=other', { oauthParameters }), 401)
   assert.equal(await getStatus('GET', "/database/search?q=roll's+100%25", { oauthParameters }), 200)

@@ -6,7 +6,10 @@ import { createGeneratedAccount } from '#dev/catalogue/accounts/generated-accoun
 
 import { ALL_ITEMS_PATH, COLLECTION_PATH, startClient } from './client.js'
 
-const JAZZ_ACCOUNT = { folders: [{ id: 10, name: 'Jazz' }], collection: [{ releaseId: 7, instanceId: 70, folderId: 10, rating: 4 }] }
+const JAZZ_ACCOUNT = {
+  folders: [{ id: 10, name: 'Jazz' }],
+  collection: [{ releaseId: 7, instanceId: 70, folderId: 10, rating: 4 }]
+}
 
 const getInstancePath = folderId => `${COLLECTION_PATH}/folders/${folderId}/releases/7/instances/70`
 
@@ -14,15 +17,18 @@ test('pages are clamped to 100 rows, ordered by label by default, and end with 4
   const account = createGeneratedAccount({ username: 'collector', itemCount: 250 })
   const { getBody } = await startClient(t, { accounts: [account] })
   const { pagination, releases } = await getBody(`${ALL_ITEMS_PATH}?per_page=500&page=3&sort=added&sort_order=asc`)
-  assert.deepEqual({ ...pagination, urls: Object.keys(pagination.urls) }, { page: 3, pages: 3, per_page: 100, items: 250, urls: ['first', 'prev'] })
+  const expectedPagination = { page: 3, pages: 3, per_page: 100, items: 250, urls: ['first', 'prev'] }
+  assert.deepEqual({ ...pagination, urls: Object.keys(pagination.urls) }, expectedPagination)
   assert.deepEqual(
     releases.map(row => [row.instance_id, new Date(row.date_added).toISOString()]),
     account.collection.slice(200).map(item => [item.instanceId, item.dateAdded])
   )
 
-  const labelNames = (await getBody(ALL_ITEMS_PATH)).releases.map(row => row.basic_information.labels[0].name.toLowerCase())
+  const defaultPage = await getBody(ALL_ITEMS_PATH)
+  const labelNames = defaultPage.releases.map(row => row.basic_information.labels[0].name.toLowerCase())
   assert.deepEqual(labelNames, labelNames.toSorted())
-  assert.deepEqual(await getBody(`${ALL_ITEMS_PATH}?per_page=100&page=4`), { message: 'Page 4 is outside of valid range [1, 3].' })
+  const errorBody = await getBody(`${ALL_ITEMS_PATH}?per_page=100&page=4`)
+  assert.deepEqual(errorBody, { message: 'Page 4 is outside of valid range [1, 3].' })
 })
 
 test('isFolderIdOmitted affects only folder 0', async t => {
@@ -39,7 +45,8 @@ test('every add creates a copy and leaves the account definition unchanged', asy
 
   assert.deepEqual([status, body.rating, body.basic_information.genres], [201, 4, undefined])
   assert.ok(body.instance_id > 2 ** 31)
-  assert.deepEqual((await getBody(`${COLLECTION_PATH}/folders`)).folders.map(({ name, count }) => [name, count]), [['All', 3], ['Jazz', 1], ['Uncategorized', 2]])
+  const { folders } = await getBody(`${COLLECTION_PATH}/folders`)
+  assert.deepEqual(folders.map(({ name, count }) => [name, count]), [['All', 3], ['Jazz', 1], ['Uncategorized', 2]])
   assert.equal(await getStatus('POST', `${COLLECTION_PATH}/folders/0/releases/7`), 404)
   assert.equal(await getStatus('POST', `${COLLECTION_PATH}/folders/1/releases/8`), 404)
   assert.equal(account.collection.length, 1)
@@ -76,14 +83,17 @@ test('prices follow the buyer currency, the seller currency and website edits', 
   assert.deepEqual((await getBody('/marketplace/stats/7')).lowest_price, { value: 13.5, currency: 'CAD' })
   assert.deepEqual((await getBody('/marketplace/stats/7?curr_abbr=GBP')).lowest_price, { value: 8, currency: 'GBP' })
   assert.equal((await getBody(`${COLLECTION_PATH}/value`)).median, 'CA$1,350.00')
-  assert.deepEqual(await getBody('/marketplace/price_suggestions/7'), { message: 'You must fill out your seller settings first.' })
+  const errorBody = await getBody('/marketplace/price_suggestions/7')
+  assert.deepEqual(errorBody, { message: 'You must fill out your seller settings first.' })
 
   website.updateAccount({ username: 'collector', currency: 'JPY', hasSellerSettings: true, sellerCurrency: 'EUR' })
   assert.equal((await getBody(`${COLLECTION_PATH}/value`)).median, '¥150,000')
-  assert.deepEqual((await getBody('/marketplace/price_suggestions/7'))['Very Good Plus (VG+)'], { currency: 'EUR', value: 900 })
+  const suggestions = await getBody('/marketplace/price_suggestions/7')
+  assert.deepEqual(suggestions['Very Good Plus (VG+)'], { currency: 'EUR', value: 900 })
 
   website.updateRelease({ releaseId: 7, lowestPrice: null })
-  assert.deepEqual(await getBody('/marketplace/stats/7'), { num_for_sale: null, lowest_price: null, blocked_from_sale: false })
+  const stats = await getBody('/marketplace/stats/7')
+  assert.deepEqual(stats, { num_for_sale: null, lowest_price: null, blocked_from_sale: false })
   website.removeRelease({ releaseId: 7 })
   assert.equal(await getStatus('GET', '/releases/7'), 404)
   assert.equal((await getBody(ALL_ITEMS_PATH)).releases[0].id, 7)
@@ -98,9 +108,17 @@ test('text search keeps the artist marks and includes masters unless type=releas
 })
 
 test('barcode search appends unrelated rows, and 12 digits find a stored leading zero', async t => {
-  const releases = [1, 2, 3, 4, { id: 7, barcodes: ['0 12345-67890 5'] }, { id: 8, barcodes: ['0012345678905'] }, { id: 9, barcodes: ['12345-67890'] }]
-  const { getBody } = await startClient(t, { releases })
-  const searchIds = async barcode => (await getBody(`/database/search?type=release&barcode=${barcode}`)).results.map(row => row.id)
+  const matchingReleases = [
+    { id: 7, barcodes: ['0 12345-67890 5'] },
+    { id: 8, barcodes: ['0012345678905'] },
+    { id: 9, barcodes: ['12345-67890'] }
+  ]
+  const { getBody } = await startClient(t, { releases: [1, 2, 3, 4, ...matchingReleases] })
+  async function searchIds (barcode) {
+    const { results } = await getBody(`/database/search?type=release&barcode=${barcode}`)
+    return results.map(row => row.id)
+  }
+
   assert.deepEqual(await searchIds('012345678905'), [7, 8, 9, 1, 2, 3])
   assert.deepEqual(await searchIds('0012345678905'), [8, 9, 1, 2, 3])
   assert.deepEqual(await searchIds('000000000017'), [1, 2, 3])

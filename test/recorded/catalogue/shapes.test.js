@@ -10,20 +10,24 @@ import { loadRecordedAccount } from '#dev/catalogue/accounts/recorded-account.js
 import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
 import { ALL_ITEMS_PATH, COLLECTION_PATH, startClient } from '#test/integration/catalogue/client.js'
 
+const IMAGE_KEYS = ['thumb', 'cover_image', 'images', 'thumbnail_url']
+
 const directory = process.env.RECORDED_RESPONSES_DIRECTORY
 const mainAccount = { ...createMainAccount(), username: 'collector' }
 const releaseId = EXAMPLE_RELEASES.owned.id
 
 function readBodies (relativePath) {
   if (relativePath.endsWith('.json')) return [JSON.parse(readFileSync(path.join(directory, relativePath), 'utf8'))]
-  return readdirSync(path.join(directory, relativePath)).flatMap(fileName => readBodies(path.join(relativePath, fileName)))
+  const fileNames = readdirSync(path.join(directory, relativePath))
+  return fileNames.flatMap(fileName => readBodies(path.join(relativePath, fileName)))
 }
 
 /** Returns entries such as `.releases[].id: number`. */
 function listTypedPaths (value, prefix = '') {
   if (Array.isArray(value)) return value.flatMap(element => listTypedPaths(element, `${prefix}[]`))
   if (value === null) return []
-  return typeof value === 'object' ? Object.entries(value).flatMap(([key, child]) => listTypedPaths(child, `${prefix}.${key}`)) : [`${prefix}: ${typeof value}`]
+  if (typeof value !== 'object') return [`${prefix}: ${typeof value}`]
+  return Object.entries(value).flatMap(([key, child]) => listTypedPaths(child, `${prefix}.${key}`))
 }
 
 function findExtraPaths (bodies, referenceBodies) {
@@ -32,7 +36,16 @@ function findExtraPaths (bodies, referenceBodies) {
 }
 
 function removeImageUrls (value) {
-  return JSON.parse(JSON.stringify(value, (key, child) => ['thumb', 'cover_image', 'images', 'thumbnail_url'].includes(key) ? undefined : child))
+  return JSON.parse(JSON.stringify(value, (key, child) => IMAGE_KEYS.includes(key) ? undefined : child))
+}
+
+function normalizeRow (row) {
+  return removeImageUrls({ ...row, resource_url: undefined, date_added: Date.parse(row.date_added) })
+}
+
+function indexRows (pages) {
+  const rows = pages.flatMap(page => page.releases ?? page.wants ?? [])
+  return new Map(rows.map(row => [row.instance_id ?? row.id, normalizeRow(row)]))
 }
 
 test('responses have exactly the recorded keys and types', async t => {
@@ -52,7 +65,9 @@ test('responses have exactly the recorded keys and types', async t => {
   for (const [method, requestPath, recordingPath] of requests) {
     const bodies = [(await sendRequest(method, requestPath)).body]
     const recordedBodies = readBodies(`recorded/${recordingPath}`)
-    assert.deepEqual([requestPath, findExtraPaths(bodies, recordedBodies), findExtraPaths(recordedBodies, bodies)], [requestPath, [], []])
+    const extraPaths = findExtraPaths(bodies, recordedBodies)
+    const missingPaths = findExtraPaths(recordedBodies, bodies)
+    assert.deepEqual([requestPath, extraPaths, missingPaths], [requestPath, [], []])
   }
 })
 
@@ -65,6 +80,7 @@ test('profiles and release details have only recorded keys and types', async t =
 
 test('errors have the recorded status and wording', async t => {
   const { sendRequest } = await startClient(t, { account: { collection: [{ releaseId: 7, instanceId: 70 }] } })
+  const instancePath = `${COLLECTION_PATH}/folders/1/releases/7/instances/70`
   const requestsByRecording = {
     '401-must-authenticate': ['GET', '/oauth/identity', { credentials: {} }],
     '403-not-owner': ['GET', `${COLLECTION_PATH}/folders`, { credentials: {} }],
@@ -74,7 +90,7 @@ test('errors have the recorded status and wording', async t => {
     '404-search-page-out-of-range': ['GET', '/database/search?page=2147483647'],
     '404-user': ['GET', '/users/unknown/collection/fields'],
     '404-want-unknown-release': ['PUT', '/users/collector/wants/2147483647'],
-    '422-move-to-unknown-folder': ['POST', `${COLLECTION_PATH}/folders/1/releases/7/instances/70`, { body: { folder_id: 999 } }]
+    '422-move-to-unknown-folder': ['POST', instancePath, { body: { folder_id: 999 } }]
   }
   for (const [name, request] of Object.entries(requestsByRecording)) {
     const { status, body } = await sendRequest(...request)
@@ -83,11 +99,13 @@ test('errors have the recorded status and wording', async t => {
 })
 
 test('the recorded account serves every recorded row and detail, with only the image URLs changed', async t => {
-  const { getBody } = await startClient(t, { accounts: [{ ...await loadRecordedAccount({ directory }), username: 'collector' }] })
-  const getPages = (listPath, pageCount) => Promise.all(Array.from({ length: pageCount }, (_, index) => getBody(`${listPath}?per_page=100&page=${index + 1}`)))
-  const indexRows = pages => new Map(pages.flatMap(page => page.releases ?? page.wants ?? []).map(row => (
-    [row.instance_id ?? row.id, removeImageUrls({ ...row, resource_url: undefined, date_added: Date.parse(row.date_added) })]
-  )))
+  const recordedAccount = await loadRecordedAccount({ directory })
+  const { getBody } = await startClient(t, { accounts: [{ ...recordedAccount, username: 'collector' }] })
+  function getPages (listPath, pageCount) {
+    const pagePaths = Array.from({ length: pageCount }, (_, index) => `${listPath}?per_page=100&page=${index + 1}`)
+    return Promise.all(pagePaths.map(getBody))
+  }
+
   const pages = [...await getPages(ALL_ITEMS_PATH, 32), ...await getPages('/users/collector/wants', 3)]
   const recordedDetails = readBodies('recorded/releases')
   const details = await Promise.all(recordedDetails.map(({ id }) => getBody(`/releases/${id}`)))

@@ -18,7 +18,8 @@ const getReleaseIds = ({ collection, wantlist }) => [...collection, ...wantlist]
 
 function findReleaseIds (barcodeText) {
   const { barcode } = parseBarcode(barcodeText)
-  return mainReleases.filter(release => includesBarcode({ storedBarcodes: release.barcodes, barcode })).map(release => release.id)
+  const matches = mainReleases.filter(release => includesBarcode({ storedBarcodes: release.barcodes, barcode }))
+  return matches.map(release => release.id)
 }
 
 test('the demo accounts have their documented sizes and unique instance ids', () => {
@@ -31,17 +32,29 @@ test('the demo accounts have their documented sizes and unique instance ids', ()
 })
 
 test('each example agrees with its release and has the list membership that its name states', () => {
-  const expectedCountsByName = { duplicate: [2, 0], wanted: [0, 1], wantedNoneForSale: [0, 1], wantedPressing: [0, 1], unlistedPressing: [0, 0], sharedBarcode: [0, 0], unlisted: [0, 0], punctuation: [0, 0] }
+  const expectedCountsByName = {
+    duplicate: [2, 0],
+    wanted: [0, 1],
+    wantedNoneForSale: [0, 1],
+    wantedPressing: [0, 1],
+    unlistedPressing: [0, 0],
+    sharedBarcode: [0, 0],
+    unlisted: [0, 0],
+    punctuation: [0, 0]
+  }
   for (const [name, { id, title, artist, barcode }] of Object.entries(EXAMPLE_RELEASES)) {
     const { detail } = readRelease({ account: mainAccount, releaseId: id })
-    const counts = [mainAccount.collection, mainAccount.wantlist].map(items => items.filter(item => item.releaseId === id).length)
-    assert.deepEqual([detail.title, formatArtistCredit(detail.artists), counts], [title, artist, expectedCountsByName[name] ?? [1, 0]])
+    const countMatches = items => items.filter(item => item.releaseId === id).length
+    const counts = [mainAccount.collection, mainAccount.wantlist].map(countMatches)
+    const expectedCounts = expectedCountsByName[name] ?? [1, 0]
+    assert.deepEqual([detail.title, formatArtistCredit(detail.artists), counts], [title, artist, expectedCounts])
     if (barcode) assert.ok(findReleaseIds(barcode).includes(id), name)
   }
 })
 
 test('the oldest example precedes every other dated release', () => {
-  assert.deepEqual(mainReleases.filter(({ year }) => year > 0 && year <= 1953).map(release => release.id), [EXAMPLE_RELEASES.oldest.id])
+  const earlyReleases = mainReleases.filter(({ year }) => year > 0 && year <= 1953)
+  assert.deepEqual(earlyReleases.map(release => release.id), [EXAMPLE_RELEASES.oldest.id])
 })
 
 test('each sample barcode matches the expected number of releases', () => {
@@ -49,7 +62,8 @@ test('each sample barcode matches the expected number of releases', () => {
 })
 
 test('a generated account depends only on its seed, and two seeds share no release', () => {
-  const createSeededAccount = seed => createGeneratedAccount({ itemCount: 300, wantCount: 30, seed, hasDuplicates: false })
+  const options = { itemCount: 300, wantCount: 30, hasDuplicates: false }
+  const createSeededAccount = seed => createGeneratedAccount({ ...options, seed })
   assert.deepEqual(readAccountItems(createSeededAccount(1)), readAccountItems(createSeededAccount(1)))
   const releaseIds = [1, 2, 999].flatMap(seed => getReleaseIds(createSeededAccount(seed)))
   assert.equal(new Set(releaseIds).size, 990)

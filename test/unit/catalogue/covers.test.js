@@ -25,11 +25,14 @@ test('each typeface has its own outlines instead of the fallback', () => {
 })
 
 test('genre profiles name only existing designs', () => {
-  assert.deepEqual(Object.values(GENRE_PROFILES).flatMap(profile => profile.designs).filter(name => !(name in DESIGNS)), [])
+  const designNames = Object.values(GENRE_PROFILES).flatMap(profile => profile.designs)
+  assert.deepEqual(designNames.filter(name => !(name in DESIGNS)), [])
 })
 
 test('every design renders a distinct JPEG for markup, control characters, kanji and empty text', async () => {
-  const releases = Object.keys(DESIGNS).flatMap(design => ['<b> & "龍"\u0000\uffff', ''].map(title => createRelease({ id: 7, title, artists: [title], cover: { design } })))
+  const titles = ['<b> & "龍"\u0000\uffff', '']
+  const createReleases = cover => titles.map(title => createRelease({ id: 7, title, artists: [title], cover }))
+  const releases = Object.keys(DESIGNS).flatMap(design => createReleases({ design }))
   const images = await Promise.all(releases.map(release => renderImage({ release, imageIndex: 0, size: 150 })))
   assert.equal(new Set(images.map(image => image.toString('base64'))).size, releases.length)
   for (const image of images) {

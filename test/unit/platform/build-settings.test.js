@@ -6,6 +6,10 @@ import { parseBuildSettings } from '#platform/build-settings.js'
 
 const SCRIPT_PATH = path.resolve(import.meta.dirname, '../../../cli/check-native-settings.js')
 
+function runScript (backendUrl) {
+  return spawnSync(process.execPath, [SCRIPT_PATH], { env: { EXPO_PUBLIC_BACKEND_URL: backendUrl }, encoding: 'utf8' })
+}
+
 test('parseBuildSettings normalizes backendUrl as a web view does, and treats an empty sentryDsn as absent', () => {
   assert.deepEqual(
     parseBuildSettings({ backendUrl: 'HTTPS://API.Example.com:443/v1/', sentryDsn: '', isRelease: true }),
@@ -14,23 +18,27 @@ test('parseBuildSettings normalizes backendUrl as a web view does, and treats an
 })
 
 test('parseBuildSettings accepts an HTTP backendUrl when isRelease is false', () => {
-  assert.equal(parseBuildSettings({ backendUrl: 'http://127.0.0.1:3345', isRelease: false }).backendUrl, 'http://127.0.0.1:3345')
+  const { backendUrl } = parseBuildSettings({ backendUrl: 'http://127.0.0.1:3345', isRelease: false })
+  assert.equal(backendUrl, 'http://127.0.0.1:3345')
 })
 
 test('parseBuildSettings rejects a release backendUrl that is not a plain HTTPS URL', () => {
-  for (const backendUrl of [undefined, '', 'api.example.com', 'http://api.example.com', 'https://', 'https://api.example.com/?a=1']) {
+  const invalidUrls = [
+    undefined, '', 'api.example.com', 'http://api.example.com', 'https://', 'https://api.example.com/?a=1'
+  ]
+  for (const backendUrl of invalidUrls) {
     assert.throws(() => parseBuildSettings({ backendUrl, isRelease: true }), /EXPO_PUBLIC_BACKEND_URL/)
   }
 })
 
 test('parseBuildSettings keeps a valid sentryDsn and rejects an invalid one', () => {
   const settings = { backendUrl: 'https://api.example.com', isRelease: true }
-  assert.equal(parseBuildSettings({ ...settings, sentryDsn: 'https://key@sentry.example/7' }).sentryDsn, 'https://key@sentry.example/7')
+  const validDsn = 'https://key@sentry.example/7'
+  assert.equal(parseBuildSettings({ ...settings, sentryDsn: validDsn }).sentryDsn, validDsn)
   assert.throws(() => parseBuildSettings({ ...settings, sentryDsn: 'key' }), /EXPO_PUBLIC_SENTRY_DSN/)
 })
 
 test('the script that Gradle and Xcode run exits with 1 unless the backend URL is HTTPS', () => {
-  const runScript = backendUrl => spawnSync(process.execPath, [SCRIPT_PATH], { env: { EXPO_PUBLIC_BACKEND_URL: backendUrl }, encoding: 'utf8' })
   const { status, stderr } = runScript('http://api.example.com')
   assert.equal(status, 1)
   assert.match(stderr, /^error: EXPO_PUBLIC_BACKEND_URL must be a URL with protocol https:/)

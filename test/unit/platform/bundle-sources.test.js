@@ -5,12 +5,15 @@ import { findSourceViolations } from '../../../cli/check-native-sources.js'
 const projectRoot = '/home/dev/sleevecase'
 
 function findViolations ({ platform = 'ios', extraSources }) {
-  const sources = ['__prelude__', '/index.js', '/src/views/root.jsx', `${projectRoot}/src/platform/barcode-camera.${platform}.jsx`, ...extraSources]
+  const cameraSource = `${projectRoot}/src/platform/barcode-camera.${platform}.jsx`
+  const sources = ['__prelude__', '/index.js', '/src/views/root.jsx', cameraSource, ...extraSources]
   return findSourceViolations({ platform, sources, projectRoot })
 }
 
 test('findSourceViolations rejects dev, test and server files, but not library directories with those names', () => {
-  const extraSources = ['/dev/index.js', `${projectRoot}/test/fakes/store.js`, '/server/app.js', '/node_modules/library/dev/index.js']
+  const extraSources = [
+    '/dev/index.js', `${projectRoot}/test/fakes/store.js`, '/server/app.js', '/node_modules/library/dev/index.js'
+  ]
   assert.deepEqual(findViolations({ extraSources }), [
     'Forbidden source: dev/index.js', 'Forbidden source: test/fakes/store.js', 'Forbidden source: server/app.js'
   ])

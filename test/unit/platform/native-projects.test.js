@@ -12,19 +12,26 @@ const resolvePath = (...segments) => path.resolve(import.meta.dirname, '../../..
 const readText = (...segments) => readFileSync(resolvePath(...segments), 'utf8')
 const getPermissionName = permission => permission.$['android:name'].replace('android.permission.', '')
 
-const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(resolvePath('android/app/src/main/AndroidManifest.xml'))
+function readPermissionNames (filePath) {
+  const matches = readText(filePath).matchAll(/<uses-permission[^>]*"android\.permission\.(\w+)"/g)
+  return [...matches].map(match => match[1])
+}
+
+const manifestPath = resolvePath('android/app/src/main/AndroidManifest.xml')
+const { manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath)
 const xcodeProject = IOSConfig.XcodeUtils.getPbxproj(resolvePath())
 const infoPlist = readText('ios/Sleevecase/Info.plist')
 
 test('Android requests four permissions and removes every other one that a library declares', () => {
   const permissions = manifest['uses-permission']
-  const requestedNames = permissions.filter(permission => permission.$['tools:node'] !== 'remove').map(getPermissionName)
+  const isRequested = permission => permission.$['tools:node'] !== 'remove'
+  const requestedNames = permissions.filter(isRequested).map(getPermissionName)
   assert.deepEqual(requestedNames, ['ACCESS_NETWORK_STATE', 'CAMERA', 'INTERNET', 'VIBRATE'])
 
   const libraryPermissionNames = Object.keys(JSON.parse(readText('package-lock.json')).packages)
     .map(packagePath => resolvePath(packagePath, 'android/src/main/AndroidManifest.xml'))
     .filter(existsSync)
-    .flatMap(filePath => [...readText(filePath).matchAll(/<uses-permission[^>]*"android\.permission\.(\w+)"/g)].map(match => match[1]))
+    .flatMap(readPermissionNames)
   assert.ok(libraryPermissionNames.includes('INTERNET'))
   assert.deepEqual(libraryPermissionNames.filter(name => !permissions.map(getPermissionName).includes(name)), [])
 })
@@ -40,11 +47,13 @@ test('release builds allow no cleartext traffic, and Android allows no backup', 
 test('every Android resource reference resolves', () => {
   const mainDirectory = 'android/app/src/main'
   const filePaths = readdirSync(resolvePath(mainDirectory), { recursive: true })
-  const xmlText = filePaths.filter(filePath => filePath.endsWith('.xml')).map(filePath => readText(mainDirectory, filePath)).join('')
+  const xmlPaths = filePaths.filter(filePath => filePath.endsWith('.xml'))
+  const xmlText = xmlPaths.map(filePath => readText(mainDirectory, filePath)).join('')
   const references = [...xmlText.matchAll(/@(\w+)\/([\w.]+)/g)]
   assert.ok(references.length > 0)
   for (const [reference, type, name] of references) {
-    const hasFile = filePaths.some(filePath => path.basename(path.dirname(filePath)).startsWith(type) && path.parse(filePath).name === name)
+    const isInTypeDirectory = filePath => path.basename(path.dirname(filePath)).startsWith(type)
+    const hasFile = filePaths.some(filePath => isInTypeDirectory(filePath) && path.parse(filePath).name === name)
     assert.ok(hasFile || xmlText.includes(`<${type} name="${name}"`), `${reference} is not defined`)
   }
 })
@@ -55,24 +64,28 @@ test('every file that the Xcode project and its asset catalog name exists', () =
     .map(reference => resolvePath('ios', IOSConfig.XcodeUtils.unquote(reference.path)))
   const imagePaths = ['AppIcon.appiconset', 'SplashScreenLogo.imageset'].flatMap(setName => {
     const setDirectory = `ios/Sleevecase/Images.xcassets/${setName}`
-    return JSON.parse(readText(setDirectory, 'Contents.json')).images.map(({ filename }) => resolvePath(setDirectory, filename))
+    const { images } = JSON.parse(readText(setDirectory, 'Contents.json'))
+    return images.map(({ filename }) => resolvePath(setDirectory, filename))
   })
   assert.ok(projectPaths.includes(resolvePath('ios/Sleevecase/PrivacyInfo.xcprivacy')))
   assert.deepEqual([...projectPaths, ...imagePaths].filter(filePath => !existsSync(filePath)), [])
 })
 
 test('Info.plist registers every font and explains only the camera permission', () => {
-  assert.deepEqual(infoPlist.match(/[\w-]+\.otf/g), readdirSync(resolvePath('assets/fonts')).filter(fileName => fileName.endsWith('.otf')))
+  const fontFileNames = readdirSync(resolvePath('assets/fonts')).filter(fileName => fileName.endsWith('.otf'))
+  assert.deepEqual(infoPlist.match(/[\w-]+\.otf/g), fontFileNames)
   assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g), ['NSCameraUsageDescription'])
 })
 
 test('MARKETING_VERSION equals the version in package.json', () => {
   const { version } = JSON.parse(readText('package.json'))
-  const versions = Object.values(xcodeProject.pbxXCBuildConfigurationSection()).flatMap(({ buildSettings }) => buildSettings?.MARKETING_VERSION ?? [])
+  const configurations = Object.values(xcodeProject.pbxXCBuildConfigurationSection())
+  const versions = configurations.flatMap(({ buildSettings }) => buildSettings?.MARKETING_VERSION ?? [])
   assert.deepEqual(versions, [version, version])
 })
 
 test('the App Store icon is 1024 pixels square and has no alpha channel', async () => {
-  const { width, height, hasAlpha } = await sharp(resolvePath('ios/Sleevecase/Images.xcassets/AppIcon.appiconset/icon-light.png')).metadata()
+  const iconPath = resolvePath('ios/Sleevecase/Images.xcassets/AppIcon.appiconset/icon-light.png')
+  const { width, height, hasAlpha } = await sharp(iconPath).metadata()
   assert.deepEqual({ width, height, hasAlpha }, { width: 1024, height: 1024, hasAlpha: false })
 })

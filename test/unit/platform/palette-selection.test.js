@@ -2,20 +2,26 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { MISSING_SWATCH_COLOR, selectPalette } from '#platform/palette-selection.js'
 
-const SWATCH_NAMES = ['background', 'primary', 'secondary', 'detail', 'dominant', 'vibrant', 'lightVibrant', 'darkVibrant', 'muted', 'lightMuted', 'darkMuted']
+const SWATCH_NAMES = [
+  'background', 'primary', 'secondary', 'detail',
+  'dominant', 'vibrant', 'lightVibrant', 'darkVibrant', 'muted', 'lightMuted', 'darkMuted'
+]
 const MISSING_SWATCHES = Object.fromEntries(SWATCH_NAMES.map(name => [name, MISSING_SWATCH_COLOR]))
 
 test('selectPalette gives the same palette for the swatch names of each platform', () => {
+  const sharedSwatches = { darkVibrant: '#12355B', vibrant: '#F2C14E', lightMuted: '#DDE4EA' }
   const results = [
     { platform: 'ios', background: '#12355B', primary: '#FFFFFF', secondary: '#F2C14E', detail: '#8899AA' },
-    { platform: 'android', dominant: '#12355B', average: '#445566', darkVibrant: '#12355B', vibrant: '#F2C14E', lightMuted: '#DDE4EA' },
-    { platform: 'web', dominant: '#DDE4EA', darkVibrant: '#12355B', vibrant: '#F2C14E', lightMuted: '#DDE4EA' }
+    { platform: 'android', dominant: '#12355B', average: '#445566', ...sharedSwatches },
+    { platform: 'web', dominant: '#DDE4EA', ...sharedSwatches }
   ]
-  for (const result of results) assert.deepEqual(selectPalette({ ...MISSING_SWATCHES, ...result }), { bg: '#12355b', accent: '#f2c14e' })
+  const expectedPalette = { bg: '#12355b', accent: '#f2c14e' }
+  for (const result of results) assert.deepEqual(selectPalette({ ...MISSING_SWATCHES, ...result }), expectedPalette)
 })
 
 test('selectPalette uses the average color when Android finds no swatch in a white cover', () => {
-  assert.deepEqual(selectPalette({ ...MISSING_SWATCHES, platform: 'android', average: '#FAFAFA' }), { bg: '#fafafa', accent: '#fafafa' })
+  const palette = selectPalette({ ...MISSING_SWATCHES, platform: 'android', average: '#FAFAFA' })
+  assert.deepEqual(palette, { bg: '#fafafa', accent: '#fafafa' })
 })
 
 test('selectPalette throws when the library found no background', () => {
