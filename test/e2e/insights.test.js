@@ -15,7 +15,7 @@ const { nonLatin, owned, wanted } = EXAMPLE_RELEASES
 const { user, catalogue, environment, getRemoteAccount } = await startSession()
 const itemCount = getRemoteAccount().collection.length
 await user.connectAccount()
-await user.waitForOfflineReadiness()
+await user.waitForCompleteCache()
 
 test('a bar, a legend row and a donut segment each open the collection with that many records', async () => {
   await user.openTab('Insights')

@@ -10,7 +10,7 @@ const { owned, ownedPressing, punctuation, unlisted, unlistedPressing, upcE } = 
 const { user, catalogue } = await startSession()
 const getSearchRequests = () => catalogue.getRequests({ path: '/database/search' })
 await user.connectAccount()
-await user.waitForOfflineReadiness()
+await user.waitForCompleteCache()
 
 test('local search lists owned and wanted matches in their own sections', async () => {
   await user.openTab('Search')

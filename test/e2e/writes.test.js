@@ -12,7 +12,7 @@ const getRemoteCopies = release => getRemoteAccount().collection.filter(item => 
 const getRemoteWant = release => getRemoteAccount().wantlist.find(item => item.releaseId === release.id)
 const getFolderId = name => getRemoteAccount().folders.find(folder => folder.name === name).id
 await user.connectAccount()
-await user.waitForOfflineReadiness()
+await user.waitForCompleteCache()
 
 test('the wantlist shows each lowest price with its time, and "none for sale"', async () => {
   await user.openTab('Wantlist')

@@ -8,7 +8,7 @@ import { selectCacheProgress } from '#core/prefetch/selectors.js'
 import { selectSync, selectSyncProgress } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { spacing } from '#styles/metrics.js'
-import { OfflineReadiness } from '#views/components/offline-readiness.jsx'
+import { CacheProgress } from '#views/components/cache-progress.jsx'
 import { StatusPanel } from '#views/components/status-panel.jsx'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
@@ -16,7 +16,7 @@ import { Sheet } from '#views/sheets/sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
 import { formatCount, formatRemainingTime } from '#views/text/counts.js'
 
-import { selectConnectionProblem } from './connection-banner.jsx'
+import { selectConnectionProblem } from './connectivity-notice.jsx'
 
 function formatRatio (count, totalCount) {
   return `${formatCount(count)}/${formatCount(totalCount)}`
@@ -38,10 +38,10 @@ function selectActivity (state) {
   if (selectConnectionProblem(state)) return null
   if (syncState === 'error') return { title: 'Sync didn’t finish', detail: 'Retry', isFailure: true }
 
-  const readiness = selectCacheProgress(state)
-  if (readiness.pendingCount > 0) {
-    const seconds = readiness.estimatedRemainingSeconds
-    return { title: describePrefetch(readiness), detail: seconds === null ? '' : formatRemainingTime(seconds) }
+  const cacheProgress = selectCacheProgress(state)
+  if (cacheProgress.pendingCount > 0) {
+    const seconds = cacheProgress.estimatedRemainingSeconds
+    return { title: describePrefetch(cacheProgress), detail: seconds === null ? '' : formatRemainingTime(seconds) }
   }
   const covers = selectCoverProgress(state)
   return covers.isDownloading ? { title: `Saving covers ${formatRatio(covers.savedCount, covers.totalCount)}`, detail: 'keep app open' } : null
@@ -55,7 +55,7 @@ export function ProgressStrip () {
 
   function handlePress () {
     if (activity.isFailure) dispatch(syncActions.requestSync())
-    else openSheet(<Sheet title='Saving to this phone'><OfflineReadiness /></Sheet>)
+    else openSheet(<Sheet title='Saving to this phone'><CacheProgress /></Sheet>)
   }
   return (
     <StatusPanel style={styles.strip}>

@@ -11,7 +11,7 @@ import { Touchable } from '#views/components/touchable.jsx'
 import { useTheme } from '#views/hooks/use-theme.js'
 import { TABS } from '#views/navigation/paths.js'
 
-import { ConnectionBanner } from './connection-banner.jsx'
+import { ConnectivityNotice } from './connectivity-notice.jsx'
 import { ProgressStrip } from './progress-strip.jsx'
 import { Screen } from './screen.jsx'
 
@@ -23,7 +23,7 @@ export function TabLayout ({ activeTabPath, onSelectTab, children }) {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.sm)
   return (
     <Screen>
-      <ConnectionBanner />
+      <ConnectivityNotice />
       <View style={styles.content}>{children}</View>
       <ProgressStrip />
       <View role='tablist' style={[styles.tabBar, { backgroundColor: theme.surfaceSecondary, borderColor: theme.border }]}>

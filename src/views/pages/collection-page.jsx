@@ -10,7 +10,7 @@ import { EmptyListState } from '#views/components/list/empty-list-state.jsx'
 import { ActiveFilterBar, ChipBar, FilterChip, FolderChip, RandomPickChip, SortChip } from '#views/components/list/list-controls.jsx'
 import { ListScreen } from '#views/components/list/list-screen.jsx'
 import { CopyValueLabel } from '#views/components/price-label.jsx'
-import { ConnectionBanner } from '#views/layouts/connection-banner.jsx'
+import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
 import { Screen } from '#views/layouts/screen.jsx'
 
 const SORT_FIELDS = ['artist', 'title', 'year', 'label', 'dateAdded', 'folder', 'value']
@@ -58,7 +58,7 @@ export function FilteredCollectionPage () {
   const height = useSafeAreaInsets().bottom
   return (
     <Screen>
-      <ConnectionBanner />
+      <ConnectivityNotice />
       <CollectionPage isStacked />
       <View style={{ height }} />
     </Screen>

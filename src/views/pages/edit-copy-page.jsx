@@ -18,7 +18,7 @@ import { SelectField } from '#views/components/select-field.jsx'
 import { Text } from '#views/components/text.jsx'
 import { TextField } from '#views/components/text-field.jsx'
 import { useHardwareBack } from '#views/hooks/use-hardware-back.js'
-import { ConnectionBanner } from '#views/layouts/connection-banner.jsx'
+import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
 import { ScreenHeader } from '#views/layouts/screen-header.jsx'
 import { BottomBar, Screen, ScrollContent } from '#views/layouts/screen.jsx'
 import { useAppNavigation, useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
@@ -79,7 +79,7 @@ export function EditCopyPage () {
 
   return (
     <Screen avoidsKeyboard>
-      <ConnectionBanner />
+      <ConnectivityNotice />
       <ScreenHeader title='Edit copy' leadingButton={{ icon: 'close', label: 'Cancel editing', onPress: requestClose }} />
       <ScrollContent>
         {release && <Text variant='secondary' color='textSecondary' numberOfLines={3}>{`${release.title} · ${release.artistCredit}`}</Text>}

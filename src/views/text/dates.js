@@ -20,6 +20,6 @@ export function formatShortTimestamp (timestamp) {
   return isThisYear(timestamp) ? format(timestamp, 'd MMM') : formatDate(timestamp)
 }
 
-export function formatAge (timestamp) {
+export function formatTimeAgo (timestamp) {
   return `${formatDistanceToNow(timestamp)} ago`
 }

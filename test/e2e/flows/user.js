@@ -94,7 +94,7 @@ export function createUser (app) {
       await waitForSheetToClose()
     },
 
-    async waitForOfflineReadiness () {
+    async waitForCompleteCache () {
       await pressButton('Settings')
       await getText('Ready for offline use').waitFor({ timeout: 180_000 })
       await pressButton('Back')

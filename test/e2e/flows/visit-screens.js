@@ -19,7 +19,7 @@ async function visitSignIn ({ user, visit }) {
   await user.waitForText(/^Your lists are on this phone/)
   await visit('first-sync')
   await user.pressButton('Browse collection')
-  await user.waitForOfflineReadiness()
+  await user.waitForCompleteCache()
 }
 
 async function visitCollection ({ user, visit }) {

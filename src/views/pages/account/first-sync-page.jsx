@@ -9,13 +9,13 @@ import { selectSync, selectSyncProgress } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { Button, ButtonRow } from '#views/components/button.jsx'
 import { Notice } from '#views/components/notice.jsx'
-import { BACKGROUND_SAVING_NOTE, RemainingTimeRow } from '#views/components/offline-readiness.jsx'
+import { BACKGROUND_SAVING_NOTE, RemainingTimeRow } from '#views/components/cache-progress.jsx'
 import { ProgressRow } from '#views/components/progress-bar.jsx'
 import { Note } from '#views/components/section.jsx'
 import { StatusPanel } from '#views/components/status-panel.jsx'
 import { Text } from '#views/components/text.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
-import { ConnectionBanner } from '#views/layouts/connection-banner.jsx'
+import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
 import { ScreenHeader } from '#views/layouts/screen-header.jsx'
 import { BottomBar, Screen, ScrollContent } from '#views/layouts/screen.jsx'
 import { getErrorMessage } from '#views/text/error-messages.js'
@@ -40,7 +40,7 @@ export function FirstSyncPage ({ onBrowse }) {
 
   return (
     <Screen>
-      <ConnectionBanner />
+      <ConnectivityNotice />
       <ScreenHeader title='First sync' />
       <ScrollContent>
         <Text color='textSecondary'>{message}</Text>

@@ -11,7 +11,7 @@ import { FieldRow, Note } from '#views/components/section.jsx'
 import { StatusPanel } from '#views/components/status-panel.jsx'
 import { Text } from '#views/components/text.jsx'
 import { formatProgress } from '#views/text/counts.js'
-import { formatAge } from '#views/text/dates.js'
+import { formatTimeAgo } from '#views/text/dates.js'
 
 const MAX_DISPLAY_AMOUNT_LENGTH = 10
 
@@ -22,7 +22,7 @@ function Estimate ({ value: { min, median, max, currency, fetchedAt } }) {
     <>
       <Text variant={medianText.length > MAX_DISPLAY_AMOUNT_LENGTH ? 'title' : 'display'}>{medianText}</Text>
       <FieldRow label={`min ${formatAmount(min)}`} value={`max ${formatAmount(max)}`} />
-      <Note>{`From Discogs, ${formatAge(fetchedAt)}`}</Note>
+      <Note>{`From Discogs, ${formatTimeAgo(fetchedAt)}`}</Note>
     </>
   )
 }

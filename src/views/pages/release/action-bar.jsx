@@ -8,7 +8,7 @@ import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
 import { useReleaseActions } from '#views/hooks/use-release-actions.jsx'
 import { useTheme } from '#views/hooks/use-theme.js'
-import { ConnectionBanner } from '#views/layouts/connection-banner.jsx'
+import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
 import { BottomBar } from '#views/layouts/screen.jsx'
 import { formatDate } from '#views/text/dates.js'
 
@@ -26,7 +26,7 @@ export function ActionBar ({ release, cachedAt }) {
   const { addCopy, removeCopy, toggleWant, isDisabled } = useReleaseActions(release)
   return (
     <>
-      <ConnectionBanner effect={cachedAt && `cached on ${formatDate(cachedAt)}`} />
+      <ConnectivityNotice effect={cachedAt && `cached on ${formatDate(cachedAt)}`} />
       <BottomBar>
         <View style={styles.buttons}>
           <ActionButton action={addCopy} isPrimary={!removeCopy} isDisabled={isDisabled} />

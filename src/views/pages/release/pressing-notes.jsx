@@ -6,7 +6,7 @@ import { View } from 'react-native'
 import { DisclosureButton } from '#views/components/disclosure-button.jsx'
 import { Note, Section } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
-import { formatAge, formatDate } from '#views/text/dates.js'
+import { formatDate, formatTimeAgo } from '#views/text/dates.js'
 import { joinParts } from '#views/text/labels.js'
 
 export function PressingNotes ({ detail: { identifiers, notes, detailCachedAt } }) {
@@ -21,7 +21,7 @@ export function PressingNotes ({ detail: { identifiers, notes, detailCachedAt } 
           <Text selectable variant='secondary'>{value}</Text>
         </View>
       ))}
-      <Note>{`Details cached on ${formatDate(detailCachedAt)} (${formatAge(detailCachedAt)})`}</Note>
+      <Note>{`Details cached on ${formatDate(detailCachedAt)} (${formatTimeAgo(detailCachedAt)})`}</Note>
     </Section>
   )
 }

@@ -14,7 +14,7 @@ import { Text } from '#views/components/text.jsx'
 import { useCopyDetails } from '#views/hooks/use-copy-details.js'
 import { useOwnership } from '#views/hooks/use-ownership.js'
 import { formatCount } from '#views/text/counts.js'
-import { formatAge, formatDateTime } from '#views/text/dates.js'
+import { formatDateTime, formatTimeAgo } from '#views/text/dates.js'
 
 import { MissingData } from './detail-placeholder.jsx'
 
@@ -67,7 +67,7 @@ export function PriceSection ({ release }) {
       <PriceRow label='For sale' value={formatCount(price.numForSale)} note='Copies listed on the Discogs marketplace.' />
       <SuggestionRows price={price} copies={copies} />
       <Divider />
-      <Note>{`Prices as of ${formatDateTime(price.fetchedAt)} (${formatAge(price.fetchedAt)})`}</Note>
+      <Note>{`Prices as of ${formatDateTime(price.fetchedAt)} (${formatTimeAgo(price.fetchedAt)})`}</Note>
     </Section>
   )
 }

@@ -13,7 +13,7 @@ const MAX_UNFOLDED_ROW_COUNT = 20
 const FOLDED_ROW_COUNT = 12
 const MAX_ALIGNED_POSITION_LENGTH = 6
 
-function TrackRow ({ track: { type, position, title, artistCredit, duration }, positionLength }) {
+function TracklistEntry ({ track: { type, position, title, artistCredit, duration }, positionLength }) {
   if (type === 'heading') return <Text role='heading' aria-level={3} variant='label' color='accent' style={styles.heading}>{title}</Text>
   const isWork = type === 'work'
   // The font is monospaced, so padding aligns the titles at every font scale.
@@ -40,7 +40,7 @@ export function TracklistSection ({ tracklist }) {
 
   return (
     <Section title='Tracklist'>
-      {visibleTracks.map((track, index) => <TrackRow key={index} track={track} positionLength={positionLength} />)}
+      {visibleTracks.map((track, index) => <TracklistEntry key={index} track={track} positionLength={positionLength} />)}
       {isLong && <DisclosureButton label={isExpanded ? 'Show fewer tracks' : `Show all ${trackCount} tracks`} isExpanded={isExpanded} onChange={setIsExpanded} />}
     </Section>
   )

@@ -10,7 +10,7 @@ import { Note, Section } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
 import { formatBarcode } from '#views/text/barcodes.js'
-import { formatAge } from '#views/text/dates.js'
+import { formatTimeAgo } from '#views/text/dates.js'
 
 export function DeferredBarcodes ({ onSelect }) {
   const dispatch = useDispatch()
@@ -22,7 +22,7 @@ export function DeferredBarcodes ({ onSelect }) {
         <View key={barcode} style={styles.row}>
           <Touchable accessibilityHint='Looks this barcode up' style={styles.target} onPress={() => onSelect(barcode)}>
             <Text variant='bodyBold' color='accent'>{formatBarcode(barcode)}</Text>
-            <Note>{`Scanned ${formatAge(scannedAt)}`}</Note>
+            <Note>{`Scanned ${formatTimeAgo(scannedAt)}`}</Note>
           </Touchable>
           <IconButton icon='close' color='textSecondary' label={`Dismiss ${formatBarcode(barcode)}`} onPress={() => dispatch(scannerActions.dismissDeferredBarcode({ barcode }))} />
         </View>

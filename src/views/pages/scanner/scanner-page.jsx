@@ -11,7 +11,7 @@ import { scannerActions } from '#core/scanner/slice.js'
 import { spacing } from '#styles/metrics.js'
 import { ButtonRow } from '#views/components/button.jsx'
 import { Text } from '#views/components/text.jsx'
-import { ConnectionBanner } from '#views/layouts/connection-banner.jsx'
+import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
 import { BottomBar, Screen, ScrollContent } from '#views/layouts/screen.jsx'
 import { useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
 
@@ -66,7 +66,7 @@ export function ScannerPage () {
     <Screen isFullBleed avoidsKeyboard testID='scanner-screen'>
       {isFocused && <StatusBar barStyle='light-content' />}
       <Viewfinder isExpanded={isScanning} hasPermission={permissionStatus === 'granted'} barcode={scan?.barcode} onRead={handleRead} />
-      <ConnectionBanner />
+      <ConnectivityNotice />
       {scan
         ? <ScanResult scan={scan} onRetry={() => lookUpBarcode(scan.barcode)} />
         : (

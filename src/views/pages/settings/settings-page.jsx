@@ -1,4 +1,4 @@
-// Settings: account and sync, failed changes, offline readiness, storage, export, diagnostics and sign-out.
+// Settings: account and sync, failed changes, cache progress, storage, export, diagnostics and sign-out.
 
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -9,11 +9,11 @@ import { exportActions } from '#core/export/actions.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { Button, ButtonRow } from '#views/components/button.jsx'
-import { OfflineReadiness } from '#views/components/offline-readiness.jsx'
+import { CacheProgress } from '#views/components/cache-progress.jsx'
 import { FieldRow, Note, Section } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
 import { useServices } from '#views/hooks/use-services.js'
-import { ConnectionBanner } from '#views/layouts/connection-banner.jsx'
+import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
 import { ScreenHeader } from '#views/layouts/screen-header.jsx'
 import { Screen, ScrollContent } from '#views/layouts/screen.jsx'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
@@ -23,7 +23,7 @@ import { formatDateTime } from '#views/text/dates.js'
 import { getErrorMessage } from '#views/text/error-messages.js'
 import { DISCLAIMER } from '#views/text/labels.js'
 
-import { DiagnosticsSection } from './diagnostics-section.jsx'
+import { CrashReportsSection } from './crash-reports-section.jsx'
 import { FailedActionsSection } from './failed-actions-section.jsx'
 import { StorageSection } from './storage-section.jsx'
 
@@ -74,15 +74,15 @@ export function SettingsPage () {
 
   return (
     <Screen testID='settings-screen'>
-      <ConnectionBanner />
+      <ConnectivityNotice />
       <ScreenHeader title='Settings' leadingButton={{ onPress: goBack }} />
       <ScrollContent reachesBottomEdge>
         <FailedActionsSection />
         <AccountSection />
-        <OfflineReadiness />
+        <CacheProgress />
         <StorageSection />
         <ExportSection />
-        <DiagnosticsSection />
+        <CrashReportsSection />
         <Section title='About'>
           <FieldRow label='Version' value={deviceInfo.getAppVersion()} />
           <Note>{DISCLAIMER}</Note>

@@ -26,7 +26,7 @@ export function RemainingTimeRow () {
   return <FieldRow label='Time left' value={pendingCount > 0 && estimatedRemainingSeconds !== null && formatRemainingTime(estimatedRemainingSeconds)} />
 }
 
-export function OfflineReadiness () {
+export function CacheProgress () {
   const { releaseCount, detailCount, priceCount } = useSelector(selectCacheProgress)
   const covers = useSelector(selectCoverProgress)
   const hasAllCovers = covers.savedCount >= covers.totalCount

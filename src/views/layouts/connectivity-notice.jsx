@@ -25,7 +25,7 @@ export function selectConnectionProblem (state) {
 }
 
 /** `effect` replaces the default description of what the screen shows. */
-export function ConnectionBanner ({ effect }) {
+export function ConnectivityNotice ({ effect }) {
   const theme = useTheme()
   const dispatch = useDispatch()
   const problem = useSelector(selectConnectionProblem)

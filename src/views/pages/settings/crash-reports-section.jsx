@@ -13,7 +13,7 @@ import { useTheme } from '#views/hooks/use-theme.js'
 
 const SWITCH_LABEL = 'Send anonymous crash reports'
 
-export function DiagnosticsSection () {
+export function CrashReportsSection () {
   const theme = useTheme()
   const dispatch = useDispatch()
   const isDiagnosticsOn = useSelector(selectIsDiagnosticsOn)
