@@ -2,24 +2,25 @@
 
 import { StyleSheet, View } from 'react-native'
 
+import { listRelations } from '#core/entities/ownership.js'
 import { spacing } from '#styles/metrics.js'
 import { useOwnership } from '#views/hooks/use-ownership.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
 import { Text } from './text.jsx'
 
-function getBadges ({ copies, wantItem, ownedPressings, wantedPressings }, showsOtherPressings) {
-  return [
-    copies.length > 0 && { label: 'In collection', color: 'success' },
-    wantItem && { label: 'Wanted', color: 'accent' },
-    showsOtherPressings && ownedPressings.length > 0 && { label: 'You own another pressing', color: 'warning' },
-    showsOtherPressings && wantedPressings.length > 0 && { label: 'You want another pressing', color: 'warning' }
-  ].filter(Boolean)
+const BADGES_BY_RELATION = {
+  owned: { label: 'In collection', color: 'success' },
+  wanted: { label: 'Wanted', color: 'accent' },
+  otherPressingOwned: { label: 'You own another pressing', color: 'warning', isOtherPressing: true },
+  otherPressingWanted: { label: 'You want another pressing', color: 'warning', isOtherPressing: true }
 }
 
 export function OwnershipBadges ({ release, showsOtherPressings = true }) {
   const theme = useTheme()
-  const badges = getBadges(useOwnership(release), showsOtherPressings)
+  const badges = listRelations(useOwnership(release))
+    .map(relation => BADGES_BY_RELATION[relation])
+    .filter(badge => showsOtherPressings || !badge.isOtherPressing)
   if (badges.length === 0) return null
   return (
     <View style={styles.badges}>

@@ -1,9 +1,10 @@
-// The answer to "do I own this?". It never says that a record is not owned, because a saved release may lack its barcode.
+// The answer to "do I own this?".
+// It never says that a record is not owned, because a saved release may lack its barcode.
 
 import { StyleSheet } from 'react-native'
 import { shallowEqual, useSelector } from 'react-redux'
 
-import { selectOwnership } from '#core/entities/ownership.js'
+import { listRelations, selectOwnership, sortByOwnership } from '#core/entities/ownership.js'
 import { formatFormats, formatLabels, formatVariant } from '#core/text/release-text.js'
 import { Text } from '#views/components/text.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
@@ -13,8 +14,8 @@ import { formatCopyCount, formatQuantity } from '#views/text/counts.js'
 import { formatDate } from '#views/text/dates.js'
 import { joinParts } from '#views/text/labels.js'
 
-function describePressings (pressings) {
-  return pressings.map(({ year, formats, labels }) => joinParts([year, formatFormats(formats), formatVariant(formats), formatLabels(labels)]))
+function describePressing ({ year, formats, labels }) {
+  return joinParts([year, formatFormats(formats), formatVariant(formats), formatLabels(labels)])
 }
 
 function describeCopies (copies) {
@@ -22,43 +23,52 @@ function describeCopies (copies) {
   return copies.length === 1 ? [`1 copy in ${lines[0]}`] : [`${formatCopyCount(copies.length)}:`, ...lines]
 }
 
-// In order of precedence across all releases that carry the barcode.
-const RELATIONS = [
-  { title: 'You own this', color: 'success', applies: ({ copies }) => copies.length > 0, getLines: ({ copies }) => describeCopies(copies) },
-  {
-    title: 'On your wantlist',
-    color: 'accent',
-    applies: ({ wantItem }) => wantItem !== null,
-    getLines: ({ wantItem }) => [`Wanted since ${formatDate(wantItem.dateAdded)}`, wantItem.notes && `“${wantItem.notes}”`]
-  },
-  {
+function describeWant ({ dateAdded, notes }) {
+  return [`Wanted since ${formatDate(dateAdded)}`, notes && `“${notes}”`]
+}
+
+const HEADLINES_BY_RELATION = {
+  owned: { title: 'You own this', color: 'success', getLines: ({ copies }) => describeCopies(copies) },
+  wanted: { title: 'On your wantlist', color: 'accent', getLines: ({ wantItem }) => describeWant(wantItem) },
+  otherPressingOwned: {
     title: 'You own another pressing',
     color: 'warning',
-    applies: ({ ownedPressings }) => ownedPressings.length > 0,
-    getLines: ({ ownedPressings }) => describePressings(ownedPressings).map(line => `Yours: ${line}`)
+    getLines: ({ ownedPressings }) => ownedPressings.map(pressing => `Yours: ${describePressing(pressing)}`)
   },
-  {
+  otherPressingWanted: {
     title: 'You want another pressing',
     color: 'warning',
-    applies: ({ wantedPressings }) => wantedPressings.length > 0,
-    getLines: ({ wantedPressings }) => describePressings(wantedPressings).map(line => `Wanted: ${line}`)
+    getLines: ({ wantedPressings }) => wantedPressings.map(pressing => `Wanted: ${describePressing(pressing)}`)
   }
-]
+}
 
+/** Returns null when none of `releases` has a relation to the user's lists. */
 function selectClosestMatch (state, releases) {
-  for (const relation of RELATIONS) {
-    const release = releases.find(release => relation.applies(selectOwnership(state, release)))
-    if (release) return { relation, release }
-  }
-  return null
+  if (releases.length === 0) return null
+  const [release] = sortByOwnership(state, releases)
+  const [relation] = listRelations(selectOwnership(state, release))
+  return relation ? { relation, release } : null
+}
+
+function describeUncheckedRecords (uncheckedCount) {
+  const subject = `${formatQuantity(uncheckedCount, 'record')} of yours`
+  const verb = uncheckedCount === 1 ? 'is' : 'are'
+  return `${subject} ${verb} not checked yet, because the details are still being saved.`
 }
 
 function describeUnmatchedScan ({ status, uncheckedCount, releaseCount }) {
-  const uncheckedLine = uncheckedCount > 0 && `${formatQuantity(uncheckedCount, 'record')} of yours ${uncheckedCount === 1 ? 'is' : 'are'} not checked yet, because the details are still being saved.`
+  const uncheckedLine = uncheckedCount > 0 && describeUncheckedRecords(uncheckedCount)
   const hasCatalogueAnswer = status === 'ready'
-  if (releaseCount > 0) return { title: 'Found on Discogs', lines: ['Neither your collection nor your wantlist has a release listed below.', !hasCatalogueAnswer && uncheckedLine] }
-  if (hasCatalogueAnswer) return { title: 'No release found for this barcode', lines: ['Discogs may list the record without its barcode. Try its title or catalogue number.'] }
-  return { title: 'No saved barcode matches', lines: [uncheckedLine || 'All your records were checked, but Discogs lists no barcode for some pressings.', 'Search by title to be sure.'] }
+  if (releaseCount > 0) {
+    const line = 'Neither your collection nor your wantlist has a release listed below.'
+    return { title: 'Found on Discogs', lines: [line, !hasCatalogueAnswer && uncheckedLine] }
+  }
+  if (hasCatalogueAnswer) {
+    const line = 'Discogs may list the record without its barcode. Try its title or catalogue number.'
+    return { title: 'No release found for this barcode', lines: [line] }
+  }
+  const line = uncheckedLine || 'All your records were checked, but Discogs lists no barcode for some pressings.'
+  return { title: 'No saved barcode matches', lines: [line, 'Search by title to be sure.'] }
 }
 
 function Headline ({ title, color, lines }) {
@@ -66,7 +76,9 @@ function Headline ({ title, color, lines }) {
   useAnnouncement(`${title}. ${message}`)
   return (
     <>
-      <Text role='heading' aria-level={2} variant='title' color={color} style={color && styles.matchTitle}>{title}</Text>
+      <Text role='heading' aria-level={2} variant='title' color={color} style={color && styles.matchTitle}>
+        {title}
+      </Text>
       <Text variant='secondary' color='textSecondary'>{message}</Text>
     </>
   )
@@ -75,12 +87,14 @@ function Headline ({ title, color, lines }) {
 function MatchHeadline ({ relation, release }) {
   const ownership = useOwnership(release)
   const copies = useCopyDetails(ownership.copies)
-  return <Headline title={relation.title} color={relation.color} lines={relation.getLines({ ...ownership, copies })} />
+  const { title, color, getLines } = HEADLINES_BY_RELATION[relation]
+  return <Headline title={title} color={color} lines={getLines({ ...ownership, copies })} />
 }
 
 export function ScanHeadline ({ scan: { status, uncheckedCount }, releases }) {
   const match = useSelector(state => selectClosestMatch(state, releases), shallowEqual)
-  return match ? <MatchHeadline {...match} /> : <Headline {...describeUnmatchedScan({ status, uncheckedCount, releaseCount: releases.length })} />
+  if (match) return <MatchHeadline {...match} />
+  return <Headline {...describeUnmatchedScan({ status, uncheckedCount, releaseCount: releases.length })} />
 }
 
 const styles = StyleSheet.create({
