@@ -21,7 +21,11 @@ import { ToastHost } from './layouts/toast-host.jsx'
 import { CrashPage } from './pages/account/status-pages.jsx'
 import { SheetHost } from './sheets/sheet-host.jsx'
 
-const FONTS = { 'CommitMono-400Regular': regularFont, 'CommitMono-700Regular': boldFont, 'DepartureMono-Regular': displayFont }
+const FONTS = {
+  'CommitMono-400Regular': regularFont,
+  'CommitMono-700Regular': boldFont,
+  'DepartureMono-Regular': displayFont
+}
 
 // Each mount creates a store, so a restart from the error boundary begins with the saved data only.
 function StoreProvider ({ services, children }) {

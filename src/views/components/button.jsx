@@ -18,8 +18,9 @@ const VARIANT_ROLES = {
 export function Button ({ label, variant = 'secondary', style, ...touchableProps }) {
   const theme = useTheme()
   const roles = VARIANT_ROLES[variant]
+  const colors = { backgroundColor: theme[roles.fill], borderColor: theme[roles.border] }
   return (
-    <Touchable aria-label={label} style={[styles.button, { backgroundColor: theme[roles.fill], borderColor: theme[roles.border] }, style]} {...touchableProps}>
+    <Touchable aria-label={label} style={[styles.button, colors, style]} {...touchableProps}>
       <Text variant='button' color={roles.label} style={styles.label}>{label}</Text>
     </Touchable>
   )
@@ -29,22 +30,31 @@ export function Button ({ label, variant = 'secondary', style, ...touchableProps
 export function ButtonRow ({ buttons }) {
   return (
     <View style={styles.row}>
-      {buttons.map((buttonProps, index) => buttonProps && <Button key={index} style={styles.rowButton} {...buttonProps} />)}
+      {buttons.map((buttonProps, index) => buttonProps && (
+        <Button key={index} style={styles.rowButton} {...buttonProps} />
+      ))}
     </View>
   )
 }
 
 export function IconButton ({ icon, label, color, hasBorder = false, style, ...touchableProps }) {
   const theme = useTheme()
+  const borderStyle = hasBorder && { borderWidth: 1, borderColor: theme.border }
   return (
-    <Touchable aria-label={label} style={[styles.iconButton, hasBorder && { borderWidth: 1, borderColor: theme.border }, style]} {...touchableProps}>
+    <Touchable aria-label={label} style={[styles.iconButton, borderStyle, style]} {...touchableProps}>
       <Icon name={icon} color={color} />
     </Touchable>
   )
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: 48, justifyContent: 'center', paddingHorizontal: 12, paddingVertical: spacing.sm, borderWidth: 1 },
+  button: {
+    minHeight: 48,
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+    paddingVertical: spacing.sm,
+    borderWidth: 1
+  },
   label: { textAlign: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   rowButton: { flexGrow: 1, maxWidth: '100%' },

@@ -13,7 +13,8 @@ import { FieldRow, Note } from './section.jsx'
 import { StatusPanel } from './status-panel.jsx'
 import { Text } from './text.jsx'
 
-export const BACKGROUND_SAVING_NOTE = 'Details and prices keep being fetched while the app is closed. Covers download only while it is open.'
+export const BACKGROUND_SAVING_NOTE =
+  'Details and prices keep being fetched while the app is closed. Covers download only while it is open.'
 
 const COVER_PAUSE_MESSAGES = {
   offline: 'Covers continue when you are back online.',
@@ -23,7 +24,8 @@ const COVER_PAUSE_MESSAGES = {
 
 export function RemainingTimeRow () {
   const { pendingCount, estimatedRemainingSeconds } = useSelector(selectCacheProgress)
-  return <FieldRow label='Time left' value={pendingCount > 0 && estimatedRemainingSeconds !== null && formatRemainingTime(estimatedRemainingSeconds)} />
+  const hasEstimate = pendingCount > 0 && estimatedRemainingSeconds !== null
+  return <FieldRow label='Time left' value={hasEstimate && formatRemainingTime(estimatedRemainingSeconds)} />
 }
 
 export function CacheProgress () {
@@ -31,11 +33,12 @@ export function CacheProgress () {
   const covers = useSelector(selectCoverProgress)
   const hasAllCovers = covers.savedCount >= covers.totalCount
   const isComplete = detailCount >= releaseCount && priceCount >= releaseCount && hasAllCovers
+  const title = isComplete ? 'Ready for offline use' : 'Saved for offline use'
 
   return (
     <View style={styles.container}>
       <StatusPanel>
-        <Text role='heading' aria-level={2} variant='label'>{isComplete ? 'Ready for offline use' : 'Saved for offline use'}</Text>
+        <Text role='heading' aria-level={2} variant='label'>{title}</Text>
         <ProgressRow label='Details' count={detailCount} totalCount={releaseCount} />
         <ProgressRow label='Prices' count={priceCount} totalCount={releaseCount} />
         <ProgressRow label='Covers' count={covers.savedCount} totalCount={covers.totalCount} />

@@ -12,9 +12,12 @@ import { Touchable } from './touchable.jsx'
 export function Chip ({ label, suffix, icon, isActive = false, ...touchableProps }) {
   const theme = useTheme()
   const color = isActive ? 'surface' : 'textSecondary'
+  const frameColors = isActive
+    ? { backgroundColor: theme.selection, borderColor: theme.selection }
+    : { borderColor: theme.border }
   return (
     <Touchable style={styles.target} {...touchableProps}>
-      <View style={[styles.frame, isActive ? { backgroundColor: theme.selection, borderColor: theme.selection } : { borderColor: theme.border }]}>
+      <View style={[styles.frame, frameColors]}>
         {Boolean(label) && <Text variant='secondary' color={color} style={styles.label}>{label}</Text>}
         {Boolean(suffix) && <Text variant='captionBold' color={color}>{suffix}</Text>}
         {icon && <Icon name={icon} color={color} size={label ? 14 : 18} />}
@@ -29,7 +32,16 @@ export function ChipGroup ({ children }) {
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', flexShrink: 1, paddingVertical: spacing.xs },
-  frame: { minHeight: 34, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, borderWidth: 1 },
+  frame: {
+    minHeight: 34,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderWidth: 1
+  },
   label: { flexShrink: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm }
 })

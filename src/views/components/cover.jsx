@@ -21,10 +21,21 @@ export const Cover = memo(function Cover ({ url, placeholderTitle, size = '100%'
 
   return (
     <View aria-hidden style={[styles.cover, { width: size, backgroundColor: theme.surfaceSecondary }]}>
-      {isReady && <Image source={{ uri }} recyclingKey={url} cachePolicy='memory' contentFit={contentFit} accessibilityLabel='' style={StyleSheet.absoluteFill} />}
+      {isReady && (
+        <Image
+          source={{ uri }}
+          recyclingKey={url}
+          cachePolicy='memory'
+          contentFit={contentFit}
+          accessibilityLabel=''
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {!isReady && <Disc size='56%' />}
       {!isReady && Boolean(placeholderTitle) && (
-        <Text variant='caption' color='textTertiary' numberOfLines={2} allowFontScaling={false} style={styles.title}>{placeholderTitle}</Text>
+        <Text variant='caption' color='textTertiary' numberOfLines={2} allowFontScaling={false} style={styles.title}>
+          {placeholderTitle}
+        </Text>
       )}
     </View>
   )

@@ -20,7 +20,15 @@ export function EmptyState ({ title, message, buttons }) {
 }
 
 const styles = StyleSheet.create({
-  container: { width: '100%', maxWidth: 400, alignSelf: 'center', alignItems: 'center', gap: 12, paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
+  container: {
+    width: '100%',
+    maxWidth: 400,
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xl
+  },
   centered: { textAlign: 'center', maxWidth: '100%' },
   buttons: { alignSelf: 'stretch', marginTop: spacing.sm }
 })

@@ -27,13 +27,18 @@ const OUTLINE_PATHS = {
   torch: 'M11.5 2 4.5 11.5h5l-1 6.5 7-9.5h-5z'
 }
 
-const FILLED_PATHS = { bookmarkFilled: OUTLINE_PATHS.bookmark, starFilled: OUTLINE_PATHS.star, torchFilled: OUTLINE_PATHS.torch }
+const FILLED_PATHS = {
+  bookmarkFilled: OUTLINE_PATHS.bookmark,
+  starFilled: OUTLINE_PATHS.star,
+  torchFilled: OUTLINE_PATHS.torch
+}
 
 export const Icon = memo(function Icon ({ name, color = 'text', size = 20 }) {
   const strokeColor = useTheme()[color]
+  const fillColor = name in FILLED_PATHS ? strokeColor : 'none'
   return (
     <Svg width={size} height={size} viewBox='0 0 20 20' aria-hidden style={{ flexShrink: 0 }}>
-      <Path d={OUTLINE_PATHS[name] ?? FILLED_PATHS[name]} stroke={strokeColor} strokeWidth={1.4} fill={name in FILLED_PATHS ? strokeColor : 'none'} />
+      <Path d={OUTLINE_PATHS[name] ?? FILLED_PATHS[name]} stroke={strokeColor} strokeWidth={1.4} fill={fillColor} />
     </Svg>
   )
 })

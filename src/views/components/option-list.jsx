@@ -9,24 +9,34 @@ import { formatCount } from '#views/text/counts.js'
 import { Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 
+function OptionRow ({ option: { label, description, count }, isSelected, onPress }) {
+  const theme = useTheme()
+  const rowStyle = [styles.option, { borderColor: theme.divider }]
+  const markColor = isSelected ? theme.accent : theme.textTertiary
+  return (
+    <Touchable role='radio' aria-checked={isSelected} style={rowStyle} onPress={onPress}>
+      <View style={[styles.mark, isSelected && styles.selectedMark, { borderColor: markColor }]} />
+      <View style={styles.labels}>
+        <Text variant={isSelected ? 'bodyBold' : 'body'}>{label}</Text>
+        {Boolean(description) && <Text variant='secondary' color='textSecondary'>{description}</Text>}
+      </View>
+      {count !== undefined && <Text variant='secondary' color='textTertiary'>{formatCount(count)}</Text>}
+    </Touchable>
+  )
+}
+
 /** An option is `{ value, label, description?, count? }`. */
 export function OptionList ({ label, options, value, onChange }) {
-  const theme = useTheme()
   return (
     <View role='radiogroup' aria-label={label}>
-      {options.map(option => {
-        const isSelected = option.value === value
-        return (
-          <Touchable key={option.value} role='radio' aria-checked={isSelected} style={[styles.option, { borderColor: theme.divider }]} onPress={() => onChange(option.value)}>
-            <View style={[styles.mark, isSelected && styles.selectedMark, { borderColor: isSelected ? theme.accent : theme.textTertiary }]} />
-            <View style={styles.labels}>
-              <Text variant={isSelected ? 'bodyBold' : 'body'}>{option.label}</Text>
-              {Boolean(option.description) && <Text variant='secondary' color='textSecondary'>{option.description}</Text>}
-            </View>
-            {option.count !== undefined && <Text variant='secondary' color='textTertiary'>{formatCount(option.count)}</Text>}
-          </Touchable>
-        )
-      })}
+      {options.map(option => (
+        <OptionRow
+          key={option.value}
+          option={option}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </View>
   )
 }

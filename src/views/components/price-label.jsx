@@ -33,8 +33,13 @@ export function LowestPriceLabel ({ price, caption }) {
   )
 }
 
+function selectCopyValue (state, item) {
+  const mediaCondition = getFieldValue(item, selectCopyFields(state).mediaCondition)
+  return getCopyValue(selectPrice(state, item.releaseId), mediaCondition, selectProfile(state)?.currency)
+}
+
 export function CopyValueLabel ({ item }) {
-  const mediaCondition = useSelector(state => getFieldValue(item, selectCopyFields(state).mediaCondition))
-  const value = useSelector(state => getCopyValue(selectPrice(state, item.releaseId), mediaCondition, selectProfile(state)?.currency), shallowEqual)
-  return value ? <PriceLabel amount={value.amount} currency={value.currency} caption={getPriceBasisLabel(value)} /> : <Note>no price</Note>
+  const value = useSelector(state => selectCopyValue(state, item), shallowEqual)
+  if (!value) return <Note>no price</Note>
+  return <PriceLabel amount={value.amount} currency={value.currency} caption={getPriceBasisLabel(value)} />
 }

@@ -18,7 +18,15 @@ export function ProgressBar ({ label, count, totalCount, height = 6 }) {
   const theme = useTheme()
   const percentage = getPercentage({ count, totalCount })
   return (
-    <View accessible role='progressbar' aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percentage} style={{ height, backgroundColor: theme.border }}>
+    <View
+      accessible
+      role='progressbar'
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={{ height, backgroundColor: theme.border }}
+    >
       <View style={{ height, width: `${percentage}%`, backgroundColor: theme.accent }} />
     </View>
   )

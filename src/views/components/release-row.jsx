@@ -1,4 +1,5 @@
-// One release in a list. Format, variant, label and catalogue number tell pressings apart, so they wrap and are never cut.
+// One release in a list.
+// Format, variant, label and catalogue number tell pressings apart, so they wrap and are never cut.
 
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
@@ -25,6 +26,8 @@ export function ReleaseRow ({ release, coverUrl = release.coverUrl, price, actio
   const isWide = width / fontScale >= MIN_WIDE_ROW_WIDTH
   const variant = formatVariant(release.formats)
   const labels = formatLabels(release.labels)
+  const edition = joinParts([release.year, formatFormats(release.formats), release.country])
+  const actionsStyle = [styles.actions, width >= MIN_SIDE_BY_SIDE_ACTIONS_WIDTH && styles.sideBySideActions]
 
   return (
     <View style={[styles.row, { backgroundColor: theme.surface, borderColor: theme.divider }]}>
@@ -33,7 +36,7 @@ export function ReleaseRow ({ release, coverUrl = release.coverUrl, price, actio
         <View style={styles.lines}>
           <Text variant='bodyBold' numberOfLines={3}>{release.title}</Text>
           <Text variant='secondary' color='textSecondary' numberOfLines={2}>{release.artistCredit}</Text>
-          <Text variant='caption' color='textTertiary'>{joinParts([release.year, formatFormats(release.formats), release.country])}</Text>
+          <Text variant='caption' color='textTertiary'>{edition}</Text>
           {variant !== '' && <Text variant='captionBold' color='textSecondary'>{variant}</Text>}
           {labels !== '' && <Text variant='caption' color='textTertiary'>{labels}</Text>}
           {!isWide && price}
@@ -41,13 +44,19 @@ export function ReleaseRow ({ release, coverUrl = release.coverUrl, price, actio
         </View>
         {isWide && price && <View style={styles.price}>{price}</View>}
       </Touchable>
-      {actions && <View style={[styles.actions, width >= MIN_SIDE_BY_SIDE_ACTIONS_WIDTH && styles.sideBySideActions]}>{actions}</View>}
+      {actions && <View style={actionsStyle}>{actions}</View>}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm, paddingHorizontal: spacing.md, borderBottomWidth: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderBottomWidth: 1
+  },
   target: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingVertical: 10 },
   lines: { flex: 1, gap: 1 },
   price: { alignItems: 'flex-end' },

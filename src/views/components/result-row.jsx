@@ -14,6 +14,7 @@ export const ResultRow = memo(function ResultRow ({ release, children }) {
   const { addCopy, toggleWant, isDisabled } = useReleaseActions(release)
   // The cover of a listed release is already on disk; any other result downloads only its thumbnail.
   const savedCoverUrl = useSelector(state => selectSummaries(state).get(release.id)?.coverUrl)
+  const coverUrl = savedCoverUrl || release.thumbnailUrl || release.coverUrl
   const actions = (
     <>
       <IconButton hasBorder isDisabled={isDisabled} {...addCopy} />
@@ -21,7 +22,7 @@ export const ResultRow = memo(function ResultRow ({ release, children }) {
     </>
   )
   return (
-    <ReleaseRow release={release} coverUrl={savedCoverUrl || release.thumbnailUrl || release.coverUrl} actions={actions}>
+    <ReleaseRow release={release} coverUrl={coverUrl} actions={actions}>
       <OwnershipBadges release={release} />
       {children}
     </ReleaseRow>

@@ -1,4 +1,5 @@
-// The vertical scroll view of a screen. It reads the screen's focus itself, so opening another screen does not render its list again.
+// The vertical scroll view of a screen.
+// It reads the screen's focus itself, so opening another screen does not render its list again.
 
 import { ScrollView } from 'react-native'
 
@@ -9,5 +10,6 @@ const SCROLL_EVENT_THROTTLE_MS = 1
 
 /** iOS ignores a tap on the status bar when more than one mounted scroll view has `scrollsToTop`. */
 export function ScreenScrollView (scrollViewProps) {
-  return <ScrollView scrollsToTop={useIsScreenFocused()} scrollEventThrottle={SCROLL_EVENT_THROTTLE_MS} {...scrollViewProps} />
+  const isFocused = useIsScreenFocused()
+  return <ScrollView scrollsToTop={isFocused} scrollEventThrottle={SCROLL_EVENT_THROTTLE_MS} {...scrollViewProps} />
 }

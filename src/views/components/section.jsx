@@ -11,10 +11,11 @@ import { Text } from './text.jsx'
 export function Section ({ title, gap = spacing.sm, children }) {
   const theme = useTheme()
   const titleOffset = typography.label.lineHeight * useWindowDimensions().fontScale / 2
+  const titleStyle = [styles.title, { backgroundColor: theme.surface }]
   return (
     <View>
       <View style={[StyleSheet.absoluteFill, styles.frame, { top: titleOffset, borderColor: theme.border }]} />
-      <Text role='heading' aria-level={2} variant='label' color='textTertiary' style={[styles.title, { backgroundColor: theme.surface }]}>{title}</Text>
+      <Text role='heading' aria-level={2} variant='label' color='textTertiary' style={titleStyle}>{title}</Text>
       <View style={[styles.content, { gap }]}>{children}</View>
     </View>
   )

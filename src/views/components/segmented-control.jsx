@@ -15,7 +15,13 @@ export function SegmentedControl ({ label, options, value, onChange }) {
       {options.map(option => {
         const isSelected = option.value === value
         return (
-          <Touchable key={option.value} role='radio' aria-checked={isSelected} style={[styles.segment, isSelected && { backgroundColor: theme.selection }]} onPress={() => onChange(option.value)}>
+          <Touchable
+            key={option.value}
+            role='radio'
+            aria-checked={isSelected}
+            style={[styles.segment, isSelected && { backgroundColor: theme.selection }]}
+            onPress={() => onChange(option.value)}
+          >
             <Text variant='secondary' color={isSelected ? 'surface' : 'text'} style={styles.label}>{option.label}</Text>
           </Touchable>
         )

@@ -16,10 +16,11 @@ export function SelectField ({ label, options, value, onChange }) {
   const { openSheet } = useSheet()
   const valueLabel = options.find(option => option.value === value)?.label ?? value
   const openPicker = () => openSheet(<PickerSheet title={label} options={options} value={value} onChange={onChange} />)
+  const frameStyle = [styles.frame, { borderColor: theme.border }]
   return (
     <View style={styles.field}>
       <Text aria-hidden variant='label' color='textTertiary'>{label}</Text>
-      <Touchable aria-label={`${label}: ${valueLabel}`} style={[styles.frame, { borderColor: theme.border }]} onPress={openPicker}>
+      <Touchable aria-label={`${label}: ${valueLabel}`} style={frameStyle} onPress={openPicker}>
         <Text style={styles.value}>{valueLabel}</Text>
         <Icon name='chevronDown' color='textSecondary' size={16} />
       </Touchable>

@@ -11,7 +11,11 @@ const LINE_WIDTHS = ['70%', '45%', '85%']
 
 function Lines () {
   const backgroundColor = useTheme().divider
-  return <View style={styles.lines}>{LINE_WIDTHS.map(width => <View key={width} style={[styles.line, { width, backgroundColor }]} />)}</View>
+  return (
+    <View style={styles.lines}>
+      {LINE_WIDTHS.map(width => <View key={width} style={[styles.line, { width, backgroundColor }]} />)}
+    </View>
+  )
 }
 
 export function TextSkeleton ({ label }) {

@@ -15,5 +15,11 @@ export function StatusPanel ({ style, children }) {
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: 12, padding: spacing.md, borderWidth: 1, borderColor: statusTheme.border, backgroundColor: statusTheme.surface }
+  panel: {
+    gap: 12,
+    padding: spacing.md,
+    borderWidth: 1,
+    borderColor: statusTheme.border,
+    backgroundColor: statusTheme.surface
+  }
 })

@@ -14,7 +14,9 @@ import { IconButton } from './button.jsx'
 import { Icon } from './icon.jsx'
 import { Text } from './text.jsx'
 
-export function TextField ({ label, isLabelVisible = true, errorMessage, leadingContent, trailingContent, ...inputProps }) {
+export function TextField ({
+  label, isLabelVisible = true, errorMessage, leadingContent, trailingContent, ...inputProps
+}) {
   const theme = useTheme()
   const [isFocused, setIsFocused] = useState(false)
   const restingBorderColor = isFocused ? theme.text : theme.border
@@ -43,19 +45,22 @@ export function TextField ({ label, isLabelVisible = true, errorMessage, leading
 }
 
 export function SearchField ({ value, onChangeText, ...fieldProps }) {
+  const isAtMaxLength = value.length >= MAX_QUERY_LENGTH
+  const clearQuery = () => onChangeText('')
+  const clearButton = <IconButton icon='close' label='Clear search' color='textTertiary' onPress={clearQuery} />
   return (
     <TextField
       role='searchbox'
       isLabelVisible={false}
       value={value}
       maxLength={MAX_QUERY_LENGTH}
-      errorMessage={value.length >= MAX_QUERY_LENGTH ? `A search can have at most ${MAX_QUERY_LENGTH} characters.` : null}
+      errorMessage={isAtMaxLength ? `A search can have at most ${MAX_QUERY_LENGTH} characters.` : null}
       autoCapitalize='none'
       autoComplete='off'
       autoCorrect={false}
       enterKeyHint='search'
       leadingContent={<Icon name='search' color='textTertiary' size={18} />}
-      trailingContent={value !== '' && <IconButton icon='close' label='Clear search' color='textTertiary' onPress={() => onChangeText('')} />}
+      trailingContent={value !== '' && clearButton}
       onChangeText={onChangeText}
       {...fieldProps}
     />
@@ -66,6 +71,22 @@ const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   frame: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: 12, borderWidth: 1 },
   // The frame's border shows the focus. lineHeight is omitted because iOS misaligns a single-line input that has one.
-  input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, padding: 0, fontFamily: typography.body.fontFamily, fontSize: typography.body.fontSize, outlineStyle: 'solid', outlineWidth: 0 },
-  multilineInput: { minHeight: 96, maxHeight: 160, paddingTop: 12, paddingBottom: 12, paddingRight: 12, textAlignVertical: 'top' }
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0
+  },
+  multilineInput: {
+    minHeight: 96,
+    maxHeight: 160,
+    paddingTop: 12,
+    paddingBottom: 12,
+    paddingRight: 12,
+    textAlignVertical: 'top'
+  }
 })

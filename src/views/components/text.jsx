@@ -10,7 +10,8 @@ const MAX_FONT_SCALES = { display: 1.2, title: 1.5 }
 
 export function Text ({ variant = 'body', color = 'text', style, ...textProps }) {
   const theme = useTheme()
-  return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALES[variant]} style={[styles[variant], { color: theme[color] }, style]} {...textProps} />
+  const textStyle = [styles[variant], { color: theme[color] }, style]
+  return <NativeText maxFontSizeMultiplier={MAX_FONT_SCALES[variant]} style={textStyle} {...textProps} />
 }
 
 const styles = StyleSheet.create(typography)

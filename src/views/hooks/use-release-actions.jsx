@@ -34,8 +34,10 @@ export function useReleaseActions (release) {
       icon: 'minus',
       onPress: () => openSheet(<RemoveCopySheet release={release} copies={copies} />)
     },
-    toggleWant: wantItem
-      ? { label: 'Remove from wantlist', icon: 'bookmarkFilled', onPress: () => dispatch(writeActions.removeWant({ releaseId })) }
-      : { label: 'Add to wantlist', icon: 'bookmark', onPress: () => dispatch(writeActions.addWant({ releaseId })) }
+    toggleWant: {
+      label: wantItem ? 'Remove from wantlist' : 'Add to wantlist',
+      icon: wantItem ? 'bookmarkFilled' : 'bookmark',
+      onPress: () => dispatch(wantItem ? writeActions.removeWant({ releaseId }) : writeActions.addWant({ releaseId }))
+    }
   }
 }

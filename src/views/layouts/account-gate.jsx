@@ -15,7 +15,12 @@ import { WelcomePage } from '#views/pages/account/welcome-page.jsx'
 import { AppRoutes } from '#views/routes.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
 
-const STATUS_PAGES = { signedOut: WelcomePage, signingOut: SigningOutPage, newerDatabase: NewerDatabasePage, storageFailed: StorageFailurePage }
+const STATUS_PAGES = {
+  signedOut: WelcomePage,
+  signingOut: SigningOutPage,
+  newerDatabase: NewerDatabasePage,
+  storageFailed: StorageFailurePage
+}
 
 function AccountPages ({ isExpired }) {
   const hasSynced = useSelector(state => selectSync(state).lastSyncAt !== null)
@@ -26,7 +31,8 @@ function AccountPages ({ isExpired }) {
     setIsFirstSync(false)
     setIsBrowsingExpired(isExpired)
   }
-  if (isExpired && !isBrowsingExpired) return <WelcomePage isExpired onBrowse={hasSynced ? browseSavedRecords : undefined} />
+  const showsWelcome = isExpired && !isBrowsingExpired
+  if (showsWelcome) return <WelcomePage isExpired onBrowse={hasSynced ? browseSavedRecords : undefined} />
   return isFirstSync ? <FirstSyncPage onBrowse={browseSavedRecords} /> : <AppRoutes />
 }
 

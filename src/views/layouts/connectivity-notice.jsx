@@ -32,9 +32,10 @@ export function ConnectivityNotice ({ effect }) {
   useAnnouncement(problem?.cause)
   if (!problem) return null
 
+  const message = `${problem.cause} · ${effect ?? problem.effect}`
   return (
     <View role='status' style={[styles.banner, { backgroundColor: theme.surfaceSecondary }]}>
-      <Text variant='caption' color='warning' style={styles.message}>{`${problem.cause} · ${effect ?? problem.effect}`}</Text>
+      <Text variant='caption' color='warning' style={styles.message}>{message}</Text>
       {problem.needsSignIn && (
         <Touchable style={styles.action} onPress={() => dispatch(accountActions.startSignIn())}>
           <Text variant='button' color='accent'>Sign in</Text>

@@ -3,8 +3,9 @@
 import { StyleSheet, View } from 'react-native'
 
 export function Layer ({ isActive, isVisible = true, children }) {
+  const style = [StyleSheet.absoluteFill, !isActive && styles.inactive, !isVisible && styles.hidden]
   return (
-    <View collapsable={false} aria-hidden={!isActive} inert={!isActive} style={[StyleSheet.absoluteFill, !isActive && styles.inactive, !isVisible && styles.hidden]}>
+    <View collapsable={false} aria-hidden={!isActive} inert={!isActive} style={style}>
       {children}
     </View>
   )

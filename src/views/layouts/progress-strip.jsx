@@ -44,7 +44,8 @@ function selectActivity (state) {
     return { title: describePrefetch(cacheProgress), detail: seconds === null ? '' : formatRemainingTime(seconds) }
   }
   const covers = selectCoverProgress(state)
-  return covers.isDownloading ? { title: `Saving covers ${formatRatio(covers.savedCount, covers.totalCount)}`, detail: 'keep app open' } : null
+  if (!covers.isDownloading) return null
+  return { title: `Saving covers ${formatRatio(covers.savedCount, covers.totalCount)}`, detail: 'keep app open' }
 }
 
 export function ProgressStrip () {
@@ -69,6 +70,14 @@ export function ProgressStrip () {
 
 const styles = StyleSheet.create({
   strip: { padding: 0, borderWidth: 0, borderTopWidth: 1 },
-  target: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.sm, paddingHorizontal: spacing.md },
+  target: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.md
+  },
   title: { flexShrink: 1 }
 })

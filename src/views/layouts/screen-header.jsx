@@ -17,7 +17,15 @@ export function ScreenHeader ({ title, subtitle, leadingButton, children }) {
     <View style={[styles.header, !leadingButton && styles.indented]}>
       {leadingButton && <IconButton icon='back' label='Back' {...leadingButton} />}
       <View style={styles.titles}>
-        <Text ref={leadingButton ? titleRef : null} role='heading' variant='title' maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.title}>{title}</Text>
+        <Text
+          ref={leadingButton ? titleRef : null}
+          role='heading'
+          variant='title'
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.title}
+        >
+          {title}
+        </Text>
         {Boolean(subtitle) && <Text testID='screen-subtitle' variant='caption' color='textTertiary'>{subtitle}</Text>}
       </View>
       {children}

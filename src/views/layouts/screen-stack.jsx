@@ -1,4 +1,5 @@
-// Keeps visited tabs mounted and stacks the other screens above them, which preserves scroll positions without further state.
+// Keeps visited tabs mounted and stacks the other screens above them.
+// That preserves scroll positions without further state.
 
 import { useCallback, useState } from 'react'
 import { matchRoutes, useLocation, useNavigationType, useRoutes } from 'react-router-native'
@@ -15,6 +16,11 @@ import { TabLayout } from './tab-layout.jsx'
 // Inside useRoutes, the router's hooks report `location` instead of the current one.
 function RouteScreen ({ routes, location, isFocused }) {
   return <ScreenFocusContext value={isFocused}>{useRoutes(routes, location)}</ScreenFocusContext>
+}
+
+function isModalLocation (routes, location) {
+  const [{ route }] = matchRoutes(routes, location)
+  return route.handle?.isModal
 }
 
 export function ScreenStack ({ routes }) {
@@ -47,7 +53,7 @@ export function ScreenStack ({ routes }) {
       </Layer>
       {stack.map(entry => (
         <Layer key={entry.id} isActive={entry === topEntry}>
-          <StackTransition entry={entry} isModal={matchRoutes(routes, entry.location)[0].route.handle?.isModal} onClosed={removeEntry}>
+          <StackTransition entry={entry} isModal={isModalLocation(routes, entry.location)} onClosed={removeEntry}>
             <RouteScreen routes={routes} location={entry.location} isFocused={entry === topEntry} />
           </StackTransition>
         </Layer>

@@ -12,7 +12,8 @@ import { useTheme } from '#views/hooks/use-theme.js'
 export function Screen ({ isFullBleed = false, avoidsKeyboard = false, testID, children }) {
   const backgroundColor = useTheme().surface
   const insets = useSafeAreaInsets()
-  const style = [styles.fill, { backgroundColor, paddingTop: isFullBleed ? 0 : insets.top, paddingLeft: insets.left, paddingRight: insets.right }]
+  const padding = { paddingTop: isFullBleed ? 0 : insets.top, paddingLeft: insets.left, paddingRight: insets.right }
+  const style = [styles.fill, { backgroundColor, ...padding }]
   // An edge-to-edge Android window is not resized for the keyboard, so both platforms use padding.
   return avoidsKeyboard
     ? <KeyboardAvoidingView behavior='padding' testID={testID} style={style}>{children}</KeyboardAvoidingView>
@@ -27,7 +28,8 @@ export function ScrollContent ({ reachesBottomEdge = false, style, children }) {
 
   // The keyboard shrinks the scroll view. Android then scrolls to the focused input by itself; iOS does not.
   function revealFocusedInput ({ nativeEvent: { layout } }) {
-    TextInput.State.currentlyFocusedInput()?.measureLayout(scrollRef.current.getInnerViewRef(), (left, top, width, height) => {
+    const focusedInput = TextInput.State.currentlyFocusedInput()
+    focusedInput?.measureLayout(scrollRef.current.getInnerViewRef(), (left, top, width, height) => {
       scrollRef.current.scrollTo({ y: Math.max(0, top + height + spacing.md - layout.height) })
     })
   }
@@ -56,7 +58,13 @@ export function BottomBar ({ children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  scrollContent: { ...contentColumn, flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
+  scrollContent: {
+    ...contentColumn,
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.xs
+  },
   bottomBar: { paddingTop: 12, borderTopWidth: 1 },
   bottomBarContent: { ...contentColumn, gap: spacing.sm, paddingHorizontal: spacing.md }
 })

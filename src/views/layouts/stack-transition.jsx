@@ -1,4 +1,5 @@
-// Slides a stacked screen in and out, and closes it on a swipe from the left edge. Reanimated skips the motion under reduced motion.
+// Slides a stacked screen in and out, and closes it on a swipe from the left edge.
+// Reanimated skips the motion under reduced motion.
 
 import { useEffect, useMemo } from 'react'
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native'
@@ -50,7 +51,12 @@ export function StackTransition ({ entry: { id, isClosing }, isModal = false, on
     <>
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: theme.scrim }, scrimStyle]} />
       <GestureDetector gesture={edgeSwipe} touchAction='pan-y'>
-        <Animated.View style={[StyleSheet.absoluteFill, screenStyle]} onAccessibilityEscape={isModal ? undefined : goBack}>{children}</Animated.View>
+        <Animated.View
+          style={[StyleSheet.absoluteFill, screenStyle]}
+          onAccessibilityEscape={isModal ? undefined : goBack}
+        >
+          {children}
+        </Animated.View>
       </GestureDetector>
     </>
   )

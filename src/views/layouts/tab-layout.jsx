@@ -18,25 +18,34 @@ import { Screen } from './screen.jsx'
 // iOS has no trait for the role 'tab', so VoiceOver would read a tab as plain text.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
 
-export function TabLayout ({ activeTabPath, onSelectTab, children }) {
+function TabButton ({ tab: { path, label, icon }, isActive, onSelect }) {
   const theme = useTheme()
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.sm)
+  const style = [styles.tab, { paddingBottom }, isActive && { backgroundColor: theme.surface }]
+  const color = isActive ? 'accent' : 'textSecondary'
+  const variant = isActive ? 'captionBold' : 'caption'
+  return (
+    <Touchable role={TAB_ROLE} aria-selected={isActive} style={style} onPress={() => onSelect(path)}>
+      <Icon name={icon} color={color} />
+      <Text variant={variant} color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  )
+}
+
+export function TabLayout ({ activeTabPath, onSelectTab, children }) {
+  const theme = useTheme()
+  const barColors = { backgroundColor: theme.surfaceSecondary, borderColor: theme.border }
   return (
     <Screen>
       <ConnectivityNotice />
       <View style={styles.content}>{children}</View>
       <ProgressStrip />
-      <View role='tablist' style={[styles.tabBar, { backgroundColor: theme.surfaceSecondary, borderColor: theme.border }]}>
-        {TABS.map(({ path, label, icon }) => {
-          const isActive = path === activeTabPath
-          const color = isActive ? 'accent' : 'textSecondary'
-          return (
-            <Touchable key={path} role={TAB_ROLE} aria-selected={isActive} style={[styles.tab, { paddingBottom }, isActive && { backgroundColor: theme.surface }]} onPress={() => onSelectTab(path)}>
-              <Icon name={icon} color={color} />
-              <Text variant={isActive ? 'captionBold' : 'caption'} color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.label}>{label}</Text>
-            </Touchable>
-          )
-        })}
+      <View role='tablist' style={[styles.tabBar, barColors]}>
+        {TABS.map(tab => (
+          <TabButton key={tab.path} tab={tab} isActive={tab.path === activeTabPath} onSelect={onSelectTab} />
+        ))}
       </View>
     </Screen>
   )

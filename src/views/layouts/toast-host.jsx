@@ -68,7 +68,8 @@ export function ToastHost () {
     AccessibilityInfo.announceForAccessibility(joinParts([title, message], '. '))
   }, [animationDurationMs, notification, store])
 
-  return <Toast config={TOAST_CONFIG} type='notification' position='bottom' bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  const bottomOffset = insets.bottom + BOTTOM_OFFSET
+  return <Toast config={TOAST_CONFIG} type='notification' position='bottom' bottomOffset={bottomOffset} />
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
-// Derives the screens that stay mounted from the router's history: every visited tab, and the stack above the active one.
+// Derives the screens that stay mounted from the router's history:
+// every visited tab, and the stack above the active one.
 
 import { TABS } from './paths.js'
 
@@ -6,8 +7,9 @@ export const INITIAL_SCREENS = { location: null, activeTabPath: null, tabLocatio
 
 function updateStack ({ stack, location, navigationType }) {
   const openEntries = stack.filter(entry => !entry.isClosing)
+  const topEntry = openEntries.at(-1)
   if (navigationType === 'PUSH') return [...openEntries, { id: location.key, location, isClosing: false }]
-  if (navigationType === 'REPLACE') return stack.map(entry => entry === openEntries.at(-1) ? { ...entry, location } : entry)
+  if (navigationType === 'REPLACE') return stack.map(entry => entry === topEntry ? { ...entry, location } : entry)
   return closeEntriesAfter(stack, stack.findIndex(entry => entry.location.key === location.key))
 }
 

@@ -1,4 +1,5 @@
-// Wraps the router's navigate function, whose identity changes with the location, in the stable functions of useAppNavigation.
+// Wraps the router's navigate function in the stable functions of useAppNavigation,
+// because its own identity changes with the location.
 
 import { useLayoutEffect, useMemo, useRef } from 'react'
 import { Keyboard } from 'react-native'

@@ -7,7 +7,9 @@ import { useSelector } from 'react-redux'
 
 import { selectCollectionItems } from '#core/entities/list-selectors.js'
 import { EmptyListState } from '#views/components/list/empty-list-state.jsx'
-import { ActiveFilterBar, ChipBar, FilterChip, FolderChip, RandomPickChip, SortChip } from '#views/components/list/list-controls.jsx'
+import {
+  ActiveFilterBar, ChipBar, FilterChip, FolderChip, RandomPickChip, SortChip
+} from '#views/components/list/list-controls.jsx'
 import { ListScreen } from '#views/components/list/list-screen.jsx'
 import { CopyValueLabel } from '#views/components/price-label.jsx'
 import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
@@ -40,6 +42,12 @@ function renderControls ({ rows, ...controlProps }) {
 
 export function CollectionPage ({ isStacked }) {
   const totalCount = useSelector(state => selectCollectionItems(state).size)
+  const emptyState = (
+    <EmptyListState
+      title='Your collection is empty'
+      message='Find a record on Discogs or scan its barcode to add it.'
+    />
+  )
   return (
     <ListScreen
       listType='collection'
@@ -47,7 +55,7 @@ export function CollectionPage ({ isStacked }) {
       totalCount={totalCount}
       defaultOptions={DEFAULT_OPTIONS}
       isStacked={isStacked}
-      emptyState={<EmptyListState title='Your collection is empty' message='Find a record on Discogs or scan its barcode to add it.' />}
+      emptyState={emptyState}
       renderControls={renderControls}
       renderEntry={renderEntry}
     />

@@ -1,4 +1,5 @@
-// Edits one copy: its folder, rating and every collection field of the account. Leaving with unsaved changes asks first.
+// Edits one copy: its folder, rating and every collection field of the account.
+// Leaving with unsaved changes asks first.
 
 import { useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
@@ -30,7 +31,8 @@ import { formatCount } from '#views/text/counts.js'
 /** Returns only what differs from `item`, since each changed field costs one catalogue request. */
 function getChanges ({ item, fields, draft }) {
   const fieldValues = fields
-    .filter(field => field.id in draft.valuesByFieldId && draft.valuesByFieldId[field.id] !== getFieldValue(item, field))
+    .filter(field => field.id in draft.valuesByFieldId)
+    .filter(field => draft.valuesByFieldId[field.id] !== getFieldValue(item, field))
     .map(field => ({ fieldId: field.id, value: draft.valuesByFieldId[field.id] }))
   return {
     ...(draft.folderId !== item.folderId && { folderId: draft.folderId }),
@@ -40,13 +42,29 @@ function getChanges ({ item, fields, draft }) {
 }
 
 function getLengthError (value) {
-  return value.length > MAX_NOTES_LENGTH ? `This is ${formatCount(value.length)} characters long; the limit is ${formatCount(MAX_NOTES_LENGTH)}.` : null
+  if (value.length <= MAX_NOTES_LENGTH) return null
+  return `This is ${formatCount(value.length)} characters long; the limit is ${formatCount(MAX_NOTES_LENGTH)}.`
 }
 
 function CollectionField ({ field, value, onChange }) {
-  if (field.type !== 'dropdown') return <TextField multiline label={field.name} value={value} errorMessage={getLengthError(value)} onChangeText={onChange} />
+  if (field.type !== 'dropdown') {
+    const errorMessage = getLengthError(value)
+    return <TextField multiline label={field.name} value={value} errorMessage={errorMessage} onChangeText={onChange} />
+  }
   const options = [{ value: '', label: 'Not set' }, ...field.options.map(option => ({ value: option, label: option }))]
   return <SelectField label={field.name} options={options} value={value} onChange={onChange} />
+}
+
+function DiscardChangesSheet ({ onConfirm }) {
+  return (
+    <ConfirmSheet
+      title='Discard your changes?'
+      message='They haven’t been saved to Discogs.'
+      cancelLabel='Keep editing'
+      confirmLabel='Discard'
+      onConfirm={onConfirm}
+    />
+  )
 }
 
 export function EditCopyPage () {
@@ -65,11 +83,12 @@ export function EditCopyPage () {
   const [draft, setDraft] = useState({ folderId: item.folderId, rating: item.rating, valuesByFieldId: {} })
   const changes = getChanges({ item, fields, draft })
   const hasChanges = Object.keys(changes).length > 0
-  const canSave = hasChanges && canWrite && Boolean(storedItem) && !changes.fieldValues?.some(({ value }) => getLengthError(value))
+  const hasLengthError = changes.fieldValues?.some(({ value }) => getLengthError(value))
+  const canSave = hasChanges && canWrite && Boolean(storedItem) && !hasLengthError
 
   function requestClose () {
     if (!hasChanges) return goBack()
-    openSheet(<ConfirmSheet title='Discard your changes?' message='They haven’t been saved to Discogs.' cancelLabel='Keep editing' confirmLabel='Discard' onConfirm={goBack} />)
+    openSheet(<DiscardChangesSheet onConfirm={goBack} />)
   }
   function saveChanges () {
     dispatch(writeActions.editCopy({ instanceId, changes }))
@@ -80,11 +99,23 @@ export function EditCopyPage () {
   return (
     <Screen avoidsKeyboard>
       <ConnectivityNotice />
-      <ScreenHeader title='Edit copy' leadingButton={{ icon: 'close', label: 'Cancel editing', onPress: requestClose }} />
+      <ScreenHeader
+        title='Edit copy'
+        leadingButton={{ icon: 'close', label: 'Cancel editing', onPress: requestClose }}
+      />
       <ScrollContent>
-        {release && <Text variant='secondary' color='textSecondary' numberOfLines={3}>{`${release.title} · ${release.artistCredit}`}</Text>}
+        {release && (
+          <Text variant='secondary' color='textSecondary' numberOfLines={3}>
+            {`${release.title} · ${release.artistCredit}`}
+          </Text>
+        )}
         {!storedItem && <Notice title='This copy is gone' message='It was removed from your collection on Discogs.' />}
-        <SelectField label='Folder' options={createFolderOptions(folders)} value={draft.folderId} onChange={folderId => setDraft({ ...draft, folderId })} />
+        <SelectField
+          label='Folder'
+          options={createFolderOptions(folders)}
+          value={draft.folderId}
+          onChange={folderId => setDraft({ ...draft, folderId })}
+        />
         <RatingField value={draft.rating} onChange={rating => setDraft({ ...draft, rating })} />
         {fields.map(field => (
           <CollectionField

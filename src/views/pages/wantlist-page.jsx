@@ -25,15 +25,23 @@ const SORT_FIELDS = ['artist', 'title', 'dateAdded', 'price']
 const DEFAULT_OPTIONS = { layout: 'list', sortField: 'dateAdded', sortDirection: 'desc' }
 const REMOVE_THRESHOLD = 96
 
+function describePriceDrop ({ previousLowest, lowest, currency }) {
+  return `down ${formatMoney({ amount: previousLowest - lowest, currency })}`
+}
+
 function WantPrice ({ releaseId }) {
   const price = useSelector(state => selectPrice(state, releaseId))
   const hasDropped = price?.lowest != null && price.lowest < price.previousLowest
   return (
     <>
       <LowestPriceLabel price={price} caption={price && `as of ${formatShortTimestamp(price.fetchedAt)}`} />
-      {hasDropped && <Text variant='captionBold' color='success'>{`down ${formatMoney({ amount: price.previousLowest - price.lowest, currency: price.currency })}`}</Text>}
+      {hasDropped && <Text variant='captionBold' color='success'>{describePriceDrop(price)}</Text>}
     </>
   )
+}
+
+function RemoveButton ({ title, ...buttonProps }) {
+  return <IconButton hasBorder icon='close' color='error' label={`Remove ${title} from wantlist`} {...buttonProps} />
 }
 
 function RemoveBackground () {
@@ -69,9 +77,13 @@ const WantEntry = memo(function WantEntry ({ entry: { item, release }, Cell, isE
       <Cell
         release={release}
         price={<WantPrice releaseId={release.id} />}
-        actions={isEditing && <IconButton hasBorder icon='close' color='error' label={`Remove ${release.title} from wantlist`} isDisabled={!canWrite} onPress={removeWant} />}
+        actions={isEditing && <RemoveButton title={release.title} isDisabled={!canWrite} onPress={removeWant} />}
       >
-        {Boolean(item.notes) && <Text variant='caption' color='textSecondary' numberOfLines={3} style={styles.notes}>{`“${item.notes}”`}</Text>}
+        {Boolean(item.notes) && (
+          <Text variant='caption' color='textSecondary' numberOfLines={3} style={styles.notes}>
+            {`“${item.notes}”`}
+          </Text>
+        )}
       </Cell>
     </Swipeable>
   )
@@ -87,6 +99,12 @@ export function WantlistPage () {
       <Chip label={isEditing ? 'Done' : 'Edit'} isActive={isEditing} onPress={() => setIsEditing(!isEditing)} />
     </ChipBar>
   )
+  const emptyState = (
+    <EmptyListState
+      title='Nothing on your wantlist yet'
+      message='Records that you want show here with their lowest price.'
+    />
+  )
 
   return (
     <ListScreen
@@ -94,7 +112,7 @@ export function WantlistPage () {
       title='Wantlist'
       totalCount={totalCount}
       defaultOptions={DEFAULT_OPTIONS}
-      emptyState={<EmptyListState title='Nothing on your wantlist yet' message='Records that you want show here with their lowest price.' />}
+      emptyState={emptyState}
       renderControls={renderControls}
       renderEntry={renderEntry}
     />
@@ -103,6 +121,12 @@ export function WantlistPage () {
 
 const styles = StyleSheet.create({
   // The margin keeps the colour from showing at the cell's edge when its size is a fraction of a pixel.
-  removeBackground: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', margin: 1, paddingHorizontal: spacing.md },
+  removeBackground: {
+    flex: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    margin: 1,
+    paddingHorizontal: spacing.md
+  },
   notes: { marginTop: spacing.xs }
 })

@@ -19,25 +19,41 @@ const FOLDED_VALUE_COUNT = 9
 
 export function toggleFilterValue ({ filters, filterName, value }) {
   const values = filters[filterName] ?? []
-  return { ...filters, [filterName]: values.includes(value) ? values.filter(other => other !== value) : [...values, value] }
+  const nextValues = values.includes(value) ? values.filter(other => other !== value) : [...values, value]
+  return { ...filters, [filterName]: nextValues }
 }
 
 function Facet ({ filterName, entries, selectedValues = [], onToggle }) {
   const [isExpanded, setIsExpanded] = useState(false)
   if (entries.length === 0) return null
-  const visibleEntries = entries.filter((entry, index) => isExpanded || index < FOLDED_VALUE_COUNT || selectedValues.includes(entry.value))
+  const isEntryVisible = (entry, index) =>
+    isExpanded || index < FOLDED_VALUE_COUNT || selectedValues.includes(entry.value)
   return (
     <View role='group' aria-label={FILTER_LABELS[filterName]}>
       <Text role='heading' aria-level={3} variant='label' color='textTertiary'>{FILTER_LABELS[filterName]}</Text>
       <ChipGroup>
-        {visibleEntries.map(({ value, count }) => {
+        {entries.filter(isEntryVisible).map(({ value, count }) => {
           const isSelected = selectedValues.includes(value)
           const label = getFilterValueLabel({ filterName, value })
-          return <Chip key={value} role='checkbox' aria-checked={isSelected} isActive={isSelected} label={label} suffix={formatCount(count)} onPress={() => onToggle(value)} />
+          return (
+            <Chip
+              key={value}
+              role='checkbox'
+              aria-checked={isSelected}
+              isActive={isSelected}
+              label={label}
+              suffix={formatCount(count)}
+              onPress={() => onToggle(value)}
+            />
+          )
         })}
       </ChipGroup>
       {entries.length > FOLDED_VALUE_COUNT && (
-        <DisclosureButton label={isExpanded ? 'Show fewer' : `Show all ${entries.length}`} isExpanded={isExpanded} onChange={setIsExpanded} />
+        <DisclosureButton
+          label={isExpanded ? 'Show fewer' : `Show all ${entries.length}`}
+          isExpanded={isExpanded}
+          onChange={setIsExpanded}
+        />
       )}
     </View>
   )

@@ -24,7 +24,10 @@ export function RandomPickSheet ({ initialRelease, pickRelease, onOpen }) {
     closeSheet()
     onOpen(release.id)
   }
-  const buttons = [{ label: 'Pick another', onPress: () => setRelease(pickRelease()) }, { label: 'Open', variant: 'primary', onPress: openRelease }]
+  const buttons = [
+    { label: 'Pick another', onPress: () => setRelease(pickRelease()) },
+    { label: 'Open', variant: 'primary', onPress: openRelease }
+  ]
   return (
     <Sheet title='Pick a record' buttons={buttons}>
       <View testID='picked-release' style={styles.release}>

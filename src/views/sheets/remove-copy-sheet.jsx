@@ -12,7 +12,12 @@ import { joinParts } from '#views/text/labels.js'
 import { ConfirmSheet } from './confirm-sheet.jsx'
 
 function createCopyOption ({ instanceId, folderName, dateAdded, mediaCondition, sleeveCondition, notes }) {
-  const lines = [`Added ${formatDate(dateAdded)}`, mediaCondition && `Media: ${mediaCondition}`, sleeveCondition && `Sleeve: ${sleeveCondition}`, notes]
+  const lines = [
+    `Added ${formatDate(dateAdded)}`,
+    mediaCondition && `Media: ${mediaCondition}`,
+    sleeveCondition && `Sleeve: ${sleeveCondition}`,
+    notes
+  ]
   return { value: instanceId, label: folderName, description: joinParts(lines, '\n') }
 }
 

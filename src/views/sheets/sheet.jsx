@@ -21,7 +21,9 @@ const MIN_TOP_GAP = 64
 function Backdrop ({ animatedIndex, style }) {
   const theme = useTheme()
   const { closeSheet } = useSheet()
-  const animatedStyle = useAnimatedStyle(() => ({ opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 0.55], 'clamp') }))
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 0.55], 'clamp')
+  }))
   return (
     <Animated.View style={[style, { backgroundColor: theme.scrim }, animatedStyle]}>
       <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={closeSheet} />
@@ -71,15 +73,29 @@ export function Sheet ({ title, buttons, children }) {
       onClose={onClosed}
     >
       <BottomSheetView>
-        <View role='dialog' aria-modal aria-label={title} style={[styles.dialog, { maxHeight, paddingBottom: insets.bottom + spacing.md }]} onAccessibilityEscape={closeSheet}>
+        <View
+          role='dialog'
+          aria-modal
+          aria-label={title}
+          style={[styles.dialog, { maxHeight, paddingBottom: insets.bottom + spacing.md }]}
+          onAccessibilityEscape={closeSheet}
+        >
           <View style={styles.header}>
             <Text ref={titleRef} role='heading' aria-level={2} variant='bodyBold' style={styles.title}>{title}</Text>
             <IconButton icon='close' label='Close' color='textSecondary' onPress={closeSheet} />
           </View>
-          <ScrollView tabIndex={0} scrollsToTop={false} alwaysBounceVertical={false} persistentScrollbar contentContainerStyle={[styles.content, buttons && styles.contentAboveButtons]}>
+          <ScrollView
+            tabIndex={0}
+            scrollsToTop={false}
+            alwaysBounceVertical={false}
+            persistentScrollbar
+            contentContainerStyle={[styles.content, buttons && styles.contentAboveButtons]}
+          >
             {children}
           </ScrollView>
-          {buttons && <View style={[styles.buttons, { borderColor: theme.border }]}><ButtonRow buttons={buttons} /></View>}
+          {buttons && (
+            <View style={[styles.buttons, { borderColor: theme.border }]}><ButtonRow buttons={buttons} /></View>
+          )}
         </View>
       </BottomSheetView>
     </BottomSheet>

@@ -17,9 +17,15 @@ export function SortSheet ({ sortFields, view, onChange }) {
     setSortDirection(nextDirection)
     onChange({ sortDirection: nextDirection })
   }
+  const changeField = sortField => onChange({ sortField, sortDirection })
   return (
-    <PickerSheet title='Sort by' options={options} value={view.sortField} onChange={sortField => onChange({ sortField, sortDirection })}>
-      <SegmentedControl label='Direction' options={DIRECTION_OPTIONS} value={sortDirection} onChange={changeDirection} />
+    <PickerSheet title='Sort by' options={options} value={view.sortField} onChange={changeField}>
+      <SegmentedControl
+        label='Direction'
+        options={DIRECTION_OPTIONS}
+        value={sortDirection}
+        onChange={changeDirection}
+      />
     </PickerSheet>
   )
 }

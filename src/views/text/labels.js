@@ -1,6 +1,8 @@
 // Names that users see for codes in the state, and the notices that Discogs requires word for word.
 
-export const DISCLAIMER = 'This application uses Discogs’ API but is not affiliated with, sponsored or endorsed by Discogs. ‘Discogs’ is a trademark of Zink Media, LLC.'
+export const DISCLAIMER =
+  'This application uses Discogs’ API but is not affiliated with, sponsored or endorsed by Discogs. ' +
+  '‘Discogs’ is a trademark of Zink Media, LLC.'
 export const DATA_CREDIT = 'Data provided by Discogs.'
 
 export const UNKNOWN_FOLDER_NAME = 'Unknown folder'

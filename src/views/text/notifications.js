@@ -11,7 +11,8 @@ import { getFolderName } from './labels.js'
 function describeAddedCopy ({ releaseId, folderId }, state) {
   const title = `Added to ${getFolderName({ folders: selectFolders(state), folderId })}`
   if (!selectWantItems(state).has(releaseId)) return { title }
-  return { title, message: 'It is still on your wantlist.', button: { label: 'Take off wantlist', action: writeActions.removeWant({ releaseId }) } }
+  const button = { label: 'Take off wantlist', action: writeActions.removeWant({ releaseId }) }
+  return { title, message: 'It is still on your wantlist.', button }
 }
 
 const DESCRIPTION_BUILDERS = {
@@ -24,7 +25,10 @@ const DESCRIPTION_BUILDERS = {
     message: selectReleaseSummary(state, releaseId)?.title,
     button: { label: 'Undo', action: writeActions.addWant({ releaseId, notes }) }
   }),
-  writeFailed: ({ kind, errorCode }) => ({ title: getWriteFailureTitle(kind), message: `${getErrorMessage(errorCode)} You can retry it in Settings.` }),
+  writeFailed: ({ kind, errorCode }) => ({
+    title: getWriteFailureTitle(kind),
+    message: `${getErrorMessage(errorCode)} You can retry it in Settings.`
+  }),
   syncFailed: ({ errorCode }) => ({
     title: 'Sync didn’t finish',
     message: `${getErrorMessage(errorCode)} Your records are still here.`,

@@ -26,11 +26,12 @@ function findSliceAt ({ slices, x, y }) {
 }
 
 function LegendRow ({ segment, isExpanded }) {
+  const disclosureIcon = isExpanded ? 'chevronUp' : 'chevronDown'
   return (
     <SegmentButton segment={segment} aria-expanded={isExpanded} style={styles.legendRow}>
       <View style={[styles.swatch, { backgroundColor: segment.fill }]} />
       <Text variant='secondary' style={styles.legendLabel}>{segment.label}</Text>
-      {isExpanded !== undefined && <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} color='textSecondary' size={14} />}
+      {isExpanded !== undefined && <Icon name={disclosureIcon} color='textSecondary' size={14} />}
       <Text variant='secondary' style={styles.legendCount}>{formatCount(segment.count)}</Text>
     </SegmentButton>
   )
@@ -52,7 +53,8 @@ export function DonutChart ({ segments }) {
     onPress: () => setIsExpanded(!isExpanded)
   }
   const slices = computeSlices(remainder ? [...mainSegments, remainder] : mainSegments)
-  const tap = Gesture.Tap().runOnJS(true).maxDistance(10).onStart(({ x, y }) => findSliceAt({ slices, x, y })?.data.onPress())
+  const pressSliceAt = ({ x, y }) => findSliceAt({ slices, x, y })?.data.onPress()
+  const tap = Gesture.Tap().runOnJS(true).maxDistance(10).onStart(pressSliceAt)
 
   return (
     <View style={styles.chart}>
@@ -73,7 +75,13 @@ export function DonutChart ({ segments }) {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', justifyContent: 'center', columnGap: spacing.xl },
+  chart: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    columnGap: spacing.xl
+  },
   donut: { marginVertical: spacing.sm },
   legend: { flexGrow: 1, flexBasis: 220 },
   legendRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

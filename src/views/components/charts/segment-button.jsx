@@ -4,5 +4,6 @@ import { Touchable } from '#views/components/touchable.jsx'
 import { formatQuantity } from '#views/text/counts.js'
 
 export function SegmentButton ({ segment: { label, count, onPress }, ...touchableProps }) {
-  return <Touchable aria-label={`${label}: ${formatQuantity(count, 'record')}`} isDisabled={count === 0} onPress={onPress} {...touchableProps} />
+  const accessibleName = `${label}: ${formatQuantity(count, 'record')}`
+  return <Touchable aria-label={accessibleName} isDisabled={count === 0} onPress={onPress} {...touchableProps} />
 }

@@ -1,5 +1,6 @@
 // FlashList props shared by every list of releases. A row has a unique `key`, and a heading row has `isHeader`.
-// FlashList changes its layout table during render, so `data` must never change in a transition or through useDeferredValue.
+// FlashList changes its layout table during render,
+// so `data` must never change in a transition or through useDeferredValue.
 
 import { Keyboard } from 'react-native'
 

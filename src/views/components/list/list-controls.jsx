@@ -23,7 +23,13 @@ const MIN_FULL_LABEL_WIDTH = 375
 
 export function ChipBar ({ children }) {
   return (
-    <ScrollView horizontal scrollsToTop={false} showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='handled' contentContainerStyle={styles.bar}>
+    <ScrollView
+      horizontal
+      scrollsToTop={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps='handled'
+      contentContainerStyle={styles.bar}
+    >
       {children}
     </ScrollView>
   )
@@ -36,8 +42,14 @@ export function FolderChip ({ view, updateView }) {
   const folderName = getFolderName({ folders, folderId: view.folderId })
   const isActive = view.folderId !== ALL_FOLDER_ID
   const label = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH && !isActive ? 'All' : folderName
-  const sheet = <PickerSheet title='Folder' options={createFolderOptions(folders)} value={view.folderId} onChange={folderId => updateView({ folderId })} />
-  return <Chip aria-label={`Folder: ${folderName}`} label={label} icon='chevronDown' isActive={isActive} onPress={() => openSheet(sheet)} />
+
+  function openPicker () {
+    const options = createFolderOptions(folders)
+    const selectFolder = folderId => updateView({ folderId })
+    openSheet(<PickerSheet title='Folder' options={options} value={view.folderId} onChange={selectFolder} />)
+  }
+  const accessibleName = `Folder: ${folderName}`
+  return <Chip aria-label={accessibleName} label={label} icon='chevronDown' isActive={isActive} onPress={openPicker} />
 }
 
 export function SortChip ({ sortFields, view, updateView }) {
@@ -65,7 +77,17 @@ export function ActiveFilterBar ({ view: { filters }, updateView }) {
   const chips = Object.entries(filters).flatMap(([filterName, values]) => values.map(value => {
     const label = getFilterValueLabel({ filterName, value })
     const removeFilter = () => updateView({ filters: toggleFilterValue({ filters, filterName, value }) })
-    return <Chip key={`${filterName}:${value}`} isActive aria-label={`Remove filter ${label}`} label={label} icon='close' onPress={removeFilter} />
+    const key = `${filterName}:${value}`
+    return (
+      <Chip
+        key={key}
+        isActive
+        aria-label={`Remove filter ${label}`}
+        label={label}
+        icon='close'
+        onPress={removeFilter}
+      />
+    )
   }))
   return chips.length > 0 && <ChipBar>{chips}</ChipBar>
 }
@@ -75,7 +97,10 @@ export function RandomPickChip ({ rows }) {
   const { openRelease } = useAppNavigation()
   const [pickEntry] = useState(createRandomPicker)
   const pickRelease = () => pickEntry(rows).release
-  const openPick = () => openSheet(<RandomPickSheet initialRelease={pickRelease()} pickRelease={pickRelease} onOpen={openRelease} />)
+
+  function openPick () {
+    openSheet(<RandomPickSheet initialRelease={pickRelease()} pickRelease={pickRelease} onOpen={openRelease} />)
+  }
   return <Chip aria-label='Pick a record' icon='shuffle' isDisabled={rows.length === 0} onPress={openPick} />
 }
 

@@ -18,38 +18,57 @@ import { formatCount, formatProgress } from '#views/text/counts.js'
 import { ReleaseList } from './release-list.jsx'
 import { useListView } from './use-list-view.js'
 
-/** `renderControls` receives `{ view, rows, updateView }`; `renderEntry` is passed to ReleaseList and must be stable. */
-export function ListScreen ({ listType, title, totalCount, defaultOptions, isStacked = false, emptyState, renderControls, renderEntry }) {
+/**
+ * `renderControls` receives `{ view, rows, updateView }`.
+ * `renderEntry` is passed to ReleaseList and must be stable.
+ */
+export function ListScreen ({
+  listType, title, totalCount, defaultOptions, isStacked = false, emptyState, renderControls, renderEntry
+}) {
   const { goBack, openSearch } = useAppNavigation()
   const { view, layout, setQuery, updateView } = useListView({ listType, defaultOptions, isStacked })
   const [selectList] = useState(createListSelector)
   const list = useSelector(state => selectList(state, view))
   const otherLayout = layout === 'grid' ? 'list' : 'grid'
   const Header = isStacked ? ScreenHeader : TabHeader
+  const isFiltered = list.entryCount !== totalCount
 
   function showAllEntries () {
     setQuery('')
     updateView({ folderId: ALL_FOLDER_ID, filters: {} })
   }
+  const toggleLayout = () => updateView({ layout: otherLayout })
+  const searchAllLists = () => openSearch({ scope: 'local', query: view.query })
   const noMatchButtons = [
     { label: 'Show all', onPress: showAllEntries },
-    view.query.trim() !== '' && { label: 'Search everywhere', onPress: () => openSearch({ scope: 'local', query: view.query }) }
+    view.query.trim() !== '' && { label: 'Search everywhere', onPress: searchAllLists }
   ]
-  const noMatchState = <EmptyState title='No records match' message='Nothing here fits the current search, folder or filters.' buttons={noMatchButtons} />
+  const noMatchState = (
+    <EmptyState
+      title='No records match'
+      message='Nothing here fits the current search, folder or filters.'
+      buttons={noMatchButtons}
+    />
+  )
 
   return (
     <View testID={`${listType}-screen`} style={styles.screen}>
       <Header
         title={title}
-        subtitle={list.entryCount === totalCount ? formatCount(totalCount) : formatProgress({ count: list.entryCount, totalCount })}
+        subtitle={isFiltered ? formatProgress({ count: list.entryCount, totalCount }) : formatCount(totalCount)}
         leadingButton={isStacked && { onPress: goBack }}
       >
-        {totalCount > 0 && <IconButton icon={otherLayout} label={`Show as ${otherLayout}`} onPress={() => updateView({ layout: otherLayout })} />}
+        {totalCount > 0 && <IconButton icon={otherLayout} label={`Show as ${otherLayout}`} onPress={toggleLayout} />}
       </Header>
       {totalCount > 0 && (
         <View>
           <View style={styles.searchField}>
-            <SearchField label={`Search ${listType}`} placeholder='Artist, title, label…' value={view.query} onChangeText={setQuery} />
+            <SearchField
+              label={`Search ${listType}`}
+              placeholder='Artist, title, label…'
+              value={view.query}
+              onChangeText={setQuery}
+            />
           </View>
           {renderControls({ view, rows: list.rows, updateView })}
         </View>

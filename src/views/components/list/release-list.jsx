@@ -34,7 +34,8 @@ function selectIsRefreshing (state) {
 }
 
 /** `renderEntry` receives `{ entry, Cell, sortField }`, where Cell is ReleaseTile or ReleaseRow. */
-export const ReleaseList = memo(function ReleaseList ({ list: { rows, entryCount, headerIndexes }, view, layout, renderEntry, emptyContent }) {
+export const ReleaseList = memo(function ReleaseList ({ list, view, layout, renderEntry, emptyContent }) {
+  const { rows, entryCount, headerIndexes } = list
   const theme = useTheme()
   const dispatch = useDispatch()
   const listRef = useRef(null)
@@ -43,17 +44,24 @@ export const ReleaseList = memo(function ReleaseList ({ list: { rows, entryCount
   const { sortField } = view
   const isGrid = layout === 'grid'
   const columnCount = isGrid ? Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_TILE_WIDTH)) : 1
-  const indexEntries = useMemo(() => entryCount < MIN_INDEXED_ENTRY_COUNT ? [] : createScrollIndex({ rows, sortField }), [entryCount, rows, sortField])
+  const indexEntries = useMemo(
+    () => entryCount < MIN_INDEXED_ENTRY_COUNT ? [] : createScrollIndex({ rows, sortField }),
+    [entryCount, rows, sortField]
+  )
   const hasIndex = indexEntries.length > 1
   const hasEmptyMargin = isGrid && headerIndexes.length === 0
+  const indexPadding = SCROLL_INDEX_WIDTH - (hasEmptyMargin ? spacing.md : 0)
+  const scrollToRow = index => listRef.current.scrollToIndex({ index, animated: false })
 
   useLayoutEffect(() => {
     listRef.current.scrollToOffset({ offset: 0, animated: false })
   }, [view])
 
-  const renderItem = useCallback(({ item: row, target }) => row.isHeader
-    ? <ListHeading title={row.title ?? UNKNOWN_FOLDER_NAME} count={row.count} style={isGrid && target !== 'StickyHeader' && styles.gridHeading} />
-    : renderEntry({ entry: row, Cell: isGrid ? ReleaseTile : ReleaseRow, sortField }), [isGrid, renderEntry, sortField])
+  const renderItem = useCallback(({ item: row, target }) => {
+    if (!row.isHeader) return renderEntry({ entry: row, Cell: isGrid ? ReleaseTile : ReleaseRow, sortField })
+    const headingStyle = isGrid && target !== 'StickyHeader' && styles.gridHeading
+    return <ListHeading title={row.title ?? UNKNOWN_FOLDER_NAME} count={row.count} style={headingStyle} />
+  }, [isGrid, renderEntry, sortField])
 
   const refreshControl = (
     <RefreshControl
@@ -66,7 +74,7 @@ export const ReleaseList = memo(function ReleaseList ({ list: { rows, entryCount
   )
 
   return (
-    <View style={[styles.container, hasIndex && { paddingRight: SCROLL_INDEX_WIDTH - (hasEmptyMargin ? spacing.md : 0) }]}>
+    <View style={[styles.container, hasIndex && { paddingRight: indexPadding }]}>
       <FlashList
         key={columnCount}
         {...COMMON_LIST_PROPS}
@@ -83,7 +91,7 @@ export const ReleaseList = memo(function ReleaseList ({ list: { rows, entryCount
         ListEmptyComponent={emptyContent}
         ListFooterComponent={entryCount > 0 ? <DataCredit pageType={view.listType} /> : null}
       />
-      {hasIndex && <ScrollIndex entries={indexEntries} onSelect={index => listRef.current.scrollToIndex({ index, animated: false })} />}
+      {hasIndex && <ScrollIndex entries={indexEntries} onSelect={scrollToRow} />}
     </View>
   )
 })

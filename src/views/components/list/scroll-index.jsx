@@ -45,9 +45,18 @@ export function ScrollIndex ({ entries, onSelect }) {
     .onUpdate(({ y }) => getIndexAt(y) !== selectedIndex && selectEntry(getIndexAt(y)))
     .onFinalize(() => setIsDragging(false))
 
+  function selectAdjacentEntry ({ nativeEvent }) {
+    const step = nativeEvent.actionName === 'increment' ? 1 : -1
+    selectEntry(clampIndex(selectedIndex + step))
+  }
+
   return (
     <View style={styles.container} onLayout={event => setAvailableHeight(event.nativeEvent.layout.height)}>
-      {isDragging && <StatusPanel style={styles.selectedLabel}><Text variant='title'>{entries[selectedIndex].label}</Text></StatusPanel>}
+      {isDragging && (
+        <StatusPanel style={styles.selectedLabel}>
+          <Text variant='title'>{entries[selectedIndex].label}</Text>
+        </StatusPanel>
+      )}
       <GestureDetector gesture={drag}>
         <View
           accessible
@@ -59,10 +68,18 @@ export function ScrollIndex ({ entries, onSelect }) {
           aria-valuetext={entries[selectedIndex].label}
           accessibilityActions={ACCESSIBILITY_ACTIONS}
           style={[styles.labels, { height }]}
-          onAccessibilityAction={({ nativeEvent }) => selectEntry(clampIndex(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1)))}
+          onAccessibilityAction={selectAdjacentEntry}
         >
           {sampleEntries({ entries, maxCount: Math.floor(height / typography.caption.lineHeight) }).map(entry => (
-            <Text key={entry.rowIndex} variant='caption' color='textTertiary' allowFontScaling={false} numberOfLines={1}>{abbreviateLabel(entry.label)}</Text>
+            <Text
+              key={entry.rowIndex}
+              variant='caption'
+              color='textTertiary'
+              allowFontScaling={false}
+              numberOfLines={1}
+            >
+              {abbreviateLabel(entry.label)}
+            </Text>
           ))}
         </View>
       </GestureDetector>

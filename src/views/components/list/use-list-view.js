@@ -1,4 +1,5 @@
-// A list's view state. Layout, sort, folder and filters live in the route's query; a tab also stores the first three for the next launch.
+// A list's view state.
+// Layout, sort, folder and filters live in the route's query; a tab also stores the first three for the next launch.
 
 import { useMemo, useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
@@ -12,10 +13,19 @@ import { preferenceActions } from '#core/preferences/slice.js'
 import { FILTER_LABELS } from '#views/text/labels.js'
 
 function readFilters (searchParams) {
-  return Object.fromEntries(Object.keys(FILTER_LABELS).filter(name => searchParams.has(name)).map(name => [name, searchParams.getAll(name)]))
+  const activeNames = Object.keys(FILTER_LABELS).filter(name => searchParams.has(name))
+  return Object.fromEntries(activeNames.map(name => [name, searchParams.getAll(name)]))
 }
 
-/** `defaultOptions` is `{ layout, sortField, sortDirection }`. A stacked list starts in all folders and stores nothing. */
+/** Returns ALL_FOLDER_ID when `folderId` is not stored, as after its deletion on the website. */
+function selectExistingFolderId (state, folderId) {
+  return selectFolders(state).find(folder => folder.id === folderId)?.id ?? ALL_FOLDER_ID
+}
+
+/**
+ * `defaultOptions` is `{ layout, sortField, sortDirection }`.
+ * A stacked list starts in all folders and stores nothing.
+ */
 export function useListView ({ listType, defaultOptions, isStacked }) {
   const dispatch = useDispatch()
   const preferenceKey = `${listType}View`
@@ -26,8 +36,7 @@ export function useListView ({ listType, defaultOptions, isStacked }) {
   const fallbackOptions = { ...defaultOptions, ...storedOptions, ...(isStacked && { folderId: ALL_FOLDER_ID }) }
   const [layout, sortField, sortDirection, requestedFolderId] = ['layout', 'sortField', 'sortDirection', 'folderId']
     .map(name => searchParams.get(name) ?? fallbackOptions[name])
-  // The requested folder may have been deleted on the website.
-  const folderId = useSelector(state => selectFolders(state).find(folder => folder.id === Number(requestedFolderId))?.id ?? ALL_FOLDER_ID)
+  const folderId = useSelector(state => selectExistingFolderId(state, Number(requestedFolderId)))
   const filters = useMemo(() => readFilters(searchParams), [searchParams])
   const view = useMemo(
     () => ({ listType, sortField, sortDirection, folderId, query, filters }),

@@ -18,6 +18,7 @@ export function AuthorizationPage () {
   const { AuthView } = useServices()
   const { status, startUrl, callbackUrl } = useSelector(selectSignIn)
   const paddingBottom = useSafeAreaInsets().bottom
+  const completeSignIn = url => dispatch(accountActions.completeSignIn({ url }))
   const cancelSignIn = () => dispatch(accountActions.cancelSignIn())
   useHardwareBack(cancelSignIn)
 
@@ -27,7 +28,14 @@ export function AuthorizationPage () {
       <Divider />
       <View style={[styles.content, { paddingBottom }]}>
         {status === 'authorizing'
-          ? <AuthView startUrl={startUrl} callbackUrl={callbackUrl} onCallback={url => dispatch(accountActions.completeSignIn({ url }))} onError={cancelSignIn} />
+          ? (
+            <AuthView
+              startUrl={startUrl}
+              callbackUrl={callbackUrl}
+              onCallback={completeSignIn}
+              onError={cancelSignIn}
+            />
+            )
           : <EmptyState title='Signing in' message='Confirming your approval with Discogs.' />}
       </View>
     </Screen>

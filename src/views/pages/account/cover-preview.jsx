@@ -10,12 +10,18 @@ import { Cover } from '#views/components/cover.jsx'
 
 const COVER_COUNT = 6
 
+function listFirstCoverUrls (summaries) {
+  const coverUrls = Array.from(summaries.values(), summary => summary.coverUrl)
+  return coverUrls.filter(Boolean).slice(0, COVER_COUNT)
+}
+
 export function CoverPreview ({ isLoading }) {
   const summaries = useSelector(selectSummaries)
-  const coverUrls = useMemo(() => Array.from(summaries.values(), summary => summary.coverUrl).filter(Boolean).slice(0, COVER_COUNT), [summaries])
+  const coverUrls = useMemo(() => listFirstCoverUrls(summaries), [summaries])
+  const cellUrls = isLoading ? Array(COVER_COUNT).fill('') : coverUrls
   return (
     <View style={styles.grid}>
-      {(isLoading ? Array(COVER_COUNT).fill('') : coverUrls).map((url, index) => <View key={index} style={styles.cell}><Cover url={url} /></View>)}
+      {cellUrls.map((url, index) => <View key={index} style={styles.cell}><Cover url={url} /></View>)}
     </View>
   )
 }

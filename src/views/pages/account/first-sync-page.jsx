@@ -30,7 +30,9 @@ export function FirstSyncPage ({ onBrowse }) {
   const { detailCount, releaseCount } = useSelector(selectCacheProgress)
   const canBrowse = lastSyncAt !== null
   const hasFailed = !canBrowse && syncState === 'error'
-  const message = canBrowse ? 'Your lists are on this phone. You can start browsing while the rest is saved.' : `Copying the records of ${username} to this phone.`
+  const message = canBrowse
+    ? 'Your lists are on this phone. You can start browsing while the rest is saved.'
+    : `Copying the records of ${username} to this phone.`
   const failureButtons = [
     { label: 'Sign out', onPress: () => dispatch(accountActions.signOut()) },
     releaseCount > 0 && { label: 'Browse anyway', onPress: onBrowse },
@@ -45,7 +47,13 @@ export function FirstSyncPage ({ onBrowse }) {
       <ScrollContent>
         <Text color='textSecondary'>{message}</Text>
         {hasFailed && <Notice title='Sync didn’t finish' message={getErrorMessage(errorCode)} />}
-        {Boolean(pausedUntilMs) && <Notice color='warning' title='Sync paused' message='Discogs asked us to wait a moment. It resumes by itself.' />}
+        {Boolean(pausedUntilMs) && (
+          <Notice
+            color='warning'
+            title='Sync paused'
+            message='Discogs asked us to wait a moment. It resumes by itself.'
+          />
+        )}
         <StatusPanel>
           <ProgressRow label='Folders' count={folderCount ?? 0} totalCount={folderCount} />
           <ProgressRow label='Collection' count={collection.loadedCount} totalCount={collection.totalCount} />
@@ -57,7 +65,9 @@ export function FirstSyncPage ({ onBrowse }) {
         <CoverPreview isLoading={!canBrowse} />
       </ScrollContent>
       <BottomBar>
-        {hasFailed ? <ButtonRow buttons={failureButtons} /> : <Button variant='primary' label='Browse collection' isDisabled={!canBrowse} onPress={onBrowse} />}
+        {hasFailed
+          ? <ButtonRow buttons={failureButtons} />
+          : <Button variant='primary' label='Browse collection' isDisabled={!canBrowse} onPress={onBrowse} />}
       </BottomBar>
     </Screen>
   )

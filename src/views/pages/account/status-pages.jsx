@@ -17,17 +17,34 @@ function StatusPage (emptyStateProps) {
 
 export function CrashPage ({ resetErrorBoundary }) {
   const button = { label: 'Restart', variant: 'primary', onPress: () => resetErrorBoundary() }
-  return <StatusPage title='Sleevecase ran into a problem' message='Your records are still saved on this phone.' buttons={[button]} />
+  return (
+    <StatusPage
+      title='Sleevecase ran into a problem'
+      message='Your records are still saved on this phone.'
+      buttons={[button]}
+    />
+  )
 }
 
 export function StorageFailurePage () {
   const dispatch = useDispatch()
   const button = { label: 'Try again', variant: 'primary', onPress: () => dispatch(accountActions.retryLaunch()) }
-  return <StatusPage title='Your saved records can’t be opened' message='Check that this phone has free storage space, then try again.' buttons={[button]} />
+  return (
+    <StatusPage
+      title='Your saved records can’t be opened'
+      message='Check that this phone has free storage space, then try again.'
+      buttons={[button]}
+    />
+  )
 }
 
 export function NewerDatabasePage () {
-  return <StatusPage title='Update Sleevecase' message='Your records were saved by a newer version. They are untouched and will open once you update the app.' />
+  return (
+    <StatusPage
+      title='Update Sleevecase'
+      message='Your records were saved by a newer version. They are untouched and will open once you update the app.'
+    />
+  )
 }
 
 export function SigningOutPage () {

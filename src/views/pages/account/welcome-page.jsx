@@ -16,13 +16,25 @@ export function WelcomePage ({ isExpired = false, onBrowse }) {
   const dispatch = useDispatch()
   const hasFailed = useSelector(state => selectSignIn(state).status === 'failed')
   const isConnected = useSelector(selectIsConnected)
-  const failureMessage = isConnected ? 'Sleevecase needs your approval on Discogs to read your collection.' : 'There is no connection. Signing in needs one.'
+  const failureMessage = isConnected
+    ? 'Sleevecase needs your approval on Discogs to read your collection.'
+    : 'There is no connection. Signing in needs one.'
+  const startSignIn = () => dispatch(accountActions.startSignIn())
 
   return (
-    <IntroLayout title='Sleevecase' message='Your Discogs collection, in your pocket. See what you own and what it is worth, even with no signal.'>
+    <IntroLayout
+      title='Sleevecase'
+      message='Your Discogs collection, in your pocket. See what you own and what it is worth, even with no signal.'
+    >
       {hasFailed && <Notice title='Sign-in not completed' message={failureMessage} />}
-      {isExpired && !hasFailed && <Notice color='warning' title='Your sign-in has expired' message='Connect again to sync. Your records are still on this phone.' />}
-      <Button variant='primary' label={hasFailed ? 'Try again' : 'Connect account'} onPress={() => dispatch(accountActions.startSignIn())} />
+      {isExpired && !hasFailed && (
+        <Notice
+          color='warning'
+          title='Your sign-in has expired'
+          message='Connect again to sync. Your records are still on this phone.'
+        />
+      )}
+      <Button variant='primary' label={hasFailed ? 'Try again' : 'Connect account'} onPress={startSignIn} />
       {onBrowse && <Button label='Browse saved records' onPress={onBrowse} />}
       {!isExpired && <Note>Needs a free Discogs account.</Note>}
       <Note>{DISCLAIMER}</Note>

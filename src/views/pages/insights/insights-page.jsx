@@ -1,4 +1,5 @@
-// Insights: value, rarity, the most valuable releases, decades and genres. A chart segment opens the collection filtered to it.
+// Insights: value, rarity, the most valuable releases, decades and genres.
+// A chart segment opens the collection filtered to it.
 
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -23,9 +24,11 @@ import { ValuePanel } from './value-panel.jsx'
 
 const SEGMENT_COLORS = { rare: 'accent', unknown: 'chartRemainder' }
 
+const hasSegment = ({ value, count }) => value !== 'unknown' || count > 0
+
 function InsightSections ({ insights }) {
   const { openFilteredCollection } = useAppNavigation()
-  const createSegments = (filterName, entries) => entries.filter(({ value, count }) => value !== 'unknown' || count > 0).map(({ value, count }) => ({
+  const createSegments = (filterName, entries) => entries.filter(hasSegment).map(({ value, count }) => ({
     key: value,
     label: getFilterValueLabel({ filterName, value }),
     shortLabel: filterName === 'decade' && value !== 'unknown' && `${value.slice(2)}s`,
@@ -53,7 +56,8 @@ function InsightSections ({ insights }) {
   )
 }
 
-// The tab stays mounted behind other screens. It keeps its last figures there, so writes and arriving prices do not recompute them.
+// The tab stays mounted behind other screens.
+// It keeps its last figures there, so writes and arriving prices do not recompute them.
 function useInsights () {
   const isFocused = useIsScreenFocused()
   const [lastInsights, setLastInsights] = useState(null)
@@ -62,17 +66,25 @@ function useInsights () {
   return insights
 }
 
-export function InsightsPage () {
+function EmptyInsights () {
   const dispatch = useDispatch()
-  const insights = useInsights()
   const syncButton = { label: 'Sync now', variant: 'primary', onPress: () => dispatch(syncActions.requestSync()) }
+  return (
+    <EmptyState
+      title='Sync a collection to see insights'
+      message='Its value, rarity, decades and genres show here.'
+      buttons={[syncButton]}
+    />
+  )
+}
+
+export function InsightsPage () {
+  const insights = useInsights()
   return (
     <View testID='insights-screen' style={styles.screen}>
       <TabHeader title='Insights' />
       <ScrollContent>
-        {insights.itemCount > 0
-          ? <InsightSections insights={insights} />
-          : <EmptyState title='Sync a collection to see insights' message='Its value, rarity, decades and genres show here.' buttons={[syncButton]} />}
+        {insights.itemCount > 0 ? <InsightSections insights={insights} /> : <EmptyInsights />}
       </ScrollContent>
     </View>
   )

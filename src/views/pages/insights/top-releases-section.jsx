@@ -17,12 +17,13 @@ const COVER_SIZE = 56
 function TopReleaseRow ({ entry }) {
   const { openRelease } = useAppNavigation()
   const { release } = entry
+  const caption = joinParts([release.artistCredit, release.year, formatVariant(release.formats)])
   return (
     <Touchable testID='release' style={styles.row} onPress={() => openRelease(release.id)}>
       <Cover url={release.coverUrl} size={COVER_SIZE} />
       <View style={styles.lines}>
         <Text variant='secondaryBold' numberOfLines={2}>{release.title}</Text>
-        <Text variant='caption' color='textSecondary'>{joinParts([release.artistCredit, release.year, formatVariant(release.formats)])}</Text>
+        <Text variant='caption' color='textSecondary'>{caption}</Text>
         <View style={styles.price}>
           <Text variant='bodyBold'>{formatMoney(entry)}</Text>
           <Note>{getPriceBasisLabel(entry)}</Note>

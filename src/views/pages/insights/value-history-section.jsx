@@ -23,7 +23,9 @@ function HistoryChart ({ history, currency }) {
         label={`Median value from ${describePoint(first)} to ${describePoint(last)}`}
         points={history.map(point => ({ x: parseISO(point.date).getTime(), y: point.median }))}
       />
-      {[first, last].map(point => <FieldRow key={point.date} label={formatDate(point.date)} value={formatAmount(point.median)} />)}
+      {[first, last].map(point => (
+        <FieldRow key={point.date} label={formatDate(point.date)} value={formatAmount(point.median)} />
+      ))}
     </>
   )
 }

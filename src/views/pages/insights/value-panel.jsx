@@ -29,10 +29,13 @@ function Estimate ({ value: { min, median, max, currency, fetchedAt } }) {
 
 export function ValuePanel ({ pricedCount, itemCount }) {
   const value = useSelector(selectCollectionValue)
+  const hasEstimate = value?.median != null
   return (
     <StatusPanel style={styles.panel}>
       <Text role='heading' aria-level={2} variant='label'>Estimated value · median</Text>
-      {value?.median == null ? <Text variant='secondary'>Discogs has not given an estimate yet. The next sync asks again.</Text> : <Estimate value={value} />}
+      {hasEstimate
+        ? <Estimate value={value} />
+        : <Text variant='secondary'>Discogs has not given an estimate yet. The next sync asks again.</Text>}
       <View style={styles.coverage}>
         <ProgressBar label='Price coverage' count={pricedCount} totalCount={itemCount} />
         <Text variant='secondary'>{`priced ${formatProgress({ count: pricedCount, totalCount: itemCount })}`}</Text>

@@ -14,10 +14,19 @@ import { formatDate } from '#views/text/dates.js'
 
 function ActionButton ({ action: { label, onPress }, isPrimary = false, isDisabled }) {
   const theme = useTheme()
-  const colors = isPrimary ? { backgroundColor: theme.accent, borderColor: theme.accent } : { borderColor: theme.border }
+  const colors = isPrimary
+    ? { backgroundColor: theme.accent, borderColor: theme.accent }
+    : { borderColor: theme.border }
   return (
     <Touchable isDisabled={isDisabled} style={[styles.button, colors]} onPress={onPress}>
-      <Text variant='captionBold' color={isPrimary ? 'surface' : 'text'} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.label}>{label}</Text>
+      <Text
+        variant='captionBold'
+        color={isPrimary ? 'surface' : 'text'}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.label}
+      >
+        {label}
+      </Text>
     </Touchable>
   )
 }

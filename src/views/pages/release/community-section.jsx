@@ -29,7 +29,9 @@ export function CommunitySection ({ have, want }) {
         <Statistic label='Rarity' value={getFilterValueLabel({ filterName: 'rarity', value: getRarityBand(have) })} />
         {score !== null && <Statistic label='Score' value={score.toFixed(2)} />}
       </View>
-      {score !== null && <Note>The score is have ÷ (have + want). The lower it is, the more sought after the record.</Note>}
+      {score !== null && (
+        <Note>The score is have ÷ (have + want). The lower it is, the more sought after the record.</Note>
+      )}
     </Section>
   )
 }

@@ -13,11 +13,16 @@ import { Text } from '#views/components/text.jsx'
 /** The content of a section whose data is absent. `subject` is a plural noun, such as "Prices". */
 export function MissingData ({ subject, status, onRetry }) {
   const isOnline = useSelector(selectCanWrite)
-  if (status === 'notFound') return <Text variant='secondary' color='textSecondary'>Discogs no longer lists this release.</Text>
-  if (status !== 'failed' && (isOnline || status === 'loading')) return <TextSkeleton label={`${subject} are loading`} />
+  if (status === 'notFound') {
+    return <Text variant='secondary' color='textSecondary'>Discogs no longer lists this release.</Text>
+  }
+  const isLoading = status !== 'failed' && (isOnline || status === 'loading')
+  if (isLoading) return <TextSkeleton label={`${subject} are loading`} />
+
+  const message = isOnline ? `${subject} couldn’t be loaded.` : `${subject} aren’t saved on this phone yet.`
   return (
     <>
-      <Text variant='secondary' color='textSecondary'>{isOnline ? `${subject} couldn’t be loaded.` : `${subject} aren’t saved on this phone yet.`}</Text>
+      <Text variant='secondary' color='textSecondary'>{message}</Text>
       {isOnline && <Button label='Retry' onPress={onRetry} />}
     </>
   )
@@ -26,9 +31,10 @@ export function MissingData ({ subject, status, onRetry }) {
 export function DetailPlaceholder ({ releaseId }) {
   const dispatch = useDispatch()
   const status = useSelector(state => selectDetailStatus(state, releaseId))
+  const reloadRelease = () => dispatch(releaseActions.reloadRelease({ releaseId }))
   return (
     <Section title='Tracklist'>
-      <MissingData subject='Details' status={status} onRetry={() => dispatch(releaseActions.reloadRelease({ releaseId }))} />
+      <MissingData subject='Details' status={status} onRetry={reloadRelease} />
     </Section>
   )
 }

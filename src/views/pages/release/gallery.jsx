@@ -19,16 +19,39 @@ export const Gallery = memo(function Gallery ({ coverUrl, imageUrls = [], title,
   const urls = [coverUrl || (imageUrls[0] ?? ''), ...imageUrls.slice(1)]
   const counterText = `${pageIndex + 1} / ${urls.length}`
 
-  const handleScroll = ({ nativeEvent }) => setPageIndex(Math.max(0, Math.min(urls.length - 1, Math.round(nativeEvent.contentOffset.x / width))))
-  const showNextImage = () => scrollRef.current.scrollTo({ x: (pageIndex + 1) % urls.length * width, animated: !isMotionReduced })
+  function handleScroll ({ nativeEvent }) {
+    const nearestIndex = Math.round(nativeEvent.contentOffset.x / width)
+    setPageIndex(Math.max(0, Math.min(urls.length - 1, nearestIndex)))
+  }
+  function showNextImage () {
+    const nextIndex = (pageIndex + 1) % urls.length
+    scrollRef.current.scrollTo({ x: nextIndex * width, animated: !isMotionReduced })
+  }
+  const getPageLabel = index => urls[index] ? `${title}, image ${index + 1} of ${urls.length}` : 'No cover art'
 
   return (
     <View style={{ height }}>
-      <ScrollView ref={scrollRef} testID='gallery' horizontal pagingEnabled bounces={false} scrollsToTop={false} tabIndex={0} showsHorizontalScrollIndicator={false} scrollEventThrottle={32} onScroll={handleScroll}>
+      <ScrollView
+        ref={scrollRef}
+        testID='gallery'
+        horizontal
+        pagingEnabled
+        bounces={false}
+        scrollsToTop={false}
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={handleScroll}
+      >
         {urls.map((url, index) => (
-          <View key={index} accessible role='img' aria-label={url ? `${title}, image ${index + 1} of ${urls.length}` : 'No cover art'} style={[styles.page, { width }]}>
+          <View key={index} accessible role='img' aria-label={getPageLabel(index)} style={[styles.page, { width }]}>
             {Math.abs(index - pageIndex) <= 1 && (
-              <Cover url={url} size={height} contentFit={index === 0 ? 'cover' : 'contain'} placeholderTitle={index === 0 ? title : 'Image not saved yet'} />
+              <Cover
+                url={url}
+                size={height}
+                contentFit={index === 0 ? 'cover' : 'contain'}
+                placeholderTitle={index === 0 ? title : 'Image not saved yet'}
+              />
             )}
           </View>
         ))}

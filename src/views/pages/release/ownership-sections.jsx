@@ -26,15 +26,20 @@ function CopySections ({ releaseId, copies }) {
   const { openScreen } = useAppNavigation()
   const fields = useSelector(selectFields)
   const isDisabled = useSelector(state => selectIsWriteDisabled(state, releaseId))
+  const openCopyEditor = instanceId => openScreen(generatePath(PATHS.editCopy, { instanceId }))
   return useCopyDetails(copies).map(({ instanceId, ...copy }, index) => (
     <Section key={instanceId} title={copies.length === 1 ? 'Your copy' : `Your copy ${index + 1} of ${copies.length}`}>
       <FieldRow label='Folder' value={copy.folderName} />
       <FieldRow label='Added' value={formatDate(copy.dateAdded)} />
       <FieldRow label='Rating' value={copy.rating > 0 && `${copy.rating} of ${MAX_RATING}`} />
       {fields.map(field => <FieldRow key={field.id} label={field.name} value={getFieldValue(copy, field)} />)}
-      <Button label='Edit copy' isDisabled={isDisabled} onPress={() => openScreen(generatePath(PATHS.editCopy, { instanceId }))} />
+      <Button label='Edit copy' isDisabled={isDisabled} onPress={() => openCopyEditor(instanceId)} />
     </Section>
   ))
+}
+
+function describePressing ({ year, formats }) {
+  return joinParts([year, formatFormats(formats), formatVariant(formats)])
 }
 
 function PressingsSection ({ pressings }) {
@@ -45,7 +50,7 @@ function PressingsSection ({ pressings }) {
         <Fragment key={pressing.id}>
           {index > 0 && <Divider />}
           <Touchable onPress={() => openRelease(pressing.id)}>
-            <Text variant='secondary'>{joinParts([pressing.year, formatFormats(pressing.formats), formatVariant(pressing.formats)])}</Text>
+            <Text variant='secondary'>{describePressing(pressing)}</Text>
             <Note>{formatLabels(pressing.labels)}</Note>
             <OwnershipBadges release={pressing} showsOtherPressings={false} />
           </Touchable>

@@ -14,7 +14,9 @@ export function PressingNotes ({ detail: { identifiers, notes, detailCachedAt } 
   const entries = notes ? [...identifiers, { type: 'Release notes', value: notes }] : identifiers
   return (
     <Section title='This pressing'>
-      {entries.length > 0 && <DisclosureButton label='Barcodes, runouts and notes' isExpanded={isExpanded} onChange={setIsExpanded} />}
+      {entries.length > 0 && (
+        <DisclosureButton label='Barcodes, runouts and notes' isExpanded={isExpanded} onChange={setIsExpanded} />
+      )}
       {isExpanded && entries.map(({ type, description, value }, index) => (
         <View key={index}>
           <Note>{joinParts([type, description])}</Note>

@@ -18,7 +18,8 @@ import { formatDateTime, formatTimeAgo } from '#views/text/dates.js'
 
 import { MissingData } from './detail-placeholder.jsx'
 
-const NO_SELLER_SETTINGS_NOTE = 'Discogs suggests values only once you fill in the seller settings on its website. You don’t have to sell anything.'
+const NO_SELLER_SETTINGS_NOTE =
+  'Discogs suggests values only once you fill in the seller settings on its website. You don’t have to sell anything.'
 
 function PriceRow ({ label, value, note }) {
   return (
@@ -41,12 +42,20 @@ function getSuggestionNote ({ suggestion: { condition, isDefaultCondition }, isO
 function SuggestionRows ({ price, copies }) {
   const isOwned = copies.length > 0
   const mediaConditions = isOwned ? [...new Set(copies.map(copy => copy.mediaCondition))] : ['']
-  const suggestions = mediaConditions.map(mediaCondition => getSuggestedValue({ price, mediaCondition })).filter(Boolean)
+  const suggestions = mediaConditions
+    .map(mediaCondition => getSuggestedValue({ price, mediaCondition }))
+    .filter(Boolean)
   if (suggestions.length === 0) {
-    return <PriceRow label='Suggested value' value='None' note={price.hasSellerSettings ? 'Discogs has no suggestion for this release.' : NO_SELLER_SETTINGS_NOTE} />
+    const note = price.hasSellerSettings ? 'Discogs has no suggestion for this release.' : NO_SELLER_SETTINGS_NOTE
+    return <PriceRow label='Suggested value' value='None' note={note} />
   }
   return suggestions.map((suggestion, index) => (
-    <PriceRow key={index} label='Suggested value' value={formatMoney(suggestion)} note={getSuggestionNote({ suggestion, isOwned })} />
+    <PriceRow
+      key={index}
+      label='Suggested value'
+      value={formatMoney(suggestion)}
+      note={getSuggestionNote({ suggestion, isOwned })}
+    />
   ))
 }
 
@@ -58,13 +67,19 @@ export function PriceSection ({ release }) {
   const copies = useCopyDetails(useOwnership(release).copies)
 
   if (!price) {
-    return <Section title='Prices'><MissingData subject='Prices' status={status} onRetry={() => dispatch(priceActions.loadPrice({ releaseId }))} /></Section>
+    const loadPrice = () => dispatch(priceActions.loadPrice({ releaseId }))
+    return <Section title='Prices'><MissingData subject='Prices' status={status} onRetry={loadPrice} /></Section>
   }
-  const lowestText = price.lowest === null ? 'None for sale' : formatMoney({ amount: price.lowest, currency: price.currency })
+  const { lowest, currency, numForSale } = price
+  const lowestText = lowest === null ? 'None for sale' : formatMoney({ amount: lowest, currency })
   return (
     <Section title='Prices' gap={12}>
-      <PriceRow label='Lowest listed' value={lowestText} note='The cheapest asking price worldwide, in any condition.' />
-      <PriceRow label='For sale' value={formatCount(price.numForSale)} note='Copies listed on the Discogs marketplace.' />
+      <PriceRow
+        label='Lowest listed'
+        value={lowestText}
+        note='The cheapest asking price worldwide, in any condition.'
+      />
+      <PriceRow label='For sale' value={formatCount(numForSale)} note='Copies listed on the Discogs marketplace.' />
       <SuggestionRows price={price} copies={copies} />
       <Divider />
       <Note>{`Prices as of ${formatDateTime(price.fetchedAt)} (${formatTimeAgo(price.fetchedAt)})`}</Note>

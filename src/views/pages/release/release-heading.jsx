@@ -34,20 +34,25 @@ export function ReleaseHeading ({ release }) {
   const artists = [...new Set(release.artists)]
   const labelNames = [...new Set(release.labels.map(label => label.name))]
   const origin = joinParts([release.year, release.country])
+  const titleVariant = release.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'bodyBold' : 'title'
 
   function openArtist () {
     const filterByArtist = artist => openFilteredCollection({ artist })
     if (artists.length === 1) return filterByArtist(artists[0])
-    openSheet(<PickerSheet title='Show your records by' options={artists.map(value => ({ value, label: value }))} onChange={filterByArtist} />)
+    const options = artists.map(value => ({ value, label: value }))
+    openSheet(<PickerSheet title='Show your records by' options={options} onChange={filterByArtist} />)
   }
-  const renderTags = (filterName, values) => values.map(value => (
-    <Chip key={value} label={value} accessibilityHint={FILTER_HINT} onPress={() => openFilteredCollection({ [filterName]: value })} />
-  ))
+  const renderTags = (filterName, values) => values.map(value => {
+    const filterByTag = () => openFilteredCollection({ [filterName]: value })
+    return <Chip key={value} label={value} accessibilityHint={FILTER_HINT} onPress={filterByTag} />
+  })
 
   return (
     <View style={styles.heading}>
-      {artists.length > 0 && <FilterLink variant='bodyBold' color='accent' onPress={openArtist}>{release.artistCredit}</FilterLink>}
-      <Text ref={titleRef} selectable role='heading' variant={release.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'bodyBold' : 'title'}>{release.title}</Text>
+      {artists.length > 0 && (
+        <FilterLink variant='bodyBold' color='accent' onPress={openArtist}>{release.artistCredit}</FilterLink>
+      )}
+      <Text ref={titleRef} selectable role='heading' variant={titleVariant}>{release.title}</Text>
       <View style={styles.facts}>
         {origin !== '' && <Text variant='secondary' color='textSecondary'>{origin}</Text>}
         {release.formats.map((format, index) => (
@@ -74,6 +79,13 @@ export function ReleaseHeading ({ release }) {
 const styles = StyleSheet.create({
   heading: { marginTop: -spacing.sm },
   facts: { gap: spacing.xs, marginTop: spacing.sm },
-  link: { alignSelf: 'flex-start', maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
+  link: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.xs
+  },
   linkLabel: { flexShrink: 1 }
 })

@@ -17,21 +17,41 @@ export function TopBar ({ title, isOpaque }) {
   const theme = useTheme()
   const { goBack } = useAppNavigation()
   const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(isOpaque ? 1 : 0, { duration: FADE_DURATION_MS }) }))
+  const barColors = { backgroundColor: theme.surface, borderColor: theme.border }
 
   return (
     <View style={[styles.bar, !isOpaque && styles.transparentBar]}>
       <View style={styles.buttonBacking} />
-      <Animated.View style={[StyleSheet.absoluteFill, styles.background, { backgroundColor: theme.surface, borderColor: theme.border }, fadeStyle]} />
-      <ThemeContext value={isOpaque ? theme : darkTheme}><IconButton icon='back' label='Back' onPress={goBack} /></ThemeContext>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.background, barColors, fadeStyle]} />
+      <ThemeContext value={isOpaque ? theme : darkTheme}>
+        <IconButton icon='back' label='Back' onPress={goBack} />
+      </ThemeContext>
       {isOpaque && <Text aria-hidden variant='bodyBold' numberOfLines={1} style={styles.title}>{title}</Text>}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', zIndex: 1, top: 0, left: 0, right: 0, flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
+  bar: {
+    position: 'absolute',
+    zIndex: 1,
+    top: 0,
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.md
+  },
   transparentBar: { pointerEvents: 'box-none' },
-  buttonBacking: { position: 'absolute', left: BACKING_INSET, top: BACKING_INSET, width: BACKING_SIZE, height: BACKING_SIZE, backgroundColor: darkTheme.scrim, opacity: 0.6 },
+  buttonBacking: {
+    position: 'absolute',
+    left: BACKING_INSET,
+    top: BACKING_INSET,
+    width: BACKING_SIZE,
+    height: BACKING_SIZE,
+    backgroundColor: darkTheme.scrim,
+    opacity: 0.6
+  },
   background: { borderBottomWidth: 1, pointerEvents: 'none' },
   title: { flex: 1 }
 })

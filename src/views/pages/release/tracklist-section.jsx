@@ -14,13 +14,17 @@ const FOLDED_ROW_COUNT = 12
 const MAX_ALIGNED_POSITION_LENGTH = 6
 
 function TracklistEntry ({ track: { type, position, title, artistCredit, duration }, positionLength }) {
-  if (type === 'heading') return <Text role='heading' aria-level={3} variant='label' color='accent' style={styles.heading}>{title}</Text>
+  if (type === 'heading') {
+    return <Text role='heading' aria-level={3} variant='label' color='accent' style={styles.heading}>{title}</Text>
+  }
   const isWork = type === 'work'
   // The font is monospaced, so padding aligns the titles at every font scale.
   const paddedPosition = isWork && position === '' ? '' : position.padEnd(positionLength, NO_BREAK_SPACE)
   return (
     <View accessible style={[styles.track, type === 'subTrack' && styles.subTrack]}>
-      {paddedPosition !== '' && <Text variant='secondary' color='textTertiary' style={styles.position}>{paddedPosition}</Text>}
+      {paddedPosition !== '' && (
+        <Text variant='secondary' color='textTertiary' style={styles.position}>{paddedPosition}</Text>
+      )}
       <View style={styles.titles}>
         <Text variant={isWork ? 'secondaryBold' : 'secondary'}>{title}</Text>
         {Boolean(artistCredit) && <Note>{artistCredit}</Note>}
@@ -35,13 +39,17 @@ export function TracklistSection ({ tracklist }) {
   if (tracklist.length === 0) return null
   const isLong = tracklist.length > MAX_UNFOLDED_ROW_COUNT
   const visibleTracks = isLong && !isExpanded ? tracklist.slice(0, FOLDED_ROW_COUNT) : tracklist
-  const positionLength = Math.min(MAX_ALIGNED_POSITION_LENGTH, Math.max(...tracklist.map(track => track.position.length)))
+  const maxPositionLength = Math.max(...tracklist.map(track => track.position.length))
+  const positionLength = Math.min(MAX_ALIGNED_POSITION_LENGTH, maxPositionLength)
   const trackCount = tracklist.filter(({ type }) => type === 'track' || type === 'subTrack').length
+  const disclosureLabel = isExpanded ? 'Show fewer tracks' : `Show all ${trackCount} tracks`
 
   return (
     <Section title='Tracklist'>
-      {visibleTracks.map((track, index) => <TracklistEntry key={index} track={track} positionLength={positionLength} />)}
-      {isLong && <DisclosureButton label={isExpanded ? 'Show fewer tracks' : `Show all ${trackCount} tracks`} isExpanded={isExpanded} onChange={setIsExpanded} />}
+      {visibleTracks.map((track, index) => (
+        <TracklistEntry key={index} track={track} positionLength={positionLength} />
+      ))}
+      {isLong && <DisclosureButton label={disclosureLabel} isExpanded={isExpanded} onChange={setIsExpanded} />}
     </Section>
   )
 }

@@ -24,7 +24,12 @@ export function DeferredBarcodes ({ onSelect }) {
             <Text variant='bodyBold' color='accent'>{formatBarcode(barcode)}</Text>
             <Note>{`Scanned ${formatTimeAgo(scannedAt)}`}</Note>
           </Touchable>
-          <IconButton icon='close' color='textSecondary' label={`Dismiss ${formatBarcode(barcode)}`} onPress={() => dispatch(scannerActions.dismissDeferredBarcode({ barcode }))} />
+          <IconButton
+            icon='close'
+            color='textSecondary'
+            label={`Dismiss ${formatBarcode(barcode)}`}
+            onPress={() => dispatch(scannerActions.dismissDeferredBarcode({ barcode }))}
+          />
         </View>
       ))}
     </Section>

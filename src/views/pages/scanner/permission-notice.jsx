@@ -10,7 +10,8 @@ export function PermissionNotice () {
   return (
     <Section title='Camera access is off' gap={12}>
       <Text variant='secondary' color='textSecondary'>
-        Sleevecase needs the camera to read barcodes. No picture is saved or sent. Allow it in Settings, or type the barcode below.
+        Sleevecase needs the camera to read barcodes. No picture is saved or sent.
+        Allow it in Settings, or type the barcode below.
       </Text>
       <Button role='link' label='Open Settings' onPress={() => cameraPermission.openSettings()} />
     </Section>

@@ -29,9 +29,10 @@ function MatchPrices ({ release }) {
   const isLoading = useSelector(state => selectPriceStatus(state, release.id) === 'loading')
   const [firstCopy] = useOwnership(release).copies
   if (!price && isLoading) return <View style={styles.prices}><Note>loading price…</Note></View>
+  const caption = price && `lowest as of ${formatShortTimestamp(price.fetchedAt)}`
   return (
     <View style={styles.prices}>
-      <View style={styles.price}><LowestPriceLabel price={price} caption={price && `lowest as of ${formatShortTimestamp(price.fetchedAt)}`} /></View>
+      <View style={styles.price}><LowestPriceLabel price={price} caption={caption} /></View>
       {firstCopy && price?.suggested != null && <View style={styles.price}><CopyValueLabel item={firstCopy} /></View>}
     </View>
   )
@@ -43,7 +44,8 @@ function renderRow ({ item: row }) {
 }
 
 function createRows ({ savedReleases, catalogueReleases }) {
-  const heading = { key: savedReleases.length > 0 ? 'Same barcode' : 'With this barcode', isHeader: true, count: catalogueReleases.length }
+  const title = savedReleases.length > 0 ? 'Same barcode' : 'With this barcode'
+  const heading = { key: title, isHeader: true, count: catalogueReleases.length }
   return [
     ...savedReleases.map(release => ({ key: String(release.id), release, showsPrice: true })),
     ...(catalogueReleases.length > 0 ? [heading] : []),
@@ -54,10 +56,18 @@ function createRows ({ savedReleases, catalogueReleases }) {
 function LookupStatus ({ scan: { barcode, status, errorCode, savedReleases }, onRetry }) {
   const isConnected = useSelector(selectIsConnected)
   if (status === 'loading') return <RowSkeleton label='Checking Discogs' rowCount={2} />
-  const message = `${getErrorMessage(errorCode)}${savedReleases.length === 0 ? ' The barcode is kept so that you can check it later.' : ''}`
+  const deferralNote = savedReleases.length === 0 ? ' The barcode is kept so that you can check it later.' : ''
+  const message = `${getErrorMessage(errorCode)}${deferralNote}`
   return (
     <View style={styles.block}>
-      {status === 'failed' && <Notice color='warning' title='Discogs was not checked' message={message} onRetry={isConnected ? onRetry : undefined} />}
+      {status === 'failed' && (
+        <Notice
+          color='warning'
+          title='Discogs was not checked'
+          message={message}
+          onRetry={isConnected ? onRetry : undefined}
+        />
+      )}
       <DataCredit pageType='search' query={barcode} />
     </View>
   )
@@ -66,10 +76,11 @@ function LookupStatus ({ scan: { barcode, status, errorCode, savedReleases }, on
 export function ScanResult ({ scan, onRetry }) {
   const { openSearch } = useAppNavigation()
   const releases = [...scan.savedReleases, ...scan.catalogueReleases]
+  const searchByTitle = () => openSearch({ scope: scan.status === 'ready' ? 'catalogue' : 'local' })
   const header = (
     <View style={styles.block}>
       <ScanHeadline scan={scan} releases={releases} />
-      {releases.length === 0 && <Button label='Search by title' onPress={() => openSearch({ scope: scan.status === 'ready' ? 'catalogue' : 'local' })} />}
+      {releases.length === 0 && <Button label='Search by title' onPress={searchByTitle} />}
     </View>
   )
   return (

@@ -1,4 +1,5 @@
-// Scanner. A read stops the camera until "Scan next", so the result on screen always belongs to the last record held up.
+// Scanner: looks up a barcode that the camera reads or the user types.
+// A read stops the camera until "Scan next", so the result on screen always belongs to the last record held up.
 
 import { useEffect, useRef, useState } from 'react'
 import { StatusBar, StyleSheet, Vibration } from 'react-native'
@@ -58,14 +59,23 @@ export function ScannerPage () {
 
   const buttons = [
     !showsForm && { label: 'Type a barcode', onPress: () => startNextLookup({ isTyped: true }) },
-    !isScanning && !isDenied && { label: scan ? 'Scan next' : 'Use the camera', variant: scan ? 'primary' : 'secondary', onPress: () => startNextLookup({ isTyped: false }) }
+    !isScanning && !isDenied && {
+      label: scan ? 'Scan next' : 'Use the camera',
+      variant: scan ? 'primary' : 'secondary',
+      onPress: () => startNextLookup({ isTyped: false })
+    }
   ]
   const hasButtons = buttons.some(Boolean)
 
   return (
     <Screen isFullBleed avoidsKeyboard testID='scanner-screen'>
       {isFocused && <StatusBar barStyle='light-content' />}
-      <Viewfinder isExpanded={isScanning} hasPermission={permissionStatus === 'granted'} barcode={scan?.barcode} onRead={handleRead} />
+      <Viewfinder
+        isExpanded={isScanning}
+        hasPermission={permissionStatus === 'granted'}
+        barcode={scan?.barcode}
+        onRead={handleRead}
+      />
       <ConnectivityNotice />
       {scan
         ? <ScanResult scan={scan} onRetry={() => lookUpBarcode(scan.barcode)} />
@@ -73,7 +83,11 @@ export function ScannerPage () {
           <ScrollContent reachesBottomEdge={!hasButtons} style={styles.content}>
             {isDenied && <PermissionNotice />}
             {showsForm && <BarcodeForm autoFocus={isTyping} onSubmit={lookUpBarcode} />}
-            {isScanning && <Text variant='secondary' color='textSecondary'>Hold the barcode inside the frame. Your saved records are checked first, with or without a signal.</Text>}
+            {isScanning && (
+              <Text variant='secondary' color='textSecondary'>
+                Hold the barcode inside the frame. Your saved records are checked first, with or without a signal.
+              </Text>
+            )}
             <DeferredBarcodes onSelect={lookUpBarcode} />
           </ScrollContent>
           )}

@@ -25,22 +25,40 @@ export function Viewfinder ({ isExpanded, hasPermission, barcode, onRead }) {
   const [isTorchOn, setIsTorchOn] = useState(false)
   const [hasFailed, setHasFailed] = useState(false)
   const hasCamera = isExpanded && hasPermission && !hasFailed
+  const closeButton = { icon: 'close', label: 'Close scanner', onPress: goBack }
 
   return (
     <ThemeContext value={darkTheme}>
       <View style={[styles.viewfinder, isExpanded && styles.expanded, { paddingTop }]}>
-        <ScreenHeader title='Scan' subtitle={barcode && formatBarcode(barcode)} leadingButton={{ icon: 'close', label: 'Close scanner', onPress: goBack }}>
-          {hasCamera && <IconButton role='switch' aria-checked={isTorchOn} label='Torch' icon={isTorchOn ? 'torchFilled' : 'torch'} onPress={() => setIsTorchOn(!isTorchOn)} />}
+        <ScreenHeader title='Scan' subtitle={barcode && formatBarcode(barcode)} leadingButton={closeButton}>
+          {hasCamera && (
+            <IconButton
+              role='switch'
+              aria-checked={isTorchOn}
+              label='Torch'
+              icon={isTorchOn ? 'torchFilled' : 'torch'}
+              onPress={() => setIsTorchOn(!isTorchOn)}
+            />
+          )}
         </ScreenHeader>
         {hasCamera && (
           <View style={styles.camera}>
-            <BarcodeCamera isActive={isFocused && isForeground} isTorchOn={isTorchOn} onBarcode={onRead} onError={() => setHasFailed(true)} />
+            <BarcodeCamera
+              isActive={isFocused && isForeground}
+              isTorchOn={isTorchOn}
+              onBarcode={onRead}
+              onError={() => setHasFailed(true)}
+            />
             <View style={[StyleSheet.absoluteFill, styles.overlay]}><View style={styles.frame} /></View>
           </View>
         )}
         {isExpanded && hasFailed && (
           <View style={styles.notice}>
-            <Notice title='The camera didn’t start' message='Another app may be using it. You can also type the barcode.' onRetry={() => setHasFailed(false)} />
+            <Notice
+              title='The camera didn’t start'
+              message='Another app may be using it. You can also type the barcode.'
+              onRetry={() => setHasFailed(false)}
+            />
           </View>
         )}
       </View>

@@ -29,18 +29,32 @@ function NoResults ({ search: { query, status, errorCode }, onRetry, onSearchLoc
   const isConnected = useSelector(selectIsConnected)
   if (!isConnected) {
     const button = { label: 'Search my collection', onPress: onSearchLocally }
-    return <EmptyState title='Catalogue search needs a connection' message='Your own records can be searched with no signal.' buttons={[button]} />
+    const message = 'Your own records can be searched with no signal.'
+    return <EmptyState title='Catalogue search needs a connection' message={message} buttons={[button]} />
   }
-  if (status === 'idle') return <EmptyState title='Search all of Discogs' message='Find any release, see whether you own it, and add it to your collection or wantlist.' />
-  if (status === 'ready') return <EmptyState title='No releases found' message={`Discogs has nothing for “${query}”. Try fewer words or the catalogue number.`} />
-  if (status === 'failed') return <EmptyState title={FAILURE_TITLE} message={getErrorMessage(errorCode)} buttons={[{ label: 'Retry', variant: 'primary', onPress: onRetry }]} />
+  if (status === 'idle') {
+    const message = 'Find any release, see whether you own it, and add it to your collection or wantlist.'
+    return <EmptyState title='Search all of Discogs' message={message} />
+  }
+  if (status === 'ready') {
+    const message = `Discogs has nothing for “${query}”. Try fewer words or the catalogue number.`
+    return <EmptyState title='No releases found' message={message} />
+  }
+  if (status === 'failed') {
+    const button = { label: 'Retry', variant: 'primary', onPress: onRetry }
+    return <EmptyState title={FAILURE_TITLE} message={getErrorMessage(errorCode)} buttons={[button]} />
+  }
   return <RowSkeleton label='Searching' rowCount={SKELETON_ROW_COUNT} />
 }
 
 function ResultFooter ({ search: { query, status, errorCode, hasNextPage }, onRetry }) {
   return (
     <>
-      {status === 'failed' && <View style={styles.notice}><Notice title={FAILURE_TITLE} message={getErrorMessage(errorCode)} onRetry={onRetry} /></View>}
+      {status === 'failed' && (
+        <View style={styles.notice}>
+          <Notice title={FAILURE_TITLE} message={getErrorMessage(errorCode)} onRetry={onRetry} />
+        </View>
+      )}
       {status !== 'failed' && hasNextPage && <RowSkeleton label='Loading more results' rowCount={1} />}
       <DataCredit pageType='search' query={query} />
     </>

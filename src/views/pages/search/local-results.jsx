@@ -26,11 +26,23 @@ const MatchRow = memo(function MatchRow ({ release, line, lineType }) {
 })
 
 function renderRow ({ item: row }) {
-  return row.isHeader ? <ListHeading title={row.key} count={row.count} /> : <MatchRow release={row.release} line={row.line} lineType={row.lineType} />
+  if (row.isHeader) return <ListHeading title={row.key} count={row.count} />
+  return <MatchRow release={row.release} line={row.line} lineType={row.lineType} />
 }
 
 function prependHeading (title, rows) {
   return rows.length === 0 ? rows : [{ key: title, isHeader: true, count: rows.length }].concat(rows)
+}
+
+function NoMatches ({ query, onSearchCatalogue }) {
+  if (query === '') {
+    const message = 'Search by artist, title, label, catalogue number, barcode, track or runout. ' +
+      'It works with no signal.'
+    return <EmptyState title='Do I own this?' message={message} />
+  }
+  const message = `Nothing saved on this phone fits “${query}”.`
+  const button = { label: 'Search the catalogue', onPress: onSearchCatalogue }
+  return <EmptyState title='No saved record matches' message={message} buttons={[button]} />
 }
 
 export function LocalResults ({ query, onSearchCatalogue }) {
@@ -49,16 +61,12 @@ export function LocalResults ({ query, onSearchCatalogue }) {
     prependHeading('Tracks and runouts', textMatches.map(match => ({ key: `text:${match.release.id}`, ...match })))
   ), [owned, wanted, textMatches])
 
-  const emptyState = hasQuery
-    ? <EmptyState title='No saved record matches' message={`Nothing saved on this phone fits “${query.trim()}”.`} buttons={[{ label: 'Search the catalogue', onPress: onSearchCatalogue }]} />
-    : <EmptyState title='Do I own this?' message='Search by artist, title, label, catalogue number, barcode, track or runout. It works with no signal.' />
-
   return (
     <ResultList
       query={query}
       data={rows}
       renderItem={renderRow}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<NoMatches query={query.trim()} onSearchCatalogue={onSearchCatalogue} />}
       ListFooterComponent={rows.length > 0 ? <DataCredit pageType='collection' /> : null}
     />
   )

@@ -1,4 +1,5 @@
-// Search: one field for the saved lists and for the online catalogue. Other screens preset it through the location's state.
+// Search: one field for the saved lists and for the online catalogue.
+// Other screens preset it through the location's state.
 
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'

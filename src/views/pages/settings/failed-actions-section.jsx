@@ -18,9 +18,11 @@ export function FailedActionsSection () {
   const canWrite = useSelector(selectCanWrite)
   if (failedActions.length === 0) return null
 
+  const dismissAction = id => dispatch(writeActions.dismissAction({ id }))
+  const retryAction = id => dispatch(writeActions.retryAction({ id }))
   const createButtons = id => [
-    { label: 'Dismiss', onPress: () => dispatch(writeActions.dismissAction({ id })) },
-    { label: 'Retry', variant: 'primary', isDisabled: !canWrite, onPress: () => dispatch(writeActions.retryAction({ id })) }
+    { label: 'Dismiss', onPress: () => dismissAction(id) },
+    { label: 'Retry', variant: 'primary', isDisabled: !canWrite, onPress: () => retryAction(id) }
   ]
   return (
     <Section title='Changes not saved' gap={spacing.md}>

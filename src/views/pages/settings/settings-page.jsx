@@ -27,21 +27,25 @@ import { CrashReportsSection } from './crash-reports-section.jsx'
 import { FailedActionsSection } from './failed-actions-section.jsx'
 import { StorageSection } from './storage-section.jsx'
 
-const SIGN_OUT_MESSAGE = 'This removes your sign-in, records, covers and value history from this phone. Your collection on Discogs is not changed.'
+const SIGN_OUT_MESSAGE = 'This removes your sign-in, records, covers and value history from this phone. ' +
+  'Your collection on Discogs is not changed.'
 
 function AccountSection () {
   const dispatch = useDispatch()
   const profile = useSelector(selectProfile)
   const { syncState, errorCode, lastSyncAt } = useSelector(selectSync)
   const isSyncing = syncState === 'syncing'
+  const requestSync = () => dispatch(syncActions.requestSync())
   return (
     <Section title='Account'>
       <FieldRow label='Discogs user' value={profile?.username} />
       <FieldRow label='Last sync' value={lastSyncAt && formatDateTime(lastSyncAt)} />
       <FieldRow label='Currency' value={profile?.currency} />
       <Note>The currency follows your Discogs account.</Note>
-      {syncState === 'error' && <Text variant='secondary' color='error'>{`The last sync didn’t finish. ${getErrorMessage(errorCode)}`}</Text>}
-      <Button label={isSyncing ? 'Syncing…' : 'Sync now'} isDisabled={isSyncing} onPress={() => dispatch(syncActions.requestSync())} />
+      {syncState === 'error' && (
+        <Text variant='secondary' color='error'>{`The last sync didn’t finish. ${getErrorMessage(errorCode)}`}</Text>
+      )}
+      <Button label={isSyncing ? 'Syncing…' : 'Sync now'} isDisabled={isSyncing} onPress={requestSync} />
     </Section>
   )
 }
@@ -70,7 +74,10 @@ export function SettingsPage () {
   const { goBack } = useAppNavigation()
   const { openSheet } = useSheet()
   const { deviceInfo } = useServices()
-  const signOutSheet = <ConfirmSheet title='Sign out?' message={SIGN_OUT_MESSAGE} confirmLabel='Sign out' onConfirm={() => dispatch(accountActions.signOut())} />
+  const signOut = () => dispatch(accountActions.signOut())
+  const signOutSheet = (
+    <ConfirmSheet title='Sign out?' message={SIGN_OUT_MESSAGE} confirmLabel='Sign out' onConfirm={signOut} />
+  )
 
   return (
     <Screen testID='settings-screen'>

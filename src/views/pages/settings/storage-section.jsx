@@ -12,14 +12,23 @@ import { ConfirmSheet } from '#views/sheets/confirm-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
 import { formatByteCount } from '#views/text/counts.js'
 
-const CLEAR_CACHE_MESSAGE = 'This removes saved covers, release details and prices. They download again at the next sync. ' +
+const CLEAR_CACHE_MESSAGE =
+  'This removes saved covers, release details and prices. They download again at the next sync. ' +
   'Until then you will have no covers, tracklists, prices or barcode matches offline. Your lists and sign-in stay.'
 
 export function StorageSection () {
   const dispatch = useDispatch()
   const { openSheet } = useSheet()
   const usage = useSelector(selectStorageUsage)
-  const sheet = <ConfirmSheet title='Clear the cache?' message={CLEAR_CACHE_MESSAGE} confirmLabel='Clear cache' onConfirm={() => dispatch(settingsActions.clearCache())} />
+  const clearCache = () => dispatch(settingsActions.clearCache())
+  const sheet = (
+    <ConfirmSheet
+      title='Clear the cache?'
+      message={CLEAR_CACHE_MESSAGE}
+      confirmLabel='Clear cache'
+      onConfirm={clearCache}
+    />
+  )
 
   useEffect(() => {
     dispatch(settingsActions.measureStorage())
