@@ -4,8 +4,15 @@ export function createJpegBody (byteCount = 100) {
   return `${'\xff\xd8\xff'.padEnd(byteCount - 2, 'x')}\xff\xd9`
 }
 
-/** `respond(url)` stands for the image host: it returns `{ statusCode, body }`, both optional, or throws. It cannot be aborted. */
-export function createFakeFileSystem ({ respond = () => ({}), files = new Map(), directoryPath = '/images' } = {}) {
+/**
+ * `createResponse(url)` stands for the image host: it returns `{ statusCode, body }`, both optional, or throws.
+ * It cannot be aborted.
+ */
+export function createFakeFileSystem ({
+  createResponse = () => ({}),
+  files = new Map(),
+  directoryPath = '/images'
+} = {}) {
   const requestedUrls = []
   let hasDirectory = false
 
@@ -36,7 +43,7 @@ export function createFakeFileSystem ({ respond = () => ({}), files = new Map(),
 
     async downloadFile ({ url, fileName }) {
       requestedUrls.push(url)
-      const { statusCode = 200, body = createJpegBody() } = await respond(url)
+      const { statusCode = 200, body = createJpegBody() } = await createResponse(url)
       if (statusCode === 200) writeFile(fileName, body)
       return { statusCode, byteCount: body.length }
     }

@@ -26,7 +26,7 @@ export function createFakeNetwork () {
       }
     },
 
-    /** Returns `createClient()`. An axios instance that it creates copies the default adapter, and so uses this network. */
+    /** Returns `createClient()`. An axios instance that it creates copies the default adapter: this network. */
     connectClient (createClient) {
       const defaultAdapter = axios.defaults.adapter
       axios.defaults.adapter = handleRequest
@@ -41,7 +41,8 @@ export function createFakeNetwork () {
     const request = { method: method.toUpperCase(), url, params, headers, body: data && JSON.parse(data) }
     network.requests.push(request)
     if (network.isDown) throw new Error('The fake network is down')
-    const response = await (network.interceptRequest?.(request, overrides => forwardRequest({ ...config, ...overrides })) ?? forwardRequest(config))
+    const forwardWithOverrides = overrides => forwardRequest({ ...config, ...overrides })
+    const response = await (network.interceptRequest?.(request, forwardWithOverrides) ?? forwardRequest(config))
     return { status: 200, headers: {}, ...response }
   }
 

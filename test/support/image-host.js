@@ -9,17 +9,17 @@ export function createImageUrls (count, prefix = 'cover') {
   return Array.from({ length: count }, (_, index) => `https://images.test/${prefix}-${index}.jpeg`)
 }
 
-/** Assign `host.respond` to change the responses; it has the contract of createFakeFileSystem's `respond`. */
+/** Assign `host.createResponse` to change the responses. It has the contract of createFakeFileSystem's parameter. */
 export function createImageHost ({ requestsPerMinute = Infinity, latencyMs = 100 } = {}) {
   const timers = FakeTimers.createClock(Date.UTC(2027, 0, 1), Infinity)
   const clock = { getNowMs: () => timers.now, setTimeout: timers.setTimeout, clearTimeout: timers.clearTimeout }
   const admitRequest = createRateLimiter(clock)
   const sleep = delayMs => new Promise(resolve => timers.setTimeout(resolve, delayMs))
 
-  async function respond (url) {
+  async function handleRequest (url) {
     const { isAdmitted } = admitRequest(requestsPerMinute)
     await sleep(latencyMs)
-    if (isAdmitted) return host.respond(url)
+    if (isAdmitted) return host.createResponse(url)
     host.refusedCount++
     return { statusCode: 429 }
   }
@@ -27,9 +27,9 @@ export function createImageHost ({ requestsPerMinute = Infinity, latencyMs = 100
   const host = {
     clock,
     sleep,
-    fileSystem: createFakeFileSystem({ respond }),
+    fileSystem: createFakeFileSystem({ createResponse: handleRequest }),
     refusedCount: 0,
-    respond: () => ({}),
+    createResponse: () => ({}),
     advanceTime: durationMs => timers.tickAsync(durationMs),
     countTimers: () => timers.countTimers(),
 

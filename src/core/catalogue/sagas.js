@@ -1,4 +1,5 @@
-// Requests the page that the catalogue search is waiting for. At most one request is in flight, and no page is requested twice.
+// Requests the page that the catalogue search is waiting for.
+// At most one request is in flight, and no page is requested twice.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { MAX_QUERY_LENGTH } from '@sleevecase/common/limits.js'
@@ -16,10 +17,11 @@ import { catalogueActions } from './slice.js'
 
 const DEBOUNCE_MS = 500
 
-/** Identifies the page that the search is waiting for, or returns null. Case does not affect the catalogue's results. */
+/** Identifies the page that the search is waiting for, or returns null. The catalogue ignores the query's case. */
 function selectPageKey (state) {
   const { normalizedQuery, status, loadedPageCount } = selectCatalogueSearch(state)
-  return status === 'loading' || status === 'loadingMore' ? `${loadedPageCount + 1} ${normalizedQuery.toLowerCase()}` : null
+  const isLoading = status === 'loading' || status === 'loadingMore'
+  return isLoading ? `${loadedPageCount + 1} ${normalizedQuery.toLowerCase()}` : null
 }
 
 function * showPage (response) {
@@ -38,29 +40,36 @@ function * requestPage ({ query, page, pageKey, responseCache }) {
   }
 }
 
+/** Returns false when a keystroke arrives within DEBOUNCE_MS. */
+function * waitForDebounce () {
+  const [keystroke] = yield race([take(catalogueActions.searchCatalogue), call(sleep, DEBOUNCE_MS)])
+  return !keystroke
+}
+
 // An outdated request continues during the next debounce, so correcting a typo in that time reuses its response.
 function * requestAwaitedPages () {
   const responseCache = createResponseCache({ clock: yield getContext('clock') })
-  let request = null
+  let latestRequest = null
   while (true) {
     const pageKey = yield select(selectPageKey)
     const { normalizedQuery: query, loadedPageCount } = yield select(selectCatalogueSearch)
     const pageKeyChange = call(waitForState, state => selectPageKey(state) !== pageKey)
     const cachedResponse = pageKey && responseCache.get(pageKey)
     if (pageKey === null) {
-      if (request) yield cancel(request.task)
+      if (latestRequest) yield cancel(latestRequest.task)
       yield pageKeyChange
     } else if (cachedResponse) {
       yield call(showPage, cachedResponse)
     } else if (query.length > MAX_QUERY_LENGTH) {
       yield put(catalogueActions.failSearch({ errorCode: ERROR_CODES.limitExceeded }))
-    } else if (request?.pageKey === pageKey && request.task.isRunning()) {
+    } else if (latestRequest?.pageKey === pageKey && latestRequest.task.isRunning()) {
       yield pageKeyChange
     } else {
-      const [keystroke] = loadedPageCount === 0 ? yield race([take(catalogueActions.searchCatalogue), call(sleep, DEBOUNCE_MS)]) : []
-      if (keystroke) continue
-      if (request) yield cancel(request.task)
-      request = { pageKey, task: yield fork(requestPage, { query, page: loadedPageCount + 1, pageKey, responseCache }) }
+      const isQuerySettled = loadedPageCount > 0 || (yield call(waitForDebounce))
+      if (!isQuerySettled) continue
+      if (latestRequest) yield cancel(latestRequest.task)
+      const task = yield fork(requestPage, { query, page: loadedPageCount + 1, pageKey, responseCache })
+      latestRequest = { pageKey, task }
     }
   }
 }

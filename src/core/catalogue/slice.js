@@ -2,9 +2,19 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
-const IDLE_SEARCH = { query: '', normalizedQuery: '', status: 'idle', errorCode: null, releases: [], itemCount: 0, loadedPageCount: 0, hasNextPage: false }
+const IDLE_SEARCH = {
+  query: '',
+  normalizedQuery: '',
+  status: 'idle',
+  errorCode: null,
+  /** The search rows of all loaded pages. */
+  releases: [],
+  itemCount: 0,
+  loadedPageCount: 0,
+  hasNextPage: false
+}
 
-/** Returns the text that is sent to the catalogue. Phone keyboards substitute typographic quotes, which the catalogue does not use. */
+/** Returns the text to send. Phone keyboards substitute typographic quotes, which the catalogue does not use. */
 function normalizeCatalogueQuery (query) {
   return query.normalize('NFC').replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/\s+/g, ' ').trim()
 }
@@ -22,12 +32,20 @@ export const { actions: catalogueActions, reducer: catalogueReducer } = createSl
       if (search.status === 'ready' && search.hasNextPage) search.status = 'loadingMore'
     },
     retrySearch (search) {
-      if (search.status === 'failed') Object.assign(search, { status: search.loadedPageCount === 0 ? 'loading' : 'loadingMore', errorCode: null })
+      if (search.status !== 'failed') return
+      search.status = search.loadedPageCount === 0 ? 'loading' : 'loadingMore'
+      search.errorCode = null
     },
     // The ranking can shift between two requests, so a page can repeat a release.
     receivePage (search, { payload: { page, pageCount, itemCount, items } }) {
-      const releasesById = new Map([...search.releases, ...items].map(release => [release.id, release]))
-      Object.assign(search, { status: 'ready', releases: [...releasesById.values()], itemCount, loadedPageCount: page, hasNextPage: page < pageCount })
+      const searchRowsById = new Map([...search.releases, ...items].map(searchRow => [searchRow.id, searchRow]))
+      Object.assign(search, {
+        status: 'ready',
+        releases: [...searchRowsById.values()],
+        itemCount,
+        loadedPageCount: page,
+        hasNextPage: page < pageCount
+      })
     },
     failSearch (search, { payload: { errorCode } }) {
       Object.assign(search, { status: 'failed', errorCode })

@@ -12,21 +12,23 @@ import { splitIntoChunks } from '#core/runtime/arrays.js'
 import { formatFormats, formatVariant, joinDistinct } from '#core/text/release-text.js'
 
 const COLUMN_TITLES = [
-  'Catalog#', 'Artist', 'Title', 'Label', 'Format', 'Rating', 'Released', 'release_id', 'CollectionFolder', 'Date Added',
-  'Collection Media Condition', 'Collection Sleeve Condition', 'Collection Notes', 'Price', 'Price Basis', 'Currency', 'Price Date'
+  'Catalog#', 'Artist', 'Title', 'Label', 'Format', 'Rating', 'Released', 'release_id', 'CollectionFolder',
+  'Date Added', 'Collection Media Condition', 'Collection Sleeve Condition', 'Collection Notes',
+  'Price', 'Price Basis', 'Currency', 'Price Date'
 ]
 // Without it, Excel decodes the file in the system's legacy code page.
 const BYTE_ORDER_MARK = '\ufeff'
 const LINE_BREAK = '\r\n'
-// Papa's default pattern misses multi-line cells, leading spaces and the full-width operators that some locales evaluate.
+// Papa's default pattern misses multi-line cells, leading spaces and the full-width operators of some locales.
 const FORMULA_PATTERN = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/
+const ROW_OPTIONS = { columns: COLUMN_TITLES, header: false, newline: LINE_BREAK, escapeFormulae: FORMULA_PATTERN }
 const CHUNK_ROW_COUNT = 400
 
 function formatTime (isoTime) {
   return lightFormat(new Date(isoTime), 'yyyy-MM-dd HH:mm:ss')
 }
 
-function getReleaseCells ({ id, title, artistCredit, year, labels, formats }) {
+function getSummaryCells ({ id, title, artistCredit, year, labels, formats }) {
   return {
     'Catalog#': joinDistinct(labels.map(label => label.catno), ', '),
     Artist: artistCredit,
@@ -49,14 +51,25 @@ function selectCopyCells (state, item) {
   }
 }
 
-function selectRow (state, { listType, entry: { item, release } }) {
-  const price = selectPrices(state).get(release.id)
-  const value = LIST_TABLES[listType].selectValuation(state)(item, price)
+function selectPriceCells (state, { listType, item }) {
+  const price = selectPrices(state).get(item.releaseId)
+  const getItemValue = LIST_TABLES[listType].selectValuation(state)
+  const value = getItemValue(item, price)
+  if (!value) return {}
   return {
-    ...getReleaseCells(release),
+    Price: value.amount.toFixed(2),
+    'Price Basis': value.basis,
+    Currency: value.currency,
+    'Price Date': formatTime(price.fetchedAt)
+  }
+}
+
+function selectRow (state, { listType, entry: { item, release: summary } }) {
+  return {
+    ...getSummaryCells(summary),
     'Date Added': formatTime(item.dateAdded),
     ...(listType === 'collection' ? selectCopyCells(state, item) : { 'Collection Notes': item.notes }),
-    ...(value && { Price: value.amount.toFixed(2), 'Price Basis': value.basis, Currency: value.currency, 'Price Date': formatTime(price.fetchedAt) })
+    ...selectPriceCells(state, { listType, item })
   }
 }
 
@@ -66,6 +79,6 @@ export function * generateCsvChunks (state, listType) {
   const { rows: sortedEntries } = createListSelector()(state, { listType, sortField: 'artist', sortDirection: 'asc' })
   for (const entries of splitIntoChunks(sortedEntries, CHUNK_ROW_COUNT)) {
     const rows = entries.map(entry => selectRow(state, { listType, entry }))
-    yield LINE_BREAK + Papa.unparse(rows, { columns: COLUMN_TITLES, header: false, newline: LINE_BREAK, escapeFormulae: FORMULA_PATTERN })
+    yield LINE_BREAK + Papa.unparse(rows, ROW_OPTIONS)
   }
 }

@@ -1,4 +1,4 @@
-// Runs image downloads: visible images first, then prefetch, within the host's limit and with a backoff for each failed URL.
+// Runs image downloads within the host's limit: visible images first, then prefetch. Each failed URL has a backoff.
 
 import { getBackoffDelayMs } from '#core/runtime/effects.js'
 
@@ -48,8 +48,16 @@ export function createDownloadQueue ({ clock, hostLimiter, getVisibleUrls, getPr
 
   function startDownloads () {
     clock.clearTimeout(timer)
-    const visible = findCandidate({ urls: getVisibleUrls(), earliestTimeMs: hostLimiter.getVisibleStartTimeMs(), maxDownloadCount: MAX_DOWNLOAD_COUNT })
-    const prefetch = findCandidate({ urls: getPrefetchUrls(), earliestTimeMs: hostLimiter.getPrefetchStartTimeMs(), maxDownloadCount: MAX_PREFETCH_DOWNLOAD_COUNT })
+    const visible = findCandidate({
+      urls: getVisibleUrls(),
+      earliestTimeMs: hostLimiter.getVisibleStartTimeMs(),
+      maxDownloadCount: MAX_DOWNLOAD_COUNT
+    })
+    const prefetch = findCandidate({
+      urls: getPrefetchUrls(),
+      earliestTimeMs: hostLimiter.getPrefetchStartTimeMs(),
+      maxDownloadCount: MAX_PREFETCH_DOWNLOAD_COUNT
+    })
     const isPrefetch = prefetch.startTimeMs < visible.startTimeMs
     const { url, startTimeMs } = isPrefetch ? prefetch : visible
     if (startTimeMs <= clock.getNowMs()) {
@@ -66,7 +74,7 @@ export function createDownloadQueue ({ clock, hostLimiter, getVisibleUrls, getPr
     isRejected: url => failures.get(url)?.retryTimeMs === Infinity,
     clearFailures: () => failures.clear(),
 
-    /** An aborted download keeps its slot until it settles, so that two downloads never write the same file. */
+    /** An aborted download counts as running until it settles, so that two downloads never write the same file. */
     abortDownloads () {
       for (const abortController of abortControllers.values()) abortController.abort()
     }

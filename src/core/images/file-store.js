@@ -1,4 +1,5 @@
-// The image files on disk and their LRU index. It holds file names only, because the directory moves when iOS updates the app.
+// The image files on disk and their LRU index.
+// The index holds file names only, because the directory moves when iOS updates the app.
 
 import { LRUCache } from 'lru-cache'
 import { isCompleteImage } from './image-files.js'
@@ -11,11 +12,19 @@ function classifyStatus (statusCode) {
 
 /** `onRemove(fileName)` reports a file that was evicted or found missing. */
 export function createFileStore ({ fileSystem, maxByteCount, onRemove }) {
-  const index = new LRUCache({ maxSize: maxByteCount, sizeCalculation: byteCount => byteCount, disposeAfter: handleDisposal })
+  const index = new LRUCache({
+    maxSize: maxByteCount,
+    sizeCalculation: byteCount => byteCount,
+    disposeAfter: handleDisposal
+  })
   const journal = createJournal({ fileSystem, index })
   const downloadingFileNames = new Set()
   // An unreadable journal gives an empty cache.
-  let readiness = fileSystem.createDirectory().then(journal.load).catch(() => {})
+  let indexReadyPromise = fileSystem.createDirectory().then(journal.load).catch(() => {})
+
+  function isOrphan (fileName) {
+    return !index.has(fileName) && !downloadingFileNames.has(fileName) && !isJournalFile(fileName)
+  }
 
   // A file that cannot be deleted now is an orphan for the next reconciliation.
   function deleteFile (fileName) {
@@ -34,7 +43,7 @@ export function createFileStore ({ fileSystem, maxByteCount, onRemove }) {
   }
 
   async function downloadAndIndex ({ url, fileName, signal }) {
-    await readiness
+    await indexReadyPromise
     await fileSystem.createDirectory()
     if (signal.aborted) return 'aborted'
     const { statusCode, byteCount } = await fileSystem.downloadFile({ url, fileName, signal })
@@ -56,7 +65,7 @@ export function createFileStore ({ fileSystem, maxByteCount, onRemove }) {
   }
 
   return {
-    waitUntilReady: () => readiness,
+    waitUntilReady: () => indexReadyPromise,
     hasFile: fileName => index.has(fileName),
     getByteCount: () => index.calculatedSize,
     flush: journal.flush,
@@ -67,7 +76,10 @@ export function createFileStore ({ fileSystem, maxByteCount, onRemove }) {
       if (byteCount) journal.addRecord(fileName, byteCount)
     },
 
-    /** Resolves to 'stored', 'rejected' (final), 'failed' (transient), 'rateLimited' or 'aborted'. Only 'stored' leaves a file. */
+    /**
+     * Resolves to 'stored', 'rejected' (final), 'failed' (transient), 'rateLimited' or 'aborted'.
+     * Only 'stored' leaves a file.
+     */
     async downloadImage ({ url, fileName, signal }) {
       downloadingFileNames.add(fileName)
       const outcome = await downloadAndIndex({ url, fileName, signal }).catch(() => 'failed')
@@ -78,7 +90,7 @@ export function createFileStore ({ fileSystem, maxByteCount, onRemove }) {
 
     /** Repairs what a crash leaves: records without a file, and files without a record. */
     async reconcileFiles () {
-      await readiness
+      await indexReadyPromise
       const indexedFileNames = [...index.keys()]
       await fileSystem.createDirectory()
       const listedFileNames = new Set(await fileSystem.listFileNames())
@@ -86,14 +98,14 @@ export function createFileStore ({ fileSystem, maxByteCount, onRemove }) {
         if (!listedFileNames.delete(fileName) && index.delete(fileName)) recordRemoval(fileName)
       }
       for (const fileName of listedFileNames) {
-        if (!index.has(fileName) && !downloadingFileNames.has(fileName) && !isJournalFile(fileName)) await deleteFile(fileName)
+        if (isOrphan(fileName)) await deleteFile(fileName)
       }
     },
 
     /** The caller aborts running downloads first. Later downloads wait for the deletion. */
     clear () {
-      const deletion = readiness.then(deleteAllFiles)
-      readiness = deletion.catch(() => {})
+      const deletion = indexReadyPromise.then(deleteAllFiles)
+      indexReadyPromise = deletion.catch(() => {})
       return deletion
     }
   }

@@ -19,6 +19,8 @@ export function createHostLimiter ({ clock }) {
   let pausedUntilMs = 0
   let nextPrefetchTimeMs = 0
 
+  const getPrefetchesPerMinute = () => requestsPerMinute - VISIBLE_RESERVE_COUNT
+
   function dropExpiredRequests () {
     while (requestTimesMs[0] <= clock.getNowMs() - WINDOW_MS) requestTimesMs.shift()
   }
@@ -42,24 +44,28 @@ export function createHostLimiter ({ clock }) {
     nextPrefetchTimeMs = Math.max(nextPrefetchTimeMs, clock.getNowMs() + backoffMs)
   }
 
+  /** Returns when the window has room for a request outside the reserve for visible images. */
+  function getPrefetchCapacityTimeMs () {
+    if (requestsPerMinute === null) return 0
+    const blockingRequestTimeMs = requestTimesMs.at(-getPrefetchesPerMinute())
+    return blockingRequestTimeMs === undefined ? 0 : blockingRequestTimeMs + WINDOW_MS
+  }
+
   return {
     /** The measured limit, or null before the first 429. */
     getRequestsPerMinute: () => requestsPerMinute,
     setRequestsPerMinute (value) { requestsPerMinute = value },
     isBackingOff: () => rateLimitCount > 0,
     getVisibleStartTimeMs: () => pausedUntilMs,
-
-    getPrefetchStartTimeMs () {
-      const blockingRequestTimeMs = requestsPerMinute === null ? undefined : requestTimesMs.at(VISIBLE_RESERVE_COUNT - requestsPerMinute)
-      return Math.max(pausedUntilMs, nextPrefetchTimeMs, blockingRequestTimeMs === undefined ? 0 : blockingRequestTimeMs + WINDOW_MS)
-    },
+    getPrefetchStartTimeMs: () => Math.max(pausedUntilMs, nextPrefetchTimeMs, getPrefetchCapacityTimeMs()),
 
     /** Returns the function that records the request's outcome. */
     recordRequest ({ isPrefetch }) {
       const startTimeMs = clock.getNowMs()
       dropExpiredRequests()
       requestTimesMs.push(startTimeMs)
-      if (isPrefetch && requestsPerMinute !== null) nextPrefetchTimeMs = startTimeMs + WINDOW_MS / (requestsPerMinute - VISIBLE_RESERVE_COUNT)
+      const isPaced = isPrefetch && requestsPerMinute !== null
+      if (isPaced) nextPrefetchTimeMs = startTimeMs + WINDOW_MS / getPrefetchesPerMinute()
       return outcome => recordOutcome({ outcome, startTimeMs })
     }
   }

@@ -6,11 +6,16 @@ const FORMATS = [
   { signature: '\xff\xd8\xff', isComplete: ({ tail }) => tail.includes('\xff\xd9') },
   { signature: '\x89PNG', isComplete: ({ tail }) => tail.includes('IEND\xae\x42\x60\x82') },
   { signature: 'GIF8', isComplete: ({ tail }) => tail.endsWith('\x00;') },
-  { signature: 'RIFF', isComplete: ({ head, byteCount }) => head.startsWith('WEBP', 8) && readUint32(head, 4) + 8 <= byteCount }
+  { signature: 'RIFF', isComplete: isCompleteWebp }
 ]
 
 function readUint32 (bytes, offset) {
   return [3, 2, 1, 0].reduce((value, index) => value * 256 + bytes.charCodeAt(offset + index), 0)
+}
+
+// The size field at offset 4 counts the bytes after the 8-byte RIFF header.
+function isCompleteWebp ({ head, byteCount }) {
+  return head.startsWith('WEBP', 8) && readUint32(head, 4) + 8 <= byteCount
 }
 
 function formatHash (hash) {
@@ -22,7 +27,7 @@ export function isImageUrl (url) {
   return Boolean(url) && !url.endsWith('/spacer.gif')
 }
 
-/** Returns a 64-bit hash of `url`, which can exceed the file name limit. Decoders detect the format from the content. */
+/** Returns a 64-bit hash, because `url` can exceed the file name limit. Decoders detect the format from the content. */
 export function createFileName (url) {
   let firstHash = 0x811c9dc5
   let secondHash = url.length
@@ -36,6 +41,8 @@ export function createFileName (url) {
 
 export async function isCompleteImage ({ fileSystem, fileName, byteCount }) {
   const length = Math.min(BOUNDARY_BYTE_COUNT, byteCount)
-  const [head, tail] = await Promise.all([0, byteCount - length].map(position => fileSystem.readBytes({ fileName, position, length })))
-  return FORMATS.some(({ signature, isComplete }) => head.startsWith(signature) && isComplete({ head, tail, byteCount }))
+  const readBoundary = position => fileSystem.readBytes({ fileName, position, length })
+  const [head, tail] = await Promise.all([readBoundary(0), readBoundary(byteCount - length)])
+  const format = FORMATS.find(({ signature }) => head.startsWith(signature))
+  return format !== undefined && format.isComplete({ head, tail, byteCount })
 }

@@ -33,8 +33,9 @@ const selectIsFirstSyncRunning = state => selectSync(state).syncState === 'synci
 const selectDiskCheckIndex = state => Math.floor(selectCoverProgress(state).savedCount / COVERS_PER_DISK_CHECK)
 
 function selectCoverUrls (state) {
-  const entries = ['collection', 'wantlist'].flatMap(listType => createListSelector()(state, { ...DEFAULT_VIEW, listType }).rows)
-  return entries.map(({ release }) => release.coverUrl).filter(isImageUrl)
+  const getSortedEntries = listType => createListSelector()(state, { ...DEFAULT_VIEW, listType }).rows
+  const entries = ['collection', 'wantlist'].flatMap(getSortedEntries)
+  return entries.map(entry => entry.release.coverUrl).filter(isImageUrl)
 }
 
 /** Calls `worker(imageCache, ...values)` now, and again whenever one of the selected values has changed. */
@@ -93,7 +94,8 @@ function * watchCacheStatus (imageCache, statusChannel) {
     yield put(imageActions.updateProgress(progress))
     if (requestsPerMinute === imageCache.getHostLimit()) continue
     requestsPerMinute = imageCache.getHostLimit()
-    yield put(preferenceActions.setPreference({ key: HOST_LIMIT_KEY, value: { requestsPerMinute, measuredAt: yield call(getTimestamp) } }))
+    const hostLimit = { requestsPerMinute, measuredAt: yield call(getTimestamp) }
+    yield put(preferenceActions.setPreference({ key: HOST_LIMIT_KEY, value: hostLimit }))
   }
 }
 

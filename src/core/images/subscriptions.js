@@ -7,6 +7,8 @@ export function createSubscriptions ({ clock }) {
   const subscriptionsByUrl = new Map()
   let batchTimeMs = -Infinity
 
+  const getBatchTimeMs = url => subscriptionsByUrl.get(url).batchTimeMs
+
   return {
     /** Returns the function that removes `listener`. */
     addListener (url, listener) {
@@ -25,6 +27,6 @@ export function createSubscriptions ({ clock }) {
     getUrls: () => [...subscriptionsByUrl.keys()],
 
     /** Covered screens stay mounted, so the latest batch is the one in front. A batch keeps its reading order. */
-    comparePriority: (firstUrl, secondUrl) => subscriptionsByUrl.get(secondUrl).batchTimeMs - subscriptionsByUrl.get(firstUrl).batchTimeMs
+    comparePriority: (firstUrl, secondUrl) => getBatchTimeMs(secondUrl) - getBatchTimeMs(firstUrl)
   }
 }

@@ -19,11 +19,11 @@ function getInitialLabel (sortKey) {
 }
 
 const LABEL_GETTERS = {
-  artist: ({ release }) => getInitialLabel(release.artistKey),
-  title: ({ release }) => getInitialLabel(release.titleKey),
-  label: ({ release }) => getInitialLabel(release.labelKey),
-  year: ({ release }) => release.year ? `${getDecade(release.year)}s` : UNKNOWN_LABEL,
-  dateAdded: ({ item }) => String(new Date(item.dateAdded).getFullYear())
+  artist: entry => getInitialLabel(entry.release.artistKey),
+  title: entry => getInitialLabel(entry.release.titleKey),
+  label: entry => getInitialLabel(entry.release.labelKey),
+  year: entry => entry.release.year ? `${getDecade(entry.release.year)}s` : UNKNOWN_LABEL,
+  dateAdded: entry => String(new Date(entry.item.dateAdded).getFullYear())
 }
 
 function createFolderIndex (rows) {

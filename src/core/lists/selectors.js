@@ -14,8 +14,11 @@ import { pickInSortOrder } from './sorting.js'
 const COUNTED_FACETS = ['format', 'genre', 'style', 'decade', 'rarity']
 
 function areFiltersEqual (firstFilters, secondFilters) {
-  return firstFilters.length === secondFilters.length &&
-    firstFilters.every(({ groups, values }, index) => groups === secondFilters[index].groups && areArraysEqual(values, secondFilters[index].values))
+  if (firstFilters.length !== secondFilters.length) return false
+  return firstFilters.every((firstFilter, index) => {
+    const secondFilter = secondFilters[index]
+    return firstFilter.groups === secondFilter.groups && areArraysEqual(firstFilter.values, secondFilter.values)
+  })
 }
 
 function createFilterSelector () {
@@ -56,16 +59,27 @@ export function createListSelector () {
   }))
   return (state, view) => {
     const entries = LIST_TABLES[view.listType].selectEntries(state)
-    const visibleEntries = getVisibleEntries(entries, selectSortOrder(state, view), selectQuerySelection(state, view), selectFilters(state, view))
+    const sortOrder = selectSortOrder(state, view)
+    const selection = selectQuerySelection(state, view)
+    const activeFilters = selectFilters(state, view)
+    const visibleEntries = getVisibleEntries(entries, sortOrder, selection, activeFilters)
     return getList(visibleEntries, view.sortField === 'folder' ? selectFolders(state) : null)
   }
 }
 
+function createFacetCounter (facet) {
+  return lruMemoize((groups, selection, activeFilters, entryCount) =>
+    countFacetValues({ facet, groups, selection, activeFilters, entryCount }))
+}
+
+function keyCountsByFacet (...facetCounts) {
+  return Object.fromEntries(COUNTED_FACETS.map((facet, index) => [facet, facetCounts[index]]))
+}
+
 export function createFacetSelector () {
   const selectFilters = createFilterSelector()
-  const facetCounters = COUNTED_FACETS.map(facet =>
-    lruMemoize((groups, selection, activeFilters, entryCount) => countFacetValues({ facet, groups, selection, activeFilters, entryCount })))
-  const getCountsByFacet = lruMemoize((...facetCounts) => Object.fromEntries(COUNTED_FACETS.map((facet, index) => [facet, facetCounts[index]])))
+  const facetCounters = COUNTED_FACETS.map(createFacetCounter)
+  const getCountsByFacet = lruMemoize(keyCountsByFacet)
   return (state, view) => {
     const { listType } = view
     const selection = selectQuerySelection(state, view)

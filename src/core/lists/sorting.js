@@ -14,6 +14,19 @@ export function rankTexts (texts) {
   return texts.map(text => ranksByText.get(text))
 }
 
+/**
+ * Packs each key above its tie-break rank, sorts the packed numbers, and reads the ranks back from the low bits.
+ * Ascending, for `keys` [1979, null, 1959, 1979] and `tieBreakIndexes` [3, 1, 0, 2]:
+ *
+ *   tie-break rank   index   key    packed key
+ *   0                3       1979            1979 * RANK_LIMIT + 0
+ *   1                1       null   (MAX_KEY + 1) * RANK_LIMIT + 1
+ *   2                0       1979            1979 * RANK_LIMIT + 2
+ *   3                2       1959            1959 * RANK_LIMIT + 3
+ *
+ * After the sort the low bits read 3, 0, 2, 1, which are the indexes [2, 3, 0, 1]. A descending sort packs
+ * MAX_KEY - key and gives [3, 0, 2, 1]: the tie keeps its order, and null stays last.
+ */
 function sortIndexes (keys, sortDirection, tieBreakIndexes) {
   const packedKeys = new Float64Array(keys.length)
   for (let rank = keys.length - 1; rank >= 0; rank--) {
@@ -23,7 +36,10 @@ function sortIndexes (keys, sortDirection, tieBreakIndexes) {
   }
   packedKeys.sort()
   const indexes = new Int32Array(keys.length)
-  for (let rank = keys.length - 1; rank >= 0; rank--) indexes[rank] = tieBreakIndexes[packedKeys[rank] & (RANK_LIMIT - 1)]
+  for (let rank = keys.length - 1; rank >= 0; rank--) {
+    const tieBreakRank = packedKeys[rank] & (RANK_LIMIT - 1)
+    indexes[rank] = tieBreakIndexes[tieBreakRank]
+  }
   return indexes
 }
 
@@ -38,7 +54,10 @@ export function createNumericKey (number) {
   return Number.isNaN(number) ? null : Math.min(Math.max(Math.round(number), 0), MAX_KEY)
 }
 
-/** `keys` are integers from 0 to MAX_KEY, or null, which is last in both directions. Equal keys keep the order of `tieBreakIndexes`. */
+/**
+ * `keys` are integers from 0 to MAX_KEY, or null, which is last in both directions.
+ * Equal keys keep the order of `tieBreakIndexes`.
+ */
 export function createSortOrder (keys, sortDirection, tieBreakIndexes) {
   return addRanks(sortIndexes(keys, sortDirection, tieBreakIndexes))
 }
@@ -50,9 +69,16 @@ export function compareTexts (firstText, secondText) {
 }
 
 /** Returns the order by artist, year, title and item id, which also breaks the ties of every other sort. */
-export function createArtistOrder (artistKeys, releases, itemIds) {
-  const keys = releases.map(({ year }, index) => (artistKeys[index] ?? releases.length) * (UNKNOWN_YEAR_KEY + 1) + (year || UNKNOWN_YEAR_KEY))
-  const compareWithinYear = (first, second) => compareTexts(releases[first].titleKey, releases[second].titleKey) || itemIds[first] - itemIds[second]
+export function createArtistOrder (artistKeys, summaries, itemIds) {
+  // The year takes the last four decimal digits: artist key 12 and year 1979 give 121979.
+  const keys = summaries.map(({ year }, index) => {
+    const artistKey = artistKeys[index] ?? summaries.length
+    return artistKey * (UNKNOWN_YEAR_KEY + 1) + (year || UNKNOWN_YEAR_KEY)
+  })
+  function compareWithinYear (firstIndex, secondIndex) {
+    const titleOrder = compareTexts(summaries[firstIndex].titleKey, summaries[secondIndex].titleKey)
+    return titleOrder || itemIds[firstIndex] - itemIds[secondIndex]
+  }
   const indexes = sortIndexes(keys, 'asc', keys.map((key, index) => index))
   for (let start = 0, end = 1; start < indexes.length; start = end++) {
     while (end < indexes.length && keys[indexes[end]] === keys[indexes[start]]) end++
@@ -69,6 +95,9 @@ export function pickInSortOrder ({ elements, selectedIndexes, sortOrder: { index
   for (let offset = 0; offset < selectedCount; offset++) selectedRanks[offset] = ranks[selectedIndexes[offset]]
   selectedRanks.sort()
   const sortedElements = new Array(selectedCount)
-  for (let offset = 0; offset < selectedCount; offset++) sortedElements[offset] = elements[indexes[selectedRanks[offset]]]
+  for (let offset = 0; offset < selectedCount; offset++) {
+    const index = indexes[selectedRanks[offset]]
+    sortedElements[offset] = elements[index]
+  }
   return sortedElements
 }

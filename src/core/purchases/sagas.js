@@ -8,7 +8,8 @@ function * runTransaction (action) {
   const isRestore = purchaseActions.restorePurchase.match(action)
   try {
     const isUnlocked = yield call([yield getContext('purchases'), isRestore ? 'restore' : 'buy'])
-    yield put(purchaseActions.receivePurchaseState({ isUnlocked, errorCode: isRestore && !isUnlocked ? 'nothingToRestore' : null }))
+    const errorCode = isRestore && !isUnlocked ? 'nothingToRestore' : null
+    yield put(purchaseActions.receivePurchaseState({ isUnlocked, errorCode }))
   } catch {
     yield put(purchaseActions.receivePurchaseState({ isUnlocked: false, errorCode: 'purchaseFailed' }))
   }

@@ -10,6 +10,8 @@ export const { actions: purchaseActions, reducer: purchaseReducer } = createSlic
   reducers: {
     buyApp: startTransaction,
     restorePurchase: startTransaction,
-    receivePurchaseState: (state, { payload: { isUnlocked, errorCode = null } }) => ({ status: isUnlocked ? 'unlocked' : 'locked', errorCode })
+    receivePurchaseState (state, { payload: { isUnlocked, errorCode = null } }) {
+      return { status: isUnlocked ? 'unlocked' : 'locked', errorCode }
+    }
   }
 })

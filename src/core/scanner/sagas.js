@@ -28,34 +28,44 @@ function * updateDeferredBarcodes ({ barcode, scannedAt }) {
   const deferredBarcodes = yield select(selectDeferredBarcodes)
   const otherBarcodes = deferredBarcodes.filter(deferred => deferred.barcode !== barcode)
   if (!scannedAt && otherBarcodes.length === deferredBarcodes.length) return
-  const value = scannedAt ? [{ barcode, scannedAt }, ...otherBarcodes].slice(0, MAX_DEFERRED_BARCODE_COUNT) : otherBarcodes
+  const updatedBarcodes = scannedAt ? [{ barcode, scannedAt }, ...otherBarcodes] : otherBarcodes
+  const value = updatedBarcodes.slice(0, MAX_DEFERRED_BARCODE_COUNT)
   yield put(preferenceActions.setPreference({ key: DEFERRED_BARCODES_KEY, value }))
 }
 
-function * loadFirstPrice ([release]) {
-  if (release) yield put(priceActions.loadPrice({ releaseId: release.id }))
+function * loadFirstPrice ([firstMatch]) {
+  if (firstMatch) yield put(priceActions.loadPrice({ releaseId: firstMatch.id }))
 }
 
 // A release that was opened but is on neither list has a stored detail and no summary.
 function * loadSavedMatches (barcode) {
-  const releaseIds = yield select(state => selectSavedReleaseIds(state, barcode).filter(releaseId => !selectReleaseSummary(state, releaseId)))
-  if (releaseIds.length > 0) yield put(releaseActions.receiveCatalogueSummaries(yield call(loadRecords, 'details', releaseIds)))
+  const savedIds = yield select(selectSavedReleaseIds, barcode)
+  const unloadedIds = yield select(state => savedIds.filter(releaseId => !selectReleaseSummary(state, releaseId)))
+  if (unloadedIds.length > 0) {
+    const details = yield call(loadRecords, 'details', unloadedIds)
+    yield put(releaseActions.receiveCatalogueSummaries(details))
+  }
   yield call(loadFirstPrice, (yield select(selectScan)).savedReleases)
 }
 
-/** Returns `{ releases }` or `{ errorCode }`. */
+/** Returns `{ searchRows }` or `{ errorCode }`. */
 function * findMatches ({ barcode, responseCache }) {
   yield call(waitForState, selectAreDeferredTablesLoaded)
   yield call(runOptionalTask, loadSavedMatches, barcode)
   const cachedResponse = responseCache.get(barcode)
-  if (cachedResponse) return { releases: cachedResponse.items }
+  if (cachedResponse) return { searchRows: cachedResponse.items }
   try {
     const response = yield call(sendRequest, api.lookUpBarcode({ barcode }))
     responseCache.set(barcode, response)
-    return { releases: response.items }
+    return { searchRows: response.items }
   } catch (error) {
     return { errorCode: yield call(reportError, error) }
   }
+}
+
+function selectHasListedMatch (state, barcode) {
+  const summaries = selectSummaries(state)
+  return selectSavedReleaseIds(state, barcode).some(releaseId => summaries.has(releaseId))
 }
 
 // A lookup that the user abandons on a slow connection is deferred like one that failed.
@@ -64,15 +74,15 @@ function * lookUpBarcode ({ barcode, responseCache }) {
     call(findMatches, { barcode, responseCache }),
     call(waitForState, state => selectLookup(state)?.barcode !== barcode)
   ])
-  if (outcome?.releases) {
-    yield put(releaseActions.receiveCatalogueSummaries(outcome.releases))
-    yield put(scannerActions.receiveMatches(outcome))
+  if (outcome?.searchRows) {
+    yield put(releaseActions.receiveCatalogueSummaries(outcome.searchRows))
+    yield put(scannerActions.receiveMatches({ releases: outcome.searchRows }))
     yield call(loadFirstPrice, (yield select(selectScan)).catalogueReleases)
   } else if (outcome) {
     yield put(scannerActions.failLookup(outcome))
   }
-  const hasListedMatch = yield select(state => selectSavedReleaseIds(state, barcode).some(releaseId => selectSummaries(state).has(releaseId)))
-  const isAnswered = Boolean(outcome?.releases) || hasListedMatch
+  const hasListedMatch = yield select(selectHasListedMatch, barcode)
+  const isAnswered = Boolean(outcome?.searchRows) || hasListedMatch
   yield call(updateDeferredBarcodes, { barcode, scannedAt: isAnswered ? null : yield call(getTimestamp) })
 }
 
@@ -93,7 +103,11 @@ export function * watchScanner () {
   yield all([
     call(watchLookups),
     call(updateOnReleaseChanges, updateBarcodeIndex),
-    call(retryOnReconnect, { selectLookup, getInput: ({ barcode }) => barcode, createRetryAction: ({ barcode }) => scannerActions.lookUpBarcode({ barcode }) }),
+    call(retryOnReconnect, {
+      selectLookup,
+      getInput: ({ barcode }) => barcode,
+      createRetryAction: ({ barcode }) => scannerActions.lookUpBarcode({ barcode })
+    }),
     takeEvery(scannerActions.dismissDeferredBarcode, ({ payload: { barcode } }) => updateDeferredBarcodes({ barcode }))
   ])
 }

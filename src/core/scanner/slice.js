@@ -22,5 +22,8 @@ const scannerSlice = createSlice({
   }
 })
 
-export const scannerActions = { ...scannerSlice.actions, dismissDeferredBarcode: createAction('scanner/dismissDeferredBarcode') }
+export const scannerActions = {
+  ...scannerSlice.actions,
+  dismissDeferredBarcode: createAction('scanner/dismissDeferredBarcode')
+}
 export const scannerReducer = scannerSlice.reducer

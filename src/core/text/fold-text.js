@@ -5,13 +5,20 @@ const NON_ASCII_PATTERN = /[^ -~]/
 const TRADEMARK_PATTERN = /[™℠]/g
 const FRACTION_PATTERN = /[¼-¾⅐-⅞]/g
 const APOSTROPHE_PATTERN = /[´ʹʻʼʾʿ‘’‛′]/g
-// Accents, Hebrew and Arabic vowel points, kana voicing marks and invisible characters. Indic and Thai vowel signs are kept.
+// Indic and Thai vowel signs are kept.
+const IGNORED_RANGES = {
+  accents: '\u0300-\u036f\u1ab0-\u1aff\u1dc0-\u1dff\u20d0-\u20ff\ufe20-\ufe2f',
+  hebrewPoints: '\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7',
+  arabicPointsAndTatweel: '\u0640\u064b-\u065f\u0670',
+  kanaVoicingMarks: '\u3099\u309a',
+  invisibleCharacters: '\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff'
+}
 // eslint-disable-next-line no-misleading-character-class
-const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f\u0591-\u05bd\u05bf\u05c1\u05c2\u05c7\u064b-\u065f\u0670\u1ab0-\u1aff\u1dc0-\u1dff\u20d0-\u20ff\u3099\u309a\ufe00-\ufe0f\ufe20-\ufe2f\u00ad\u0640\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g
+const IGNORED_CHARACTER_PATTERN = new RegExp(`[${Object.values(IGNORED_RANGES).join('')}]`, 'g')
 const KATAKANA_PATTERN = /[ァ-ヶ]/g
 const KATAKANA_TO_HIRAGANA_OFFSET = 'ぁ'.charCodeAt(0) - 'ァ'.charCodeAt(0)
 
-/** Returns a function that replaces each character of `characters` with the element of `replacements` at the same index. */
+/** Returns a function that replaces each of `characters` with the element of `replacements` at the same index. */
 export function createCharacterReplacer ({ characters, replacements }) {
   const pattern = new RegExp(`[${characters}]`, 'g')
   return text => text.replace(pattern, character => replacements[characters.indexOf(character)])

@@ -16,7 +16,11 @@ export function getCatalogueNumber (label) {
   return ABSENT_CATALOGUE_NUMBER_PATTERN.test(label.catno ?? '') ? '' : label.catno.trim()
 }
 
-/** Entries with the same medium and descriptions, such as the differently coloured discs of one album, are counted together. */
+function formatQuantity ([text, quantity]) {
+  return quantity > 1 ? `${quantity}×${text}` : text
+}
+
+/** Entries with the same medium and descriptions, such as an album's discs in two colours, are counted together. */
 export function formatFormats (formats) {
   const quantitiesByText = new Map()
   for (const { name, qty, descriptions } of formats) {
@@ -24,7 +28,7 @@ export function formatFormats (formats) {
     const text = joinDistinct(isMedium ? [name, ...descriptions] : descriptions, ', ')
     quantitiesByText.set(text, isMedium ? (quantitiesByText.get(text) ?? 0) + qty : 1)
   }
-  return joinDistinct(Array.from(quantitiesByText, ([text, quantity]) => quantity > 1 ? `${quantity}×${text}` : text), ', ')
+  return joinDistinct(Array.from(quantitiesByText, formatQuantity), ', ')
 }
 
 export function formatVariant (formats) {
@@ -34,7 +38,8 @@ export function formatVariant (formats) {
 /** A catalogue number has no-break spaces, so it wraps as a whole. */
 export function formatLabels (labels) {
   return joinDistinct(labels.map(({ name }) => {
-    const catalogueNumbers = labels.filter(label => label.name === name).map(label => getCatalogueNumber(label).replaceAll(' ', NO_BREAK_SPACE))
+    const labelEntries = labels.filter(label => label.name === name)
+    const catalogueNumbers = labelEntries.map(label => getCatalogueNumber(label).replaceAll(' ', NO_BREAK_SPACE))
     return `${name} ${joinDistinct(catalogueNumbers, ', ')}`.trim()
   }), ' · ')
 }

@@ -15,7 +15,8 @@ function encodeDigitRun (digitRun, significantDigits) {
 /** Returns '' for blank `text`. Text without letters or digits sorts before all other text. */
 export function createSortKey (text) {
   const foldedText = foldText(text).trim()
-  const words = foldedText.replace(DIGIT_RUN_PATTERN, encodeDigitRun).replace(JOINING_PUNCTUATION_PATTERN, '').match(WORD_PATTERN)
+  const encodedText = foldedText.replace(DIGIT_RUN_PATTERN, encodeDigitRun)
+  const words = encodedText.replace(JOINING_PUNCTUATION_PATTERN, '').match(WORD_PATTERN)
   if (!words) return foldedText && SYMBOL_KEY_PREFIX + foldedText
   return (words.length > 1 && words[0] === 'the' ? words.slice(1) : words).join(' ')
 }

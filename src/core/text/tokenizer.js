@@ -2,8 +2,14 @@
 
 import { createCharacterReplacer, foldText } from './fold-text.js'
 
-// Thai, Lao, Tibetan, Myanmar, Hangul, Khmer, kana and Han.
-const UNSPACED_CHARACTER = /[\u0e00-\u109f\u1100-\u11ff\u1780-\u17ff\u3005-\u3007\u3041-\u309f\u30fc\u3400-\u9fff\u{20000}-\u{323af}]/u.source
+const UNSPACED_RANGES = {
+  thaiLaoTibetanMyanmar: '\u0e00-\u109f',
+  hangul: '\u1100-\u11ff',
+  khmer: '\u1780-\u17ff',
+  kana: '\u3041-\u309f\u30fc',
+  han: /\u3005-\u3007\u3400-\u9fff\u{20000}-\u{323af}/u.source
+}
+const UNSPACED_CHARACTER = `[${Object.values(UNSPACED_RANGES).join('')}]`
 const UNSPACED_CHARACTER_PATTERN = new RegExp(UNSPACED_CHARACTER, 'u')
 const UNSPACED_RUN_PATTERN = new RegExp(`${UNSPACED_CHARACTER}+`, 'gu')
 const CONTRACTION_PATTERN = /\b['`](?=(?:[stdm]|ll|re|ve)\b)/g
@@ -13,11 +19,14 @@ const SEGMENT_PATTERN = /[\p{L}\p{M}]+|\p{N}+/gu
 // Keeps the search text of a long runout linear in its length.
 const MAX_JOINED_SEGMENT_COUNT = 8
 
+const FINAL_CONSONANT_KEYSTROKES = 'ㄱ ㄲ ㄱㅅ ㄴ ㄴㅈ ㄴㅎ ㄷ ㄹ ㄹㄱ ㄹㅁ ㄹㅂ ㄹㅅ ㄹㅌ ㄹㅍ ㄹㅎ ㅁ ㅂ ㅂㅅ ㅅ ㅆ ㅇ ㅈ ㅊ ㅋ ㅌ ㅍ ㅎ'
+const COMPOUND_VOWEL_KEYSTROKES = 'ㅗㅏ ㅗㅐ ㅗㅣ ㅜㅓ ㅜㅔ ㅜㅣ ㅡㅣ'
+
 // A Korean keyboard shows a consonant as the end of a syllable until the next vowel is typed. Reducing final consonants
 // and compound vowels to their keystrokes makes every intermediate state a prefix of the finished word.
 const convertJamoToKeystrokes = createCharacterReplacer({
   characters: 'ᆨᆩᆪᆫᆬᆭᆮᆯᆰᆱᆲᆳᆴᆵᆶᆷᆸᆹᆺᆻᆼᆽᆾᆿᇀᇁᇂᅪᅫᅬᅯᅰᅱᅴ',
-  replacements: 'ㄱ ㄲ ㄱㅅ ㄴ ㄴㅈ ㄴㅎ ㄷ ㄹ ㄹㄱ ㄹㅁ ㄹㅂ ㄹㅅ ㄹㅌ ㄹㅍ ㄹㅎ ㅁ ㅂ ㅂㅅ ㅅ ㅆ ㅇ ㅈ ㅊ ㅋ ㅌ ㅍ ㅎ ㅗㅏ ㅗㅐ ㅗㅣ ㅜㅓ ㅜㅔ ㅜㅣ ㅡㅣ'.normalize('NFKD').split(' ')
+  replacements: `${FINAL_CONSONANT_KEYSTROKES} ${COMPOUND_VOWEL_KEYSTROKES}`.normalize('NFKD').split(' ')
 })
 
 // Each character of a script without spaces becomes a word, so a word prefix match finds any substring.
@@ -26,8 +35,8 @@ function splitToken (token) {
 }
 
 /**
- * Returns one array of segments per whitespace-separated token. Segments end at punctuation and between letters and digits:
- * "AC/DC Don’t UB40" gives [['ac', 'dc'], ['dont'], ['ub', '40']].
+ * Returns one array of segments per whitespace-separated token. Segments end at punctuation and between letters and
+ * digits: "AC/DC Don’t UB40" gives [['ac', 'dc'], ['dont'], ['ub', '40']].
  */
 export function tokenizeText (text) {
   const tokens = convertJamoToKeystrokes(foldText(text))

@@ -41,7 +41,7 @@ const INVALID_RESPONSES = {
 for (const [name, response] of Object.entries(INVALID_RESPONSES)) {
   test(`${name} is unavailable, is neither cached nor retried, and lets progress finish`, async () => {
     const { host, cache, requestedUrls } = await startHostAndCache()
-    host.respond = () => response
+    host.createResponse = () => response
     cache.setCoverUrls([IMAGE_URL])
     showImages(cache, [IMAGE_URL])
     await host.advanceTime(10 * MINUTE_MS)
@@ -58,15 +58,15 @@ const TRANSIENT_FAILURES = {
   'an empty file': () => ({ body: '' })
 }
 
-for (const [name, respond] of Object.entries(TRANSIENT_FAILURES)) {
+for (const [name, createResponse] of Object.entries(TRANSIENT_FAILURES)) {
   test(`${name} is retried with backoff until the image loads`, async () => {
     const { host, cache, requestedUrls } = await startHostAndCache()
-    host.respond = respond
+    host.createResponse = createResponse
     showImages(cache, [IMAGE_URL])
     await host.advanceTime(MINUTE_MS)
     assert.equal(cache.getImageState(IMAGE_URL).status, 'unavailable')
     assert.equal(requestedUrls.length, 6)
-    host.respond = () => ({})
+    host.createResponse = () => ({})
     await host.advanceTime(MINUTE_MS)
     assert.equal(cache.getImageState(IMAGE_URL).status, 'ready')
   })
@@ -76,10 +76,10 @@ test('rejected, interrupted and waiting images load when the connection returns'
   const { host, cache } = await startHostAndCache()
   const urls = createImageUrls(3)
   const getStatuses = () => urls.map(url => cache.getImageState(url).status)
-  host.respond = () => ({ body: '<title>Sign in to this network</title>' })
+  host.createResponse = () => ({ body: '<title>Sign in to this network</title>' })
   showImages(cache, [urls[0]])
   await host.advanceTime(1000)
-  host.respond = () => ({})
+  host.createResponse = () => ({})
   showImages(cache, [urls[1]])
   await host.advanceTime(50)
   cache.setConditions({ isConnected: false })
@@ -107,7 +107,7 @@ test('the latest screen downloads first, in reading order, and an image scrolled
 
 test('a visible image does not wait for stalled prefetch downloads', async () => {
   const { host, cache } = await startHostAndCache()
-  host.respond = url => url === IMAGE_URL ? {} : new Promise(() => {})
+  host.createResponse = url => url === IMAGE_URL ? {} : new Promise(() => {})
   cache.setCoverUrls(createImageUrls(50, 'stalled'))
   await host.advanceTime(1000)
   showImages(cache, [IMAGE_URL])
@@ -117,7 +117,7 @@ test('a visible image does not wait for stalled prefetch downloads', async () =>
 
 test('prefetch slows down while the host refuses every image', async () => {
   const { host, cache, requestedUrls } = await startHostAndCache()
-  host.respond = () => ({ statusCode: 403 })
+  host.createResponse = () => ({ statusCode: 403 })
   cache.setCoverUrls(createImageUrls(1000))
   await host.advanceTime(5 * MINUTE_MS)
   assert.ok(requestedUrls.length < 40, `requestCount=${requestedUrls.length}`)
