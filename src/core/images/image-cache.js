@@ -1,4 +1,5 @@
-// The image cache that views and sagas use. Its state is outside Redux, so a finished download re-renders only its own image.
+// The image cache that views and sagas use.
+// Its state is outside Redux, so a finished download re-renders only its own image.
 
 import { systemClock } from '#core/runtime/clock.js'
 import { createCoverTracker } from './cover-tracker.js'
@@ -16,20 +17,26 @@ const UNAVAILABLE_STATE = { status: 'unavailable', uri: null }
 
 /** Nothing is downloaded until setConditions reports a connection. */
 export function createImageCache ({ fileSystem, clock = systemClock, maxByteCount = MAX_BYTE_COUNT }) {
-  const filesByUrl = new Map()
+  const fileNamesByUrl = new Map()
+  const readyStatesByFileName = new Map()
   let conditions = { isConnected: false, isMetered: false, isForeground: true }
   let isDiskLow = false
   let isIndexLoaded = false
   let isPrefetchSuspended = false
+  let isStopped = false
   let onStatusChange = null
 
   const subscriptions = createSubscriptions({ clock })
   const hostLimiter = createHostLimiter({ clock })
-  const fileStore = createFileStore({ fileSystem, maxByteCount, onRemove: fileName => coverTracker.refreshFile(fileName) })
+  const fileStore = createFileStore({
+    fileSystem,
+    maxByteCount,
+    onRemove: fileName => coverTracker.refreshFile(fileName)
+  })
   const queue = createDownloadQueue({
     clock,
     hostLimiter,
-    getVisibleUrls: () => canDownload() ? subscriptions.getUrls().filter(url => !isCached(url)).sort(subscriptions.comparePriority) : [],
+    getVisibleUrls: () => canDownload() ? getUncachedVisibleUrls() : [],
     getPrefetchUrls: () => isPrefetching() ? coverTracker.missingUrls : [],
     downloadImage: ({ url, signal }) => fileStore.downloadImage({ url, fileName: getFileName(url), signal }),
     onSettle (url) {
@@ -40,13 +47,24 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
   })
   const coverTracker = createCoverTracker({ getFileName, isCached, isRejected: queue.isRejected })
 
-  function getFile (url) {
-    if (!filesByUrl.has(url)) filesByUrl.set(url, { fileName: createFileName(url), readyState: null })
-    return filesByUrl.get(url)
+  function getFileName (url) {
+    const knownFileName = fileNamesByUrl.get(url)
+    if (knownFileName) return knownFileName
+    const fileName = createFileName(url)
+    // Mounted views and aborted downloads still pass the account's URLs after stop().
+    if (!isStopped) fileNamesByUrl.set(url, fileName)
+    return fileName
   }
 
-  function getFileName (url) {
-    return getFile(url).fileName
+  function getReadyState (fileName) {
+    if (!readyStatesByFileName.has(fileName)) {
+      readyStatesByFileName.set(fileName, { status: 'ready', uri: fileSystem.getFileUri(fileName) })
+    }
+    return readyStatesByFileName.get(fileName)
+  }
+
+  function getUncachedVisibleUrls () {
+    return subscriptions.getUrls().filter(url => !isCached(url)).sort(subscriptions.comparePriority)
   }
 
   function isCached (url) {
@@ -65,7 +83,8 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
   }
 
   function isPrefetching () {
-    return canDownload() && coverTracker.missingUrls.size > 0 && getPauseReason() === null && conditions.isForeground && !isPrefetchSuspended
+    const isAllowed = canDownload() && conditions.isForeground && !isPrefetchSuspended
+    return isAllowed && coverTracker.missingUrls.size > 0 && getPauseReason() === null
   }
 
   function publishChanges () {
@@ -78,8 +97,7 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
     if (!isImageUrl(url)) return UNAVAILABLE_STATE
     if (!isIndexLoaded) return PENDING_STATE
     if (!isCached(url)) return conditions.isConnected && !queue.hasFailed(url) ? PENDING_STATE : UNAVAILABLE_STATE
-    const file = getFile(url)
-    return (file.readyState ??= { status: 'ready', uri: fileSystem.getFileUri(file.fileName) })
+    return getReadyState(getFileName(url))
   }
 
   function subscribe (url, listener) {
@@ -93,6 +111,7 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
 
   /** Failed images get another attempt under the new conditions. */
   function setConditions (changes) {
+    isStopped = false
     conditions = { ...conditions, ...changes }
     if (!conditions.isConnected) queue.abortDownloads()
     queue.clearFailures()
@@ -143,8 +162,12 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
     waitUntilReady: fileStore.waitUntilReady,
     flushJournal: fileStore.flush,
     reconcileFiles: () => fileStore.reconcileFiles().then(publishChanges),
-    hashUrls: urls => urls.forEach(getFile),
-    getCoverProgress: () => ({ ...coverTracker.getCounts(), isDownloading: isPrefetching(), pauseReason: getPauseReason() }),
+    hashUrls: urls => urls.forEach(getFileName),
+    getCoverProgress: () => ({
+      ...coverTracker.getCounts(),
+      isDownloading: isPrefetching(),
+      pauseReason: getPauseReason()
+    }),
     getHostLimit: hostLimiter.getRequestsPerMinute,
     setHostLimit: hostLimiter.setRequestsPerMinute,
     setStatusListener (listener) { onStatusChange = listener },
@@ -160,11 +183,13 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
       publishChanges()
     },
 
-    /** Stops downloads and timers, and forgets the account's URLs. The files stay. */
+    /** Stops downloads and timers, and keeps no URL until the next setConditions. The files stay. */
     stop () {
       coverTracker.setUrls([])
-      filesByUrl.clear()
       setConditions({ isConnected: false })
+      isStopped = true
+      fileNamesByUrl.clear()
+      readyStatesByFileName.clear()
     }
   }
 }

@@ -1,19 +1,19 @@
 // Collection statistics. Charts and coverage count copies; the ranking has one row per release.
 
-import { createSelector } from '@reduxjs/toolkit'
 import { RARITY_BANDS } from '@sleevecase/common/rarity.js'
 
 import { UNKNOWN_VALUE } from '#core/entities/facet-keys.js'
 import { selectCurrency } from '#core/entities/selectors.js'
 import { selectFacetGroups, sortFacetCounts } from '#core/lists/facets.js'
 import { LIST_TABLES } from '#core/lists/list-tables.js'
+import { createAccountSelector } from '#core/runtime/memoization.js'
 
 const TOP_RELEASE_COUNT = 10
 
 const { selectArtistOrder, selectEntries, selectEntryPrices, selectValuation } = LIST_TABLES.collection
 
 function createChartSelector ({ facet, listValues }) {
-  return createSelector([state => selectFacetGroups(state, { listType: 'collection', facet })], groups => {
+  return createAccountSelector([state => selectFacetGroups(state, { listType: 'collection', facet })], groups => {
     const counts = listValues([...groups.keys()]).map(value => ({ value, count: groups.get(value)?.length ?? 0 }))
     return sortFacetCounts({ facet, counts })
   })
@@ -31,7 +31,7 @@ const selectDecadeCounts = createChartSelector({ facet: 'decade', listValues: ad
 const selectGenreCounts = createChartSelector({ facet: 'genre', listValues: values => values })
 
 // A price in a former account currency counts as covered but cannot be ranked, so it makes the ranking provisional.
-const selectCoverage = createSelector([selectEntryPrices, selectCurrency], (prices, currency) => {
+const selectCoverage = createAccountSelector([selectEntryPrices, selectCurrency], (prices, currency) => {
   let pricedCount = 0
   let hasForeignPrice = false
   for (let index = 0; index < prices.length; index++) {
@@ -43,31 +43,37 @@ const selectCoverage = createSelector([selectEntryPrices, selectCurrency], (pric
   return { itemCount: prices.length, pricedCount, isProvisional: pricedCount < prices.length || hasForeignPrice }
 })
 
-// A release is represented by its most valuable copy. Rows arrive in artist order, which the stable sort keeps for ties.
+// A release is represented by its most valuable copy. Rows arrive in artist order, which the sort keeps for ties.
 function insertTopRow (topRows, row) {
-  if (topRows.some(({ release, amount }) => release === row.release && amount >= row.amount)) return topRows
-  return [...topRows.filter(({ release }) => release !== row.release), row]
+  const previousRow = topRows.find(topRow => topRow.release === row.release)
+  if (previousRow && previousRow.amount >= row.amount) return topRows
+  return [...topRows.filter(topRow => topRow !== previousRow), row]
     .sort((first, second) => second.amount - first.amount)
     .slice(0, TOP_RELEASE_COUNT)
 }
 
 // Values only the copies whose price could reach the ranking.
-const selectTopReleases = createSelector([selectEntries, selectEntryPrices, selectArtistOrder, selectValuation], (entries, prices, { indexes }, getItemValue) => {
+function findTopReleases (entries, prices, { indexes }, getItemValue) {
   let topRows = []
   let minimumAmount = -Infinity
   for (let rank = 0; rank < indexes.length; rank++) {
     const price = prices[indexes[rank]]
     if (price === undefined || price.maxAmount <= minimumAmount) continue
-    const { item, release } = entries[indexes[rank]]
+    const { item, release: summary } = entries[indexes[rank]]
     const value = getItemValue(item, price)
     if (value === null || value.amount <= minimumAmount) continue
-    topRows = insertTopRow(topRows, { release, ...value })
+    topRows = insertTopRow(topRows, { release: summary, ...value })
     minimumAmount = topRows[TOP_RELEASE_COUNT - 1]?.amount ?? -Infinity
   }
   return topRows
-})
+}
 
-export const selectInsights = createSelector(
+const selectTopReleases = createAccountSelector(
+  [selectEntries, selectEntryPrices, selectArtistOrder, selectValuation],
+  findTopReleases
+)
+
+export const selectInsights = createAccountSelector(
   [selectCoverage, selectRarityCounts, selectDecadeCounts, selectGenreCounts, selectTopReleases],
   (coverage, rarity, decades, genres, topReleases) => ({ ...coverage, rarity, decades, genres, topReleases })
 )

@@ -15,22 +15,27 @@ export function getDecade (year) {
 
 function groupByValues (keys, getValues = splitFacetKey) {
   const indexListsByValue = new Map()
-  groupIndexes(keys).forEach((indexes, key) => getValues(key).forEach(value => addToGroup(indexListsByValue, value, indexes)))
+  groupIndexes(keys).forEach((indexes, key) => {
+    getValues(key).forEach(value => addToGroup(indexListsByValue, value, indexes))
+  })
   const indexesByValue = new Map()
   indexListsByValue.forEach((indexLists, value) => indexesByValue.set(value, [].concat(...indexLists)))
   return indexesByValue
 }
 
-const RELEASE_GROUPERS = {
-  format: releases => groupByValues(releases.map(release => release.formatKey)),
-  genre: releases => groupByValues(releases.map(release => release.genreKey)),
-  style: releases => groupByValues(releases.map(release => release.styleKey)),
-  artist: releases => groupByValues(releases.map(release => createFacetKey(release.artists))),
-  label: releases => groupByValues(releases.map(release => createFacetKey(release.labels.map(label => label.name)))),
-  decade: releases => groupByValues(releases.map(release => release.year), year => [String(getDecade(year) ?? UNKNOWN_VALUE)])
+const createLabelFacetKey = summary => createFacetKey(summary.labels.map(label => label.name))
+const getDecadeValues = year => [String(getDecade(year) ?? UNKNOWN_VALUE)]
+
+const SUMMARY_GROUPERS = {
+  format: summaries => groupByValues(summaries.map(summary => summary.formatKey)),
+  genre: summaries => groupByValues(summaries.map(summary => summary.genreKey)),
+  style: summaries => groupByValues(summaries.map(summary => summary.styleKey)),
+  artist: summaries => groupByValues(summaries.map(summary => createFacetKey(summary.artists))),
+  label: summaries => groupByValues(summaries.map(createLabelFacetKey)),
+  decade: summaries => groupByValues(summaries.map(summary => summary.year), getDecadeValues)
 }
 
-const getReleaseGroups = weakMapMemoize((releases, facet) => RELEASE_GROUPERS[facet](releases))
+const getSummaryGroups = weakMapMemoize((summaries, facet) => SUMMARY_GROUPERS[facet](summaries))
 const getFolderGroups = weakMapMemoize(entries => groupIndexes(entries.map(entry => entry.item.folderId)))
 const getRarityGroups = weakMapMemoize(groupIndexes)
 
@@ -38,12 +43,19 @@ export function selectFacetGroups (state, { listType, facet }) {
   const table = LIST_TABLES[listType]
   if (facet === 'folder') return getFolderGroups(table.selectEntries(state))
   if (facet === 'rarity') return getRarityGroups(table.selectRarityBands(state))
-  return getReleaseGroups(table.selectReleases(state), facet)
+  return getSummaryGroups(table.selectEntrySummaries(state), facet)
 }
 
-/** Sorts `{ value, count }` rows in place: bands from common to rare, decades by time, the rest by descending count. Unknown is last. */
+function compareRarityCounts (first, second) {
+  return RARITY_BANDS.indexOf(first.value) - RARITY_BANDS.indexOf(second.value)
+}
+
+/**
+ * Sorts `{ value, count }` rows in place: bands from common to rare, decades by time, the rest by descending count.
+ * Unknown is last.
+ */
 export function sortFacetCounts ({ facet, counts }) {
-  if (facet === 'rarity') return counts.sort((first, second) => RARITY_BANDS.indexOf(first.value) - RARITY_BANDS.indexOf(second.value))
+  if (facet === 'rarity') return counts.sort(compareRarityCounts)
   return counts.sort((first, second) =>
     Number(first.value === UNKNOWN_VALUE) - Number(second.value === UNKNOWN_VALUE) ||
     (facet === 'decade' ? 0 : second.count - first.count) ||

@@ -1,4 +1,5 @@
-// Applies the query, folder and filters of a view. A selection is an array of distinct entry indexes, or null for every entry.
+// Applies the query, folder and filters of a view.
+// A selection is an array of distinct entry indexes, or null for every entry.
 
 import { weakMapMemoize } from '@reduxjs/toolkit'
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
@@ -10,18 +11,20 @@ import { LIST_TABLES } from './list-tables.js'
 
 const FILTER_FACETS = ['format', 'genre', 'style', 'decade', 'rarity', 'artist', 'label']
 
-// `releaseIds` only grows, so `slotCount` completes the cache key.
-const getFirstIndexesBySlot = weakMapMemoize(({ firstIndexesByReleaseId }, releaseIds, slotCount) =>
-  releaseIds.slice(0, slotCount).map(releaseId => firstIndexesByReleaseId.get(releaseId) ?? -1))
+// `releaseIds` only grows, so `documentCount` completes the cache key.
+const getFirstIndexesByDocumentId = weakMapMemoize(({ firstIndexesByReleaseId }, releaseIds, documentCount) =>
+  releaseIds.slice(0, documentCount).map(releaseId => firstIndexesByReleaseId.get(releaseId) ?? -1))
 
-/** Returns the indexes of the list's copies of the releases in a search result. */
-export const findEntryIndexes = weakMapMemoize(({ slots, releaseIds }, copyLinks) => {
-  const firstIndexesBySlot = getFirstIndexesBySlot(copyLinks, releaseIds, releaseIds.length)
+/** Returns the indexes of the list's copies of the releases in a search result. `copyLinks` come from linkCopies. */
+export const findEntryIndexes = weakMapMemoize(({ documentIds, releaseIds }, copyLinks) => {
+  const firstIndexes = getFirstIndexesByDocumentId(copyLinks, releaseIds, releaseIds.length)
   const { nextCopyIndexes } = copyLinks
-  const entryIndexes = new Array(slots.length)
+  const entryIndexes = new Array(documentIds.length)
   let entryCount = 0
-  for (let offset = slots.length - 1; offset >= 0; offset--) {
-    for (let index = firstIndexesBySlot[slots[offset]]; index !== -1; index = nextCopyIndexes[index]) entryIndexes[entryCount++] = index
+  for (let offset = documentIds.length - 1; offset >= 0; offset--) {
+    for (let index = firstIndexes[documentIds[offset]]; index !== -1; index = nextCopyIndexes[index]) {
+      entryIndexes[entryCount++] = index
+    }
   }
   entryIndexes.length = entryCount
   return entryIndexes
@@ -29,13 +32,15 @@ export const findEntryIndexes = weakMapMemoize(({ slots, releaseIds }, copyLinks
 
 export function selectQuerySelection (state, { listType, query }) {
   if (!query?.trim()) return null
-  return findEntryIndexes(searchRevision(selectReleaseIndex(state), query), LIST_TABLES[listType].selectCopyLinks(state))
+  const searchResult = searchRevision(selectReleaseIndex(state), query)
+  return findEntryIndexes(searchResult, LIST_TABLES[listType].selectCopyLinks(state))
 }
 
 /** Returns `{ facet, values, groups }` for the folder and each filter that restricts `view`. */
 export function selectActiveFilters (state, { listType, folderId = ALL_FOLDER_ID, filters = {} }) {
   const folderIds = listType === 'collection' && folderId !== ALL_FOLDER_ID ? [folderId] : []
-  return [{ facet: 'folder', values: folderIds }, ...FILTER_FACETS.map(facet => ({ facet, values: filters[facet] ?? [] }))]
+  const facetFilters = FILTER_FACETS.map(facet => ({ facet, values: filters[facet] ?? [] }))
+  return [{ facet: 'folder', values: folderIds }, ...facetFilters]
     .filter(({ values }) => values.length > 0)
     .map(({ facet, values }) => ({ facet, values, groups: selectFacetGroups(state, { listType, facet }) }))
 }
@@ -56,14 +61,16 @@ function countMasked (indexes, mask) {
   return count
 }
 
-/** Counts the values of `facet` under every filter but its own. Selected values are listed even when their count is 0. */
+/** Counts the values of `facet` under every filter but its own. Selected values are listed even with a count of 0. */
 export function countFacetValues ({ facet, groups, selection, activeFilters, entryCount }) {
   const selectedValues = activeFilters.find(filter => filter.facet === facet)?.values ?? []
-  const selectedIndexes = applyFilters({ selection, activeFilters: activeFilters.filter(filter => filter.facet !== facet), entryCount })
+  const otherFilters = activeFilters.filter(filter => filter.facet !== facet)
+  const selectedIndexes = applyFilters({ selection, activeFilters: otherFilters, entryCount })
   const mask = selectedIndexes && createMask({ indexes: selectedIndexes, length: entryCount })
   const counts = [...new Set([...groups.keys(), ...selectedValues])].map(value => {
     const indexes = groups.get(value) ?? []
     return { value, count: mask ? countMasked(indexes, mask) : indexes.length }
   })
-  return sortFacetCounts({ facet, counts: counts.filter(({ value, count }) => count > 0 || selectedValues.includes(value)) })
+  const listedCounts = counts.filter(({ value, count }) => count > 0 || selectedValues.includes(value))
+  return sortFacetCounts({ facet, counts: listedCounts })
 }

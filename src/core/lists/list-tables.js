@@ -1,7 +1,6 @@
-// The collection and the wantlist as columns: arrays with one value per item, in storage order. A column keeps its identity
-// until one of its values changes, so an edited copy or an arriving batch invalidates only what depends on it.
+// Extends the columns of each list with prices, amounts, rarity bands, the artist order and the copy links. A column
+// keeps its identity until one of its values changes, so an arriving batch invalidates only what depends on it.
 
-import { createSelector } from '@reduxjs/toolkit'
 import { getRarityBand } from '@sleevecase/common/rarity.js'
 
 import { getFieldValue } from '#core/entities/fields.js'
@@ -9,10 +8,19 @@ import { LIST_COLUMNS } from '#core/entities/list-columns.js'
 import { selectCopyFields } from '#core/entities/list-selectors.js'
 import { selectCurrency, selectDetailStats, selectPrices } from '#core/entities/selectors.js'
 import { getCopyValue, getLowestValue } from '#core/entities/valuation.js'
-import { STABLE_ARRAY_OPTIONS } from '#core/runtime/memoization.js'
+import { STABLE_ARRAY_OPTIONS, createAccountSelector } from '#core/runtime/memoization.js'
 import { createArtistOrder, rankTexts } from './sorting.js'
 
-// The copies of a release form a linked list: `nextCopyIndexes[index]` is another copy's index, or -1.
+/**
+ * Chains the copies of each release into a linked list, which needs no array per release.
+ * `nextCopyIndexes[index]` is the index of the release's next copy, or -1 after its last.
+ *
+ *   index             0   1   2   3
+ *   releaseIds        7   9   7   7
+ *   nextCopyIndexes   2  -1   3  -1
+ *
+ * `firstIndexesByReleaseId` is { 7 → 0, 9 → 1 }, so the copies of release 7 are at 0 → 2 → 3, and that of 9 is at 1.
+ */
 function linkCopies (releaseIds) {
   const firstIndexesByReleaseId = new Map()
   const nextCopyIndexes = new Int32Array(releaseIds.length)
@@ -32,30 +40,51 @@ function createAmountsUpdater () {
     const previousPrices = isReusable ? previous.prices : []
     const amounts = isReusable ? previous.amounts.slice() : new Array(entries.length).fill(null)
     for (let index = 0; index < entries.length; index++) {
-      if (prices[index] !== previousPrices[index]) amounts[index] = getItemValue(entries[index].item, prices[index])?.amount ?? null
+      if (prices[index] !== previousPrices[index]) {
+        amounts[index] = getItemValue(entries[index].item, prices[index])?.amount ?? null
+      }
     }
     previousByEntries.set(entries, { prices, amounts, getItemValue })
     return amounts
   }
 }
 
+function rankArtists (summaries) {
+  return rankTexts(summaries.map(summary => summary.artistKey))
+}
+
+function listPrices (releaseIds, prices) {
+  return releaseIds.map(releaseId => prices.get(releaseId))
+}
+
+function listRarityBands (releaseIds, detailStats) {
+  return releaseIds.map(releaseId => getRarityBand(detailStats.get(releaseId)?.have))
+}
+
 /** `selectValuation` returns a function (item, price) → value in the account's currency, or null. */
-function createListTable ({ columns: { selectEntries, selectItemIds, selectReleases, selectReleaseIds }, selectValuation }) {
-  const selectArtistKeys = createSelector([selectReleases], releases => rankTexts(releases.map(release => release.artistKey)))
-  const selectEntryPrices = createSelector([selectReleaseIds, selectPrices], (releaseIds, prices) => releaseIds.map(releaseId => prices.get(releaseId)))
+function createListTable ({ columns, selectValuation }) {
+  const { selectEntries, selectItemIds, selectReleases: selectEntrySummaries, selectReleaseIds } = columns
+  const selectArtistKeys = createAccountSelector([selectEntrySummaries], rankArtists)
+  const selectEntryPrices = createAccountSelector([selectReleaseIds, selectPrices], listPrices)
   return {
     selectEntries,
-    selectReleases,
-    selectReleaseIds,
+    selectEntrySummaries,
     selectEntryPrices,
     selectValuation,
     selectArtistKeys,
-    selectArtistOrder: createSelector([selectArtistKeys, selectReleases, selectItemIds], createArtistOrder),
-    selectCopyLinks: createSelector([selectReleaseIds], linkCopies),
-    selectAmounts: createSelector([selectEntries, selectEntryPrices, selectValuation], createAmountsUpdater(), STABLE_ARRAY_OPTIONS),
-    selectRarityBands: createSelector(
+    selectArtistOrder: createAccountSelector(
+      [selectArtistKeys, selectEntrySummaries, selectItemIds],
+      createArtistOrder
+    ),
+    selectCopyLinks: createAccountSelector([selectReleaseIds], linkCopies),
+    selectAmounts: createAccountSelector(
+      [selectEntries, selectEntryPrices, selectValuation],
+      createAmountsUpdater(),
+      STABLE_ARRAY_OPTIONS
+    ),
+    selectRarityBands: createAccountSelector(
       [selectReleaseIds, selectDetailStats],
-      (releaseIds, detailStats) => releaseIds.map(releaseId => getRarityBand(detailStats.get(releaseId)?.have)),
+      listRarityBands,
       STABLE_ARRAY_OPTIONS
     )
   }
@@ -64,13 +93,16 @@ function createListTable ({ columns: { selectEntries, selectItemIds, selectRelea
 export const LIST_TABLES = {
   collection: createListTable({
     columns: LIST_COLUMNS.collection,
-    selectValuation: createSelector(
+    selectValuation: createAccountSelector(
       [selectCurrency, state => selectCopyFields(state).mediaCondition],
       (currency, field) => (item, price) => getCopyValue(price, getFieldValue(item, field), currency)
     )
   }),
   wantlist: createListTable({
     columns: LIST_COLUMNS.wantlist,
-    selectValuation: createSelector([selectCurrency], currency => (item, price) => getLowestValue({ price, currency }))
+    selectValuation: createAccountSelector(
+      [selectCurrency],
+      currency => (item, price) => getLowestValue({ price, currency })
+    )
   })
 }

@@ -1,5 +1,6 @@
 // Memoization that ends with the account. A cache in a module variable would keep records after sign-out, so each
 // cache is reachable only from `state.cacheScope`, an object that the root reducer replaces when it resets the state.
+// A WeakMap or weakMapMemoize keyed by the account's objects needs no scope, unless it has a `resultEqualityCheck`.
 
 import { createSelector } from '@reduxjs/toolkit'
 
@@ -14,8 +15,13 @@ export const cacheScopeReducer = (cacheScope = {}) => cacheScope
 export function scopeToAccount (createStatefulSelector) {
   const selectorsByScope = new WeakMap()
   return (state, parameter) => {
-    if (!selectorsByScope.has(state.cacheScope)) selectorsByScope.set(state.cacheScope, createStatefulSelector())
-    return selectorsByScope.get(state.cacheScope)(state, parameter)
+    let selector = selectorsByScope.get(state.cacheScope)
+    if (selector === undefined) {
+      selector = createStatefulSelector()
+      selectorsByScope.set(state.cacheScope, selector)
+    }
+    // createSelector would allocate a Map for each new state to cache an explicit undefined.
+    return parameter === undefined ? selector(state) : selector(state, parameter)
   }
 }
 

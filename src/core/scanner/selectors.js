@@ -1,6 +1,7 @@
-// The result of a scan. Saved matches and ownership are read from the current lists, so they follow writes and arriving details.
+// The result of a scan.
+// Saved matches and ownership are read from the current lists, so they follow writes and arriving details.
 
-import { createSelector, lruMemoize } from '@reduxjs/toolkit'
+import { lruMemoize } from '@reduxjs/toolkit'
 import { getBarcodeLookupKeys } from '@sleevecase/common/barcodes.js'
 
 import { sortByOwnership } from '#core/entities/ownership.js'
@@ -9,6 +10,7 @@ import { selectPreference } from '#core/preferences/selectors.js'
 import { selectCacheProgress } from '#core/prefetch/selectors.js'
 import { selectReleaseSummary } from '#core/releases/selectors.js'
 import { addToGroup, areArraysEqual } from '#core/runtime/arrays.js'
+import { createAccountSelector, scopeToAccount } from '#core/runtime/memoization.js'
 
 export const DEFERRED_BARCODES_KEY = 'deferredBarcodes'
 
@@ -18,7 +20,7 @@ export const selectLookup = state => state.scanner.lookup
 
 export const selectDeferredBarcodes = state => selectPreference(state, DEFERRED_BARCODES_KEY) ?? NO_DEFERRED_BARCODES
 
-export const selectBarcodeIndex = createSelector([selectDetailStats], detailStats => {
+export const selectBarcodeIndex = createAccountSelector([selectDetailStats], detailStats => {
   const releaseIdsByKey = new Map()
   detailStats.forEach(({ barcodeKeys }, releaseId) => {
     for (let index = 0; index < barcodeKeys.length; index++) addToGroup(releaseIdsByKey, barcodeKeys[index], releaseId)
@@ -32,23 +34,30 @@ export function selectSavedReleaseIds (state, barcode) {
   return [...new Set(getBarcodeLookupKeys(barcode).flatMap(key => releaseIdsByKey.get(key) ?? []))]
 }
 
-const selectSavedReleases = lruMemoize((state, barcode) => {
-  const releases = selectSavedReleaseIds(state, barcode).map(releaseId => selectReleaseSummary(state, releaseId))
-  return sortByOwnership(state, releases.filter(Boolean))
-}, { resultEqualityCheck: areArraysEqual })
-
-const selectCatalogueReleases = lruMemoize((state, savedReleases) => {
-  const unsavedReleases = selectLookup(state).releases.filter(release => !savedReleases.some(savedRelease => savedRelease.id === release.id))
-  return sortByOwnership(state, unsavedReleases)
-}, { resultEqualityCheck: areArraysEqual })
-
-const getScan = lruMemoize(({ barcode, status, errorCode }, savedReleases, catalogueReleases, uncheckedCount) =>
-  ({ barcode, status, errorCode, savedReleases, catalogueReleases, uncheckedCount }))
-
-export function selectScan (state) {
-  const lookup = selectLookup(state)
-  if (lookup === null) return null
-  const savedReleases = selectSavedReleases(state, lookup.barcode)
-  const { releaseCount, detailCount } = selectCacheProgress(state)
-  return getScan(lookup, savedReleases, selectCatalogueReleases(state, savedReleases), releaseCount - detailCount)
+function selectSavedSummaries (state, barcode) {
+  const summaries = selectSavedReleaseIds(state, barcode).map(releaseId => selectReleaseSummary(state, releaseId))
+  return sortByOwnership(state, summaries.filter(Boolean))
 }
+
+function selectUnsavedSearchRows (state, savedSummaries) {
+  const isUnsaved = searchRow => !savedSummaries.some(summary => summary.id === searchRow.id)
+  return sortByOwnership(state, selectLookup(state).releases.filter(isUnsaved))
+}
+
+function createScan ({ barcode, status, errorCode }, savedSummaries, searchRows, uncheckedCount) {
+  return { barcode, status, errorCode, savedReleases: savedSummaries, catalogueReleases: searchRows, uncheckedCount }
+}
+
+export const selectScan = scopeToAccount(() => {
+  const selectStableSummaries = lruMemoize(selectSavedSummaries, { resultEqualityCheck: areArraysEqual })
+  const selectStableSearchRows = lruMemoize(selectUnsavedSearchRows, { resultEqualityCheck: areArraysEqual })
+  const getScan = lruMemoize(createScan)
+  return state => {
+    const lookup = selectLookup(state)
+    if (lookup === null) return null
+    const savedSummaries = selectStableSummaries(state, lookup.barcode)
+    const searchRows = selectStableSearchRows(state, savedSummaries)
+    const { releaseCount, detailCount } = selectCacheProgress(state)
+    return getScan(lookup, savedSummaries, searchRows, releaseCount - detailCount)
+  }
+})

@@ -1,4 +1,4 @@
-// Parses a query into needles: substrings that search text contains when one of its words matches.
+// Parses a query into word prefixes. Each starts with a space, so search text contains it when a word matches.
 
 import { getBarcodeLookupKeys, parseBarcode } from '@sleevecase/common/barcodes.js'
 import { MAX_QUERY_LENGTH } from '@sleevecase/common/limits.js'
@@ -7,17 +7,18 @@ import { getSymbolWord, joinSegments, tokenizeText } from '#core/text/tokenizer.
 
 const DIGIT_PATTERN = /\d/
 
-// A leading one-character segment must be a whole word. Otherwise "u2" would match any release with a u-word and a 2-word.
-function createSegmentNeedle (segment, index, segments) {
+// A leading one-character segment must be a whole word.
+// Otherwise "u2" would match any release with a u-word and a 2-word.
+function createSegmentPrefix (segment, index, segments) {
   return segment.length === 1 && index < segments.length - 1 ? ` ${segment} ` : ` ${segment}`
 }
 
 // A token of several segments matches with them joined ("shvl804") or as separate words ("shvl 804").
 function createTerm (segments) {
   return {
-    firstNeedle: ` ${segments[0]}`,
-    joinedNeedle: ` ${joinSegments(segments, 0)}`,
-    segmentNeedles: segments.length > 1 ? segments.map(createSegmentNeedle) : null
+    firstPrefix: ` ${segments[0]}`,
+    joinedPrefix: ` ${joinSegments(segments, 0)}`,
+    segmentPrefixes: segments.length > 1 ? segments.map(createSegmentPrefix) : null
   }
 }
 
@@ -35,13 +36,15 @@ export function parseQuery (query) {
   const text = query.slice(0, MAX_QUERY_LENGTH)
   const tokens = tokenizeText(text)
   const alternativeWords = tokens.length > 0 ? getCodeSpellings(tokens) : [getSymbolWord(text)].filter(Boolean)
-  return [tokens.map(createTerm), ...alternativeWords.map(word => [createTerm([word])])].filter(terms => terms.length > 0)
+  const alternativeClauses = alternativeWords.map(word => [createTerm([word])])
+  return [tokens.map(createTerm), ...alternativeClauses].filter(terms => terms.length > 0)
 }
 
 export function matchesTerm (searchText, term) {
-  return searchText.includes(term.joinedNeedle) || (term.segmentNeedles !== null && includesAll(searchText, term.segmentNeedles))
+  if (searchText.includes(term.joinedPrefix)) return true
+  return term.segmentPrefixes !== null && includesAll(searchText, term.segmentPrefixes)
 }
 
-function includesAll (searchText, needles) {
-  return needles.every(needle => searchText.includes(needle))
+function includesAll (searchText, wordPrefixes) {
+  return wordPrefixes.every(wordPrefix => searchText.includes(wordPrefix))
 }

@@ -1,4 +1,4 @@
-// Background work for local search. Each step is short and is followed by a return to the event loop, so typing is never blocked.
+// Background work for local search. Each short step returns to the event loop, so typing is never blocked.
 
 import { all, call, put, select } from 'redux-saga/effects'
 
@@ -40,7 +40,8 @@ function selectUnloadedReleaseIds (state, detailStats) {
   const textLines = selectTextLines(state)
   const releaseIds = []
   detailStats.forEach(({ detailCachedAt }, releaseId) => {
-    if (textLines.get(releaseId)?.detailCachedAt !== detailCachedAt && summaries.has(releaseId)) releaseIds.push(releaseId)
+    const isLoaded = textLines.get(releaseId)?.detailCachedAt === detailCachedAt
+    if (!isLoaded && summaries.has(releaseId)) releaseIds.push(releaseId)
   })
   return releaseIds
 }
@@ -52,7 +53,9 @@ function * loadTextLines ({ releaseIds, detailStats }) {
     const records = yield call(loadRecords, 'textLines', chunkIds)
     const linesByReleaseId = new Map(records.map(({ releaseId, lines }) => [releaseId, lines]))
     for (const releaseId of chunkIds) {
-      textLines.set(releaseId, { lineGroups: linesByReleaseId.get(releaseId) ?? [], detailCachedAt: detailStats.get(releaseId).detailCachedAt })
+      const lineGroups = linesByReleaseId.get(releaseId) ?? []
+      const { detailCachedAt } = detailStats.get(releaseId)
+      textLines.set(releaseId, { lineGroups, detailCachedAt })
     }
     yield call(sleep, 0)
   }
@@ -67,7 +70,8 @@ function * updateTextIndex () {
   yield call(indexInSteps, selectTextIndex)
 
   const unloadedIds = yield select(selectUnloadedReleaseIds, detailStats)
-  for (const releaseIds of splitIntoChunks(unloadedIds, Math.max(READ_CHUNK_SIZE, Math.ceil(unloadedIds.length / MAX_BATCH_COUNT)))) {
+  const batchSize = Math.max(READ_CHUNK_SIZE, Math.ceil(unloadedIds.length / MAX_BATCH_COUNT))
+  for (const releaseIds of splitIntoChunks(unloadedIds, batchSize)) {
     yield call(loadTextLines, { releaseIds, detailStats })
     yield call(indexInSteps, selectTextIndex)
   }

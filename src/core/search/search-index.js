@@ -1,83 +1,107 @@
-// Prefix search over releases. Each release has a slot: its permanent index in the arrays of the search index.
+// Prefix search over releases. Each release has a document id: its permanent index in the arrays of the search index.
 // New text is pending until indexPendingTexts inserts it into the trie. Queries scan pending text, so results
 // are complete at all times and the trie can be built in short background steps.
 
 import { createBarcodeSearchText, createReleaseSearchText } from '#core/entities/search-text.js'
 import { createMask, mergeIndexes } from '#core/runtime/arrays.js'
-import { MAX_INDEXED_NEEDLE_LENGTH, createPrefixTree, findCandidateSlots, insertSearchText } from './prefix-tree.js'
+import {
+  MAX_INDEXED_PREFIX_LENGTH, createPrefixTree, findCandidateDocumentIds, insertSearchText
+} from './prefix-tree.js'
 import { matchesTerm, parseQuery } from './query.js'
 
 /** `releases` are Release objects. A stored `searchText` key is used when present. */
 export function createSearchIndex (releases) {
-  const searchIndex = { prefixTree: createPrefixTree(), slotsByReleaseId: new Map(), releaseIds: [], texts: [], indexedLengths: [], pendingSlots: new Set() }
+  const searchIndex = {
+    prefixTree: createPrefixTree(),
+    documentIdsByReleaseId: new Map(),
+    releaseIds: [],
+    texts: [],
+    indexedLengths: [],
+    pendingDocumentIds: new Set()
+  }
   for (const release of releases) {
-    const searchText = (release.searchText ?? createReleaseSearchText(release)) + createBarcodeSearchText(release.barcodes ?? [])
-    setSearchText(searchIndex, release.id, searchText)
+    const fieldText = release.searchText ?? createReleaseSearchText(release)
+    const barcodeText = createBarcodeSearchText(release.barcodes ?? [])
+    setSearchText(searchIndex, release.id, fieldText + barcodeText)
   }
   indexPendingTexts(searchIndex)
   return searchIndex
 }
 
-function addSlot ({ slotsByReleaseId, releaseIds, texts, indexedLengths }, releaseId) {
-  const slot = releaseIds.push(releaseId) - 1
-  slotsByReleaseId.set(releaseId, slot)
+function addDocument ({ documentIdsByReleaseId, releaseIds, texts, indexedLengths }, releaseId) {
+  const documentId = releaseIds.push(releaseId) - 1
+  documentIdsByReleaseId.set(releaseId, documentId)
   texts.push('')
   indexedLengths.push(0)
-  return slot
+  return documentId
 }
 
-/** Text that extends the indexed text of `releaseId` keeps the trie. Any other change to indexed text makes every slot pending again. */
+/**
+ * Text that extends the indexed text of `releaseId` keeps the trie.
+ * Any other change to indexed text makes every document pending again.
+ */
 export function setSearchText (searchIndex, releaseId, searchText) {
   const { texts, indexedLengths } = searchIndex
-  const slot = searchIndex.slotsByReleaseId.get(releaseId) ?? addSlot(searchIndex, releaseId)
-  if (searchText === texts[slot]) return
-  if (indexedLengths[slot] > 0 && !searchText.startsWith(texts[slot])) {
+  const documentId = searchIndex.documentIdsByReleaseId.get(releaseId) ?? addDocument(searchIndex, releaseId)
+  if (searchText === texts[documentId]) return
+  if (indexedLengths[documentId] > 0 && !searchText.startsWith(texts[documentId])) {
     indexedLengths.fill(0)
-    Object.assign(searchIndex, { prefixTree: createPrefixTree(), pendingSlots: new Set(texts.keys()) })
+    Object.assign(searchIndex, { prefixTree: createPrefixTree(), pendingDocumentIds: new Set(texts.keys()) })
   }
-  texts[slot] = searchText
-  searchIndex.pendingSlots.add(slot)
+  texts[documentId] = searchText
+  searchIndex.pendingDocumentIds.add(documentId)
 }
 
 /** Inserts pending texts until their total length exceeds `maxCharacterCount`. Returns true when more are pending. */
-export function indexPendingTexts ({ prefixTree, texts, indexedLengths, pendingSlots }, maxCharacterCount = Infinity) {
+export function indexPendingTexts (searchIndex, maxCharacterCount = Infinity) {
+  const { prefixTree, texts, indexedLengths, pendingDocumentIds } = searchIndex
   let characterCount = 0
-  for (const slot of pendingSlots) {
+  for (const documentId of pendingDocumentIds) {
     if (characterCount > maxCharacterCount) return true
-    insertSearchText(prefixTree, { slot, searchText: texts[slot], indexedLength: indexedLengths[slot] })
-    indexedLengths[slot] = texts[slot].length
-    characterCount += texts[slot].length
-    pendingSlots.delete(slot)
+    const searchText = texts[documentId]
+    insertSearchText(prefixTree, { documentId, searchText, indexedLength: indexedLengths[documentId] })
+    indexedLengths[documentId] = searchText.length
+    characterCount += searchText.length
+    pendingDocumentIds.delete(documentId)
   }
   return false
 }
 
-function filterByText ({ slots, texts, terms }) {
-  return terms.reduce((matchingSlots, term) => matchingSlots.filter(slot => matchesTerm(texts[slot], term)), slots)
+function filterByText ({ documentIds, texts, terms }) {
+  const filterByTerm = (matchingIds, term) => matchingIds.filter(documentId => matchesTerm(texts[documentId], term))
+  return terms.reduce(filterByTerm, documentIds)
+}
+
+function requiresTextScan (term) {
+  return term.segmentPrefixes !== null || term.firstPrefix.length > MAX_INDEXED_PREFIX_LENGTH
 }
 
 // Intersects the candidates of all terms, then reads text only for the terms that the trie cannot decide.
 function searchPrefixTree ({ prefixTree, texts }, terms) {
-  const [fewestSlots, ...otherSlotLists] = terms
-    .map(term => findCandidateSlots(prefixTree, term.firstNeedle))
+  const [shortestIdList, ...otherIdLists] = terms
+    .map(term => findCandidateDocumentIds(prefixTree, term.firstPrefix))
     .sort((first, second) => first.length - second.length)
-  const slots = otherSlotLists.reduce((commonSlots, otherSlots) => {
-    const mask = createMask({ indexes: otherSlots, length: texts.length })
-    return commonSlots.filter(slot => mask[slot] === 1)
-  }, fewestSlots.slice())
-  return filterByText({ slots, texts, terms: terms.filter(term => term.segmentNeedles !== null || term.firstNeedle.length > MAX_INDEXED_NEEDLE_LENGTH) })
+  const documentIds = otherIdLists.reduce((commonIds, otherIds) => {
+    const mask = createMask({ indexes: otherIds, length: texts.length })
+    return commonIds.filter(documentId => mask[documentId] === 1)
+  }, shortestIdList.slice())
+  return filterByText({ documentIds, texts, terms: terms.filter(requiresTextScan) })
 }
 
-/** Returns the slots of the matching releases, each once, in no specified order. A blank query matches every release. */
-export function findMatchingSlots (searchIndex, query) {
-  const { texts, pendingSlots } = searchIndex
+/** Returns the id of each matching document once, in no specified order. A blank query matches every document. */
+export function findMatchingDocumentIds (searchIndex, query) {
+  const { texts, pendingDocumentIds } = searchIndex
   const clauses = parseQuery(query)
   if (clauses.length === 0) return [...texts.keys()]
-  const indexLists = clauses.flatMap(terms => [searchPrefixTree(searchIndex, terms), filterByText({ slots: [...pendingSlots], texts, terms })])
+  const indexLists = clauses.flatMap(terms => {
+    const indexedMatchIds = searchPrefixTree(searchIndex, terms)
+    const pendingMatchIds = filterByText({ documentIds: [...pendingDocumentIds], texts, terms })
+    return [indexedMatchIds, pendingMatchIds]
+  })
   return mergeIndexes({ indexLists, length: texts.length })
 }
 
-/** Returns the ids of the releases that findMatchingSlots finds. */
+/** Returns the release ids of the documents that findMatchingDocumentIds finds. */
 export function searchReleases (searchIndex, query) {
-  return findMatchingSlots(searchIndex, query).map(slot => searchIndex.releaseIds[slot])
+  return findMatchingDocumentIds(searchIndex, query).map(documentId => searchIndex.releaseIds[documentId])
 }

@@ -26,12 +26,12 @@ test('both indexes follow the stored details through a restart, a sync and a cle
   app.setConnected(false)
   await app.restart()
 
-  await app.waitForState(state => selectReleaseIndex(state).searchIndex.pendingSlots.size === 0)
+  await app.waitForState(state => selectReleaseIndex(state).searchIndex.pendingDocumentIds.size === 0)
   assert.deepEqual(app.select(selectLocalMatches, '01234').owned.map(({ id }) => id), [1])
   assert.equal(app.select(selectTextLines).size, 0)
 
   app.dispatch(searchActions.loadTextIndex())
-  await app.waitForState(state => selectTextLines(state).size === 1 && selectTextIndex(state).searchIndex.pendingSlots.size === 0)
+  await app.waitForState(state => selectTextLines(state).size === 1 && selectTextIndex(state).searchIndex.pendingDocumentIds.size === 0)
   assert.deepEqual(app.select(selectMatchingLines, 'quixotic'), ['Quixotic Waltz'])
 
   backend.catalogue.website.addCopy({ username: 'collector', releaseId: 2 })

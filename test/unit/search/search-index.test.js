@@ -114,7 +114,7 @@ test('an arriving barcode joins the existing trie', () => {
   const { prefixTree } = growingIndex
   assert.deepEqual(searchReleases(growingIndex, '01234'), [])
   setSearchText(growingIndex, release.id, createReleaseSearchText(release) + createBarcodeSearchText(['0 12345-67890 5']))
-  assert.equal(growingIndex.pendingSlots.size, 1)
+  assert.equal(growingIndex.pendingDocumentIds.size, 1)
   assert.deepEqual(searchReleases(growingIndex, 'miles 01234'), [release.id])
   indexPendingTexts(growingIndex)
   assert.deepEqual(['01234', '1', 'miles'].map(query => searchReleases(growingIndex, query)), [[release.id], [release.id], [release.id]])
