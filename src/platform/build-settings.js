@@ -3,7 +3,8 @@
 function parseUrlSetting ({ name, value, protocols }) {
   const url = URL.canParse(value) ? new URL(value) : null
   if (!url || !protocols.includes(url.protocol) || /[?#]/.test(url.href)) {
-    throw new Error(`${name} must be a URL with protocol ${protocols.join(' or ')} and no query or fragment, received ${JSON.stringify(value)}`)
+    const expectedFormat = `a URL with protocol ${protocols.join(' or ')} and no query or fragment`
+    throw new Error(`${name} must be ${expectedFormat}, received ${JSON.stringify(value)}`)
   }
   return url.href.replace(/\/+$/, '')
 }

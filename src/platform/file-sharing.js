@@ -1,4 +1,5 @@
-// Passes a text file to the system share sheet. The file outlives the sheet, because an Android receiver reads it later.
+// Passes a text file to the system share sheet.
+// The file outlives the sheet, because an Android receiver reads it later.
 
 import { CachesDirectoryPath, mkdir, writeFile } from '@dr.pogodin/react-native-fs'
 import { shareAsync } from 'expo-sharing'

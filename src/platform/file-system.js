@@ -1,4 +1,5 @@
-// The image cache's directory. The system purges its caches directory, so this one is in permanent storage, without backup.
+// The image cache's directory.
+// The system purges its caches directory, so this one is in permanent storage, without backup.
 
 import * as fs from '@dr.pogodin/react-native-fs'
 import { REQUEST_TIMEOUT_MS } from '@sleevecase/common/limits.js'

@@ -2,7 +2,10 @@
 
 import { colord } from 'colord'
 
-/** The library substitutes this value for a swatch that it did not find. Android's 5-bit quantizer cannot produce it. */
+/**
+ * The library substitutes this value for a swatch that it did not find.
+ * Android's 5-bit quantizer cannot produce it.
+ */
 export const MISSING_SWATCH_COLOR = '#FF01FE'
 
 const ACCENT_SWATCH_NAMES = ['vibrant', 'lightVibrant', 'darkVibrant', 'lightMuted', 'muted', 'darkMuted']

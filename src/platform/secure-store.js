@@ -1,6 +1,8 @@
 // Secrets in the iOS keychain or the Android keystore, one entry per key. An entry never moves to another device.
 
-import { ACCESSIBLE, STORAGE_TYPE, getGenericPassword, resetGenericPassword, setGenericPassword } from 'react-native-keychain'
+import {
+  ACCESSIBLE, STORAGE_TYPE, getGenericPassword, resetGenericPassword, setGenericPassword
+} from 'react-native-keychain'
 
 const getServiceName = key => `app.sleevecase.${key}`
 

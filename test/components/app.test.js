@@ -12,7 +12,10 @@ const OWNED_BARCODE = Platform.select({ ios: '0012345678905', android: '01234567
 const getHeading = name => screen.getByRole('heading', { name })
 const getStatusBarStyle = () => NativeModules.StatusBarManager.setStyle.mock.lastCall[0]
 const getAnnouncements = () => AccessibilityInfo.announceForAccessibility.mock.calls.map(([message]) => message)
-const scanBarcode = barcode => runUntilIdle(() => [barcode, barcode, barcode].forEach(text => device.camera.reportCodes([text])))
+
+function scanBarcode (barcode) {
+  return runUntilIdle(() => [barcode, barcode, barcode].forEach(text => device.camera.reportCodes([text])))
+}
 
 async function openScanner (permissionStatus = 'authorized') {
   device.camera.permissionStatus = permissionStatus
@@ -64,7 +67,8 @@ describe('when signed in', () => {
   test('sign-out leaves no keychain entry, preference or file', async () => {
     await pressControl('Settings')
     await pressControl('Export collection')
-    expect([...device.files.keys()]).toEqual(expect.arrayContaining([/\.db$/, /\.csv$/, /\/images\//].map(expect.stringMatching)))
+    const expectedPaths = [/\.db$/, /\.csv$/, /\/images\//].map(expect.stringMatching)
+    expect([...device.files.keys()]).toEqual(expect.arrayContaining(expectedPaths))
     await pressControl('Sign out')
     await pressControl('Sign out')
     expect(getHeading('Sleevecase')).toBeOnTheScreen()
@@ -99,7 +103,8 @@ describe('when signed in', () => {
     await pressControl('Insights')
     await pressControl('Wantlist')
     await pressControl(/Blue Meridian/)
-    const scrollViews = screen.root.findAll(({ type, props }) => type === 'RCTScrollView' && props.scrollsToTop !== false)
+    const acceptsStatusBarTap = ({ type, props }) => type === 'RCTScrollView' && props.scrollsToTop !== false
+    const scrollViews = screen.root.findAll(acceptsStatusBarTap)
     expect(scrollViews.map(scrollView => scrollView.props.testID)).toEqual(['release-scroll'])
   })
 

@@ -46,15 +46,27 @@ test('AuthView ignores the callback URL in a subframe', async () => {
 })
 
 test('AuthView lets a Cloudflare challenge load', async () => {
-  await emitWebViewEvent('onHttpError', { url: 'https://www.discogs.com/oauth/authorize?oauth_token=T', statusCode: 403 })
-  for (const url of ['https://challenges.cloudflare.com/turnstile', 'about:srcdoc', 'about:blank', 'blob:https://www.discogs.com/1']) {
+  const pageUrl = 'https://www.discogs.com/oauth/authorize?oauth_token=T'
+  const frameUrls = [
+    'https://challenges.cloudflare.com/turnstile',
+    'about:srcdoc',
+    'about:blank',
+    'blob:https://www.discogs.com/1'
+  ]
+  await emitWebViewEvent('onHttpError', { url: pageUrl, statusCode: 403 })
+  for (const url of frameUrls) {
     expect(await requestNavigation(url, { isTopFrame: false })).toBe(true)
   }
   expect(onError).not.toHaveBeenCalled()
 })
 
 test('AuthView blocks cleartext, local files and links into other apps', async () => {
-  for (const url of ['http://www.discogs.com/login', 'file:///app/Documents/SQLite/sleevecase.db', 'intent://open#Intent;end']) {
+  const blockedUrls = [
+    'http://www.discogs.com/login',
+    'file:///app/Documents/SQLite/sleevecase.db',
+    'intent://open#Intent;end'
+  ]
+  for (const url of blockedUrls) {
     expect(await requestNavigation(url)).toBe(false)
   }
   expect(Linking.canOpenURL).not.toHaveBeenCalled()
@@ -74,5 +86,6 @@ test('AuthView is incognito and, when it unmounts, clears cookies and on Android
   expect(turboModules.Networking.clearCookies).not.toHaveBeenCalled()
   screen.unmount()
   expect(turboModules.Networking.clearCookies).toHaveBeenCalledTimes(1)
-  expect(globalThis.expo.modules.WebViewStorage.clearStorage).toHaveBeenCalledTimes(process.env.EXPO_OS === 'android' ? 1 : 0)
+  const expectedClearCount = process.env.EXPO_OS === 'android' ? 1 : 0
+  expect(globalThis.expo.modules.WebViewStorage.clearStorage).toHaveBeenCalledTimes(expectedClearCount)
 })

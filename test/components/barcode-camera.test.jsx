@@ -6,11 +6,15 @@ import { device } from './native-modules/device.js'
 
 const onBarcode = jest.fn()
 const onError = jest.fn()
-const createCamera = props => <BarcodeCamera isActive isTorchOn={false} onBarcode={onBarcode} onError={onError} {...props} />
+
+function createCamera (props) {
+  return <BarcodeCamera isActive isTorchOn={false} onBarcode={onBarcode} onError={onError} {...props} />
+}
 
 test('BarcodeCamera scans the retail formats and reports only decoded text', async () => {
   await renderAsync(createCamera())
-  expect(device.camera.formats).toEqual(Platform.select({ ios: ['ean-13', 'upc-e'], android: ['ean-13', 'upc-a', 'upc-e'] }))
+  const expectedFormats = Platform.select({ ios: ['ean-13', 'upc-e'], android: ['ean-13', 'upc-a', 'upc-e'] })
+  expect(device.camera.formats).toEqual(expectedFormats)
   device.camera.reportCodes([])
   device.camera.reportCodes([undefined, '0012345678905'])
   expect(onBarcode.mock.calls).toEqual([['0012345678905']])

@@ -11,7 +11,7 @@ const DSN = 'https://key@sentry.example/1'
 const PRIVATE_TEXT_PATTERN = /Meridian|crate_digger|backend\.example/i
 const PRIVATE_MESSAGE = 'Cannot add "Blue Meridian" for crate_digger at https://backend.example/collection?page=2'
 
-let diagnostics
+let crashReporter
 
 async function readEvents () {
   await Sentry.flush()
@@ -23,66 +23,94 @@ beforeAll(() => {
 })
 
 beforeEach(() => {
-  diagnostics = createCrashReporter({ dsn: DSN })
+  crashReporter = createCrashReporter({ dsn: DSN })
 })
 
-afterEach(() => diagnostics.setEnabled(false))
+afterEach(() => crashReporter.setEnabled(false))
 
 test('a crash report holds the error type and stack positions, but no record title, user name or URL', async () => {
-  await diagnostics.setEnabled(true)
-  diagnostics.captureError(new TypeError(PRIVATE_MESSAGE))
+  await crashReporter.setEnabled(true)
+  crashReporter.captureError(new TypeError(PRIVATE_MESSAGE))
   const [event] = await readEvents()
 
   expect(device.sentryEnvelopes.join()).not.toMatch(PRIVATE_TEXT_PATTERN)
-  expect(Object.keys(event).sort()).toEqual(['contexts', 'dist', 'environment', 'event_id', 'exception', 'level', 'platform', 'release', 'sdk', 'timestamp'])
-  expect(event).toMatchObject({ release: 'app.sleevecase@1.2.3+45', contexts: { os: { name: Platform.OS } }, sdk: { settings: { infer_ip: 'never' } } })
+  expect(Object.keys(event).sort()).toEqual([
+    'contexts', 'dist', 'environment', 'event_id', 'exception', 'level', 'platform', 'release', 'sdk', 'timestamp'
+  ])
+  expect(event).toMatchObject({
+    release: 'app.sleevecase@1.2.3+45',
+    contexts: { os: { name: Platform.OS } },
+    sdk: { settings: { infer_ip: 'never' } }
+  })
   const [{ type, stacktrace }] = event.exception.values
   expect(type).toBe('TypeError')
-  expect(stacktrace.frames.at(-1)).toEqual({ filename: expect.stringMatching(/^app:.*bundle$/), lineno: expect.any(Number), colno: expect.any(Number), in_app: true })
+  expect(stacktrace.frames.at(-1)).toEqual({
+    filename: expect.stringMatching(/^app:.*bundle$/),
+    lineno: expect.any(Number),
+    colno: expect.any(Number),
+    in_app: true
+  })
 })
 
+const STACK_LIKE_MESSAGE = [
+  'Failed',
+  '    at Meridian (https://backend.example/a.js:1:2)',
+  'crate_digger@https://backend.example/b.js:3:4'
+].join('\n')
+
+function createErrorWithPrivateProperties () {
+  const error = new Error('Failed', { cause: new Error(PRIVATE_MESSAGE) })
+  return Object.assign(error, { name: 'Blue Meridian', url: PRIVATE_MESSAGE })
+}
+
 test.each([
-  ['message lines that parse as stack frames', new Error('Failed\n    at Meridian (https://backend.example/a.js:1:2)\ncrate_digger@https://backend.example/b.js:3:4')],
-  ['the name, cause and properties', Object.assign(new Error('Failed', { cause: new Error(PRIVATE_MESSAGE) }), { name: 'Blue Meridian', url: PRIVATE_MESSAGE })],
+  ['message lines that parse as stack frames', new Error(STACK_LIKE_MESSAGE)],
+  ['the name, cause and properties', createErrorWithPrivateProperties()],
   ['a thrown object', { crate_digger: PRIVATE_MESSAGE }],
   ['a thrown string', PRIVATE_MESSAGE]
 ])('private text in %s is not sent', async (description, thrownValue) => {
-  await diagnostics.setEnabled(true)
-  diagnostics.captureError(thrownValue)
+  await crashReporter.setEnabled(true)
+  crashReporter.captureError(thrownValue)
   expect(await readEvents()).toHaveLength(1)
   expect(device.sentryEnvelopes.join()).not.toMatch(PRIVATE_TEXT_PATTERN)
 })
 
 test('an uncaught error is sent as fatal, without its message', async () => {
-  await diagnostics.setEnabled(true)
+  await crashReporter.setEnabled(true)
   await globalThis.ErrorUtils.getGlobalHandler()(new Error(PRIVATE_MESSAGE), true)
-  expect(await readEvents()).toMatchObject([{ level: 'fatal', exception: { values: [{ mechanism: { handled: false } }] } }])
+  expect(await readEvents()).toMatchObject([
+    { level: 'fatal', exception: { values: [{ mechanism: { handled: false } }] } }
+  ])
   expect(device.sentryEnvelopes.join()).not.toMatch(PRIVATE_TEXT_PATTERN)
 })
 
 test('the native SDK starts without its own crash, session and breadcrumb collection', async () => {
-  await diagnostics.setEnabled(true)
-  expect(RNSentry.initNativeSdk.mock.lastCall[0]).toMatchObject({ enableNativeCrashHandling: false, enableAutoSessionTracking: false, maxBreadcrumbs: 0 })
+  await crashReporter.setEnabled(true)
+  expect(RNSentry.initNativeSdk.mock.lastCall[0]).toMatchObject({
+    enableNativeCrashHandling: false,
+    enableAutoSessionTracking: false,
+    maxBreadcrumbs: 0
+  })
 })
 
 test('nothing is sent after opt-out, including an error captured just before it', async () => {
-  await diagnostics.setEnabled(true)
-  diagnostics.captureError(new Error('Before opt-out'))
-  await diagnostics.setEnabled(false)
-  diagnostics.captureError(new Error('After opt-out'))
+  await crashReporter.setEnabled(true)
+  crashReporter.captureError(new Error('Before opt-out'))
+  await crashReporter.setEnabled(false)
+  crashReporter.captureError(new Error('After opt-out'))
   await globalThis.ErrorUtils.getGlobalHandler()(new Error('Uncaught after opt-out'), true)
   expect(await readEvents()).toEqual([])
   expect(RNSentry.closeNativeSdk).toHaveBeenCalledTimes(1)
 })
 
 test('reports resume when opt-in follows opt-out immediately', async () => {
-  await Promise.all([true, false, true].map(diagnostics.setEnabled))
-  diagnostics.captureError(new Error('After opt-in'))
+  await Promise.all([true, false, true].map(crashReporter.setEnabled))
+  crashReporter.captureError(new Error('After opt-in'))
   expect(await readEvents()).toHaveLength(1)
 })
 
 test('Sentry does not start for a stored opt-out or without a DSN', async () => {
-  await diagnostics.setEnabled(false)
+  await crashReporter.setEnabled(false)
   await createCrashReporter({ dsn: null }).setEnabled(true)
   expect(RNSentry.initNativeSdk).not.toHaveBeenCalled()
 })

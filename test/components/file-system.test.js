@@ -9,7 +9,7 @@ const IMAGE_URL = 'https://images.test/cover.jpeg'
 
 afterEach(() => jest.restoreAllMocks())
 
-test('an image is stored outside backups and the purgeable directory, survives a restart and is deleted by clear', async () => {
+test('a stored image is neither backed up nor purgeable, survives a restart and is deleted by clear', async () => {
   const directoryPath = Platform.select({ ios: '/app/Library/images', android: '/app/Documents/images' })
   jest.spyOn(ReactNativeFs, 'mkdir')
   jest.spyOn(ReactNativeFs, 'downloadFile')
@@ -19,7 +19,8 @@ test('an image is stored outside backups and the purgeable directory, survives a
   const uri = await cache.loadImage(IMAGE_URL)
   expect(uri).toMatch(`file://${directoryPath}/`)
   expect(ReactNativeFs.mkdir).toHaveBeenCalledWith(directoryPath, { NSURLIsExcludedFromBackupKey: true })
-  expect(ReactNativeFs.downloadFile.mock.calls).toMatchObject([[{ fromUrl: IMAGE_URL, cacheable: false, headers: { 'User-Agent': 'Sleevecase/1.2.3' } }]])
+  const expectedOptions = { fromUrl: IMAGE_URL, cacheable: false, headers: { 'User-Agent': 'Sleevecase/1.2.3' } }
+  expect(ReactNativeFs.downloadFile.mock.calls).toMatchObject([[expectedOptions]])
   expect(await createImageCache({ fileSystem }).loadImage(IMAGE_URL)).toBe(uri)
 
   await cache.clear()
@@ -33,6 +34,7 @@ test('downloadFile rejects when the native download becomes resumable instead of
     const [[emitResumable]] = onDownloadResumable.mock.calls
     return new Promise(() => emitResumable({ jobId }))
   })
-  const download = fileSystem.downloadFile({ url: IMAGE_URL, fileName: 'cover.jpg', signal: new AbortController().signal })
+  const { signal } = new AbortController()
+  const download = fileSystem.downloadFile({ url: IMAGE_URL, fileName: 'cover.jpg', signal })
   await expect(download).rejects.toThrow('Download was interrupted, fileName=cover.jpg')
 })

@@ -7,7 +7,10 @@ import { findSmallControls } from './flows/layout-checks.js'
 import { createExampleAccount, startSession } from './flows/session.js'
 import { visitScreens } from './flows/visit-screens.js'
 
-const { user, catalogue } = await startSession({ accounts: [createExampleAccount({ extraItemCount: 45 })], settings: { isPurchaseLocked: true } })
+const { user, catalogue } = await startSession({
+  accounts: [createExampleAccount({ extraItemCount: 45 })],
+  settings: { isPurchaseLocked: true }
+})
 
 async function findSeriousViolations () {
   const { violations } = await window.axe.run({ resultTypes: ['violations'], iframes: false })

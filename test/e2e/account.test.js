@@ -16,7 +16,8 @@ test('a locked app offers Restore and Buy, and Buy leads to Welcome with the dis
   await user.pressButton('Buy')
   assert.equal(
     await user.getText(/^This application/).innerText(),
-    'This application uses Discogs’ API but is not affiliated with, sponsored or endorsed by Discogs. ‘Discogs’ is a trademark of Zink Media, LLC.'
+    'This application uses Discogs’ API but is not affiliated with, sponsored or endorsed by Discogs. ' +
+      '‘Discogs’ is a trademark of Zink Media, LLC.'
   )
 })
 
@@ -45,7 +46,9 @@ test('a rendering error reaches diagnostics, and Restart reopens the saved colle
   // The tracklist is the first caller of padEnd after this point.
   await user.typeQuery(EXAMPLE_RELEASES.owned.title)
   const originalMethod = await user.page.evaluateHandle(() => String.prototype.padEnd)
-  await user.page.evaluate(() => Reflect.set(String.prototype, 'padEnd', () => { throw new Error('injected render failure') }))
+  await user.page.evaluate(() => {
+    Reflect.set(String.prototype, 'padEnd', () => { throw new Error('injected render failure') })
+  })
   await user.getRelease(EXAMPLE_RELEASES.owned.title).click()
   await user.waitForText('Sleevecase ran into a problem')
   await user.page.evaluate(method => Reflect.set(String.prototype, 'padEnd', method), originalMethod)

@@ -38,7 +38,8 @@ test('the scroll index follows the sort and jumps to the pressed decade', async 
   await user.sortBy('Year')
   await scrollIndex.getByText('90s').click()
   const { y } = await user.getElement('release-list').boundingBox()
-  const readTopRow = () => user.page.evaluate(top => document.elementFromPoint(200, top + 20).closest('[data-testid=release]')?.innerText, y)
+  const readRowAt = top => document.elementFromPoint(200, top + 20).closest('[data-testid=release]')?.innerText
+  const readTopRow = () => user.page.evaluate(readRowAt, y)
   await waitUntil(async () => /^199\d · /m.test(await readTopRow()))
   await waitForAssertions(async () => assert.equal(await scrollIndex.getAttribute('aria-valuetext'), '1990s'))
 })
@@ -97,7 +98,8 @@ test('layout, sort and folder survive a restart', async () => {
 })
 
 test('Retry after a failed refresh finds an edit that changes no count', async () => {
-  const { instanceId, rating: previousRating } = account.collection.find(item => item.releaseId === EXAMPLE_RELEASES.owned.id)
+  const ownedCopy = account.collection.find(item => item.releaseId === EXAMPLE_RELEASES.owned.id)
+  const { instanceId, rating: previousRating } = ownedCopy
   const rating = previousRating === 1 ? 2 : 1
   catalogue.website.editCopy({ username, instanceId, rating })
   const fault = catalogue.addFault({ type: 'html', path: '/collection/fields' })

@@ -5,7 +5,11 @@ import { doubleFontSizes, findClippedTexts } from './flows/layout-checks.js'
 import { startSession } from './flows/session.js'
 import { visitScreens } from './flows/visit-screens.js'
 
-const { user, catalogue } = await startSession({ width: 320, colorScheme: 'dark', settings: { isPurchaseLocked: true } })
+const { user, catalogue } = await startSession({
+  width: 320,
+  colorScheme: 'dark',
+  settings: { isPurchaseLocked: true }
+})
 
 test('no screen clips text at 200% in a window of 320 px', async () => {
   const findings = []
@@ -14,7 +18,10 @@ test('no screen clips text at 200% in a window of 320 px', async () => {
   await visitScreens({
     user,
     catalogue,
-    onScreen: async name => findings.push(...(await user.page.evaluate(findClippedTexts)).map(text => `${name}: ${text}`))
+    async onScreen (name) {
+      const clippedTexts = await user.page.evaluate(findClippedTexts)
+      findings.push(...clippedTexts.map(text => `${name}: ${text}`))
+    }
   })
   assert.deepEqual(findings, [])
 })

@@ -13,7 +13,10 @@ const STEPS = fc.sample(fc.record({
   delayMs: fc.nat(20)
 }), { seed: 1, numRuns: 200, unbiased: true })
 
-const { user } = await startSession({ accounts: [createExampleAccount({ extraItemCount: 200 })], settings: { isMetered: true } })
+const { user } = await startSession({
+  accounts: [createExampleAccount({ extraItemCount: 200 })],
+  settings: { isMetered: true }
+})
 await user.connectAccount()
 
 // Runs in the page, because Playwright's own input waits between actions.

@@ -17,7 +17,8 @@ test('local search lists owned and wanted matches in their own sections', async 
   await user.typeQuery(ownedPressing.title)
   await user.waitForReleases(texts => texts.length === 2)
   const headings = user.page.getByRole('heading', { level: 2 })
-  await waitForAssertions(async () => assert.deepEqual((await headings.allTextContents()).sort(), ['In your collection', 'On your wantlist']))
+  const expectedHeadings = ['In your collection', 'On your wantlist']
+  await waitForAssertions(async () => assert.deepEqual((await headings.allTextContents()).sort(), expectedHeadings))
 })
 
 test('local search finds a track title and a runout, and shows the line that matched', async () => {
@@ -27,7 +28,7 @@ test('local search finds a track title and a runout, and shows the line that mat
   assert.match(await user.getRelease(new RegExp(`Runout: .*${owned.runout}`)).innerText(), /^Blue Meridian/)
 })
 
-test('a catalogue query with punctuation arrives intact, and its results survive a visit to Release Detail', async () => {
+test('a catalogue query with punctuation arrives intact, and its results survive opening a release', async () => {
   const query = "rock & roll's 100%"
   await user.searchCatalogue(query)
   await user.getRelease(punctuation.title).click()
@@ -66,7 +67,7 @@ test('offline, a scanned UPC-E code finds its saved release with the copy and a 
   assert.match(await user.getRelease(upcE.title).innerText(), /lowest as of/)
 })
 
-test('offline, an unsaved barcode is kept, and checking it online finds another owned pressing in at most 2 searches', async () => {
+test('an unsaved barcode is kept offline, and online finds another owned pressing in at most 2 searches', async () => {
   await user.pressButton('Scan next')
   await user.scanBarcode(unlistedPressing.barcode)
   await user.waitForText('No saved barcode matches')

@@ -19,7 +19,8 @@ test('the wantlist shows each lowest price with its time, and "none for sale"', 
   assert.match(await user.getRelease(wanted.title).innerText(), /\$31\.00\nas of \d/)
   assert.match(await user.getRelease(wantedNoneForSale.title).innerText(), /none for sale/)
   await user.sortBy('Price', 'Descending')
-  await user.waitForReleases(texts => texts[0].startsWith(wanted.title) && texts.at(-1).startsWith(wantedNoneForSale.title))
+  const isSortedByPrice = texts => texts[0].startsWith(wanted.title) && texts.at(-1).startsWith(wantedNoneForSale.title)
+  await user.waitForReleases(isSortedByPrice)
 })
 
 test('a swipe removes a want, and Undo restores it with its notes', async () => {
@@ -40,7 +41,7 @@ test('edit mode removes a want without a swipe', async () => {
   await waitForAssertions(async () => assert.equal(await user.getRelease(wantedNoneForSale.title).count(), 0))
 })
 
-test('a double tap on Add sends one request, to Uncategorized, and the toast offers to take the release off the wantlist', async () => {
+test('a double tap on Add sends one request, to Uncategorized, and the toast offers "Take off wantlist"', async () => {
   await user.openRelease(wanted)
   await user.pressButton('Add to collection')
   await user.getControl('button', 'Add').dblclick()
@@ -59,7 +60,7 @@ test('removing the last copy clears the "In collection" badge', async () => {
   await user.goBack()
 })
 
-test('a second copy needs confirmation; after a lost reply it is rolled back, and Retry in Settings adds it once', async () => {
+test('a second copy needs confirmation; a lost reply rolls it back, and Retry in Settings adds it once', async () => {
   await user.openTab('Collection')
   await user.openRelease(owned)
   catalogue.addFault({ type: 'dropReply', method: 'POST', count: 1 })
@@ -94,7 +95,8 @@ test('editing a copy asks before discarding, and saves folder, rating, condition
   await user.waitForText(notes)
   await user.waitForText(/your copy in Mint \(M\)/)
   const { folderId, rating, fieldValues } = getRemoteCopies(owned).at(-1)
-  assert.deepEqual({ folderId, rating, values: fieldValues.map(field => field.value) }, { folderId: getFolderId('Rock'), rating: 2, values: ['Mint (M)', 'Generic', notes] })
+  const expectedCopy = { folderId: getFolderId('Rock'), rating: 2, values: ['Mint (M)', 'Generic', notes] }
+  assert.deepEqual({ folderId, rating, values: fieldValues.map(field => field.value) }, expectedCopy)
 })
 
 test('opening a sheet hides the toast that would cover it', async () => {
@@ -110,5 +112,6 @@ test('opening a sheet hides the toast that would cover it', async () => {
 test('the gallery advances to the next image', async () => {
   await user.pressButton(/next image$/)
   await user.waitForText('2 / 4')
-  await waitForAssertions(async () => assert.equal(await user.getElement('gallery').evaluate(element => element.scrollLeft), 390))
+  const readScrollOffset = () => user.getElement('gallery').evaluate(element => element.scrollLeft)
+  await waitForAssertions(async () => assert.equal(await readScrollOffset(), 390))
 })

@@ -55,7 +55,8 @@ class NativeDatabase {
 
 async function getColors (uri, { fallback }) {
   if (!device.files.has(uri.replace('file://', ''))) throw new Error('Failed to get image')
-  const missingSwatches = Object.fromEntries(['darkVibrant', 'lightVibrant', 'muted', 'darkMuted', 'lightMuted'].map(name => [name, fallback]))
+  const missingSwatchNames = ['darkVibrant', 'lightVibrant', 'muted', 'darkMuted', 'lightMuted']
+  const missingSwatches = Object.fromEntries(missingSwatchNames.map(name => [name, fallback]))
   return process.env.EXPO_OS === 'ios'
     ? { platform: 'ios', background: '#12355B', primary: '#FFFFFF', secondary: '#F2C14E', detail: '#FFFFFF' }
     : { platform: 'android', dominant: '#12355B', average: '#445566', vibrant: '#F2C14E', ...missingSwatches }
@@ -64,7 +65,12 @@ async function getColors (uri, { fallback }) {
 export const expoModules = {
   ExpoSharing: { shareAsync: jest.fn(async () => {}) },
   ExpoSplashScreen: { preventAutoHideAsync: async () => true, hide: jest.fn() },
-  ExpoSQLite: { NativeDatabase, NativeStatement, defaultDatabaseDirectory: '/app/Documents/SQLite', async ensureDatabasePathExistsAsync () {} },
+  ExpoSQLite: {
+    NativeDatabase,
+    NativeStatement,
+    defaultDatabaseDirectory: '/app/Documents/SQLite',
+    async ensureDatabasePathExistsAsync () {}
+  },
   ImageColors: { getColors },
   WebViewStorage: { clearStorage: jest.fn(async () => {}) }
 }

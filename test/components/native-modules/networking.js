@@ -10,7 +10,9 @@ let lastRequestId = 0
 
 async function emitResponse ({ requestId, method, url, headers }) {
   await new Promise(resolve => setTimeout(resolve, LATENCY_MS))
-  if (!device.networkState.isConnected) return DeviceEventEmitter.emit('didCompleteNetworkResponse', [requestId, 'Offline', false])
+  if (!device.networkState.isConnected) {
+    return DeviceEventEmitter.emit('didCompleteNetworkResponse', [requestId, 'Offline', false])
+  }
   const route = `${method} ${url.replace(BACKEND_URL, '').split('?')[0]}`
   const { status, body } = respondAsBackend({ route, headers })
   device.requestedRoutes.push(route)
@@ -21,7 +23,9 @@ async function emitResponse ({ requestId, method, url, headers }) {
 
 export const networking = {
   sendRequest: Platform.select({
-    android: (method, url, requestId, headerEntries) => emitResponse({ requestId, method, url, headers: Object.fromEntries(headerEntries) }),
+    android (method, url, requestId, headerEntries) {
+      emitResponse({ requestId, method, url, headers: Object.fromEntries(headerEntries) })
+    },
     ios (request, onRequestId) {
       onRequestId(++lastRequestId)
       emitResponse({ ...request, requestId: lastRequestId })

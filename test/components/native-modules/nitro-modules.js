@@ -36,7 +36,8 @@ async function createCameraSession () {
     stop: () => setRunning(false),
     async configure (connections) {
       if (connections.length > 0 && !device.camera.isPresent) throw new Error('No camera at position back')
-      device.camera.formats = connections.flatMap(({ outputs }) => outputs.flatMap(({ output }) => output.formats ?? []))
+      const outputs = connections.flatMap(connection => connection.outputs)
+      device.camera.formats = outputs.flatMap(({ output }) => output.formats ?? [])
       return connections.map(() => controller)
     },
     addOnStartedListener: listener => addListener(startListeners, listener),

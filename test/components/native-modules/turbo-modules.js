@@ -18,14 +18,24 @@ function writeBytes (path, bytes) {
 }
 
 const ReactNativeFs = {
-  getConstants: () => ({ CachesDirectoryPath: '/app/Caches', DocumentDirectoryPath: '/app/Documents', LibraryDirectoryPath: '/app/Library' }),
+  getConstants: () => ({
+    CachesDirectoryPath: '/app/Caches',
+    DocumentDirectoryPath: '/app/Documents',
+    LibraryDirectoryPath: '/app/Library'
+  }),
   exists: async path => listPaths(path).length > 0,
   mkdir: async path => { device.files.set(path, null) },
-  readDir: async directory => listPaths(directory).filter(path => path !== directory).map(path => ({ path, name: path.slice(directory.length + 1) })),
+  async readDir (directory) {
+    const childPaths = listPaths(directory).filter(path => path !== directory)
+    return childPaths.map(path => ({ path, name: path.slice(directory.length + 1) }))
+  },
   readFile: async path => device.files.get(path).toString('base64'),
   read: async (path, length, position) => device.files.get(path).toString('base64', position, position + length),
   writeFile: async (path, base64) => writeBytes(path, Buffer.from(base64, 'base64')),
-  appendFile: async (path, base64) => writeBytes(path, Buffer.concat([device.files.get(path) ?? Buffer.alloc(0), Buffer.from(base64, 'base64')])),
+  async appendFile (path, base64) {
+    const existingBytes = device.files.get(path) ?? Buffer.alloc(0)
+    writeBytes(path, Buffer.concat([existingBytes, Buffer.from(base64, 'base64')]))
+  },
   async unlink (rootPath) {
     assertExists(rootPath)
     for (const path of listPaths(rootPath)) device.files.delete(path)

@@ -11,7 +11,9 @@ const IDLE_TIMEOUT_MS = 1500
 const TIMER_STEP_MS = 100
 
 // The preset's AppState mock emits no events.
-AppState.addEventListener.mockImplementation((eventName, listener) => DeviceEventEmitter.addListener(`appState:${eventName}`, listener))
+AppState.addEventListener.mockImplementation((eventName, listener) => {
+  return DeviceEventEmitter.addListener(`appState:${eventName}`, listener)
+})
 globalThis.XMLHttpRequest = XMLHttpRequest
 process.env.EXPO_PUBLIC_BACKEND_URL = BACKEND_URL
 process.env.EXPO_PUBLIC_SENTRY_DSN = 'https://key@sentry.example/1'
@@ -24,7 +26,9 @@ const App = registerComponent.mock.calls.findLast(([appKey]) => appKey === 'main
 export async function runUntilIdle (emitEvent = () => {}) {
   await act(async () => emitEvent())
   // React renders only when an act scope ends.
-  for (let elapsedMs = 0; elapsedMs < IDLE_TIMEOUT_MS; elapsedMs += TIMER_STEP_MS) await act(() => jest.advanceTimersByTimeAsync(TIMER_STEP_MS))
+  for (let elapsedMs = 0; elapsedMs < IDLE_TIMEOUT_MS; elapsedMs += TIMER_STEP_MS) {
+    await act(() => jest.advanceTimersByTimeAsync(TIMER_STEP_MS))
+  }
 }
 
 export async function launchApp () {

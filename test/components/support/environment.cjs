@@ -1,4 +1,5 @@
-// React Native's test environment plus `globalThis.sqlite3`. sqlite-wasm is an ES module that Jest's sandbox cannot load.
+// React Native's test environment plus `globalThis.sqlite3`.
+// sqlite-wasm is an ES module that Jest's sandbox cannot load.
 
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env.js')
 

@@ -13,5 +13,8 @@ module.exports = (request, options) => resolveWorklets(request, {
   packageFilter: manifest => COMMONJS_REQUEST_PATTERN.test(request) || typeof manifest['react-native'] !== 'string'
     ? manifest
     : { ...manifest, main: manifest['react-native'] },
-  defaultResolver: (_, workletOptions) => resolveReactNative(request, { ...workletOptions, defaultResolver: options.defaultResolver })
+  defaultResolver: (_, workletOptions) => resolveReactNative(request, {
+    ...workletOptions,
+    defaultResolver: options.defaultResolver
+  })
 })

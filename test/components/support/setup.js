@@ -8,7 +8,9 @@ Object.defineProperties(NativeModules, Object.getOwnPropertyDescriptors(turboMod
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'))
 jest.mock('react-native-nitro-modules', () => jest.requireActual('../native-modules/nitro-modules.js').nitroModules)
-jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default)
+jest.mock('react-native-safe-area-context', () => {
+  return jest.requireActual('react-native-safe-area-context/jest/mock').default
+})
 
 Object.assign(globalThis.expo.modules, jest.requireActual('../native-modules/expo-modules.js').expoModules)
 

@@ -1,6 +1,9 @@
 // Functions that run inside the page, so they use no imports.
 
-/** Imitates a system font scale of 200%, which browsers do not apply. Display sizes grow as far as the Text component allows. */
+/**
+ * Imitates a system font scale of 200%, which browsers do not apply.
+ * Display sizes grow as far as the Text component allows.
+ */
 export function doubleFontSizes () {
   const scalesBySize = { 'font-size': { 22: 1.5, 33: 1.2 }, 'line-height': { 28: 1.5, 42: 1.2 } }
   for (const { style } of document.getElementById('react-native-stylesheet').sheet.cssRules) {
@@ -23,12 +26,14 @@ export function findClippedTexts () {
     }
     return false
   }
-  return Array.from(document.querySelectorAll('[dir=auto]:not([inert] *)')).filter(isClipped).map(element => element.textContent)
+  const textElements = document.querySelectorAll('[dir=auto]:not([inert] *)')
+  return Array.from(textElements).filter(isClipped).map(element => element.textContent)
 }
 
 /** Returns the names of controls that are less than 44 px high. */
 export function findSmallControls () {
-  return Array.from(document.querySelectorAll(':is([role=button], [role=link], [role=tab], [role=radio], [role=checkbox]):not([inert] *)'))
+  const controlSelector = ':is([role=button], [role=link], [role=tab], [role=radio], [role=checkbox]):not([inert] *)'
+  return Array.from(document.querySelectorAll(controlSelector))
     .filter(element => element.getBoundingClientRect().height < 43.5)
     .map(element => element.ariaLabel ?? element.textContent)
 }

@@ -1,4 +1,5 @@
-// Drives the app as a user does: by role and accessible name. Screens behind the front one are hidden from these queries.
+// Drives the app as a user does: by role and accessible name.
+// Screens behind the front one are hidden from these queries.
 
 import { waitUntil } from '#test/support/wait-until.js'
 
@@ -8,8 +9,9 @@ const FRONT_LAYER_SELECTOR = ':not([inert] *)'
 export function createUser (app) {
   const { page } = app
   const getControl = (role, name, scope = page) => scope.getByRole(role, { name, exact: typeof name === 'string' })
-  const getText = (text, scope = page) => scope.getByText(text, { exact: typeof text === 'string' }).and(page.locator(FRONT_LAYER_SELECTOR))
-  const getElement = testId => page.getByTestId(testId).and(page.locator(FRONT_LAYER_SELECTOR))
+  const keepFrontLayer = locator => locator.and(page.locator(FRONT_LAYER_SELECTOR))
+  const getText = (text, scope = page) => keepFrontLayer(scope.getByText(text, { exact: typeof text === 'string' }))
+  const getElement = testId => keepFrontLayer(page.getByTestId(testId))
   const getRelease = text => getElement('release').filter({ hasText: text }).first()
   const pressButton = (name, scope) => getControl('button', name, scope).click()
   const waitForText = (text, scope) => getText(text, scope).first().waitFor()
@@ -26,7 +28,7 @@ export function createUser (app) {
   function readReleases () {
     return getElement('release').evaluateAll(elements => elements
       .map(element => ({ rectangle: element.getBoundingClientRect(), text: element.innerText }))
-      .sort((first, second) => first.rectangle.top - second.rectangle.top || first.rectangle.left - second.rectangle.left)
+      .sort(({ rectangle: first }, { rectangle: second }) => first.top - second.top || first.left - second.left)
       .map(({ text }) => text))
   }
 

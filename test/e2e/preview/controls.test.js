@@ -13,12 +13,14 @@ async function openShell (t) {
 }
 
 function clickAndWaitForServer (control) {
-  return Promise.all([control.page().waitForResponse(response => response.url().includes('/controls/') && response.status() === 204), control.click()])
+  const isControlResponse = response => response.url().includes('/controls/') && response.status() === 204
+  return Promise.all([control.page().waitForResponse(isControlResponse), control.click()])
 }
 
 test('the app sees the size of the phone on a wide window, and fills a narrow one', async t => {
   const { page, phone } = await openShell(t)
-  const readSize = () => phone.getByRole('button', { name: 'Connect account' }).evaluate(() => [innerWidth, innerHeight])
+  const connectButton = phone.getByRole('button', { name: 'Connect account' })
+  const readSize = () => connectButton.evaluate(() => [innerWidth, innerHeight])
   assert.deepEqual(await readSize(), [390, 844])
 
   await page.setViewportSize({ width: 430, height: 900 })

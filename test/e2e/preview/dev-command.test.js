@@ -22,7 +22,8 @@ function spawnDevCommand (t, environment) {
     exitCode: once(childProcess, 'close').then(([exitCode]) => exitCode),
 
     async waitForUrls () {
-      await waitUntil(() => command.output.includes('Ctrl+C') || childProcess.exitCode !== null, { timeoutMs: BUILD_TIMEOUT_MS })
+      const hasStartedOrExited = () => command.output.includes('Ctrl+C') || childProcess.exitCode !== null
+      await waitUntil(hasStartedOrExited, { timeoutMs: BUILD_TIMEOUT_MS })
       assert.equal(childProcess.exitCode, null, command.output)
       return command.output.match(/http:\S+/g)
     },
@@ -32,12 +33,13 @@ function spawnDevCommand (t, environment) {
       return command.exitCode
     }
   }
-  for (const stream of [childProcess.stdout, childProcess.stderr]) stream.on('data', chunk => { command.output += chunk })
+  const appendOutput = chunk => { command.output += chunk }
+  for (const stream of [childProcess.stdout, childProcess.stderr]) stream.on('data', appendOutput)
   t.after(command.stop)
   return command
 }
 
-test('npm run dev creates its database, prints one URL, stops cleanly and keeps a sign-in across a restart', async t => {
+test('npm run dev creates its database, prints one URL, stops cleanly and keeps a sign-in on restart', async t => {
   const { databaseUrl, drop: dropDatabase } = await createTestDatabase()
   await dropDatabase()
   const environment = { DATABASE_URL: databaseUrl, PORT: await findFreePort(), RCT_METRO_PORT: await findFreePort() }
@@ -59,7 +61,8 @@ test('npm run dev creates its database, prints one URL, stops cleanly and keeps 
   for (const port of [environment.PORT, environment.RCT_METRO_PORT]) assert.equal(await findFreePort(port), port)
 
   const restartedCommand = spawnDevCommand(t, environment)
-  const response = await waitUntil(() => fetch(`${url}/me`, { headers: { authorization } }).catch(() => null), { timeoutMs: BUILD_TIMEOUT_MS })
+  const fetchProfile = () => fetch(`${url}/me`, { headers: { authorization } }).catch(() => null)
+  const response = await waitUntil(fetchProfile, { timeoutMs: BUILD_TIMEOUT_MS })
   assert.equal(response.status, 200)
   assert.equal(await restartedCommand.stop(), 0, restartedCommand.output)
 })

@@ -5,7 +5,11 @@ import { startEnvironment } from '#test/e2e/support/environment.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const RELEASE_COUNT = 60
-const releases = Array.from({ length: RELEASE_COUNT }, (_, index) => ({ id: index + 1, title: `Title ${index + 1}`, artists: [`Artist ${index + 1}`] }))
+const releases = Array.from({ length: RELEASE_COUNT }, (_, index) => ({
+  id: index + 1,
+  title: `Title ${index + 1}`,
+  artists: [`Artist ${index + 1}`]
+}))
 const account = createAccount({ releases, collection: releases.map(({ id }) => id) })
 const environment = await startEnvironment({ accounts: [account] })
 after(environment.stop)

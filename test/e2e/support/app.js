@@ -1,4 +1,5 @@
-// Opens the preview in Chromium and drives what lies outside the app: sign-in page, device settings, camera and storage.
+// Opens the preview in Chromium and drives what lies outside the app:
+// the sign-in page, device settings, camera and storage.
 
 import { chromium } from 'playwright-core'
 import { DEMO_USERNAMES } from '#dev/catalogue/accounts/demo-accounts.js'
@@ -20,9 +21,13 @@ function collectErrors (page) {
  * Opens a context of `browser`. Without `browser` it launches one on `profileDirectory`, by default a temporary one.
  * `settings` are the initial device settings; the remaining options go to Playwright's context.
  */
-export async function openApp ({ url, browser, profileDirectory = '', path = '/app', width = 390, height = 844, hasInsets = false, settings, ...options }) {
+export async function openApp ({
+  url, browser, profileDirectory = '', path = '/app', width = 390, height = 844, hasInsets = false, settings, ...options
+}) {
   const contextOptions = { viewport: { width, height }, locale: 'en-US', ...options }
-  const context = await (browser?.newContext(contextOptions) ?? chromium.launchPersistentContext(profileDirectory, { ...getLaunchOptions(), ...contextOptions }))
+  const context = browser
+    ? await browser.newContext(contextOptions)
+    : await chromium.launchPersistentContext(profileDirectory, { ...getLaunchOptions(), ...contextOptions })
   if (settings) await context.addCookies([{ url, ...createSettingsCookie(settings) }])
   const page = context.pages()[0] ?? await context.newPage()
   const errors = collectErrors(page)
@@ -30,7 +35,10 @@ export async function openApp ({ url, browser, profileDirectory = '', path = '/a
   await page.goto(`${url}${path}${hasInsets ? '?insets' : ''}`)
 
   function changeSettings (changes) {
-    return page.evaluate(async ([moduleUrl, values]) => (await import(moduleUrl)).changeDeviceSettings(values), ['/preview/device-settings.js', changes])
+    return page.evaluate(async ([moduleUrl, values]) => {
+      const { changeDeviceSettings } = await import(moduleUrl)
+      return changeDeviceSettings(values)
+    }, ['/preview/device-settings.js', changes])
   }
 
   async function submitAuthorization (buttonName) {

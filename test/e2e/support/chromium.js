@@ -5,15 +5,26 @@ import { delimiter, join } from 'node:path'
 import { SetupError } from '#dev/setup-error.js'
 
 const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
-const MACOS_PATHS = ['/Applications/Chromium.app/Contents/MacOS/Chromium', '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome']
-const FLAGS = ['--disable-gpu', '--disable-quic', '--no-first-run', '--disable-background-networking', '--disable-component-update', '--disable-sync']
+const MACOS_PATHS = [
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome'
+]
+const FLAGS = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--no-first-run',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync'
+]
 
 export function findChromium () {
   const { CHROMIUM_PATH, PATH = '' } = process.env
   const commandPaths = COMMAND_NAMES.flatMap(name => PATH.split(delimiter).map(directory => join(directory, name)))
   const executablePath = (CHROMIUM_PATH ? [CHROMIUM_PATH] : [...commandPaths, ...MACOS_PATHS]).find(existsSync)
   if (!executablePath) {
-    throw new SetupError(`Chromium was not found ${CHROMIUM_PATH ? `at CHROMIUM_PATH=${CHROMIUM_PATH}` : 'on PATH or in /Applications'}.\n` +
+    const location = CHROMIUM_PATH ? `at CHROMIUM_PATH=${CHROMIUM_PATH}` : 'on PATH or in /Applications'
+    throw new SetupError(`Chromium was not found ${location}.\n` +
       'Install Chromium or Google Chrome, or set CHROMIUM_PATH to its executable.')
   }
   return executablePath

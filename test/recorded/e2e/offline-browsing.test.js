@@ -12,7 +12,9 @@ const account = await loadRecordedAccount({ directory: process.env.RECORDED_RESP
 const releases = readAccountItems(account).collection.map(item => item.basic_information)
 const { user } = await startSession({ accounts: [account], settings: { isMetered: true } })
 
-const hasTitleFromYear = (text, year) => releases.some(release => release.year === year && text.includes(release.title.trim()))
+function hasTitleFromYear (text, year) {
+  return releases.some(release => release.year === year && text.includes(release.title.trim()))
+}
 
 test('after a restart offline, the app shows 3,104 items and 286 wants', async () => {
   await user.connectAccount(account)

@@ -22,7 +22,8 @@ function assertTextContrast (theme) {
   for (const role of [...TEXT_ROLES, 'selection']) {
     for (const surfaceRole of ['surface', 'surfaceSecondary']) {
       const contrast = computeContrast(theme[role], theme[surfaceRole])
-      assert.ok(contrast >= 4.5, `${role}=${theme[role]} on ${surfaceRole}=${theme[surfaceRole]} has contrast ${contrast}`)
+      const colorPair = `${role}=${theme[role]} on ${surfaceRole}=${theme[surfaceRole]}`
+      assert.ok(contrast >= 4.5, `${colorPair} has contrast ${contrast}`)
     }
   }
 }
@@ -33,15 +34,17 @@ for (const [name, theme] of Object.entries({ lightTheme, darkTheme, statusTheme 
 
 test('createCoverTheme gives every text role 4.5:1 on both surfaces for any palette', () => {
   const color = fc.uint8Array({ minLength: 3, maxLength: 3 }).map(bytes => `#${Buffer.from(bytes).toString('hex')}`)
-  const examples = ['#ffffff', '#000000', '#808080', '#ffff00', '#0000ff'].flatMap(value => [[value, value, false], [value, value, true]])
-  fc.assert(
-    fc.property(color, color, fc.boolean(), (bg, accent, prefersDark) => assertTextContrast(createCoverTheme({ coverPalette: { bg, accent }, prefersDark }))),
-    { seed: 4501, numRuns: 2000, examples }
-  )
+  const extremeColors = ['#ffffff', '#000000', '#808080', '#ffff00', '#0000ff']
+  const examples = extremeColors.flatMap(value => [[value, value, false], [value, value, true]])
+  const contrastProperty = fc.property(color, color, fc.boolean(), (bg, accent, prefersDark) => {
+    assertTextContrast(createCoverTheme({ coverPalette: { bg, accent }, prefersDark }))
+  })
+  fc.assert(contrastProperty, { seed: 4501, numRuns: 2000, examples })
 })
 
 test('createCoverTheme keeps colours that already have enough contrast', () => {
-  const { surface, accent } = createCoverTheme({ coverPalette: { bg: '#14365c', accent: '#f2c14e' }, prefersDark: false })
+  const coverPalette = { bg: '#14365c', accent: '#f2c14e' }
+  const { surface, accent } = createCoverTheme({ coverPalette, prefersDark: false })
   assert.deepEqual({ surface, accent }, { surface: '#14365c', accent: '#f2c14e' })
 })
 

@@ -3,11 +3,12 @@ import { test } from 'node:test'
 
 import { applyNavigation, INITIAL_SCREENS, removeStackEntry } from '#views/navigation/mounted-screens.js'
 
+function applyStep (screens, [navigationType, pathname, key]) {
+  return applyNavigation({ screens, navigationType, location: { pathname, key } })
+}
+
 function replayHistory (steps) {
-  return [['POP', '/collection', 'tab'], ...steps].reduce(
-    (screens, [navigationType, pathname, key]) => applyNavigation({ screens, navigationType, location: { pathname, key } }),
-    INITIAL_SCREENS
-  )
+  return [['POP', '/collection', 'tab'], ...steps].reduce(applyStep, INITIAL_SCREENS)
 }
 
 function describeStack ({ stack }) {
@@ -21,7 +22,11 @@ test('applyNavigation keeps every visited tab mounted', () => {
 })
 
 test('applyNavigation marks only the popped screen as closing, until removeStackEntry removes it', () => {
-  const screens = replayHistory([['PUSH', '/scanner', 'scanner'], ['PUSH', '/releases/7', 'release'], ['POP', '/scanner', 'scanner']])
+  const screens = replayHistory([
+    ['PUSH', '/scanner', 'scanner'],
+    ['PUSH', '/releases/7', 'release'],
+    ['POP', '/scanner', 'scanner']
+  ])
   assert.deepEqual(describeStack(screens), ['scanner:open', 'release:closing'])
   assert.deepEqual(describeStack(removeStackEntry({ screens, entryId: 'release' })), ['scanner:open'])
 })
@@ -37,6 +42,10 @@ test('applyNavigation keeps the id of a stacked screen whose query is replaced',
 })
 
 test('applyNavigation closes the whole stack when a tab opens', () => {
-  const screens = replayHistory([['PUSH', '/releases/7', 'release'], ['PUSH', '/scanner', 'scanner'], ['REPLACE', '/search', 'search']])
+  const screens = replayHistory([
+    ['PUSH', '/releases/7', 'release'],
+    ['PUSH', '/scanner', 'scanner'],
+    ['REPLACE', '/search', 'search']
+  ])
   assert.deepEqual(describeStack(screens), ['release:closing', 'scanner:closing'])
 })

@@ -20,7 +20,8 @@ test('formatCopyCount pluralizes and groups digits', () => {
 })
 
 test('formatRemainingTime chooses the unit by magnitude', () => {
-  assert.deepEqual([59, 170, 5900, 7200].map(formatRemainingTime), ['under a minute', 'about 3 min', 'about 98 min', 'about 2 hours'])
+  const expectedTexts = ['under a minute', 'about 3 min', 'about 98 min', 'about 2 hours']
+  assert.deepEqual([59, 170, 5900, 7200].map(formatRemainingTime), expectedTexts)
 })
 
 test('formatByteCount uses decimal units, as phone settings do', () => {
@@ -40,6 +41,7 @@ test('getPriceBasisLabel abbreviates the condition of a suggested price', () => 
 })
 
 test('getErrorMessage names a cause for every error code except internal_error', () => {
-  const genericCodes = Object.values({ ...ERROR_CODES, ...APP_ERROR_CODES }).filter(code => getErrorMessage(code) === 'Something went wrong.')
+  const errorCodes = Object.values({ ...ERROR_CODES, ...APP_ERROR_CODES })
+  const genericCodes = errorCodes.filter(code => getErrorMessage(code) === 'Something went wrong.')
   assert.deepEqual(new Set(genericCodes), new Set(['internal_error']))
 })
