@@ -11,13 +11,19 @@ import { selectIsDiagnosticsOn } from '#core/settings/selectors.js'
 import { settingsActions } from '#core/settings/slice.js'
 import { syncActions } from '#core/sync/slice.js'
 import { writeActions } from '#core/writes/actions.js'
-import { COLLECTION_PAGES, assertDeviceWiped, assertListsMatchCatalogue, createAppFixture } from '#test/support/app-fixture.js'
+import {
+  COLLECTION_PAGES, assertDeviceWiped, assertListsMatchCatalogue, createAppFixture
+} from '#test/support/app-fixture.js'
 import { waitUntil } from '#test/support/wait-until.js'
+
+const CLEANUP_SERVICE_NAMES = ['clearRendererCaches', 'clearAuthStorage']
 
 const startApp = createAppFixture()
 const ACCOUNT = { collection: [1, 2], wantlist: [3] }
 
-const waitForNoAccountRows = backend => waitUntil(async () => (await backend.query('SELECT FROM accounts')).length === 0)
+function waitForNoAccountRows (backend) {
+  return waitUntil(async () => (await backend.query('SELECT FROM accounts')).length === 0)
+}
 
 /** Starts an app that has data in every store. */
 async function startUsedApp (testContext) {
@@ -38,7 +44,10 @@ async function expireSession ({ app, website, username }) {
 for (const [description, createAction] of Object.entries({
   cancelled: () => accountActions.cancelSignIn(),
   denied: callbackUrl => accountActions.completeSignIn({ url: `${callbackUrl}?denied=token` }),
-  rejected: callbackUrl => accountActions.completeSignIn({ url: `${callbackUrl}?oauth_token=unknown&oauth_verifier=unknown` })
+  rejected (callbackUrl) {
+    const url = `${callbackUrl}?oauth_token=unknown&oauth_verifier=unknown`
+    return accountActions.completeSignIn({ url })
+  }
 })) {
   test(`a ${description} sign-in fails, stores nothing and can be retried`, async t => {
     const context = await startApp(t, { ...ACCOUNT, isSignedIn: false })
@@ -66,7 +75,8 @@ test('the session token is only in the keychain', async t => {
   const sessionToken = await app.services.secureStore.getItem('sessionToken')
   await app.stop()
   assert.ok(sessionToken)
-  assert.equal(JSON.stringify([app.store.getState(), ...app.services.preferences.entries]).includes(sessionToken), false)
+  const stateAndPreferences = JSON.stringify([app.store.getState(), ...app.services.preferences.entries])
+  assert.equal(stateAndPreferences.includes(sessionToken), false)
   assert.equal(Buffer.from(app.sqlDriver.fileBytes).includes(sessionToken), false)
 })
 
@@ -114,7 +124,9 @@ test('the previous data is wiped before a different user is signed in', async t 
   await app.authorize({ username })
 
   assert.equal(app.select(selectProfile).username, username)
-  assert.deepEqual([...app.select(selectCollectionItems), ...app.select(selectDetailStats), ...app.select(selectFailedActions)], [])
+  for (const selectRecords of [selectCollectionItems, selectDetailStats, selectFailedActions]) {
+    assert.deepEqual([...app.select(selectRecords)], [])
+  }
   assert.equal(app.select(selectPreference, 'sortField'), undefined)
   assert.equal(await app.imageCache.getByteCount(), 0)
   await hold.received
@@ -125,7 +137,7 @@ test('the previous data is wiped before a different user is signed in', async t 
 
 test('sign-out leaves only the diagnostics opt-out, on the device and on the backend', async t => {
   const { app, backend } = await startUsedApp(t)
-  const cleanups = ['clearRendererCaches', 'clearAuthStorage'].map(serviceName => t.mock.method(app.services, serviceName))
+  const cleanups = CLEANUP_SERVICE_NAMES.map(serviceName => t.mock.method(app.services, serviceName))
   await app.restart()
   app.dispatch(settingsActions.setDiagnostics({ isEnabled: false }))
   await app.signOut()
@@ -177,7 +189,7 @@ for (const [description, getTarget] of Object.entries(WIPE_STEPS)) {
   async function signOutWithStep (testContext, implementation) {
     const { app } = await startUsedApp(testContext)
     // The saga context copies function services at launch, so they are wrapped before a restart.
-    for (const serviceName of ['clearRendererCaches', 'clearAuthStorage']) testContext.mock.method(app.services, serviceName)
+    for (const serviceName of CLEANUP_SERVICE_NAMES) testContext.mock.method(app.services, serviceName)
     await app.restart()
     const [target, methodName] = getTarget(app)
     const mock = target[methodName].mock ?? testContext.mock.method(target, methodName).mock

@@ -1,4 +1,5 @@
-// Model-based test over the real sagas, SQL repository and backend. MODEL_RUN_COUNT and MODEL_SEED select the sequences.
+// Model-based test over the real sagas, SQL repository and backend.
+// MODEL_RUN_COUNT and MODEL_SEED select the sequences.
 
 import { test } from 'node:test'
 

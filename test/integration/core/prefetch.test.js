@@ -29,16 +29,19 @@ async function syncAfter ({ app, dayCount }) {
 test('prefetch stores a detail and a price for every listed release without touching the summaries', async t => {
   const { app } = await startApp(t, { collection: [1, 1, 2], wantlist: [2, 3] })
   const summaries = app.select(selectSummaries)
-  assert.deepEqual(app.select(selectCacheProgress), { releaseCount: 3, detailCount: 0, priceCount: 0, pendingCount: 0, estimatedRemainingSeconds: null })
+  const emptyQueue = { pendingCount: 0, estimatedRemainingSeconds: null }
+  assert.deepEqual(app.select(selectCacheProgress), { releaseCount: 3, detailCount: 0, priceCount: 0, ...emptyQueue })
   app.setForeground(true)
   await app.waitForPrefetch()
 
-  assert.deepEqual(listQueuedJobs(app).sort(),
-    ['collection detail 1', 'collection detail 2', 'collection price 1', 'wantlist detail 3', 'wantlist price 2', 'wantlist price 3'])
+  assert.deepEqual(listQueuedJobs(app).sort(), [
+    'collection detail 1', 'collection detail 2', 'collection price 1',
+    'wantlist detail 3', 'wantlist price 2', 'wantlist price 3'
+  ])
   assert.equal(app.select(selectSummaries), summaries)
   app.setConnected(false)
   await app.restart()
-  assert.deepEqual(app.select(selectCacheProgress), { releaseCount: 3, detailCount: 3, priceCount: 3, pendingCount: 0, estimatedRemainingSeconds: null })
+  assert.deepEqual(app.select(selectCacheProgress), { releaseCount: 3, detailCount: 3, priceCount: 3, ...emptyQueue })
 })
 
 test('polling stops when no job is pending', async t => {
@@ -109,7 +112,8 @@ test('a release that answers 404 or has nothing for sale gets a final, empty pri
   app.setForeground(true)
   await app.waitForPrefetch()
 
-  assert.deepEqual([...app.select(selectPrices).values()].map(({ lowest, numForSale }) => [lowest, numForSale]), [[null, 0], [null, 0]])
+  const prices = [...app.select(selectPrices).values()]
+  assert.deepEqual(prices.map(({ lowest, numForSale }) => [lowest, numForSale]), [[null, 0], [null, 0]])
   const { have, isNotFound } = app.select(selectDetailStats).get(11)
   assert.deepEqual({ have, isNotFound }, { have: null, isNotFound: true })
   await syncAfter({ app, dayCount: 0 })
@@ -145,7 +149,8 @@ test('an added release is prefetched without a sync', async t => {
 })
 
 test('a refreshed price keeps the previous lowest, and the value history gains one point a day', async t => {
-  const { app, website } = await startApp(t, { isForeground: true, collection: [1], wantlist: [15], releases: [{ id: 15, lowestPrice: 30 }] })
+  const releases = [{ id: 15, lowestPrice: 30 }]
+  const { app, website } = await startApp(t, { isForeground: true, collection: [1], wantlist: [15], releases })
   assert.equal(app.select(selectPrice, 15).previousLowest, null)
   website.updateRelease({ releaseId: 15, lowestPrice: 24 })
   const noonInTwoDaysMs = new Date(app.clock.getNowMs() + 2 * DAY_MS).setHours(12)
@@ -168,7 +173,8 @@ test('a change of currency replaces every price and the value, and compares noth
   await app.waitForSync()
   await app.waitForPrefetch()
 
-  assert.deepEqual([...app.select(selectPrices).values()].map(({ currency, previousLowest }) => [currency, previousLowest]), [['EUR', null], ['EUR', null]])
+  const prices = [...app.select(selectPrices).values()]
+  assert.deepEqual(prices.map(price => [price.currency, price.previousLowest]), [['EUR', null], ['EUR', null]])
   assert.equal(app.select(selectCollectionValue).currency, 'EUR')
   assert.equal(app.select(selectValueHistory).length, 1)
 })

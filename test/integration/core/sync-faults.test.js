@@ -6,17 +6,22 @@ import { selectCollectionItems } from '#core/entities/list-selectors.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { writeActions } from '#core/writes/actions.js'
-import { COLLECTION_PAGES, WANTLIST_PAGES, assertListsMatchCatalogue, createAppFixture, createIdRange, readAppLists } from '#test/support/app-fixture.js'
+import {
+  COLLECTION_PAGES, WANTLIST_PAGES, assertListsMatchCatalogue, createAppFixture, createIdRange, readAppLists
+} from '#test/support/app-fixture.js'
 
 const startApp = createAppFixture()
 const SECOND_PAGE = { ...COLLECTION_PAGES, query: { page: 2 } }
 
-const createCollection = count => createIdRange(1, count).map(id => ({ releaseId: id, instanceId: id, dateAdded: new Date(id * 60_000).toISOString() }))
-const listRequestedPages = app => app.network.requests.filter(({ url }) => url === '/collection').map(({ params }) => params.page)
+const createCopy = id => ({ releaseId: id, instanceId: id, dateAdded: new Date(id * 60_000).toISOString() })
+const createCollection = count => createIdRange(1, count).map(createCopy)
+const isCollectionRequest = request => request.url === '/collection'
+const listRequestedPages = app => app.network.requests.filter(isCollectionRequest).map(({ params }) => params.page)
 
 /** Stops the app while it waits for page 6 of a sync that `startSync` starts. */
 async function killDuringSync ({ app, startSync }) {
-  app.network.interceptRequest = ({ url, params }) => url === '/collection' && params.page > 5 ? new Promise(() => {}) : undefined
+  const isStalled = request => isCollectionRequest(request) && request.params.page > 5
+  app.network.interceptRequest = request => isStalled(request) ? new Promise(() => {}) : undefined
   await startSync()
   await app.waitForState(() => listRequestedPages(app).includes(6))
   await app.stop()

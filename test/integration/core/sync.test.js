@@ -11,21 +11,27 @@ import { selectProfile } from '#core/entities/selectors.js'
 import { selectLatestNotification } from '#core/notifications/selectors.js'
 import { selectSync, selectSyncProgress } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
-import { COLLECTION_PAGES, WANTLIST_PAGES, assertListsMatchCatalogue, createAppFixture, createIdRange } from '#test/support/app-fixture.js'
+import {
+  COLLECTION_PAGES, WANTLIST_PAGES, assertListsMatchCatalogue, createAppFixture, createIdRange
+} from '#test/support/app-fixture.js'
 
 const startApp = createAppFixture()
 const JAZZ_FOLDER = { id: 10, name: 'Jazz' }
 
 test('the first sync reads profile, folders, collection and wantlist in order, each once', async t => {
-  const context = await startApp(t, { isSignedIn: false, folders: [JAZZ_FOLDER], collection: [...createIdRange(1, 249), { releaseId: 250, folderId: 10 }], wantlist: [300] })
+  const collection = [...createIdRange(1, 249), { releaseId: 250, folderId: 10 }]
+  const context = await startApp(t, { isSignedIn: false, folders: [JAZZ_FOLDER], collection, wantlist: [300] })
   const { app, username } = context
   await app.signIn({ username })
 
-  assert.deepEqual(app.network.requests.map(({ url }) => url).filter(url => url !== '/collection/value'),
-    ['/auth/session', '/me', '/folders', '/collection/fields', '/collection', '/collection', '/collection', '/wantlist'])
+  const requestedUrls = app.network.requests.map(({ url }) => url).filter(url => url !== '/collection/value')
+  assert.deepEqual(requestedUrls, [
+    '/auth/session', '/me', '/folders', '/collection/fields', '/collection', '/collection', '/collection', '/wantlist'
+  ])
   assertListsMatchCatalogue(context)
   assert.equal(app.select(selectProfile).username, username)
-  assert.deepEqual(app.select(selectFolders), [{ id: 1, name: 'Uncategorized', count: 249 }, { ...JAZZ_FOLDER, count: 1 }])
+  const expectedFolders = [{ id: 1, name: 'Uncategorized', count: 249 }, { ...JAZZ_FOLDER, count: 1 }]
+  assert.deepEqual(app.select(selectFolders), expectedFolders)
   assert.equal(app.select(selectCopyFields).notes.name, 'Notes')
   assert.deepEqual(app.select(selectSyncProgress),
     { folderCount: 2, collection: { loadedCount: 250, totalCount: 250 }, wantlist: { loadedCount: 1, totalCount: 1 } })
@@ -80,7 +86,8 @@ for (const [description, editOnWebsite] of Object.entries({
   'a new folder': ({ website, username }) => website.addFolder({ username, name: 'Soul' })
 })) {
   test(`a launch detects ${description}`, async t => {
-    const context = await startApp(t, { folders: [JAZZ_FOLDER], collection: [{ releaseId: 1, instanceId: 70 }], wantlist: [3] })
+    const collection = [{ releaseId: 1, instanceId: 70 }]
+    const context = await startApp(t, { folders: [JAZZ_FOLDER], collection, wantlist: [3] })
     editOnWebsite(context)
     await context.app.restart()
     await context.app.waitForSync()
@@ -89,7 +96,8 @@ for (const [description, editOnWebsite] of Object.entries({
 }
 
 test('a requested sync finds an edit that changes no count, and keeps the identity of everything else', async t => {
-  const context = await startApp(t, { collection: [{ releaseId: 1, instanceId: 70 }, { releaseId: 2, instanceId: 71 }], wantlist: [3] })
+  const collection = [{ releaseId: 1, instanceId: 70 }, { releaseId: 2, instanceId: 71 }]
+  const context = await startApp(t, { collection, wantlist: [3] })
   const { app, website, username } = context
   const previousState = app.store.getState()
   website.editCopy({ username, instanceId: 70, rating: 4 })
@@ -97,7 +105,8 @@ test('a requested sync finds an edit that changes no count, and keeps the identi
 
   assertListsMatchCatalogue(context)
   assert.equal(app.select(selectCollectionItems).get(71), selectCollectionItems(previousState).get(71))
-  for (const selector of [selectSummaries, selectWantItems, selectCopyFields]) assert.equal(app.select(selector), selector(previousState))
+  const unaffectedSelectors = [selectSummaries, selectWantItems, selectCopyFields]
+  for (const selector of unaffectedSelectors) assert.equal(app.select(selector), selector(previousState))
 })
 
 test('the collection describes a release that is on both lists', async t => {

@@ -9,13 +9,19 @@ import { selectReleaseDetail, selectReleaseSummary } from '#core/releases/select
 import { releaseActions } from '#core/releases/slice.js'
 import { syncActions } from '#core/sync/slice.js'
 import { writeActions } from '#core/writes/actions.js'
-import { COLLECTION_PAGES, WANTLIST_PAGES, assertListsMatchCatalogue, createAppFixture, readAppLists } from '#test/support/app-fixture.js'
+import {
+  COLLECTION_PAGES, WANTLIST_PAGES, assertListsMatchCatalogue, createAppFixture, readAppLists
+} from '#test/support/app-fixture.js'
 
 const startApp = createAppFixture()
 const NEW_RELEASE_ID = 50
 const ACCOUNT = {
   folders: [{ id: 10, name: 'Jazz' }],
-  collection: [{ releaseId: 7, instanceId: 70, fieldValues: [{ fieldId: 3, value: 'gift' }] }, { releaseId: 7, instanceId: 2_180_000_071 }, { releaseId: 8, instanceId: 80 }],
+  collection: [
+    { releaseId: 7, instanceId: 70, fieldValues: [{ fieldId: 3, value: 'gift' }] },
+    { releaseId: 7, instanceId: 2_180_000_071 },
+    { releaseId: 8, instanceId: 80 }
+  ],
   wantlist: [{ releaseId: 9, notes: 'mono only' }],
   releases: [{ id: NEW_RELEASE_ID, genres: ['Jazz'] }]
 }
@@ -190,7 +196,8 @@ test('a copy that was moved on the website is found and removed', async t => {
 })
 
 for (const isRemovalConfirmed of [false, true]) {
-  test(`Undo restores a want with its notes ${isRemovalConfirmed ? 'after' : 'before'} the removal is confirmed`, async t => {
+  const order = isRemovalConfirmed ? 'after' : 'before'
+  test(`Undo restores a want with its notes ${order} the removal is confirmed`, async t => {
     const context = await startWritableApp(t)
     const { app } = context
     app.dispatch(WRITES.removeWant)
@@ -232,7 +239,8 @@ test('repeating a failed write lists it once, and its success clears the list', 
 
 test('a value outside a dropdown is rolled back with the code catalogue_rejected', async t => {
   const context = await startWritableApp(t)
-  await runWrite(context.app, writeActions.editCopy({ instanceId: 70, changes: { fieldValues: [{ fieldId: 1, value: 'Shiny' }] } }))
+  const changes = { fieldValues: [{ fieldId: 1, value: 'Shiny' }] }
+  await runWrite(context.app, writeActions.editCopy({ instanceId: 70, changes }))
   assert.deepEqual(listFailures(context.app), [{ kind: 'editCollection', error: 'catalogue_rejected' }])
   assertListsMatchCatalogue(context)
 })

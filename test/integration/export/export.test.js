@@ -10,7 +10,8 @@ import { startTestApp } from '#test/support/app.js'
 import { startTestBackend } from '#test/support/backend.js'
 
 test('exportList shares one file offline and reports a sharing failure', async context => {
-  const backend = await startTestBackend({ catalogueOptions: { accounts: [createAccount({ collection: [7, 7], wantlist: [9] })] } })
+  const account = createAccount({ collection: [7, 7], wantlist: [9] })
+  const backend = await startTestBackend({ catalogueOptions: { accounts: [account] } })
   const app = await startTestApp({ backend })
   context.after(() => app.stop().finally(backend.stop))
   await app.signIn()
@@ -21,7 +22,8 @@ test('exportList shares one file offline and reports a sharing failure', async c
   app.dispatch(exportActions.exportList({ listType: 'collection' }))
   const { fileName, mimeType, text } = await app.waitForState(() => fileSharing.sharedFiles[0])
   assert.match(fileName, /^sleevecase-collection-\d{4}-\d\d-\d\d\.csv$/)
-  assert.deepEqual([mimeType, Papa.parse(text, { header: true }).data.map(row => row.release_id)], ['text/csv', ['7', '7']])
+  const releaseIds = Papa.parse(text, { header: true }).data.map(row => row.release_id)
+  assert.deepEqual([mimeType, releaseIds], ['text/csv', ['7', '7']])
 
   context.mock.method(fileSharing, 'shareTextFile', () => Promise.reject(new Error('No space left on device')))
   app.dispatch(exportActions.exportList({ listType: 'wantlist' }))

@@ -19,12 +19,16 @@ const OWNED_BARCODE = '0012345678905'
 const UNLISTED_BARCODE = '5012093551029'
 const account = createAccount({
   collection: [1],
-  releases: [{ id: 1, masterId: 9, barcodes: ['0 12345-67890 5'] }, { id: 2, masterId: 9, barcodes: [OWNED_BARCODE] }, { id: 3, barcodes: [UNLISTED_BARCODE] }]
+  releases: [
+    { id: 1, masterId: 9, barcodes: ['0 12345-67890 5'] },
+    { id: 2, masterId: 9, barcodes: [OWNED_BARCODE] },
+    { id: 3, barcodes: [UNLISTED_BARCODE] }
+  ]
 })
 
 let backend, app
 
-const getIds = releases => releases.map(release => release.id)
+const getIds = matches => matches.map(match => match.id)
 const getSearchRequestCount = () => backend.catalogue.getRequests(SEARCH_MATCHER).length
 const getDeferredBarcodes = () => app.select(selectDeferredBarcodes).map(({ barcode }) => barcode)
 
@@ -67,12 +71,13 @@ test('a code that no release carries is ready without matches and is not deferre
   assert.deepEqual([status, savedReleases, catalogueReleases, getDeferredBarcodes()], ['ready', [], [], []])
 })
 
-test('an owned release without a saved barcode is unchecked offline and owned once the connection returns', async () => {
+test('an owned release without a saved barcode is unchecked offline and owned after reconnecting', async () => {
   app.setConnected(false)
   app.dispatch(settingsActions.clearCache())
   await app.waitForState(state => selectDetailStats(state).size === 0)
   const { errorCode, savedReleases, uncheckedCount } = await scanBarcode(OWNED_BARCODE)
-  assert.deepEqual([errorCode, savedReleases, uncheckedCount, getDeferredBarcodes()], ['offline', [], 1, [OWNED_BARCODE]])
+  assert.deepEqual([errorCode, savedReleases, uncheckedCount], ['offline', [], 1])
+  assert.deepEqual(getDeferredBarcodes(), [OWNED_BARCODE])
 
   app.setConnected(true)
   await app.waitForState(state => selectScan(state).status === 'ready')
@@ -90,7 +95,8 @@ test('offline after a restart, listed and previously opened releases match', asy
 })
 
 test('the 20 newest deferred codes survive a restart until they are dismissed', async () => {
-  const barcodes = Array.from({ length: 22 }, (_, index) => String(400_000_000_000 + index)).map(payload => payload + computeCheckDigit(payload))
+  const payloads = Array.from({ length: 22 }, (_, index) => String(400_000_000_000 + index))
+  const barcodes = payloads.map(payload => payload + computeCheckDigit(payload))
   app.setConnected(false)
   for (const barcode of [barcodes[21], ...barcodes, barcodes[21]]) await scanBarcode(barcode)
   await app.restart()

@@ -18,7 +18,8 @@ const releases = [
 let backend, app
 
 const typeQuery = query => app.dispatch(catalogueActions.searchCatalogue({ query }))
-const getSentQueries = () => backend.catalogue.getRequests(SEARCH_MATCHER).map(({ query }) => `${query.q} (page ${query.page})`)
+const describeSearchRequest = ({ query }) => `${query.q} (page ${query.page})`
+const getSentQueries = () => backend.catalogue.getRequests(SEARCH_MATCHER).map(describeSearchRequest)
 
 async function waitForStatus (status) {
   await app.waitForState(state => selectCatalogueSearch(state).status === status)
@@ -149,9 +150,16 @@ test('a search that failed offline runs when the connection returns', async () =
 
 test('a search that stays unreachable while the health check succeeds is retried once', async () => {
   let searchRequestCount = 0
-  app.network.interceptRequest = request => request.url === '/search' && ++searchRequestCount ? { status: 502, data: '<html>' } : undefined
+  app.network.interceptRequest = request => {
+    if (request.url !== '/search') return
+    searchRequestCount++
+    return { status: 502, data: '<html>' }
+  }
   typeQuery('zymurgy')
-  await app.waitForState(state => searchRequestCount >= 2 && selectConnectionStatus(state) === 'online' && selectCatalogueSearch(state).status === 'failed')
+  await app.waitForState(state => {
+    const hasRetryFailed = searchRequestCount >= 2 && selectCatalogueSearch(state).status === 'failed'
+    return hasRetryFailed && selectConnectionStatus(state) === 'online'
+  })
   assert.equal(searchRequestCount, 2)
 })
 

@@ -25,7 +25,8 @@ import { addDetails, addPrices, createState, createView } from '#test/support/st
 const directory = process.env.RECORDED_RESPONSES_DIRECTORY
 
 function readBodies (subdirectory) {
-  return readdirSync(path.join(directory, subdirectory)).map(fileName => JSON.parse(readFileSync(path.join(directory, subdirectory, fileName), 'utf8')))
+  const readBody = fileName => JSON.parse(readFileSync(path.join(directory, subdirectory, fileName), 'utf8'))
+  return readdirSync(path.join(directory, subdirectory)).map(readBody)
 }
 
 function countValues (values) {
@@ -34,7 +35,9 @@ function countValues (values) {
 
 const account = await loadRecordedAccount({ directory })
 // The fake catalogue generates the details and prices that were not recorded.
-const recordedRows = readBodies('collection-3104').flatMap(body => body.releases ?? []).map(row => ({ ...row, ...readRelease({ account, releaseId: row.id }) }))
+const recordedRows = readBodies('collection-3104')
+  .flatMap(body => body.releases ?? [])
+  .map(row => ({ ...row, ...readRelease({ account, releaseId: row.id }) }))
 
 let state
 
@@ -63,7 +66,8 @@ test('every release is found by its credit and title, and by each catalogue numb
   const searchIndex = createSearchIndex(summaries)
   for (const { id, artistCredit, title, labels } of summaries) {
     const catalogueNumbers = labels.map(label => label.catno).filter(catno => /\d/.test(catno))
-    for (const query of [title, `${artistCredit} ${title}`, ...catalogueNumbers.flatMap(catno => [catno, catno.replace(/[ -]/g, '')])]) {
+    const codeQueries = catalogueNumbers.flatMap(catno => [catno, catno.replace(/[ -]/g, '')])
+    for (const query of [title, `${artistCredit} ${title}`, ...codeQueries]) {
       assert.ok(searchReleases(searchIndex, query).includes(id), `query=${query}`)
     }
   }
@@ -71,25 +75,41 @@ test('every release is found by its credit and title, and by each catalogue numb
 
 test('insights equal an independent count', () => {
   const { itemCount, pricedCount, decades, genres, rarity, topReleases } = selectInsights(state)
-  const convertCounts = counts => Object.fromEntries(counts.filter(({ count }) => count > 0).map(({ value, count }) => [value, count]))
+  function convertCounts (counts) {
+    const positiveCounts = counts.filter(({ count }) => count > 0)
+    return Object.fromEntries(positiveCounts.map(({ value, count }) => [value, count]))
+  }
   const summaries = recordedRows.map(row => row.basic_information)
+  const getDecadeName = ({ year }) => year ? `${String(year).slice(0, 3)}0` : 'unknown'
   const bandNames = ['rare', 'scarce', 'uncommon', 'common']
+  const getBandName = ({ detail }) => bandNames[[50, 200, 1000].filter(limit => detail.community.have >= limit).length]
   const lowestPrices = [...new Map(recordedRows.map(({ id, stats }) => [id, stats.lowest_price?.value ?? 0])).values()]
   assert.deepEqual([itemCount, pricedCount], [3104, 3104])
-  assert.deepEqual(convertCounts(decades), countValues(summaries.map(({ year }) => year ? `${String(year).slice(0, 3)}0` : 'unknown')))
+  assert.deepEqual(convertCounts(decades), countValues(summaries.map(getDecadeName)))
   assert.deepEqual(convertCounts(genres), countValues(summaries.flatMap(summary => summary.genres ?? 'unknown')))
-  assert.deepEqual(convertCounts(rarity), countValues(recordedRows.map(({ detail }) => bandNames[[50, 200, 1000].filter(limit => detail.community.have >= limit).length])))
-  assert.deepEqual(topReleases.map(({ amount }) => amount), lowestPrices.sort((first, second) => second - first).slice(0, 10))
+  assert.deepEqual(convertCounts(rarity), countValues(recordedRows.map(getBandName)))
+  const expectedAmounts = lowestPrices.sort((first, second) => second - first).slice(0, 10)
+  assert.deepEqual(topReleases.map(({ amount }) => amount), expectedAmounts)
 })
 
 test('the export has 3,104 rows that parse back to the same values', () => {
-  const { data, errors } = Papa.parse([...generateCsvChunks(state, 'collection')].join(''), { header: true, transform: cell => cell.replace(/^'(?=\s*[=+\-@])/, '') })
-  const folderNames = new Map(readBodies('collection-3104').flatMap(body => body.folders ?? []).map(({ id, name }) => [id, name]))
-  const expectedRows = recordedRows.map(({ id, rating, folder_id: folderId, date_added: dateAdded, basic_information: { title, year, labels } }) => [
-    id, selectSummaries(state).get(id).artistCredit, title.trim(), year, rating, folderNames.get(folderId),
-    new Date(dateAdded).toLocaleString('sv'), [...new Set(labels.map(label => label.catno.trim()))].filter(Boolean).join(', ')
+  const csvText = [...generateCsvChunks(state, 'collection')].join('')
+  const unescapeFormula = cell => cell.replace(/^'(?=\s*[=+\-@])/, '')
+  const { data, errors } = Papa.parse(csvText, { header: true, transform: unescapeFormula })
+  const folders = readBodies('collection-3104').flatMap(body => body.folders ?? [])
+  const folderNames = new Map(folders.map(({ id, name }) => [id, name]))
+  const expectedRows = recordedRows.map(row => {
+    const { title, year, labels } = row.basic_information
+    const { artistCredit } = selectSummaries(state).get(row.id)
+    const folderName = folderNames.get(row.folder_id)
+    const dateAdded = new Date(row.date_added).toLocaleString('sv')
+    const catalogueNumbers = [...new Set(labels.map(label => label.catno.trim()))].filter(Boolean).join(', ')
+    return [row.id, artistCredit, title.trim(), year, row.rating, folderName, dateAdded, catalogueNumbers]
+  })
+  const actualRows = data.map(row => [
+    Number(row.release_id), row.Artist, row.Title, Number(row.Released), Number(row.Rating), row.CollectionFolder,
+    row['Date Added'], row['Catalog#']
   ])
-  const actualRows = data.map(row => [Number(row.release_id), row.Artist, row.Title, Number(row.Released), Number(row.Rating), row.CollectionFolder, row['Date Added'], row['Catalog#']])
   assert.deepEqual([errors, data.length], [[], 3104])
   assert.deepEqual(actualRows.sort(), expectedRows.sort())
 })
@@ -104,10 +124,12 @@ test('every recorded barcode, track title and runout finds its release', () => {
       assert.deepEqual(selectSavedReleaseIds(detailedState, barcode), [id], `digits=${digits}`)
       barcodeCount++
     }
-    const lines = [...tracklist.map(track => track.title), ...identifiers.filter(({ type }) => type === 'Matrix / Runout').map(({ value }) => value)]
+    const runouts = identifiers.filter(({ type }) => type === 'Matrix / Runout').map(({ value }) => value)
+    const lines = [...tracklist.map(track => track.title), ...runouts]
     for (const query of lines.filter(line => /\w\w/.test(line))) {
-      const releases = [...selectLocalMatches(detailedState, query).owned, ...selectTextMatches(detailedState, query).map(match => match.release)]
-      assert.ok(releases.some(release => release.id === id), `query=${query}`)
+      const textMatchSummaries = selectTextMatches(detailedState, query).map(match => match.release)
+      const summaries = [...selectLocalMatches(detailedState, query).owned, ...textMatchSummaries]
+      assert.ok(summaries.some(summary => summary.id === id), `query=${query}`)
     }
   }
   assert.equal(barcodeCount, 31)

@@ -16,7 +16,10 @@ import { createFakeNetwork } from '#test/fakes/network.js'
 const SUCCESS = { data: { userId: 1 } }
 const createFailure = (status, code, headers = {}) => ({ status, headers, data: { code } })
 
-/** Answers the attempts with `responses`, repeating the last, and reports the outcome and each attempt's time in seconds. */
+/**
+ * Answers the attempts with `responses`, repeating the last.
+ * Returns the outcome and each attempt's time in seconds.
+ */
 async function runRequest ({ responses, options, tokenBucket = { reserveToken: () => 0 } }) {
   const clock = createFakeClock()
   const network = createFakeNetwork()
@@ -27,26 +30,32 @@ async function runRequest ({ responses, options, tokenBucket = { reserveToken: (
 
   const actions = [{ type: 'init' }]
   const getState = () => ({ connection: actions.reduce(connectionReducer, undefined) })
-  const environment = { context: { apiClient, clock, tokenBucket }, getState, dispatch: action => actions.push(action), onError () {} }
+  const dispatch = action => actions.push(action)
+  const environment = { context: { apiClient, clock, tokenBucket }, getState, dispatch, onError () {} }
   const task = runSaga(environment, sendRequest, api.getProfile(), options)
   do await yieldToEventLoop(); while (task.isRunning() && clock.fireNextTimer())
-  return { body: task.result(), errorCode: task.error()?.code, status: selectConnectionStatus(getState()), attemptTimes, actions, network, clock }
+  const status = selectConnectionStatus(getState())
+  return { body: task.result(), errorCode: task.error()?.code, status, attemptTimes, actions, network, clock }
 }
 
 test('a request waits for a token, carries the session token and leaves no timer', async () => {
-  const { body, attemptTimes, network, clock } = await runRequest({ responses: [SUCCESS], tokenBucket: { reserveToken: () => 3000 } })
+  const tokenBucket = { reserveToken: () => 3000 }
+  const { body, attemptTimes, network, clock } = await runRequest({ responses: [SUCCESS], tokenBucket })
   assert.deepEqual({ body, attemptTimes }, { body: SUCCESS.data, attemptTimes: [3] })
   assert.equal(network.requests[0].headers.Authorization, 'Bearer current-token')
   assert.equal(clock.fireNextTimer(), false)
 })
 
 test('a 429 is retried 5 times over more than 60 s', async () => {
-  const { errorCode, attemptTimes, status } = await runRequest({ responses: [createFailure(429, 'rate_limited')], options: { isBackground: true } })
-  assert.deepEqual({ errorCode, attemptTimes, status }, { errorCode: 'rate_limited', attemptTimes: [0, 2, 6, 14, 30, 62], status: 'busy' })
+  const responses = [createFailure(429, 'rate_limited')]
+  const { errorCode, attemptTimes, status } = await runRequest({ responses, options: { isBackground: true } })
+  assert.deepEqual({ errorCode, status }, { errorCode: 'rate_limited', status: 'busy' })
+  assert.deepEqual(attemptTimes, [0, 2, 6, 14, 30, 62])
 })
 
 test('Retry-After lengthens a delay and never shortens it', async () => {
-  const responses = [createFailure(429, 'rate_limited', { 'retry-after': '10' }), createFailure(429, 'rate_limited', { 'retry-after': '1' }), SUCCESS]
+  const createRateLimit = retryAfter => createFailure(429, 'rate_limited', { 'retry-after': retryAfter })
+  const responses = [createRateLimit('10'), createRateLimit('1'), SUCCESS]
   assert.deepEqual((await runRequest({ responses })).attemptTimes, [0, 10, 14])
 })
 
@@ -68,7 +77,13 @@ test('a request times out after 20 s', async () => {
 })
 
 test('a body that is not JSON from the backend means that it is unreachable', async () => {
-  for (const response of [{ status: 200, data: '<html>' }, { status: 200, data: '' }, { status: 404, data: '<html>' }, { status: 502, data: { code: 'other' } }]) {
+  const responses = [
+    { status: 200, data: '<html>' },
+    { status: 200, data: '' },
+    { status: 404, data: '<html>' },
+    { status: 502, data: { code: 'other' } }
+  ]
+  for (const response of responses) {
     assert.equal((await runRequest({ responses: [response] })).errorCode, 'unreachable')
   }
 })
@@ -83,6 +98,7 @@ test('a 401 expires the session only when it refers to the current token', async
 
 test('the token bucket allows a burst, spaces the rest, and refills up to its capacity', () => {
   const tokenBucket = createTokenBucket({ capacity: 2, tokensPerSecond: 10 })
-  assert.deepEqual([0, 0, 0, 0, 60_000, 60_000, 60_000].map(nowMs => tokenBucket.reserveToken(nowMs)), [0, 0, 100, 200, 0, 0, 100])
+  const delaysMs = [0, 0, 0, 0, 60_000, 60_000, 60_000].map(nowMs => tokenBucket.reserveToken(nowMs))
+  assert.deepEqual(delaysMs, [0, 0, 100, 200, 0, 0, 100])
   assert.equal(tokenBucket.reserveToken(0), 200, 'A clock that is set back must not add a delay')
 })

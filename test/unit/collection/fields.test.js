@@ -5,12 +5,17 @@ import { findCopyFields, getFieldValue } from '#core/entities/fields.js'
 
 const GRADES = ['Mint (M)', 'Very Good Plus (VG+)']
 const mediaCondition = { id: 4, name: 'Media Condition', type: 'dropdown', options: GRADES }
-const sleeveCondition = { id: 5, name: 'Sleeve Condition', type: 'dropdown', options: ['Generic', 'No Cover', ...GRADES] }
+const SLEEVE_GRADES = ['Generic', 'No Cover', ...GRADES]
+const sleeveCondition = { id: 5, name: 'Sleeve Condition', type: 'dropdown', options: SLEEVE_GRADES }
 const notes = { id: 6, name: 'Notes', type: 'textarea', options: [] }
-const customFields = [{ id: 1, name: 'Price paid', type: 'textarea', options: [] }, { id: 2, name: 'Cleaned', type: 'dropdown', options: ['Yes'] }]
+const customFields = [
+  { id: 1, name: 'Price paid', type: 'textarea', options: [] },
+  { id: 2, name: 'Cleaned', type: 'dropdown', options: ['Yes'] }
+]
 
 test('findCopyFields ignores custom fields at the usual ids', () => {
-  assert.deepEqual(findCopyFields([...customFields, notes, sleeveCondition, mediaCondition]), { mediaCondition, sleeveCondition, notes })
+  const fields = [...customFields, notes, sleeveCondition, mediaCondition]
+  assert.deepEqual(findCopyFields(fields), { mediaCondition, sleeveCondition, notes })
   assert.deepEqual(findCopyFields(customFields), { mediaCondition: null, sleeveCondition: null, notes: null })
 })
 

@@ -21,7 +21,16 @@ const state = addPrices(createState([
     labels: [{ name: 'School', catno: 'MIL-1001' }, { name: 'Midi', catno: 'none' }],
     formats: [{ name: 'Vinyl', qty: 2, descriptions: ['LP'], text: 'Red' }],
     copies: [
-      { folderId: 10, rating: 4, dateAdded: LOCAL_TIME, fieldValues: [{ fieldId: 7, value: 'Mint (M)' }, { fieldId: 8, value: 'No Cover' }, { fieldId: 9, value: 'Obi\nInsert' }] },
+      {
+        folderId: 10,
+        rating: 4,
+        dateAdded: LOCAL_TIME,
+        fieldValues: [
+          { fieldId: 7, value: 'Mint (M)' },
+          { fieldId: 8, value: 'No Cover' },
+          { fieldId: 9, value: 'Obi\nInsert' }
+        ]
+      },
       { dateAdded: LOCAL_TIME }
     ]
   },
@@ -33,15 +42,17 @@ const state = addPrices(createState([
 
 test('the collection export has a byte order mark and one row per copy', () => {
   const releaseCells = '"MIL-1001, none",坂本龍一,"Say ""Cœur""","School, Midi","2×Vinyl, LP, Red"'
+  const gradedCopyCells = '4,1984,1,Jazz,2020-11-12 12:24:52,Mint (M),No Cover,"Obi\nInsert"'
   assert.deepEqual(createCsv(state).split('\r\n'), [
     HEADER,
-    `${releaseCells},4,1984,1,Jazz,2020-11-12 12:24:52,Mint (M),No Cover,"Obi\nInsert",29.23,suggested,USD,2020-11-12 12:24:52`,
+    `${releaseCells},${gradedCopyCells},29.23,suggested,USD,2020-11-12 12:24:52`,
     `${releaseCells},,1984,1,Uncategorized,2020-11-12 12:24:52,,,,20.00,suggested,USD,2020-11-12 12:24:52`
   ])
 })
 
 test('the wantlist export has the notes and the lowest price', () => {
-  assert.equal(createCsv(state, 'wantlist'), `${HEADER}\r\n,Кино,Title 2,,Vinyl,,,2,,2020-11-12 12:24:52,,,Mono only,5.50,lowest,USD,2020-11-12 12:24:52`)
+  const expectedRow = ',Кино,Title 2,,Vinyl,,,2,,2020-11-12 12:24:52,,,Mono only,5.50,lowest,USD,2020-11-12 12:24:52'
+  assert.equal(createCsv(state, 'wantlist'), `${HEADER}\r\n${expectedRow}`)
 })
 
 test('an empty list exports only the header', () => {
@@ -50,8 +61,10 @@ test('an empty list exports only the header', () => {
 
 test('a cell that a spreadsheet would evaluate gets a leading apostrophe', () => {
   for (const text of ['=1+1', '+/-', '-273', '@home', '=SUM(A1)\nsecond line', ' =1+1', '\t1', '＝1+1']) {
-    const formulaState = createState([{ id: 1, artists: [text], title: text, copies: [{ fieldValues: [{ fieldId: 9, value: text }] }] }])
+    const copies = [{ fieldValues: [{ fieldId: 9, value: text }] }]
+    const formulaState = createState([{ id: 1, artists: [text], title: text, copies }])
     const [row] = Papa.parse(createCsv(formulaState), { header: true }).data
-    assert.deepEqual([row.Artist, row.Title, row['Collection Notes'], row.Price], [`'${text}`, `'${text}`, `'${text}`, ''])
+    const cells = [row.Artist, row.Title, row['Collection Notes'], row.Price]
+    assert.deepEqual(cells, [`'${text}`, `'${text}`, `'${text}`, ''])
   }
 })

@@ -28,7 +28,8 @@ test('subscribers and prefetch share one download, which notifies only its own s
 
 test('an empty URL and spacer.gif are unavailable without a request', async () => {
   const { host, cache, requestedUrls } = await startHostAndCache()
-  assert.deepEqual(await host.loadImages(cache, ['', undefined, 'https://images.test/9f2/images/spacer.gif']), [null, null, null])
+  const urls = ['', undefined, 'https://images.test/9f2/images/spacer.gif']
+  assert.deepEqual(await host.loadImages(cache, urls), [null, null, null])
   assert.deepEqual(requestedUrls, [])
 })
 
@@ -48,7 +49,8 @@ for (const [name, response] of Object.entries(INVALID_RESPONSES)) {
     assert.equal(cache.getImageState(IMAGE_URL).status, 'unavailable')
     assert.equal(host.fileSystem.files.size, 0)
     assert.equal(requestedUrls.length, 1)
-    assert.deepEqual(cache.getCoverProgress(), { savedCount: 0, totalCount: 0, isDownloading: false, pauseReason: null })
+    const progress = cache.getCoverProgress()
+    assert.deepEqual(progress, { savedCount: 0, totalCount: 0, isDownloading: false, pauseReason: null })
   })
 }
 
@@ -93,7 +95,9 @@ test('rejected, interrupted and waiting images load when the connection returns'
 
 test('the latest screen downloads first, in reading order, and an image scrolled past is skipped', async () => {
   const { host, cache, requestedUrls } = await startHostAndCache()
-  const [prefetchedUrls, coveredUrls, frontUrls] = ['prefetched', 'covered', 'front'].map(prefix => createImageUrls(6, prefix))
+  const prefetchedUrls = createImageUrls(6, 'prefetched')
+  const coveredUrls = createImageUrls(6, 'covered')
+  const frontUrls = createImageUrls(6, 'front')
   cache.setConditions({ isConnected: false })
   cache.setCoverUrls(prefetchedUrls)
   showImages(cache, coveredUrls)
@@ -123,7 +127,7 @@ test('prefetch slows down while the host refuses every image', async () => {
   assert.ok(requestedUrls.length < 40, `requestCount=${requestedUrls.length}`)
 })
 
-test('at 40 requests a minute, each new screen loads without waiting for the window, and prefetch completes', async () => {
+test('at 40 requests a minute, no new screen waits for the window, and prefetch completes', async () => {
   const { host, cache } = await startHostAndCache({ requestsPerMinute: 40 })
   const urls = createImageUrls(400)
   cache.setCoverUrls(urls)
@@ -137,6 +141,7 @@ test('at 40 requests a minute, each new screen loads without waiting for the win
   }
   assert.equal(cache.getCoverProgress().isDownloading, true)
   await host.advanceTime(6 * MINUTE_MS)
-  assert.deepEqual(cache.getCoverProgress(), { savedCount: 400, totalCount: 400, isDownloading: false, pauseReason: null })
+  const progress = cache.getCoverProgress()
+  assert.deepEqual(progress, { savedCount: 400, totalCount: 400, isDownloading: false, pauseReason: null })
   assert.ok(host.refusedCount <= 10, `refusedCount=${host.refusedCount}`)
 })

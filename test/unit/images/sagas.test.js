@@ -14,9 +14,12 @@ import { createSummary } from '#test/support/store-state.js'
 
 const MINUTE_MS = 60_000
 
-// Artists sort in the order of `coverUrls`, while the tables hold them in reverse. The first release is wanted, the rest are owned.
+// Artists sort in the order of `coverUrls`, while the tables hold them in reverse.
+// The first release is wanted, the rest are owned.
 function createTables (coverUrls) {
-  const summaries = coverUrls.map((coverUrl, id) => addReleaseKeys(createSummary({ id, artists: [`Artist ${id}`], coverUrl })))
+  const summaries = coverUrls
+    .map((coverUrl, id) => createSummary({ id, artists: [`Artist ${id}`], coverUrl }))
+    .map(summary => addReleaseKeys(summary))
   const [wantItem, ...collectionItems] = summaries.map(({ id }) => ({ instanceId: id, releaseId: id }))
   return { summaries: summaries.reverse(), collectionItems: collectionItems.reverse(), wantItems: [wantItem] }
 }
@@ -24,7 +27,8 @@ function createTables (coverUrls) {
 function startSaga ({ coverUrls, host = createImageHost(), isMetered = false, freeByteCount = 1e10, preloadedState }) {
   const imageCache = createImageCache(host)
   const deviceInfo = { getFreeByteCount: async () => freeByteCount }
-  const sagaMiddleware = createSagaMiddleware({ context: { imageCache, deviceInfo, clock: host.clock, diagnostics: { captureError: assert.ifError } } })
+  const context = { imageCache, deviceInfo, clock: host.clock, diagnostics: { captureError: assert.ifError } }
+  const sagaMiddleware = createSagaMiddleware({ context })
   const store = configureStore({ reducer: rootReducer, middleware: () => [sagaMiddleware], preloadedState })
   store.dispatch(connectionActions.setNetworkState({ isConnected: true, isMetered }))
   store.dispatch(repositoryActions.receiveChanges({ upsert: createTables(coverUrls) }))
@@ -37,10 +41,11 @@ function startSaga ({ coverUrls, host = createImageHost(), isMetered = false, fr
   return { host, store, task, imageCache, getProgressAfter }
 }
 
-test('watchImages prefetches the collection in artist order, then the wantlist, and skips releases without art', async () => {
+test('watchImages prefetches the collection by artist, then the wantlist, and skips releases without art', async () => {
   const [wantedUrl, ...ownedUrls] = createImageUrls(12)
   const { host, getProgressAfter } = startSaga({ coverUrls: [wantedUrl, ...ownedUrls, ''] })
-  assert.deepEqual(await getProgressAfter(MINUTE_MS), { savedCount: 12, totalCount: 12, isDownloading: false, pauseReason: null })
+  const progress = await getProgressAfter(MINUTE_MS)
+  assert.deepEqual(progress, { savedCount: 12, totalCount: 12, isDownloading: false, pauseReason: null })
   assert.deepEqual(host.fileSystem.requestedUrls, [...ownedUrls, wantedUrl])
   assert.equal(host.countTimers(), 0)
 })
@@ -49,7 +54,8 @@ test('a metered connection loads only visible covers, and prefetch resumes on an
   const coverUrls = createImageUrls(12)
   const { store, imageCache, getProgressAfter } = startSaga({ coverUrls, isMetered: true })
   imageCache.subscribe(coverUrls[5], () => {})
-  assert.deepEqual(await getProgressAfter(MINUTE_MS), { savedCount: 1, totalCount: 12, isDownloading: false, pauseReason: 'metered' })
+  const progress = await getProgressAfter(MINUTE_MS)
+  assert.deepEqual(progress, { savedCount: 1, totalCount: 12, isDownloading: false, pauseReason: 'metered' })
   store.dispatch(connectionActions.setNetworkState({ isConnected: false, isMetered: false }))
   assert.equal((await getProgressAfter(MINUTE_MS)).pauseReason, 'offline')
   store.dispatch(connectionActions.setNetworkState({ isConnected: true, isMetered: false }))
@@ -66,7 +72,8 @@ test('prefetch pauses in the background', async () => {
 
 test('prefetch pauses when the disk is nearly full', async () => {
   const { getProgressAfter } = startSaga({ coverUrls: createImageUrls(12), freeByteCount: 50e6 })
-  assert.deepEqual(await getProgressAfter(MINUTE_MS), { savedCount: 0, totalCount: 12, isDownloading: false, pauseReason: 'cacheFull' })
+  const progress = await getProgressAfter(MINUTE_MS)
+  assert.deepEqual(progress, { savedCount: 0, totalCount: 12, isDownloading: false, pauseReason: 'cacheFull' })
 })
 
 test('the measured host limit survives a restart, so the next launch gets no 429', async () => {
@@ -82,7 +89,8 @@ test('the measured host limit survives a restart, so the next launch gets no 429
 })
 
 test('cancelling watchImages stops every download and timer, and leaves no cover for the next account', async () => {
-  const { host, task, imageCache } = startSaga({ coverUrls: createImageUrls(200), host: createImageHost({ requestsPerMinute: 40 }) })
+  const host = createImageHost({ requestsPerMinute: 40 })
+  const { task, imageCache } = startSaga({ coverUrls: createImageUrls(200), host })
   await host.advanceTime(5000)
   task.cancel()
   const requestCount = host.fileSystem.requestedUrls.length

@@ -39,7 +39,8 @@ test('an image requested before the journal is read is not downloaded again', as
 })
 
 test('the files on disk equal a reference LRU over any sequence of loads and restarts', async () => {
-  await fc.assert(fc.asyncProperty(fc.array(fc.constantFrom('restart', ...URLS), { minLength: 20, maxLength: 40 }), async steps => {
+  const stepsArbitrary = fc.array(fc.constantFrom('restart', ...URLS), { minLength: 20, maxLength: 40 })
+  await fc.assert(fc.asyncProperty(stepsArbitrary, async steps => {
     const host = createImageHost()
     let cache = await host.startCache({ maxByteCount: 450 })
     let expectedUrls = []
@@ -143,7 +144,8 @@ test('prefetch stops short of the limit and evicts nothing, while visible images
   const { host, cache } = await startFilledCache({ maxByteCount: 10_000 })
   cache.setCoverUrls(createImageUrls(200, 'prefetched'))
   await host.advanceTime(60_000)
-  assert.deepEqual(cache.getCoverProgress(), { savedCount: 89, totalCount: 200, isDownloading: false, pauseReason: 'cacheFull' })
+  const progress = cache.getCoverProgress()
+  assert.deepEqual(progress, { savedCount: 89, totalCount: 200, isDownloading: false, pauseReason: 'cacheFull' })
   await host.loadImages(cache, [URLS[3]])
   assert.deepEqual(getReadyUrls(cache), URLS.slice(0, 4))
 })

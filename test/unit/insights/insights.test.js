@@ -19,15 +19,20 @@ test('getRarityBand applies the band limits, and a missing count is unknown', ()
 })
 
 test('getRarityScore is have / (have + want), or null without data', () => {
-  assert.deepEqual([[30, 10], [0, 4], [0, 0], [null, 4], [4, null]].map(([have, want]) => getRarityScore({ have, want })), [0.75, 0, null, null, null])
+  const communityCounts = [[30, 10], [0, 4], [0, 0], [null, 4], [4, null]]
+  const scores = communityCounts.map(([have, want]) => getRarityScore({ have, want }))
+  assert.deepEqual(scores, [0.75, 0, null, null, null])
 })
 
 test('the suggested value uses the media condition, or else the default grade', () => {
-  const price = createPrice({ suggested: 65, suggestionsByCondition: { 'Mint (M)': 95, [DEFAULT_GRADE]: 65 }, suggestionCurrency: 'GBP' })
-  assert.deepEqual(getSuggestedValue({ price, mediaCondition: 'Mint (M)' }), { amount: 95, currency: 'GBP', condition: 'Mint (M)', isDefaultCondition: false })
+  const suggestionsByCondition = { 'Mint (M)': 95, [DEFAULT_GRADE]: 65 }
+  const price = createPrice({ suggested: 65, suggestionsByCondition, suggestionCurrency: 'GBP' })
+  const mintValue = { amount: 95, currency: 'GBP', condition: 'Mint (M)', isDefaultCondition: false }
+  const defaultValue = { amount: 65, currency: 'GBP', condition: DEFAULT_GRADE, isDefaultCondition: true }
+  assert.deepEqual(getSuggestedValue({ price, mediaCondition: 'Mint (M)' }), mintValue)
   assert.equal(getSuggestedValue({ price, mediaCondition: DEFAULT_GRADE }).isDefaultCondition, false)
   for (const mediaCondition of ['', undefined, 'constructor']) {
-    assert.deepEqual(getSuggestedValue({ price, mediaCondition }), { amount: 65, currency: 'GBP', condition: DEFAULT_GRADE, isDefaultCondition: true })
+    assert.deepEqual(getSuggestedValue({ price, mediaCondition }), defaultValue)
   }
   assert.equal(getSuggestedValue({ price: createPrice({ lowest: 5 }) }), null)
 })
@@ -35,7 +40,8 @@ test('the suggested value uses the media condition, or else the default grade', 
 test('getCopyValue uses only amounts in the account currency', () => {
   const price = createPrice({ lowest: 5, suggested: 9000, suggestionCurrency: 'JPY' })
   assert.deepEqual(getCopyValue(price, '', 'USD'), { amount: 5, currency: 'USD', basis: 'lowest', condition: null })
-  assert.deepEqual(getCopyValue(price, '', 'JPY'), { amount: 9000, currency: 'JPY', basis: 'suggested', condition: DEFAULT_GRADE })
+  const suggestedValue = { amount: 9000, currency: 'JPY', basis: 'suggested', condition: DEFAULT_GRADE }
+  assert.deepEqual(getCopyValue(price, '', 'JPY'), suggestedValue)
   assert.equal(getCopyValue(price, '', 'EUR'), null)
   assert.equal(getCopyValue(null, '', 'USD'), null)
 })
@@ -54,11 +60,13 @@ test('charts count owned copies and group missing data as unknown', () => {
 
 test('coverage counts copies with any PriceInfo and reaches the total', () => {
   const getCoverage = state => ['itemCount', 'pricedCount', 'isProvisional'].map(key => selectInsights(state)[key])
-  const partlyPricedState = addPrices(createState([{ id: 1, copies: [{}, {}] }, { id: 2 }, { id: 3, want: {} }]), [{ releaseId: 1, lowest: 4 }, { releaseId: 3, lowest: 9 }])
+  const unpricedState = createState([{ id: 1, copies: [{}, {}] }, { id: 2 }, { id: 3, want: {} }])
+  const partlyPricedState = addPrices(unpricedState, [{ releaseId: 1, lowest: 4 }, { releaseId: 3, lowest: 9 }])
   const pricedState = addPrices(partlyPricedState, [{ releaseId: 2 }])
   assert.deepEqual(getCoverage(partlyPricedState), [3, 2, true])
   assert.deepEqual(getCoverage(pricedState), [3, 3, false])
-  assert.deepEqual(selectInsights(pricedState).topReleases.map(({ release, basis }) => [release.id, basis]), [[1, 'lowest']])
+  const { topReleases } = selectInsights(pricedState)
+  assert.deepEqual(topReleases.map(row => [row.release.id, row.basis]), [[1, 'lowest']])
   assert.deepEqual(getCoverage(setCurrency(pricedState, 'EUR')), [3, 3, true])
 })
 
@@ -69,15 +77,20 @@ test('an empty collection has empty charts', () => {
 
 test('the top ten equals a full sort with one row per release, valued by its best copy', () => {
   const amountArbitrary = fc.option(fc.integer({ min: 1, max: 30 }))
-  const releaseArbitrary = fc.record({ lowest: amountArbitrary, suggested: amountArbitrary, copies: fc.array(fc.constantFrom({}, MINT_COPY), { minLength: 1, maxLength: 3 }) })
+  const copiesArbitrary = fc.array(fc.constantFrom({}, MINT_COPY), { minLength: 1, maxLength: 3 })
+  const releaseArbitrary = fc.record({ lowest: amountArbitrary, suggested: amountArbitrary, copies: copiesArbitrary })
+  function getExpectedAmount ({ lowest, suggested, copies }) {
+    return suggested ? suggested * (copies.includes(MINT_COPY) ? 2 : 1) : lowest
+  }
   fc.assert(fc.property(fc.array(releaseArbitrary, { maxLength: 30, size: 'max' }), generatedReleases => {
     const releases = generatedReleases.map((release, index) => ({ ...release, id: index + 1 }))
     const state = addPrices(createState(releases), releases.map(({ id, lowest, suggested }) =>
       ({ releaseId: id, lowest, suggested, suggestionsByCondition: suggested ? { 'Mint (M)': suggested * 2 } : {} })))
     const expectedRows = releases
-      .map(({ id, lowest, suggested, copies }) => ({ id, amount: suggested ? suggested * (copies.includes(MINT_COPY) ? 2 : 1) : lowest }))
+      .map(release => ({ id: release.id, amount: getExpectedAmount(release) }))
       .filter(({ amount }) => amount !== null)
       .sort((first, second) => second.amount - first.amount)
-    assert.deepEqual(selectInsights(state).topReleases.map(({ release, amount }) => ({ id: release.id, amount })), expectedRows.slice(0, 10))
+    const actualRows = selectInsights(state).topReleases.map(row => ({ id: row.release.id, amount: row.amount }))
+    assert.deepEqual(actualRows, expectedRows.slice(0, 10))
   }), { seed: 6, numRuns: 200 })
 })

@@ -5,25 +5,29 @@ import { createScrollIndex } from '#core/lists/scroll-index.js'
 import { createListSelector } from '#core/lists/selectors.js'
 import { createState, createView } from '#test/support/store-state.js'
 
-function describeScrollIndex (releases, overrides) {
+function describeScrollIndex (summaries, overrides) {
   const view = createView(overrides)
-  const { rows } = createListSelector()(createState(releases.map((release, index) => ({ id: index + 1, ...release }))), view)
+  const state = createState(summaries.map((summary, index) => ({ id: index + 1, ...summary })))
+  const { rows } = createListSelector()(state, view)
   return createScrollIndex({ rows, sortField: view.sortField }).map(({ label, rowIndex }) => `${label} ${rowIndex}`)
 }
 
 test('a text sort is indexed by the initial of its sort key', () => {
-  const releases = ['!!!', '10cc', 'The Beatles', 'Björk', 'Édith', 'кино', '김광석', 'サザン', 'ゆず', '坂本', '細野'].map(name => ({ artists: [name] }))
-  assert.deepEqual(describeScrollIndex([...releases, { artists: [] }]), ['# 0', 'B 2', 'E 4', 'К 5', '가 6', 'あ 7', '漢 9', '? 11'])
+  const artistNames = ['!!!', '10cc', 'The Beatles', 'Björk', 'Édith', 'кино', '김광석', 'サザン', 'ゆず', '坂本', '細野']
+  const summaries = [...artistNames.map(name => ({ artists: [name] })), { artists: [] }]
+  assert.deepEqual(describeScrollIndex(summaries), ['# 0', 'B 2', 'E 4', 'К 5', '가 6', 'あ 7', '漢 9', '? 11'])
 })
 
 test('the year sort is indexed by decade in the sort direction', () => {
-  const releases = [1959, 1970, 1979, null].map(year => ({ year }))
-  assert.deepEqual(describeScrollIndex(releases, { sortField: 'year', sortDirection: 'desc' }), ['1970s 0', '1950s 2', '? 3'])
+  const summaries = [1959, 1970, 1979, null].map(year => ({ year }))
+  const view = { sortField: 'year', sortDirection: 'desc' }
+  assert.deepEqual(describeScrollIndex(summaries, view), ['1970s 0', '1950s 2', '? 3'])
 })
 
 test('the folder sort is indexed by header and the date sort by year', () => {
-  const releases = [{ copies: [{ folderId: 10, dateAdded: '2019-06-01T00:00:00Z' }, { folderId: 11 }, { folderId: 10 }] }]
-  assert.deepEqual(describeScrollIndex(releases, { sortField: 'folder' }), ['Jazz 0', 'Rock 3'])
-  assert.deepEqual(describeScrollIndex(releases, { sortField: 'dateAdded' }), ['2019 0', '2026 1'])
-  assert.deepEqual(describeScrollIndex(releases, { sortField: 'value' }), [])
+  const copies = [{ folderId: 10, dateAdded: '2019-06-01T00:00:00Z' }, { folderId: 11 }, { folderId: 10 }]
+  const summaries = [{ copies }]
+  assert.deepEqual(describeScrollIndex(summaries, { sortField: 'folder' }), ['Jazz 0', 'Rock 3'])
+  assert.deepEqual(describeScrollIndex(summaries, { sortField: 'dateAdded' }), ['2019 0', '2026 1'])
+  assert.deepEqual(describeScrollIndex(summaries, { sortField: 'value' }), [])
 })

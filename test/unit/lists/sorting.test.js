@@ -1,25 +1,56 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { LIST_TABLES } from '#core/lists/list-tables.js'
 import { createListSelector } from '#core/lists/selectors.js'
+import { createSortOrder } from '#core/lists/sorting.js'
 import { addPrices, applyTableChanges, createState, createView } from '#test/support/store-state.js'
 
 const selectRows = (state, view) => createListSelector()(state, createView(view)).rows
 const selectReleaseIds = (state, view) => selectRows(state, view).map(row => row.release.id)
+const selectTitles = (state, view) => selectRows(state, view).map(row => row.release.title)
+
+test('createSortOrder keeps ties in tie-break order and null last in both directions', () => {
+  const keys = [1979, null, 1959, 1979]
+  const getIndexes = sortDirection => [...createSortOrder(keys, sortDirection, [3, 1, 0, 2]).indexes]
+  assert.deepEqual(getIndexes('asc'), [2, 3, 0, 1])
+  assert.deepEqual(getIndexes('desc'), [3, 0, 2, 1])
+})
+
+test('the copy links chain the copies of a release in storage order', () => {
+  const collectionItems = [7, 9, 7, 7].map((releaseId, instanceId) => ({ instanceId, releaseId }))
+  const stateWithoutCopies = createState([{ id: 7, copies: [] }, { id: 9, copies: [] }])
+  const state = applyTableChanges(stateWithoutCopies, { upsert: { collectionItems } })
+  assert.deepEqual(LIST_TABLES.collection.selectCopyLinks(state), {
+    firstIndexesByReleaseId: new Map([[7, 0], [9, 1]]),
+    nextCopyIndexes: Int32Array.of(2, -1, 3, -1)
+  })
+})
 
 for (const [description, expectedNames] of [
   ['ignores a leading "The"', ['The Beatles', 'Can', 'Tesla', 'The The', 'Theatre Of Hate', 'THE Who']],
-  ['compares digit runs as numbers', ['9 Lazy 9', '10cc', '808 State', 'Vol. 1', 'Vol. 2', 'Vol.03', 'Vol. 10', 'Vol. 99999999999999999999']],
-  ['folds case and diacritics', ['abba', 'Ælfric', 'Air', 'Édith', 'ELO', 'İlhan', 'Irma', 'Łza', 'Mina', 'Øystein', 'Ozric', 'Ｚappa']],
-  ['ignores leading and joining punctuation', ['!!!', '...And Justice', '“Heroes”', 'Radiohead', 'R.E.M.', 'Ride', '(What’s The Story)']],
+  [
+    'compares digit runs as numbers',
+    ['9 Lazy 9', '10cc', '808 State', 'Vol. 1', 'Vol. 2', 'Vol.03', 'Vol. 10', 'Vol. 99999999999999999999']
+  ],
+  [
+    'folds case and diacritics',
+    ['abba', 'Ælfric', 'Air', 'Édith', 'ELO', 'İlhan', 'Irma', 'Łza', 'Mina', 'Øystein', 'Ozric', 'Ｚappa']
+  ],
+  [
+    'ignores leading and joining punctuation',
+    ['!!!', '...And Justice', '“Heroes”', 'Radiohead', 'R.E.M.', 'Ride', '(What’s The Story)']
+  ],
   ['orders word by word', ['New Order', 'New York Dolls', 'Newcleus']],
   ['orders other scripts after Latin', ['Zappa', 'Аквариум', 'кино', '가나', '각', 'アイ', 'うた', 'エコー', '坂本']]
 ]) {
   test(`sorting ${description}`, () => {
-    const state = createState(expectedNames.map((name, index) => ({ id: 100 - index, artists: [name], title: name, labels: [{ name, catno: 'none' }] })).reverse())
+    const summaries = expectedNames.map((name, index) =>
+      ({ id: 100 - index, artists: [name], title: name, labels: [{ name, catno: 'none' }] }))
+    const state = createState(summaries.reverse())
     for (const sortField of ['artist', 'title', 'label']) {
-      assert.deepEqual(selectRows(state, { sortField }).map(row => row.release.title), expectedNames)
-      assert.deepEqual(selectRows(state, { sortField, sortDirection: 'desc' }).map(row => row.release.title), expectedNames.toReversed())
+      assert.deepEqual(selectTitles(state, { sortField }), expectedNames)
+      assert.deepEqual(selectTitles(state, { sortField, sortDirection: 'desc' }), expectedNames.toReversed())
     }
   })
 }
@@ -55,18 +86,24 @@ test('ties break by artist, year, title and instance in both directions', () => 
     { id: 5, artists: ['A'], year: 1960, title: 'Z' }
   ])
   for (const sortDirection of ['asc', 'desc']) {
-    assert.deepEqual(selectRows(state, { sortField: 'dateAdded', sortDirection }).map(row => row.key), [50, 40, 70, 2_180_000_071, 20, 10])
+    const instanceIds = selectRows(state, { sortField: 'dateAdded', sortDirection }).map(row => row.key)
+    assert.deepEqual(instanceIds, [50, 40, 70, 2_180_000_071, 20, 10])
   }
 })
 
 test('sorting by date added compares instants', () => {
-  const state = createState([{ id: 1, copies: [{ dateAdded: '2020-11-01T01:10:00-08:00' }] }, { id: 2, copies: [{ dateAdded: '2020-11-01T01:50:00-07:00' }] }])
+  const state = createState([
+    { id: 1, copies: [{ dateAdded: '2020-11-01T01:10:00-08:00' }] },
+    { id: 2, copies: [{ dateAdded: '2020-11-01T01:50:00-07:00' }] }
+  ])
   assert.deepEqual(selectReleaseIds(state, { sortField: 'dateAdded' }), [2, 1])
 })
 
 test('the wantlist sorts by lowest price in the account currency', () => {
   const state = addPrices(createState([1, 2, 3, 4].map(id => ({ id, want: {} }))), [
-    { releaseId: 1, lowest: 1, currency: 'EUR' }, { releaseId: 3, lowest: 30, suggested: 1 }, { releaseId: 4, lowest: 4 }
+    { releaseId: 1, lowest: 1, currency: 'EUR' },
+    { releaseId: 3, lowest: 30, suggested: 1 },
+    { releaseId: 4, lowest: 4 }
   ])
   assert.deepEqual(selectReleaseIds(state, { listType: 'wantlist', sortField: 'price' }), [4, 3, 1, 2])
 })
@@ -77,9 +114,11 @@ test('sorting by folder adds one header per folder with its visible count', () =
     { id: 2, artists: ['Sun Ra'], copies: [{ folderId: 10 }, { folderId: 12 }] },
     { id: 3, artists: ['Coltrane'], copies: [{ folderId: 10 }, { folderId: 12 }] }
   ]), { upsert: { folders: [{ id: 12, name: 'Jazz.' }] } })
-  const describeRows = view => selectRows(state, { sortField: 'folder', ...view }).map(row => row.isHeader ? `${row.title} ${row.count}` : row.release.id)
+  const describeRow = row => row.isHeader ? `${row.title} ${row.count}` : row.release.id
+  const describeRows = view => selectRows(state, { sortField: 'folder', ...view }).map(describeRow)
   assert.deepEqual(describeRows({}), ['Jazz 2', 3, 2, 'Jazz. 2', 3, 2, 'Rock 1', 1, 'Uncategorized 1', 1, 'null 1', 1])
-  assert.deepEqual(describeRows({ sortDirection: 'desc', query: 'can' }), ['Uncategorized 1', 1, 'Rock 1', 1, 'null 1', 1])
+  const descendingMatches = describeRows({ sortDirection: 'desc', query: 'can' })
+  assert.deepEqual(descendingMatches, ['Uncategorized 1', 1, 'Rock 1', 1, 'null 1', 1])
   assert.deepEqual(describeRows({ folderId: 10 }), ['Jazz 2', 3, 2])
   const { entryCount, headerIndexes } = createListSelector()(state, createView({ sortField: 'folder' }))
   assert.deepEqual({ entryCount, headerIndexes }, { entryCount: 7, headerIndexes: [0, 3, 6, 8, 10] })

@@ -4,10 +4,14 @@ import { test } from 'node:test'
 import { selectOwnership } from '#core/entities/ownership.js'
 import { addPrices, applyTableChanges, createState } from '#test/support/store-state.js'
 
-const initialState = createState([{ id: 1, masterId: 5, copies: [{}, {}] }, { id: 2, masterId: 5, want: {} }, { id: 3, masterId: 0 }])
+const initialState = createState([
+  { id: 1, masterId: 5, copies: [{}, {}] },
+  { id: 2, masterId: 5, want: {} },
+  { id: 3, masterId: 0 }
+])
 
-function describeOwnership (state, release) {
-  const { copies, wantItem, ownedPressings, wantedPressings } = selectOwnership(state, release)
+function describeOwnership (state, summary) {
+  const { copies, wantItem, ownedPressings, wantedPressings } = selectOwnership(state, summary)
   return [copies.length, wantItem !== null, ownedPressings.map(({ id }) => id), wantedPressings.map(({ id }) => id)]
 }
 
@@ -29,7 +33,8 @@ test('ownership ends with the last copy', () => {
 })
 
 test('each field keeps its identity when a price arrives', () => {
-  const release = { id: 1, masterId: 5 }
-  const nextOwnership = selectOwnership(addPrices(initialState, [{ releaseId: 1 }]), release)
-  for (const [key, value] of Object.entries(selectOwnership(initialState, { ...release }))) assert.equal(nextOwnership[key], value, key)
+  const summary = { id: 1, masterId: 5 }
+  const nextOwnership = selectOwnership(addPrices(initialState, [{ releaseId: 1 }]), summary)
+  const ownership = selectOwnership(initialState, { ...summary })
+  for (const [key, value] of Object.entries(ownership)) assert.equal(nextOwnership[key], value, key)
 })

@@ -3,11 +3,16 @@ import { test } from 'node:test'
 
 import { createPriceRecords } from '#core/entities/prices.js'
 
-const createPrice = ({ day, lowest, currency = 'USD' }) => ({ releaseId: 1, lowest, currency, suggested: null, suggestionsByCondition: {}, fetchedAt: `2027-01-0${day}T00:00:00.000Z` })
+function createPrice ({ day, lowest, currency = 'USD' }) {
+  const fetchedAt = `2027-01-0${day}T00:00:00.000Z`
+  return { releaseId: 1, lowest, currency, suggested: null, suggestionsByCondition: {}, fetchedAt }
+}
+
 const STORED_PRICE = { ...createPrice({ day: 2, lowest: 20 }), previousLowest: 25 }
 
 function listPreviousLowest ({ accountCurrency = 'USD', ...price }) {
-  const state = { preferences: { profile: { currency: accountCurrency } }, tables: { prices: new Map([[1, STORED_PRICE]]) } }
+  const tables = { prices: new Map([[1, STORED_PRICE]]) }
+  const state = { preferences: { profile: { currency: accountCurrency } }, tables }
   return createPriceRecords(state, [createPrice(price)]).map(record => record.previousLowest)
 }
 

@@ -9,16 +9,21 @@ import { watchPurchases } from '#core/purchases/sagas.js'
 import { selectPurchase } from '#core/purchases/selectors.js'
 import { purchaseActions, purchaseReducer } from '#core/purchases/slice.js'
 
-for (const [description, action, runTransaction, expectedPurchase] of [
-  ['a completed purchase unlocks the app', purchaseActions.buyApp(), async () => true, { status: 'unlocked', errorCode: null }],
-  ['a cancelled purchase is not an error', purchaseActions.buyApp(), async () => false, { status: 'locked', errorCode: null }],
-  ['a rejected purchase is reported', purchaseActions.buyApp(), () => Promise.reject(new Error('Declined')), { status: 'locked', errorCode: 'purchaseFailed' }],
-  ['a restored purchase unlocks the app', purchaseActions.restorePurchase(), async () => true, { status: 'unlocked', errorCode: null }],
-  ['a restore without a purchase is reported', purchaseActions.restorePurchase(), async () => false, { status: 'locked', errorCode: 'nothingToRestore' }]
+const BUY = purchaseActions.buyApp()
+const RESTORE = purchaseActions.restorePurchase()
+const rejectTransaction = () => Promise.reject(new Error('Declined'))
+
+for (const [description, action, runTransaction, status, errorCode] of [
+  ['a completed purchase unlocks the app', BUY, async () => true, 'unlocked', null],
+  ['a cancelled purchase is not an error', BUY, async () => false, 'locked', null],
+  ['a rejected purchase is reported', BUY, rejectTransaction, 'locked', 'purchaseFailed'],
+  ['a restored purchase unlocks the app', RESTORE, async () => true, 'unlocked', null],
+  ['a restore without a purchase is reported', RESTORE, async () => false, 'locked', 'nothingToRestore']
 ]) {
   test(`${description}, with one transaction for a double tap`, async t => {
     const transaction = t.mock.fn(runTransaction)
-    const purchases = { isUnlocked: async () => false, [purchaseActions.buyApp.match(action) ? 'buy' : 'restore']: transaction }
+    const methodName = action === BUY ? 'buy' : 'restore'
+    const purchases = { isUnlocked: async () => false, [methodName]: transaction }
     const sagaMiddleware = createSagaMiddleware({ context: { purchases } })
     const store = configureStore({ reducer: { purchases: purchaseReducer }, middleware: () => [sagaMiddleware] })
     sagaMiddleware.run(watchPurchases)
@@ -29,7 +34,7 @@ for (const [description, action, runTransaction, expectedPurchase] of [
     store.dispatch(action)
     assert.equal(selectPurchase(store.getState()).status, 'pending')
     await yieldToEventLoop()
-    assert.deepEqual(selectPurchase(store.getState()), expectedPurchase)
+    assert.deepEqual(selectPurchase(store.getState()), { status, errorCode })
     assert.equal(transaction.mock.callCount(), 1)
   })
 }

@@ -8,13 +8,20 @@ import { selectScan } from '#core/scanner/selectors.js'
 import { scannerActions } from '#core/scanner/slice.js'
 import { addDetails, addPrices, createState, createSummary } from '#test/support/store-state.js'
 
-const initialState = addDetails(createState([{ id: 1, want: {} }, { id: 2 }, { id: 3, masterId: 30 }, { id: 4, masterId: 40, want: {} }, { id: 5 }]), [
+const listedState = createState([
+  { id: 1, want: {} },
+  { id: 2 },
+  { id: 3, masterId: 30 },
+  { id: 4, masterId: 40, want: {} },
+  { id: 5 }
+])
+const initialState = addDetails(listedState, [
   { id: 1, barcodes: ['0012345678905'] },
   { id: 2, barcodes: ['0 12345-67890 5', '12345-67890'] },
   { id: 5, barcodes: ['none', '042100005264'] }
 ])
 
-const getIds = releases => releases.map(release => release.id)
+const getIds = matches => matches.map(match => match.id)
 const startScan = text => rootReducer(initialState, scannerActions.lookUpBarcode(parseBarcode(text)))
 
 test('saved matches are available before any response, owned first', () => {
@@ -33,7 +40,9 @@ test('a detail that arrives after the scan joins its result', () => {
 })
 
 test('catalogue matches omit saved ones and list owned, wanted and other pressings first', () => {
-  const releases = [{ id: 9 }, { id: 8 }, { id: 7, masterId: 40 }, { id: 6, masterId: 30 }, { id: 4 }, { id: 3 }, { id: 2 }].map(createSummary)
-  const state = rootReducer(startScan('012345678905'), scannerActions.receiveMatches({ releases }))
+  const searchRows = [
+    { id: 9 }, { id: 8 }, { id: 7, masterId: 40 }, { id: 6, masterId: 30 }, { id: 4 }, { id: 3 }, { id: 2 }
+  ].map(createSummary)
+  const state = rootReducer(startScan('012345678905'), scannerActions.receiveMatches({ releases: searchRows }))
   assert.deepEqual(getIds(selectScan(state).catalogueReleases), [3, 4, 6, 7, 9, 8])
 })

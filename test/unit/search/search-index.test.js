@@ -6,7 +6,7 @@ import fc from 'fast-check'
 import { createBarcodeSearchText, createNameSearchText, createReleaseSearchText } from '#core/entities/search-text.js'
 import { createSearchIndex, indexPendingTexts, searchReleases, setSearchText } from '#core/search/search-index.js'
 
-// Release objects of the specification, without stored keys.
+// Release objects without stored keys.
 const RELEASES = [
   ['Björk', 'Homogenic', 'One Little Indian', 'TPLP71'],
   ['Lindstrøm', 'Where You Go I Go Too'],
@@ -38,8 +38,18 @@ const RELEASES = [
   ['คาราบาว', 'เมดอินไทยแลนด์'],
   ['فَيْرُوز', 'وحدن'],
   ['Sơn Đặng', 'Mưa Hồng']
-].map(([artist, title, labelName = 'Private', catno = 'none', barcodes = []], index) =>
-  ({ id: index + 1, title, artists: [artist], year: null, labels: [{ name: labelName, catno }], formats: [], genres: [], styles: [], barcodes, tracklist: [] }))
+].map(([artist, title, labelName = 'Private', catno = 'none', barcodes = []], index) => ({
+  id: index + 1,
+  title,
+  artists: [artist],
+  year: null,
+  labels: [{ name: labelName, catno }],
+  formats: [],
+  genres: [],
+  styles: [],
+  barcodes,
+  tracklist: []
+}))
 
 const searchIndex = createSearchIndex(RELEASES)
 
@@ -53,14 +63,20 @@ for (const [description, expectedArtists, queries] of [
   ['a ligature', ['Cœur De Pirate'], ['coeur', 'cœur', 'CŒUR']],
   ['punctuation inside a name', ['AC/DC'], ['acdc', 'ac dc', 'AC/DC', 'ac-dc', 'ac/', 'dc', 'AC⚡️DC']],
   ['apostrophes', ['Fleetwood Mac'], ['dont', "don't", 'don’t', 'don´t', 'don`t', 'don’', '“don’t stop”']],
-  ['a spaced catalogue number', ['Pink Floyd'], ['shvl804', 'shvl 804', 'SHVL-804', 'SHVL–804', '804', 'ＳＨＶＬ　８０４', 'harvest shvl8']],
+  ['a spaced catalogue number', ['Pink Floyd'], [
+    'shvl804', 'shvl 804', 'SHVL-804', 'SHVL–804', '804', 'ＳＨＶＬ　８０４', 'harvest shvl8'
+  ]],
   ['an unspaced catalogue number', ['Björk'], ['tplp71', 'TPLP 71', 'tplp-71', 'TP LP 71']],
   ['a numeric catalogue number', ['Jean Michel Jarre'], ['2344120', '2344 120', '2344-12']],
-  ['a barcode with separators', ['Miles Davis'], ['01234', '012345678905', '0 12345-67890 5', '0012345678905', '12345', '67890']],
+  ['a barcode with separators', ['Miles Davis'], [
+    '01234', '012345678905', '0 12345-67890 5', '0012345678905', '12345', '67890'
+  ]],
   ['a barcode without separators', ['Jean Michel Jarre'], ['0 7567-81641-2 5', '075678', '0075678']],
   ['a UPC-E code', ['Simon & Garfunkel'], ['04252614']],
   ['a barcode stored without its outer digits', ['R.E.M.'], ['078221840521']],
-  ['words from several fields', ['Miles Davis'], ['blue miles', '  blue \t miles\u00a0', 'col kind dav', 'miles,blue', 'Miles Davis - Kind Of Blue', 'miles\u200e']],
+  ['words from several fields', ['Miles Davis'], [
+    'blue miles', '  blue \t miles\u00a0', 'col kind dav', 'miles,blue', 'Miles Davis - Kind Of Blue', 'miles\u200e'
+  ]],
   ['a word of two releases', ['Joni Mitchell', 'Miles Davis'], ['blue', 'blu', '"blue"', '(blue', 'blue*']],
   ['Cyrillic', ['Кино'], ['кино', 'КИН', 'кров']],
   ['Han as a substring', ['坂本龍一'], ['龍一', '本', '坂本 龍一', '図鑑']],
@@ -69,7 +85,9 @@ for (const [description, expectedArtists, queries] of [
   ['sharp s', ['Einstürzende Neubauten'], ['strasse', 'straße', 'STRAẞE', 'grosse']],
   ['Turkish dotted and dotless i', ['Barış Manço'], ['baris', 'BARIŞ', 'istanbul', 'İSTANBUL', 'ıstanbul']],
   ['Greek accents and final sigma', ['Βαγγέλης'], ['βαγγελης', 'ΒΑΓΓΕΛΗΣ', 'βαγγελησ']],
-  ['an ampersand', ['Simon & Garfunkel'], ['simon & garfunkel', 'simon and garfunkel', 'simon&garfunkel', 'simon + gar']],
+  ['an ampersand', ['Simon & Garfunkel'], [
+    'simon & garfunkel', 'simon and garfunkel', 'simon&garfunkel', 'simon + gar'
+  ]],
   ['initials', ['R.E.M.'], ['rem', 'R.E.M.', 'r e m', 'irs']],
   ['a hyphen on either side', ['Jean Michel Jarre', 'Jean-Michel Jarre'], ['jean-michel', 'jean michel', 'michel']],
   ['an elided article', ['Jean-Michel Jarre'], ['oxygene', 'l’oxy', 'loxy']],
@@ -90,7 +108,8 @@ for (const [description, expectedArtists, queries] of [
 }
 
 test('searchReleases treats operators of other query languages as text', () => {
-  for (const query of ['"', '*', '%', '\\', '[', '.*', '\ud800', '__proto__', 'z'.repeat(5000)]) assert.deepEqual(findArtists(query), [], `query=${query}`)
+  const queries = ['"', '*', '%', '\\', '[', '.*', '\ud800', '__proto__', 'z'.repeat(5000)]
+  for (const query of queries) assert.deepEqual(findArtists(query), [], `query=${query}`)
   assert.deepEqual(findArtists('('), ['Sigur Rós'])
 })
 
@@ -99,7 +118,8 @@ test('a blank query matches every release', () => {
 })
 
 test('both the credited and the canonical artist name match', () => {
-  const creditIndex = createSearchIndex([{ id: 1, title: 'Ambient Works', artists: ['Aphex Twin'], artistCredit: 'AFX', labels: [] }])
+  const release = { id: 1, title: 'Ambient Works', artists: ['Aphex Twin'], artistCredit: 'AFX', labels: [] }
+  const creditIndex = createSearchIndex([release])
   assert.deepEqual([searchReleases(creditIndex, 'afx'), searchReleases(creditIndex, 'aphex')], [[1], [1]])
 })
 
@@ -113,33 +133,43 @@ test('an arriving barcode joins the existing trie', () => {
   const growingIndex = createSearchIndex([RELEASES[0], release])
   const { prefixTree } = growingIndex
   assert.deepEqual(searchReleases(growingIndex, '01234'), [])
-  setSearchText(growingIndex, release.id, createReleaseSearchText(release) + createBarcodeSearchText(['0 12345-67890 5']))
+  const extendedText = createReleaseSearchText(release) + createBarcodeSearchText(['0 12345-67890 5'])
+  setSearchText(growingIndex, release.id, extendedText)
   assert.equal(growingIndex.pendingDocumentIds.size, 1)
   assert.deepEqual(searchReleases(growingIndex, 'miles 01234'), [release.id])
   indexPendingTexts(growingIndex)
-  assert.deepEqual(['01234', '1', 'miles'].map(query => searchReleases(growingIndex, query)), [[release.id], [release.id], [release.id]])
+  for (const query of ['01234', '1', 'miles']) assert.deepEqual(searchReleases(growingIndex, query), [release.id])
   assert.equal(growingIndex.prefixTree, prefixTree)
 })
 
 test('typing a title finds its release after every keystroke', () => {
-  const titleArbitrary = fc.string({ unit: fc.constantFrom(...'abstdlrveé 012ßİ-./&$\'’龍ダ김한나'), minLength: 1, maxLength: 12 })
+  const characterArbitrary = fc.constantFrom(...'abstdlrveé 012ßİ-./&$\'’龍ダ김한나')
+  const titleArbitrary = fc.string({ unit: characterArbitrary, minLength: 1, maxLength: 12 })
   fc.assert(fc.property(fc.constantFrom(...'a1龍'), titleArbitrary, (initial, remainder) => {
     const title = initial + remainder
     const titleIndex = createSearchIndex([{ id: 1, title, artists: [], labels: [] }])
-    for (let length = 1; length <= title.length; length++) assert.deepEqual(searchReleases(titleIndex, title.slice(0, length)), [1], `length=${length}`)
+    for (let length = 1; length <= title.length; length++) {
+      const query = title.slice(0, length)
+      assert.deepEqual(searchReleases(titleIndex, query), [1], `length=${length}`)
+    }
   }), { seed: 2, numRuns: 3000 })
 })
 
 test('any text finds the release that has it as title or catalogue number', () => {
   fc.assert(fc.property(fc.oneof(fc.string({ unit: 'grapheme' }), fc.string({ size: 'medium' })), text => {
-    const textIndex = createSearchIndex([{ id: 1, title: text, artists: [], labels: [] }, { id: 2, title: '', artists: [], labels: [{ name: '', catno: `${text} x` }] }])
+    const textIndex = createSearchIndex([
+      { id: 1, title: text, artists: [], labels: [] },
+      { id: 2, title: '', artists: [], labels: [{ name: '', catno: `${text} x` }] }
+    ])
     assert.ok(searchReleases(textIndex, text).includes(1))
     assert.ok(searchReleases(textIndex, `${text} x`).includes(2))
   }), { seed: 2, numRuns: 1000 })
 })
 
 test('results equal a word-by-word scan after any sequence of updates and indexing steps', () => {
-  const wordsArbitrary = fc.array(fc.string({ unit: fc.constantFrom(...'abc'), minLength: 1, maxLength: 5 }), { minLength: 1, maxLength: 3 })
+  const wordArbitrary = fc.string({ unit: fc.constantFrom(...'abc'), minLength: 1, maxLength: 5 })
+  const wordsArbitrary = fc.array(wordArbitrary, { minLength: 1, maxLength: 3 })
+  const hasAllPrefixes = (words, prefixes) => prefixes.every(prefix => words.some(word => word.startsWith(prefix)))
   const stepArbitrary = fc.record({
     releaseId: fc.integer({ min: 1, max: 6 }),
     words: wordsArbitrary,
@@ -152,9 +182,10 @@ test('results equal a word-by-word scan after any sequence of updates and indexi
     const fieldsById = new Map()
     for (const { releaseId, words, isExtension, maxCharacterCount, queryWords } of steps) {
       fieldsById.set(releaseId, [...(isExtension ? fieldsById.get(releaseId) ?? [] : []), words])
-      setSearchText(updatedIndex, releaseId, fieldsById.get(releaseId).map(fieldWords => createNameSearchText(fieldWords.join(' '))).join(''))
+      const fieldTexts = fieldsById.get(releaseId).map(fieldWords => createNameSearchText(fieldWords.join(' ')))
+      setSearchText(updatedIndex, releaseId, fieldTexts.join(''))
       indexPendingTexts(updatedIndex, maxCharacterCount)
-      const expectedIds = [...fieldsById.keys()].filter(id => queryWords.every(queryWord => fieldsById.get(id).flat().some(word => word.startsWith(queryWord))))
+      const expectedIds = [...fieldsById.keys()].filter(id => hasAllPrefixes(fieldsById.get(id).flat(), queryWords))
       assert.deepEqual(searchReleases(updatedIndex, queryWords.join(' ')).sort(), expectedIds.sort())
     }
   }), { seed: 2, numRuns: 300 })

@@ -15,12 +15,17 @@ const state = addDetails(createState([
 ]), [
   { id: 1, tracklist: createTracklist(['So What', 'Blue In Green']) },
   { id: 2, tracklist: createTracklist(['Little Green']) },
-  { id: 3, tracklist: createTracklist(['', 'Come Together', 'Octopus’s\nGarden']), identifiers: [{ type: 'Rights Society', value: 'NCB' }, { type: 'Matrix / Runout', value: 'YEX 749-2' }] },
+  {
+    id: 3,
+    tracklist: createTracklist(['', 'Come Together', 'Octopus’s\nGarden']),
+    identifiers: [{ type: 'Rights Society', value: 'NCB' }, { type: 'Matrix / Runout', value: 'YEX 749-2' }]
+  },
   { id: 4, tracklist: createTracklist(['Autumn Leaves', 'Blue In Green']) },
   { id: 99, tracklist: createTracklist(['Green Onions']) }
 ])
 
-const describeTextMatches = query => selectTextMatches(state, query).map(({ release, lineType, line }) => `${release.id} ${lineType} ${line}`)
+const describeMatch = match => `${match.release.id} ${match.lineType} ${match.line}`
+const describeTextMatches = query => selectTextMatches(state, query).map(describeMatch)
 
 test('selectLocalMatches lists owned and wanted releases separately, once each, in artist order', () => {
   const { owned, wanted } = selectLocalMatches(state, 'blue')
@@ -29,7 +34,8 @@ test('selectLocalMatches lists owned and wanted releases separately, once each, 
 })
 
 test('selectTextMatches returns the matching track of listed releases, owned first', () => {
-  assert.deepEqual(describeTextMatches('green'), ['4 track Blue In Green', '1 track Blue In Green', '2 track Little Green'])
+  const expectedMatches = ['4 track Blue In Green', '1 track Blue In Green', '2 track Little Green']
+  assert.deepEqual(describeTextMatches('green'), expectedMatches)
   assert.deepEqual(describeTextMatches("octopus's gar"), ['3 track Octopus’s Garden'])
 })
 
@@ -38,7 +44,8 @@ test('selectTextMatches omits releases that match by their own fields', () => {
 })
 
 test('a runout matches in any spacing, and other identifiers do not', () => {
-  for (const query of ['YEX 749-2', 'yex749', 'yex-749', '749']) assert.deepEqual(describeTextMatches(query), ['3 runout YEX 749-2'], query)
+  const queries = ['YEX 749-2', 'yex749', 'yex-749', '749']
+  for (const query of queries) assert.deepEqual(describeTextMatches(query), ['3 runout YEX 749-2'], query)
   assert.deepEqual(describeTextMatches('ncb'), [])
 })
 
@@ -48,13 +55,15 @@ test('query words may come from the release and one line, but not from two lines
 })
 
 test('text matches need two characters and stop at 100', () => {
-  const releases = Array.from({ length: 120 }, (_, index) => ({ id: index + 1, tracklist: createTracklist(['Overture']) }))
+  const tracklist = createTracklist(['Overture'])
+  const releases = Array.from({ length: 120 }, (_, index) => ({ id: index + 1, tracklist }))
   const largeState = addDetails(createState(releases), releases)
   assert.deepEqual([selectTextMatches(largeState, 'o').length, selectTextMatches(largeState, 'ov').length], [0, 100])
 })
 
 test('matches keep their identity when an unrelated detail arrives', () => {
-  const nextState = addDetails(state, [{ id: 5, barcodes: ['012345678905'], tracklist: createTracklist(['Locomotion']) }])
+  const detail = { id: 5, barcodes: ['012345678905'], tracklist: createTracklist(['Locomotion']) }
+  const nextState = addDetails(state, [detail])
   assert.equal(selectLocalMatches(state, 'blue'), selectLocalMatches(nextState, 'blue'))
   assert.equal(selectTextMatches(state, 'green'), selectTextMatches(nextState, 'green'))
 })

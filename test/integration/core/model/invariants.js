@@ -13,13 +13,16 @@ export function findLoadedAccount ({ accounts }, { app }) {
 
 // Each add by the user or on the website raises copyLimit by one; a retry does not.
 function assertNoDuplicateCopies ({ account, catalogue }) {
-  for (const { instanceId } of catalogue.getAccount(account.username).collection) account.observedInstanceIds.add(instanceId)
-  assert.ok(account.observedInstanceIds.size <= account.copyLimit, `The catalogue created ${account.observedInstanceIds.size} copies, copyLimit=${account.copyLimit}`)
+  const { username, observedInstanceIds, copyLimit } = account
+  for (const { instanceId } of catalogue.getAccount(username).collection) observedInstanceIds.add(instanceId)
+  const copyCount = observedInstanceIds.size
+  assert.ok(copyCount <= copyLimit, `The catalogue created ${copyCount} copies, copyLimit=${copyLimit}`)
 }
 
 function assertOnlyOwnData ({ account, app }) {
   const { collectionItems, wantItems, summaries, detailStats, prices, folders } = app.select(selectStoredTables)
-  const releaseIds = [...summaries.keys(), ...detailStats.keys(), ...prices.keys(), ...app.select(selectFailedActions).map(action => action.releaseId)]
+  const failedReleaseIds = app.select(selectFailedActions).map(action => action.releaseId)
+  const releaseIds = [...summaries.keys(), ...detailStats.keys(), ...prices.keys(), ...failedReleaseIds]
   const texts = [
     ...[...wantItems.values()].map(item => item.notes),
     ...[...collectionItems.values()].flatMap(item => item.fieldValues.map(({ value }) => value)),
@@ -35,8 +38,9 @@ function assertOnlyOwnData ({ account, app }) {
 
 function takeSnapshot ({ account, app }) {
   const { collectionItems, wantItems } = app.select(selectStoredTables)
-  const keys = [...[...collectionItems.keys()].map(id => `copy ${id}`), ...[...wantItems.keys()].map(id => `want ${id}`)]
-  return { account, keys: new Set(keys), lastSyncAt: app.select(selectSync).lastSyncAt }
+  const copyKeys = [...collectionItems.keys()].map(id => `copy ${id}`)
+  const wantKeys = [...wantItems.keys()].map(id => `want ${id}`)
+  return { account, keys: new Set([...copyKeys, ...wantKeys]), lastSyncAt: app.select(selectSync).lastSyncAt }
 }
 
 function assertNoWrongDeletion ({ model: { previousSnapshot, removedKeys }, snapshot, catalogue }) {
@@ -45,8 +49,10 @@ function assertNoWrongDeletion ({ model: { previousSnapshot, removedKeys }, snap
   if (snapshot.lastSyncAt === previousSnapshot.lastSyncAt) {
     assert.deepEqual(deletedKeys.filter(key => !removedKeys.has(key)), [], 'Items were deleted without a complete sync')
   }
-  const remoteCopyKeys = catalogue.getAccount(snapshot.account.username).collection.map(item => `copy ${item.instanceId}`)
-  assert.deepEqual(deletedKeys.filter(key => remoteCopyKeys.includes(key)), [], 'Copies that the catalogue holds were deleted')
+  const { collection } = catalogue.getAccount(snapshot.account.username)
+  const remoteCopyKeys = collection.map(item => `copy ${item.instanceId}`)
+  const wronglyDeletedKeys = deletedKeys.filter(key => remoteCopyKeys.includes(key))
+  assert.deepEqual(wronglyDeletedKeys, [], 'Copies that the catalogue holds were deleted')
 }
 
 export function assertInvariants (model, system) {

@@ -1,4 +1,5 @@
-// The system under test for one command sequence: one device, two accounts, and the faults between them and the catalogue.
+// The system under test for one command sequence: one device, two accounts, and the faults between them and the
+// catalogue.
 
 import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
 import { createIdRange } from '#test/support/app-fixture.js'
@@ -23,7 +24,10 @@ function addAccount ({ catalogue, accountIndex }) {
     userId: accountCount,
     hasSellerSettings: isSeller,
     folders: [{ id: FOLDER_IDS[1], name: username }],
-    collection: initialInstanceIds.map((instanceId, index) => ({ instanceId, releaseId: releaseIds[Math.min(index, 3)] })),
+    collection: initialInstanceIds.map((instanceId, index) => ({
+      instanceId,
+      releaseId: releaseIds[Math.min(index, 3)]
+    })),
     wantlist: [releaseIds[1], releaseIds[4]].map(releaseId => ({ releaseId, notes: username })),
     releases: releaseIds
   }))
