@@ -183,7 +183,7 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
       publishChanges()
     },
 
-    /** Stops downloads and timers, and keeps no URL until the next setConditions. The files stay. */
+    /** Stops downloads and timers, and memoizes no URL until the next setConditions. The files stay. */
     stop () {
       coverTracker.setUrls([])
       setConditions({ isConnected: false })
