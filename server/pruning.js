@@ -8,6 +8,8 @@ import { getDate } from './shared/clock.js'
 
 // Cache entries outlive their maximum age by this time, so that an uncollected result still has its data.
 const RESULT_RETENTION_MS = 14 * DAY_MS
+const DETAIL_RETENTION_MS = DETAIL_MAX_AGE_MS + RESULT_RETENTION_MS
+const PRICE_RETENTION_MS = OWNED_PRICE_MAX_AGE_MS + RESULT_RETENTION_MS
 const COMPLETED_ADD_RETENTION_MS = 90 * DAY_MS
 
 const PRUNING_RULES = [
@@ -15,21 +17,37 @@ const PRUNING_RULES = [
   { maxAgeMs: 0, sql: 'DELETE FROM add_locks WHERE expires_at <= $1' },
   { maxAgeMs: SESSION_MAX_IDLE_MS, sql: 'DELETE FROM sessions WHERE last_used_at <= $1' },
   { maxAgeMs: SESSION_MAX_IDLE_MS, sql: 'DELETE FROM accounts WHERE last_request_at <= $1' },
-  { maxAgeMs: COMPLETED_ADD_RETENTION_MS, sql: 'DELETE FROM add_requests WHERE instance_id IS NOT NULL AND created_at <= $1' },
+  {
+    maxAgeMs: COMPLETED_ADD_RETENTION_MS,
+    sql: 'DELETE FROM add_requests WHERE instance_id IS NOT NULL AND created_at <= $1'
+  },
   { maxAgeMs: RESULT_RETENTION_MS, sql: 'DELETE FROM prefetch_jobs WHERE finished_at <= $1' },
   {
     maxAgeMs: PREFETCH_MAX_IDLE_MS,
-    sql: "DELETE FROM prefetch_jobs WHERE status = 'pending' AND account_id IN (SELECT id FROM accounts WHERE last_request_at <= $1)"
+    sql: `DELETE FROM prefetch_jobs
+      WHERE status = 'pending' AND account_id IN (SELECT id FROM accounts WHERE last_request_at <= $1)`
   },
-  { maxAgeMs: DETAIL_MAX_AGE_MS + RESULT_RETENTION_MS, sql: "DELETE FROM cache_entries WHERE entry_type = 'detail' AND fetched_at <= $1" },
-  { maxAgeMs: OWNED_PRICE_MAX_AGE_MS + RESULT_RETENTION_MS, sql: "DELETE FROM cache_entries WHERE entry_type <> 'detail' AND fetched_at <= $1" },
-  { maxAgeMs: 0, sql: 'DELETE FROM cache_entries WHERE fetched_at IS NULL AND (leased_until IS NULL OR leased_until <= $1)' }
+  { maxAgeMs: DETAIL_RETENTION_MS, sql: "DELETE FROM cache_entries WHERE entry_type = 'detail' AND fetched_at <= $1" },
+  { maxAgeMs: PRICE_RETENTION_MS, sql: "DELETE FROM cache_entries WHERE entry_type <> 'detail' AND fetched_at <= $1" },
+  {
+    maxAgeMs: PRICE_RETENTION_MS,
+    sql: `UPDATE accounts SET has_seller_settings = NULL, seller_status_fetched_at = NULL
+      WHERE seller_status_fetched_at <= $1`
+  },
+  {
+    maxAgeMs: 0,
+    sql: 'DELETE FROM cache_entries WHERE fetched_at IS NULL AND (leased_until IS NULL OR leased_until <= $1)'
+  }
 ]
 
 export function createPruning ({ database, clock, logger }) {
+  function logError (error) {
+    logger.warn({ err: error }, 'Pruning failed')
+  }
+
   async function runCycle () {
     for (const { maxAgeMs, sql } of PRUNING_RULES) {
-      await database.query(sql, [getDate(clock, -maxAgeMs)]).catch(error => logger.warn({ err: error }, 'Pruning failed'))
+      await database.query(sql, [getDate(clock, -maxAgeMs)]).catch(logError)
     }
     return HOUR_MS
   }

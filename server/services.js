@@ -5,10 +5,7 @@ import { createProfiles } from './auth/profiles.js'
 import { createCipher } from './auth/secrets.js'
 import { createSessions } from './auth/sessions.js'
 import { createSignIn } from './auth/sign-in.js'
-import { createCacheEntries } from './cache/cache-entries.js'
-import { createDetails } from './cache/details.js'
-import { createPrices } from './cache/prices.js'
-import { createReadThroughCache } from './cache/read-through-cache.js'
+import { createRecordCaches } from './cache/record-caches.js'
 import { createCatalogueClient } from './catalogue/client.js'
 import { createCollectionApi } from './catalogue/collection-api.js'
 import { createOauthApi } from './catalogue/oauth-api.js'
@@ -46,12 +43,15 @@ export function createServices ({ config, pool, clock, fetch, logger }) {
   const collectionApi = createCollectionApi({ client })
   const profiles = createProfiles({ accounts, profileApi: createProfileApi({ client, releaseApi }) })
 
-  const prefetchQueue = createPrefetchQueue({ config, database, clock })
-  const cacheEntries = createCacheEntries({ database, clock })
-  const cache = createReadThroughCache({ config, clock, client, cacheEntries })
-  const details = createDetails({ cache, cacheEntries, releaseApi })
-  const prices = createPrices({ cache, cacheEntries, releaseApi, profiles, onSuggestionsRefused: prefetchQueue.finishCachedJobs })
-  const prefetchWorkers = createPrefetchWorkers({ clock, logger, policy, prefetchJobs: createPrefetchJobs({ database, clock }), details, prices })
+  const onSuggestionsRefused = account => prefetchQueue.finishCachedPriceJobs(account)
+  const recordCaches = createRecordCaches({
+    config, database, clock, client, releaseApi, profiles, onSuggestionsRefused
+  })
+  const { detail: details, price: prices } = recordCaches
+  const prefetchQueue = createPrefetchQueue({ config, database, clock, recordCaches })
+  const prefetchJobs = createPrefetchJobs({ database, clock })
+  const prefetchWorkers = createPrefetchWorkers({ clock, logger, policy, prefetchJobs, recordCaches })
+  const addLock = createAddLock({ database, clock })
 
   function start () {
     pruning.start()
@@ -72,7 +72,7 @@ export function createServices ({ config, pool, clock, fetch, logger }) {
     profiles,
     collectionApi,
     collectionPages: createCollectionPages({ accounts, collectionApi }),
-    copyAdder: createCopyAdder({ database, clock, addLock: createAddLock({ database, clock }), collectionApi, details }),
+    copyAdder: createCopyAdder({ database, clock, addLock, collectionApi, details }),
     copyEditor: createCopyEditor({ collectionApi }),
     wantlistApi: createWantlistApi({ client }),
     searchApi: createSearchApi({ client }),
@@ -80,7 +80,7 @@ export function createServices ({ config, pool, clock, fetch, logger }) {
     prices,
     prefetchQueue,
     prefetchWorkers,
-    prefetchResults: createPrefetchResults({ database, clock, policy }),
+    prefetchResults: createPrefetchResults({ database, clock, policy, recordCaches }),
     start,
     stop
   }

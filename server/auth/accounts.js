@@ -7,10 +7,23 @@ import { ApiError } from '../shared/errors.js'
 export const ACCOUNT_COLUMNS = `account.id, account.username, account.currency,
   account.encrypted_credentials AS "encryptedCredentials", account.folder_counts AS "folderCounts"`
 
-/** A revocation or sign-out can commit after a request was authenticated. In a transaction, the row lock blocks both until the commit. */
+const LOCK_ACCOUNT_SQL = 'SELECT FROM accounts WHERE id = $1 AND encrypted_credentials IS NOT NULL FOR SHARE'
+
+const REVOKE_CREDENTIALS_SQL = `
+  UPDATE accounts SET encrypted_credentials = NULL, has_seller_settings = NULL, seller_status_fetched_at = NULL
+  WHERE id = $1 AND encrypted_credentials = $2 RETURNING id`
+
+export function createMissingCredentialsError () {
+  return new ApiError(ERROR_CODES.unauthorized, 'The account has no credentials')
+}
+
+/**
+ * A revocation or sign-out can commit after a request was authenticated. In a transaction, the row lock blocks both
+ * until the commit.
+ */
 export async function assertAccountAuthorized ({ query, accountId }) {
-  const rows = await query('SELECT FROM accounts WHERE id = $1 AND encrypted_credentials IS NOT NULL FOR SHARE', [accountId])
-  if (rows.length === 0) throw new ApiError(ERROR_CODES.unauthorized, 'The account has no credentials')
+  const rows = await query(LOCK_ACCOUNT_SQL, [accountId])
+  if (rows.length === 0) throw createMissingCredentialsError()
 }
 
 export function createAccounts ({ database }) {
@@ -19,21 +32,21 @@ export function createAccounts ({ database }) {
   }
 
   async function saveFolderCounts ({ id, folderCounts }) {
-    await database.query('UPDATE accounts SET folder_counts = $2 WHERE id = $1', [id, folderCounts && JSON.stringify(folderCounts)])
+    const folderCountsJson = folderCounts && JSON.stringify(folderCounts)
+    await database.query('UPDATE accounts SET folder_counts = $2 WHERE id = $1', [id, folderCountsJson])
   }
 
   /**
-   * Deletes the credentials, sessions, jobs and suggestions, unless a newer sign-in has replaced the credentials.
-   * Idempotency keys stay, because the user may sign in again and retry an add.
+   * Deletes the credentials, seller status, sessions, jobs and suggestions, unless a newer sign-in has replaced the
+   * credentials. Idempotency keys stay, because the user may sign in again and retry an add.
    */
   async function revokeCredentials ({ id, encryptedCredentials }) {
     await database.runTransaction(async ({ query }) => {
-      const revokedRows = await query(
-        'UPDATE accounts SET encrypted_credentials = NULL WHERE id = $1 AND encrypted_credentials = $2 RETURNING id',
-        [id, encryptedCredentials]
-      )
+      const revokedRows = await query(REVOKE_CREDENTIALS_SQL, [id, encryptedCredentials])
       if (revokedRows.length === 0) return
-      for (const table of ['sessions', 'prefetch_queues', 'cache_entries']) await query(`DELETE FROM ${table} WHERE account_id = $1`, [id])
+      for (const table of ['sessions', 'prefetch_queues', 'cache_entries']) {
+        await query(`DELETE FROM ${table} WHERE account_id = $1`, [id])
+      }
     })
   }
 

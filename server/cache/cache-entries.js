@@ -1,12 +1,49 @@
-// The rows of the shared cache. A key is `{ releaseId, entryType, scope, accountId? }`.
+// The rows of the shared cache, which hold catalogue bodies. A key is `{ releaseId, entryType, scope, accountId? }`.
 
 import { createBatchedLookup } from '../database/batched-lookup.js'
 import { getDate } from '../shared/clock.js'
 
-const FIND_ENTRIES_SQL = `
-  SELECT input.position, data, fetched_at AS "fetchedAt", leased_until AS "leasedUntil"
-  FROM unnest($1::bigint[], $2::text[], $3::text[]) WITH ORDINALITY AS input (release_id, entry_type, scope, position)
-  JOIN cache_entries USING (release_id, entry_type, scope)`
+/**
+ * @typedef {object} CacheEntry
+ * @property {?object} body Null when the catalogue has no such resource, or when nothing is cached.
+ * @property {?Date} fetchedAt Null when nothing is cached.
+ * @property {?Date} leasedUntil Set while a process has the catalogue call in flight.
+ * @property {?number} convertedRecordVersion The version of the Release from which a migration rebuilt `body`.
+ */
+
+const EMPTY_STATE = { fetchedAt: null, leasedUntil: null, convertedRecordVersion: null }
+
+const ACQUIRE_LEASE_SQL = `
+  INSERT INTO cache_entries AS entry (release_id, entry_type, scope, account_id, leased_until)
+  VALUES ($1, $2, $3, $4, $5)
+  ON CONFLICT (release_id, entry_type, scope) DO UPDATE SET leased_until = $5
+  WHERE (entry.leased_until IS NULL OR entry.leased_until <= $6)
+    AND date_trunc('milliseconds', entry.fetched_at) IS NOT DISTINCT FROM $7
+  RETURNING 1`
+
+const CLEAR_LEASE_SQL = `
+  UPDATE cache_entries SET leased_until = NULL
+  WHERE release_id = $1 AND entry_type = $2 AND scope = $3 AND leased_until = $4`
+
+const WRITE_ENTRY_SQL = `
+  INSERT INTO cache_entries (release_id, entry_type, scope, account_id, body, rarity_score, fetched_at)
+  VALUES ($1, $2, $3, $4, $5, $6, $7)
+  ON CONFLICT (release_id, entry_type, scope) DO UPDATE
+  SET body = $5, rarity_score = $6, fetched_at = $7, leased_until = NULL, converted_record_version = NULL`
+
+// LIMIT keeps this a primary-key lookup while the table statistics lag behind a large first sync.
+function createLookupSql (columns) {
+  return `
+    SELECT input.position, entry.*
+    FROM unnest($1::bigint[], $2::text[], $3::text[]) WITH ORDINALITY AS input (id, type, scope, position), LATERAL (
+      SELECT ${columns}, fetched_at AS "fetchedAt", leased_until AS "leasedUntil",
+        converted_record_version AS "convertedRecordVersion"
+      FROM cache_entries WHERE release_id = input.id AND entry_type = input.type AND scope = input.scope LIMIT 1
+    ) entry`
+}
+
+const FIND_ENTRIES_SQL = createLookupSql('body')
+const FIND_METADATA_SQL = createLookupSql('body IS NOT NULL AS "hasBody", rarity_score AS "rarityScore"')
 
 function getKeyParameters ({ releaseId, entryType, scope }) {
   return [releaseId, entryType, scope]
@@ -14,39 +51,34 @@ function getKeyParameters ({ releaseId, entryType, scope }) {
 
 export function createCacheEntries ({ database, clock }) {
   const findEntryRow = createBatchedLookup({ database, sql: FIND_ENTRIES_SQL })
+  const findMetadataRow = createBatchedLookup({ database, sql: FIND_METADATA_SQL })
 
-  /** Returns `{ data, fetchedAt, leasedUntil }` of any age. `fetchedAt` is null when nothing is cached. */
+  /** Returns the CacheEntry of any age. Concurrent reads share one query. */
   async function readEntry (key) {
-    return await findEntryRow(getKeyParameters(key)) ?? { data: null, fetchedAt: null, leasedUntil: null }
+    return await findEntryRow(getKeyParameters(key)) ?? { ...EMPTY_STATE, body: null }
   }
 
-  /** Returns false when the entry is fresh or another call holds its lease. */
-  async function acquireLease ({ key, maxAgeMs, leasedUntil }) {
-    const leasedRows = await database.query(`
-      INSERT INTO cache_entries AS entry (release_id, entry_type, scope, account_id, leased_until) VALUES ($1, $2, $3, $4, $5)
-      ON CONFLICT (release_id, entry_type, scope) DO UPDATE SET leased_until = $5
-      WHERE (entry.leased_until IS NULL OR entry.leased_until <= $6) AND (entry.fetched_at IS NULL OR entry.fetched_at <= $7)
-      RETURNING 1`,
-    [...getKeyParameters(key), key.accountId, leasedUntil, getDate(clock), getDate(clock, -maxAgeMs)])
+  /** As readEntry, with `hasBody` and `rarityScore` in place of `body`. */
+  async function readMetadata (key) {
+    return await findMetadataRow(getKeyParameters(key)) ?? { ...EMPTY_STATE, hasBody: false, rarityScore: null }
+  }
+
+  async function acquireLease ({ key, staleEntry, leasedUntil }) {
+    const parameters = [...getKeyParameters(key), key.accountId, leasedUntil, getDate(clock), staleEntry.fetchedAt]
+    const leasedRows = await database.query(ACQUIRE_LEASE_SQL, parameters)
     return leasedRows.length === 1
   }
 
   async function clearLease ({ key, leasedUntil }) {
-    await database.query(
-      'UPDATE cache_entries SET leased_until = NULL WHERE release_id = $1 AND entry_type = $2 AND scope = $3 AND leased_until = $4',
-      [...getKeyParameters(key), leasedUntil]
-    )
+    await database.query(CLEAR_LEASE_SQL, [...getKeyParameters(key), leasedUntil])
   }
 
-  /** Stores `data` as fetched now, ends the lease and returns the entry. */
-  async function writeEntry ({ key, data, rarityScore }) {
+  async function writeEntry ({ key, body, rarityScore }) {
     const fetchedAt = getDate(clock)
-    await database.query(`
-      INSERT INTO cache_entries (release_id, entry_type, scope, account_id, data, rarity_score, fetched_at) VALUES ($1, $2, $3, $4, $5, $6, $7)
-      ON CONFLICT (release_id, entry_type, scope) DO UPDATE SET data = $5, rarity_score = $6, fetched_at = $7, leased_until = NULL`,
-    [...getKeyParameters(key), key.accountId, data && JSON.stringify(data), rarityScore, fetchedAt])
-    return { data, fetchedAt, leasedUntil: null }
+    const bodyJson = body && JSON.stringify(body)
+    await database.query(WRITE_ENTRY_SQL, [...getKeyParameters(key), key.accountId, bodyJson, rarityScore, fetchedAt])
+    return { ...EMPTY_STATE, body, fetchedAt }
   }
 
-  return { readEntry, acquireLease, clearLease, writeEntry }
+  return { readEntry, readMetadata, acquireLease, clearLease, writeEntry }
 }

@@ -1,30 +1,65 @@
-// Release details, cached for all accounts.
+// Release details: the catalogue's bodies are cached for all accounts, and mapped on every read.
 
 import { DETAIL_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { getRarityScore } from '@sleevecase/common/rarity.js'
+import { RELEASE_RECORD_VERSION } from '@sleevecase/common/record-versions.js'
+import { mapRelease } from '../catalogue/map-release.js'
+import { ApiError } from '../shared/errors.js'
+import { isEntryFresh, isFallbackEntry } from './freshness.js'
 
 function getDetailKey (releaseId) {
   return { releaseId, entryType: 'detail', scope: '' }
 }
 
-/** Returns the Release of a cache entry, or null when the catalogue has no such release. */
-export function buildRelease ({ data, fetchedAt }) {
-  return data && { ...data, detailCachedAt: fetchedAt.toISOString() }
+/** Returns the Release of a cache entry, or null when it has no body. */
+function buildRelease ({ body, fetchedAt, convertedRecordVersion }) {
+  if (!body) return null
+  // The catalogue's own body satisfies whichever version the mapper has now. A converted one never gains a field.
+  const recordVersion = convertedRecordVersion ?? RELEASE_RECORD_VERSION
+  return Object.assign(mapRelease(body), { recordVersion, detailCachedAt: fetchedAt.toISOString() })
 }
 
-export function createDetails ({ cache, cacheEntries, releaseApi }) {
-  async function getRelease ({ context, releaseId }) {
+export function createDetails ({ clock, cache, cacheEntries, releaseApi }) {
+  /** Returns the Release, or null when the catalogue has none. Calls the catalogue unless the entry is fresh. */
+  async function getFreshRecord ({ context, releaseId, maxAgeMs }) {
     async function loadEntry () {
-      const data = await releaseApi.fetchRelease({ context, releaseId })
-      const userCount = data ? data.have + data.want : 0
-      return { data, rarityScore: userCount > 0 ? data.have / userCount : null }
+      const body = await releaseApi.fetchRelease({ context, releaseId })
+      // Mapping before the write keeps a body that does not map out of the cache.
+      return { body, rarityScore: body && getRarityScore(mapRelease(body)) }
     }
-    return buildRelease(await cache.getEntry({ context, key: getDetailKey(releaseId), maxAgeMs: DETAIL_MAX_AGE_MS, loadEntry }))
+    return buildRelease(await cache.getEntry({ context, key: getDetailKey(releaseId), maxAgeMs, loadEntry }))
   }
 
-  /** Returns the cached Release of any age, or null. Never calls the catalogue. */
-  async function findCachedRelease ({ releaseId }) {
-    return buildRelease(await cacheEntries.readEntry(getDetailKey(releaseId)))
+  async function readCachedRecord ({ releaseId }) {
+    const entry = await cacheEntries.readEntry(getDetailKey(releaseId))
+    return { entry, record: buildRelease(entry) }
   }
 
-  return { getRelease, findCachedRelease }
+  async function hasFreshRecord ({ releaseId, maxAgeMs }) {
+    const entry = await cacheEntries.readMetadata(getDetailKey(releaseId))
+    return isEntryFresh({ entry, maxAgeMs, nowMs: clock.now() })
+  }
+
+  /** As getFreshRecord, but a converted detail answers when its replacement cannot be fetched. */
+  async function getRelease ({ context, releaseId }) {
+    const maxAgeMs = DETAIL_MAX_AGE_MS
+    try {
+      return await getFreshRecord({ context, releaseId, maxAgeMs })
+    } catch (error) {
+      const isFetchFailure = error instanceof ApiError && error.code !== ERROR_CODES.unauthorized
+      if (!isFetchFailure) throw error
+      const { entry, record } = await readCachedRecord({ releaseId })
+      if (!isFallbackEntry({ entry, maxAgeMs, nowMs: clock.now() })) throw error
+      return record
+    }
+  }
+
+  /** Returns the score of the cached detail, or null. */
+  async function readRarityScore (releaseId) {
+    const { rarityScore } = await cacheEntries.readMetadata(getDetailKey(releaseId))
+    return rarityScore
+  }
+
+  return { getFreshRecord, readCachedRecord, hasFreshRecord, getRelease, readRarityScore }
 }

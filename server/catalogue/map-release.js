@@ -1,4 +1,4 @@
-// Maps the catalogue's three release shapes (list summary, search row, full body) and its price suggestions to the app's.
+// Maps the catalogue's three release shapes (list summary, search row, full body) and its prices to the app's.
 // Any key of a release but `id` and `title` may be absent or null.
 
 import { getStoredBarcodeKey } from '@sleevecase/common/barcodes.js'
@@ -78,7 +78,7 @@ export function mapSearchRow (row) {
   return { ...summary, ...mapCatalogueFacts(row), barcodes, thumbnailUrl: mapImageUrl(row.thumb) }
 }
 
-/** The result is shared between accounts, so it omits `lowest_price`, which is in the requesting user's currency. */
+/** Runs on every read of a cached body, which lacks the keys that trimReleaseBody removes. */
 export function mapRelease (body) {
   const images = normalizeList(body.images)
     .filter(image => mapImageUrl(image.uri))
@@ -96,6 +96,12 @@ export function mapRelease (body) {
     images: images.map(image => mapImageUrl(image.uri)),
     tracklist: mapTracks(body.tracklist, 'track')
   }
+}
+
+/** `body` is null for a release that does not exist. `currency` is null when nothing is for sale. */
+export function mapLowestPrice (body) {
+  const price = body?.lowest_price
+  return { lowest: price?.value || null, currency: price?.currency ?? null, numForSale: body?.num_for_sale ?? 0 }
 }
 
 /** The catalogue sends unrounded amounts, such as 9.193846153846152. */

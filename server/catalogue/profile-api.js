@@ -3,6 +3,7 @@
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { checkUser } from './body-checks.js'
 import { getUserPath, IDENTITY_PATH } from './client.js'
+import { mapLowestPrice } from './map-release.js'
 import { UnknownUsernameError } from './responses.js'
 
 // The example release of the Discogs documentation, a common single. Its marketplace statistics name the user's currency.
@@ -29,8 +30,8 @@ export function createProfileApi ({ client, releaseApi }) {
   }
 
   async function fetchMarketplaceCurrency ({ context }) {
-    const lowestPrice = await releaseApi.fetchLowestPrice({ context, releaseId: CURRENCY_PROBE_RELEASE_ID, currency: null })
-    return lowestPrice?.currency ?? DEFAULT_CURRENCY
+    const body = await releaseApi.fetchMarketplaceStats({ context, releaseId: CURRENCY_PROBE_RELEASE_ID })
+    return mapLowestPrice(body).currency ?? DEFAULT_CURRENCY
   }
 
   async function fetchProfile ({ context }) {

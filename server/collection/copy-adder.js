@@ -38,7 +38,8 @@ export function createCopyAdder ({ database, clock, addLock, collectionApi, deta
   // The catalogue's answer to an add has no genres or styles, and in its documented form no item at all.
   async function completeItem ({ context, releaseId, instanceId, item }) {
     if (!item) return getCopy({ copies: await collectionApi.fetchCopies({ context, releaseId }), instanceId })
-    const { genres, styles } = await details.findCachedRelease({ releaseId }) ?? item.release
+    const { record: cachedRelease } = await details.readCachedRecord({ releaseId })
+    const { genres, styles } = cachedRelease ?? item.release
     return { ...item, release: { ...item.release, genres, styles } }
   }
 

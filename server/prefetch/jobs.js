@@ -16,14 +16,16 @@ const NEXT_JOB_SQL = `
 const LEASE_JOB_SQL = `
   WITH queue AS (
     UPDATE prefetch_queues SET turn_number = nextval('prefetch_turn_numbers') WHERE account_id = (
-      SELECT queue.account_id FROM prefetch_queues queue JOIN accounts account ON account.id = queue.account_id, LATERAL (${NEXT_JOB_SQL}) next_job
+      SELECT queue.account_id FROM prefetch_queues queue JOIN accounts account ON account.id = queue.account_id,
+        LATERAL (${NEXT_JOB_SQL}) next_job
       WHERE account.last_request_at > $2 ORDER BY queue.turn_number LIMIT 1
     ) RETURNING account_id
   )
   UPDATE prefetch_jobs job SET available_at = $3 FROM accounts account
-  WHERE job.id = (SELECT next_job.id FROM queue, LATERAL (${NEXT_JOB_SQL} FOR UPDATE SKIP LOCKED) next_job) AND account.id = job.account_id
-  RETURNING job.id AS "jobId", job.release_id AS "releaseId", job.resource_type AS "resourceType", job.max_age_ms AS "maxAgeMs",
-    job.failure_count AS "failureCount", ${ACCOUNT_COLUMNS}`
+  WHERE job.id = (SELECT next_job.id FROM queue, LATERAL (${NEXT_JOB_SQL} FOR UPDATE SKIP LOCKED) next_job)
+    AND account.id = job.account_id
+  RETURNING job.id AS "jobId", job.release_id AS "releaseId", job.resource_type AS "resourceType",
+    job.max_age_ms AS "maxAgeMs", job.failure_count AS "failureCount", ${ACCOUNT_COLUMNS}`
 
 // A job whose max_age_ms was lowered during the lease stays pending, because its result may be too old.
 const FINISH_JOB_SQL = `
@@ -35,14 +37,17 @@ const FINISH_JOB_SQL = `
   FROM queue WHERE id = $2 AND finished_at IS NULL AND max_age_ms = $6`
 
 const SORT_PRICE_JOB_SQL = `
-  UPDATE prefetch_jobs job SET sort_key = entry.rarity_score FROM cache_entries entry
-  WHERE job.account_id = $1 AND job.release_id = $2 AND job.resource_type = 'price' AND job.stage = ${RARITY_STAGE}
-    AND entry.release_id = $2 AND entry.entry_type = 'detail' AND entry.rarity_score IS NOT NULL`
+  UPDATE prefetch_jobs SET sort_key = $3::real
+  WHERE account_id = $1 AND release_id = $2 AND resource_type = 'price' AND stage = ${RARITY_STAGE}`
+
+const RESCHEDULE_JOB_SQL = 'UPDATE prefetch_jobs SET available_at = $2, failure_count = $3 WHERE id = $1'
 
 export function createPrefetchJobs ({ database, clock }) {
   /** Returns the first available job of the account that was served longest ago, or null. */
   async function leaseJob () {
-    const [row] = await database.query(LEASE_JOB_SQL, [getDate(clock), getDate(clock, -PREFETCH_MAX_IDLE_MS), getDate(clock, JOB_LEASE_MS)])
+    const activeSince = getDate(clock, -PREFETCH_MAX_IDLE_MS)
+    const leasedUntil = getDate(clock, JOB_LEASE_MS)
+    const [row] = await database.query(LEASE_JOB_SQL, [getDate(clock), activeSince, leasedUntil])
     if (!row) return null
     const { jobId, releaseId, resourceType, maxAgeMs, failureCount, ...account } = row
     return { id: jobId, releaseId, resourceType, maxAgeMs, failureCount, account }
@@ -50,13 +55,18 @@ export function createPrefetchJobs ({ database, clock }) {
 
   /** Publishes the job's result. An account whose job cost no catalogue call is served again next. */
   async function finishJob ({ job, status, hasCalledCatalogue }) {
-    if (job.resourceType === 'detail') await database.query(SORT_PRICE_JOB_SQL, [job.account.id, job.releaseId])
-    await database.query(FINISH_JOB_SQL, [job.account.id, job.id, status, getDate(clock), hasCalledCatalogue, job.maxAgeMs])
+    const finishedAt = getDate(clock)
+    await database.query(FINISH_JOB_SQL, [job.account.id, job.id, status, finishedAt, hasCalledCatalogue, job.maxAgeMs])
+  }
+
+  /** Moves the release's owned price job, if there is one, to its position in the rarity order. */
+  async function sortPriceJob ({ account, releaseId, rarityScore }) {
+    await database.query(SORT_PRICE_JOB_SQL, [account.id, releaseId, rarityScore])
   }
 
   async function rescheduleJob ({ job, delayMs = 0, failureCount = job.failureCount }) {
-    await database.query('UPDATE prefetch_jobs SET available_at = $2, failure_count = $3 WHERE id = $1', [job.id, getDate(clock, delayMs), failureCount])
+    await database.query(RESCHEDULE_JOB_SQL, [job.id, getDate(clock, delayMs), failureCount])
   }
 
-  return { leaseJob, finishJob, rescheduleJob }
+  return { leaseJob, finishJob, sortPriceJob, rescheduleJob }
 }

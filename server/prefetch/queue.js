@@ -1,52 +1,60 @@
 // Adds prefetch jobs in the order in which they will run, and finishes those that the cache can answer.
 // A transaction locks the account's queue row before its jobs, so result numbers commit in ascending order.
+// The cache is read before the transaction, because waiting for a second connection inside it could exhaust the pool.
 
-import { DETAIL_MAX_AGE_MS, OWNED_PRICE_MAX_AGE_MS, PRICE_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { PREFETCH_GROUPS } from '@sleevecase/common/prefetch-groups.js'
 import { assertAccountAuthorized } from '../auth/accounts.js'
 import { getDate } from '../shared/clock.js'
 import { ApiError } from '../shared/errors.js'
-import { ARE_SUGGESTIONS_REFUSED, JOBS_WITH_ENTRIES } from './job-sql.js'
 
-/** The stage of owned prices. Its sort key is the rarity score, because rare releases decide the most valuable list. */
-export const RARITY_STAGE = 2
-const UNKNOWN_RARITY_SORT_KEY = 2
-
-const JOB_SETTINGS = {
-  collection: { detail: { stage: 0, maxAgeMs: DETAIL_MAX_AGE_MS }, price: { stage: RARITY_STAGE, maxAgeMs: OWNED_PRICE_MAX_AGE_MS } },
-  wantlist: { price: { stage: 0, maxAgeMs: PRICE_MAX_AGE_MS }, detail: { stage: 1, maxAgeMs: DETAIL_MAX_AGE_MS } }
+function findGroup ({ listType, resourceType }) {
+  return PREFETCH_GROUPS.find(group => group.listType === listType && group.resourceType === resourceType)
 }
 
-// Sort keys continue those of the same resource type, or start between the first two of the other type, so the types alternate.
+/** The stage of owned prices. Its sort key is the rarity score, because rare releases decide the most valuable list. */
+export const RARITY_STAGE = findGroup({ listType: 'collection', resourceType: 'price' }).stage
+const UNKNOWN_RARITY_SORT_KEY = 2
+const PRICE_GROUPS = PREFETCH_GROUPS.filter(group => group.resourceType === 'price')
+// Bounds the time for which checking a whole queue against the cache blocks the event loop.
+const LOOKUP_BATCH_SIZE = 1000
+
+// A job without a given sort key continues those of its resource type, or starts between the first two of the other
+// type, so the types alternate.
 const INSERT_JOBS_SQL = `
   WITH previous AS (
     SELECT coalesce(max(sort_key) FILTER (WHERE resource_type = $2), min(sort_key) - 0.5, 0) AS sort_key
-    FROM prefetch_jobs WHERE account_id = $1 AND status = 'pending' AND stage = $4
+    FROM prefetch_jobs WHERE account_id = $1 AND status = 'pending' AND stage = $3
   )
-  INSERT INTO prefetch_jobs AS job (account_id, resource_type, release_id, stage, max_age_ms, available_at, sort_key)
-  SELECT $1, $2, input.release_id, $4, $5, $6, CASE WHEN $4 = ${RARITY_STAGE}
-    THEN coalesce((SELECT rarity_score FROM cache_entries WHERE release_id = input.release_id AND entry_type = 'detail'), ${UNKNOWN_RARITY_SORT_KEY})
-    ELSE previous.sort_key + input.position END
-  FROM previous, unnest($3::bigint[]) WITH ORDINALITY AS input (release_id, position)
+  INSERT INTO prefetch_jobs AS job (account_id, resource_type, stage, max_age_ms, available_at, release_id, sort_key)
+  SELECT $1, $2, $3, $4, $5, input.release_id, coalesce(input.sort_key, previous.sort_key + input.position)
+  FROM previous, unnest($6::bigint[], $7::real[]) WITH ORDINALITY AS input (release_id, sort_key, position)
   ON CONFLICT (account_id, release_id, resource_type) DO UPDATE SET
-    stage = excluded.stage, sort_key = excluded.sort_key, max_age_ms = excluded.max_age_ms, available_at = excluded.available_at,
+    stage = excluded.stage, sort_key = excluded.sort_key,
+    max_age_ms = excluded.max_age_ms, available_at = excluded.available_at,
     status = 'pending', failure_count = 0, finished_at = NULL, result_number = NULL
   WHERE job.status <> 'pending' OR excluded.stage < job.stage`
 
-const FINISH_CACHED_JOBS_SQL = `
+// A job that another list queued with a lower max_age_ms stays pending, because the entry may be too old for it.
+const FINISH_JOBS_SQL = `
   WITH cached AS (
-    SELECT job.id, row_number() OVER (ORDER BY job.stage DESC, job.sort_key DESC) - 1 AS reverse_index
-    FROM ${JOBS_WITH_ENTRIES}, LATERAL (SELECT $3::timestamptz - job.max_age_ms * interval '1 millisecond' AS stale_at) age
-    WHERE job.account_id = $1 AND job.status = 'pending' AND ($2::bigint[] IS NULL OR job.release_id = ANY($2))
-      AND entry.fetched_at > age.stale_at
-      AND (job.resource_type = 'detail' OR entry.data IS NULL OR ${ARE_SUGGESTIONS_REFUSED} OR suggestions.fetched_at > age.stale_at)
+    SELECT id, row_number() OVER (ORDER BY stage DESC, sort_key DESC) - 1 AS reverse_index FROM prefetch_jobs
+    WHERE account_id = $1 AND resource_type = $2 AND release_id = ANY($3) AND status = 'pending' AND max_age_ms >= $4
   ), queue AS (
-    UPDATE prefetch_queues SET result_count = result_count + (SELECT count(*) FROM cached) WHERE account_id = $1 RETURNING result_count
+    UPDATE prefetch_queues SET result_count = result_count + (SELECT count(*) FROM cached)
+    WHERE account_id = $1 RETURNING result_count
   )
-  UPDATE prefetch_jobs job SET status = 'fetched', finished_at = $3, result_number = queue.result_count - cached.reverse_index
+  UPDATE prefetch_jobs job
+  SET status = 'fetched', finished_at = $5, result_number = queue.result_count - cached.reverse_index
   FROM cached, queue WHERE job.id = cached.id`
 
-export function createPrefetchQueue ({ config, database, clock }) {
+const COUNT_PENDING_JOBS_SQL = "SELECT count(*) FROM prefetch_jobs WHERE account_id = $1 AND status = 'pending'"
+
+const READ_PENDING_JOBS_SQL = `
+  SELECT release_id AS "releaseId" FROM prefetch_jobs
+  WHERE account_id = $1 AND status = 'pending' AND resource_type = $2 AND stage = $3`
+
+export function createPrefetchQueue ({ config, database, clock, recordCaches }) {
   function runWithLockedQueue (accountId, runStatements) {
     return database.runTransaction(async ({ query }) => {
       await assertAccountAuthorized({ query, accountId })
@@ -56,23 +64,57 @@ export function createPrefetchQueue ({ config, database, clock }) {
     })
   }
 
+  async function findFreshReleaseIds ({ account, group: { resourceType, maxAgeMs }, releaseIds }) {
+    const { hasFreshRecord } = recordCaches[resourceType]
+    const checkFreshness = releaseId => hasFreshRecord({ account, releaseId, maxAgeMs })
+    const freshFlags = []
+    for (let offset = 0; offset < releaseIds.length; offset += LOOKUP_BATCH_SIZE) {
+      const batchIds = releaseIds.slice(offset, offset + LOOKUP_BATCH_SIZE)
+      freshFlags.push(...await Promise.all(batchIds.map(checkFreshness)))
+    }
+    return releaseIds.filter((releaseId, index) => freshFlags[index])
+  }
+
+  /** Returns no keys for a group that runs in the order of `releaseIds`. */
+  async function readSortKeys ({ group, releaseIds }) {
+    if (group.stage !== RARITY_STAGE) return []
+    const rarityScores = await Promise.all(releaseIds.map(recordCaches.detail.readRarityScore))
+    return rarityScores.map(rarityScore => rarityScore ?? UNKNOWN_RARITY_SORT_KEY)
+  }
+
+  async function finishJobs ({ query, account, group, freshIds }) {
+    await query(FINISH_JOBS_SQL, [account.id, group.resourceType, freshIds, group.maxAgeMs, getDate(clock)])
+  }
+
+  function assertWithinJobLimit (pendingCount) {
+    if (pendingCount <= config.accountMaxPendingJobs) return
+    const message = `pendingCount=${pendingCount} exceeds the limit of ${config.accountMaxPendingJobs} jobs per account`
+    throw new ApiError(ERROR_CODES.limitExceeded, message)
+  }
+
   /** Queuing a finished job publishes its result again. Returns the account's number of pending jobs. */
-  function enqueueJobs ({ accountId, listType, resourceType, releaseIds }) {
-    const { stage, maxAgeMs } = JOB_SETTINGS[listType][resourceType]
-    return runWithLockedQueue(accountId, async query => {
-      await query(INSERT_JOBS_SQL, [accountId, resourceType, [...new Set(releaseIds)], stage, maxAgeMs, getDate(clock)])
-      await query(FINISH_CACHED_JOBS_SQL, [accountId, releaseIds, getDate(clock)])
-      const [{ count: pendingCount }] = await query("SELECT count(*) FROM prefetch_jobs WHERE account_id = $1 AND status = 'pending'", [accountId])
-      if (pendingCount > config.accountMaxPendingJobs) {
-        throw new ApiError(ERROR_CODES.limitExceeded, `pendingCount=${pendingCount} exceeds the limit of ${config.accountMaxPendingJobs} jobs per account`)
-      }
+  async function enqueueJobs ({ account, listType, resourceType, releaseIds }) {
+    const group = findGroup({ listType, resourceType })
+    const batch = { account, group, releaseIds: [...new Set(releaseIds)] }
+    const [freshIds, sortKeys] = await Promise.all([findFreshReleaseIds(batch), readSortKeys(batch)])
+    return runWithLockedQueue(account.id, async query => {
+      const jobValues = [account.id, resourceType, group.stage, group.maxAgeMs, getDate(clock)]
+      await query(INSERT_JOBS_SQL, [...jobValues, batch.releaseIds, sortKeys])
+      await finishJobs({ query, account, group, freshIds })
+      const [{ count: pendingCount }] = await query(COUNT_PENDING_JOBS_SQL, [account.id])
+      assertWithinJobLimit(pendingCount)
       return pendingCount
     })
   }
 
-  async function finishCachedJobs ({ accountId }) {
-    await runWithLockedQueue(accountId, query => query(FINISH_CACHED_JOBS_SQL, [accountId, null, getDate(clock)]))
+  /** Finishes the price jobs that lacked only suggestions, once the catalogue has refused those to `account`. */
+  async function finishCachedPriceJobs (account) {
+    for (const group of PRICE_GROUPS) {
+      const jobs = await database.query(READ_PENDING_JOBS_SQL, [account.id, group.resourceType, group.stage])
+      const freshIds = await findFreshReleaseIds({ account, group, releaseIds: jobs.map(job => job.releaseId) })
+      await runWithLockedQueue(account.id, query => finishJobs({ query, account, group, freshIds }))
+    }
   }
 
-  return { enqueueJobs, finishCachedJobs }
+  return { enqueueJobs, finishCachedPriceJobs }
 }

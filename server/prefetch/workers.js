@@ -1,6 +1,7 @@
 // Runs prefetch jobs in the background, a few at a time. The token bucket sets the pace.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { getRarityScore } from '@sleevecase/common/rarity.js'
 import { createCallContext } from '../catalogue/call-context.js'
 import { PRIORITIES } from '../rate-limit/policy.js'
 import { createBackgroundLoop } from '../shared/background-loop.js'
@@ -15,9 +16,8 @@ const MAX_CONCURRENCY = 8
 // These errors say nothing about the job, so they do not count toward MAX_FAILURE_COUNT.
 const WAIT_ERROR_CODES = [ERROR_CODES.catalogueBusy, ERROR_CODES.rateLimited, ERROR_CODES.databaseUnavailable]
 
-export function createPrefetchWorkers ({ clock, logger, policy, prefetchJobs, details, prices }) {
+export function createPrefetchWorkers ({ clock, logger, policy, prefetchJobs, recordCaches }) {
   const concurrency = Math.min(Math.max(Math.ceil(1000 / policy.spacingMs), MIN_CONCURRENCY), MAX_CONCURRENCY)
-  const loadersByResourceType = { detail: details.getRelease, price: prices.getPrice }
   const activeRuns = new Set()
   const stopController = new AbortController()
   const { signal } = stopController
@@ -35,16 +35,21 @@ export function createPrefetchWorkers ({ clock, logger, policy, prefetchJobs, de
     }
     logError(error)
     const failureCount = job.failureCount + 1
-    if (failureCount >= MAX_FAILURE_COUNT) return prefetchJobs.finishJob({ job, status: 'failed', hasCalledCatalogue: true })
+    if (failureCount >= MAX_FAILURE_COUNT) {
+      return prefetchJobs.finishJob({ job, status: 'failed', hasCalledCatalogue: true })
+    }
     const delayMs = FIRST_RETRY_INTERVAL_COUNT * policy.tokenIntervalMs * 2 ** job.failureCount
     return prefetchJobs.rescheduleJob({ job, delayMs, failureCount })
   }
 
   async function runJob (job) {
-    const { account, releaseId, maxAgeMs } = job
-    const context = createCallContext({ account, priority: PRIORITIES.prefetch, deadlineMs: clock.now() + JOB_DEADLINE_MS, signal })
+    const { account, releaseId, resourceType, maxAgeMs } = job
+    const deadlineMs = clock.now() + JOB_DEADLINE_MS
+    const context = createCallContext({ account, priority: PRIORITIES.prefetch, deadlineMs, signal })
     try {
-      await loadersByResourceType[job.resourceType]({ context, releaseId, maxAgeMs })
+      const record = await recordCaches[resourceType].getFreshRecord({ context, releaseId, maxAgeMs })
+      const rarityScore = resourceType === 'detail' && record ? getRarityScore(record) : null
+      if (rarityScore !== null) await prefetchJobs.sortPriceJob({ account, releaseId, rarityScore })
       await prefetchJobs.finishJob({ job, status: 'fetched', hasCalledCatalogue: context.callCount > 0 })
     } catch (error) {
       await handleJobError({ job, error })

@@ -27,7 +27,7 @@ export function registerPrefetchRoutes (app, { prefetchQueue, prefetchWorkers, p
       response: { 202: createObjectSchema({ pendingCount: COUNT }) }
     }
   }, async ({ account, body: { listType, resourceType, releaseIds } }, reply) => {
-    const pendingCount = await prefetchQueue.enqueueJobs({ accountId: account.id, listType, resourceType, releaseIds })
+    const pendingCount = await prefetchQueue.enqueueJobs({ account, listType, resourceType, releaseIds })
     prefetchWorkers.pollJobs()
     return reply.code(202).send({ pendingCount })
   })

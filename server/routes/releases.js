@@ -23,5 +23,5 @@ export function registerReleaseRoutes (app, { details, prices }) {
       params: RELEASE_PARAMS,
       response: { 200: getModelReference('PriceInfo') }
     }
-  }, (request, reply) => prices.getPrice({ context: reply.createCallContext(), releaseId: request.params.id }))
+  }, (request, reply) => prices.getFreshRecord({ context: reply.createCallContext(), releaseId: request.params.id }))
 }

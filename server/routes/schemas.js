@@ -64,6 +64,7 @@ export const MODEL_SCHEMAS = {
       type: { ...STRING, enum: ['track', 'heading', 'work', 'subTrack'] },
       artistCredit: STRING
     })),
+    recordVersion: { ...INTEGER, description: 'The highest version of this shape that the record fully satisfies' },
     detailCachedAt: DATE_TIME
   }),
   PriceInfo: createObjectSchema({

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { DAY_MS } from '@sleevecase/common/cache-ages.js'
+import { createRecordCaches } from '#server/cache/record-caches.js'
 import { createPrefetchQueue } from '#server/prefetch/queue.js'
 import { createPrefetchResults } from '#server/prefetch/results.js'
 import { createPruning } from '#server/pruning.js'
@@ -107,8 +108,10 @@ test('a poll or a batch that was authenticated just before a revocation is unaut
   catalogue.website.revokeTokens(user)
   assertError(await user.sendRequest('GET', '/me'), 401, 'unauthorized')
   const dependencies = { config: { accountMaxPendingJobs: 1 }, database: backend, clock }
-  const batch = { accountId: user.userId, listType: 'collection', resourceType: 'detail', releaseIds: [1] }
-  await assert.rejects(createPrefetchResults(dependencies).readResults(batch), { code: 'unauthorized' })
+  dependencies.recordCaches = createRecordCaches(dependencies)
+  const accountId = user.userId
+  const batch = { account: { id: accountId }, listType: 'collection', resourceType: 'detail', releaseIds: [1] }
+  await assert.rejects(createPrefetchResults(dependencies).readResults({ accountId }), { code: 'unauthorized' })
   await assert.rejects(createPrefetchQueue(dependencies).enqueueJobs(batch), { code: 'unauthorized' })
   assert.deepEqual(await Promise.all(['accounts', 'prefetch_queues'].map(countRows)), [1, 0])
 })
@@ -125,8 +128,16 @@ test('pruning deletes results, then prices, then details, then the idle account'
   const { sendRequest } = await addUser({ hasSellerSettings: true, collection: [1] })
   await prefetchReleases({ sendRequest, releaseIds: [1] })
   await backend.sendRequest('GET', `/auth/start?state=${'a'.repeat(32)}`)
-  const tables = ['pending_sign_ins', 'prefetch_jobs', 'cache_entries', 'sessions', 'accounts']
-  for (const [elapsedDayCount, expectedCounts] of [[13, [0, 2, 4, 1, 1]], [2, [0, 0, 4, 1, 1]], [7, [0, 0, 1, 1, 1]], [23, [0, 0, 0, 1, 1]], [45, [0, 0, 0, 0, 0]]]) {
+  const sellerStatuses = 'SELECT FROM accounts WHERE has_seller_settings IS NOT NULL'
+  const cachedValues = `(SELECT FROM cache_entries UNION ALL ${sellerStatuses}) cached_values`
+  const tables = ['pending_sign_ins', 'prefetch_jobs', cachedValues, 'sessions', 'accounts']
+  for (const [elapsedDayCount, expectedCounts] of [
+    [13, [0, 2, 4, 1, 1]],
+    [2, [0, 0, 4, 1, 1]],
+    [7, [0, 0, 1, 1, 1]],
+    [23, [0, 0, 0, 1, 1]],
+    [45, [0, 0, 0, 0, 0]]
+  ]) {
     await pruneAfter(elapsedDayCount * DAY_MS)
     assert.deepEqual(await Promise.all(tables.map(countRows)), expectedCounts)
   }

@@ -4,6 +4,9 @@ import assert from 'node:assert/strict'
 import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { test } from 'node:test'
+import { mapRelease } from '#server/catalogue/map-release.js'
+import { trimReleaseBody } from '#server/catalogue/release-body.js'
+import { convertDetail } from '#server/migrations/1799366400001_convert-cached-records.js'
 import { startFixture } from '#test/integration/server/support/fixture.js'
 import { assertError } from '#test/integration/server/support/requests.js'
 
@@ -14,8 +17,12 @@ function listFiles (directory) {
   return readdirSync(join(DIRECTORY, directory)).map(name => `${directory}/${name}`)
 }
 
+function readBody (file) {
+  return JSON.parse(readFileSync(join(DIRECTORY, file)))
+}
+
 function replayFile (file, faultOptions) {
-  const body = JSON.parse(readFileSync(join(DIRECTORY, file)))
+  const body = readBody(file)
   catalogue.addFault({ type: 'customBody', body, count: 1, ...faultOptions })
   return body
 }
@@ -41,6 +48,16 @@ test('every recorded release maps with all its tracks, formats, barcodes and ima
     assert.equal(release.images.length, (source.images ?? []).filter(({ uri }) => uri).length, file)
     assert.deepEqual([release.have, release.want, release.year], [source.community.have, source.community.want, source.year || null], file)
     assert.doesNotMatch(`${release.notes} ${release.artistCredit}`, /\[\/?url|\[[almr]=|\[[lmr]\d+\]|\r|\(\d+\)$/, file)
+  }
+})
+
+test('every recorded release maps alike from its full body, its stored body and its converted format 1 detail', () => {
+  for (const file of listFiles('recorded/releases')) {
+    const release = mapRelease(readBody(file))
+    const storedBody = trimReleaseBody(readBody(file))
+    assert.deepEqual(mapRelease(storedBody), release, file)
+    assert.deepEqual(mapRelease(convertDetail(release)), release, file)
+    assert.doesNotMatch(JSON.stringify(storedBody), /"username"|"\w+_url"|"\w*price"|"videos"/, file)
   }
 })
 

@@ -20,11 +20,15 @@ async function refuseConnection () {
   throw new TypeError('fetch failed')
 }
 
-/** The clock starts `elapsedMs` after the dump. `fetchResponse(url, options)` replaces the catalogue. */
-export async function openFormat1Database (testContext, { elapsedMs = 0, fetchResponse = refuseConnection } = {}) {
+/**
+ * The clock starts `elapsedMs` after the dump. `fetchResponse()` replaces the catalogue. `setupSql` runs
+ * before the migrations.
+ */
+export async function openFormat1Database (testContext, options = {}) {
+  const { elapsedMs = 0, fetchResponse = refuseConnection, setupSql = '' } = options
   const { databaseUrl, drop } = await createTestDatabase()
   const pool = createPool({ databaseUrl, databasePoolSize: 1 })
-  await pool.query(readFixtureFile('server.sql')).finally(() => pool.end())
+  await pool.query(readFixtureFile('server.sql') + setupSql).finally(() => pool.end())
 
   const clockOffsetMs = Date.parse(MANIFEST.savedAt) + elapsedMs - Date.now()
   const clock = { ...systemClock, now: () => Date.now() + clockOffsetMs }
@@ -40,9 +44,9 @@ export async function openFormat1Database (testContext, { elapsedMs = 0, fetchRe
   })
   const catalogueRequests = []
 
-  function recordRequest (url, options) {
-    catalogueRequests.push({ method: options.method, path: url.pathname, authorization: options.headers.Authorization })
-    return fetchResponse(url, options)
+  function recordRequest (url, { method, headers }) {
+    catalogueRequests.push({ method, path: url.pathname, authorization: headers.Authorization })
+    return fetchResponse()
   }
 
   const app = await createBackend({ config, clock, fetch: recordRequest })
