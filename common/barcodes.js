@@ -1,8 +1,13 @@
 // Barcode validation and matching. The normalized form of a barcode is its 13-digit EAN.
 
 const SEPARATOR_PATTERN = /[\s\p{P}\p{S}\p{Cf}]/gu
+const REMARK_PATTERN = /\([^()a-z]*[a-z][^()]*\)/
+const SYMBOLOGY_PATTERN = /upc(?:[-_ ]?[ae])?|ean(?:[-_ ]?13\b|[-_]?8\b)?|jan/
+const CAPTION_PATTERN = new RegExp(`\\b(?:${SYMBOLOGY_PATTERN.source}|barcode|text|scanned|printed|string)(?![a-z])`)
+const JAPANESE_PREFIX_PATTERN = /^t(?= ?4 ?[59])/
 // A remark in parentheses, the name of a symbology, or the "T" that precedes the digits on Japanese sleeves.
-const ANNOTATION_PATTERN = /\([^()a-z]*[a-z][^()]*\)|\b(?:upc(?:[-_ ]?[ae])?|ean(?:[-_ ]?13\b|[-_]?8\b)?|jan|barcode|text|scanned|printed|string)(?![a-z])|^t(?= ?4 ?[59])/gi
+const ANNOTATION_SOURCES = [REMARK_PATTERN, CAPTION_PATTERN, JAPANESE_PREFIX_PATTERN].map(pattern => pattern.source)
+const ANNOTATION_PATTERN = new RegExp(ANNOTATION_SOURCES.join('|'), 'gi')
 const SEPARATED_ADD_ON_PATTERN = /\D\d\d\D*$/
 const DIGITS_PATTERN = /^\d*$/
 const COMPLETE_LENGTHS = [8, 12, 13]
@@ -79,7 +84,10 @@ export function getStoredBarcodeKey (text) {
   return SEPARATED_ADD_ON_PATTERN.test(text) ? removeAddOn(digits) ?? paddedEan : paddedEan ?? removeAddOn(digits)
 }
 
-/** Returns every stored key that denotes a normalized barcode. Sleeves often omit the first digit, the check digit or both. */
+/**
+ * Returns every stored key that denotes a normalized barcode.
+ * Sleeves often omit the first digit, the check digit or both.
+ */
 export function getBarcodeLookupKeys (barcode) {
   const upcA = convertToUpcA(barcode)
   const upcKeys = upcA ? [upcA, upcA.slice(0, -1), upcA.slice(1), upcA.slice(1, -1)] : []

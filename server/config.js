@@ -9,7 +9,9 @@ const POSITIVE_INTEGER = { type: 'integer', minimum: 1 }
 
 const ENVIRONMENT_SCHEMA = {
   type: 'object',
-  required: ['DATABASE_URL', 'PUBLIC_URL', 'CATALOGUE_CONSUMER_KEY', 'CATALOGUE_CONSUMER_SECRET', 'TOKEN_ENCRYPTION_KEY'],
+  required: [
+    'DATABASE_URL', 'PUBLIC_URL', 'CATALOGUE_CONSUMER_KEY', 'CATALOGUE_CONSUMER_SECRET', 'TOKEN_ENCRYPTION_KEY'
+  ],
   properties: {
     DATABASE_URL: { type: 'string', pattern: '^postgres(ql)?://' },
     DATABASE_POOL_SIZE: { ...POSITIVE_INTEGER, default: 10 },

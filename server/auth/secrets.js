@@ -25,9 +25,12 @@ export function createCipher ({ key }) {
   /** Returns null when `ciphertext` was not encrypted with this key and `ownerId`. */
   function decryptValue ({ ciphertext, ownerId }) {
     try {
-      const decipher = createDecipheriv(ALGORITHM, key, ciphertext.subarray(0, IV_LENGTH), { authTagLength: AUTH_TAG_LENGTH })
-      decipher.setAAD(Buffer.from(String(ownerId))).setAuthTag(ciphertext.subarray(-AUTH_TAG_LENGTH))
-      return JSON.parse(Buffer.concat([decipher.update(ciphertext.subarray(IV_LENGTH, -AUTH_TAG_LENGTH)), decipher.final()]))
+      const iv = ciphertext.subarray(0, IV_LENGTH)
+      const encryptedValue = ciphertext.subarray(IV_LENGTH, -AUTH_TAG_LENGTH)
+      const authTag = ciphertext.subarray(-AUTH_TAG_LENGTH)
+      const decipher = createDecipheriv(ALGORITHM, key, iv, { authTagLength: AUTH_TAG_LENGTH })
+      decipher.setAAD(Buffer.from(String(ownerId))).setAuthTag(authTag)
+      return JSON.parse(Buffer.concat([decipher.update(encryptedValue), decipher.final()]))
     } catch {
       return null
     }

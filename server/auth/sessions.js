@@ -15,6 +15,9 @@ const FIND_ACCOUNTS_SQL = `
   FROM unnest($1::bytea[]) WITH ORDINALITY AS input (token_hash, position)
   JOIN sessions session USING (token_hash) JOIN accounts account ON account.id = session.account_id`
 
+const DELETE_UNUSED_ACCOUNT_SQL = `
+  DELETE FROM accounts WHERE id = $1 AND NOT EXISTS (SELECT FROM sessions WHERE account_id = $1 AND last_used_at > $2)`
+
 export function createSessions ({ database, clock, cipher }) {
   const findAccountRow = createBatchedLookup({ database, sql: FIND_ACCOUNTS_SQL })
 
@@ -52,10 +55,7 @@ export function createSessions ({ database, clock, cipher }) {
       // The lock makes two concurrent sign-outs see each other's deletion.
       await query('SELECT FROM accounts WHERE id = $1 FOR UPDATE', [accountId])
       await query('DELETE FROM sessions WHERE token_hash = $1', [hashToken(sessionToken)])
-      await query(
-        'DELETE FROM accounts WHERE id = $1 AND NOT EXISTS (SELECT FROM sessions WHERE account_id = $1 AND last_used_at > $2)',
-        [accountId, getDate(clock, -SESSION_MAX_IDLE_MS)]
-      )
+      await query(DELETE_UNUSED_ACCOUNT_SQL, [accountId, getDate(clock, -SESSION_MAX_IDLE_MS)])
     })
   }
 

@@ -1,4 +1,4 @@
-// The OAuth 1.0a flow. The app's `state` binds the exchange to the device that started it, and an exchange succeeds once.
+// The OAuth 1.0a flow. An exchange succeeds once, and the app's `state` binds it to the device that started it.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { getDate } from '../shared/clock.js'
@@ -7,6 +7,17 @@ import { hashToken } from './secrets.js'
 
 const REQUEST_TOKEN_MAX_AGE_MS = 15 * 60 * 1000
 
+const INSERT_SIGN_IN_SQL = `
+  INSERT INTO pending_sign_ins (request_token_hash, state_hash, encrypted_credentials, expires_at)
+  VALUES ($1, $2, $3, $4)`
+
+const FIND_SIGN_IN_SQL = `
+  SELECT encrypted_credentials AS ciphertext FROM pending_sign_ins
+  WHERE request_token_hash = $1 AND state_hash = $2 AND expires_at > $3`
+
+const UPDATE_SIGN_IN_SQL = 'UPDATE pending_sign_ins SET encrypted_credentials = $2 WHERE request_token_hash = $1'
+const DELETE_SIGN_IN_SQL = 'DELETE FROM pending_sign_ins WHERE request_token_hash = $1 RETURNING 1'
+
 function createSignInError () {
   return new ApiError(ERROR_CODES.signInFailed, 'No pending sign-in matches state, oauthToken and oauthVerifier')
 }
@@ -14,9 +25,10 @@ function createSignInError () {
 export function createSignIn ({ config, database, clock, cipher, sessions, oauthApi }) {
   /** Returns the URL of the catalogue's authorization page. */
   async function startSignIn ({ context, state }) {
-    const requestCredentials = await oauthApi.fetchRequestCredentials({ context, callbackUrl: `${config.publicUrl}/auth/callback` })
+    const callbackUrl = `${config.publicUrl}/auth/callback`
+    const requestCredentials = await oauthApi.fetchRequestCredentials({ context, callbackUrl })
     const oauthToken = requestCredentials.key
-    await database.query('INSERT INTO pending_sign_ins (request_token_hash, state_hash, encrypted_credentials, expires_at) VALUES ($1, $2, $3, $4)', [
+    await database.query(INSERT_SIGN_IN_SQL, [
       hashToken(oauthToken),
       hashToken(state),
       cipher.encryptValue({ value: { requestCredentials }, ownerId: oauthToken }),
@@ -27,19 +39,15 @@ export function createSignIn ({ config, database, clock, cipher, sessions, oauth
 
   // The catalogue accepts a verifier once. Its answer is stored so that the app can retry when the identity call fails.
   async function getAccessCredentials ({ context, state, oauthToken, oauthVerifier }) {
-    const [row] = await database.query(
-      'SELECT encrypted_credentials AS ciphertext FROM pending_sign_ins WHERE request_token_hash = $1 AND state_hash = $2 AND expires_at > $3',
-      [hashToken(oauthToken), hashToken(state), getDate(clock)]
-    )
+    const [row] = await database.query(FIND_SIGN_IN_SQL, [hashToken(oauthToken), hashToken(state), getDate(clock)])
     const pending = row && cipher.decryptValue({ ciphertext: row.ciphertext, ownerId: oauthToken })
     if (pending?.oauthVerifier === oauthVerifier) return pending.accessCredentials
     if (!pending?.requestCredentials) throw createSignInError()
 
-    const accessCredentials = await oauthApi.fetchAccessCredentials({ context, credentials: pending.requestCredentials, oauthVerifier })
-    await database.query(
-      'UPDATE pending_sign_ins SET encrypted_credentials = $2 WHERE request_token_hash = $1',
-      [hashToken(oauthToken), cipher.encryptValue({ value: { accessCredentials, oauthVerifier }, ownerId: oauthToken })]
-    )
+    const credentials = pending.requestCredentials
+    const accessCredentials = await oauthApi.fetchAccessCredentials({ context, credentials, oauthVerifier })
+    const ciphertext = cipher.encryptValue({ value: { accessCredentials, oauthVerifier }, ownerId: oauthToken })
+    await database.query(UPDATE_SIGN_IN_SQL, [hashToken(oauthToken), ciphertext])
     return accessCredentials
   }
 
@@ -48,7 +56,7 @@ export function createSignIn ({ config, database, clock, cipher, sessions, oauth
     const credentials = await getAccessCredentials({ context, state, oauthToken, oauthVerifier })
     const identity = await oauthApi.fetchIdentity({ context, credentials })
     return database.runTransaction(async transaction => {
-      const deletedRows = await transaction.query('DELETE FROM pending_sign_ins WHERE request_token_hash = $1 RETURNING 1', [hashToken(oauthToken)])
+      const deletedRows = await transaction.query(DELETE_SIGN_IN_SQL, [hashToken(oauthToken)])
       if (deletedRows.length === 0) throw createSignInError()
       return sessions.createSession({ transaction, identity, credentials })
     })

@@ -19,8 +19,12 @@ export function createCatalogueClient ({ config, clock, policy, tokenBucket, tra
   async function reserveToken (context) {
     const { account, priority, signal } = context
     const deadlineMs = context.deadlineMs - MIN_CALL_DURATION_MS
-    if (clock.now() > deadlineMs) throw new ApiError(ERROR_CODES.catalogueTimeout, 'Earlier catalogue calls used the time until the request deadline')
-    context.reservedToken = await tokenBucket.acquireToken({ accountId: account?.id ?? null, priority, deadlineMs, signal })
+    if (clock.now() > deadlineMs) {
+      const message = 'Earlier catalogue calls used the time until the request deadline'
+      throw new ApiError(ERROR_CODES.catalogueTimeout, message)
+    }
+    const accountId = account?.id ?? null
+    context.reservedToken = await tokenBucket.acquireToken({ accountId, priority, deadlineMs, signal })
   }
 
   function refundReservedToken (context) {
@@ -34,8 +38,10 @@ export function createCatalogueClient ({ config, clock, policy, tokenBucket, tra
       if (!context.reservedToken) await reserveToken(context)
       tokenBucket.recordTokenUse(context.reservedToken)
       context.reservedToken = null
-      const response = await transport.sendRequest({ ...request, timeoutMs: Math.min(config.catalogue.timeoutMs, context.deadlineMs - clock.now()) })
-      const durations = getPauseDurations({ policy, status: response.status, ...parseRateLimitHeaders({ headers: response.headers, nowMs: clock.now() }) })
+      const timeoutMs = Math.min(config.catalogue.timeoutMs, context.deadlineMs - clock.now())
+      const response = await transport.sendRequest({ ...request, timeoutMs })
+      const rateLimit = parseRateLimitHeaders({ headers: response.headers, nowMs: clock.now() })
+      const durations = getPauseDurations({ policy, status: response.status, ...rateLimit })
       tokenBucket.pauseCalls(durations)
       if (response.status !== 429) {
         context.callCount++
@@ -44,7 +50,8 @@ export function createCatalogueClient ({ config, clock, policy, tokenBucket, tra
       // The app retries a 429 itself, but that would repeat the context's earlier calls, and a web view does not retry.
       const shouldRetry = context.callCount > 0 || context.account === null
       if (!shouldRetry || attemptCount === MAX_RATE_LIMITED_ATTEMPT_COUNT) {
-        throw new ApiError(ERROR_CODES.rateLimited, 'The catalogue answered status=429', { retryAfterMs: durations.pauseMs })
+        const retryAfterMs = durations.pauseMs
+        throw new ApiError(ERROR_CODES.rateLimited, 'The catalogue answered status=429', { retryAfterMs })
       }
     }
   }
@@ -56,13 +63,16 @@ export function createCatalogueClient ({ config, clock, policy, tokenBucket, tra
   async function fetchJson ({ context, isUnauthorizedAmbiguous = false, ...request }) {
     const { account } = context
     const credentials = cipher.decryptValue({ ciphertext: account.encryptedCredentials, ownerId: account.id })
-    if (!credentials) throw new ApiError(ERROR_CODES.unauthorized, 'The stored credentials do not decrypt with the current key')
+    if (!credentials) {
+      throw new ApiError(ERROR_CODES.unauthorized, 'The stored credentials do not decrypt with the current key')
+    }
     const response = await sendCall({ context, credentials, ...request })
     try {
       return parseJsonResponse(response)
     } catch (error) {
       const isUnauthorized = error.code === ERROR_CODES.unauthorized
-      const isAmbiguous = isUnauthorized ? isUnauthorizedAmbiguous : error.code === ERROR_CODES.forbidden && !(error instanceof SellerSettingsError)
+      const isUnexplainedRefusal = error.code === ERROR_CODES.forbidden && !(error instanceof SellerSettingsError)
+      const isAmbiguous = isUnauthorized ? isUnauthorizedAmbiguous : isUnexplainedRefusal
       if (isAmbiguous && request.path !== IDENTITY_PATH) {
         await fetchJson({ context, path: IDENTITY_PATH })
         throw new ApiError(ERROR_CODES.forbidden, error.message)

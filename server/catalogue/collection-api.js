@@ -1,4 +1,4 @@
-// The catalogue's collection calls. A `copy` is `{ instanceId, releaseId, folderId }`, with the folder that it is in now.
+// The catalogue's collection calls. A `copy` is `{ instanceId, releaseId, folderId }`, with its current folder.
 
 import { ignoreNotFound } from '../shared/errors.js'
 import { checkAddedCopy, checkCollectionPage, checkCollectionValue, checkFields, checkFolders } from './body-checks.js'
@@ -9,6 +9,11 @@ import { parseAmount } from './text.js'
 
 function getCopyPath ({ instanceId, releaseId, folderId }) {
   return `/folders/${folderId}/releases/${releaseId}/instances/${instanceId}`
+}
+
+function mapField ({ id, name, type, position, options }) {
+  const fieldType = type === 'dropdown' ? type : 'textarea'
+  return { id, name, type: fieldType, position: position ?? 0, options: normalizeList(options) }
 }
 
 export function createCollectionApi ({ client }) {
@@ -23,18 +28,19 @@ export function createCollectionApi ({ client }) {
 
   async function fetchFields ({ context }) {
     const { fields } = checkFields(await fetchJson({ context, path: '/fields' }))
-    return fields.map(({ id, name, type, position, options }) => (
-      { id, name, type: type === 'dropdown' ? type : 'textarea', position: position ?? 0, options: normalizeList(options) }
-    ))
+    return fields.map(mapField)
   }
 
   async function fetchValue ({ context }) {
-    const { minimum: min, median, maximum: max } = checkCollectionValue(await fetchJson({ context, path: '/value' }))
-    return { min: parseAmount(min), median: parseAmount(median), max: parseAmount(max), formatted: { min, median, max } }
+    const body = checkCollectionValue(await fetchJson({ context, path: '/value' }))
+    const { minimum: min, median, maximum: max } = body
+    const amounts = { min: parseAmount(min), median: parseAmount(median), max: parseAmount(max) }
+    return { ...amounts, formatted: { min, median, max } }
   }
 
   async function fetchItemPage ({ context, path, page }) {
-    const { pagination, releases } = checkCollectionPage(await fetchJson({ context, path, query: createListQuery(page) }))
+    const query = createListQuery(page)
+    const { pagination, releases } = checkCollectionPage(await fetchJson({ context, path, query }))
     return mapListPage({ pagination, items: releases.map(mapCollectionItem), expectedPage: page })
   }
 
@@ -47,15 +53,20 @@ export function createCollectionApi ({ client }) {
     const firstPage = await fetchItemPage({ context, path, page: 1 }).catch(ignoreNotFound)
     if (!firstPage) return []
     const copies = firstPage.items
-    for (let page = 2; page <= firstPage.pageCount; page++) copies.push(...(await fetchItemPage({ context, path, page })).items)
+    for (let page = 2; page <= firstPage.pageCount; page++) {
+      const { items } = await fetchItemPage({ context, path, page })
+      copies.push(...items)
+    }
     return copies
   }
 
   /** Every call creates a copy. `item` is null when the catalogue sends the documented short body. */
   async function createCopy ({ context, releaseId, folderId }) {
-    const body = checkAddedCopy(await fetchJson({ context, method: 'POST', path: `/folders/${folderId}/releases/${releaseId}` }))
+    const path = `/folders/${folderId}/releases/${releaseId}`
+    const body = checkAddedCopy(await fetchJson({ context, method: 'POST', path }))
     const isFullItem = body.basic_information && body.date_added
-    return { instanceId: body.instance_id, item: isFullItem ? mapCollectionItem({ ...body, id: releaseId }) : null }
+    const item = isFullItem ? mapCollectionItem({ ...body, id: releaseId }) : null
+    return { instanceId: body.instance_id, item }
   }
 
   async function deleteCopy ({ context, copy }) {
@@ -70,5 +81,15 @@ export function createCollectionApi ({ client }) {
     await fetchJson({ context, method: 'POST', path: `${getCopyPath(copy)}/fields/${fieldId}`, body: { value } })
   }
 
-  return { fetchFolders, fetchFields, fetchValue, fetchFolderPage, fetchCopies, createCopy, deleteCopy, updateCopy, updateFieldValue }
+  return {
+    fetchFolders,
+    fetchFields,
+    fetchValue,
+    fetchFolderPage,
+    fetchCopies,
+    createCopy,
+    deleteCopy,
+    updateCopy,
+    updateFieldValue
+  }
 }

@@ -37,9 +37,12 @@ export function mapPage ({ pagination, items }) {
 }
 
 export function mapListPage ({ pagination, items, expectedPage }) {
-  if (pagination.page !== expectedPage) throw createInvalidResponseError(`page=${pagination.page}, expectedPage=${expectedPage}`)
+  if (pagination.page !== expectedPage) {
+    throw createInvalidResponseError(`page=${pagination.page}, expectedPage=${expectedPage}`)
+  }
   if (pagination.items > MAX_LIST_ITEM_COUNT) {
-    throw new ApiError(ERROR_CODES.limitExceeded, `itemCount=${pagination.items} exceeds the limit of ${MAX_LIST_ITEM_COUNT} items per list`)
+    const message = `itemCount=${pagination.items} exceeds the limit of ${MAX_LIST_ITEM_COUNT} items per list`
+    throw new ApiError(ERROR_CODES.limitExceeded, message)
   }
   return mapPage({ pagination, items })
 }

@@ -20,6 +20,10 @@ function mapImageUrl (value) {
   return /^https?:\/\//.test(url) && !/\/spacer\.gif(\?|$)/.test(url) ? url : ''
 }
 
+function mapLabel (label) {
+  return { name: removeNameSuffix(label.name), catno: normalizeText(label.catno) }
+}
+
 function mapFormat (format) {
   return {
     name: normalizeText(format.name),
@@ -29,18 +33,28 @@ function mapFormat (format) {
   }
 }
 
-function mapTracks (tracks, leafType) {
-  return normalizeList(tracks).flatMap(track => [{
+function mapTrack (track, leafType) {
+  return {
     position: normalizeText(track.position),
     title: normalizeText(track.title),
     duration: normalizeText(track.duration),
     type: TRACK_TYPE_BY_CATALOGUE_TYPE[track.type_] ?? leafType,
-    artistCredit: formatArtistCredit(normalizeList(track.artists))
-  }, ...mapTracks(track.sub_tracks, 'subTrack')])
+    artistCredit: track.artists ? formatArtistCredit(normalizeList(track.artists)) : ''
+  }
 }
 
-function mapCatalogueFacts (body) {
-  return { country: normalizeText(body.country) || null, have: body.community?.have ?? null, want: body.community?.want ?? null }
+/** Flattens the tracks, each followed by its sub-tracks. A poll maps thousands, and flatMap is several times slower. */
+function mapTracks (tracks, leafType) {
+  const mappedTracks = []
+  for (const track of normalizeList(tracks)) {
+    mappedTracks.push(mapTrack(track, leafType))
+    if (track.sub_tracks) mappedTracks.push(...mapTracks(track.sub_tracks, 'subTrack'))
+  }
+  return mappedTracks
+}
+
+function mapCatalogueFacts ({ country, community }) {
+  return { country: normalizeText(country) || null, have: community?.have ?? null, want: community?.want ?? null }
 }
 
 export function mapSummary (body) {
@@ -52,7 +66,7 @@ export function mapSummary (body) {
     artists: artists.map(artist => removeNameSuffix(artist.name)),
     artistCredit: formatArtistCredit(artists),
     year: parsePositiveInteger(body.year),
-    labels: normalizeList(body.labels).map(label => ({ name: removeNameSuffix(label.name), catno: normalizeText(label.catno) })),
+    labels: normalizeList(body.labels).map(mapLabel),
     formats: normalizeList(body.formats).map(mapFormat),
     genres: normalizeList(body.genres),
     styles: normalizeList(body.styles),
@@ -105,10 +119,14 @@ export function mapLowestPrice (body) {
 }
 
 /** The catalogue sends unrounded amounts, such as 9.193846153846152. */
+function roundAmount (amount) {
+  return Math.round(amount * 100) / 100
+}
+
 export function mapSuggestions (body) {
   const entries = Object.entries(body)
   return {
-    amountsByCondition: Object.fromEntries(entries.map(([condition, { value }]) => [condition, Math.round(value * 100) / 100])),
+    amountsByCondition: Object.fromEntries(entries.map(([condition, { value }]) => [condition, roundAmount(value)])),
     currency: entries[0]?.[1].currency ?? null
   }
 }

@@ -6,7 +6,7 @@ import { getUserPath, IDENTITY_PATH } from './client.js'
 import { mapLowestPrice } from './map-release.js'
 import { UnknownUsernameError } from './responses.js'
 
-// The example release of the Discogs documentation, a common single. Its marketplace statistics name the user's currency.
+// The example release of the Discogs documentation, a common single. Its lowest price names the user's currency.
 const CURRENCY_PROBE_RELEASE_ID = 249504
 const DEFAULT_CURRENCY = 'USD'
 
@@ -35,11 +35,12 @@ export function createProfileApi ({ client, releaseApi }) {
   }
 
   async function fetchProfile ({ context }) {
-    const user = await fetchOwnUser({ context, username: context.account.username }) ?? await fetchRenamedUser({ context })
+    const { account } = context
+    const user = await fetchOwnUser({ context, username: account.username }) ?? await fetchRenamedUser({ context })
     return {
       userId: user.id,
       username: user.username,
-      currency: user.curr_abbr || context.account.currency || await fetchMarketplaceCurrency({ context }),
+      currency: user.curr_abbr || account.currency || await fetchMarketplaceCurrency({ context }),
       collectionCount: user.num_collection ?? null,
       wantlistCount: user.num_wantlist ?? null
     }

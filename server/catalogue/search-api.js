@@ -11,13 +11,15 @@ const EAN_8_PADDING = '00000'
 
 /** Returns the printed form (EAN-8 or UPC-A) where there is one, and the 13-digit form. Each finds different rows. */
 function getBarcodeQueries (barcode) {
-  const printedForm = barcode.startsWith(EAN_8_PADDING) ? barcode.slice(EAN_8_PADDING.length) : convertToUpcA(barcode)
+  const isEan8 = barcode.startsWith(EAN_8_PADDING)
+  const printedForm = isEan8 ? barcode.slice(EAN_8_PADDING.length) : convertToUpcA(barcode)
   return printedForm ? [printedForm, barcode] : [barcode]
 }
 
 export function createSearchApi ({ client }) {
   async function fetchSearchPage ({ context, query }) {
-    const { pagination, results } = checkSearchPage(await client.fetchJson({ context, path: '/database/search', query: { ...query, type: 'release' } }))
+    const body = await client.fetchJson({ context, path: '/database/search', query: { ...query, type: 'release' } })
+    const { pagination, results } = checkSearchPage(body)
     return mapPage({ pagination, items: results.filter(row => row.type === 'release').map(mapSearchRow) })
   }
 
@@ -29,7 +31,8 @@ export function createSearchApi ({ client }) {
   async function searchBarcode ({ context, barcode }) {
     const rowsById = new Map()
     for (const barcodeQuery of getBarcodeQueries(barcode)) {
-      const { items } = await fetchSearchPage({ context, query: { barcode: barcodeQuery, per_page: BARCODE_PAGE_SIZE } })
+      const query = { barcode: barcodeQuery, per_page: BARCODE_PAGE_SIZE }
+      const { items } = await fetchSearchPage({ context, query })
       for (const row of items) {
         if (includesBarcode({ storedBarcodes: row.barcodes, barcode })) rowsById.set(row.id, row)
       }

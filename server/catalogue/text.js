@@ -3,7 +3,14 @@
 const NAME_SUFFIX_PATTERN = /(?<=\S)(?: \(\d+\)\*?|(?<!\*)\*)$/
 // In a search row's credit, each name can end in a namesake number or in the asterisk of a name variation.
 const CREDIT_SUFFIX_PATTERN = /(?<=\S)(?: \(\d+\)\*?|(?<!\*)\*)(?=$|[\s,])/g
-const ENTITY_NAME_BY_TAG = { a: 'artist', l: 'label', m: 'master release', r: 'release', g: 'guideline', t: 'forum thread' }
+const ENTITY_NAME_BY_TAG = {
+  a: 'artist',
+  l: 'label',
+  m: 'master release',
+  r: 'release',
+  g: 'guideline',
+  t: 'forum thread'
+}
 const AMOUNT_PATTERN = /^[^\d-]*(\d{1,3}(?:[,.'’\s]\d{3})+|\d+)(?:[.,](\d{1,2}))?\D*$/
 
 export function normalizeText (value) {
@@ -25,11 +32,15 @@ export function formatArtistCredit (artists) {
   }).join('')
 }
 
-/** Splits a search row's "Artist - Title" at the first separator, because titles hold further ones more often than credits. */
+/** Splits a search row's "Artist - Title" at the first separator, because titles hold more of them than credits. */
 export function splitSearchTitle (text) {
   const [credit, ...titleParts] = text.split(' - ')
   if (titleParts.length === 0) return { artistCredit: '', title: text.trim() }
   return { artistCredit: credit.trim().replace(CREDIT_SUFFIX_PATTERN, ''), title: titleParts.join(' - ').trim() }
+}
+
+function formatEntityReference (match, tag, id) {
+  return `${ENTITY_NAME_BY_TAG[tag[0].toLowerCase()]} ${id}`
 }
 
 /** Removes Discogs markup. Brackets that are not markup, such as "[sic]" or the position "[A1]", stay. */
@@ -37,14 +48,14 @@ export function convertMarkupToText (markup) {
   return normalizeText(markup)
     .replace(/\r\n?/g, '\n')
     .replace(/\[[alu]=([^[\]]+)\]/gi, (match, name) => removeNameSuffix(name))
-    .replace(/\[([almrgt]=?|[MR]=)(\d[\d.]*)\]/g, (match, tag, id) => `${ENTITY_NAME_BY_TAG[tag[0].toLowerCase()]} ${id}`)
+    .replace(/\[([almrgt]=?|[MR]=)(\d[\d.]*)\]/g, formatEntityReference)
     .replace(/\[(?:url(?:=[^[\]]*)?|\/url|img=[^[\]]*)\]/gi, '')
     .replace(/\[\/?[bius]\]/g, '')
     .replace(/\[([BIUS])\]([^[]*)\[\/\1\]/g, '$2')
     .trim()
 }
 
-/** Parses an amount with any currency prefix or suffix, such as "CA$12,345.60". Returns null when `text` holds no single amount. */
+/** Parses an amount with any currency prefix or suffix, such as "CA$12,345.60". Returns null for any other text. */
 export function parseAmount (text) {
   const match = AMOUNT_PATTERN.exec(normalizeText(text))
   return match && Number(`${match[1].replace(/\D/g, '')}.${match[2] ?? 0}`)

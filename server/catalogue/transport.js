@@ -31,11 +31,14 @@ export function createTransport ({ config, clock, fetch, version }) {
     activeControllers.add(controller)
     try {
       // Following a redirect would be a request without a token.
-      const response = await fetch(url, { method, headers, body: JSON.stringify(body), redirect: 'manual', signal: controller.signal })
+      const options = { method, headers, body: JSON.stringify(body), redirect: 'manual', signal: controller.signal }
+      const response = await fetch(url, options)
       return { status: response.status, headers: response.headers, text: await response.text() }
-    } catch (error) {
-      if (controller.signal.aborted) throw new ApiError(ERROR_CODES.catalogueTimeout, `The catalogue did not answer within timeoutMs=${timeoutMs}`)
-      throw new ApiError(ERROR_CODES.catalogueUnavailable, 'The connection to the catalogue failed', { cause: error.cause })
+    } catch ({ cause }) {
+      if (controller.signal.aborted) {
+        throw new ApiError(ERROR_CODES.catalogueTimeout, `The catalogue did not answer within timeoutMs=${timeoutMs}`)
+      }
+      throw new ApiError(ERROR_CODES.catalogueUnavailable, 'The connection to the catalogue failed', { cause })
     } finally {
       clock.clearTimeout(timer)
       activeControllers.delete(controller)

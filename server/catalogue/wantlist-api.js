@@ -11,7 +11,8 @@ function getWantlistPath ({ account }) {
 
 export function createWantlistApi ({ client }) {
   async function fetchPage ({ context, page }) {
-    const { pagination, wants } = checkWantlistPage(await client.fetchJson({ context, path: getWantlistPath(context), query: createListQuery(page) }))
+    const body = await client.fetchJson({ context, path: getWantlistPath(context), query: createListQuery(page) })
+    const { pagination, wants } = checkWantlistPage(body)
     return mapListPage({ pagination, items: wants.map(mapWantItem), expectedPage: page })
   }
 
@@ -25,7 +26,8 @@ export function createWantlistApi ({ client }) {
   }
 
   async function removeWant ({ context, releaseId }) {
-    await client.fetchJson({ context, method: 'DELETE', path: `${getWantlistPath(context)}/${releaseId}` }).catch(ignoreNotFound)
+    const path = `${getWantlistPath(context)}/${releaseId}`
+    await client.fetchJson({ context, method: 'DELETE', path }).catch(ignoreNotFound)
   }
 
   return { fetchPage, addWant, removeWant }

@@ -1,4 +1,5 @@
-// Serializes adds per account and release across processes. The lock is an expiring row, so no connection is held during a catalogue call.
+// Serializes adds per account and release across processes.
+// The lock is an expiring row, so no connection is held during a catalogue call.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { getDate, sleep } from '../shared/clock.js'
@@ -13,20 +14,23 @@ const ACQUIRE_LOCK_SQL = `
   ON CONFLICT (account_id, release_id) DO UPDATE SET expires_at = $3 WHERE add_locks.expires_at <= $4
   RETURNING 1`
 
+const DELETE_LOCK_SQL = 'DELETE FROM add_locks WHERE account_id = $1 AND release_id = $2 AND expires_at = $3'
+
 export function createAddLock ({ database, clock }) {
   async function runExclusively ({ context, releaseId }, runAdd) {
     const parameters = [context.account.id, releaseId, new Date(context.deadlineMs + EXPIRY_MARGIN_MS)]
     const waitDeadlineMs = clock.now() + MAX_WAIT_MS
     while ((await database.query(ACQUIRE_LOCK_SQL, [...parameters, getDate(clock)])).length === 0) {
       if (clock.now() >= waitDeadlineMs) {
-        throw new ApiError(ERROR_CODES.catalogueBusy, `Another add of releaseId=${releaseId} is in progress`, { retryAfterMs: MAX_WAIT_MS })
+        const message = `Another add of releaseId=${releaseId} is in progress`
+        throw new ApiError(ERROR_CODES.catalogueBusy, message, { retryAfterMs: MAX_WAIT_MS })
       }
       await sleep({ clock, durationMs: POLL_INTERVAL_MS })
     }
     try {
       return await runAdd()
     } finally {
-      await database.query('DELETE FROM add_locks WHERE account_id = $1 AND release_id = $2 AND expires_at = $3', parameters)
+      await database.query(DELETE_LOCK_SQL, parameters)
     }
   }
 

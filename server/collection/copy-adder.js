@@ -14,8 +14,11 @@ const READ_REQUESTS_SQL = `
   FROM add_requests WHERE account_id = $1 AND (idempotency_key = $2 OR release_id = $3)`
 
 const INSERT_REQUEST_SQL = `
-  INSERT INTO add_requests (account_id, idempotency_key, release_id, previous_instance_ids, created_at) VALUES ($1, $2, $3, $4, $5)
-  ON CONFLICT DO NOTHING RETURNING 1`
+  INSERT INTO add_requests (account_id, idempotency_key, release_id, previous_instance_ids, created_at)
+  VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING RETURNING 1`
+
+const SAVE_TIMEOUT_SQL = 'UPDATE add_requests SET timed_out_at = $3 WHERE account_id = $1 AND idempotency_key = $2'
+const SAVE_INSTANCE_ID_SQL = 'UPDATE add_requests SET instance_id = $3 WHERE account_id = $1 AND idempotency_key = $2'
 
 function createKeyReuseError () {
   return new ApiError(ERROR_CODES.invalidRequest, 'Idempotency-Key was already used with another releaseId')
@@ -23,13 +26,14 @@ function createKeyReuseError () {
 
 function getCopy ({ copies, instanceId }) {
   const copy = copies.find(candidate => candidate.instanceId === instanceId)
-  if (!copy) throw new ApiError(ERROR_CODES.notFound, `instanceId=${instanceId} was added and is no longer in the collection`)
-  return copy
+  if (copy) return copy
+  throw new ApiError(ERROR_CODES.notFound, `instanceId=${instanceId} was added and is no longer in the collection`)
 }
 
 /** Returns a copy that is newer than `storedRequest` and belongs to no other key, preferably in `folderId`. */
 function findUnclaimedCopy ({ copies, storedRequest, storedRequests, folderId }) {
-  const knownInstanceIds = new Set([...storedRequest.previousInstanceIds, ...storedRequests.map(request => request.instanceId)])
+  const claimedInstanceIds = storedRequests.map(request => request.instanceId)
+  const knownInstanceIds = new Set([...storedRequest.previousInstanceIds, ...claimedInstanceIds])
   const newCopies = copies.filter(copy => !knownInstanceIds.has(copy.instanceId))
   return newCopies.find(copy => copy.folderId === folderId) ?? newCopies[0]
 }
@@ -45,12 +49,15 @@ export function createCopyAdder ({ database, clock, addLock, collectionApi, deta
 
   async function createCopy ({ context, releaseId, folderId, keyParameters, timedOutAt }) {
     const retryAfterMs = timedOutAt ? timedOutAt.getTime() + REPOST_DELAY_MS - clock.now() : 0
-    if (retryAfterMs > 0) throw new ApiError(ERROR_CODES.catalogueBusy, `A timed-out add of releaseId=${releaseId} may still be applied`, { retryAfterMs })
+    if (retryAfterMs > 0) {
+      const message = `A timed-out add of releaseId=${releaseId} may still be applied`
+      throw new ApiError(ERROR_CODES.catalogueBusy, message, { retryAfterMs })
+    }
     try {
       return await collectionApi.createCopy({ context, releaseId, folderId })
     } catch (error) {
       if (error.code === ERROR_CODES.catalogueTimeout) {
-        await database.query('UPDATE add_requests SET timed_out_at = $3 WHERE account_id = $1 AND idempotency_key = $2', [...keyParameters, getDate(clock)])
+        await database.query(SAVE_TIMEOUT_SQL, [...keyParameters, getDate(clock)])
       }
       throw error
     }
@@ -66,13 +73,15 @@ export function createCopyAdder ({ database, clock, addLock, collectionApi, deta
     if (storedRequest?.instanceId) return getCopy({ copies, instanceId: storedRequest.instanceId })
     if (!storedRequest) {
       const previousInstanceIds = JSON.stringify(copies.map(copy => copy.instanceId))
-      const insertedRows = await database.query(INSERT_REQUEST_SQL, [...keyParameters, releaseId, previousInstanceIds, getDate(clock)])
+      const parameters = [...keyParameters, releaseId, previousInstanceIds, getDate(clock)]
+      const insertedRows = await database.query(INSERT_REQUEST_SQL, parameters)
       if (insertedRows.length === 0) throw createKeyReuseError()
     }
 
     const existingCopy = storedRequest && findUnclaimedCopy({ copies, storedRequest, storedRequests, folderId })
-    const { instanceId, item } = existingCopy ?? await createCopy({ context, releaseId, folderId, keyParameters, timedOutAt: storedRequest?.timedOutAt })
-    await database.query('UPDATE add_requests SET instance_id = $3 WHERE account_id = $1 AND idempotency_key = $2', [...keyParameters, instanceId])
+    const attempt = { context, releaseId, folderId, keyParameters, timedOutAt: storedRequest?.timedOutAt }
+    const { instanceId, item } = existingCopy ?? await createCopy(attempt)
+    await database.query(SAVE_INSTANCE_ID_SQL, [...keyParameters, instanceId])
     return existingCopy ?? completeItem({ context, releaseId, instanceId, item })
   }
 

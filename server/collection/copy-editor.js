@@ -8,7 +8,8 @@ import { ApiError, ignoreNotFound } from '../shared/errors.js'
 export function createCopyEditor ({ collectionApi }) {
   /** Returns the copy's current folder, or every folder with items when the catalogue does not name it. */
   async function findCandidateFolderIds ({ context, copy: { instanceId, releaseId } }) {
-    const currentCopy = (await collectionApi.fetchCopies({ context, releaseId })).find(candidate => candidate.instanceId === instanceId)
+    const copies = await collectionApi.fetchCopies({ context, releaseId })
+    const currentCopy = copies.find(candidate => candidate.instanceId === instanceId)
     if (!currentCopy) throw new ApiError(ERROR_CODES.notFound, `instanceId=${instanceId} is not in the collection`)
     if (currentCopy.folderId !== null) return [currentCopy.folderId]
     const folders = await collectionApi.fetchFolders({ context })
@@ -23,21 +24,24 @@ export function createCopyEditor ({ collectionApi }) {
       const movedCopy = folderId !== copy.folderId && await tryWrite({ ...copy, folderId })
       if (movedCopy) return movedCopy
     }
-    throw new ApiError(ERROR_CODES.catalogueRejected, `The catalogue answered status=404 although instanceId=${copy.instanceId} exists`)
+    const message = `The catalogue answered status=404 although instanceId=${copy.instanceId} exists`
+    throw new ApiError(ERROR_CODES.catalogueRejected, message)
   }
 
   async function removeCopy ({ context, copy }) {
     await writeCopy({ context, copy, sendWrite: collectionApi.deleteCopy }).catch(ignoreNotFound)
   }
 
-  /** Costs one call per field value, and one for rating and folder together. Each is safe to repeat after a partial failure. */
+  /** Costs one call per field value, and one for rating and folder together. Each is safe to repeat after a failure. */
   async function editCopy ({ context, copy, changes: { rating, folderId, fieldValues = [] } }) {
     let currentCopy = copy
     for (const { fieldId, value } of fieldValues) {
-      currentCopy = await writeCopy({ context, copy: currentCopy, sendWrite: collectionApi.updateFieldValue, values: { fieldId, value } })
+      const values = { fieldId, value }
+      currentCopy = await writeCopy({ context, copy: currentCopy, sendWrite: collectionApi.updateFieldValue, values })
     }
     if (rating !== undefined || folderId !== undefined) {
-      await writeCopy({ context, copy: currentCopy, sendWrite: collectionApi.updateCopy, values: { rating, targetFolderId: folderId } })
+      const values = { rating, targetFolderId: folderId }
+      await writeCopy({ context, copy: currentCopy, sendWrite: collectionApi.updateCopy, values })
     }
   }
 

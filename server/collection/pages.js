@@ -11,12 +11,13 @@ export function createCollectionPages ({ accounts, collectionApi }) {
     const folderPages = folderCounts.flatMap(folder => (
       Array.from({ length: Math.ceil(folder.count / PAGE_SIZE) }, (_, index) => ({ folder, folderPage: index + 1 }))
     ))
-    if (page > folderPages.length) throw new ApiError(ERROR_CODES.notFound, `page=${page} exceeds pageCount=${folderPages.length}`)
+    const pageCount = folderPages.length
+    if (page > pageCount) throw new ApiError(ERROR_CODES.notFound, `page=${page} exceeds pageCount=${pageCount}`)
     const { folder, folderPage } = folderPages[page - 1]
     const { itemCount, items } = await collectionApi.fetchFolderPage({ context, folderId: folder.id, page: folderPage })
     return {
       page,
-      pageCount: folderPages.length,
+      pageCount,
       // The folder's current count replaces the stored one, so that the app notices a change during the sync.
       itemCount: folderCounts.reduce((sum, { count }) => sum + count, 0) - folder.count + itemCount,
       items: items.map(item => ({ ...item, folderId: folder.id }))
@@ -34,7 +35,8 @@ export function createCollectionPages ({ accounts, collectionApi }) {
       return allFolderPage
     }
     const folders = await collectionApi.fetchFolders({ context })
-    const folderCounts = folders.filter(folder => folder.id !== ALL_FOLDER_ID).map(folder => ({ id: folder.id, count: folder.count }))
+    const itemFolders = folders.filter(folder => folder.id !== ALL_FOLDER_ID)
+    const folderCounts = itemFolders.map(folder => ({ id: folder.id, count: folder.count }))
     await accounts.saveFolderCounts({ id, folderCounts })
     return fetchPageByFolder({ context, folderCounts, page })
   }

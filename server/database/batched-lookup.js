@@ -13,7 +13,8 @@ export function createBatchedLookup ({ database, sql }) {
   async function queryBatch (keys) {
     await setImmediate()
     openBatch = null
-    const rows = await database.query(sql, keys[0].map((_, columnIndex) => keys.map(keyValues => keyValues[columnIndex])))
+    const keyColumns = keys[0].map((_, columnIndex) => keys.map(keyValues => keyValues[columnIndex]))
+    const rows = await database.query(sql, keyColumns)
     return new Map(rows.map(({ position, ...row }) => [position, row]))
   }
 

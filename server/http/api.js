@@ -25,16 +25,22 @@ import { compileValidator } from './validation.js'
 // The response must reach the app before its own timeout.
 const REQUEST_DEADLINE_MS = REQUEST_TIMEOUT_MS - 2000
 const BEARER_PATTERN = /^Bearer ([\w-]+)$/i
+const ERROR_RESPONSE = { description: 'An error', ...getModelReference('Error') }
 
 async function registerAuthenticatedRoutes (app, { config, clock, services }) {
   app.addHook('onRoute', route => { route.schema.security = [{ sessionToken: [] }] })
   app.addHook('onRequest', async function authenticateRequest (request) {
     request.sessionToken = BEARER_PATTERN.exec(request.headers.authorization)?.[1]
     request.account = request.sessionToken && await services.sessions.findAccount(request.sessionToken)
-    if (!request.account) throw new ApiError(ERROR_CODES.unauthorized, 'The Authorization header names no active session')
+    if (!request.account) {
+      throw new ApiError(ERROR_CODES.unauthorized, 'The Authorization header names no active session')
+    }
   })
   app.addHook('onRequest', createRequestLimitHook({
-    app, subject: 'requests per account', requestsPerMinute: config.accountRequestsPerMinute, keyGenerator: request => request.account.id
+    app,
+    subject: 'requests per account',
+    requestsPerMinute: config.accountRequestsPerMinute,
+    keyGenerator: request => request.account.id
   }))
 
   registerAccountRoutes(app, services)
@@ -61,17 +67,19 @@ export async function registerApi (app, { config, clock, services }) {
     const controller = new AbortController()
     this.raw.once('close', () => { if (!this.sent) controller.abort() })
     if (this.raw.destroyed) controller.abort()
-    return createCallContext({ account: this.request.account, priority, deadlineMs: this.request.deadlineMs, signal: controller.signal })
+    const { account, deadlineMs } = this.request
+    return createCallContext({ account, priority, deadlineMs, signal: controller.signal })
   })
 
-  app.addHook('onRoute', route => { route.schema.response.default = { description: 'An error', ...getModelReference('Error') } })
+  app.addHook('onRoute', route => { route.schema.response.default = ERROR_RESPONSE })
   app.addHook('onRequest', function prepareRequest (request, reply, done) {
     request.deadlineMs = clock.now() + REQUEST_DEADLINE_MS
     // The phone's HTTP cache would keep account data after a sign-out.
     reply.header('cache-control', 'no-store')
     done()
   })
-  app.addHook('onRequest', createRequestLimitHook({ app, subject: 'requests per address', requestsPerMinute: config.addressRequestsPerMinute }))
+  const requestsPerMinute = config.addressRequestsPerMinute
+  app.addHook('onRequest', createRequestLimitHook({ app, subject: 'requests per address', requestsPerMinute }))
   app.addHook('onResponse', logResponse)
 
   registerHealthRoute(app, services)

@@ -9,16 +9,21 @@ const LIMIT_KEYWORDS = ['maxLength', 'maxItems']
 function convertToApiError (error) {
   if (error instanceof ApiError) return error
   const { statusCode, validation } = error
-  if (statusCode === 413) return new ApiError(ERROR_CODES.limitExceeded, `The body exceeds the limit of ${MAX_BODY_BYTE_COUNT} bytes (1 MB)`, { statusCode })
+  if (statusCode === 413) {
+    const message = `The body exceeds the limit of ${MAX_BODY_BYTE_COUNT} bytes (1 MB)`
+    return new ApiError(ERROR_CODES.limitExceeded, message, { statusCode })
+  }
   if (LIMIT_KEYWORDS.includes(validation?.[0].keyword)) return new ApiError(ERROR_CODES.limitExceeded, error.message)
-  if (statusCode >= 400 && statusCode < 500) return new ApiError(ERROR_CODES.invalidRequest, error.message, { statusCode })
+  const isClientError = statusCode >= 400 && statusCode < 500
+  if (isClientError) return new ApiError(ERROR_CODES.invalidRequest, error.message, { statusCode })
   return new ApiError(ERROR_CODES.internalError, 'Internal server error', { cause: error })
 }
 
 export function handleError (error, request, reply) {
   const apiError = convertToApiError(error)
   const { code, message, statusCode, retryAfterMs } = apiError
-  if (statusCode >= 500) request.log[statusCode === 500 ? 'error' : 'warn']({ req: request, err: apiError }, 'Request failed')
+  const logLevel = statusCode === 500 ? 'error' : 'warn'
+  if (statusCode >= 500) request.log[logLevel]({ req: request, err: apiError }, 'Request failed')
   if (retryAfterMs !== undefined) reply.header('retry-after', Math.max(Math.ceil(retryAfterMs / 1000), 1))
   reply.code(statusCode).send({ code, message })
 }

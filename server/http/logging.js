@@ -1,8 +1,8 @@
 // Logger options. URLs hold verifiers, search text and record ids, so a request is logged by its route pattern only.
 
 // PostgreSQL errors carry row values in `detail`, so the fields are listed rather than copied.
-function serializeError (error) {
-  return { type: error.name, code: error.code, message: error.message, stack: error.stack, cause: error.cause && serializeError(error.cause) }
+function serializeError ({ name, code, message, stack, cause }) {
+  return { type: name, code, message, stack, cause: cause && serializeError(cause) }
 }
 
 export function createLoggerOptions ({ level, stream }) {
@@ -14,6 +14,7 @@ export function createLoggerOptions ({ level, stream }) {
 }
 
 export function logResponse (request, reply, done) {
-  request.log.info({ req: request, statusCode: reply.statusCode, durationMs: Math.round(reply.elapsedTime) }, 'Request completed')
+  const durationMs = Math.round(reply.elapsedTime)
+  request.log.info({ req: request, statusCode: reply.statusCode, durationMs }, 'Request completed')
   done()
 }

@@ -31,7 +31,8 @@ export function createPolicy ({ requestsPerMinute }) {
  */
 export function getPauseDurations ({ policy, status, retryAfterMs, remainingCount, reportedLimit }) {
   if (status === 429) {
-    const pauseMs = retryAfterMs >= 0 ? Math.min(retryAfterMs, MAX_PAUSE_MS) : RATE_LIMITED_PAUSE_INTERVAL_COUNT * policy.tokenIntervalMs
+    const defaultPauseMs = RATE_LIMITED_PAUSE_INTERVAL_COUNT * policy.tokenIntervalMs
+    const pauseMs = retryAfterMs >= 0 ? Math.min(retryAfterMs, MAX_PAUSE_MS) : defaultPauseMs
     return { pauseMs, backgroundPauseMs: 0 }
   }
   const missingShare = RESERVE_SHARE - Math.max(remainingCount, 0) / (reportedLimit || policy.limit)

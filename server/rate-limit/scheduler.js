@@ -1,4 +1,5 @@
-// Decides which waiting calls get a token. Every process ranks the waiters of all processes alike and serves only its own.
+// Decides which waiting calls get a token.
+// Every process ranks the waiters of all processes alike and serves only its own.
 
 import { countSpentTokens, getReadyTime, removeReturnedTokens, spendToken } from './bucket-state.js'
 import { PRIORITIES } from './policy.js'
@@ -8,10 +9,10 @@ const HEARTBEAT_INTERVAL_MS = 1250
 const WAITER_EXPIRY_MS = 2 * HEARTBEAT_INTERVAL_MS
 
 /** An account past its interactive limit is scheduled like a list page, so it cannot drain the reserve. */
-function getEffectivePriority ({ state, policy, waiter }) {
-  if (waiter.priority !== PRIORITIES.interactive) return waiter.priority
-  const spentCount = countSpentTokens(state, entry => entry.accountId === waiter.accountId && entry.priority === waiter.priority)
-  return spentCount < policy.accountInteractiveLimit ? waiter.priority : PRIORITIES.list
+function getEffectivePriority ({ state, policy, waiter: { accountId, priority } }) {
+  if (priority !== PRIORITIES.interactive) return priority
+  const spentCount = countSpentTokens(state, entry => entry.accountId === accountId && entry.priority === priority)
+  return spentCount < policy.accountInteractiveLimit ? priority : PRIORITIES.list
 }
 
 /** Orders by priority, then by the account that was served longest ago, then by arrival. */
@@ -21,8 +22,9 @@ function rankWaiters ({ state, policy, waiters }) {
   const priorityOrder = isPrefetchBelowMinimum ? [interactive, prefetch, list] : [interactive, list, prefetch]
   return waiters.map(waiter => {
     const priority = getEffectivePriority({ state, policy, waiter })
-    const lastEntry = state.spentEntries.findLast(entry => entry.accountId === waiter.accountId && entry.priority === priority)
-    return { waiter, priority, lastServedAtMs: lastEntry?.spentAtMs ?? 0, readyAtMs: getReadyTime({ state, policy, priority }) }
+    const isOwnEntry = entry => entry.accountId === waiter.accountId && entry.priority === priority
+    const lastServedAtMs = state.spentEntries.findLast(isOwnEntry)?.spentAtMs ?? 0
+    return { waiter, priority, lastServedAtMs, readyAtMs: getReadyTime({ state, policy, priority }) }
   }).sort((left, right) => priorityOrder.indexOf(left.priority) - priorityOrder.indexOf(right.priority) ||
     left.lastServedAtMs - right.lastServedAtMs ||
     left.waiter.queuedAtMs - right.waiter.queuedAtMs ||
@@ -31,7 +33,8 @@ function rankWaiters ({ state, policy, waiters }) {
 
 /**
  * Spends tokens in `state` for `localWaiters`, each `{ processId, accountId, priority, queuedAtMs, deadlineMs }`, and
- * publishes those that keep waiting. `rejections` cannot be served by their deadline. `nextRunAtMs` is null without waiters.
+ * publishes those that keep waiting. `rejections` cannot be served by their deadline. `nextRunAtMs` is null without
+ * waiters.
  */
 export function scheduleWaiters ({ state, policy, processId, localWaiters, nowMs }) {
   removeReturnedTokens(state, nowMs)
@@ -59,9 +62,10 @@ export function scheduleWaiters ({ state, policy, processId, localWaiters, nowMs
   state.waiters = remoteWaiters.concat(waiting.map(({ waiter: { accountId, priority, queuedAtMs } }) => (
     { processId, accountId, priority, queuedAtMs, expiresAtMs: nowMs + WAITER_EXPIRY_MS }
   )))
+  const readyTimesMs = waiting.map(candidate => candidate.readyAtMs)
   return {
     grants,
     rejections: unserved.filter(candidate => !waiting.includes(candidate)),
-    nextRunAtMs: waiting.length === 0 ? null : Math.min(nowMs + HEARTBEAT_INTERVAL_MS, ...waiting.map(candidate => candidate.readyAtMs))
+    nextRunAtMs: waiting.length === 0 ? null : Math.min(nowMs + HEARTBEAT_INTERVAL_MS, ...readyTimesMs)
   }
 }

@@ -10,11 +10,12 @@ import { scheduleWaiters } from './scheduler.js'
 
 const SWAP_STATE_SQL = `
   INSERT INTO token_bucket (version, state) VALUES ($1::bigint + 1, $2)
-  ON CONFLICT (is_singleton) DO UPDATE SET version = excluded.version, state = excluded.state WHERE token_bucket.version = $1
-  RETURNING version`
+  ON CONFLICT (is_singleton) DO UPDATE SET version = excluded.version, state = excluded.state
+  WHERE token_bucket.version = $1 RETURNING version`
 
 function createBusyError (retryAfterMs) {
-  return new ApiError(ERROR_CODES.catalogueBusy, 'The catalogue rate limit has no capacity before the request deadline', { retryAfterMs })
+  const message = 'The catalogue rate limit has no capacity before the request deadline'
+  return new ApiError(ERROR_CODES.catalogueBusy, message, { retryAfterMs })
 }
 
 export function createTokenBucket ({ database, clock, policy }) {
@@ -25,7 +26,8 @@ export function createTokenBucket ({ database, clock, policy }) {
 
   async function commitSchedule () {
     while (true) {
-      const [{ version, state } = { version: 0, state: createBucketState() }] = await database.query('SELECT version, state FROM token_bucket')
+      const [row] = await database.query('SELECT version, state FROM token_bucket')
+      const { version, state } = row ?? { version: 0, state: createBucketState() }
       const updateCount = pendingUpdates.length
       for (const updateState of pendingUpdates) updateState(state)
       const schedule = scheduleWaiters({ state, policy, processId, localWaiters: [...waiters], nowMs: clock.now() })
@@ -67,13 +69,15 @@ export function createTokenBucket ({ database, clock, policy }) {
     loop.requestCycle()
   }
 
-  /** Resolves to a token. Rejects with `catalogue_busy` when `signal` aborts, or as soon as `deadlineMs` cannot be met. */
+  /** Resolves to a token. Rejects with `catalogue_busy` once `signal` aborts or `deadlineMs` cannot be met. */
   async function acquireToken ({ accountId, priority, deadlineMs, signal }) {
     if (signal.aborted) throw createBusyError(0)
-    const queueLength = [...waiters].filter(waiter => waiter.accountId === accountId && waiter.priority === priority).length
+    const isInSameQueue = waiter => waiter.accountId === accountId && waiter.priority === priority
+    const queueLength = [...waiters].filter(isInSameQueue).length
     if (queueLength >= policy.limit) throw createBusyError(WINDOW_MS)
     return new Promise((resolve, reject) => {
-      const waiter = { processId, accountId, priority, deadlineMs, queuedAtMs: clock.now(), signal, resolve, reject, handleAbort }
+      const queuedAtMs = clock.now()
+      const waiter = { processId, accountId, priority, deadlineMs, queuedAtMs, signal, resolve, reject, handleAbort }
       function handleAbort () {
         rejectWaiter(waiter, createBusyError(0))
         loop.requestCycle()

@@ -9,32 +9,52 @@ import { createListSchema, createPageSchema, getModelReference, NO_CONTENT, NOTE
 // Each field value costs a catalogue request.
 const MAX_FIELD_VALUE_COUNT = 10
 
+const LAST_FOLDER_ID = { ...COUNT, description: 'The folder in which the app last saw the copy' }
+const FIELD_VALUE = createObjectSchema({ fieldId: ID, value: NOTES })
+
 const COPY_ADDRESS_SCHEMAS = {
   params: createObjectSchema({ instanceId: ID }),
-  querystring: createObjectSchema({ releaseId: ID, folderId: { ...COUNT, description: 'The folder in which the app last saw the copy' } })
+  querystring: createObjectSchema({ releaseId: ID, folderId: LAST_FOLDER_ID })
 }
 
 const CHANGE_PROPERTIES = {
   rating: { ...COUNT, maximum: MAX_RATING },
   folderId: ID,
-  fieldValues: { ...createArraySchema(createObjectSchema({ fieldId: ID, value: NOTES })), maxItems: MAX_FIELD_VALUE_COUNT }
+  fieldValues: { ...createArraySchema(FIELD_VALUE), maxItems: MAX_FIELD_VALUE_COUNT }
 }
 
 function getAddressedCopy ({ params, query }) {
   return { instanceId: params.instanceId, releaseId: query.releaseId, folderId: query.folderId }
 }
 
-export function registerCollectionRoutes (app, { clock, profiles, collectionApi, collectionPages, copyAdder, copyEditor }) {
+export function registerCollectionRoutes (app, services) {
+  const { clock, profiles, collectionApi, collectionPages, copyAdder, copyEditor } = services
+
   app.get('/folders', {
-    schema: { operationId: 'getFolders', summary: 'List the folders, "All" included', response: { 200: createListSchema('Folder') } }
+    schema: {
+      operationId: 'getFolders',
+      summary: 'List the folders, "All" included',
+      response: { 200: createListSchema('Folder') }
+    }
   }, async (request, reply) => ({ items: await collectionApi.fetchFolders({ context: reply.createCallContext() }) }))
 
   app.get('/collection/fields', {
-    schema: { operationId: 'getFields', summary: 'List the field definitions', response: { 200: createListSchema('Field') } }
-  }, async (request, reply) => ({ items: await collectionApi.fetchFields({ context: reply.createCallContext(PRIORITIES.list) }) }))
+    schema: {
+      operationId: 'getFields',
+      summary: 'List the field definitions',
+      response: { 200: createListSchema('Field') }
+    }
+  }, async (request, reply) => {
+    const context = reply.createCallContext(PRIORITIES.list)
+    return { items: await collectionApi.fetchFields({ context }) }
+  })
 
   app.get('/collection/value', {
-    schema: { operationId: 'getCollectionValue', summary: "Read the catalogue's estimate of the value", response: { 200: getModelReference('CollectionValue') } }
+    schema: {
+      operationId: 'getCollectionValue',
+      summary: "Read the catalogue's estimate of the value",
+      response: { 200: getModelReference('CollectionValue') }
+    }
   }, async (request, reply) => {
     const context = reply.createCallContext(PRIORITIES.list)
     const currency = await profiles.getCurrency({ context })
@@ -48,7 +68,10 @@ export function registerCollectionRoutes (app, { clock, profiles, collectionApi,
       querystring: PAGE_QUERY,
       response: { 200: createPageSchema('CollectionItem') }
     }
-  }, (request, reply) => collectionPages.fetchPage({ context: reply.createCallContext(PRIORITIES.list), page: request.query.page }))
+  }, (request, reply) => {
+    const context = reply.createCallContext(PRIORITIES.list)
+    return collectionPages.fetchPage({ context, page: request.query.page })
+  })
 
   app.post('/collection', {
     schema: {
@@ -59,7 +82,8 @@ export function registerCollectionRoutes (app, { clock, profiles, collectionApi,
       response: { 201: getModelReference('CollectionItem') }
     }
   }, async ({ headers, body: { releaseId, folderId } }, reply) => {
-    const item = await copyAdder.addCopy({ context: reply.createCallContext(), idempotencyKey: headers['idempotency-key'], releaseId, folderId })
+    const idempotencyKey = headers['idempotency-key']
+    const item = await copyAdder.addCopy({ context: reply.createCallContext(), idempotencyKey, releaseId, folderId })
     return reply.code(201).send(item)
   })
 
@@ -72,12 +96,18 @@ export function registerCollectionRoutes (app, { clock, profiles, collectionApi,
       response: { 204: NO_CONTENT }
     }
   }, async (request, reply) => {
-    await copyEditor.editCopy({ context: reply.createCallContext(), copy: getAddressedCopy(request), changes: request.body })
+    const copy = getAddressedCopy(request)
+    await copyEditor.editCopy({ context: reply.createCallContext(), copy, changes: request.body })
     return reply.code(204).send()
   })
 
   app.delete('/collection/:instanceId', {
-    schema: { operationId: 'removeCopy', summary: 'Remove a copy; succeeds when it is already gone', ...COPY_ADDRESS_SCHEMAS, response: { 204: NO_CONTENT } }
+    schema: {
+      operationId: 'removeCopy',
+      summary: 'Remove a copy; succeeds when it is already gone',
+      ...COPY_ADDRESS_SCHEMAS,
+      response: { 204: NO_CONTENT }
+    }
   }, async (request, reply) => {
     await copyEditor.removeCopy({ context: reply.createCallContext(), copy: getAddressedCopy(request) })
     return reply.code(204).send()

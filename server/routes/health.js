@@ -4,7 +4,11 @@ import { createObjectSchema, STRING } from '../shared/json-schema.js'
 
 export function registerHealthRoute (app, { database }) {
   app.get('/health', {
-    schema: { operationId: 'getHealth', summary: 'Check that PostgreSQL answers', response: { 200: createObjectSchema({ status: STRING }) } }
+    schema: {
+      operationId: 'getHealth',
+      summary: 'Check that PostgreSQL answers',
+      response: { 200: createObjectSchema({ status: STRING }) }
+    }
   }, async () => {
     await database.query('SELECT 1')
     return { status: 'ok' }

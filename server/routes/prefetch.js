@@ -14,6 +14,15 @@ const RESULT = createObjectSchema({
   data: { anyOf: [getModelReference('Release'), getModelReference('PriceInfo'), { type: 'null' }] }
 })
 
+const CURSOR = { type: 'string', pattern: CURSOR_PATTERN, description: 'The previous nextCursor; omitted at first' }
+
+const RESULT_PAGE = createObjectSchema({
+  items: createArraySchema(RESULT),
+  nextCursor: STRING,
+  pendingCount: COUNT,
+  estimatedRemainingSeconds: COUNT
+})
+
 export function registerPrefetchRoutes (app, { prefetchQueue, prefetchWorkers, prefetchResults }) {
   app.post('/prefetch', {
     schema: {
@@ -38,8 +47,8 @@ export function registerPrefetchRoutes (app, { prefetchQueue, prefetchWorkers, p
     schema: {
       operationId: 'getPrefetchResults',
       summary: 'Read up to 100 finished jobs after a cursor',
-      querystring: createObjectSchema({}, { cursor: { type: 'string', pattern: CURSOR_PATTERN, description: 'The previous nextCursor; omitted at first' } }),
-      response: { 200: createObjectSchema({ items: createArraySchema(RESULT), nextCursor: STRING, pendingCount: COUNT, estimatedRemainingSeconds: COUNT }) }
+      querystring: createObjectSchema({}, { cursor: CURSOR }),
+      response: { 200: RESULT_PAGE }
     }
   }, ({ account, query }) => prefetchResults.readResults({ accountId: account.id, cursor: query.cursor }))
 }

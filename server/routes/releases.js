@@ -9,7 +9,12 @@ const RELEASE_PARAMS = createObjectSchema({ id: ID })
 
 export function registerReleaseRoutes (app, { details, prices }) {
   app.get('/releases/:id', {
-    schema: { operationId: 'getRelease', summary: 'Read the details of a release', params: RELEASE_PARAMS, response: { 200: getModelReference('Release') } }
+    schema: {
+      operationId: 'getRelease',
+      summary: 'Read the details of a release',
+      params: RELEASE_PARAMS,
+      response: { 200: getModelReference('Release') }
+    }
   }, async ({ params: { id: releaseId } }, reply) => {
     const release = await details.getRelease({ context: reply.createCallContext(), releaseId })
     if (!release) throw new ApiError(ERROR_CODES.notFound, `The catalogue has no release with id=${releaseId}`)

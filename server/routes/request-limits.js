@@ -9,7 +9,8 @@ export function createRequestLimitHook ({ app, subject, requestsPerMinute, ...op
   return async function enforceRequestLimit (request) {
     const { isExceeded, ttl } = await countRequest(request)
     if (isExceeded) {
-      throw new ApiError(ERROR_CODES.rateLimited, `Exceeded the limit of ${requestsPerMinute} ${subject} per minute`, { retryAfterMs: ttl })
+      const message = `Exceeded the limit of ${requestsPerMinute} ${subject} per minute`
+      throw new ApiError(ERROR_CODES.rateLimited, message, { retryAfterMs: ttl })
     }
   }
 }

@@ -1,7 +1,9 @@
 // The response models and the request schemas that several routes share. docs/openapi.json is generated from them.
 
 import { MAX_NOTES_LENGTH } from '@sleevecase/common/limits.js'
-import { COUNT, createArraySchema, createObjectSchema, ID, makeNullable, NUMBER, STRING } from '../shared/json-schema.js'
+import {
+  COUNT, createArraySchema, createObjectSchema, ID, makeNullable, NUMBER, STRING
+} from '../shared/json-schema.js'
 
 const INTEGER = { type: 'integer' }
 const STRINGS = createArraySchema(STRING)
@@ -27,6 +29,10 @@ export function createPageSchema (modelName) {
   return createObjectSchema({ page: ID, pageCount: ID, itemCount: COUNT, ...createListSchema(modelName).properties })
 }
 
+const FORMAT = createObjectSchema({ name: STRING, qty: INTEGER, descriptions: STRINGS, text: NULLABLE_STRING })
+const FIELD_TYPE = { ...STRING, enum: ['dropdown', 'textarea'] }
+const FORMATTED_AMOUNTS = createObjectSchema({ min: NULLABLE_STRING, median: NULLABLE_STRING, max: NULLABLE_STRING })
+
 const SUMMARY_PROPERTIES = {
   id: INTEGER,
   masterId: { ...INTEGER, description: '0 when the release has no master' },
@@ -35,20 +41,37 @@ const SUMMARY_PROPERTIES = {
   artistCredit: { ...STRING, description: 'The names as printed, with their joins' },
   year: NULLABLE_INTEGER,
   labels: createArraySchema(createObjectSchema({ name: STRING, catno: STRING })),
-  formats: createArraySchema(createObjectSchema({ name: STRING, qty: INTEGER, descriptions: STRINGS, text: NULLABLE_STRING })),
+  formats: createArraySchema(FORMAT),
   genres: STRINGS,
   styles: STRINGS,
   coverUrl: { ...STRING, description: 'Empty when the release has no art' }
 }
 
-const CATALOGUE_RELEASE_PROPERTIES = { ...SUMMARY_PROPERTIES, country: NULLABLE_STRING, barcodes: STRINGS, have: NULLABLE_INTEGER, want: NULLABLE_INTEGER }
-const LISTED_RELEASE_PROPERTIES = { releaseId: INTEGER, dateAdded: DATE_TIME, release: getModelReference('ReleaseSummary') }
+const CATALOGUE_RELEASE_PROPERTIES = {
+  ...SUMMARY_PROPERTIES,
+  country: NULLABLE_STRING,
+  barcodes: STRINGS,
+  have: NULLABLE_INTEGER,
+  want: NULLABLE_INTEGER
+}
+
+const LISTED_RELEASE_PROPERTIES = {
+  releaseId: INTEGER,
+  dateAdded: DATE_TIME,
+  release: getModelReference('ReleaseSummary')
+}
 
 export const MODEL_SCHEMAS = {
   Error: createObjectSchema({ code: STRING, message: STRING }),
-  Profile: createObjectSchema({ userId: INTEGER, username: STRING, currency: STRING, collectionCount: NULLABLE_INTEGER, wantlistCount: NULLABLE_INTEGER }),
+  Profile: createObjectSchema({
+    userId: INTEGER,
+    username: STRING,
+    currency: STRING,
+    collectionCount: NULLABLE_INTEGER,
+    wantlistCount: NULLABLE_INTEGER
+  }),
   Folder: createObjectSchema({ id: INTEGER, name: STRING, count: INTEGER }),
-  Field: createObjectSchema({ id: INTEGER, name: STRING, type: { ...STRING, enum: ['dropdown', 'textarea'] }, position: INTEGER, options: STRINGS }),
+  Field: createObjectSchema({ id: INTEGER, name: STRING, type: FIELD_TYPE, position: INTEGER, options: STRINGS }),
   ReleaseSummary: createObjectSchema(SUMMARY_PROPERTIES),
   SearchRow: createObjectSchema({ ...CATALOGUE_RELEASE_PROPERTIES, thumbnailUrl: STRING }),
   Release: createObjectSchema({
@@ -75,7 +98,10 @@ export const MODEL_SCHEMAS = {
     suggested: { ...AMOUNT, description: 'The suggestion for Very Good Plus, in suggestionCurrency' },
     suggestionsByCondition: { type: 'object', additionalProperties: NUMBER },
     suggestionCurrency: NULLABLE_STRING,
-    hasSellerSettings: { type: 'boolean', description: 'False once the catalogue has refused suggestions to the account' },
+    hasSellerSettings: {
+      type: 'boolean',
+      description: 'False once the catalogue has refused suggestions to the account'
+    },
     fetchedAt: DATE_TIME
   }),
   CollectionItem: createObjectSchema({
@@ -90,7 +116,7 @@ export const MODEL_SCHEMAS = {
     min: AMOUNT,
     median: AMOUNT,
     max: AMOUNT,
-    formatted: { ...createObjectSchema({ min: NULLABLE_STRING, median: NULLABLE_STRING, max: NULLABLE_STRING }), description: "The catalogue's own text" },
+    formatted: { ...FORMATTED_AMOUNTS, description: "The catalogue's own text" },
     currency: STRING,
     fetchedAt: DATE_TIME
   })

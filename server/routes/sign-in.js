@@ -30,7 +30,10 @@ export function registerSignInRoutes (app, { config, signIn }) {
       querystring: createObjectSchema({ state: STATE }),
       response: { 302: { type: 'null', description: "A redirect to the catalogue's authorization page" } }
     }
-  }, async (request, reply) => reply.redirect(await signIn.startSignIn({ context: reply.createCallContext(), state: request.query.state })))
+  }, async ({ query: { state } }, reply) => {
+    const authorizeUrl = await signIn.startSignIn({ context: reply.createCallContext(), state })
+    return reply.redirect(authorizeUrl)
+  })
 
   app.get('/auth/callback', {
     schema: {
@@ -48,7 +51,8 @@ export function registerSignInRoutes (app, { config, signIn }) {
       body: createObjectSchema({ state: STATE, oauthToken: OAUTH_VALUE, oauthVerifier: OAUTH_VALUE }),
       response: { 200: createObjectSchema({ sessionToken: STRING }) }
     }
-  }, async ({ body: { state, oauthToken, oauthVerifier } }, reply) => (
-    { sessionToken: await signIn.completeSignIn({ context: reply.createCallContext(), state, oauthToken, oauthVerifier }) }
-  ))
+  }, async ({ body: { state, oauthToken, oauthVerifier } }, reply) => {
+    const context = reply.createCallContext()
+    return { sessionToken: await signIn.completeSignIn({ context, state, oauthToken, oauthVerifier }) }
+  })
 }

@@ -6,8 +6,16 @@ import { createPageSchema, getModelReference, NO_CONTENT, NOTES, PAGE_QUERY } fr
 
 export function registerWantlistRoutes (app, { wantlistApi }) {
   app.get('/wantlist', {
-    schema: { operationId: 'getWantlistPage', summary: 'Read a page of the wantlist', querystring: PAGE_QUERY, response: { 200: createPageSchema('WantItem') } }
-  }, (request, reply) => wantlistApi.fetchPage({ context: reply.createCallContext(PRIORITIES.list), page: request.query.page }))
+    schema: {
+      operationId: 'getWantlistPage',
+      summary: 'Read a page of the wantlist',
+      querystring: PAGE_QUERY,
+      response: { 200: createPageSchema('WantItem') }
+    }
+  }, (request, reply) => {
+    const context = reply.createCallContext(PRIORITIES.list)
+    return wantlistApi.fetchPage({ context, page: request.query.page })
+  })
 
   app.post('/wantlist', {
     schema: {

@@ -1,6 +1,6 @@
 // Runs one asynchronous cycle at a time, on request and on a timer.
 
-/** `runCycle` must not reject. It resolves to the delay before the next cycle in milliseconds, or to null for no timer. */
+/** `runCycle` must not reject. It resolves to the milliseconds until the next cycle, or to null for no timer. */
 export function createBackgroundLoop ({ clock, runCycle }) {
   let timer
   let activeCycle = null

@@ -14,5 +14,6 @@ export function createArraySchema (items) {
 }
 
 export function createObjectSchema (requiredProperties, optionalProperties = {}) {
-  return { type: 'object', required: Object.keys(requiredProperties), properties: { ...requiredProperties, ...optionalProperties } }
+  const properties = { ...requiredProperties, ...optionalProperties }
+  return { type: 'object', required: Object.keys(requiredProperties), properties }
 }
