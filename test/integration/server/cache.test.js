@@ -30,7 +30,9 @@ test('a detail is shared between accounts for 30 days and keeps the time of the 
 
 test('concurrent requests for one release make one call per resource', async () => {
   const users = [await addUser({ collection: [1], hasSellerSettings: true }), await addUser()]
-  const responses = await Promise.all(createRange(0, 10).flatMap(index => ['', '/price'].map(suffix => users[index % 2].sendRequest('GET', `/releases/1${suffix}`))))
+  const paths = ['/releases/1', '/releases/1/price']
+  const sendRequests = index => paths.map(path => users[index % 2].sendRequest('GET', path))
+  const responses = await Promise.all(createRange(0, 10).flatMap(sendRequests))
   assert.ok(responses.every(({ status }) => status === 200))
   assert.deepEqual(['/releases/1', '/stats', '/price_suggestions'].map(countRequests), [1, 1, 2])
 })
@@ -52,20 +54,31 @@ test('a 404 is cached as final, with an empty price and no suggestion request', 
   for (let index = 0; index < 2; index++) {
     assertError(await user.sendRequest('GET', '/releases/999'), 404, 'not_found')
     const { fetchedAt, ...price } = await getPrice(user, 999)
-    assert.deepEqual(price, { releaseId: 999, lowest: null, currency: 'USD', numForSale: 0, suggested: null, suggestionsByCondition: {}, suggestionCurrency: null, hasSellerSettings: true })
+    assert.deepEqual(price, {
+      releaseId: 999,
+      lowest: null,
+      currency: 'USD',
+      numForSale: 0,
+      suggested: null,
+      suggestionsByCondition: {},
+      suggestionCurrency: null,
+      hasSellerSettings: true
+    })
   }
   assert.equal(catalogue.getRequests().length, 2)
 })
 
 test('nothing for sale and no suggestions are a final result for a seller', async () => {
-  const price = await getPrice(await addUser({ hasSellerSettings: true, releases: [{ id: 101, lowestPrice: null, suggestedPrice: null }] }), 101)
+  const releases = [{ id: 101, lowestPrice: null, suggestedPrice: null }]
+  const price = await getPrice(await addUser({ hasSellerSettings: true, releases }), 101)
   assert.deepEqual([price.lowest, price.numForSale, price.suggested, price.hasSellerSettings], [null, 0, null, true])
 })
 
 test('a transient failure is never cached as a missing price', async () => {
   const user = await addUser({ hasSellerSettings: true, releases: [PRICED_RELEASE] })
   for (const path of ['/stats', '/price_suggestions']) {
-    for (const fault of [{ type: 'serverError' }, { type: 'html', status: 404 }, { type: 'customBody', body: { message: 'Maintenance' } }]) {
+    const invalidBodyFault = { type: 'customBody', body: { message: 'Maintenance' } }
+    for (const fault of [{ type: 'serverError' }, { type: 'html', status: 404 }, invalidBodyFault]) {
       catalogue.addFault({ ...fault, path, count: 1 })
       assertError(await user.sendRequest('GET', '/releases/100/price'), 502, 'catalogue_unavailable')
     }
@@ -78,10 +91,12 @@ test('lowest prices are shared per currency for 24 hours, and suggestions are no
   const seller = await addUser({ hasSellerSettings: true, sellerCurrency: 'GBP', releases: [PRICED_RELEASE] })
   const [buyer, euroBuyer] = [await addUser(), await addUser({ currency: 'EUR' })]
   const sellerPrice = await getPrice(seller)
-  assert.deepEqual([sellerPrice.currency, sellerPrice.suggestionCurrency, Object.keys(sellerPrice.suggestionsByCondition).length], ['USD', 'GBP', 8])
+  const conditionCount = Object.keys(sellerPrice.suggestionsByCondition).length
+  assert.deepEqual([sellerPrice.currency, sellerPrice.suggestionCurrency, conditionCount], ['USD', 'GBP', 8])
 
   advanceClock(23 * HOUR_MS)
-  assert.deepEqual(await getPrice(buyer), { ...sellerPrice, suggested: null, suggestionsByCondition: {}, suggestionCurrency: null, hasSellerSettings: false })
+  const noSuggestions = { suggested: null, suggestionsByCondition: {}, suggestionCurrency: null }
+  assert.deepEqual(await getPrice(buyer), { ...sellerPrice, ...noSuggestions, hasSellerSettings: false })
   assert.equal((await getPrice(euroBuyer)).currency, 'EUR')
   advanceClock(HOUR_MS)
   await getPrice(buyer)
@@ -108,7 +123,8 @@ test('an account without seller settings is asked for suggestions once a day', a
   assert.equal(countRequests('/price_suggestions'), 2)
 
   catalogue.website.updateAccount({ username: user.username, hasSellerSettings: false })
-  assert.deepEqual([(await getPrice(user, 7)).hasSellerSettings, (await getPrice(user, 8)).hasSellerSettings], [false, false])
+  const refusedPrices = [await getPrice(user, 7), await getPrice(user, 8)]
+  assert.deepEqual(refusedPrices.map(price => price.hasSellerSettings), [false, false])
   assert.equal(countRequests('/price_suggestions'), 3)
 })
 

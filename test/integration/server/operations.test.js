@@ -22,7 +22,8 @@ const { backend, catalogue, clock, addUser, advanceClock } = await startFixture(
 })
 
 async function startSecondBackend (t, { environment, sessionToken }) {
-  const app = await createBackend({ config: loadConfig({ ...backend.environment, LOG_LEVEL: 'silent', ...environment }), clock })
+  const config = loadConfig({ ...backend.environment, LOG_LEVEL: 'silent', ...environment })
+  const app = await createBackend({ config, clock })
   t.after(() => app.close())
   return createRequestFunction({ backendUrl: await app.listen({ host: '127.0.0.1', port: 0 }), sessionToken })
 }
@@ -49,11 +50,13 @@ async function startStalledPrefetch ({ sendRequest, releaseIds }) {
 async function assertJobsFinishAfterLease ({ sendRequest, releaseIds }) {
   advanceClock(61_000)
   const { items } = await collectResults({ sendRequest })
-  assert.deepEqual(new Map(items.map(item => [item.releaseId, item.status])), new Map(releaseIds.map(releaseId => [releaseId, 'ready'])))
+  const statusesByReleaseId = new Map(items.map(item => [item.releaseId, item.status]))
+  assert.deepEqual(statusesByReleaseId, new Map(releaseIds.map(releaseId => [releaseId, 'ready'])))
 }
 
 test('the entry point exits with status 1 and names an invalid variable without its value', async () => {
-  const { exited, getOutput } = await startServerProcess({ environment: { ...backend.environment, TOKEN_ENCRYPTION_KEY: 'too-short' } })
+  const environment = { ...backend.environment, TOKEN_ENCRYPTION_KEY: 'too-short' }
+  const { exited, getOutput } = await startServerProcess({ environment })
   assert.equal(await exited, 1)
   assert.equal(getOutput(), 'The backend did not start: env/TOKEN_ENCRYPTION_KEY must be 32 bytes in base64\n')
 })
@@ -85,7 +88,9 @@ test('the backend answers 503 while PostgreSQL refuses connections, then recover
   const { sendRequest } = await addUser({ collection: releaseIds })
   const fault = await startStalledPrefetch({ sendRequest, releaseIds })
   await runMaintenanceStatement(`ALTER DATABASE ${backend.databaseName} ALLOW_CONNECTIONS false`)
-  await runMaintenanceStatement(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = '${backend.databaseName}' AND usename = current_user`)
+  await runMaintenanceStatement(`
+    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = '${backend.databaseName}' AND usename = current_user`)
   fault.remove()
   await waitUntil(async () => (await sendRequest('GET', '/health')).status === 503)
   assertError(await sendRequest('GET', '/me'), 503, 'database_unavailable')
@@ -97,7 +102,8 @@ test('the backend answers 503 while PostgreSQL refuses connections, then recover
 
 test('backends that start together on an empty database all start', async t => {
   const { databaseUrl, drop } = await createTestDatabase()
-  const requestFunctions = await Promise.all(createRange(0, 3).map(() => startSecondBackend(t, { environment: { DATABASE_URL: databaseUrl } })))
+  const environment = { DATABASE_URL: databaseUrl }
+  const requestFunctions = await Promise.all(createRange(0, 3).map(() => startSecondBackend(t, { environment })))
     .finally(() => t.after(drop))
   assert.deepEqual(await getStatuses(3, index => requestFunctions[index]('GET', '/health')), [200, 200, 200])
 })
@@ -110,7 +116,8 @@ test('a catalogue that does not answer gives catalogue_timeout', async t => {
 
 test('a backend with another encryption key answers 401 and deletes nothing', async t => {
   const user = await addUser()
-  const sendRequest = await startSecondBackend(t, { ...user, environment: { TOKEN_ENCRYPTION_KEY: Buffer.alloc(32).toString('base64') } })
+  const environment = { TOKEN_ENCRYPTION_KEY: Buffer.alloc(32).toString('base64') }
+  const sendRequest = await startSecondBackend(t, { ...user, environment })
   assertError(await sendRequest('GET', '/me'), 401, 'unauthorized')
   assert.equal((await user.sendRequest('GET', '/me')).status, 200)
 })
@@ -138,19 +145,23 @@ test("the limit per account covers all of its routes and no other account's", as
   const response = await sendRequest('GET', '/me')
   assertError(response, 429, 'rate_limited')
   assert.match(response.headers['retry-after'], /^\d+$/)
-  assert.equal((await sendRequest('GET', '/me', { headers: { authorization: `Bearer ${otherUser.sessionToken}` } })).status, 200)
+  const otherUserHeaders = { authorization: `Bearer ${otherUser.sessionToken}` }
+  assert.equal((await sendRequest('GET', '/me', { headers: otherUserHeaders })).status, 200)
 })
 
 test('the limit per address uses X-Forwarded-For only from a trusted proxy', async t => {
   for (const [trustProxy, expectedStatuses] of [['false', [200, 429]], ['loopback', [200, 200]]]) {
-    const sendRequest = await startSecondBackend(t, { environment: { ADDRESS_REQUESTS_PER_MINUTE: 1, TRUST_PROXY: trustProxy } })
-    assert.deepEqual(await getStatuses(2, index => sendRequest('GET', '/health', { headers: { 'x-forwarded-for': `192.0.2.${index}` } })), expectedStatuses)
+    const environment = { ADDRESS_REQUESTS_PER_MINUTE: 1, TRUST_PROXY: trustProxy }
+    const sendRequest = await startSecondBackend(t, { environment })
+    const checkHealth = index => sendRequest('GET', '/health', { headers: { 'x-forwarded-for': `192.0.2.${index}` } })
+    assert.deepEqual(await getStatuses(2, checkHealth), expectedStatuses)
   }
 })
 
 test('one address can start sign-ins for a third of the catalogue limit', async t => {
   const sendRequest = await startSecondBackend(t, { environment: { CATALOGUE_REQUESTS_PER_MINUTE: 60 } })
-  assert.deepEqual(await getStatuses(21, () => sendRequest('GET', `/auth/start?state=${'a'.repeat(32)}`)), [...Array(20).fill(302), 429])
+  const startSignIn = () => sendRequest('GET', `/auth/start?state=${'a'.repeat(32)}`)
+  assert.deepEqual(await getStatuses(21, startSignIn), [...Array(20).fill(302), 429])
 })
 
 test('logs hold no token, verifier, username, search text or notes', async () => {
@@ -164,9 +175,11 @@ test('logs hold no token, verifier, username, search text or notes', async () =>
     await sendRequest('GET', '/barcode/5012093551029')
     await sendRequest('POST', '/wantlist', { body: { releaseId: 1, notes: 'private-notes' } })
   }
-  const oauthSecrets = [...authorizationHeaders.join().matchAll(/oauth_(?:token|verifier|signature)="(.+?)"/g)].flatMap(match => match[1].split('%26')).filter(Boolean)
+  const oauthMatches = [...authorizationHeaders.join().matchAll(/oauth_(?:token|verifier|signature)="(.+?)"/g)]
+  const oauthSecrets = oauthMatches.flatMap(match => match[1].split('%26')).filter(Boolean)
   const log = logLines.join('')
   assert.match(log, /"route":"\/barcode\/:code"/)
   assert.ok(oauthSecrets.length > 0)
-  assert.deepEqual(['private-', '%private', '5012093551029', sessionToken, ...oauthSecrets].filter(text => log.includes(text)), [])
+  const privateTexts = ['private-', '%private', '5012093551029', sessionToken, ...oauthSecrets]
+  assert.deepEqual(privateTexts.filter(text => log.includes(text)), [])
 })

@@ -9,7 +9,8 @@ import { waitUntil } from '#test/support/wait-until.js'
 import { startFixture } from './support/fixture.js'
 import { assertError, collectResults, createRange, enqueueJobs } from './support/requests.js'
 
-const { backend, catalogue, clock, addUser, countRows, advanceClock } = await startFixture({ environment: { ACCOUNT_MAX_PENDING_JOBS: 500 } })
+const environment = { ACCOUNT_MAX_PENDING_JOBS: 500 }
+const { backend, catalogue, clock, addUser, countRows, advanceClock } = await startFixture({ environment })
 
 async function prefetchReleases ({ sendRequest, releaseIds, listType, cursor }) {
   for (const resourceType of ['detail', 'price']) await enqueueJobs({ sendRequest, listType, resourceType, releaseIds })
@@ -23,8 +24,13 @@ async function pruneAfter (durationMs) {
   await pruning.stop()
 }
 
-test('a cold release costs 2 requests, 3 for a seller, and only suggestions once another account has fetched it', async () => {
-  for (const [firstReleaseId, hasSellerSettings, expectedRequestCount] of [[1, false, 21], [11, true, 30], [1, true, 10], [11, false, 1]]) {
+test('a cold release costs 2 requests, 3 for a seller, and only suggestions after another account', async () => {
+  for (const [firstReleaseId, hasSellerSettings, expectedRequestCount] of [
+    [1, false, 21],
+    [11, true, 30],
+    [1, true, 10],
+    [11, false, 1]
+  ]) {
     const releaseIds = createRange(firstReleaseId, 10)
     const { sendRequest } = await addUser({ hasSellerSettings, collection: releaseIds })
     const { items } = await prefetchReleases({ sendRequest, releaseIds })
@@ -41,7 +47,8 @@ test('results equal the responses of the release routes, and an unknown release 
     assert.equal(items.length, 4)
     for (const { releaseId, resourceType, status, data } of items) {
       const response = await sendRequest('GET', `/releases/${releaseId}${resourceType === 'price' ? '/price' : ''}`)
-      assert.deepEqual([status, data], [releaseId === 1 ? 'ready' : 'notFound', response.status === 200 ? response.body : null])
+      const expectedData = response.status === 200 ? response.body : null
+      assert.deepEqual([status, data], [releaseId === 1 ? 'ready' : 'notFound', expectedData])
     }
   }
 })
@@ -59,18 +66,24 @@ test('results come 100 at a time, and queuing a finished job publishes it again 
   assert.equal(catalogue.getRequests().length, 120)
 })
 
-test('a cursor of another account or of an earlier sign-in reads only the current results, from the start', async () => {
+test('a cursor of another account or an earlier sign-in reads only the current results, from the start', async () => {
   const [user, otherUser] = [await addUser({ collection: [1, 2, 3] }), await addUser()]
   const { cursor } = await prefetchReleases({ ...user, releaseIds: [1, 2] })
   assert.deepEqual((await collectResults({ ...otherUser, cursor })).items, [])
   await user.sendRequest('DELETE', '/auth/session')
   const { sendRequest } = await backend.signIn(user)
-  assert.deepEqual((await prefetchReleases({ sendRequest, releaseIds: [3], cursor })).items.map(item => item.releaseId), [3, 3])
+  const { items } = await prefetchReleases({ sendRequest, releaseIds: [3], cursor })
+  assert.deepEqual(items.map(item => item.releaseId), [3, 3])
 })
 
 test('an owned price is refreshed after a week and a wanted price after a day', async () => {
   const { sendRequest } = await addUser({ collection: [1] })
-  for (const [elapsedDayCount, listType, expectedRequestCount] of [[0, 'collection', 1], [6, 'collection', 1], [1, 'collection', 2], [1, 'wantlist', 3]]) {
+  for (const [elapsedDayCount, listType, expectedRequestCount] of [
+    [0, 'collection', 1],
+    [6, 'collection', 1],
+    [1, 'collection', 2],
+    [1, 'wantlist', 3]
+  ]) {
     advanceClock(elapsedDayCount * DAY_MS)
     await prefetchReleases({ sendRequest, listType, releaseIds: [1] })
     assert.equal(catalogue.getRequests({ path: '/stats' }).length, expectedRequestCount)
@@ -103,7 +116,7 @@ test("a revoked token drops the account's jobs", async () => {
   assertError(await user.sendRequest('GET', '/prefetch/results'), 401, 'unauthorized')
 })
 
-test('a poll or a batch that was authenticated just before a revocation is unauthorized, and queues nothing', async () => {
+test('a poll or a batch authenticated just before a revocation is unauthorized, and queues nothing', async () => {
   const user = await addUser({ collection: [1] })
   catalogue.website.revokeTokens(user)
   assertError(await user.sendRequest('GET', '/me'), 401, 'unauthorized')
@@ -118,7 +131,8 @@ test('a poll or a batch that was authenticated just before a revocation is unaut
 
 test('a batch that exceeds the job limit is refused whole', async () => {
   const { sendRequest } = await addUser()
-  const response = await sendRequest('POST', '/prefetch', { body: { listType: 'wantlist', resourceType: 'detail', releaseIds: createRange(1, 501) } })
+  const body = { listType: 'wantlist', resourceType: 'detail', releaseIds: createRange(1, 501) }
+  const response = await sendRequest('POST', '/prefetch', { body })
   assertError(response, 422, 'limit_exceeded')
   assert.match(response.body.message, /limit of 500/)
   assert.equal(await countRows('prefetch_jobs'), 0)

@@ -14,15 +14,24 @@ test('GET /collection costs one request per 100 items, oldest first', async () =
     { page: 2, pageCount: 3, itemCount: 250, length: 100 },
     { page: 3, pageCount: 3, itemCount: 250, length: 50 }
   ])
-  assert.deepEqual(catalogue.getRequests().map(({ query }) => query), ['1', '2', '3'].map(page => ({ page, per_page: '100', sort: 'added', sort_order: 'asc' })))
+  const expectedQueries = ['1', '2', '3'].map(page => ({ page, per_page: '100', sort: 'added', sort_order: 'asc' }))
+  assert.deepEqual(catalogue.getRequests().map(({ query }) => query), expectedQueries)
 })
 
 test('a collection item keeps an instanceId above 2^31, its field values and its summary', async () => {
-  const item = { instanceId: 2_180_000_071, releaseId: 1001, folderId: 10, dateAdded: '2024-03-01T02:00:00.000Z', rating: 4, fieldValues: [{ fieldId: 1, value: 'Mint (M)' }] }
+  const item = {
+    instanceId: 2_180_000_071,
+    releaseId: 1001,
+    folderId: 10,
+    dateAdded: '2024-03-01T02:00:00.000Z',
+    rating: 4,
+    fieldValues: [{ fieldId: 1, value: 'Mint (M)' }]
+  }
+  const formats = [{ name: 'Vinyl', qty: '2', descriptions: ['LP'], text: 'Hot Pink' }]
   const { sendRequest } = await addUser({
     folders: [JAZZ_FOLDER],
     collection: [item],
-    releases: [{ id: 1001, masterId: 55, artists: [{ name: 'Omen (3)', anv: 'The Omen' }], formats: [{ name: 'Vinyl', qty: '2', descriptions: ['LP'], text: 'Hot Pink' }] }]
+    releases: [{ id: 1001, masterId: 55, artists: [{ name: 'Omen (3)', anv: 'The Omen' }], formats }]
   })
   const { release, ...actualItem } = (await sendRequest('GET', '/collection')).body.items[0]
   assert.deepEqual(actualItem, item)
@@ -39,10 +48,19 @@ test('an empty list is one empty page, and a page past the end is not_found', as
 })
 
 test('folders, field definitions and wants are mapped', async () => {
-  const { sendRequest } = await addUser({ folders: [JAZZ_FOLDER], collection: [{ releaseId: 1, folderId: 10 }], wantlist: [2, { releaseId: 3, notes: 'mono only' }] })
-  assert.deepEqual((await sendRequest('GET', '/folders')).body.items.find(folder => folder.id === 10), { ...JAZZ_FOLDER, count: 1 })
+  const { sendRequest } = await addUser({
+    folders: [JAZZ_FOLDER],
+    collection: [{ releaseId: 1, folderId: 10 }],
+    wantlist: [2, { releaseId: 3, notes: 'mono only' }]
+  })
+  const folders = (await sendRequest('GET', '/folders')).body.items
+  assert.deepEqual(folders.find(folder => folder.id === 10), { ...JAZZ_FOLDER, count: 1 })
   const fields = (await sendRequest('GET', '/collection/fields')).body.items
-  assert.deepEqual(fields.map(({ name, type, options }) => [name, type, options.length]), [['Media Condition', 'dropdown', 8], ['Sleeve Condition', 'dropdown', 10], ['Notes', 'textarea', 0]])
+  assert.deepEqual(fields.map(({ name, type, options }) => [name, type, options.length]), [
+    ['Media Condition', 'dropdown', 8],
+    ['Sleeve Condition', 'dropdown', 10],
+    ['Notes', 'textarea', 0]
+  ])
   const wants = (await sendRequest('GET', '/wantlist')).body.items
   assert.deepEqual(wants.map(({ release, notes }) => [release.id, notes]).sort(), [[2, null], [3, 'mono only']])
 })
@@ -66,7 +84,10 @@ test('the collection is read folder by folder when the catalogue omits folder id
 
 for (const [description, fault] of Object.entries({
   'an empty envelope': { type: 'customBody', body: { pagination: {}, releases: [] } },
-  'another page than requested': { type: 'customBody', body: { pagination: { page: 2, pages: 2, items: 101 }, releases: [] } },
+  'another page than requested': {
+    type: 'customBody',
+    body: { pagination: { page: 2, pages: 2, items: 101 }, releases: [] }
+  },
   'an item without ids': { type: 'customBody', body: { pagination: { page: 1, pages: 1, items: 1 }, releases: [{}] } },
   HTML: { type: 'html' },
   'status 500': { type: 'serverError' },
@@ -91,22 +112,47 @@ test("GET /collection/value parses the amounts and takes the profile's currency"
   const { sendRequest } = await addUser({ currency: 'CAD' })
   catalogue.addFault({ type: 'customBody', body: { minimum: '', median: 'CA$12,345.60', maximum: 'CA$20,000' } })
   const { fetchedAt, ...value } = (await sendRequest('GET', '/collection/value')).body
-  assert.deepEqual(value, { min: null, median: 12345.6, max: 20000, currency: 'CAD', formatted: { min: '', median: 'CA$12,345.60', max: 'CA$20,000' } })
+  assert.deepEqual(value, {
+    min: null,
+    median: 12345.6,
+    max: 20000,
+    currency: 'CAD',
+    formatted: { min: '', median: 'CA$12,345.60', max: 'CA$20,000' }
+  })
   assert.equal(catalogue.getRequests().length, 1)
 })
 
 test('GET /search passes the query intact and maps the rows', async () => {
   const title = "Rock & Roll's 100% - Live"
-  const { sendRequest } = await addUser({ releases: [{ id: 1002, title, artists: ['Omen (3)'], year: 1985, country: 'UK', labels: [{ name: 'Lantern', catno: 'LN 1' }] }] })
+  const { sendRequest } = await addUser({
+    releases: [
+      {
+        id: 1002,
+        title,
+        artists: ['Omen (3)'],
+        year: 1985,
+        country: 'UK',
+        labels: [{ name: 'Lantern', catno: 'LN 1' }]
+      }
+    ]
+  })
   const text = "rock & roll's 100%"
   const [row] = (await sendRequest('GET', `/search?q=${encodeURIComponent(text)}`)).body.items
   assert.deepEqual(catalogue.getRequests().map(({ query }) => [query.q, query.type]), [[text, 'release']])
-  assert.deepEqual([row.id, row.artistCredit, row.title, row.year, row.country, row.labels], [1002, 'Omen', title, 1985, 'UK', [{ name: 'Lantern', catno: 'LN 1' }]])
+  const rowValues = [row.id, row.artistCredit, row.title, row.year, row.country, row.labels]
+  assert.deepEqual(rowValues, [1002, 'Omen', title, 1985, 'UK', [{ name: 'Lantern', catno: 'LN 1' }]])
 })
 
 test('GET /barcode lists each release that carries the code once, with at most 2 requests', async () => {
-  const barcodesById = { 2001: '0 12345-67890 5', 2002: '0012345678905', 2003: '042100005264', 2004: '5 012093 551029', 2005: '96385074' }
-  const { sendRequest } = await addUser({ releases: Object.entries(barcodesById).map(([id, barcode]) => ({ id: Number(id), barcodes: [barcode] })) })
+  const barcodesById = {
+    2001: '0 12345-67890 5',
+    2002: '0012345678905',
+    2003: '042100005264',
+    2004: '5 012093 551029',
+    2005: '96385074'
+  }
+  const releases = Object.entries(barcodesById).map(([id, barcode]) => ({ id: Number(id), barcodes: [barcode] }))
+  const { sendRequest } = await addUser({ releases })
   for (const [code, expectedIds, expectedRequestCount] of [
     ['012345678905', [2001, 2002], 2],
     ['0012345678905', [2001, 2002], 2],
@@ -116,7 +162,8 @@ test('GET /barcode lists each release that carries the code once, with at most 2
     ['000000000017', [], 2]
   ]) {
     catalogue.clearRequests()
-    assert.deepEqual((await sendRequest('GET', `/barcode/${code}`)).body.items.map(row => row.id).sort(), expectedIds, code)
+    const { body } = await sendRequest('GET', `/barcode/${code}`)
+    assert.deepEqual(body.items.map(row => row.id).sort(), expectedIds, code)
     assert.equal(catalogue.getRequests().length, expectedRequestCount, code)
   }
 })

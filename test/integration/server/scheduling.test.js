@@ -11,13 +11,20 @@ async function startPrefetch ({ addUser, username, releaseIds }) {
   return user
 }
 
-test('three backends share one limit, use 85% of it, and give a late small account an equal share', () => runSimulation({}, async ({ catalogue, clock, addUser, advanceTime, latencyMs }) => {
+function addSimulationTest ({ title, backendCount }, runScenario) {
+  test(title, () => runSimulation({ backendCount }, runScenario))
+}
+
+addSimulationTest({
+  title: 'three backends share one limit, use 85% of it, and give a late small account an equal share'
+}, async ({ catalogue, clock, addUser, advanceTime, latencyMs }) => {
   await startPrefetch({ addUser, username: 'large', releaseIds: createRange(1, 1000) })
   await advanceTime(MINUTE_MS)
   catalogue.clearRequests()
   const { sendRequest } = await startPrefetch({ addUser, username: 'small', releaseIds: createRange(2001, 100) })
   await advanceTime(MINUTE_MS)
-  const [largeCount, smallCount] = ['large', 'small'].map(username => catalogue.getRequests({ username, path: '/releases/' }).length)
+  const countDetailRequests = username => catalogue.getRequests({ username, path: '/releases/' }).length
+  const [largeCount, smallCount] = ['large', 'small'].map(countDetailRequests)
   assert.ok(Math.abs(largeCount - smallCount) <= 10, `largeCount=${largeCount}, smallCount=${smallCount}`)
   assert.ok(getLimitedRequests(catalogue).length >= 51)
 
@@ -26,14 +33,17 @@ test('three backends share one limit, use 85% of it, and give a late small accou
 
   const searchStartMs = clock.now()
   await Promise.all(createRange(0, 6).map(() => sendRequest('GET', '/search?q=unmatched')))
-  assert.equal(clock.now() - searchStartMs, latencyMs, 'searches take reserved tokens without a wait on the virtual clock')
+  const searchDurationMs = clock.now() - searchStartMs
+  assert.equal(searchDurationMs, latencyMs, 'searches take reserved tokens without a wait on the virtual clock')
 
   await Promise.all(createRange(0, 40).map(() => sendRequest('GET', '/folders')))
   assert.ok(getPeakWindowCount(getLimitedRequests(catalogue)) <= 60)
   assert.ok(getLimitedRequests(catalogue).every(({ status }) => status !== 429))
-}))
+})
 
-test('a request that cannot get a token in time is refused at once, and Retry-After is long enough', () => runSimulation({}, async ({ catalogue, addUser, advanceTime }) => {
+addSimulationTest({
+  title: 'a request that cannot get a token in time is refused at once, and Retry-After is long enough'
+}, async ({ catalogue, addUser, advanceTime }) => {
   const { sendRequest } = await addUser(createAccount({ collection: [1] }))
   catalogue.addFault({ type: 'rateLimit', retryAfterSeconds: 40, count: 1 })
   catalogue.clearRequests()
@@ -46,10 +56,14 @@ test('a request that cannot get a token in time is refused at once, and Retry-Af
   await advanceTime(30_000)
   const responses = await Promise.all(createRange(0, 9).map(() => sendRequest('GET', '/releases/1')))
   assert.ok(responses.every(({ status }) => status === 200))
-  assert.deepEqual(catalogue.getRequests().map(({ status }) => status), [429, 200], 'three backends make one call for one release')
-}))
+  const catalogueStatuses = catalogue.getRequests().map(({ status }) => status)
+  assert.deepEqual(catalogueStatuses, [429, 200], 'three backends make one call for one release')
+})
 
-test('jobs run as owned details alternating with wanted prices, wanted details, then owned prices by rarity', () => runSimulation({ backendCount: 1 }, async ({ catalogue, addUser, advanceTime }) => {
+addSimulationTest({
+  title: 'jobs run as owned details alternating with wanted prices, wanted details, then owned prices by rarity',
+  backendCount: 1
+}, async ({ catalogue, addUser, advanceTime }) => {
   const releases = [[1, 90], [2, 10], [3, 50], [4, 30]].map(([id, have]) => ({ id, have, want: 100 - have }))
   const [collection, wantlist, earlierIds] = [[1, 2, 3, 4], [11, 12, 13, 14], [21, 22, 23, 24]]
   const { sendRequest } = await addUser(createAccount({ collection, wantlist, releases: [...releases, ...earlierIds] }))
@@ -57,19 +71,24 @@ test('jobs run as owned details alternating with wanted prices, wanted details, 
   await sendRequest('GET', '/releases/21/price')
   // These jobs occupy the workers while the others are queued.
   await enqueueJobs({ sendRequest, listType: 'wantlist', releaseIds: earlierIds.slice(1) })
-  for (const [listType, resourceType] of [['collection', 'price'], ['wantlist', 'detail'], ['collection', 'detail'], ['wantlist', 'price']]) {
+  const groups = [['collection', 'price'], ['wantlist', 'detail'], ['collection', 'detail'], ['wantlist', 'price']]
+  for (const [listType, resourceType] of groups) {
     await enqueueJobs({ sendRequest, listType, resourceType, releaseIds: { collection, wantlist }[listType] })
   }
   catalogue.clearRequests()
   await advanceTime(MINUTE_MS)
-  assert.deepEqual(catalogue.getRequests().slice(3).map(({ path }) => path.replace('/releases/', 'detail ').replace('/marketplace/stats/', 'price ')), [
+  const getJobName = ({ path }) => path.replace('/releases/', 'detail ').replace('/marketplace/stats/', 'price ')
+  assert.deepEqual(catalogue.getRequests().slice(3).map(getJobName), [
     'detail 1', 'price 11', 'detail 2', 'price 12', 'detail 3', 'price 13', 'price 14',
     'detail 11', 'detail 12', 'detail 13', 'detail 14',
     'price 2', 'price 4', 'price 3', 'price 1'
   ])
-}))
+})
 
-test("an opened release does not wait for its queued job, and prefetch stops 7 days after the account's last request", () => runSimulation({ backendCount: 1 }, async ({ catalogue, clock, addUser, advanceTime, setTime, latencyMs }) => {
+addSimulationTest({
+  title: "an opened release does not wait for its job, and prefetch stops 7 days after the account's last request",
+  backendCount: 1
+}, async ({ catalogue, clock, addUser, advanceTime, setTime, latencyMs }) => {
   const { sendRequest } = await startPrefetch({ addUser, username: 'collector', releaseIds: createRange(1, 30) })
   await advanceTime(100)
   const openStartMs = clock.now()
@@ -84,4 +103,4 @@ test("an opened release does not wait for its queued job, and prefetch stops 7 d
   await advanceTime(MINUTE_MS)
   assert.equal((await sendRequest('GET', '/prefetch/results')).body.items.length, 30)
   assert.equal(catalogue.getRequests({ path: '/releases/' }).length, 30)
-}))
+})

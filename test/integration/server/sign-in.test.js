@@ -9,8 +9,13 @@ const ACCOUNT_TABLES = ['accounts', 'sessions', 'prefetch_queues', 'prefetch_job
 const { backend, catalogue, addUser, countRows, advanceClock } = await startFixture()
 
 async function createExchange ({ username }) {
-  const { searchParams } = new URL(await backend.authorize({ startUrl: `${backend.backendUrl}/auth/start?state=${STATE}`, username }))
-  return { state: STATE, oauthToken: searchParams.get('oauth_token'), oauthVerifier: searchParams.get('oauth_verifier') }
+  const startUrl = `${backend.backendUrl}/auth/start?state=${STATE}`
+  const { searchParams } = new URL(await backend.authorize({ startUrl, username }))
+  return {
+    state: STATE,
+    oauthToken: searchParams.get('oauth_token'),
+    oauthVerifier: searchParams.get('oauth_verifier')
+  }
 }
 
 function postExchange (body) {
@@ -20,7 +25,13 @@ function postExchange (body) {
 test('sign-in costs the two token requests and one identity request, and GET /me one more', async () => {
   const user = await addUser({ username: 'Ada.Love_lace-1', currency: 'EUR', collection: [1, 2], wantlist: [3] })
   const { sendRequest } = await backend.signIn(user)
-  assert.deepEqual((await sendRequest('GET', '/me')).body, { userId: user.userId, username: user.username, currency: 'EUR', collectionCount: 2, wantlistCount: 1 })
+  assert.deepEqual((await sendRequest('GET', '/me')).body, {
+    userId: user.userId,
+    username: user.username,
+    currency: 'EUR',
+    collectionCount: 2,
+    wantlistCount: 1
+  })
   assert.equal(catalogue.getRequests({ kind: 'token' }).length, 2)
   assert.deepEqual(catalogue.getRequests().map(({ path }) => path), ['/oauth/identity', `/users/${user.username}`])
 })
@@ -57,14 +68,16 @@ test('sign-in completes although a token leg and the identity call answer 429', 
 })
 
 test('the callback page reflects nothing from its URL and is not cacheable', async () => {
-  const { status, headers, body } = await backend.sendRequest('GET', '/auth/callback?oauth_verifier=<script>marker</script>')
+  const path = '/auth/callback?oauth_verifier=<script>marker</script>'
+  const { status, headers, body } = await backend.sendRequest('GET', path)
   assert.deepEqual([status, headers['cache-control'], headers['referrer-policy']], [200, 'no-store', 'no-referrer'])
   assert.doesNotMatch(body, /marker/)
 })
 
 test('the database holds neither the session token nor readable credentials', async () => {
   const { sessionToken } = await addUser()
-  const [row] = await backend.query('SELECT token_hash, encrypted_credentials FROM sessions JOIN accounts ON id = account_id')
+  const readSecretsSql = 'SELECT token_hash, encrypted_credentials FROM sessions JOIN accounts ON id = account_id'
+  const [row] = await backend.query(readSecretsSql)
   assert.notEqual(row.token_hash.toString('base64url'), sessionToken)
   assert.equal(row.token_hash.includes(sessionToken), false)
   assert.equal(row.encrypted_credentials.includes('secret'), false)
@@ -89,7 +102,8 @@ test("the account's rows are deleted with its last session, and the shared cache
   const secondDevice = await backend.signIn(user)
   await enqueueJobs({ ...user, resourceType: 'price', releaseIds: [1] })
   await collectResults(user)
-  await user.sendRequest('POST', '/collection', { body: { releaseId: 1, folderId: 1 }, headers: { 'idempotency-key': 'key' } })
+  const headers = { 'idempotency-key': 'key' }
+  await user.sendRequest('POST', '/collection', { body: { releaseId: 1, folderId: 1 }, headers })
 
   assert.equal((await user.sendRequest('DELETE', '/auth/session')).status, 204)
   assertError(await user.sendRequest('GET', '/me'), 401, 'unauthorized')
@@ -111,7 +125,7 @@ test('a catalogue response that arrives after sign-out recreates no row', async 
   assert.equal(await countRows('cache_entries WHERE account_id IS NOT NULL'), 0)
 })
 
-test('a revoked token, which gets 403 on collection routes, ends every session and deletes the credentials', async () => {
+test('a revoked token, which gets 403 on collection routes, deletes every session and the credentials', async () => {
   const user = await addUser()
   await backend.signIn(user)
   catalogue.website.revokeTokens(user)
@@ -155,10 +169,12 @@ test('GET /me follows a changed username, also when another user has taken the o
 })
 
 test('a profile without a currency takes the currency of the marketplace, asking once', async () => {
-  const { userId, username, sendRequest } = await addUser({ currency: 'GBP', releases: [{ id: 249504, lowestPrice: 1 }] })
+  const releases = [{ id: 249504, lowestPrice: 1 }]
+  const { userId, username, sendRequest } = await addUser({ currency: 'GBP', releases })
   await backend.query('UPDATE accounts SET currency = NULL')
   catalogue.addFault({ type: 'customBody', path: `/users/${username}`, body: { id: userId, username, curr_abbr: '' } })
   await sendRequest('GET', '/me')
-  assert.deepEqual((await sendRequest('GET', '/me')).body, { userId, username, currency: 'GBP', collectionCount: null, wantlistCount: null })
+  const { body: profile } = await sendRequest('GET', '/me')
+  assert.deepEqual(profile, { userId, username, currency: 'GBP', collectionCount: null, wantlistCount: null })
   assert.equal(catalogue.getRequests({ path: '/marketplace/stats' }).length, 1)
 })

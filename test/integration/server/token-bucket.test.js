@@ -10,19 +10,22 @@ const { backend } = await startFixture()
 let nowMs = Date.UTC(2027, 0, 1)
 
 function createBucket (t, requestsPerMinute) {
-  const bucket = createTokenBucket({ database: backend, clock: { ...systemClock, now: () => nowMs }, policy: createPolicy({ requestsPerMinute }) })
+  const clock = { ...systemClock, now: () => nowMs }
+  const bucket = createTokenBucket({ database: backend, clock, policy: createPolicy({ requestsPerMinute }) })
   t.after(bucket.stop)
   return bucket
 }
 
 function acquireWithoutWait (bucket, accountId = 1) {
-  return bucket.acquireToken({ accountId, priority: 'interactive', deadlineMs: nowMs, signal: new AbortController().signal })
+  const { signal } = new AbortController()
+  return bucket.acquireToken({ accountId, priority: 'interactive', deadlineMs: nowMs, signal })
 }
 
 test('buckets that race for one row grant exactly the limit', async t => {
   const buckets = createRange(0, 5).map(() => createBucket(t, 60))
-  const outcomes = await Promise.allSettled(createRange(0, 100).map(index => acquireWithoutWait(buckets[index % 5], index)))
-  assert.deepEqual(outcomes.filter(({ reason }) => reason).map(({ reason }) => reason.code), Array(40).fill('catalogue_busy'))
+  const acquisitions = createRange(0, 100).map(index => acquireWithoutWait(buckets[index % 5], index))
+  const rejections = (await Promise.allSettled(acquisitions)).filter(({ reason }) => reason)
+  assert.deepEqual(rejections.map(({ reason }) => reason.code), Array(40).fill('catalogue_busy'))
 })
 
 test('a refunded token is available again at once', async t => {

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { computeCheckDigit, convertToUpcA, getStoredBarcodeKey, includesBarcode, parseBarcode } from '@sleevecase/common/barcodes.js'
+import {
+  computeCheckDigit, convertToUpcA, getStoredBarcodeKey, includesBarcode, parseBarcode
+} from '@sleevecase/common/barcodes.js'
 import fc from 'fast-check'
 
 const PROPERTY_OPTIONS = { seed: 5, numRuns: 1000 }
@@ -15,7 +17,8 @@ function createCodeArbitrary (length) {
     .map(digits => digits.join('') + computeCheckDigit(digits.join('')))
 }
 
-const separatorsArbitrary = fc.array(fc.constantFrom('', '', '', ' ', '-', '.', '\u00a0', '–', '\u200e', ' > '), { minLength: 14, maxLength: 14 })
+const separatorArbitrary = fc.constantFrom('', '', '', ' ', '-', '.', '\u00a0', '–', '\u200e', ' > ')
+const separatorsArbitrary = fc.array(separatorArbitrary, { minLength: 14, maxLength: 14 })
 
 function insertSeparators (digits, separators) {
   return separators[13] + [...digits].map((digit, index) => digit + separators[index]).join('')
@@ -55,7 +58,16 @@ for (const [stored, scanned] of [
   })
 }
 
-for (const stored of ['none', '', 'BIEM/GEMA', 'LC 0162', 'EG42698-01010295929787 PFREY6BD2', '012345678905 A1', 'DIDP-012345678905', '12345']) {
+for (const stored of [
+  'none',
+  '',
+  'BIEM/GEMA',
+  'LC 0162',
+  'EG42698-01010295929787 PFREY6BD2',
+  '012345678905 A1',
+  'DIDP-012345678905',
+  '12345'
+]) {
   test(`stored "${stored}" has no match key`, () => {
     assert.equal(getStoredBarcodeKey(stored), null)
     assert.equal(matchesScan({ stored, scanned: '012345678905' }), false)
@@ -76,8 +88,11 @@ test('convertToUpcA returns null for an EAN that does not start with 0', () => {
 })
 
 test('every stored spelling of a UPC matches every scanned spelling', () => {
-  const storedFormArbitrary = fc.constantFrom(code => code, code => `0${code}`, code => code.slice(0, -1), code => code.slice(1), code => code.slice(1, -1))
-  fc.assert(fc.property(createCodeArbitrary(12), storedFormArbitrary, separatorsArbitrary, separatorsArbitrary, fc.constantFrom('', '0'),
+  const truncations = [code => code.slice(0, -1), code => code.slice(1), code => code.slice(1, -1)]
+  const storedFormArbitrary = fc.constantFrom(code => code, code => `0${code}`, ...truncations)
+  const upcArbitrary = createCodeArbitrary(12)
+  const paddingArbitrary = fc.constantFrom('', '0')
+  fc.assert(fc.property(upcArbitrary, storedFormArbitrary, separatorsArbitrary, separatorsArbitrary, paddingArbitrary,
     (code, getStoredForm, storedSeparators, scannedSeparators, padding) => {
       const stored = insertSeparators(getStoredForm(code), storedSeparators)
       assert.equal(matchesScan({ stored, scanned: insertSeparators(padding + code, scannedSeparators) }), true)
@@ -92,7 +107,9 @@ test('a stored code with a 2-digit or 5-digit add-on matches the code alone', ()
 })
 
 test('changing one digit fails validation, and the corrected code is a different barcode', () => {
-  fc.assert(fc.property(createCodeArbitrary(13), fc.integer({ min: 0, max: 11 }), fc.integer({ min: 1, max: 9 }), (code, index, increment) => {
+  const indexArbitrary = fc.integer({ min: 0, max: 11 })
+  const incrementArbitrary = fc.integer({ min: 1, max: 9 })
+  fc.assert(fc.property(createCodeArbitrary(13), indexArbitrary, incrementArbitrary, (code, index, increment) => {
     const payload = code.slice(0, index) + (Number(code[index]) + increment) % 10 + code.slice(index + 1, 12)
     assert.equal(parseBarcode(payload + code[12]).errorCode, 'invalidCheckDigit')
     assert.equal(matchesScan({ stored: code, scanned: payload + computeCheckDigit(payload) }), false)

@@ -12,7 +12,8 @@ const ENVIRONMENT = {
 
 test('loadConfig defaults to Discogs at 60 requests a minute, on loopback, trusting no proxy', () => {
   const { catalogue, host, trustProxy, publicUrl } = loadConfig(ENVIRONMENT)
-  assert.deepEqual([catalogue.apiUrl, catalogue.requestsPerMinute, host, trustProxy, publicUrl], ['https://api.discogs.com', 60, '127.0.0.1', false, 'https://backend.example'])
+  assert.deepEqual([catalogue.apiUrl, catalogue.requestsPerMinute], ['https://api.discogs.com', 60])
+  assert.deepEqual([host, trustProxy, publicUrl], ['127.0.0.1', false, 'https://backend.example'])
 })
 
 test('loadConfig names every missing variable', () => {
@@ -28,6 +29,7 @@ test('loadConfig names an invalid variable and omits its value', () => {
     TRUST_PROXY: '1',
     CATALOGUE_REQUESTS_PER_MINUTE: '-5'
   })) {
-    assert.throws(() => loadConfig({ ...ENVIRONMENT, [name]: value }), ({ message }) => message.includes(name) && !message.includes(value))
+    const namesOnlyVariable = ({ message }) => message.includes(name) && !message.includes(value)
+    assert.throws(() => loadConfig({ ...ENVIRONMENT, [name]: value }), namesOnlyVariable)
   }
 })

@@ -19,7 +19,11 @@ function createWaiters (count, properties) {
 function createBucket (requestsPerMinute = 60) {
   const state = createBucketState()
   const policy = createPolicy({ requestsPerMinute })
-  const runSchedule = (localWaiters, elapsedMs = 0) => scheduleWaiters({ state, policy, processId: localWaiters[0].processId, localWaiters, nowMs: START_MS + elapsedMs })
+
+  function runSchedule (localWaiters, elapsedMs = 0) {
+    const { processId } = localWaiters[0]
+    return scheduleWaiters({ state, policy, processId, localWaiters, nowMs: START_MS + elapsedMs })
+  }
 
   /** Returns the tokens that `waiters` get when each asks again at once. */
   function runSaturated (waiters, durationMs) {
@@ -36,7 +40,9 @@ function createBucket (requestsPerMinute = 60) {
 }
 
 test('no 60 s window exceeds the limit for any sequence of requests', () => {
-  const steps = fc.array(fc.record({ delayMs: fc.nat(8000), count: fc.integer({ min: 1, max: 25 }), priority: fc.constantFrom('interactive', 'list', 'prefetch') }), { minLength: 20, maxLength: 40 })
+  const anyPriority = fc.constantFrom('interactive', 'list', 'prefetch')
+  const step = fc.record({ delayMs: fc.nat(8000), count: fc.integer({ min: 1, max: 25 }), priority: anyPriority })
+  const steps = fc.array(step, { minLength: 20, maxLength: 40 })
   fc.assert(fc.property(fc.integer({ min: 1, max: 80 }), steps, (limit, requestSteps) => {
     const { runSchedule } = createBucket(limit)
     let elapsedMs = 0
@@ -68,9 +74,14 @@ test('prefetch is evenly spaced and uses 85% of the real limit and 84% of a high
 })
 
 test('list pages precede prefetch, which keeps a tenth of the limit, and accounts take turns', () => {
-  const waiters = [createWaiter({ priority: 'prefetch' }), ...createWaiters(3, { priority: 'list', accountId: 2 }), createWaiter({ priority: 'list', accountId: 3 })]
+  const waiters = [
+    createWaiter({ priority: 'prefetch' }),
+    ...createWaiters(3, { priority: 'list', accountId: 2 }),
+    createWaiter({ priority: 'list', accountId: 3 })
+  ]
   const lastWindowTokens = createBucket().runSaturated(waiters, 1_200_000).slice(-52)
-  const [prefetchCount, ...listCounts] = [1, 2, 3].map(accountId => lastWindowTokens.filter(token => token.accountId === accountId).length)
+  const countTokens = accountId => lastWindowTokens.filter(token => token.accountId === accountId).length
+  const [prefetchCount, ...listCounts] = [1, 2, 3].map(countTokens)
   assert.equal(prefetchCount, 6)
   assert.deepEqual(listCounts, [23, 23])
 })
@@ -91,8 +102,10 @@ test("a process leaves the last token to another process's earlier waiter until 
 
 test('a waiter is rejected as soon as no token can return before its deadline', () => {
   const { runSchedule } = createBucket()
-  const { grants, rejections, nextRunAtMs } = runSchedule(createWaiters(61, { priority: 'interactive', deadlineMs: START_MS + 15_000 }))
-  assert.deepEqual([grants.length, rejections.map(({ readyAtMs }) => readyAtMs - START_MS), nextRunAtMs], [60, [60_750], null])
+  const waiters = createWaiters(61, { priority: 'interactive', deadlineMs: START_MS + 15_000 })
+  const { grants, rejections, nextRunAtMs } = runSchedule(waiters)
+  const retryDelaysMs = rejections.map(({ readyAtMs }) => readyAtMs - START_MS)
+  assert.deepEqual([grants.length, retryDelaysMs, nextRunAtMs], [60, [60_750], null])
 })
 
 test('a background pause holds list pages and prefetch but not users', () => {
@@ -114,7 +127,8 @@ test('getPauseDurations follows Retry-After and the remaining count, and ignores
     [200, { 'x-discogs-ratelimit-remaining': '5' }, [0, 3000]],
     [404, { 'x-discogs-ratelimit-remaining': '0' }, [2000, 8000]]
   ]) {
-    const { pauseMs, backgroundPauseMs } = getPauseDurations({ policy, status, ...parseRateLimitHeaders({ headers: new Headers(headers), nowMs: 0 }) })
+    const rateLimit = parseRateLimitHeaders({ headers: new Headers(headers), nowMs: 0 })
+    const { pauseMs, backgroundPauseMs } = getPauseDurations({ policy, status, ...rateLimit })
     assert.deepEqual([pauseMs, backgroundPauseMs], expectedDurations)
   }
 })

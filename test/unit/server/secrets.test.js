@@ -15,6 +15,7 @@ test('decryptValue returns null for another key, another ownerId or any modified
   assert.equal(createCipher({ key: Buffer.alloc(32, 2) }).decryptValue({ ciphertext, ownerId: 1 }), null)
   assert.equal(cipher.decryptValue({ ciphertext, ownerId: 2 }), null)
   for (const modifiedIndex of ciphertext.keys()) {
-    assert.equal(cipher.decryptValue({ ciphertext: ciphertext.map((byte, index) => index === modifiedIndex ? byte ^ 1 : byte), ownerId: 1 }), null)
+    const modifiedCiphertext = ciphertext.map((byte, index) => index === modifiedIndex ? byte ^ 1 : byte)
+    assert.equal(cipher.decryptValue({ ciphertext: modifiedCiphertext, ownerId: 1 }), null)
   }
 })

@@ -7,7 +7,8 @@ import { waitUntil } from '#test/support/wait-until.js'
 
 /** `url` is undefined when the process exits before it listens. `exited` and `stop` resolve to the exit code. */
 export async function startServerProcess ({ environment, scriptUrl = import.meta.resolve('#server/main.js') }) {
-  const child = spawn(process.execPath, [fileURLToPath(scriptUrl)], { env: { ...process.env, ...environment, HOST: '127.0.0.1', PORT: 0, LOG_LEVEL: 'info' } })
+  const env = { ...process.env, ...environment, HOST: '127.0.0.1', PORT: 0, LOG_LEVEL: 'info' }
+  const child = spawn(process.execPath, [fileURLToPath(scriptUrl)], { env })
   const chunks = []
   for (const stream of [child.stdout, child.stderr]) stream.on('data', chunk => chunks.push(chunk))
   const getOutput = () => Buffer.concat(chunks).toString()

@@ -1,5 +1,5 @@
 // Runs real backends against PostgreSQL and the fake catalogue at 60 requests a minute, on a virtual clock.
-// The clock jumps to its next timer whenever no query and no catalogue request is in flight, so computation takes no time.
+// The clock jumps to its next timer whenever no query or catalogue request is in flight, so computation takes no time.
 
 import { EventEmitter, once } from 'node:events'
 import { setImmediate } from 'node:timers/promises'
@@ -25,17 +25,23 @@ export function getLimitedRequests (catalogue) {
 }
 
 export function getPeakWindowCount (requests) {
-  return Math.max(...requests.map(first => requests.filter(({ timeMs }) => timeMs >= first.timeMs && timeMs <= first.timeMs + MINUTE_MS).length))
+  const timesMs = requests.map(({ timeMs }) => timeMs)
+  const countInWindow = startMs => timesMs.filter(timeMs => timeMs >= startMs && timeMs <= startMs + MINUTE_MS).length
+  return Math.max(...timesMs.map(countInWindow))
 }
 
-/** Runs `runScenario(simulation)` while the clock advances, and returns its result. Requests rotate between the backends. */
+/** Runs `runScenario(simulation)` while the clock advances, and returns its result. The backends take turns. */
 export async function runSimulation ({ backendCount = 3 }, runScenario) {
   const timers = FakeTimers.createClock(Date.UTC(2027, 0, 1))
   const clock = { now: () => timers.now, setTimeout: timers.setTimeout, clearTimeout: timers.clearTimeout }
   const advanceTime = durationMs => sleep({ clock, durationMs })
   const { databaseUrl, drop } = await createTestDatabase()
   const catalogue = await startFakeCatalogue({ getNowMs: clock.now, requestsPerMinute: REQUESTS_PER_MINUTE })
-  const config = loadConfig({ ...createTestEnvironment({ databaseUrl, catalogue }), CATALOGUE_REQUESTS_PER_MINUTE: REQUESTS_PER_MINUTE, DATABASE_POOL_SIZE: 1 })
+  const config = loadConfig({
+    ...createTestEnvironment({ databaseUrl, catalogue }),
+    CATALOGUE_REQUESTS_PER_MINUTE: REQUESTS_PER_MINUTE,
+    DATABASE_POOL_SIZE: 1
+  })
   const activity = new EventEmitter()
   let activeFetchCount = 0
   let requestCount = 0
@@ -53,7 +59,8 @@ export async function runSimulation ({ backendCount = 3 }, runScenario) {
     return response
   }
 
-  const pools = Array.from({ length: backendCount }, () => createPool(config).on('release', () => activity.emit('change')))
+  const reportActivity = () => activity.emit('change')
+  const pools = Array.from({ length: backendCount }, () => createPool(config).on('release', reportActivity))
   const apps = pools.map(pool => buildApp({ config, pool, clock, fetch: fetchWithLatency }))
   await applyMigrations({ databaseUrl, logger: apps[0].log })
   await Promise.all(apps.map(app => app.ready()))
@@ -62,21 +69,24 @@ export async function runSimulation ({ backendCount = 3 }, runScenario) {
     return async function sendRequest (method, url, { body, headers } = {}) {
       // The limits per address count on the real clock, so the injected requests name varying addresses.
       const remoteAddress = `127.0.0.${requestCount % 250 + 1}`
-      const response = await apps[requestCount++ % backendCount].inject({ method, url, body, remoteAddress, headers: { ...authorizationHeaders, ...headers } })
+      const options = { method, url, body, remoteAddress, headers: { ...authorizationHeaders, ...headers } }
+      const response = await apps[requestCount++ % backendCount].inject(options)
       return { status: response.statusCode, headers: response.headers, body: response.body && response.json() }
     }
   }
 
   async function addUser (account) {
     catalogue.addAccount(account)
-    const sessionToken = await fetchSessionToken({ sendRequest: createInjectFunction(), catalogue, username: account.username })
+    const { username } = account
+    const sessionToken = await fetchSessionToken({ sendRequest: createInjectFunction(), catalogue, username })
     const sendRequest = createInjectFunction({ authorization: `Bearer ${sessionToken}` })
     await sendRequest('GET', '/me')
     return { ...account, sendRequest }
   }
 
   const completion = new AbortController()
-  const outcome = runScenario({ catalogue, clock, advanceTime, setTime: timers.setSystemTime, addUser, latencyMs: LATENCY_MS })
+  const simulation = { catalogue, clock, advanceTime, setTime: timers.setSystemTime, addUser, latencyMs: LATENCY_MS }
+  const outcome = runScenario(simulation)
     .finally(() => Promise.all(apps.map(app => app.close())))
   Promise.allSettled([outcome]).then(() => completion.abort())
 
