@@ -7,7 +7,7 @@ const UNSPACED_RANGES = {
   hangul: '\u1100-\u11ff',
   khmer: '\u1780-\u17ff',
   kana: '\u3041-\u309f\u30fc',
-  han: /\u3005-\u3007\u3400-\u9fff\u{20000}-\u{323af}/u.source
+  han: '\u3005-\u3007\u3400-\u9fff\u{20000}-\u{323af}'
 }
 const UNSPACED_CHARACTER = `[${Object.values(UNSPACED_RANGES).join('')}]`
 const UNSPACED_CHARACTER_PATTERN = new RegExp(UNSPACED_CHARACTER, 'u')
