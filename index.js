@@ -3,7 +3,7 @@
 import { registerRootComponent } from 'expo'
 import * as SplashScreen from 'expo-splash-screen'
 import { createElement } from 'react'
-import { createSqlRepository } from '#core/repository/sql-repository.js'
+import { createRepository } from '#core/entities/database.js'
 import { appState } from '#platform/app-state.js'
 import { clearAuthStorage } from '#platform/auth-storage.js'
 import { AuthView } from '#platform/auth-view.jsx'
@@ -20,7 +20,7 @@ import { purchases } from '#platform/purchases.js'
 import { createRandomId } from '#platform/random-id.js'
 import { clearRendererCaches } from '#platform/renderer-caches.js'
 import { secureStore } from '#platform/secure-store.js'
-import { sqlDriver } from '#platform/sql-driver.js'
+import { createSqlDriver } from '#platform/sql-driver.js'
 import { Root } from '#views/root.jsx'
 // Metro selects the .ios or .android file only for a relative specifier without an extension.
 import { BarcodeCamera } from './src/platform/barcode-camera'
@@ -33,7 +33,7 @@ const { backendUrl, sentryDsn } = parseBuildSettings({
 
 const services = {
   backendUrl,
-  repository: createSqlRepository({ sqlDriver }),
+  repository: createRepository({ createSqlDriver }),
   secureStore,
   preferences,
   connectivity,

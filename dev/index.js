@@ -4,7 +4,7 @@
 import './services/network-information.js'
 import { registerRootComponent } from 'expo'
 import { createElement } from 'react'
-import { createSqlRepository } from '#core/repository/sql-repository.js'
+import { createRepository } from '#core/entities/database.js'
 import { appState } from '#platform/app-state.js'
 import { connectivity } from '#platform/connectivity.js'
 import { extractPalette } from '#platform/palette.js'
@@ -21,12 +21,12 @@ import { fileSharing } from './services/file-sharing.js'
 import { fileSystem, startFileWorker } from './services/file-system.js'
 import { purchases } from './services/purchases.js'
 import { secureStore } from './services/secure-store.js'
-import { createSqlDriver } from './services/sql-driver.js'
+import { connectSqlWorker } from './services/sql-driver.js'
 import { acquireTabLock } from './services/tab-lock.js'
 
 const services = {
   backendUrl: window.location.origin,
-  repository: createSqlRepository({ sqlDriver: createSqlDriver({ worker: window.sqliteWorker }) }),
+  repository: createRepository(connectSqlWorker(window.sqliteWorker)),
   secureStore,
   preferences,
   connectivity,

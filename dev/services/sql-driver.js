@@ -1,6 +1,6 @@
 // The preview's SQL driver: forwards each call to SQLite in sqlite-worker.js.
 
-export function createSqlDriver ({ worker }) {
+export function connectSqlWorker (worker) {
   const pendingCalls = new Map()
   let nextCallId = 0
 
@@ -11,17 +11,18 @@ export function createSqlDriver ({ worker }) {
     else reject(new Error(errorMessage))
   })
 
-  const createMethod = methodName => (...methodArguments) => new Promise((resolve, reject) => {
-    const callId = nextCallId++
-    pendingCalls.set(callId, { resolve, reject })
-    worker.postMessage({ callId, methodName, methodArguments })
-  })
-
-  return {
-    async openDatabase () {
-      await createMethod('openDatabase')()
-      return { execute: createMethod('execute'), run: createMethod('run'), getAll: createMethod('getAll'), close: createMethod('close') }
-    },
-    deleteDatabase: createMethod('deleteDatabase')
+  function createSqlDriver (fileName) {
+    const createMethod = methodName => (...methodArguments) => new Promise((resolve, reject) => {
+      const callId = nextCallId++
+      pendingCalls.set(callId, { resolve, reject })
+      worker.postMessage({ callId, fileName, methodName, methodArguments })
+    })
+    const connection = Object.fromEntries(['execute', 'run', 'getAll', 'close'].map(name => [name, createMethod(name)]))
+    return {
+      openDatabase: () => createMethod('openDatabase')().then(() => connection),
+      deleteDatabase: createMethod('deleteDatabase')
+    }
   }
+
+  return { createSqlDriver }
 }

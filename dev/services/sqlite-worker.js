@@ -4,15 +4,14 @@ import { createWasmConnection } from './wasm-connection.js'
 
 const SQLITE_MODULE_URL = '/preview/sqlite/sqlite3.mjs'
 const POOL_DIRECTORY_NAME = 'database'
-const DATABASE_PATH = '/sleevecase.db'
 const UNLOCK_POLL_INTERVAL_MS = 20
 
 // SQLite warns that its other OPFS backend, which is not used here, needs cross-origin isolation.
 globalThis.sqlite3ApiConfig = { warn: console.debug }
 
 const sqlitePromise = import(SQLITE_MODULE_URL).then(({ default: initializeSqlite }) => initializeSqlite())
-let pool
-let connection
+const connectionsByPath = new Map()
+let poolPromise
 
 async function waitUntilFileUnlocked (fileHandle) {
   try {
@@ -31,27 +30,40 @@ async function waitUntilDirectoryUnlocked (directoryHandle) {
 }
 
 async function installPool () {
-  // After a reload the previous worker may still hold the files, and a pool that fails to open them deletes its directory.
+  // After a reload the previous worker may still hold the files. A pool that cannot open them deletes its directory.
   const rootDirectory = await navigator.storage.getDirectory()
   await waitUntilDirectoryUnlocked(await rootDirectory.getDirectoryHandle(POOL_DIRECTORY_NAME, { create: true }))
   return (await sqlitePromise).installOpfsSAHPoolVfs({ directory: POOL_DIRECTORY_NAME })
 }
 
+function getPool () {
+  poolPromise ??= installPool().catch(error => {
+    poolPromise = undefined
+    throw error
+  })
+  return poolPromise
+}
+
 const driver = {
-  async openDatabase () {
-    pool ??= await installPool()
-    connection = createWasmConnection(new pool.OpfsSAHPoolDb(DATABASE_PATH))
+  async openDatabase (path) {
+    const pool = await getPool()
+    connectionsByPath.set(path, createWasmConnection(new pool.OpfsSAHPoolDb(path)))
   },
-  async deleteDatabase () {
-    pool ??= await installPool()
-    await connection?.close()
-    await pool.wipeFiles()
+  async deleteDatabase (path) {
+    const pool = await getPool()
+    await connectionsByPath.get(path)?.close()
+    for (const suffix of ['', '-journal']) pool.unlink(path + suffix)
   }
 }
 
-self.addEventListener('message', async ({ data: { callId, methodName, methodArguments } }) => {
+function callMethod ({ fileName, methodName, methodArguments }) {
+  const path = `/${fileName}`
+  return methodName in driver ? driver[methodName](path) : connectionsByPath.get(path)[methodName](...methodArguments)
+}
+
+self.addEventListener('message', async ({ data: { callId, ...call } }) => {
   try {
-    self.postMessage({ callId, result: await (driver[methodName] ?? connection[methodName])(...methodArguments) })
+    self.postMessage({ callId, result: await callMethod(call) })
   } catch (error) {
     self.postMessage({ callId, errorMessage: error.message })
   }

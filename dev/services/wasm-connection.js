@@ -1,4 +1,4 @@
-// Adapts a sqlite-wasm `oo1.DB` to the connection that the SQL repository expects. Runs in a browser worker and in Node.
+// Adapts a sqlite-wasm `oo1.DB` to the SQL repository's connection. Runs in a browser worker and in Node.
 
 export function createWasmConnection (database) {
   // sqlite-wasm rejects an empty array for a statement without placeholders.

@@ -3,11 +3,11 @@
 
 import { CachesDirectoryPath, mkdir, writeFile } from '@dr.pogodin/react-native-fs'
 import { shareAsync } from 'expo-sharing'
-import { deleteDirectory } from './delete-directory.js'
+import { deletePath } from './delete-path.js'
 
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`
 
-const deleteSharedFiles = () => deleteDirectory(EXPORT_DIRECTORY)
+const deleteSharedFiles = () => deletePath(EXPORT_DIRECTORY)
 
 async function shareTextFile ({ fileName, mimeType, text }) {
   const filePath = `${EXPORT_DIRECTORY}/${fileName}`

@@ -4,6 +4,7 @@
 import * as fs from '@dr.pogodin/react-native-fs'
 import { REQUEST_TIMEOUT_MS } from '@sleevecase/common/limits.js'
 import { Platform } from 'react-native'
+import { deletePath } from './delete-path.js'
 import { deviceInfo } from './device-info.js'
 
 const DIRECTORY_PATH = Platform.select({
@@ -14,10 +15,6 @@ const DIRECTORY_PATH = Platform.select({
 const ENCODING = 'ascii'
 
 const getPath = fileName => `${DIRECTORY_PATH}/${fileName}`
-
-async function deletePath (path) {
-  if (await fs.exists(path)) await fs.unlink(path)
-}
 
 function downloadFile ({ url, fileName, signal }) {
   return new Promise((resolve, reject) => {

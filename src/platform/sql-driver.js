@@ -1,22 +1,27 @@
-// The repository's SQLite connection, over expo-sqlite.
+// One SQLite file of the repository, over expo-sqlite.
 
 import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite'
-import { deleteDirectory } from './delete-directory.js'
+import { deletePath } from './delete-path.js'
 
-const DATABASE_NAME = 'sleevecase.db'
+// The main file goes first: SQLite discards the journal of a missing file, but a file without its journal is damaged.
+const FILE_SUFFIXES = ['', '-journal', '-wal', '-shm']
 
-export const sqlDriver = {
-  async openDatabase () {
-    // A connection from expo-sqlite's cache could still refer to a deleted file.
-    const database = await openDatabaseAsync(DATABASE_NAME, { useNewConnection: true })
-    return {
-      execute: sql => database.execAsync(sql),
-      run: (sql, parameters = []) => database.runAsync(sql, parameters),
-      getAll: (sql, parameters = []) => database.getAllAsync(sql, parameters),
-      close: () => database.closeAsync()
+export function createSqlDriver (fileName) {
+  return {
+    async openDatabase () {
+      // A connection from expo-sqlite's cache could still refer to a deleted file.
+      const database = await openDatabaseAsync(fileName, { useNewConnection: true })
+      return {
+        execute: sql => database.execAsync(sql),
+        run: (sql, parameters = []) => database.runAsync(sql, parameters),
+        getAll: (sql, parameters = []) => database.getAllAsync(sql, parameters),
+        close: () => database.closeAsync()
+      }
+    },
+
+    // deleteDatabaseAsync leaves the journal, WAL and SHM files, and rejects when the main file is missing.
+    async deleteDatabase () {
+      for (const suffix of FILE_SUFFIXES) await deletePath(`${defaultDatabaseDirectory}/${fileName}${suffix}`)
     }
-  },
-
-  // deleteDatabaseAsync leaves the journal, WAL and SHM files, and rejects when the main file is missing.
-  deleteDatabase: () => deleteDirectory(defaultDatabaseDirectory)
+  }
 }

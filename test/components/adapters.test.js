@@ -7,11 +7,13 @@ import { fileSharing } from '#platform/file-sharing.js'
 import { extractPalette } from '#platform/palette.js'
 import { preferences } from '#platform/preferences.js'
 import { secureStore } from '#platform/secure-store.js'
-import { sqlDriver } from '#platform/sql-driver.js'
+import { createSqlDriver } from '#platform/sql-driver.js'
 import { device } from './native-modules/device.js'
 import { expoModules } from './native-modules/expo-modules.js'
 
-test.each(Object.entries({ secureStore, preferences }))('%s stores values by key and returns null for a missing key', async (name, store) => {
+const STORES = Object.entries({ secureStore, preferences })
+
+test.each(STORES)('%s stores values by key and returns null for a missing key', async (name, store) => {
   await store.setItem('first', 'a')
   await store.setItem('second', 'b')
   await store.removeItem('first')
@@ -21,11 +23,12 @@ test.each(Object.entries({ secureStore, preferences }))('%s stores values by key
 
 test('secureStore entries stay on this device and need no biometric prompt', async () => {
   await secureStore.setItem('sessionToken', 'secret')
-  expect([...device.keychain.values()]).toMatchObject([{ accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly', storage: 'KeystoreAESGCM_NoAuth' }])
+  const expectedOptions = { accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly', storage: 'KeystoreAESGCM_NoAuth' }
+  expect([...device.keychain.values()]).toMatchObject([expectedOptions])
 })
 
 test('sqlDriver returns row objects and keeps the SQLite error message', async () => {
-  const connection = await sqlDriver.openDatabase()
+  const connection = await createSqlDriver('items.db').openDatabase()
   await connection.execute('CREATE TABLE items (id INTEGER PRIMARY KEY, title TEXT)')
   await connection.run('INSERT INTO items VALUES (?, ?)', [2_180_000_071, 'Кино'])
   expect(await connection.getAll('SELECT * FROM items')).toEqual([{ id: 2_180_000_071, title: 'Кино' }])
@@ -33,7 +36,14 @@ test('sqlDriver returns row objects and keeps the SQLite error message', async (
   await connection.close()
 })
 
+test('sqlDriver.deleteDatabase keeps the other database', async () => {
+  for (const fileName of ['items.db', 'items-local.db']) await (await createSqlDriver(fileName).openDatabase()).close()
+  await createSqlDriver('items.db').deleteDatabase()
+  expect([...device.files.keys()]).toEqual(['/app/Documents/SQLite/items-local.db'])
+})
+
 test('sqlDriver.deleteDatabase also removes the journal, WAL and SHM files, and can be repeated', async () => {
+  const sqlDriver = createSqlDriver('items.db')
   await (await sqlDriver.openDatabase()).close()
   const [databasePath] = device.files.keys()
   for (const suffix of ['-journal', '-wal', '-shm']) device.files.set(databasePath + suffix, Buffer.alloc(1))
@@ -45,7 +55,8 @@ test('sqlDriver.deleteDatabase also removes the journal, WAL and SHM files, and 
 test('fileSharing shares a UTF-8 file by URL and keeps it until deleteSharedFiles', async () => {
   const text = '\ufeffArtist\r\n坂本龍一'
   await fileSharing.shareTextFile({ fileName: 'list #1.csv', mimeType: 'text/csv', text })
-  expect(expoModules.ExpoSharing.shareAsync).toHaveBeenCalledWith('file:///app/Caches/exports/list%20%231.csv', { mimeType: 'text/csv' })
+  const expectedUri = 'file:///app/Caches/exports/list%20%231.csv'
+  expect(expoModules.ExpoSharing.shareAsync).toHaveBeenCalledWith(expectedUri, { mimeType: 'text/csv' })
   expect(device.files.get('/app/Caches/exports/list #1.csv').toString()).toBe(text)
   await fileSharing.deleteSharedFiles()
   expect([...device.files.keys()]).toEqual([])
@@ -64,7 +75,10 @@ test('connectivity reports the network state without sending a request', async (
   await waitFor(() => expect(listener).toHaveBeenLastCalledWith({ isConnected: true, isMetered: false }))
 
   for (const [nativeState, expectedState] of [
-    [{ type: 'cellular', isConnected: true, details: { isConnectionExpensive: true } }, { isConnected: true, isMetered: true }],
+    [
+      { type: 'cellular', isConnected: true, details: { isConnectionExpensive: true } },
+      { isConnected: true, isMetered: true }
+    ],
     [{ type: 'none', isConnected: false, details: null }, { isConnected: false, isMetered: false }],
     [{ type: 'unknown', isConnected: null, details: null }, { isConnected: true, isMetered: false }]
   ]) {

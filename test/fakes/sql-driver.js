@@ -2,6 +2,7 @@
 
 import initializeSqlite from '@sqlite.org/sqlite-wasm'
 
+import { DATABASE_FILE_NAMES, createRepository } from '#core/entities/database.js'
 import { createWasmConnection } from '#dev/services/wasm-connection.js'
 
 const { capi, config, oo1, wasm } = await initializeSqlite()
@@ -12,7 +13,8 @@ function openSerializedDatabase (fileBytes) {
   const database = new oo1.DB()
   if (fileBytes?.length > 0) {
     const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE
-    database.checkRc(capi.sqlite3_deserialize(database, 'main', wasm.allocFromTypedArray(fileBytes), fileBytes.length, fileBytes.length, flags))
+    const pointer = wasm.allocFromTypedArray(fileBytes)
+    database.checkRc(capi.sqlite3_deserialize(database, 'main', pointer, fileBytes.length, fileBytes.length, flags))
   }
   return database
 }
@@ -48,4 +50,10 @@ export function createWasmSqlDriver () {
     }
   }
   return driver
+}
+
+/** `sqlDriver` holds the synced file and `localSqlDriver` the local one. */
+export function createWasmRepository ({ sqlDriver = createWasmSqlDriver(), localSqlDriver = createWasmSqlDriver() }) {
+  const createSqlDriver = fileName => fileName === DATABASE_FILE_NAMES.local ? localSqlDriver : sqlDriver
+  return createRepository({ createSqlDriver })
 }

@@ -19,12 +19,16 @@ export const createIdRange = (firstId, count) => Array.from({ length: count }, (
 
 const sortByProperty = (records, property) => [...records].sort((first, second) => first[property] - second[property])
 
+function normalizeCopy ({ instanceId, releaseId, folderId, rating, fieldValues }) {
+  return { instanceId, releaseId, folderId, rating, fieldValues: sortByProperty(fieldValues, 'fieldId') }
+}
+
+const normalizeWant = ({ releaseId, notes }) => ({ releaseId, notes: notes || null })
+
 function normalizeLists ({ collection, wantlist, folders }) {
   return {
-    collection: sortByProperty(collection, 'instanceId').map(({ instanceId, releaseId, folderId, rating, fieldValues }) =>
-      ({ instanceId, releaseId, folderId, rating, fieldValues: sortByProperty(fieldValues, 'fieldId') })
-    ),
-    wantlist: sortByProperty(wantlist, 'releaseId').map(({ releaseId, notes }) => ({ releaseId, notes: notes || null })),
+    collection: sortByProperty(collection, 'instanceId').map(normalizeCopy),
+    wantlist: sortByProperty(wantlist, 'releaseId').map(normalizeWant),
     folders: sortByProperty(folders, 'id').filter(({ id }) => id > 1).map(({ id, name }) => ({ id, name }))
   }
 }
@@ -39,7 +43,8 @@ export function readAppLists (app) {
 
 export function assertSummariesMatchLists (app) {
   const { collection, wantlist } = readAppLists(app)
-  assert.deepEqual(new Set(app.select(selectSummaries).keys()), new Set([...collection, ...wantlist].map(item => item.releaseId)))
+  const listedReleaseIds = new Set([...collection, ...wantlist].map(item => item.releaseId))
+  assert.deepEqual(new Set(app.select(selectSummaries).keys()), listedReleaseIds)
 }
 
 export function assertListsMatchCatalogue ({ app, catalogue, username }) {
@@ -47,16 +52,16 @@ export function assertListsMatchCatalogue ({ app, catalogue, username }) {
   assertSummariesMatchLists(app)
 }
 
-export function assertDeviceWiped ({ services, sqlDriver, store }) {
+export function assertDeviceWiped ({ services, sqlDriver, localSqlDriver, store }) {
   const { tables, pendingActions, preferences, releases } = store.getState()
   assert.deepEqual({
-    databaseFile: sqlDriver.fileBytes,
+    databaseFiles: [sqlDriver.fileBytes, localSqlDriver.fileBytes],
     keychainKeys: [...services.secureStore.entries.keys()],
     preferenceKeys: [...services.preferences.entries.keys()].filter(key => key !== 'diagnosticsOn'),
     fileNames: [...services.fileSystem.files.keys(), ...services.fileSharing.sharedFiles.map(file => file.fileName)],
     recordsInMemory: [...Object.values(tables), releases.catalogueSummaries].flatMap(table => [...table.values()])
       .concat(pendingActions, Object.values(preferences), Object.values(releases.openReleases))
-  }, { databaseFile: null, keychainKeys: [], preferenceKeys: [], fileNames: [], recordsInMemory: [] })
+  }, { databaseFiles: [null, null], keychainKeys: [], preferenceKeys: [], fileNames: [], recordsInMemory: [] })
 }
 
 /** The backend and the catalogue read the time from `clock` and keep their real timers. */
@@ -85,7 +90,8 @@ export function createAppFixture () {
     return username
   }
 
-  return async function startApp (testContext, { services, isSignedIn = true, isForeground = false, ...accountOptions } = {}) {
+  return async function startApp (testContext, options = {}) {
+    const { services, isSignedIn = true, isForeground = false, ...accountOptions } = options
     const { catalogue } = backend
     const username = addAccount(accountOptions)
     const app = await startTestApp({ backend, clock, services })

@@ -7,29 +7,34 @@ import { selectAccountStatus, selectSignIn } from '#core/account/selectors.js'
 import { accountActions } from '#core/account/slice.js'
 import { selectQueuedActions } from '#core/entities/list-selectors.js'
 import { selectCacheProgress, selectUnqueuedRevision } from '#core/prefetch/selectors.js'
-import { createSqlRepository } from '#core/repository/sql-repository.js'
 import { createApp } from '#core/store.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { createFakeClock } from '#test/fakes/clock.js'
 import { createFakeNetwork } from '#test/fakes/network.js'
 import { createFakeServices } from '#test/fakes/services.js'
-import { createWasmSqlDriver } from '#test/fakes/sql-driver.js'
+import { createWasmRepository, createWasmSqlDriver } from '#test/fakes/sql-driver.js'
 
 const WAIT_TIMEOUT_MS = 30_000
+
+function selectIsPrefetchIdle (state) {
+  return selectUnqueuedRevision(state) === null && selectCacheProgress(state).pendingCount === 0
+}
 
 export async function hasPendingJobs (backend) {
   return (await backend.query("SELECT FROM prefetch_jobs WHERE status = 'pending' LIMIT 1")).length > 0
 }
 
-/** `backend` comes from startTestBackend. `services` replaces individual fakes. Resolves when the launch has finished. */
-export async function startTestApp ({ backend, clock = createFakeClock(), services: serviceOverrides }) {
-  const sqlDriver = createWasmSqlDriver()
+/** `backend` comes from startTestBackend. `services` replaces individual fakes. Resolves after the launch. */
+export async function startTestApp ({
+  backend, clock = createFakeClock(), sqlDriver = createWasmSqlDriver(), services: serviceOverrides, isConnected = true
+}) {
+  const localSqlDriver = createWasmSqlDriver()
   const network = createFakeNetwork()
   const services = {
     ...createFakeServices(),
     backendUrl: backend.backendUrl,
-    repository: createSqlRepository({ sqlDriver }),
+    repository: createWasmRepository({ sqlDriver, localSqlDriver }),
     clock,
     ...serviceOverrides
   }
@@ -38,6 +43,7 @@ export async function startTestApp ({ backend, clock = createFakeClock(), servic
   const app = {
     services,
     sqlDriver,
+    localSqlDriver,
     network,
     clock,
     get store () { return instance.store },
@@ -56,7 +62,8 @@ export async function startTestApp ({ backend, clock = createFakeClock(), servic
         await yieldToEventLoop()
         const value = app.select(selector)
         if (value) return value
-        assert.ok(Date.now() < deadlineMs, `Timed out waiting for ${selector}; captured errors: ${services.diagnostics.errors.map(error => error.stack)}`)
+        const errorStacks = services.diagnostics.errors.map(error => error.stack)
+        assert.ok(Date.now() < deadlineMs, `Timed out waiting for ${selector}; captured errors: ${errorStacks}`)
         if (!canSkipTime || network.activeRequestCount > 0 || !clock.fireNextTimer()) await sleep(1)
       }
     },
@@ -72,7 +79,7 @@ export async function startTestApp ({ backend, clock = createFakeClock(), servic
     waitForWrites: () => app.waitForState(state => selectQueuedActions(state).length === 0),
 
     waitForPrefetch: () => app.waitForState(
-      state => selectUnqueuedRevision(state) === null && selectCacheProgress(state).pendingCount === 0 && network.activeRequestCount === 0,
+      state => selectIsPrefetchIdle(state) && network.activeRequestCount === 0,
       // Skipping from poll to poll while jobs run would expire their leases on a shared clock.
       { isBackendBusy: () => hasPendingJobs(backend) }
     ),
@@ -98,7 +105,8 @@ export async function startTestApp ({ backend, clock = createFakeClock(), servic
       app.dispatch(accountActions.startSignIn())
       const url = await backend.authorize({ startUrl: app.select(selectSignIn).startUrl, username })
       app.dispatch(accountActions.completeSignIn({ url }))
-      await app.waitForState(state => selectSignIn(state).status !== 'exchanging' && selectAccountStatus(state) !== 'loading')
+      const selectIsExchanging = state => selectSignIn(state).status === 'exchanging'
+      await app.waitForState(state => !selectIsExchanging(state) && selectAccountStatus(state) !== 'loading')
     },
 
     async signIn (options) {
@@ -127,10 +135,12 @@ export async function startTestApp ({ backend, clock = createFakeClock(), servic
 
     setDiskFull (isFull) {
       sqlDriver.isFull = isFull
+      localSqlDriver.isFull = isFull
       services.preferences.isFull = isFull
     }
   }
 
+  app.setConnected(isConnected)
   await app.start()
   return app
 }

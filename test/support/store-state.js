@@ -1,6 +1,6 @@
 // Builds store states for selector tests through the real reducers, without sagas.
 
-import { createDetailResult } from '#core/entities/details.js'
+import { createDetailRecords } from '#core/entities/details.js'
 import { addPriceKeys } from '#core/entities/stored-keys.js'
 import { createSummaryRecord } from '#core/entities/summaries.js'
 import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
@@ -21,12 +21,13 @@ const FOLDERS = [{ id: 1, name: 'Uncategorized' }, { id: 10, name: 'Jazz' }, { i
 
 export function createSummary ({ id, artists = ['Artist'], ...overrides }) {
   const formats = [{ name: 'Vinyl', qty: 1, descriptions: [], text: null }]
-  const defaults = { masterId: 0, title: `Title ${id}`, year: 1970, labels: [], formats, genres: [], styles: [], coverUrl: '' }
-  return { id, artists, artistCredit: artists.join(', '), ...defaults, ...overrides }
+  const defaults = { masterId: 0, title: `Title ${id}`, year: 1970, labels: [], formats, genres: [], styles: [] }
+  return { id, artists, artistCredit: artists.join(', '), coverUrl: '', ...defaults, ...overrides }
 }
 
 export function createPrice (overrides) {
-  const suggestion = { suggested: null, suggestionsByCondition: {}, suggestionCurrency: overrides.suggested ? 'USD' : null }
+  const suggestionCurrency = overrides.suggested ? 'USD' : null
+  const suggestion = { suggested: null, suggestionsByCondition: {}, suggestionCurrency }
   return { lowest: null, currency: 'USD', numForSale: 0, fetchedAt: TIMESTAMP, ...suggestion, ...overrides }
 }
 
@@ -35,34 +36,52 @@ export function applyTableChanges (state, changes) {
 }
 
 export function setCurrency (state, currency) {
-  return rootReducer(state, preferenceActions.receiveStoredValues({ [PREFERENCE_KEYS.profile]: { userId: 1, username: 'collector', currency } }))
+  const profile = { userId: 1, username: 'collector', currency }
+  return rootReducer(state, preferenceActions.receiveStoredValues({ [PREFERENCE_KEYS.profile]: profile }))
 }
 
 export function addPrices (state, prices) {
   return applyTableChanges(state, { upsert: { prices: prices.map(createPrice).map(addPriceKeys) } })
 }
 
+export function createDetail (overrides) {
+  const defaults = { have: 0, want: 0, country: null, barcodes: [], identifiers: [], tracklist: [] }
+  return { ...defaults, detailCachedAt: TIMESTAMP, ...overrides }
+}
+
 /** Stores partial Release objects and loads their track titles and runouts. */
 export function addDetails (state, details) {
-  const defaults = { have: 0, want: 0, country: null, barcodes: [], identifiers: [], tracklist: [], detailCachedAt: TIMESTAMP }
-  const results = details.map(detail => createDetailResult({ releaseId: detail.id, detail: { ...defaults, ...detail } }))
-  const textLines = new Map([...selectTextLines(state), ...results.map(({ textLines }) => [textLines.releaseId, { lineGroups: textLines.lines }])])
-  return rootReducer(applyTableChanges(state, { upsert: { detailStats: results.map(result => result.stats) } }), searchActions.setTextLines(textLines))
+  const records = details.map(createDetail).map(createDetailRecords)
+  const lineEntries = records.map(({ textLines }) => [textLines.releaseId, { lineGroups: textLines.lines }])
+  const nextState = applyTableChanges(state, { upsert: { detailStats: records.map(record => record.detailStats) } })
+  return rootReducer(nextState, searchActions.setTextLines(new Map([...selectTextLines(state), ...lineEntries])))
 }
 
-/** Each of `releases` is a partial summary with optional `copies` (partial items; one by default, or none with `want`) and `want`. */
+function createCopies ({ id, want, copies = want ? [] : [{}] }) {
+  const defaults = { releaseId: id, folderId: 1, dateAdded: TIMESTAMP, rating: 0, fieldValues: [] }
+  return copies.map((copy, index) => ({ instanceId: id * 10 + index, ...defaults, ...copy }))
+}
+
+const createWant = ({ id, want }) => ({ releaseId: id, dateAdded: TIMESTAMP, notes: null, ...want })
+
+/**
+ * Each of `releases` is a partial summary with optional `copies` and `want`, which are partial items.
+ * A release has one copy by default, or none with `want`.
+ */
 export function addReleases (state, releases) {
-  const collectionItems = releases.flatMap(({ id, want, copies = want ? [] : [{}] }) => copies.map((copy, index) =>
-    ({ instanceId: id * 10 + index, releaseId: id, folderId: 1, dateAdded: TIMESTAMP, rating: 0, fieldValues: [], ...copy })))
-  const wantItems = releases.filter(({ want }) => want).map(({ id, want }) => ({ releaseId: id, dateAdded: TIMESTAMP, notes: null, ...want }))
-  return applyTableChanges(state, { upsert: { collectionItems, wantItems, summaries: releases.map(createSummary).map(createSummaryRecord) } })
+  const collectionItems = releases.flatMap(createCopies)
+  const wantItems = releases.filter(({ want }) => want).map(createWant)
+  const summaries = releases.map(createSummary).map(createSummaryRecord)
+  return applyTableChanges(state, { upsert: { collectionItems, wantItems, summaries } })
 }
 
-/** Returns a USD account with the folders Uncategorized (1), Jazz (10) and Rock (11), and the fields media (7), sleeve (8) and notes (9). */
+/** Returns a USD account with FOLDERS and FIELDS. */
 export function createState (releases) {
-  return addReleases(applyTableChanges(setCurrency(undefined, 'USD'), { upsert: { folders: FOLDERS, fields: FIELDS } }), releases)
+  const state = applyTableChanges(setCurrency(undefined, 'USD'), { upsert: { folders: FOLDERS, fields: FIELDS } })
+  return addReleases(state, releases)
 }
 
 export function createView (overrides) {
-  return { listType: 'collection', sortField: 'artist', sortDirection: 'asc', folderId: 0, query: '', filters: {}, ...overrides }
+  const sort = { sortField: 'artist', sortDirection: 'asc' }
+  return { listType: 'collection', ...sort, folderId: 0, query: '', filters: {}, ...overrides }
 }

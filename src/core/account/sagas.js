@@ -5,7 +5,7 @@ import { all, call, getContext, put, race, setContext, take, takeEvery } from 'r
 
 import { connectionActions } from '#core/api/slice.js'
 import { entityActions } from '#core/entities/slice.js'
-import { DEFERRED_TABLE_NAMES, LAUNCH_TABLE_NAMES } from '#core/entities/tables.js'
+import { findTableNames } from '#core/entities/tables.js'
 import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { storePreference } from '#core/preferences/sagas.js'
 import { preferenceActions } from '#core/preferences/slice.js'
@@ -13,8 +13,8 @@ import { repositoryActions } from '#core/repository/actions.js'
 import { createPersistence } from '#core/repository/persistence.js'
 import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
 import { reportError, runOptionalTask, superviseSaga } from '#core/runtime/supervision.js'
-import { restorePendingActions } from '#core/writes/sagas.js'
 import { loadSessionToken, removeSessionToken, storeProfile, storeSessionToken } from './credentials.js'
+import { watchDamagedRecords } from './damaged-records.js'
 import { waitForCredentials } from './sign-in.js'
 import { accountActions } from './slice.js'
 import { wipeAccount } from './wipe.js'
@@ -50,34 +50,39 @@ function * prepareStorage ({ signOut, credentials, corruption }) {
     yield call(storeProfile, credentials.profile)
   }
   if (corruption) {
-    yield call(storePreference, PREFERENCE_KEYS.lastSyncAt, undefined)
-    yield call([yield getContext('repository'), 'destroy'])
+    const { durability } = corruption.payload
+    if (durability === 'synced') yield call(storePreference, PREFERENCE_KEYS.lastSyncAt, undefined)
+    yield call([yield getContext('repository'), 'destroy'], durability)
   }
   return true
 }
 
 function * finishLaunch ({ persistence, hasSession }) {
   yield put(accountActions.finishLaunch({ hasSession }))
-  yield call(persistence.loadTables, DEFERRED_TABLE_NAMES)
+  yield call(persistence.loadTables, findTableNames({ loadStage: 'deferred' }))
   yield put(entityActions.finishDeferredLoad())
 }
 
-function * runAccountSagas ({ accountSagas, signInProfile }) {
+function * launchAccount ({ persistence, accountSagas }) {
   const apiClient = yield getContext('apiClient')
-  const persistence = createPersistence({ repository: yield getContext('repository'), store: yield getContext('store') })
+  const [sessionToken] = yield all([
+    call(loadSessionToken),
+    call(persistence.loadTables, findTableNames({ loadStage: 'launch' }))
+  ])
+  apiClient.setSessionToken(sessionToken)
+  yield all([
+    takeEvery(connectionActions.reportSessionExpiry, runOptionalTask, removeSessionToken),
+    ...accountSagas.map(saga => call(superviseSaga, saga)),
+    call(finishLaunch, { persistence, hasSession: Boolean(sessionToken) })
+  ])
+}
+
+function * runAccountSagas ({ accountSagas, signInProfile }) {
+  const repository = yield getContext('repository')
+  const persistence = createPersistence({ repository, store: yield getContext('store') })
   yield setContext({ persistence, signInProfile })
   try {
-    const [sessionToken] = yield all([
-      call(loadSessionToken),
-      call(restorePendingActions),
-      call(persistence.loadTables, LAUNCH_TABLE_NAMES)
-    ])
-    apiClient.setSessionToken(sessionToken)
-    yield all([
-      takeEvery(connectionActions.reportSessionExpiry, runOptionalTask, removeSessionToken),
-      ...accountSagas.map(saga => call(superviseSaga, saga)),
-      call(finishLaunch, { persistence, hasSession: Boolean(sessionToken) })
-    ])
+    yield all([call(watchDamagedRecords), call(launchAccount, { persistence, accountSagas })])
   } finally {
     persistence.close()
   }
@@ -96,7 +101,7 @@ function * runLifecyclePass ({ event, accountSagas }) {
     credentials: call(waitForCredentials),
     accountSagas: call(runAccountSagas, { accountSagas, signInProfile: event.credentials?.profile })
   })
-  if (event.corruption && nextEvent.corruption) {
+  if (event.corruption && event.corruption.payload.durability === nextEvent.corruption?.payload.durability) {
     throw new AppError('The rebuilt database is corrupt', { code: APP_ERROR_CODES.storageCorrupt })
   }
   return nextEvent
@@ -109,7 +114,8 @@ export function * watchAccount (accountSagas) {
       event = yield call(runLifecyclePass, { event, accountSagas })
     } catch (error) {
       const errorCode = yield call(reportError, error)
-      yield put(accountActions.unloadAccount({ status: errorCode === APP_ERROR_CODES.newerDatabase ? 'newerDatabase' : 'storageFailed' }))
+      const status = errorCode === APP_ERROR_CODES.newerDatabase ? 'newerDatabase' : 'storageFailed'
+      yield put(accountActions.unloadAccount({ status }))
       const action = yield take([accountActions.retryLaunch, accountActions.signOut])
       event = { signOut: event.signOut || accountActions.signOut.match(action) }
     }

@@ -17,7 +17,7 @@ function * endSession () {
 /** Attempts every step, then throws the first error. */
 export function * wipeAccount () {
   const steps = [
-    // First, because a launch that finds no profile runs the wipe again. Unlike writing a marker, this needs no free space.
+    // First, because a launch that finds no profile runs the wipe again. Unlike a marker, this needs no free space.
     call(storePreference, PREFERENCE_KEYS.profile, undefined),
     call(endSession),
     call([yield getContext('repository'), 'destroy']),

@@ -26,11 +26,16 @@ export const api = {
   searchCatalogue: ({ query, page }) => ({ url: '/search', params: { q: query, page } }),
   lookUpBarcode: ({ barcode }) => ({ url: `/barcode/${encodeURIComponent(barcode)}` }),
 
-  addCopy: ({ idempotencyKey, releaseId, folderId }) =>
-    ({ method: 'POST', url: '/collection', headers: { 'Idempotency-Key': idempotencyKey }, data: { releaseId, folderId } }),
+  addCopy: ({ idempotencyKey, releaseId, folderId }) => ({
+    method: 'POST',
+    url: '/collection',
+    headers: { 'Idempotency-Key': idempotencyKey },
+    data: { releaseId, folderId }
+  }),
   removeCopy: copy => ({ method: 'DELETE', ...getCopyLocation(copy) }),
   editCopy: ({ changes, ...copy }) => ({ method: 'PATCH', ...getCopyLocation(copy), data: changes }),
-  addWant: ({ releaseId, notes }) => ({ method: 'POST', url: '/wantlist', data: notes ? { releaseId, notes } : { releaseId } }),
+  addWant: ({ releaseId, notes }) =>
+    ({ method: 'POST', url: '/wantlist', data: notes ? { releaseId, notes } : { releaseId } }),
   removeWant: ({ releaseId }) => ({ method: 'DELETE', url: `/wantlist/${releaseId}` }),
 
   queuePrefetch: ({ listType, resourceType, releaseIds }) =>

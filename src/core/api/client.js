@@ -13,7 +13,8 @@ const ERROR_CODE_BY_STATUS = { 401: ERROR_CODES.unauthorized, 429: ERROR_CODES.r
 function parseResponse ({ status, headers, data }) {
   if (status === NO_CONTENT_STATUS) return null
   if (status < 300 && typeof data === 'object' && data !== null) return data
-  const code = BACKEND_ERROR_CODES.has(data?.code) ? data.code : ERROR_CODE_BY_STATUS[status] ?? APP_ERROR_CODES.unreachable
+  const fallbackCode = ERROR_CODE_BY_STATUS[status] ?? APP_ERROR_CODES.unreachable
+  const code = BACKEND_ERROR_CODES.has(data?.code) ? data.code : fallbackCode
   const retryAfterMs = Number(headers['retry-after']) * 1000 || 0
   throw new AppError(`Request failed with status=${status}, code=${code}`, { code, retryAfterMs })
 }
@@ -34,7 +35,7 @@ export function createApiClient ({ backendUrl }) {
       currentSessionToken = sessionToken
     },
 
-    send ({ request: { method, url, params, data, headers }, sessionToken, signal }) {
+    sendHttpRequest ({ request: { method, url, params, data, headers }, sessionToken, signal }) {
       const authorization = sessionToken && { Authorization: `Bearer ${sessionToken}` }
       return httpClient
         .request({ method, url, params, data, signal, headers: { ...headers, ...authorization } })

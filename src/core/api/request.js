@@ -14,12 +14,18 @@ const BASE_RETRY_DELAY_MS = 2000
 const MAX_RETRY_COUNT = 5
 const MAX_TRANSIENT_RETRY_COUNT = 2
 
-export const UNREACHABLE_ERROR_CODES = [APP_ERROR_CODES.unreachable, APP_ERROR_CODES.timeout, ERROR_CODES.databaseUnavailable]
-const TRANSIENT_ERROR_CODES = [...UNREACHABLE_ERROR_CODES, ERROR_CODES.catalogueUnavailable, ERROR_CODES.catalogueTimeout]
+export const UNREACHABLE_ERROR_CODES = [
+  APP_ERROR_CODES.unreachable,
+  APP_ERROR_CODES.timeout,
+  ERROR_CODES.databaseUnavailable
+]
+const CATALOGUE_ERROR_CODES = [ERROR_CODES.catalogueUnavailable, ERROR_CODES.catalogueTimeout]
+const TRANSIENT_ERROR_CODES = [...UNREACHABLE_ERROR_CODES, ...CATALOGUE_ERROR_CODES]
 const RATE_LIMIT_ERROR_CODES = [ERROR_CODES.rateLimited, ERROR_CODES.catalogueBusy]
 
 function * assertConnected () {
-  if (!(yield select(selectIsConnected))) throw new AppError('The device has no network connection', { code: APP_ERROR_CODES.offline })
+  if (yield select(selectIsConnected)) return
+  throw new AppError('The device has no network connection', { code: APP_ERROR_CODES.offline })
 }
 
 function * updateReachability (isReachable) {
@@ -31,7 +37,7 @@ function * sendWithTimeout ({ request, sessionToken }) {
   const abortController = new AbortController()
   try {
     const outcome = yield race({
-      body: call(apiClient.send, { request, sessionToken, signal: abortController.signal }),
+      body: call(apiClient.sendHttpRequest, { request, sessionToken, signal: abortController.signal }),
       timeout: call(sleep, REQUEST_TIMEOUT_MS)
     })
     if ('body' in outcome) return outcome.body
@@ -67,7 +73,8 @@ function * sendAttempt ({ request, sessionToken }) {
  * With `isBackground`, catalogue_busy is a wait that counts as no retry, and transient failures are retried too.
  * `sessionToken` replaces the current session's token.
  */
-export function * sendRequest (request, { isBackground = false, maxRetryCount = MAX_RETRY_COUNT, sessionToken } = {}) {
+export function * sendRequest (request, options = {}) {
+  let { isBackground = false, maxRetryCount = MAX_RETRY_COUNT, sessionToken } = options
   if (!request.isPublic) {
     sessionToken ??= (yield getContext('apiClient')).getSessionToken()
     if (!sessionToken) throw new AppError('The request requires a sessionToken', { code: ERROR_CODES.unauthorized })
@@ -80,17 +87,19 @@ export function * sendRequest (request, { isBackground = false, maxRetryCount = 
       return yield call(sendAttempt, { request, sessionToken })
     } catch (error) {
       const isRateLimited = RATE_LIMIT_ERROR_CODES.includes(error.code)
+      const isTransient = TRANSIENT_ERROR_CODES.includes(error.code)
       let retryIndex
       if (isBackground && error.code === ERROR_CODES.catalogueBusy) {
         retryIndex = 0
       } else if (isRateLimited && rateLimitRetryCount < maxRetryCount) {
         retryIndex = rateLimitRetryCount++
-      } else if (isBackground && TRANSIENT_ERROR_CODES.includes(error.code) && transientRetryCount < MAX_TRANSIENT_RETRY_COUNT) {
+      } else if (isBackground && isTransient && transientRetryCount < MAX_TRANSIENT_RETRY_COUNT) {
         retryIndex = transientRetryCount++
       } else {
         throw error
       }
-      const delayMs = Math.max(error.retryAfterMs, getBackoffDelayMs({ baseDelayMs: BASE_RETRY_DELAY_MS, retryIndex }))
+      const backoffDelayMs = getBackoffDelayMs({ baseDelayMs: BASE_RETRY_DELAY_MS, retryIndex })
+      const delayMs = Math.max(error.retryAfterMs, backoffDelayMs)
       if (isRateLimited) yield put(connectionActions.startBusyPeriod({ untilMs: (yield call(getNowMs)) + delayMs }))
       yield call(sleep, delayMs)
     }

@@ -3,14 +3,15 @@
 
 import { findCopies } from './copies.js'
 import { mergeFieldValues } from './fields.js'
+import { mergeRelease } from './release-shapes.js'
 import { createListRemovals, createSummaryRecord } from './summaries.js'
+import { addRecordVersion } from './tables.js'
 
-function createAdditionChanges ({ tables, action, tableName, entry: { release, ...item } }) {
-  if (tables.summaries.has(action.releaseId)) return { upsert: { [tableName]: [item] } }
-  // The catalogue's response to an add lacks genres and styles.
-  const { genres, styles } = release?.genres.length > 0 ? release : action.release
-  const summary = release ? createSummaryRecord({ ...release, genres, styles }) : action.release
-  return { upsert: { [tableName]: [item], summaries: [summary] } }
+function createAdditionChanges ({ tables, action, tableName, entry: { release: summary, ...item } }) {
+  const upsert = { [tableName]: [addRecordVersion(tableName, item)] }
+  if (tables.summaries.has(action.releaseId)) return { upsert }
+  const summaryRecord = summary && createSummaryRecord(mergeRelease({ summary, details: [action.release] }))
+  return { upsert: { ...upsert, summaries: [summaryRecord ?? action.release] } }
 }
 
 function createEditChanges ({ tables: { collectionItems }, action: { instanceId, releaseId, changes } }) {

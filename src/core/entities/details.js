@@ -2,35 +2,53 @@
 
 import { DETAIL_MAX_AGE_MS, isFresh } from '@sleevecase/common/cache-ages.js'
 
-import { addDetailKeys } from './stored-keys.js'
+import { splitIntoChunks } from '#core/runtime/arrays.js'
+import { mergeRelease } from './release-shapes.js'
+import { createDetailKeys } from './stored-keys.js'
+import { isRecordCurrent } from './tables.js'
 import { getTextLines } from './text-lines.js'
 
+// Each chunk waits for the database, which returns to the event loop between two chunks.
+const MERGE_CHUNK_SIZE = 100
+const EMPTY_STATS = { have: null, want: null, country: null, barcodes: [] }
+
 export function isDetailFresh ({ stats, nowMs }) {
-  return stats !== undefined && isFresh({ fetchedAt: stats.detailCachedAt, maxAgeMs: DETAIL_MAX_AGE_MS, nowMs })
+  if (stats === undefined || stats.isFromMirror) return false
+  const isCurrent = stats.isNotFound || isRecordCurrent('detailStats', stats)
+  return isCurrent && isFresh({ fetchedAt: stats.detailCachedAt, maxAgeMs: DETAIL_MAX_AGE_MS, nowMs })
 }
 
-/** `detail` is null for a release that the catalogue reported as not found at `timestamp`. */
-export function createDetailResult ({ releaseId, detail, timestamp }) {
-  if (!detail) return { stats: { releaseId, detailCachedAt: timestamp, isNotFound: true } }
-  const { have, want, country, barcodes, detailCachedAt } = detail
+/** Returns the record of `detail` for each table whose source is a detail. */
+export function createDetailRecords (detail) {
+  const { id: releaseId, have, want, country, barcodes, detailCachedAt, recordVersion, isFromMirror } = detail
+  const stats = { releaseId, have, want, country, barcodes, detailCachedAt, recordVersion, isFromMirror }
   return {
-    detail,
-    stats: addDetailKeys({ releaseId, have, want, country, barcodes, detailCachedAt, isNotFound: false }),
+    details: detail,
+    detailStats: { ...stats, isNotFound: false, ...createDetailKeys(detail) },
     textLines: { releaseId, lines: getTextLines(detail) }
   }
 }
 
-/** Returns the `upsert` part of a change set. A release that is no longer found keeps what is stored about it. */
-export function createDetailUpserts ({ detailStats, results }) {
+// A release that is no longer found keeps what is stored about it.
+function createNotFoundRecords ({ releaseId, timestamp, storedStats }) {
+  const stats = storedStats ?? { releaseId, ...EMPTY_STATS, ...createDetailKeys(EMPTY_STATS) }
+  return { detailStats: { ...stats, detailCachedAt: timestamp, isNotFound: true, isFromMirror: false } }
+}
+
+/**
+ * Returns the `upsert` part of a change set. Each of `results` is `{ releaseId, detail, timestamp }`, where `detail`
+ * is null for a release that the catalogue reported as not found at `timestamp`.
+ */
+export async function createDetailUpserts ({ results, detailStats, loadRecords }) {
   const upsert = { details: [], detailStats: [], textLines: [] }
-  for (const { detail, stats, textLines } of results) {
-    const storedStats = detailStats.get(stats.releaseId)
-    if (!detail) {
-      upsert.detailStats.push(addDetailKeys({ have: null, want: null, country: null, barcodes: [], ...storedStats, ...stats }))
-    } else if (!storedStats || storedStats.isNotFound || Date.parse(stats.detailCachedAt) > Date.parse(storedStats.detailCachedAt)) {
-      upsert.details.push(detail)
-      upsert.detailStats.push(stats)
-      upsert.textLines.push(textLines)
+  for (const chunk of splitIntoChunks(results, MERGE_CHUNK_SIZE)) {
+    const storedDetails = await loadRecords('details', chunk.map(result => result.releaseId))
+    const storedDetailsById = new Map(storedDetails.map(detail => [detail.id, detail]))
+    for (const { releaseId, detail, timestamp } of chunk) {
+      const records = detail
+        ? createDetailRecords(mergeRelease({ details: [storedDetailsById.get(releaseId), detail] }))
+        : createNotFoundRecords({ releaseId, timestamp, storedStats: detailStats.get(releaseId) })
+      for (const [tableName, record] of Object.entries(records)) upsert[tableName].push(record)
     }
   }
   return upsert

@@ -17,7 +17,11 @@ export function splitFacetKey (facetKey) {
   return facetKey === '' ? [UNKNOWN_VALUE] : facetKey.split(VALUE_SEPARATOR)
 }
 
+function listFormatValues ({ name, descriptions }) {
+  return [name, ...descriptions.filter(description => SIZE_DESCRIPTIONS.has(description))]
+}
+
 export function createFormatKey (formats) {
-  const values = formats.flatMap(({ name, descriptions }) => [name, ...descriptions.filter(description => SIZE_DESCRIPTIONS.has(description))])
+  const values = formats.flatMap(listFormatValues)
   return createFacetKey(values.filter(value => value !== ALL_MEDIA_FORMAT_NAME))
 }

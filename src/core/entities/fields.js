@@ -1,4 +1,4 @@
-// Reads and writes the custom field values of a copy. Field ids differ between accounts, so fields are found by definition.
+// Reads and writes the custom field values of a copy. Field ids differ between accounts.
 
 import { DEFAULT_CONDITION } from '@sleevecase/common/collection.js'
 
@@ -14,16 +14,19 @@ export function getFieldValue ({ fieldValues }, field) {
 /** Returns `fieldValues` with `changedValues` applied. Like the catalogue, it omits empty values. */
 export function mergeFieldValues ({ fieldValues, changedValues }) {
   const entriesById = new Map([...fieldValues, ...changedValues].map(entry => [entry.fieldId, entry]))
-  return [...entriesById.values()].filter(({ value }) => value !== '').sort((first, second) => first.fieldId - second.fieldId)
+  const filledValues = [...entriesById.values()].filter(({ value }) => value !== '')
+  return filledValues.sort((first, second) => first.fieldId - second.fieldId)
 }
 
 /** The condition fields are recognized by their options too, because users can rename them. */
 export function findCopyFields (fields) {
   const findByName = (candidates, name) => candidates.find(field => field.name.trim().toLowerCase() === name)
   const gradeFields = fields.filter(field => field.type === 'dropdown' && field.options.includes(DEFAULT_CONDITION))
-  const sleeveCondition = findByName(gradeFields, 'sleeve condition') ?? gradeFields.find(field => field.options.includes(SLEEVE_ONLY_OPTION)) ?? null
+  const fieldWithSleeveOption = gradeFields.find(field => field.options.includes(SLEEVE_ONLY_OPTION))
+  const sleeveCondition = findByName(gradeFields, 'sleeve condition') ?? fieldWithSleeveOption ?? null
+  const otherGradeField = gradeFields.find(field => field !== sleeveCondition)
   return {
-    mediaCondition: findByName(gradeFields, 'media condition') ?? gradeFields.find(field => field !== sleeveCondition) ?? null,
+    mediaCondition: findByName(gradeFields, 'media condition') ?? otherGradeField ?? null,
     sleeveCondition,
     notes: findByName(fields.filter(field => field.type === 'textarea'), 'notes') ?? null
   }

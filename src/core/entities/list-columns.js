@@ -28,12 +28,12 @@ function createListColumns (selectItems) {
     createSelector([selectItems, selectSummaries], createEntriesUpdater(), STABLE_ARRAY_OPTIONS))
   const createColumn = getValue =>
     createAccountSelector([selectEntries], entries => entries.map(getValue), STABLE_ARRAY_OPTIONS)
-  const selectReleases = createColumn(entry => entry.release)
+  const selectEntrySummaries = createColumn(entry => entry.release)
   return {
     selectEntries,
-    selectReleases,
+    selectEntrySummaries,
     selectItemIds: createColumn(entry => entry.key),
-    selectReleaseIds: createAccountSelector([selectReleases], summaries => summaries.map(summary => summary.id))
+    selectReleaseIds: createAccountSelector([selectEntrySummaries], summaries => summaries.map(({ id }) => id))
   }
 }
 

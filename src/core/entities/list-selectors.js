@@ -2,12 +2,12 @@
 
 import { lruMemoize } from '@reduxjs/toolkit'
 
-import { applyChanges } from '#core/repository/changes.js'
 import { STABLE_ARRAY_OPTIONS, createAccountSelector, scopeToAccount } from '#core/runtime/memoization.js'
 import { createActionChanges } from './action-changes.js'
 import { findCopyFields } from './fields.js'
 import { compareFolders, countItemsByFolder } from './folders.js'
 import { selectStoredTables } from './selectors.js'
+import { applyChanges } from './tables.js'
 
 const selectPendingActions = state => state.pendingActions
 

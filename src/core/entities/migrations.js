@@ -1,6 +1,9 @@
-// Numbered schema migrations. Entry N upgrades `PRAGMA user_version` from N to N + 1; a released entry is never edited.
+// The migrations of both database files, in the form that repository/sql-migrations.js describes.
+// A released migration is never edited.
 
-export const MIGRATIONS = [
+import { createDetailKeys } from './stored-keys.js'
+
+const CREATE_TABLES = [
   `CREATE TABLE collectionItems (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE TABLE wantItems (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE TABLE summaries (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
@@ -16,3 +19,38 @@ export const MIGRATIONS = [
    CREATE TABLE collectionPages (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE TABLE wantlistPages (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;`
 ]
+
+/** Stats whose detail is not readable are removed, so that the detail is fetched again. */
+async function recomputeDetailStats ({ records, loadRecords }) {
+  const details = await loadRecords('details', records.map(stats => stats.releaseId))
+  const detailsById = new Map(details.map(detail => [detail.id, detail]))
+  const isIntact = stats => stats.isNotFound || detailsById.has(stats.releaseId)
+  const addKeys = stats => ({ ...stats, ...createDetailKeys(detailsById.get(stats.releaseId) ?? stats) })
+  return {
+    remove: { detailStats: records.filter(stats => !isIntact(stats)).map(stats => stats.releaseId) },
+    upsert: { detailStats: records.filter(isIntact).map(addKeys) }
+  }
+}
+
+const MOVE_LOCAL_TABLES = [
+  { tableName: 'detailStats', createChanges: recomputeDetailStats },
+  // The repository copies the outbox to the local file.
+  `CREATE TABLE localChanges (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
+   INSERT INTO localChanges
+     SELECT 1, json_object('id', 1, 'upsert', json_object('valuePoints', json(points), 'pendingActions', json(actions)))
+     FROM (SELECT json_group_array(json(body)) AS points FROM valuePoints WHERE json_valid(body)),
+       (SELECT json_group_array(json(body)) AS actions FROM pendingActions WHERE json_valid(body))
+     WHERE points <> '[]' OR actions <> '[]';
+   DROP TABLE valuePoints;
+   DROP TABLE pendingActions;`
+]
+
+const CREATE_LOCAL_TABLES = [
+  `CREATE TABLE valuePoints (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
+   CREATE TABLE pendingActions (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;`
+]
+
+export const MIGRATIONS = {
+  synced: [CREATE_TABLES, MOVE_LOCAL_TABLES],
+  local: [CREATE_LOCAL_TABLES]
+}

@@ -22,7 +22,7 @@ const findOtherPressings = weakMapMemoize((summaries, masterId, releaseId) => {
 
 function selectOtherPressings (state, { listType, summary }) {
   if (!summary?.masterId) return EMPTY_ARRAY
-  return findOtherPressings(LIST_COLUMNS[listType].selectReleases(state), summary.masterId, summary.id)
+  return findOtherPressings(LIST_COLUMNS[listType].selectEntrySummaries(state), summary.masterId, summary.id)
 }
 
 /** Returns a new object on each call. Its fields keep their identity while the lists do, so compare it shallowly. */

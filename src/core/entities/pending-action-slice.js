@@ -6,6 +6,17 @@ import { createSlice } from '@reduxjs/toolkit'
 import { repositoryActions } from '#core/repository/actions.js'
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
 
+/** An action that is still stored as queued was interrupted. */
+function restoreActions (state, { payload: { pendingActions } }) {
+  return pendingActions
+    ?.map(action => ({ ...action, state: 'failed', error: action.error ?? APP_ERROR_CODES.interrupted }))
+    .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt))
+}
+
+function removeCommittedActions (state, { payload: { remove } }) {
+  if (remove?.pendingActions) return state.filter(({ id }) => !remove.pendingActions.includes(id))
+}
+
 export const { actions: pendingActionEvents, reducer: pendingActionReducer } = createSlice({
   name: 'pendingActions',
   initialState: [],
@@ -13,10 +24,10 @@ export const { actions: pendingActionEvents, reducer: pendingActionReducer } = c
     queueAction: (state, { payload: action }) => [...state.filter(({ id }) => id !== action.id), action],
     failAction: (state, { payload: action }) => state.map(other => other.id === action.id ? action : other),
     removeAction: (state, { payload: { id } }) => state.filter(action => action.id !== id),
-    restoreActions: (state, { payload: actions }) =>
-      actions.map(action => ({ ...action, state: 'failed', error: action.error ?? APP_ERROR_CODES.interrupted }))
+    /** `{ action, changes }`: the catalogue has applied `action`, and `changes` are stored. */
+    confirmAction () {}
   },
-  extraReducers: builder => builder.addCase(repositoryActions.receiveChanges, (state, { payload: { remove } }) => {
-    if (remove?.pendingActions) return state.filter(({ id }) => !remove.pendingActions.includes(id))
-  })
+  extraReducers: builder => builder
+    .addCase(repositoryActions.receiveTables, restoreActions)
+    .addCase(repositoryActions.receiveChanges, removeCommittedActions)
 })

@@ -4,9 +4,11 @@ import { isFresh } from '@sleevecase/common/cache-ages.js'
 
 import { selectCurrency, selectPrices } from './selectors.js'
 import { addPriceKeys } from './stored-keys.js'
+import { addRecordVersion, isRecordCurrent } from './tables.js'
 
 export function isPriceFresh ({ price, currency, maxAgeMs, nowMs }) {
-  return price?.currency === currency && isFresh({ fetchedAt: price.fetchedAt, maxAgeMs, nowMs })
+  if (price?.currency !== currency || !isRecordCurrent('prices', price)) return false
+  return isFresh({ fetchedAt: price.fetchedAt, maxAgeMs, nowMs })
 }
 
 // A prefetch result can arrive after a newer on-demand response, or after a change of currency.
@@ -26,6 +28,7 @@ export function createPriceRecords (state, prices) {
   return prices.flatMap(price => {
     const storedPrice = selectPrices(state).get(price.releaseId)
     if (storedPrice && isOutdated({ price, storedPrice, currency })) return []
-    return addPriceKeys({ ...price, previousLowest: getPreviousLowest({ price, storedPrice }) })
+    const previousLowest = getPreviousLowest({ price, storedPrice })
+    return addRecordVersion('prices', addPriceKeys({ ...price, previousLowest }))
   })
 }

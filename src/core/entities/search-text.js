@@ -1,5 +1,5 @@
-// Builds search text: folded words, each with a space on both sides, so that `includes(' ' + prefix)` tests for a word prefix.
-// Search text is stored, so a change to its format requires a repository migration.
+// Builds search text: folded words, each with a space on both sides, so that `includes(' ' + prefix)` tests for
+// a word prefix. Search text is stored, so a change to its format requires a migration.
 
 import { convertToUpcA, getStoredBarcodeKey, removeBarcodeAnnotations } from '@sleevecase/common/barcodes.js'
 
@@ -16,7 +16,8 @@ function joinWords (words) {
 
 // ['ac', 'dc'] gives 'acdc dc': a query may start at any segment and omit the punctuation after it.
 function joinSegmentSuffixes (segments) {
-  return segments.length === 1 ? segments[0] : segments.map((segment, index) => joinSegments(segments, index)).join(' ')
+  if (segments.length === 1) return segments[0]
+  return segments.map((segment, index) => joinSegments(segments, index)).join(' ')
 }
 
 export function createNameSearchText (name) {
@@ -30,12 +31,17 @@ export function createCodeSearchText (code) {
   return joinWords([joinSegmentSuffixes(tokenizeText(code).flat())].filter(Boolean))
 }
 
-/** Covers the artists, title, labels and catalogue numbers of `release`. */
+function appendIfAbsent (searchText, fieldText) {
+  return searchText.includes(fieldText) ? searchText : searchText + fieldText
+}
+
+/** Covers the artists, title, labels and catalogue numbers of a summary. */
 export function createReleaseSearchText ({ artists = [], artistCredit = '', title = '', labels = [] }) {
-  const canonicalNames = [...artists, ...labels.map(label => label.name)].map(name => name.replace(NAMESAKE_SUFFIX_PATTERN, ''))
+  const names = [...artists, ...labels.map(label => label.name)]
+  const canonicalNames = names.map(name => name.replace(NAMESAKE_SUFFIX_PATTERN, ''))
   const nameTexts = [...new Set([artistCredit, title, ...canonicalNames])].map(createNameSearchText)
   const fieldTexts = [...nameTexts, ...labels.map(getCatalogueNumber).map(createCodeSearchText)]
-  return fieldTexts.reduce((searchText, fieldText) => searchText.includes(fieldText) ? searchText : searchText + fieldText, '')
+  return fieldTexts.reduce(appendIfAbsent, '')
 }
 
 /** Covers each barcode as written and by its match key. Values such as "none" and misfiled matrix text are omitted. */

@@ -3,14 +3,18 @@
 import { createAction } from '@reduxjs/toolkit'
 
 import { repositoryActions } from '#core/repository/actions.js'
-import { applyChanges } from '#core/repository/changes.js'
-import { DEFERRED_TABLE_NAMES, LAUNCH_TABLE_NAMES } from './tables.js'
+import { applyChanges, findTableNames } from './tables.js'
 
-const initialState = Object.fromEntries([...LAUNCH_TABLE_NAMES, ...DEFERRED_TABLE_NAMES].map(tableName => [tableName, new Map()]))
+// Pending actions have their own slice, because they reach the store before they are stored.
+const TABLE_NAMES = [...findTableNames({ loadStage: 'launch' }), ...findTableNames({ loadStage: 'deferred' })]
+  .filter(tableName => tableName !== 'pendingActions')
+
+const initialState = Object.fromEntries(TABLE_NAMES.map(tableName => [tableName, new Map()]))
 
 export const entityActions = { finishDeferredLoad: createAction('entities/finishDeferredLoad') }
 
 export function tableReducer (state = initialState, action) {
+  if (repositoryActions.receiveTables.match(action)) return applyChanges(state, { upsert: action.payload })
   return repositoryActions.receiveChanges.match(action) ? applyChanges(state, action.payload) : state
 }
 

@@ -1,4 +1,5 @@
 // Search text, sort keys and facet keys, computed once when a record is stored instead of at every launch.
+// A change to their values needs a migration that recomputes them.
 
 import { getStoredBarcodeKey } from '@sleevecase/common/barcodes.js'
 
@@ -9,7 +10,7 @@ import { createBarcodeSearchText, createReleaseSearchText } from './search-text.
 // Sorts before any further word, so an artist's collaborations precede longer names with the same start.
 const ARTIST_SEPARATOR = '  '
 
-export function addReleaseKeys (summary) {
+export function addSummaryKeys (summary) {
   return {
     ...summary,
     searchText: createReleaseSearchText(summary),
@@ -22,15 +23,17 @@ export function addReleaseKeys (summary) {
   }
 }
 
-export function addDetailKeys (detailStats) {
+export function createDetailKeys ({ barcodes, genres = [], styles = [] }) {
   return {
-    ...detailStats,
-    barcodeText: createBarcodeSearchText(detailStats.barcodes),
-    barcodeKeys: [...new Set(detailStats.barcodes.map(getStoredBarcodeKey))].filter(Boolean)
+    barcodeText: createBarcodeSearchText(barcodes),
+    barcodeKeys: [...new Set(barcodes.map(getStoredBarcodeKey))].filter(Boolean),
+    genreKey: createFacetKey(genres),
+    styleKey: createFacetKey(styles)
   }
 }
 
 /** No copy of the release has a higher value than `maxAmount`, whatever its condition. */
 export function addPriceKeys (price) {
-  return { ...price, maxAmount: Math.max(price.lowest, price.suggested, ...Object.values(price.suggestionsByCondition)) }
+  const maxAmount = Math.max(price.lowest, price.suggested, ...Object.values(price.suggestionsByCondition))
+  return { ...price, maxAmount }
 }

@@ -1,10 +1,12 @@
-// Builds the stored records of releases. A summary is stored exactly as long as a list refers to it.
+// Builds the stored summaries. A summary is stored exactly as long as a list refers to it.
 
-import { addReleaseKeys } from './stored-keys.js'
+import { pickSummaryFields } from './release-shapes.js'
+import { addSummaryKeys } from './stored-keys.js'
+import { addRecordVersion } from './tables.js'
 
-/** Accepts a summary, a search row or a detail. */
-export function createSummaryRecord ({ id, masterId, title, artists, artistCredit, year, labels, formats, genres, styles, coverUrl }) {
-  return addReleaseKeys({ id, masterId, title, artists, artistCredit, year, labels, formats, genres, styles, coverUrl })
+/** Accepts a ReleaseSummary, a SearchRow or a Release. */
+export function createSummaryRecord (release) {
+  return addRecordVersion('summaries', addSummaryKeys(pickSummaryFields(release)))
 }
 
 /** Returns the `remove` part of a change set: the given list items, and the summaries that only they refer to. */
@@ -16,7 +18,8 @@ export function createListRemovals ({ tables, instanceIds = [], wantedReleaseIds
     if (item && !tables.wantItems.has(item.releaseId)) unlistedReleaseIds.add(item.releaseId)
   }
   tables.collectionItems.forEach(({ instanceId, releaseId }) => {
-    if (unlistedReleaseIds.has(releaseId) && !removedInstanceIds.has(instanceId)) unlistedReleaseIds.delete(releaseId)
+    const isRemainingCopy = unlistedReleaseIds.has(releaseId) && !removedInstanceIds.has(instanceId)
+    if (isRemainingCopy) unlistedReleaseIds.delete(releaseId)
   })
   return { collectionItems: instanceIds, wantItems: wantedReleaseIds, summaries: [...unlistedReleaseIds] }
 }

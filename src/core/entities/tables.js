@@ -1,27 +1,101 @@
-// The repository's tables. A table holds JSON records, each identified by the value of one property.
+// The registry of the phone's tables. A table holds JSON records; release-shapes.js has the shapes of releases.
 
-export const KEY_PROPERTY_BY_TABLE = Object.freeze({
-  collectionItems: 'instanceId',
-  wantItems: 'releaseId',
-  summaries: 'id',
-  folders: 'id',
-  fields: 'id',
-  valuePoints: 'id',
-  detailStats: 'releaseId',
-  prices: 'releaseId',
-  details: 'id',
-  textLines: 'releaseId',
-  palettes: 'releaseId',
-  pendingActions: 'id',
-  collectionPages: 'page',
-  wantlistPages: 'page'
+import { RELEASE_RECORD_VERSION } from '@sleevecase/common/record-versions.js'
+
+import { applyTableChanges } from '#core/repository/changes.js'
+
+/**
+ * @typedef {{ fieldId: number, value: string }} FieldValue
+ * @typedef {{ instanceId: number, releaseId: number, folderId: number, dateAdded: string, rating: number,
+ *   fieldValues: FieldValue[] }} CollectionItem
+ * @typedef {{ releaseId: number, dateAdded: string, notes: ?string }} WantItem
+ * @typedef {ReleaseSummary & { searchText: string, artistKey: string, titleKey: string, labelKey: string,
+ *   formatKey: string, genreKey: string, styleKey: string }} SummaryRecord
+ * @typedef {{ id: number, name: string }} Folder
+ * @typedef {{ id: number, name: string, type: 'dropdown' | 'textarea', position: number, options: string[] }} Field
+ *
+ * @typedef {{ page: number, pageCount: number, itemCount: number, fetchedAt: string, ids: number[],
+ *   changedEntries: { id: number, item: CollectionItem | WantItem, summary: SummaryRecord }[] }} PageRecord
+ *
+ * @typedef {{ releaseId: number, have: ?number, want: ?number, country: ?string, barcodes: string[],
+ *   detailCachedAt: string, isNotFound: boolean, isFromMirror?: boolean, barcodeText: string, barcodeKeys: string[],
+ *   genreKey: string, styleKey: string }} DetailStats
+ * @typedef {{ releaseId: number, lines: { lineType: 'track' | 'runout', text: string, searchText: string }[] }}
+ *   TextLines
+ * @typedef {{ releaseId: number, lowest: ?number, previousLowest: ?number, currency: string, numForSale: number,
+ *   suggested: ?number, suggestionsByCondition: Object<string, number>, suggestionCurrency: ?string,
+ *   hasSellerSettings: boolean, fetchedAt: string, maxAmount: number }} PriceRecord
+ * @typedef {{ releaseId: number, coverUrl: string, palette: { bg: string, accent: string } }} PaletteRecord
+ *
+ * @typedef {{ min: ?number, median: ?number, max: ?number, formatted: Object<string, string>, currency: string,
+ *   fetchedAt: string }} CollectionValue
+ * @typedef {{ id: string, date: string, value: CollectionValue }} ValuePoint
+ * @typedef {{ folderId?: number, rating?: number, fieldValues?: FieldValue[] }} CopyChanges
+ * @typedef {{ id: string, kind: 'addCollection' | 'removeCollection' | 'editCollection' | 'addWant' | 'removeWant',
+ *   releaseId: number, folderId: ?number, instanceId: ?number, state: 'queued' | 'failed', error: ?string,
+ *   createdAt: string, release: SummaryRecord, knownInstanceIds?: number[], changes?: CopyChanges,
+ *   notes?: ?string }} PendingAction
+ *
+ * @typedef {object} TableDefinition
+ * @property {string} keyProperty The property whose value identifies a record.
+ * @property {'launch' | 'deferred' | 'onDemand'} loadStage A launch table is in the store before the first screen,
+ *   and a deferred one shortly after.
+ * @property {'synced' | 'local'} durability Selects the database file. Only synced records can be fetched again.
+ * @property {'lists' | 'checkpoint' | 'detail' | 'price' | 'cover' | 'user'} source What produces the records.
+ * @property {boolean} isCache Whether "Clear cache" empties the table.
+ * @property {number} recordVersion A record with a lower version stays readable and is fetched again.
+ */
+
+const FIRST_RECORD_VERSION = 1
+
+const SYNCED = { durability: 'synced', loadStage: 'onDemand', isCache: false, recordVersion: FIRST_RECORD_VERSION }
+const LISTS = { ...SYNCED, source: 'lists', loadStage: 'launch' }
+const CHECKPOINT = { ...SYNCED, source: 'checkpoint' }
+const CACHE = { ...SYNCED, isCache: true }
+const DETAIL = { ...CACHE, source: 'detail', recordVersion: RELEASE_RECORD_VERSION }
+const LOCAL = { ...SYNCED, durability: 'local', source: 'user', loadStage: 'launch' }
+
+/** @type {Object<string, TableDefinition>} Each comment names the table's record type. */
+export const TABLES = Object.freeze({
+  collectionItems: { ...LISTS, keyProperty: 'instanceId' }, // CollectionItem
+  wantItems: { ...LISTS, keyProperty: 'releaseId' }, // WantItem
+  summaries: { ...LISTS, keyProperty: 'id' }, // SummaryRecord
+  folders: { ...LISTS, keyProperty: 'id' }, // Folder
+  fields: { ...LISTS, keyProperty: 'id' }, // Field
+  collectionPages: { ...CHECKPOINT, keyProperty: 'page' }, // PageRecord
+  wantlistPages: { ...CHECKPOINT, keyProperty: 'page' }, // PageRecord
+  details: { ...DETAIL, keyProperty: 'id' }, // Release
+  detailStats: { ...DETAIL, keyProperty: 'releaseId', loadStage: 'deferred' }, // DetailStats
+  textLines: { ...DETAIL, keyProperty: 'releaseId' }, // TextLines
+  prices: { ...CACHE, keyProperty: 'releaseId', source: 'price', loadStage: 'deferred' }, // PriceRecord
+  palettes: { ...CACHE, keyProperty: 'releaseId', source: 'cover' }, // PaletteRecord
+  valuePoints: { ...LOCAL, keyProperty: 'id' }, // ValuePoint
+  pendingActions: { ...LOCAL, keyProperty: 'id' } // PendingAction
 })
 
-/** Loaded into the store before the first screen. */
-export const LAUNCH_TABLE_NAMES = ['collectionItems', 'wantItems', 'summaries', 'folders', 'fields', 'valuePoints']
+/** Returns the names of the tables whose definition has every value of `criteria`. */
+export function findTableNames (criteria) {
+  const matchesCriteria = table => Object.entries(criteria).every(([property, value]) => table[property] === value)
+  return Object.keys(TABLES).filter(tableName => matchesCriteria(TABLES[tableName]))
+}
 
-/** Loaded into the store after the first screen. Every other table is read on demand. */
-export const DEFERRED_TABLE_NAMES = ['detailStats', 'prices']
+export function getRecordVersion (record) {
+  return record.recordVersion ?? FIRST_RECORD_VERSION
+}
 
-/** The pages of an unfinished sync. */
-export const PAGE_TABLE_NAMES = ['collectionPages', 'wantlistPages']
+export function isRecordCurrent (tableName, record) {
+  return getRecordVersion(record) >= TABLES[tableName].recordVersion
+}
+
+/** Marks a record that was just fetched with the version of its table. A Release has its version from the backend. */
+export function addRecordVersion (tableName, record) {
+  return isRecordCurrent(tableName, record) ? record : { ...record, recordVersion: TABLES[tableName].recordVersion }
+}
+
+/** `tables` has a Map by table name. Ignores other tables, and returns `tables` itself when nothing changed. */
+export function applyChanges (tables, changes) {
+  return Object.entries(tables).reduce((nextTables, [tableName, table]) => {
+    const nextTable = applyTableChanges({ table, tableName, keyProperty: TABLES[tableName].keyProperty, changes })
+    return nextTable === table ? nextTables : { ...nextTables, [tableName]: nextTable }
+  }, tables)
+}

@@ -3,9 +3,12 @@
 import { DEFAULT_CONDITION } from '@sleevecase/common/collection.js'
 
 function findSuggestion (price, mediaCondition) {
-  const amount = mediaCondition && price.suggestionsByCondition[mediaCondition]
-  if (typeof amount === 'number') return { amount, currency: price.suggestionCurrency, basis: 'suggested', condition: mediaCondition }
-  return price.suggested === null ? null : { amount: price.suggested, currency: price.suggestionCurrency, basis: 'suggested', condition: DEFAULT_CONDITION }
+  const gradedAmount = mediaCondition && price.suggestionsByCondition[mediaCondition]
+  const isGraded = typeof gradedAmount === 'number'
+  const amount = isGraded ? gradedAmount : price.suggested
+  if (amount === null) return null
+  const condition = isGraded ? mediaCondition : DEFAULT_CONDITION
+  return { amount, currency: price.suggestionCurrency, basis: 'suggested', condition }
 }
 
 /** Returns the suggestion for `mediaCondition`, or else for DEFAULT_CONDITION, in the suggestion's own currency. */

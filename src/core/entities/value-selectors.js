@@ -1,9 +1,13 @@
+// The catalogue's value of the collection, and its history.
+
 import { createAccountSelector } from '#core/runtime/memoization.js'
 import { selectCurrency, selectStoredTables } from './selectors.js'
 
+const getFetchTimeMs = point => Date.parse(point.value.fetchedAt)
+
 const selectValuePoints = createAccountSelector(
   [state => selectStoredTables(state).valuePoints],
-  valuePoints => [...valuePoints.values()].sort((first, second) => Date.parse(first.value.fetchedAt) - Date.parse(second.value.fetchedAt))
+  valuePoints => [...valuePoints.values()].sort((first, second) => getFetchTimeMs(first) - getFetchTimeMs(second))
 )
 
 /** The latest CollectionValue. Its currency differs from the account's until the first sync after a currency change. */

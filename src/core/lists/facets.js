@@ -28,8 +28,6 @@ const getDecadeValues = year => [String(getDecade(year) ?? UNKNOWN_VALUE)]
 
 const SUMMARY_GROUPERS = {
   format: summaries => groupByValues(summaries.map(summary => summary.formatKey)),
-  genre: summaries => groupByValues(summaries.map(summary => summary.genreKey)),
-  style: summaries => groupByValues(summaries.map(summary => summary.styleKey)),
   artist: summaries => groupByValues(summaries.map(summary => createFacetKey(summary.artists))),
   label: summaries => groupByValues(summaries.map(createLabelFacetKey)),
   decade: summaries => groupByValues(summaries.map(summary => summary.year), getDecadeValues)
@@ -37,12 +35,15 @@ const SUMMARY_GROUPERS = {
 
 const getSummaryGroups = weakMapMemoize((summaries, facet) => SUMMARY_GROUPERS[facet](summaries))
 const getFolderGroups = weakMapMemoize(entries => groupIndexes(entries.map(entry => entry.item.folderId)))
+const getTagGroups = weakMapMemoize(groupByValues)
 const getRarityGroups = weakMapMemoize(groupIndexes)
 
 export function selectFacetGroups (state, { listType, facet }) {
   const table = LIST_TABLES[listType]
   if (facet === 'folder') return getFolderGroups(table.selectEntries(state))
   if (facet === 'rarity') return getRarityGroups(table.selectRarityBands(state))
+  if (facet === 'genre') return getTagGroups(table.selectGenreKeys(state))
+  if (facet === 'style') return getTagGroups(table.selectStyleKeys(state))
   return getSummaryGroups(table.selectEntrySummaries(state), facet)
 }
 

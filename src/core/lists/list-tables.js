@@ -1,13 +1,15 @@
-// Extends the columns of each list with prices, amounts, rarity bands, the artist order and the copy links. A column
-// keeps its identity until one of its values changes, so an arriving batch invalidates only what depends on it.
+// Extends the columns of each list with prices, amounts, tags, rarity bands, the artist order and the copy links.
+// A column keeps its identity until one of its values changes, so a batch invalidates only what depends on it.
 
 import { getRarityBand } from '@sleevecase/common/rarity.js'
 
 import { getFieldValue } from '#core/entities/fields.js'
 import { LIST_COLUMNS } from '#core/entities/list-columns.js'
 import { selectCopyFields } from '#core/entities/list-selectors.js'
+import { mergeTags } from '#core/entities/release-shapes.js'
 import { selectCurrency, selectDetailStats, selectPrices } from '#core/entities/selectors.js'
 import { getCopyValue, getLowestValue } from '#core/entities/valuation.js'
+import { findAllIndexes } from '#core/runtime/arrays.js'
 import { STABLE_ARRAY_OPTIONS, createAccountSelector } from '#core/runtime/memoization.js'
 import { createArtistOrder, rankTexts } from './sorting.js'
 
@@ -61,9 +63,28 @@ function listRarityBands (releaseIds, detailStats) {
   return releaseIds.map(releaseId => getRarityBand(detailStats.get(releaseId)?.have))
 }
 
+function createTagKeysSelector ({ selectEntrySummaries, keyName }) {
+  const selectSummaryKeys = createAccountSelector(
+    [selectEntrySummaries],
+    summaries => summaries.map(summary => summary[keyName])
+  )
+
+  function mergeKeys (summaryKeys, summaries, detailStats) {
+    const keys = summaryKeys.slice()
+    // Only an empty key can change, so the others need no lookup.
+    for (const index of findAllIndexes(summaryKeys, '')) {
+      keys[index] = mergeTags(keys[index], detailStats.get(summaries[index].id)?.[keyName])
+    }
+    return keys
+  }
+
+  const inputSelectors = [selectSummaryKeys, selectEntrySummaries, selectDetailStats]
+  return createAccountSelector(inputSelectors, mergeKeys, STABLE_ARRAY_OPTIONS)
+}
+
 /** `selectValuation` returns a function (item, price) → value in the account's currency, or null. */
 function createListTable ({ columns, selectValuation }) {
-  const { selectEntries, selectItemIds, selectReleases: selectEntrySummaries, selectReleaseIds } = columns
+  const { selectEntries, selectItemIds, selectEntrySummaries, selectReleaseIds } = columns
   const selectArtistKeys = createAccountSelector([selectEntrySummaries], rankArtists)
   const selectEntryPrices = createAccountSelector([selectReleaseIds, selectPrices], listPrices)
   return {
@@ -76,6 +97,8 @@ function createListTable ({ columns, selectValuation }) {
       [selectArtistKeys, selectEntrySummaries, selectItemIds],
       createArtistOrder
     ),
+    selectGenreKeys: createTagKeysSelector({ selectEntrySummaries, keyName: 'genreKey' }),
+    selectStyleKeys: createTagKeysSelector({ selectEntrySummaries, keyName: 'styleKey' }),
     selectCopyLinks: createAccountSelector([selectReleaseIds], linkCopies),
     selectAmounts: createAccountSelector(
       [selectEntries, selectEntryPrices, selectValuation],

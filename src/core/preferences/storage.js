@@ -14,9 +14,10 @@ export function createPreferenceStorage ({ preferences }) {
   const readValue = async key => JSON.parse(await preferences.getItem(key))
 
   /** A nullish `value` removes the key. */
-  const saveValue = (key, value) => enqueueOperation(() =>
-    value === undefined || value === null ? preferences.removeItem(key) : preferences.setItem(key, JSON.stringify(value))
-  )
+  function saveValue (key, value) {
+    if (value === undefined || value === null) return enqueueOperation(() => preferences.removeItem(key))
+    return enqueueOperation(() => preferences.setItem(key, JSON.stringify(value)))
+  }
 
   return {
     saveValue,

@@ -7,7 +7,9 @@ import { isPriceFresh } from '#core/entities/prices.js'
 // A release on both lists belongs to the more urgent group of each resource type.
 function listGroupReleaseIds ({ tables: { collectionItems, wantItems }, listType, resourceType }) {
   const ownedIds = getOwnedReleaseIds(collectionItems)
-  if (listType === 'wantlist') return [...wantItems.keys()].filter(releaseId => resourceType === 'price' || !ownedIds.has(releaseId))
+  if (listType === 'wantlist') {
+    return [...wantItems.keys()].filter(releaseId => resourceType === 'price' || !ownedIds.has(releaseId))
+  }
   return [...ownedIds].filter(releaseId => resourceType === 'detail' || !wantItems.has(releaseId))
 }
 
@@ -18,6 +20,6 @@ export function findDueReleaseIds ({ tables, group, candidateIds, currency, nowM
   if (group.resourceType === 'detail') {
     return releaseIds.filter(releaseId => !isDetailFresh({ stats: tables.detailStats.get(releaseId), nowMs }))
   }
-  const { maxAgeMs } = group
-  return releaseIds.filter(releaseId => !isPriceFresh({ price: tables.prices.get(releaseId), currency, maxAgeMs, nowMs }))
+  const criteria = { currency, maxAgeMs: group.maxAgeMs, nowMs }
+  return releaseIds.filter(releaseId => !isPriceFresh({ price: tables.prices.get(releaseId), ...criteria }))
 }

@@ -8,7 +8,7 @@ import { call, put, race, select, take } from 'redux-saga/effects'
 import { selectCanRunBackgroundRequests } from '#core/account/selectors.js'
 import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
-import { createDetailResult, createDetailUpserts } from '#core/entities/details.js'
+import { createDetailUpserts } from '#core/entities/details.js'
 import { selectSummaries } from '#core/entities/list-selectors.js'
 import { createPriceRecords } from '#core/entities/prices.js'
 import {
@@ -36,14 +36,16 @@ const RETRY_BACKOFF = { baseDelayMs: POLL_INTERVAL_MS, maxDelayMs: 60_000 }
 const BATCH_FRACTION = 0.05
 
 function selectCanPrefetch (state) {
-  return selectCanRunBackgroundRequests(state) && selectAreDeferredTablesLoaded(state) && selectSync(state).lastSyncAt !== null
+  const hasSynced = selectSync(state).lastSyncAt !== null
+  return hasSynced && selectCanRunBackgroundRequests(state) && selectAreDeferredTablesLoaded(state)
 }
 
 const selectIsQueuingDue = state => selectUnqueuedRevision(state) !== null || selectAddedReleaseIds(state).length > 0
 
 function * queueGroup ({ group, candidateIds }) {
   const tables = yield select(selectStoredTables)
-  const dueIds = findDueReleaseIds({ tables, group, candidateIds, currency: yield select(selectCurrency), nowMs: yield call(getNowMs) })
+  const currency = yield select(selectCurrency)
+  const dueIds = findDueReleaseIds({ tables, group, candidateIds, currency, nowMs: yield call(getNowMs) })
   for (const releaseIds of splitIntoChunks(dueIds, MAX_PREFETCH_ID_COUNT)) {
     const { pendingCount } = yield call(sendRequest, api.queuePrefetch({ ...group, releaseIds }))
     yield put(prefetchActions.receiveQueueStatus({ pendingCount }))
@@ -53,8 +55,9 @@ function * queueGroup ({ group, candidateIds }) {
 function * queueJobs () {
   const revision = yield select(selectUnqueuedRevision)
   const addedReleaseIds = yield select(selectAddedReleaseIds)
+  const candidateIds = revision ? null : addedReleaseIds
   try {
-    for (const group of PREFETCH_GROUPS) yield call(queueGroup, { group, candidateIds: revision ? null : addedReleaseIds })
+    for (const group of PREFETCH_GROUPS) yield call(queueGroup, { group, candidateIds })
   } catch (error) {
     // The account's queue is full. The next sync queues the remainder.
     if (error.code !== ERROR_CODES.limitExceeded) throw error
@@ -69,25 +72,27 @@ function * readBatch (cursor) {
   const results = []
   const prices = []
   let page = { nextCursor: cursor }
+  const hasCapacity = () => results.length + prices.length < targetCount
   do {
     page = yield call(sendRequest, api.getPrefetchResults({ cursor: page.nextCursor }))
     const timestamp = yield call(getTimestamp)
     for (const { releaseId, resourceType, data } of page.items.filter(item => item.status !== 'failed')) {
       if (resourceType === 'price') prices.push(data)
-      else results.push(createDetailResult({ releaseId, detail: data, timestamp }))
+      else results.push({ releaseId, detail: data, timestamp })
     }
-  } while (page.items.length === PAGE_SIZE && results.length + prices.length < targetCount && (yield select(selectCanPrefetch)))
+  } while (page.items.length === PAGE_SIZE && hasCapacity() && (yield select(selectCanPrefetch)))
   return { results, prices, lastPage: page }
 }
 
-/** Returns the last page of the batch. The cursor is stored after the results, and storing a result twice is harmless. */
+/** Returns the batch's last page. The cursor is stored after the results, and storing a result twice is harmless. */
 function * collectBatch () {
   const cursor = yield select(selectPreference, PREFERENCE_KEYS.prefetchCursor)
   const { results, prices, lastPage } = yield call(readBatch, cursor)
   if (results.length + prices.length > 0) {
-    yield call(commitChanges, state => ({
-      upsert: { ...createDetailUpserts({ detailStats: selectDetailStats(state), results }), prices: createPriceRecords(state, prices) }
-    }))
+    yield call(commitChanges, async (state, loadRecords) => {
+      const detailUpserts = await createDetailUpserts({ results, detailStats: selectDetailStats(state), loadRecords })
+      return { upsert: { ...detailUpserts, prices: createPriceRecords(state, prices) } }
+    })
   }
   const { nextCursor, pendingCount, estimatedRemainingSeconds } = lastPage
   if (nextCursor !== cursor) yield call(storePreference, PREFERENCE_KEYS.prefetchCursor, nextCursor)

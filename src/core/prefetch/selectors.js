@@ -30,7 +30,7 @@ export const selectCacheProgress = createAccountSelector(
 
 export const selectAddedReleaseIds = state => state.prefetch.addedReleaseIds
 
-/** The lists are queued once per full sync and currency. Returns that revision if it is not queued yet, and null otherwise. */
+/** The lists are queued once per full sync and currency. Returns that revision, or null if it is queued already. */
 export function selectUnqueuedRevision (state) {
   const revision = `${selectSync(state).lastSyncAt} ${selectCurrency(state)}`
   return revision === selectPreference(state, PREFERENCE_KEYS.prefetchRevision) ? null : revision

@@ -2,13 +2,14 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
-import { repositoryActions } from '#core/repository/actions.js'
+import { pendingActionEvents } from '#core/entities/pending-action-slice.js'
 
 export const { actions: prefetchActions, reducer: prefetchReducer } = createSlice({
   name: 'prefetch',
   initialState: { pendingCount: 0, estimatedRemainingSeconds: null, addedReleaseIds: [] },
   reducers: {
-    receiveQueueStatus (state, { payload: { pendingCount, estimatedRemainingSeconds = state.estimatedRemainingSeconds } }) {
+    receiveQueueStatus (state, { payload }) {
+      const { pendingCount, estimatedRemainingSeconds = state.estimatedRemainingSeconds } = payload
       state.pendingCount = pendingCount
       state.estimatedRemainingSeconds = pendingCount > 0 ? estimatedRemainingSeconds : null
     },
@@ -16,7 +17,7 @@ export const { actions: prefetchActions, reducer: prefetchReducer } = createSlic
       state.addedReleaseIds.splice(0, count)
     }
   },
-  extraReducers: builder => builder.addCase(repositoryActions.receiveChanges, (state, { payload: { confirmedAction } }) => {
-    if (['addCollection', 'addWant'].includes(confirmedAction?.kind)) state.addedReleaseIds.push(confirmedAction.releaseId)
+  extraReducers: builder => builder.addCase(pendingActionEvents.confirmAction, (state, { payload: { action } }) => {
+    if (['addCollection', 'addWant'].includes(action.kind)) state.addedReleaseIds.push(action.releaseId)
   })
 })

@@ -31,5 +31,6 @@ function * loadPrice (releaseId) {
 }
 
 export function * watchPrices () {
-  yield takeLeadingPerRelease([priceActions.loadPrice, releaseActions.openRelease, releaseActions.reloadRelease], loadPrice)
+  const loadActions = [priceActions.loadPrice, releaseActions.openRelease, releaseActions.reloadRelease]
+  yield takeLeadingPerRelease(loadActions, loadPrice)
 }

@@ -4,6 +4,13 @@ import { createSlice } from '@reduxjs/toolkit'
 
 import { repositoryActions } from '#core/repository/actions.js'
 
+function clearAnsweredFailures ({ requestStatuses }, { payload: { upsert } }) {
+  for (const [releaseId, status] of Object.entries(requestStatuses)) {
+    const isAnswered = status === 'failed' && upsert?.prices?.some(price => price.releaseId === Number(releaseId))
+    if (isAnswered) delete requestStatuses[releaseId]
+  }
+}
+
 export const { actions: priceActions, reducer: priceReducer } = createSlice({
   name: 'prices',
   initialState: { requestStatuses: {} },
@@ -19,9 +26,5 @@ export const { actions: priceActions, reducer: priceReducer } = createSlice({
       state.requestStatuses[releaseId] = 'failed'
     }
   },
-  extraReducers: builder => builder.addCase(repositoryActions.receiveChanges, (state, { payload: { upsert } }) => {
-    for (const [releaseId, status] of Object.entries(state.requestStatuses)) {
-      if (status === 'failed' && upsert?.prices?.some(price => price.releaseId === Number(releaseId))) delete state.requestStatuses[releaseId]
-    }
-  })
+  extraReducers: builder => builder.addCase(repositoryActions.receiveChanges, clearAnsweredFailures)
 })

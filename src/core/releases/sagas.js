@@ -6,29 +6,32 @@ import { all, call, getContext, put, select, takeEvery } from 'redux-saga/effect
 import { selectCanRunBackgroundRequests } from '#core/account/selectors.js'
 import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
-import { createDetailResult, createDetailUpserts, isDetailFresh } from '#core/entities/details.js'
+import { createDetailUpserts, isDetailFresh } from '#core/entities/details.js'
 import { selectAreDeferredTablesLoaded, selectDetailStats } from '#core/entities/selectors.js'
 import { commitChanges, loadRecords } from '#core/repository/sagas.js'
 import {
   getNowMs, getTimestamp, takeLeadingPerRelease, waitForState, waitForTransition
 } from '#core/runtime/effects.js'
 import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
-import { selectDetailStatus, selectOpenReleaseIds, selectReleaseSummary } from './selectors.js'
+import {
+  selectDetailStatus, selectHasReadStoredDetail, selectOpenReleaseIds, selectReleaseDetail, selectReleaseSummary
+} from './selectors.js'
 import { releaseActions } from './slice.js'
 
 const LOAD_ACTIONS = [releaseActions.openRelease, releaseActions.reloadRelease]
+
+function * loadRecord (tableName, releaseId) {
+  const records = yield call(runOptionalTask, loadRecords, tableName, [releaseId])
+  return records?.[0]
+}
 
 function * showStoredRelease ({ payload: { releaseId } }) {
   const summary = yield select(selectReleaseSummary, releaseId)
   // The screen keeps its summary if a sync removes the release from the lists.
   if (summary) yield put(releaseActions.receiveCatalogueSummaries([summary]))
-  try {
-    const [[detail], [paletteRecord]] = yield all([call(loadRecords, 'details', [releaseId]), call(loadRecords, 'palettes', [releaseId])])
-    yield put(releaseActions.updateOpenRelease({ releaseId, hasReadStoredDetail: true, ...(detail && { detail }), ...(paletteRecord && { palette: paletteRecord.palette }) }))
-  } catch (error) {
-    yield call(reportError, error)
-    yield put(releaseActions.updateOpenRelease({ releaseId, hasReadStoredDetail: true, status: 'failed' }))
-  }
+  const [detail, paletteRecord] = yield all(['details', 'palettes'].map(name => call(loadRecord, name, releaseId)))
+  const storedValues = { ...(detail && { detail }), ...(paletteRecord && { palette: paletteRecord.palette }) }
+  yield put(releaseActions.updateOpenRelease({ releaseId, hasReadStoredDetail: true, ...storedValues }))
 }
 
 function * fetchDetail (releaseId) {
@@ -40,10 +43,15 @@ function * fetchDetail (releaseId) {
   }
 }
 
+const selectIsClosed = (state, releaseId) => selectDetailStatus(state, releaseId) === 'idle'
+
 function * refreshDetail (releaseId) {
   yield call(waitForState, selectAreDeferredTablesLoaded)
+  yield call(waitForState, state => selectHasReadStoredDetail(state, releaseId) || selectIsClosed(state, releaseId))
+  if (yield select(selectIsClosed, releaseId)) return
   const stats = (yield select(selectDetailStats)).get(releaseId)
-  if (isDetailFresh({ stats, nowMs: yield call(getNowMs) })) {
+  const hasResult = stats?.isNotFound || (yield select(selectReleaseDetail, releaseId)) !== null
+  if (hasResult && isDetailFresh({ stats, nowMs: yield call(getNowMs) })) {
     if (stats.isNotFound) yield put(releaseActions.updateOpenRelease({ releaseId, status: 'notFound' }))
     return
   }
@@ -52,8 +60,10 @@ function * refreshDetail (releaseId) {
     const detail = yield call(fetchDetail, releaseId)
     // Shown before it is stored, so that a full disk does not hide it.
     yield put(releaseActions.updateOpenRelease(detail ? { releaseId, detail } : { releaseId, status: 'notFound' }))
-    const results = [createDetailResult({ releaseId, detail, timestamp: yield call(getTimestamp) })]
-    yield call(commitChanges, state => ({ upsert: createDetailUpserts({ detailStats: selectDetailStats(state), results }) }))
+    const results = [{ releaseId, detail, timestamp: yield call(getTimestamp) }]
+    yield call(commitChanges, async (state, loadRecords) => (
+      { upsert: await createDetailUpserts({ results, detailStats: selectDetailStats(state), loadRecords }) }
+    ))
   } catch (error) {
     yield call(reportError, error)
     yield put(releaseActions.updateOpenRelease({ releaseId, status: 'failed' }))
@@ -61,7 +71,7 @@ function * refreshDetail (releaseId) {
 }
 
 function * computePalette (releaseId) {
-  yield call(waitForState, state => selectReleaseSummary(state, releaseId) || selectDetailStatus(state, releaseId) === 'idle')
+  yield call(waitForState, state => selectReleaseSummary(state, releaseId) || selectIsClosed(state, releaseId))
   const coverUrl = (yield select(selectReleaseSummary, releaseId))?.coverUrl
   if (!coverUrl) return
   const [paletteRecord] = yield call(loadRecords, 'palettes', [releaseId])

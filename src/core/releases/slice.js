@@ -4,6 +4,8 @@ import { combineReducers, createSlice } from '@reduxjs/toolkit'
 
 import { repositoryActions } from '#core/repository/actions.js'
 
+const NEW_RELEASE = { referenceCount: 0, detail: null, palette: null, status: 'loading', hasReadStoredDetail: false }
+
 function updateOpenRelease (state, { payload: { releaseId, ...properties } }) {
   if (state[releaseId]) Object.assign(state[releaseId], properties)
 }
@@ -14,7 +16,7 @@ const openReleaseSlice = createSlice({
   reducers: {
     /** Counts references, because one release can be open twice in the screen stack. */
     openRelease (state, { payload: { releaseId } }) {
-      state[releaseId] ??= { referenceCount: 0, detail: null, palette: null, status: 'loading', hasReadStoredDetail: false }
+      state[releaseId] ??= { ...NEW_RELEASE }
       state[releaseId].referenceCount++
     },
     closeRelease (state, { payload: { releaseId } }) {
@@ -39,4 +41,7 @@ function catalogueSummaryReducer (state = new Map(), action) {
   return summaries
 }
 
-export const releaseReducer = combineReducers({ openReleases: openReleaseSlice.reducer, catalogueSummaries: catalogueSummaryReducer })
+export const releaseReducer = combineReducers({
+  openReleases: openReleaseSlice.reducer,
+  catalogueSummaries: catalogueSummaryReducer
+})

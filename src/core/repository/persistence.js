@@ -20,28 +20,37 @@ export function createPersistence ({ repository, store }) {
       try {
         return await operation()
       } catch (error) {
-        if (error.code === APP_ERROR_CODES.storageCorrupt) dispatchIfOpen(repositoryActions.reportCorruption())
+        const isCorrupt = error.code === APP_ERROR_CODES.storageCorrupt
+        if (isCorrupt) dispatchIfOpen(repositoryActions.reportCorruption({ durability: error.durability }))
         throw error
       }
     })
   }
 
+  async function loadIfOpen (tableName, ids, onDamage) {
+    return isClosed ? [] : repository.loadRecords(tableName, ids, onDamage)
+  }
+
+  function loadAndReportDamage (tableName, ids) {
+    return loadIfOpen(tableName, ids, ids => dispatchIfOpen(repositoryActions.reportDamagedRecords({ tableName, ids })))
+  }
+
   return {
-    loadRecords: (tableName, ids) => enqueueOperation(() => repository.loadRecords(tableName, ids)),
+    loadRecords: (tableName, ids) => enqueueOperation(() => loadAndReportDamage(tableName, ids)),
 
     /** Loads whole tables into the store with one dispatch. */
     loadTables: tableNames => enqueueOperation(async () => {
-      const upsert = {}
-      for (const tableName of tableNames) {
-        if (!isClosed) upsert[tableName] = await repository.loadRecords(tableName)
-      }
-      dispatchIfOpen(repositoryActions.receiveChanges({ upsert }))
+      const recordsByTable = {}
+      for (const tableName of tableNames) recordsByTable[tableName] = await loadAndReportDamage(tableName)
+      dispatchIfOpen(repositoryActions.receiveTables(recordsByTable))
     }),
 
-    commitChanges: createChanges => enqueueOperation(async () => {
-      const changes = createChanges(store.getState())
+    commitChanges: (createChanges, createEvent) => enqueueOperation(async () => {
+      const changes = await createChanges(store.getState(), loadIfOpen)
+      if (isClosed) return
       await repository.saveChanges(changes)
       dispatchIfOpen(repositoryActions.receiveChanges(changes))
+      if (createEvent) dispatchIfOpen(createEvent(changes))
     }),
 
     /** Drops queued operations and later dispatches, so that nothing is written after a wipe has started. */

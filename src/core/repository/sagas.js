@@ -2,10 +2,13 @@
 
 import { call, getContext } from 'redux-saga/effects'
 
-/** `createChanges(state)` returns a change set. It runs after every earlier commit has reached the store. */
-export function * commitChanges (createChanges) {
+/**
+ * `createChanges(state, loadRecords)` returns a change set or a promise of one. It runs after every earlier commit
+ * has reached the store, and no other commit runs until it has finished and `createEvent(changes)` is dispatched.
+ */
+export function * commitChanges (createChanges, createEvent) {
   const persistence = yield getContext('persistence')
-  yield call(persistence.commitChanges, createChanges)
+  yield call(persistence.commitChanges, createChanges, createEvent)
 }
 
 export function * loadRecords (tableName, ids) {

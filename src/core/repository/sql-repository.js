@@ -1,98 +1,94 @@
-// The repository over SQLite. It stores and loads records; it never sorts or searches.
-// Each driver call crosses a native bridge, so rows travel in chunks, one JSON string per chunk.
+// The repository over two SQLite files, one per durability. It stores and loads records; it never sorts or searches.
+// A change set that spans both files commits in the synced file, with its local part in an outbox table. That part
+// is then copied to the local file, which is safe to repeat, so a crash between the two commits loses nothing.
 
 import pLimit from 'p-limit'
 
-import { KEY_PROPERTY_BY_TABLE } from '#core/entities/tables.js'
-import { splitIntoChunks } from '#core/runtime/arrays.js'
-import { openConnection, runTransaction } from './sql-connection.js'
+import { applyTableChanges, filterChanges } from './changes.js'
+import { createDatabaseFile } from './database-file.js'
 import { runStorageOperation } from './storage-errors.js'
 
-const READ_CHUNK_SIZE = 4000
-const WRITE_CHUNK_SIZE = 250
-const ID_FILTER = 'id IN (SELECT value FROM json_each(?))'
+const DURABILITIES = ['synced', 'local']
+const OUTBOX_TABLE_NAME = 'localChanges'
 
-const parseBodies = ({ bodies }) => JSON.parse(`[${bodies ?? ''}]`)
-
-async function readTable (connection, tableName) {
-  const sql = `SELECT group_concat(body) AS bodies, max(rowKey) AS lastRowKey, count(*) AS rowCount
-    FROM (SELECT rowid AS rowKey, body FROM ${tableName} WHERE rowid > ? ORDER BY rowid LIMIT ${READ_CHUNK_SIZE})`
-  const readChunk = async lastRowKey => (await connection.getAll(sql, [lastRowKey]))[0]
-  const records = []
-  let chunk = await readChunk(Number.MIN_SAFE_INTEGER)
-  while (chunk) {
-    // SQLite reads the next chunk on its own thread while this one is parsed.
-    const nextChunk = chunk.rowCount === READ_CHUNK_SIZE ? readChunk(chunk.lastRowKey) : null
-    try {
-      records.push(...parseBodies(chunk))
-    } finally {
-      chunk = await nextChunk
-    }
-  }
-  return records
-}
-
-async function readRecords (connection, tableName, ids) {
-  const [row] = await connection.getAll(`SELECT group_concat(body) AS bodies FROM ${tableName} WHERE ${ID_FILTER}`, [JSON.stringify(ids)])
-  return parseBodies(row)
-}
-
-async function writeChanges (connection, { clear = [], remove = {}, upsert = {} }) {
-  for (const tableName of clear) await connection.execute(`DELETE FROM ${tableName}`)
-  for (const [tableName, ids] of Object.entries(remove)) {
-    if (ids.length > 0) await connection.run(`DELETE FROM ${tableName} WHERE ${ID_FILTER}`, [JSON.stringify(ids)])
-  }
-  for (const [tableName, records] of Object.entries(upsert)) {
-    const sql = `INSERT OR REPLACE INTO ${tableName} (id, body) SELECT value ->> '${KEY_PROPERTY_BY_TABLE[tableName]}', value FROM json_each(?)`
-    for (const chunk of splitIntoChunks(records, WRITE_CHUNK_SIZE)) await connection.run(sql, [JSON.stringify(chunk)])
-  }
-}
-
-/** Operations run one at a time, in call order. The database opens on first use, also after close() or destroy(). */
-export function createSqlRepository ({ sqlDriver }) {
+/**
+ * `tables` gives each table's `keyProperty` and `durability`. `sqlDrivers` and `migrations` are keyed by durability.
+ * Operations run one at a time, in call order.
+ */
+export function createSqlRepository ({ sqlDrivers, tables, migrations }) {
   const runExclusively = pLimit(1)
-  let connection = null
+  const serializeCalls = operation => (...parameters) =>
+    runExclusively(runStorageOperation, () => operation(...parameters))
 
-  function enqueueOperation (operation) {
-    return runExclusively(runStorageOperation, operation)
+  const createFile = durability => createDatabaseFile({
+    sqlDriver: sqlDrivers[durability],
+    tables: { ...tables, [OUTBOX_TABLE_NAME]: { keyProperty: 'id' } },
+    migrations: migrations[durability],
+    durability
+  })
+  const files = { synced: createFile('synced'), local: createFile('local') }
+  const isLocal = tableName => tables[tableName].durability === 'local'
+
+  async function loadOutbox () {
+    const [changes] = await files.synced.loadRecords(OUTBOX_TABLE_NAME)
+    return changes
   }
 
-  function enqueueQuery (query) {
-    return enqueueOperation(async () => {
-      connection ??= await openConnection(sqlDriver)
-      return query()
-    })
+  async function drainOutbox () {
+    const changes = await loadOutbox()
+    if (!changes) return
+    await files.local.saveChanges(changes)
+    await files.synced.saveChanges({ clear: [OUTBOX_TABLE_NAME] })
   }
 
-  async function closeConnection () {
-    const closingConnection = connection
-    connection = null
-    await closingConnection?.close()
+  async function loadRecords (tableName, ids, onDamage) {
+    if (!isLocal(tableName)) return files.synced.loadRecords(tableName, ids, onDamage)
+    // On a full disk the outbox cannot be drained, and its changes are applied to the result instead.
+    const changes = await drainOutbox().catch(loadOutbox)
+    const records = await files.local.loadRecords(tableName, ids, onDamage)
+    if (!changes) return records
+    const { keyProperty } = tables[tableName]
+    const table = new Map(records.map(record => [record[keyProperty], record]))
+    const changedRecords = [...applyTableChanges({ table, tableName, keyProperty, changes }).values()]
+    return ids ? changedRecords.filter(record => ids.includes(record[keyProperty])) : changedRecords
   }
 
-  function loadRecords (tableName, ids) {
-    return enqueueQuery(() => ids ? readRecords(connection, tableName, ids) : readTable(connection, tableName))
+  async function saveChanges (changes) {
+    const syncedChanges = filterChanges(changes, tableName => !isLocal(tableName))
+    const localChanges = filterChanges(changes, isLocal)
+    if (!localChanges) return syncedChanges && files.synced.saveChanges(syncedChanges)
+    await drainOutbox()
+    if (!syncedChanges) return files.local.saveChanges(localChanges)
+    syncedChanges.upsert[OUTBOX_TABLE_NAME] = [{ id: 1, ...localChanges }]
+    await files.synced.saveChanges(syncedChanges)
+    // The change set is committed. The next access to a local table repeats a failed drain.
+    await drainOutbox().catch(() => {})
+  }
+
+  /** Attempts every file, then throws the first error. */
+  async function callEachFile (methodName, durabilities = DURABILITIES) {
+    const results = await Promise.allSettled(durabilities.map(durability => files[durability][methodName]()))
+    const failure = results.find(result => result.status === 'rejected')
+    if (failure) throw failure.reason
   }
 
   return {
-    open: () => enqueueQuery(() => {}),
+    open: serializeCalls(() => files.synced.open().then(files.local.open)),
 
-    /** Returns the records of `tableName` in no defined order: all of them, or the existing ones among `ids`. */
-    loadRecords,
+    /**
+     * `(tableName, ids, onDamage)`: returns the table's records in no defined order, all of them or the existing
+     * ones among `ids`. `onDamage(ids)` receives the rows that were left out because they are not readable.
+     */
+    loadRecords: serializeCalls(loadRecords),
 
-    /** Applies `{ clear: tableNames, remove: { tableName: ids }, upsert: { tableName: records } }` in that order, atomically. */
-    saveChanges: changes => enqueueQuery(() => runTransaction(connection, () => writeChanges(connection, changes))),
+    /** Applies a change set atomically. */
+    saveChanges: serializeCalls(saveChanges),
 
-    getByteCount: () => enqueueQuery(async () => {
-      const [{ byteCount }] = await connection.getAll('SELECT page_count * page_size AS byteCount FROM pragma_page_count, pragma_page_size', [])
-      return byteCount
-    }),
+    getByteCount: serializeCalls(async () => await files.synced.getByteCount() + await files.local.getByteCount()),
 
-    close: () => enqueueOperation(closeConnection),
+    close: serializeCalls(() => callEachFile('close')),
 
-    destroy: () => enqueueOperation(async () => {
-      await closeConnection()
-      await sqlDriver.deleteDatabase()
-    })
+    /** Deletes the file of `durability`, by default both. */
+    destroy: serializeCalls(durability => callEachFile('destroy', durability && [durability]))
   }
 }

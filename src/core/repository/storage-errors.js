@@ -7,9 +7,7 @@ const CORRUPT_PATTERN = /disk image is malformed|malformed database schema|not a
 
 function getStorageErrorCode (error) {
   if (FULL_PATTERN.test(error.message)) return APP_ERROR_CODES.storageFull
-  // SQLite has no checksums, so damage inside a record shows only when its JSON is parsed.
-  if (error instanceof SyntaxError || CORRUPT_PATTERN.test(error.message)) return APP_ERROR_CODES.storageCorrupt
-  return APP_ERROR_CODES.storageFailed
+  return CORRUPT_PATTERN.test(error.message) ? APP_ERROR_CODES.storageCorrupt : APP_ERROR_CODES.storageFailed
 }
 
 export function convertToStorageError (error) {

@@ -2,13 +2,12 @@
 
 import { all, call, getContext, put, takeEvery, takeLatest, takeLeading } from 'redux-saga/effects'
 
+import { findTableNames } from '#core/entities/tables.js'
 import { notificationActions } from '#core/notifications/slice.js'
 import { commitChanges } from '#core/repository/sagas.js'
 import { runStorageOperation } from '#core/repository/storage-errors.js'
 import { reportStorageFailure, runOptionalTask } from '#core/runtime/supervision.js'
 import { settingsActions } from './slice.js'
-
-const CACHE_TABLE_NAMES = ['details', 'detailStats', 'textLines', 'palettes', 'prices']
 
 function * restoreDiagnosticsSetting () {
   const isEnabled = yield call([yield getContext('preferenceStorage'), 'loadDiagnosticsSetting'])
@@ -51,7 +50,7 @@ function * clearCache () {
   // Images go first: on a full disk, SQLite needs the freed space for its journal.
   yield call(runStorageOperation, () => imageCache.clear())
   yield call(runStorageOperation, yield getContext('clearRendererCaches'))
-  yield call(commitChanges, () => ({ clear: CACHE_TABLE_NAMES }))
+  yield call(commitChanges, () => ({ clear: findTableNames({ isCache: true }) }))
   yield put(notificationActions.showNotification({ type: 'cacheCleared' }))
   yield put(settingsActions.measureStorage())
 }

@@ -6,13 +6,24 @@ import { api } from '#core/api/api.js'
 import { getOwnedReleaseIds } from '#core/entities/copies.js'
 import { countItemsByFolder } from '#core/entities/folders.js'
 import { createSummaryRecord } from '#core/entities/summaries.js'
-import { KEY_PROPERTY_BY_TABLE } from '#core/entities/tables.js'
+import { TABLES, addRecordVersion, findTableNames, isRecordCurrent } from '#core/entities/tables.js'
 import { isRecordStored } from '#core/repository/changes.js'
 
 const LIST_MAX_AGE_MS = 6 * HOUR_MS
 
-export const COLLECTION_LIST = { listType: 'collection', tableName: 'collectionItems', pageTableName: 'collectionPages', createRequest: api.getCollectionPage }
-export const WANT_LIST = { listType: 'wantlist', tableName: 'wantItems', pageTableName: 'wantlistPages', createRequest: api.getWantlistPage }
+export const COLLECTION_LIST = {
+  listType: 'collection',
+  tableName: 'collectionItems',
+  pageTableName: 'collectionPages',
+  createRequest: api.getCollectionPage
+}
+
+export const WANT_LIST = {
+  listType: 'wantlist',
+  tableName: 'wantItems',
+  pageTableName: 'wantlistPages',
+  createRequest: api.getWantlistPage
+}
 
 export function isListDataFresh ({ fetchedAt, nowMs }) {
   // A time in the future means that the device's clock was set back.
@@ -28,17 +39,30 @@ export function hasRemoteChanges ({ tables, profile, folders }) {
     folders.some(({ id, name, count }) => tables.folders.get(id)?.name !== name || (itemCounts.get(id) ?? 0) !== count)
 }
 
+export function hasOutdatedRecords (tables) {
+  const isOutdated = tableName => [...tables[tableName].values()].some(record => !isRecordCurrent(tableName, record))
+  return findTableNames({ source: 'lists' }).some(isOutdated)
+}
+
+/** Returns the record of `tableName` that already holds the fetched `record`, or null. */
+export function findEqualRecord ({ tables, tableName, record }) {
+  const storedRecord = tables[tableName].get(record[TABLES[tableName].keyProperty])
+  return isRecordStored({ record, storedRecord }) && isRecordCurrent(tableName, storedRecord) ? storedRecord : null
+}
+
 /** Reduces a page response to all of its ids and the entries that differ from `tables`. */
-export function createPageRecord ({ list, response: { page, pageCount, itemCount, items }, tables, fetchedAt }) {
-  const keyProperty = KEY_PROPERTY_BY_TABLE[list.tableName]
-  const changedEntries = items.flatMap(({ release, ...item }) => {
-    const id = item[keyProperty]
-    const storedItem = tables[list.tableName].get(id)
-    const storedSummary = tables.summaries.get(item.releaseId)
-    const isItemStored = isRecordStored({ record: item, storedRecord: storedItem })
-    const isSummaryStored = isRecordStored({ record: release, storedRecord: storedSummary })
-    if (isItemStored && isSummaryStored) return []
-    return { id, item: isItemStored ? storedItem : item, summary: isSummaryStored ? storedSummary : createSummaryRecord(release) }
+export function createPageRecord ({ list: { tableName }, response, tables, fetchedAt }) {
+  const { page, pageCount, itemCount, items } = response
+  const { keyProperty } = TABLES[tableName]
+  const changedEntries = items.flatMap(({ release: summary, ...item }) => {
+    const storedItem = findEqualRecord({ tables, tableName, record: item })
+    const storedSummary = findEqualRecord({ tables, tableName: 'summaries', record: summary })
+    if (storedItem && storedSummary) return []
+    return {
+      id: item[keyProperty],
+      item: storedItem ?? addRecordVersion(tableName, item),
+      summary: storedSummary ?? createSummaryRecord(summary)
+    }
   })
   return { page, pageCount, itemCount, fetchedAt, ids: items.map(item => item[keyProperty]), changedEntries }
 }
@@ -55,16 +79,17 @@ export function getCompleteIds (pages) {
   return ids.size === pages[0].itemCount ? ids : null
 }
 
-/** Returns the `upsert` part of a change set. Records that equal the stored ones are left out and keep their identity. */
+/** Returns the `upsert` part of a change set. Unchanged records are left out and keep their identity. */
 export function createListUpserts ({ list, pages, tables, writtenIds }) {
   const items = []
   const summaries = new Map()
-  // The two lists can describe one release differently. The collection's summary wins, or every sync would rewrite it twice.
+  // The lists can describe one release differently. The collection's summary wins, or each sync would rewrite it.
   const skippedReleaseIds = list === WANT_LIST ? getOwnedReleaseIds(tables.collectionItems) : new Set()
   for (const { id, item, summary } of pages.flatMap(page => page?.changedEntries ?? [])) {
     if (writtenIds.includes(id)) continue
     if (tables[list.tableName].get(id) !== item) items.push(item)
-    if (tables.summaries.get(summary.id) !== summary && !skippedReleaseIds.has(summary.id)) summaries.set(summary.id, summary)
+    const isSummaryChanged = tables.summaries.get(summary.id) !== summary
+    if (isSummaryChanged && !skippedReleaseIds.has(summary.id)) summaries.set(summary.id, summary)
   }
   return { [list.tableName]: items, summaries: [...summaries.values()] }
 }

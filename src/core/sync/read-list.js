@@ -28,9 +28,11 @@ function * readPage ({ list, page }) {
     throw error
   }
   if (response.itemCount > MAX_LIST_ITEM_COUNT) {
-    throw new AppError(`itemCount=${response.itemCount} exceeds MAX_LIST_ITEM_COUNT=${MAX_LIST_ITEM_COUNT}`, { code: ERROR_CODES.limitExceeded })
+    const message = `itemCount=${response.itemCount} exceeds MAX_LIST_ITEM_COUNT=${MAX_LIST_ITEM_COUNT}`
+    throw new AppError(message, { code: ERROR_CODES.limitExceeded })
   }
-  const pageRecord = createPageRecord({ list, response, tables: yield select(selectStoredTables), fetchedAt: yield call(getTimestamp) })
+  const tables = yield select(selectStoredTables)
+  const pageRecord = createPageRecord({ list, response, tables, fetchedAt: yield call(getTimestamp) })
   // The written ids do not survive a restart, so a page that may predate a write must not either.
   yield call(commitChanges, state => ({ upsert: { [list.pageTableName]: selectHasWrites(state) ? [] : [pageRecord] } }))
   return pageRecord
@@ -40,7 +42,8 @@ function * readPage ({ list, page }) {
 export function * loadCheckpoint (list) {
   const nowMs = yield call(getNowMs)
   const pages = (yield call(loadRecords, list.pageTableName)).sort((first, second) => first.page - second.page)
-  const endIndex = pages.findIndex(({ page, fetchedAt }, index) => page !== index + 1 || !isListDataFresh({ fetchedAt, nowMs }))
+  const isUnusable = ({ page, fetchedAt }, index) => page !== index + 1 || !isListDataFresh({ fetchedAt, nowMs })
+  const endIndex = pages.findIndex(isUnusable)
   return endIndex === -1 ? pages : pages.slice(0, endIndex)
 }
 
@@ -50,7 +53,8 @@ function * verifyCheckpoint ({ list, checkpoint }) {
   const { page, itemCount, ids } = checkpoint.at(-1)
   const currentPage = yield call(readPage, { list, page })
   const pages = [...checkpoint.slice(0, -1), currentPage]
-  return isRecordStored({ record: { itemCount, ids }, storedRecord: currentPage }) && hasConstantTotal(pages) ? pages : null
+  const isUnchanged = isRecordStored({ record: { itemCount, ids }, storedRecord: currentPage })
+  return isUnchanged && hasConstantTotal(pages) ? pages : null
 }
 
 /** Returns the page records in order. Unless `isLastRead`, it stops as soon as the total changes. */
@@ -67,6 +71,7 @@ export function * readList ({ list, checkpoint, isLastRead }) {
     if (pages.length >= pageCount || !(isLastRead || hasConstantTotal(pages))) return pages
 
     const requestCount = Math.min(CONCURRENT_PAGE_COUNT, pageCount - pages.length)
-    pages.push(...(yield all(Array.from({ length: requestCount }, (_, index) => call(readPage, { list, page: pages.length + index + 1 })))))
+    const pageNumbers = Array.from({ length: requestCount }, (_, index) => pages.length + index + 1)
+    pages.push(...(yield all(pageNumbers.map(page => call(readPage, { list, page })))))
   }
 }

@@ -12,11 +12,13 @@ import { selectIsForeground } from '#core/api/selectors.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { selectCollectionValue } from '#core/entities/value-selectors.js'
 import { notificationActions } from '#core/notifications/slice.js'
+import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
+import { selectPreference } from '#core/preferences/selectors.js'
 import { getBackoffDelayMs, getNowMs, sleep, waitForState, waitForTransition } from '#core/runtime/effects.js'
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
 import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
 import { refreshCollectionValue } from './collection-value.js'
-import { COLLECTION_LIST, WANT_LIST, hasRemoteChanges, isListDataFresh } from './lists.js'
+import { COLLECTION_LIST, WANT_LIST, hasOutdatedRecords, hasRemoteChanges, isListDataFresh } from './lists.js'
 import { loadCheckpoint } from './read-list.js'
 import { selectSync } from './selectors.js'
 import { syncActions } from './slice.js'
@@ -38,16 +40,23 @@ function * syncAccount (knownProfile) {
     wantlist: { loadedCount: 0, totalCount: profile.wantlistCount }
   }))
 
-  const checkpoints = yield all({ collection: call(loadCheckpoint, COLLECTION_LIST), wantlist: call(loadCheckpoint, WANT_LIST) })
+  const checkpoints = yield all({
+    collection: call(loadCheckpoint, COLLECTION_LIST),
+    wantlist: call(loadCheckpoint, WANT_LIST)
+  })
+  const tables = yield select(selectStoredTables)
   const isReadDue = checkpoints.collection.length > 0 ||
     !isListDataFresh({ fetchedAt: (yield select(selectSync)).lastSyncAt, nowMs: yield call(getNowMs) }) ||
-    hasRemoteChanges({ tables: yield select(selectStoredTables), profile, folders })
+    hasRemoteChanges({ tables, profile, folders }) ||
+    hasOutdatedRecords(tables)
   if (!isReadDue && (yield select(selectCollectionValue))?.currency !== profile.currency) {
     yield call(runOptionalTask, refreshCollectionValue)
   }
   // Read last, so that a request that arrived during the comparison is not lost.
   const { isUserRequested } = yield select(selectSync)
-  if (isReadDue || isUserRequested) yield call(syncLists, { folders, checkpoints: isUserRequested ? EMPTY_CHECKPOINTS : checkpoints })
+  const isFullSyncDue = isUserRequested || (yield select(selectPreference, PREFERENCE_KEYS.isFullSyncDue))
+  if (isFullSyncDue) yield call(syncLists, { folders, checkpoints: EMPTY_CHECKPOINTS })
+  else if (isReadDue) yield call(syncLists, { folders, checkpoints })
 }
 
 /** Returns the error code, or null on success. */

@@ -13,7 +13,8 @@ export const selectSync = createAccountSelector(
     state => selectPreference(state, PREFERENCE_KEYS.lastSyncAt) ?? null,
     state => state.sync.syncState === 'syncing' ? selectBusyUntilMs(state) : null
   ],
-  (syncState, isUserRequested, errorCode, lastSyncAt, pausedUntilMs) => ({ syncState, isUserRequested, errorCode, lastSyncAt, pausedUntilMs }),
+  (syncState, isUserRequested, errorCode, lastSyncAt, pausedUntilMs) =>
+    ({ syncState, isUserRequested, errorCode, lastSyncAt, pausedUntilMs }),
   { memoize: lruMemoize }
 )
 

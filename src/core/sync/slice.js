@@ -2,8 +2,8 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
-import { KEY_PROPERTY_BY_TABLE } from '#core/entities/tables.js'
-import { repositoryActions } from '#core/repository/actions.js'
+import { pendingActionEvents } from '#core/entities/pending-action-slice.js'
+import { TABLES } from '#core/entities/tables.js'
 
 const initialState = {
   syncState: 'idle',
@@ -37,10 +37,11 @@ export const { actions: syncActions, reducer: syncReducer } = createSlice({
       state.errorCode = errorCode
     }
   },
-  extraReducers: builder => builder.addCase(repositoryActions.receiveChanges, (state, { payload: { confirmedAction, upsert, remove } }) => {
-    if (!confirmedAction || state.syncState !== 'syncing') return
+  extraReducers: builder => builder.addCase(pendingActionEvents.confirmAction, (state, { payload: { changes } }) => {
+    if (state.syncState !== 'syncing') return
+    const { upsert, remove } = changes
     for (const [tableName, ids] of Object.entries(state.writtenIds)) {
-      const upsertedIds = upsert?.[tableName]?.map(record => record[KEY_PROPERTY_BY_TABLE[tableName]])
+      const upsertedIds = upsert?.[tableName]?.map(record => record[TABLES[tableName].keyProperty])
       ids.push(...(upsertedIds ?? []), ...(remove[tableName] ?? []))
     }
   })

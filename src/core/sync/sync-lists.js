@@ -7,16 +7,15 @@ import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { createListRemovals } from '#core/entities/summaries.js'
-import { PAGE_TABLE_NAMES } from '#core/entities/tables.js'
+import { addRecordVersion, findTableNames } from '#core/entities/tables.js'
 import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { storePreference } from '#core/preferences/sagas.js'
-import { isRecordStored } from '#core/repository/changes.js'
 import { commitChanges } from '#core/repository/sagas.js'
 import { getTimestamp } from '#core/runtime/effects.js'
 import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
 import { runOptionalTask } from '#core/runtime/supervision.js'
 import { refreshCollectionValue } from './collection-value.js'
-import { COLLECTION_LIST, WANT_LIST, createListUpserts, getCompleteIds } from './lists.js'
+import { COLLECTION_LIST, WANT_LIST, createListUpserts, findEqualRecord, getCompleteIds } from './lists.js'
 import { readList } from './read-list.js'
 import { selectWrittenIds } from './selectors.js'
 
@@ -31,8 +30,10 @@ function findMissingIds (table, remoteIds) {
   return [...table.keys()].filter(id => !remoteIds.has(id))
 }
 
-function findChangedRecords (table, records) {
-  return records.filter(record => !isRecordStored({ record, storedRecord: table.get(record.id) }))
+function findChangedRecords ({ state, tableName, records }) {
+  return records
+    .filter(record => !findEqualRecord({ tables: selectStoredTables(state), tableName, record }))
+    .map(record => addRecordVersion(tableName, record))
 }
 
 /**
@@ -44,17 +45,20 @@ function * syncList ({ list, checkpoint }) {
   let removedIds = null
   let pages
   for (let readCount = 1; readCount <= MAX_READ_COUNT && removedIds === null; readCount++) {
-    pages = yield call(readList, { list, checkpoint: readCount === 1 ? checkpoint : [], isLastRead: readCount === MAX_READ_COUNT })
+    const isLastRead = readCount === MAX_READ_COUNT
+    pages = yield call(readList, { list, checkpoint: readCount === 1 ? checkpoint : [], isLastRead })
     const remoteIds = getCompleteIds(pages)
     if (!remoteIds) continue
     const state = yield select()
-    const missingIds = excludeWrittenIds({ state, list, ids: findMissingIds(selectStoredTables(state)[list.tableName], remoteIds) })
+    const absentIds = findMissingIds(selectStoredTables(state)[list.tableName], remoteIds)
+    const missingIds = excludeWrittenIds({ state, list, ids: absentIds })
     if (missingIds.every(id => previouslyMissingIds.has(id))) removedIds = missingIds
     previouslyMissingIds = new Set(missingIds)
   }
-  yield call(commitChanges, state => ({
-    upsert: createListUpserts({ list, pages, tables: selectStoredTables(state), writtenIds: selectWrittenIds(state)[list.tableName] })
-  }))
+  yield call(commitChanges, state => {
+    const writtenIds = selectWrittenIds(state)[list.tableName]
+    return { upsert: createListUpserts({ list, pages, tables: selectStoredTables(state), writtenIds }) }
+  })
   return removedIds
 }
 
@@ -73,10 +77,11 @@ function createRemovals ({ state, folders, fields, instanceIds, wantedReleaseIds
 
 export function * syncLists ({ folders, checkpoints }) {
   const { items: fields } = yield call(sendRequest, api.getFields(), { isBackground: true })
+  const folderRecords = folders.map(({ id, name }) => ({ id, name }))
   yield call(commitChanges, state => ({
     upsert: {
-      folders: findChangedRecords(selectStoredTables(state).folders, folders.map(({ id, name }) => ({ id, name }))),
-      fields: findChangedRecords(selectStoredTables(state).fields, fields)
+      folders: findChangedRecords({ state, tableName: 'folders', records: folderRecords }),
+      fields: findChangedRecords({ state, tableName: 'fields', records: fields })
     }
   }))
   const instanceIds = yield call(syncList, { list: COLLECTION_LIST, checkpoint: checkpoints.collection })
@@ -87,9 +92,13 @@ export function * syncLists ({ folders, checkpoints }) {
 
   const isComplete = instanceIds !== null && wantedReleaseIds !== null
   yield call(commitChanges, state => ({
-    clear: PAGE_TABLE_NAMES,
+    clear: findTableNames({ source: 'checkpoint' }),
     remove: isComplete ? createRemovals({ state, folders, fields, instanceIds, wantedReleaseIds }) : {}
   }))
-  if (!isComplete) throw new AppError(`A list kept changing during MAX_READ_COUNT=${MAX_READ_COUNT} reads`, { code: APP_ERROR_CODES.incompleteSync })
+  if (!isComplete) {
+    const message = `A list kept changing during MAX_READ_COUNT=${MAX_READ_COUNT} reads`
+    throw new AppError(message, { code: APP_ERROR_CODES.incompleteSync })
+  }
   yield call(storePreference, PREFERENCE_KEYS.lastSyncAt, yield call(getTimestamp))
+  yield call(storePreference, PREFERENCE_KEYS.isFullSyncDue, undefined)
 }

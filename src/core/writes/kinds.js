@@ -15,7 +15,7 @@ export function isEditOverwritten (failedAction, { instanceId, changes }) {
 
 const isWantlistAction = ({ kind }) => kind === 'addWant' || kind === 'removeWant'
 
-/** `isObsolete(failedAction, action)` tells whether the success of `action` settles a failed action on the same release. */
+/** `isObsolete(failedAction, action)` tells whether the success of `action` settles a failed one on its release. */
 export const WRITE_KINDS = {
   addCollection: {
     createRequest: ({ id, releaseId, folderId }) => api.addCopy({ idempotencyKey: id, releaseId, folderId }),
@@ -26,7 +26,9 @@ export const WRITE_KINDS = {
     createRequest: api.removeCopy,
     // A copy that a failed add did not know is the one that it created.
     isObsolete: (failedAction, { instanceId }) =>
-      failedAction.kind === 'addCollection' ? !failedAction.knownInstanceIds.includes(instanceId) : failedAction.instanceId === instanceId,
+      failedAction.kind === 'addCollection'
+        ? !failedAction.knownInstanceIds.includes(instanceId)
+        : failedAction.instanceId === instanceId,
     successNotificationType: 'copyRemoved'
   },
   editCollection: {

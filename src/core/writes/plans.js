@@ -12,16 +12,19 @@ import { APP_ERROR_CODES } from '#core/runtime/errors.js'
 import { isEditOverwritten } from './kinds.js'
 
 function findFailedActions (state, { kind, releaseId, instanceId = null }) {
-  return selectFailedActions(state).filter(action => action.kind === kind && action.releaseId === releaseId && action.instanceId === instanceId)
+  return selectFailedActions(state)
+    .filter(action => action.kind === kind && action.releaseId === releaseId && action.instanceId === instanceId)
 }
 
 export function planAddCopy (state, { releaseId, folderId = UNCATEGORIZED_FOLDER_ID }) {
   const kind = 'addCollection'
   if (selectQueuedActions(state).some(action => action.kind === kind && action.releaseId === releaseId)) return null
-  const knownInstanceIds = findCopies({ collectionItems: selectCollectionItems(state), releaseId }).map(item => item.instanceId)
-  // A failed add may have been applied. Until the user has seen a new copy, adding again must reuse its idempotency key.
+  const copies = findCopies({ collectionItems: selectCollectionItems(state), releaseId })
+  const knownInstanceIds = copies.map(item => item.instanceId)
+  // A failed add may have been applied. Until the user has seen a new copy, adding again reuses its idempotency key.
+  const hasNewCopy = action => knownInstanceIds.some(instanceId => !action.knownInstanceIds.includes(instanceId))
   const failedAction = findFailedActions(state, { kind, releaseId })
-    .find(action => action.error !== ERROR_CODES.notFound && knownInstanceIds.every(instanceId => action.knownInstanceIds.includes(instanceId)))
+    .find(action => action.error !== ERROR_CODES.notFound && !hasNewCopy(action))
   return { id: failedAction?.id, kind, releaseId, folderId, knownInstanceIds }
 }
 
@@ -38,12 +41,14 @@ export function planRemoveCopy (state, { instanceId }) {
 
 export function planEditCopy (state, { instanceId, changes: { folderId, rating, fieldValues } }) {
   const kind = 'editCollection'
-  const entries = Object.entries({ folderId, rating, fieldValues }).filter(([, value]) => value !== undefined && value.length !== 0)
+  const entries = Object.entries({ folderId, rating, fieldValues })
+    .filter(([, value]) => value !== undefined && value.length !== 0)
   if (entries.length === 0) return null
   const plan = planCopyWrite(state, { kind, instanceId })
   if (!plan) return { kind, releaseId: null, errorCode: ERROR_CODES.notFound }
   const changes = Object.fromEntries(entries)
-  return { ...plan, changes, id: selectFailedActions(state).find(action => isEditOverwritten(action, { instanceId, changes }))?.id }
+  const failedAction = selectFailedActions(state).find(action => isEditOverwritten(action, { instanceId, changes }))
+  return { ...plan, changes, id: failedAction?.id }
 }
 
 export function planAddWant (state, { releaseId, notes }) {

@@ -10,18 +10,19 @@ import { selectFailedActions, selectQueuedActions } from '#core/entities/list-se
 import { pendingActionEvents } from '#core/entities/pending-action-slice.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { createSummaryRecord } from '#core/entities/summaries.js'
-import { PAGE_TABLE_NAMES } from '#core/entities/tables.js'
+import { findTableNames } from '#core/entities/tables.js'
 import { notificationActions } from '#core/notifications/slice.js'
 import { selectReleaseSummary } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
-import { commitChanges, loadRecords } from '#core/repository/sagas.js'
+import { commitChanges } from '#core/repository/sagas.js'
 import { getTimestamp, waitForState } from '#core/runtime/effects.js'
 import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
 import { writeActions } from './actions.js'
 import { WRITE_KINDS } from './kinds.js'
 import { planAddCopy, planAddWant, planEditCopy, planRemoveCopy, planRemoveWant } from './plans.js'
 
-const selectIsFirstForRelease = (state, { id, releaseId }) => selectQueuedActions(state).find(action => action.releaseId === releaseId).id === id
+const selectIsFirstForRelease = (state, { id, releaseId }) =>
+  selectQueuedActions(state).find(action => action.releaseId === releaseId).id === id
 
 function * storeAction (action) {
   yield call(commitChanges, () => ({ upsert: { pendingActions: [action] } }))
@@ -34,11 +35,11 @@ function * notifyFailure ({ kind, releaseId, errorCode }) {
 function createConfirmedChanges ({ state, action, response }) {
   const { isObsolete } = WRITE_KINDS[action.kind]
   const { upsert, remove } = createActionChanges({ tables: selectStoredTables(state), action, response })
-  const obsoleteActions = selectFailedActions(state).filter(other => other.releaseId === action.releaseId && isObsolete(other, action))
+  const obsoleteActions = selectFailedActions(state)
+    .filter(other => other.releaseId === action.releaseId && isObsolete(other, action))
   return {
-    confirmedAction: action,
     // Pages that an unfinished sync stored before this write would undo it on resumption.
-    clear: PAGE_TABLE_NAMES,
+    clear: findTableNames({ source: 'checkpoint' }),
     remove: { ...remove, pendingActions: [action, ...obsoleteActions].map(({ id }) => id) },
     upsert
   }
@@ -51,12 +52,17 @@ function * sendAction (action) {
   // An earlier write or a sync may have moved the copy since the action was created.
   const { folderId } = (yield select(selectStoredTables)).collectionItems.get(action.instanceId) ?? action
   const response = yield call(sendRequest, createRequest({ ...action, folderId }))
-  const isNewCopy = action.kind === 'addCollection' && !(yield select(selectStoredTables)).collectionItems.has(response.instanceId)
-  yield call(commitChanges, state => createConfirmedChanges({ state, action, response }))
+  const isNewCopy = action.kind === 'addCollection' &&
+    !(yield select(selectStoredTables)).collectionItems.has(response.instanceId)
+  const createEvent = changes => pendingActionEvents.confirmAction({ action, changes })
+  yield call(commitChanges, state => createConfirmedChanges({ state, action, response }), createEvent)
   // An earlier attempt with the same idempotency key created the copy in the folder that was chosen then.
-  if (isNewCopy && response.folderId !== folderId) yield put(writeActions.editCopy({ instanceId: response.instanceId, changes: { folderId } }))
+  if (isNewCopy && response.folderId !== folderId) {
+    yield put(writeActions.editCopy({ instanceId: response.instanceId, changes: { folderId } }))
+  }
   if (successNotificationType) {
-    yield put(notificationActions.showNotification({ type: successNotificationType, releaseId: action.releaseId, folderId: response?.folderId }))
+    const notification = { type: successNotificationType, releaseId: action.releaseId, folderId: response?.folderId }
+    yield put(notificationActions.showNotification(notification))
   }
 }
 
@@ -65,7 +71,8 @@ function * runAction (properties) {
   yield put(releaseActions.receiveCatalogueSummaries([action.release]))
   yield put(pendingActionEvents.queueAction(action))
   if (action.kind === 'removeWant') {
-    yield put(notificationActions.showNotification({ type: 'wantRemoved', releaseId: action.releaseId, notes: action.notes }))
+    const { releaseId, notes } = action
+    yield put(notificationActions.showNotification({ type: 'wantRemoved', releaseId, notes }))
   }
   try {
     yield call(sendAction, action)
@@ -107,14 +114,6 @@ function * dismissAction ({ payload: { id } }) {
   if (!(yield call(findFailedAction, id))) return
   yield put(pendingActionEvents.removeAction({ id }))
   yield call(commitChanges, () => ({ remove: { pendingActions: [id] } }))
-}
-
-/** An action that is still stored as queued was interrupted, and is restored as failed. */
-export function * restorePendingActions () {
-  const actions = yield call(loadRecords, 'pendingActions')
-  actions.sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt))
-  yield put(releaseActions.receiveCatalogueSummaries(actions.map(action => action.release)))
-  yield put(pendingActionEvents.restoreActions(actions))
 }
 
 export function * watchWrites () {

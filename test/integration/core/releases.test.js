@@ -4,17 +4,19 @@ import { test } from 'node:test'
 import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 
 import { selectDetailStats, selectPrice } from '#core/entities/selectors.js'
+import { createListSelector } from '#core/lists/selectors.js'
 import {
-  selectDetailStatus, selectPalette, selectPriceStatus, selectReleaseDetail, selectReleaseSummary
+  selectDetailStatus, selectPalette, selectPriceStatus, selectRelease, selectReleaseDetail, selectReleaseSummary
 } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { FAKE_PALETTE } from '#test/fakes/services.js'
 import { createAppFixture } from '#test/support/app-fixture.js'
+import { createView } from '#test/support/store-state.js'
 
 const startApp = createAppFixture()
 
 const listRequestedUrls = app => app.network.requests.map(({ url }) => url).sort()
-const getStatuses = (app, releaseId) => [app.select(selectDetailStatus, releaseId), app.select(selectPriceStatus, releaseId)]
+const getStatuses = (app, id) => [app.select(selectDetailStatus, id), app.select(selectPriceStatus, id)]
 
 async function openRelease (app, releaseId) {
   app.network.requests.length = 0
@@ -127,10 +129,26 @@ test('an open release keeps its summary when a sync removes it', async t => {
 
 test('a release has no palette without art or when extraction fails', async t => {
   const extractPalette = t.mock.fn(async () => { throw new Error('Decoding failed') })
-  const { app } = await startApp(t, { collection: [2, 5], releases: [{ id: 5, imageCount: 0 }], services: { extractPalette } })
+  const releases = [{ id: 5, imageCount: 0 }]
+  const { app } = await startApp(t, { collection: [2, 5], releases, services: { extractPalette } })
   for (const releaseId of [2, 5]) {
     await openRelease(app, releaseId)
     assert.equal(app.select(selectPalette, releaseId), null)
   }
   assert.equal(extractPalette.mock.callCount(), 1)
+})
+
+test('an open release has the title, artist and year of the latest sync, and the stored tracklist', async t => {
+  const { app, website } = await startApp(t, { collection: [6] })
+  await openRelease(app, 6)
+  const { tracklist } = app.select(selectReleaseDetail, 6)
+  website.updateRelease({ releaseId: 6, title: 'Corrected', artists: [{ id: 9, name: 'Right Artist' }], year: 1931 })
+  await app.syncNow()
+  await openRelease(app, 6)
+
+  const release = app.select(selectRelease, 6)
+  assert.deepEqual([release.title, release.artists, release.year], ['Corrected', ['Right Artist'], 1931])
+  assert.deepEqual(release.tracklist, tracklist)
+  assert.equal(app.select(createListSelector(), createView({ filters: { artist: release.artists } })).entryCount, 1)
+  assert.deepEqual(listRequestedUrls(app), [])
 })

@@ -86,7 +86,7 @@ test('insights equal an independent count', () => {
   const lowestPrices = [...new Map(recordedRows.map(({ id, stats }) => [id, stats.lowest_price?.value ?? 0])).values()]
   assert.deepEqual([itemCount, pricedCount], [3104, 3104])
   assert.deepEqual(convertCounts(decades), countValues(summaries.map(getDecadeName)))
-  assert.deepEqual(convertCounts(genres), countValues(summaries.flatMap(summary => summary.genres ?? 'unknown')))
+  assert.deepEqual(convertCounts(genres), countValues(recordedRows.flatMap(({ detail }) => detail.genres)))
   assert.deepEqual(convertCounts(rarity), countValues(recordedRows.map(getBandName)))
   const expectedAmounts = lowestPrices.sort((first, second) => second - first).slice(0, 10)
   assert.deepEqual(topReleases.map(({ amount }) => amount), expectedAmounts)

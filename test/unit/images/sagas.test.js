@@ -3,7 +3,7 @@ import { test } from 'node:test'
 import { configureStore } from '@reduxjs/toolkit'
 import createSagaMiddleware from 'redux-saga'
 import { connectionActions } from '#core/api/slice.js'
-import { addReleaseKeys } from '#core/entities/stored-keys.js'
+import { addSummaryKeys } from '#core/entities/stored-keys.js'
 import { createImageCache } from '#core/images/image-cache.js'
 import { watchImages } from '#core/images/sagas.js'
 import { selectCoverProgress } from '#core/images/selectors.js'
@@ -19,7 +19,7 @@ const MINUTE_MS = 60_000
 function createTables (coverUrls) {
   const summaries = coverUrls
     .map((coverUrl, id) => createSummary({ id, artists: [`Artist ${id}`], coverUrl }))
-    .map(summary => addReleaseKeys(summary))
+    .map(summary => addSummaryKeys(summary))
   const [wantItem, ...collectionItems] = summaries.map(({ id }) => ({ instanceId: id, releaseId: id }))
   return { summaries: summaries.reverse(), collectionItems: collectionItems.reverse(), wantItems: [wantItem] }
 }

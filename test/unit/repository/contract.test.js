@@ -5,34 +5,45 @@ import { describe, test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { KEY_PROPERTY_BY_TABLE } from '#core/entities/tables.js'
-import { createSqlRepository } from '#core/repository/sql-repository.js'
+import { TABLES } from '#core/entities/tables.js'
 import { createFakeRepository } from '#test/fakes/repository.js'
-import { createWasmSqlDriver } from '#test/fakes/sql-driver.js'
+import { createWasmRepository } from '#test/fakes/sql-driver.js'
 
 const sortById = records => records.sort((first, second) => first.id - second.id)
 
 for (const [name, createRepository] of Object.entries({
-  'SQL repository': () => createSqlRepository({ sqlDriver: createWasmSqlDriver() }),
+  'SQL repository': () => createWasmRepository({}),
   'in-memory repository': createFakeRepository
 })) {
   describe(name, () => {
     test('every table starts empty, keeps a record across close() and is empty after destroy()', async () => {
       const repository = createRepository()
-      for (const [tableName, keyProperty] of Object.entries(KEY_PROPERTY_BY_TABLE)) {
+      for (const [tableName, { keyProperty }] of Object.entries(TABLES)) {
         assert.deepEqual(await repository.loadRecords(tableName), [])
         await repository.saveChanges({ upsert: { [tableName]: [{ [keyProperty]: 7 }] } })
         await repository.close()
         assert.deepEqual(await repository.loadRecords(tableName), [{ [keyProperty]: 7 }])
       }
       await repository.destroy()
-      for (const tableName of Object.keys(KEY_PROPERTY_BY_TABLE)) assert.deepEqual(await repository.loadRecords(tableName), [])
+      for (const tableName of Object.keys(TABLES)) assert.deepEqual(await repository.loadRecords(tableName), [])
+    })
+
+    test('destroy(durability) empties only the tables of that durability', async () => {
+      const repository = createRepository()
+      for (const [durability, expectedCounts] of [['synced', [0, 1]], ['local', [1, 0]]]) {
+        await repository.saveChanges({ upsert: { folders: [{ id: 1 }], valuePoints: [{ id: 'a' }] } })
+        await repository.destroy(durability)
+        const tables = [await repository.loadRecords('folders'), await repository.loadRecords('valuePoints')]
+        assert.deepEqual(tables.map(records => records.length), expectedCounts)
+      }
     })
 
     test('an upsert replaces the record with the same key, for large integer keys and text keys', async () => {
       const repository = createRepository()
-      for (const [tableName, keyProperty, keys] of [['collectionItems', 'instanceId', [70, 2 ** 32 + 70]], ['pendingActions', 'id', ['1e3', '1000']]]) {
-        await repository.saveChanges({ upsert: { [tableName]: keys.map(key => ({ [keyProperty]: key, isOld: true })) } })
+      const cases = [['collectionItems', 'instanceId', [70, 2 ** 32 + 70]], ['pendingActions', 'id', ['1e3', '1000']]]
+      for (const [tableName, keyProperty, keys] of cases) {
+        const oldRecords = keys.map(key => ({ [keyProperty]: key, isOld: true }))
+        await repository.saveChanges({ upsert: { [tableName]: oldRecords } })
         await repository.saveChanges({ upsert: { [tableName]: [{ [keyProperty]: keys[1] }] } })
         assert.deepEqual(await repository.loadRecords(tableName, [keys[1]]), [{ [keyProperty]: keys[1] }])
         await repository.saveChanges({ remove: { [tableName]: [keys[1]] } })
@@ -43,8 +54,10 @@ for (const [name, createRepository] of Object.entries({
     test('a change set clears, then removes, then upserts', async () => {
       const repository = createRepository()
       await repository.saveChanges({ upsert: { folders: [{ id: 1 }], fields: [{ id: 1 }, { id: 2 }] } })
-      await repository.saveChanges({ clear: ['folders'], remove: { fields: [1, 2, 99] }, upsert: { folders: [{ id: 2 }], fields: [{ id: 2 }] } })
-      assert.deepEqual([await repository.loadRecords('folders'), await repository.loadRecords('fields')], [[{ id: 2 }], [{ id: 2 }]])
+      const upsert = { folders: [{ id: 2 }], fields: [{ id: 2 }] }
+      await repository.saveChanges({ clear: ['folders'], remove: { fields: [1, 2, 99] }, upsert })
+      assert.deepEqual(await repository.loadRecords('folders'), [{ id: 2 }])
+      assert.deepEqual(await repository.loadRecords('fields'), [{ id: 2 }])
     })
 
     test('loadRecords returns all records, or the existing ones among the given ids', async () => {
@@ -83,7 +96,8 @@ for (const [name, createRepository] of Object.entries({
     test('any text and any amount round-trip unchanged', async () => {
       const repository = createRepository()
       const examples = [["'); DROP TABLE details; --", 0.1], ['\0"\\,]\ud800坂本龍一🎵', 12345.6]]
-      await fc.assert(fc.asyncProperty(fc.string({ unit: 'binary' }), fc.double({ min: 0, max: 1e9, noNaN: true }), async (title, amount) => {
+      const amounts = fc.double({ min: 0, max: 1e9, noNaN: true })
+      await fc.assert(fc.asyncProperty(fc.string({ unit: 'binary' }), amounts, async (title, amount) => {
         await repository.saveChanges({ upsert: { details: [{ id: 1, title, amount }] } })
         assert.deepEqual(await repository.loadRecords('details'), [{ id: 1, title, amount }])
       }), { seed: 1, examples })

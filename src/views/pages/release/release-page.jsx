@@ -1,4 +1,4 @@
-// Release Detail. It paints from the summary at once, in the cover's colours, and fills in as the detail and the price arrive.
+// Release Detail. It paints from the summary at once, in the cover's colours, and fills in as the rest arrives.
 
 import { memo, useEffect, useMemo, useState } from 'react'
 import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native'
@@ -7,7 +7,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { useParams } from 'react-router-native'
 
 import {
-  selectHasReadStoredDetail, selectPalette, selectReleaseDetail, selectReleaseSummary
+  selectHasReadStoredDetail, selectPalette, selectRelease, selectReleaseDetail
 } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { createCoverTheme } from '#styles/cover-theme.js'
@@ -54,15 +54,18 @@ const ReleaseSections = memo(function ReleaseSections ({ release, detail }) {
 export function ReleasePage () {
   const dispatch = useDispatch()
   const releaseId = Number(useParams().releaseId)
-  const summary = useSelector(state => selectReleaseSummary(state, releaseId))
+  const knownRelease = useSelector(state => selectRelease(state, releaseId))
   const detail = useSelector(state => selectReleaseDetail(state, releaseId))
   // A sync can delete the summary while the screen is open.
-  const [initialSummary] = useState(summary)
-  const release = detail ?? summary ?? initialSummary
+  const [initialRelease] = useState(knownRelease)
+  const release = knownRelease ?? initialRelease
 
   const appTheme = useTheme()
   const coverPalette = useSelector(state => selectPalette(state, releaseId))
-  const theme = useMemo(() => coverPalette ? createCoverTheme({ coverPalette, prefersDark: appTheme.isDark }) : appTheme, [appTheme, coverPalette])
+  const theme = useMemo(
+    () => coverPalette ? createCoverTheme({ coverPalette, prefersDark: appTheme.isDark }) : appTheme,
+    [appTheme, coverPalette]
+  )
 
   const isFocused = useIsScreenFocused()
   const insets = useSafeAreaInsets()
@@ -70,7 +73,8 @@ export function ReleasePage () {
   const width = windowSize.width - insets.left - insets.right
   const galleryHeight = Math.min(width, Math.round(windowSize.height * MAX_GALLERY_HEIGHT_RATIO))
   const [isPastGallery, setIsPastGallery] = useState(false)
-  const handleScroll = ({ nativeEvent }) => setIsPastGallery(nativeEvent.contentOffset.y > galleryHeight - MIN_TOUCH_SIZE)
+  const galleryEndOffset = galleryHeight - MIN_TOUCH_SIZE
+  const handleScroll = ({ nativeEvent }) => setIsPastGallery(nativeEvent.contentOffset.y > galleryEndOffset)
 
   useEffect(() => {
     dispatch(releaseActions.openRelease({ releaseId }))
@@ -84,7 +88,13 @@ export function ReleasePage () {
         <View style={styles.content}>
           <TopBar title={release.title} isOpaque={isPastGallery} />
           <ScreenScrollView testID='release-scroll' scrollEventThrottle={32} onScroll={handleScroll}>
-            <Gallery coverUrl={initialSummary.coverUrl} imageUrls={detail?.images} title={release.title} width={width} height={galleryHeight} />
+            <Gallery
+              coverUrl={initialRelease.coverUrl}
+              imageUrls={detail?.images}
+              title={release.title}
+              width={width}
+              height={galleryHeight}
+            />
             <ReleaseSections release={release} detail={detail} />
           </ScreenScrollView>
         </View>

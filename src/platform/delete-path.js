@@ -2,6 +2,6 @@
 
 import { exists, unlink } from '@dr.pogodin/react-native-fs'
 
-export async function deleteDirectory (directoryPath) {
-  if (await exists(directoryPath)) await unlink(directoryPath)
+export async function deletePath (path) {
+  if (await exists(path)) await unlink(path)
 }

@@ -1,0 +1,23 @@
+// Removes the rows that are not readable records, and marks their source to be fetched again.
+
+import { call, takeEvery } from 'redux-saga/effects'
+
+import { TABLES, findTableNames } from '#core/entities/tables.js'
+import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
+import { storePreference } from '#core/preferences/sagas.js'
+import { repositoryActions } from '#core/repository/actions.js'
+import { commitChanges } from '#core/repository/sagas.js'
+import { runOptionalTask } from '#core/runtime/supervision.js'
+
+function * discardRecords ({ payload: { tableName, ids } }) {
+  const { source, isCache } = TABLES[tableName]
+  // Before the removal, because until then every launch reports the rows again.
+  if (source === 'lists') yield call(storePreference, PREFERENCE_KEYS.isFullSyncDue, true)
+  const tableNames = isCache ? findTableNames({ source }) : [tableName]
+  yield call(commitChanges, () => ({ remove: Object.fromEntries(tableNames.map(name => [name, ids])) }))
+  if (isCache) yield call(storePreference, PREFERENCE_KEYS.prefetchRevision, undefined)
+}
+
+export function * watchDamagedRecords () {
+  yield takeEvery(repositoryActions.reportDamagedRecords, runOptionalTask, discardRecords)
+}

@@ -1,0 +1,62 @@
+// One SQLite file. It opens and migrates on first use, also after close() or destroy(). Callers serialize access.
+
+import { migrateDatabase } from './sql-migrations.js'
+import { readRecords, runTransaction, writeChanges } from './sql-statements.js'
+import { convertToStorageError } from './storage-errors.js'
+
+/** Each error that a method throws carries `durability`, which identifies the file. */
+export function createDatabaseFile ({ sqlDriver, tables, migrations, durability }) {
+  let connection = null
+
+  async function openConnection () {
+    const newConnection = await sqlDriver.openDatabase()
+    try {
+      await migrateDatabase({ connection: newConnection, tables, migrations })
+      return newConnection
+    } catch (error) {
+      await newConnection.close()
+      throw error
+    }
+  }
+
+  async function runQuery (query) {
+    try {
+      connection ??= await openConnection()
+      return await query()
+    } catch (error) {
+      throw Object.assign(convertToStorageError(error), { durability })
+    }
+  }
+
+  async function closeConnection () {
+    const closingConnection = connection
+    connection = null
+    await closingConnection?.close()
+  }
+
+  return {
+    open: () => runQuery(() => {}),
+
+    loadRecords (tableName, ids, onDamage) {
+      const table = { tableName, ...tables[tableName], onDamage }
+      return runQuery(() => readRecords({ connection, table, ids }))
+    },
+
+    saveChanges (changes) {
+      return runQuery(() => runTransaction(connection, () => writeChanges({ connection, tables, changes })))
+    },
+
+    getByteCount: () => runQuery(async () => {
+      const sql = 'SELECT page_count * page_size AS byteCount FROM pragma_page_count, pragma_page_size'
+      const [{ byteCount }] = await connection.getAll(sql, [])
+      return byteCount
+    }),
+
+    close: closeConnection,
+
+    async destroy () {
+      await closeConnection()
+      await sqlDriver.deleteDatabase()
+    }
+  }
+}
