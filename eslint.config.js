@@ -3,15 +3,20 @@ import reactHooks from 'eslint-plugin-react-hooks'
 import neostandard, { resolveIgnoresFromGitignore } from 'neostandard'
 
 const HERMES_MESSAGE = 'Hermes does not implement this API, although tests on V8 pass.'
-const ITERATOR_HELPER_SELECTOR = 'CallExpression[callee.property.name=/^(map|filter|flatMap|reduce|some|every|find|forEach|take|drop|toArray)$/]' +
-  '[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([callee.object.callee.object.name="Object"])'
+const ITERATOR_HELPER_NAMES = 'map|filter|flatMap|reduce|some|every|find|forEach|take|drop|toArray'
+const ITERATOR_HELPER_SELECTOR = `CallExpression[callee.property.name=/^(${ITERATOR_HELPER_NAMES})$/]` +
+  '[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
+  ':not([callee.object.callee.object.name="Object"])'
 
 export default [
   ...neostandard({ ignores: [...resolveIgnoresFromGitignore(), 'android/', 'ios/'] }),
+  { rules: { '@stylistic/max-len': ['error', 120] } },
   {
     files: ['index.js', '{src,dev,test/components}/**/*.{js,jsx}'],
     plugins: { 'react-hooks': reactHooks },
-    languageOptions: { globals: { __DEV__: 'readonly', requestAnimationFrame: 'readonly', cancelAnimationFrame: 'readonly' } },
+    languageOptions: {
+      globals: { __DEV__: 'readonly', requestAnimationFrame: 'readonly', cancelAnimationFrame: 'readonly' }
+    },
     rules: {
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error'
