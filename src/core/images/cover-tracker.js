@@ -1,45 +1,45 @@
 // Tracks which covers of the collection and the wantlist are not on disk yet, so that progress needs no scan.
 
-export function createCoverTracker ({ getFileName, isCached, isRejected }) {
+export function createCoverTracker ({ getFileName, isCached }) {
   const urlsByFileName = new Map()
   const missingUrls = new Set()
-  const rejectedUrls = new Set()
+  let isListKnown = false
 
   function classifyUrl (url) {
-    if (isRejected(url)) rejectedUrls.add(url)
-    else if (!isCached(url)) missingUrls.add(url)
+    missingUrls.delete(url)
+    if (!isCached(url)) missingUrls.add(url)
   }
 
-  function reclassifyUrl (url) {
-    missingUrls.delete(url)
-    rejectedUrls.delete(url)
-    classifyUrl(url)
+  function clearUrls () {
+    urlsByFileName.clear()
+    missingUrls.clear()
+    isListKnown = false
   }
 
   return {
     /** In download order. */
     missingUrls,
+    clearUrls,
 
     setUrls (urls) {
-      for (const collection of [urlsByFileName, missingUrls, rejectedUrls]) collection.clear()
-      for (const url of urls) {
+      clearUrls()
+      for (const url of new Set(urls)) {
         urlsByFileName.set(getFileName(url), url)
         classifyUrl(url)
       }
+      isListKnown = true
     },
 
     /** A cover that is still missing moves to the end of the order. */
     refreshFile (fileName) {
-      if (urlsByFileName.has(fileName)) reclassifyUrl(urlsByFileName.get(fileName))
+      if (urlsByFileName.has(fileName)) classifyUrl(urlsByFileName.get(fileName))
     },
 
-    refreshRejectedUrls: () => [...rejectedUrls].forEach(reclassifyUrl),
-    refreshAllUrls: () => urlsByFileName.forEach(reclassifyUrl),
+    refreshAllUrls: () => urlsByFileName.forEach(classifyUrl),
 
-    /** A cover that the host rejected is left out of the total, so that progress can finish. */
-    getCounts () {
-      const totalCount = urlsByFileName.size - rejectedUrls.size
-      return { savedCount: totalCount - missingUrls.size, totalCount }
-    }
+    getCounts: () => ({
+      savedCount: urlsByFileName.size - missingUrls.size,
+      totalCount: isListKnown ? urlsByFileName.size : null
+    })
   }
 }

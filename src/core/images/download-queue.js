@@ -5,7 +5,10 @@ import { getBackoffDelayMs } from '#core/runtime/effects.js'
 const MAX_DOWNLOAD_COUNT = 5
 // Lower, so that a visible image never waits for a stalled prefetch.
 const MAX_PREFETCH_DOWNLOAD_COUNT = 3
-const RETRY_BACKOFF = { baseDelayMs: 1000, maxDelayMs: 60_000 }
+const RETRY_BACKOFFS_BY_OUTCOME = {
+  failed: { baseDelayMs: 1000, maxDelayMs: 60_000 },
+  rejected: { baseDelayMs: 60_000, maxDelayMs: 60 * 60_000 }
+}
 
 /** `getVisibleUrls` and `getPrefetchUrls` return the uncached URLs that may be downloaded now, most urgent first. */
 export function createDownloadQueue ({ clock, hostLimiter, getVisibleUrls, getPrefetchUrls, downloadImage, onSettle }) {
@@ -16,7 +19,7 @@ export function createDownloadQueue ({ clock, hostLimiter, getVisibleUrls, getPr
   /** Returns the first URL that can start now, or else the one that can start soonest. */
   function findCandidate ({ urls, earliestTimeMs, maxDownloadCount }) {
     let candidate = { startTimeMs: Infinity }
-    if (abortControllers.size >= (hostLimiter.isBackingOff() ? 1 : maxDownloadCount)) return candidate
+    if (abortControllers.size >= (hostLimiter.isRateLimited() ? 1 : maxDownloadCount)) return candidate
     const bestTimeMs = Math.max(earliestTimeMs, clock.getNowMs())
     for (const url of urls) {
       if (abortControllers.has(url)) continue
@@ -27,9 +30,9 @@ export function createDownloadQueue ({ clock, hostLimiter, getVisibleUrls, getPr
     return candidate
   }
 
-  function recordFailure ({ url, isFinal }) {
+  function recordFailure ({ url, outcome }) {
     const retryIndex = failures.get(url)?.attemptCount ?? 0
-    const delayMs = isFinal ? Infinity : getBackoffDelayMs({ ...RETRY_BACKOFF, retryIndex })
+    const delayMs = getBackoffDelayMs({ ...RETRY_BACKOFFS_BY_OUTCOME[outcome], retryIndex })
     failures.set(url, { attemptCount: retryIndex + 1, retryTimeMs: clock.getNowMs() + delayMs })
   }
 
@@ -41,7 +44,7 @@ export function createDownloadQueue ({ clock, hostLimiter, getVisibleUrls, getPr
     abortControllers.delete(url)
     recordOutcome(outcome)
     if (outcome === 'stored') failures.delete(url)
-    if (outcome === 'failed' || outcome === 'rejected') recordFailure({ url, isFinal: outcome === 'rejected' })
+    if (outcome in RETRY_BACKOFFS_BY_OUTCOME) recordFailure({ url, outcome })
     onSettle(url)
     startDownloads()
   }
@@ -71,8 +74,18 @@ export function createDownloadQueue ({ clock, hostLimiter, getVisibleUrls, getPr
   return {
     startDownloads,
     hasFailed: url => failures.has(url),
-    isRejected: url => failures.get(url)?.retryTimeMs === Infinity,
-    clearFailures: () => failures.clear(),
+
+    /** Returns 'rateLimited' or 'failed' when a backoff applies to every URL of the Set `urls`, and otherwise null. */
+    getBackoffReason (urls) {
+      if (hostLimiter.isRateLimited()) return 'rateLimited'
+      const hasEveryUrlFailed = urls.size <= failures.size && [...urls].every(url => failures.has(url))
+      return hasEveryUrlFailed || hostLimiter.isFailing() ? 'failed' : null
+    },
+
+    clearFailures () {
+      failures.clear()
+      hostLimiter.clearFailures()
+    },
 
     /** An aborted download counts as running until it settles, so that two downloads never write the same file. */
     abortDownloads () {

@@ -77,7 +77,7 @@ export function createFileStore ({ fileSystem, maxByteCount, onRemove }) {
     },
 
     /**
-     * Resolves to 'stored', 'rejected' (final), 'failed' (transient), 'rateLimited' or 'aborted'.
+     * Resolves to 'stored', 'rejected' (likely to persist), 'failed' (transient), 'rateLimited' or 'aborted'.
      * Only 'stored' leaves a file.
      */
     async downloadImage ({ url, fileName, signal }) {

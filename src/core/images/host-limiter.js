@@ -18,8 +18,15 @@ export function createHostLimiter ({ clock }) {
   let failureCount = 0
   let pausedUntilMs = 0
   let nextPrefetchTimeMs = 0
+  let retryTimeMs = 0
 
   const getPrefetchesPerMinute = () => requestsPerMinute - VISIBLE_RESERVE_COUNT
+  const isFailing = () => failureCount >= FAILURE_THRESHOLD
+
+  function clearFailures () {
+    failureCount = 0
+    retryTimeMs = 0
+  }
 
   function dropExpiredRequests () {
     while (requestTimesMs[0] <= clock.getNowMs() - WINDOW_MS) requestTimesMs.shift()
@@ -38,10 +45,11 @@ export function createHostLimiter ({ clock }) {
     if (outcome === 'aborted') return
     if (outcome === 'rateLimited') return recordRateLimit(startTimeMs)
     rateLimitCount = 0
-    failureCount = outcome === 'stored' ? 0 : failureCount + 1
-    if (failureCount < FAILURE_THRESHOLD) return
+    if (outcome === 'stored') return clearFailures()
+    failureCount++
+    if (!isFailing()) return
     const backoffMs = getBackoffDelayMs({ ...FAILURE_BACKOFF, retryIndex: failureCount - FAILURE_THRESHOLD })
-    nextPrefetchTimeMs = Math.max(nextPrefetchTimeMs, clock.getNowMs() + backoffMs)
+    retryTimeMs = clock.getNowMs() + backoffMs
   }
 
   /** Returns when the window has room for a request outside the reserve for visible images. */
@@ -55,9 +63,11 @@ export function createHostLimiter ({ clock }) {
     /** The measured limit, or null before the first 429. */
     getRequestsPerMinute: () => requestsPerMinute,
     setRequestsPerMinute (value) { requestsPerMinute = value },
-    isBackingOff: () => rateLimitCount > 0,
+    isRateLimited: () => rateLimitCount > 0,
+    isFailing,
+    clearFailures,
     getVisibleStartTimeMs: () => pausedUntilMs,
-    getPrefetchStartTimeMs: () => Math.max(pausedUntilMs, nextPrefetchTimeMs, getPrefetchCapacityTimeMs()),
+    getPrefetchStartTimeMs: () => Math.max(pausedUntilMs, retryTimeMs, nextPrefetchTimeMs, getPrefetchCapacityTimeMs()),
 
     /** Returns the function that records the request's outcome. */
     recordRequest ({ isPrefetch }) {

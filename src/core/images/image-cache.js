@@ -37,7 +37,7 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
     clock,
     hostLimiter,
     getVisibleUrls: () => canDownload() ? getUncachedVisibleUrls() : [],
-    getPrefetchUrls: () => isPrefetching() ? coverTracker.missingUrls : [],
+    getPrefetchUrls: () => canPrefetch() ? coverTracker.missingUrls : [],
     downloadImage: ({ url, signal }) => fileStore.downloadImage({ url, fileName: getFileName(url), signal }),
     onSettle (url) {
       coverTracker.refreshFile(getFileName(url))
@@ -45,7 +45,7 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
       onStatusChange?.()
     }
   })
-  const coverTracker = createCoverTracker({ getFileName, isCached, isRejected: queue.isRejected })
+  const coverTracker = createCoverTracker({ getFileName, isCached })
 
   function getFileName (url) {
     const knownFileName = fileNamesByUrl.get(url)
@@ -75,16 +75,25 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
     return isIndexLoaded && conditions.isConnected
   }
 
-  function getPauseReason () {
-    if (coverTracker.missingUrls.size === 0) return null
+  /** Returns what forbids prefetch, or null. Reasons that outlast a change of connection come first. */
+  function getBlockingReason () {
+    if (isDiskLow) return 'diskLow'
+    if (fileStore.getByteCount() >= maxByteCount * PREFETCH_SHARE) return 'cacheFull'
+    if (isPrefetchSuspended) return 'cleared'
     if (!conditions.isConnected) return 'offline'
-    if (isDiskLow || fileStore.getByteCount() >= maxByteCount * PREFETCH_SHARE) return 'cacheFull'
     return conditions.isMetered ? 'metered' : null
   }
 
-  function isPrefetching () {
-    const isAllowed = canDownload() && conditions.isForeground && !isPrefetchSuspended
-    return isAllowed && coverTracker.missingUrls.size > 0 && getPauseReason() === null
+  function canPrefetch () {
+    return isIndexLoaded && conditions.isForeground && getBlockingReason() === null
+  }
+
+  function getCoverProgress () {
+    const { missingUrls } = coverTracker
+    const hasMissingUrls = missingUrls.size > 0
+    const pauseReason = hasMissingUrls ? getBlockingReason() ?? queue.getBackoffReason(missingUrls) : null
+    const isDownloading = hasMissingUrls && canPrefetch() && pauseReason === null
+    return { ...coverTracker.getCounts(), isDownloading, pauseReason }
   }
 
   function publishChanges () {
@@ -109,14 +118,17 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
     return unsubscribe
   }
 
+  function retryFailedImages () {
+    queue.clearFailures()
+    publishChanges()
+  }
+
   /** Failed images get another attempt under the new conditions. */
   function setConditions (changes) {
     isStopped = false
     conditions = { ...conditions, ...changes }
     if (!conditions.isConnected) queue.abortDownloads()
-    queue.clearFailures()
-    coverTracker.refreshRejectedUrls()
-    publishChanges()
+    retryFailedImages()
   }
 
   fileStore.waitUntilReady().then(() => {
@@ -143,7 +155,7 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
 
     getByteCount: () => fileStore.waitUntilReady().then(fileStore.getByteCount),
 
-    /** Deletes every file. Visible images load again; prefetch waits for the next setCoverUrls. */
+    /** Deletes every file. Visible images load again; prefetch waits for resumePrefetch. */
     async clear () {
       isPrefetchSuspended = true
       queue.abortDownloads()
@@ -163,18 +175,19 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
     flushJournal: fileStore.flush,
     reconcileFiles: () => fileStore.reconcileFiles().then(publishChanges),
     hashUrls: urls => urls.forEach(getFileName),
-    getCoverProgress: () => ({
-      ...coverTracker.getCounts(),
-      isDownloading: isPrefetching(),
-      pauseReason: getPauseReason()
-    }),
+    getCoverProgress,
+    retryFailedImages,
     getHostLimit: hostLimiter.getRequestsPerMinute,
     setHostLimit: hostLimiter.setRequestsPerMinute,
     setStatusListener (listener) { onStatusChange = listener },
 
     setCoverUrls (urls) {
-      isPrefetchSuspended = false
       coverTracker.setUrls(urls)
+      publishChanges()
+    },
+
+    resumePrefetch () {
+      isPrefetchSuspended = false
       publishChanges()
     },
 
@@ -185,7 +198,7 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
 
     /** Stops downloads and timers, and memoizes no URL until the next setConditions. The files stay. */
     stop () {
-      coverTracker.setUrls([])
+      coverTracker.clearUrls()
       setConditions({ isConnected: false })
       isStopped = true
       fileNamesByUrl.clear()

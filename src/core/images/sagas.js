@@ -3,7 +3,7 @@
 import { DAY_MS, isFresh } from '@sleevecase/common/cache-ages.js'
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 import { buffers, eventChannel } from 'redux-saga'
-import { all, call, getContext, put, select, take } from 'redux-saga/effects'
+import { all, call, getContext, put, select, take, takeEvery } from 'redux-saga/effects'
 
 import { selectIsConnected, selectIsForeground, selectIsMetered, selectIsReachable } from '#core/api/selectors.js'
 import { selectSummaries } from '#core/entities/list-selectors.js'
@@ -14,6 +14,7 @@ import { splitIntoChunks } from '#core/runtime/arrays.js'
 import { getNowMs, getTimestamp, sleep, waitForState } from '#core/runtime/effects.js'
 import { runOptionalTask } from '#core/runtime/supervision.js'
 import { selectSync } from '#core/sync/selectors.js'
+import { syncActions } from '#core/sync/slice.js'
 import { isImageUrl } from './image-files.js'
 import { selectCoverProgress } from './selectors.js'
 import { imageActions } from './slice.js'
@@ -29,8 +30,12 @@ const MIN_FREE_BYTE_COUNT = 200e6
 const COVERS_PER_DISK_CHECK = 200
 
 const selectLastSyncAt = state => selectSync(state).lastSyncAt
-const selectIsFirstSyncRunning = state => selectSync(state).syncState === 'syncing' && selectLastSyncAt(state) === null
+const selectIsSyncing = state => selectSync(state).syncState === 'syncing'
+const selectIsFirstSyncRunning = state => selectIsSyncing(state) && selectLastSyncAt(state) === null
+const selectHaveDownloadsFailed = state => selectCoverProgress(state).pauseReason === 'failed'
 const selectDiskCheckIndex = state => Math.floor(selectCoverProgress(state).savedCount / COVERS_PER_DISK_CHECK)
+// Failed downloads are among these, because a failed write is the first sign of a disk that another app has filled.
+const DISK_CHECK_SELECTORS = [selectDiskCheckIndex, selectIsSyncing, selectIsForeground, selectHaveDownloadsFailed]
 
 function selectCoverUrls (state) {
   const getSortedEntries = listType => createListSelector()(state, { ...DEFAULT_VIEW, listType }).rows
@@ -107,11 +112,15 @@ export function * watchImages () {
   }, buffers.sliding(1))
   try {
     yield call(restoreHostLimit, imageCache)
+    // The wipe that precedes a sign-in has suspended prefetch.
+    yield call(imageCache.resumePrefetch)
     yield all([
       // A weak signal recovers without a network change. The backend becoming reachable then retries failed images.
       call(watchValues, [selectIsConnected, selectIsMetered, selectIsForeground, selectIsReachable], updateConditions),
       call(watchValues, [selectSummaries, selectLastSyncAt], updateCoverUrls),
-      call(watchValues, [selectDiskCheckIndex, selectLastSyncAt, selectIsForeground], checkDiskSpace),
+      call(watchValues, DISK_CHECK_SELECTORS, checkDiskSpace),
+      takeEvery(syncActions.requestSync, imageCache.retryFailedImages),
+      takeEvery(syncActions.finishSync, imageCache.resumePrefetch),
       call(watchCacheStatus, imageCache, statusChannel),
       call(runOptionalTask, reconcileFiles, imageCache)
     ])

@@ -3,11 +3,12 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectCoverProgress } from '#core/images/selectors.js'
+import { selectAreCoversComplete } from '#core/images/selectors.js'
 import { selectCacheProgress } from '#core/prefetch/selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { formatRemainingTime } from '#views/text/counts.js'
 
+import { CoverProgress } from './cover-progress.jsx'
 import { ProgressRow } from './progress-bar.jsx'
 import { FieldRow, Note } from './section.jsx'
 import { StatusPanel } from './status-panel.jsx'
@@ -15,12 +16,6 @@ import { Text } from './text.jsx'
 
 export const BACKGROUND_SAVING_NOTE =
   'Details and prices keep being fetched while the app is closed. Covers download only while it is open.'
-
-const COVER_PAUSE_MESSAGES = {
-  offline: 'Covers continue when you are back online.',
-  metered: 'Covers continue on Wi-Fi. The ones you look at load now.',
-  cacheFull: 'The 1 GB for covers is used. The rest load when you look at them.'
-}
 
 export function RemainingTimeRow () {
   const { pendingCount, estimatedRemainingSeconds } = useSelector(selectCacheProgress)
@@ -30,8 +25,7 @@ export function RemainingTimeRow () {
 
 export function CacheProgress () {
   const { releaseCount, detailCount, priceCount } = useSelector(selectCacheProgress)
-  const covers = useSelector(selectCoverProgress)
-  const hasAllCovers = covers.savedCount >= covers.totalCount
+  const hasAllCovers = useSelector(selectAreCoversComplete)
   const isComplete = detailCount >= releaseCount && priceCount >= releaseCount && hasAllCovers
   const title = isComplete ? 'Ready for offline use' : 'Saved for offline use'
 
@@ -41,9 +35,8 @@ export function CacheProgress () {
         <Text role='heading' aria-level={2} variant='label'>{title}</Text>
         <ProgressRow label='Details' count={detailCount} totalCount={releaseCount} />
         <ProgressRow label='Prices' count={priceCount} totalCount={releaseCount} />
-        <ProgressRow label='Covers' count={covers.savedCount} totalCount={covers.totalCount} />
+        <CoverProgress />
         <RemainingTimeRow />
-        {!hasAllCovers && covers.pauseReason && <Note>{COVER_PAUSE_MESSAGES[covers.pauseReason]}</Note>}
       </StatusPanel>
       {!isComplete && <Note>{BACKGROUND_SAVING_NOTE}</Note>}
     </View>

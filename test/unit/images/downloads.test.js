@@ -40,7 +40,7 @@ const INVALID_RESPONSES = {
 }
 
 for (const [name, response] of Object.entries(INVALID_RESPONSES)) {
-  test(`${name} is unavailable, is neither cached nor retried, and lets progress finish`, async () => {
+  test(`${name} is unavailable and not cached, counts as missing, and is retried with backoff`, async () => {
     const { host, cache, requestedUrls } = await startHostAndCache()
     host.createResponse = () => response
     cache.setCoverUrls([IMAGE_URL])
@@ -48,9 +48,12 @@ for (const [name, response] of Object.entries(INVALID_RESPONSES)) {
     await host.advanceTime(10 * MINUTE_MS)
     assert.equal(cache.getImageState(IMAGE_URL).status, 'unavailable')
     assert.equal(host.fileSystem.files.size, 0)
-    assert.equal(requestedUrls.length, 1)
+    assert.equal(requestedUrls.length, 4)
     const progress = cache.getCoverProgress()
-    assert.deepEqual(progress, { savedCount: 0, totalCount: 0, isDownloading: false, pauseReason: null })
+    assert.deepEqual(progress, { savedCount: 0, totalCount: 1, isDownloading: false, pauseReason: 'failed' })
+    host.createResponse = () => ({})
+    await host.advanceTime(6 * MINUTE_MS)
+    assert.equal(cache.getImageState(IMAGE_URL).status, 'ready')
   })
 }
 

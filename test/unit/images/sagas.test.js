@@ -6,9 +6,10 @@ import { connectionActions } from '#core/api/slice.js'
 import { addSummaryKeys } from '#core/entities/stored-keys.js'
 import { createImageCache } from '#core/images/image-cache.js'
 import { watchImages } from '#core/images/sagas.js'
-import { selectCoverProgress } from '#core/images/selectors.js'
+import { selectAreCoversComplete, selectCoverProgress } from '#core/images/selectors.js'
 import { rootReducer } from '#core/reducers.js'
 import { repositoryActions } from '#core/repository/actions.js'
+import { syncActions } from '#core/sync/slice.js'
 import { createImageHost, createImageUrls } from '#test/support/image-host.js'
 import { createSummary } from '#test/support/store-state.js'
 
@@ -38,7 +39,7 @@ function startSaga ({ coverUrls, host = createImageHost(), isMetered = false, fr
     await host.advanceTime(durationMs)
     return selectCoverProgress(store.getState())
   }
-  return { host, store, task, imageCache, getProgressAfter }
+  return { host, store, task, imageCache, deviceInfo, getProgressAfter }
 }
 
 test('watchImages prefetches the collection by artist, then the wantlist, and skips releases without art', async () => {
@@ -70,10 +71,79 @@ test('prefetch pauses in the background', async () => {
   assert.equal((await getProgressAfter(MINUTE_MS)).savedCount, 12)
 })
 
-test('prefetch pauses when the disk is nearly full', async () => {
-  const { getProgressAfter } = startSaga({ coverUrls: createImageUrls(12), freeByteCount: 50e6 })
+test('prefetch pauses with 150 MB free, and continues at the next sync after space is freed', async () => {
+  const { store, deviceInfo, getProgressAfter } = startSaga({ coverUrls: createImageUrls(12), freeByteCount: 150e6 })
   const progress = await getProgressAfter(MINUTE_MS)
-  assert.deepEqual(progress, { savedCount: 0, totalCount: 12, isDownloading: false, pauseReason: 'cacheFull' })
+  assert.deepEqual(progress, { savedCount: 0, totalCount: 12, isDownloading: false, pauseReason: 'diskLow' })
+  store.dispatch(connectionActions.setNetworkState({ isConnected: false, isMetered: false }))
+  assert.equal((await getProgressAfter(MINUTE_MS)).pauseReason, 'diskLow')
+  store.dispatch(connectionActions.setNetworkState({ isConnected: true, isMetered: false }))
+  deviceInfo.getFreeByteCount = async () => 1e10
+  store.dispatch(syncActions.startSync())
+  assert.equal((await getProgressAfter(MINUTE_MS)).savedCount, 12)
+})
+
+test('downloads that fail because the disk has filled up since the last check report diskLow', async () => {
+  const { host, deviceInfo, getProgressAfter } = startSaga({ coverUrls: createImageUrls(12) })
+  host.createResponse = () => {
+    deviceInfo.getFreeByteCount = async () => 0
+    throw new Error('ENOSPC')
+  }
+  assert.equal((await getProgressAfter(MINUTE_MS)).pauseReason, 'diskLow')
+})
+
+test('covers are not complete before their list is known, and an empty list is complete', async () => {
+  const { store, getProgressAfter } = startSaga({ coverUrls: [''] })
+  assert.equal(selectAreCoversComplete(store.getState()), false)
+  assert.equal((await getProgressAfter(900)).totalCount, null)
+  assert.equal(selectAreCoversComplete(store.getState()), false)
+  assert.equal((await getProgressAfter(MINUTE_MS)).totalCount, 0)
+  assert.equal(selectAreCoversComplete(store.getState()), true)
+})
+
+const RECOVERIES = {
+  unaided: ({ getProgressAfter }) => getProgressAfter(10 * MINUTE_MS),
+  'at once on requestSync': ({ store, getProgressAfter }) => {
+    store.dispatch(syncActions.requestSync())
+    return getProgressAfter(3000)
+  }
+}
+
+for (const savedCount of [21, 0]) {
+  for (const [name, recoverCovers] of Object.entries(RECOVERIES)) {
+    test(`${42 - savedCount} refused covers of 42 count as missing, and are retried ${name}`, async () => {
+      const coverUrls = createImageUrls(42)
+      const saga = startSaga({ coverUrls })
+      saga.host.createResponse = url => ({ statusCode: coverUrls.indexOf(url) < savedCount ? 200 : 403 })
+      const progress = await saga.getProgressAfter(5 * MINUTE_MS)
+      assert.deepEqual(progress, { savedCount, totalCount: 42, isDownloading: false, pauseReason: 'failed' })
+      assert.equal(selectAreCoversComplete(saga.store.getState()), false)
+      saga.host.createResponse = () => ({})
+      assert.equal((await recoverCovers(saga)).savedCount, 42)
+      assert.equal(selectAreCoversComplete(saga.store.getState()), true)
+    })
+  }
+}
+
+for (const [statusCode, pauseReason] of [[403, 'failed'], [503, 'failed'], [429, 'rateLimited']]) {
+  test(`progress never reports a download while every attempt gets status ${statusCode}`, async () => {
+    const { host, getProgressAfter } = startSaga({ coverUrls: createImageUrls(42) })
+    const expectedProgress = { savedCount: 0, totalCount: 42, isDownloading: false, pauseReason }
+    host.createResponse = () => ({ statusCode })
+    await host.advanceTime(2000)
+    for (let index = 0; index < 300; index++) assert.deepEqual(await getProgressAfter(500), expectedProgress)
+  })
+}
+
+test('after clear, a sync that changes nothing resumes prefetch', async () => {
+  const { store, imageCache, getProgressAfter } = startSaga({ coverUrls: createImageUrls(12) })
+  await getProgressAfter(MINUTE_MS)
+  await imageCache.clear()
+  const progress = await getProgressAfter(MINUTE_MS)
+  assert.deepEqual(progress, { savedCount: 0, totalCount: 12, isDownloading: false, pauseReason: 'cleared' })
+  store.dispatch(syncActions.startSync())
+  store.dispatch(syncActions.finishSync({ errorCode: null }))
+  assert.equal((await getProgressAfter(MINUTE_MS)).savedCount, 12)
 })
 
 test('the measured host limit survives a restart, so the next launch gets no 429', async () => {
@@ -97,5 +167,5 @@ test('cancelling watchImages stops every download and timer, and leaves no cover
   await host.advanceTime(100)
   assert.equal(host.countTimers(), 0)
   assert.equal(host.fileSystem.requestedUrls.length, requestCount)
-  assert.equal(imageCache.getCoverProgress().totalCount, 0)
+  assert.equal(imageCache.getCoverProgress().totalCount, null)
 })

@@ -126,7 +126,7 @@ test('after a sign-out, a late download writes nothing', async () => {
   assert.equal(await cache.getByteCount(), 0)
 })
 
-test('after clear, visible images load again and prefetch waits for the next cover list', async () => {
+test('after clear, visible images load again and prefetch waits for resumePrefetch', async () => {
   const { host, cache } = await startFilledCache()
   cache.setCoverUrls(URLS)
   for (const url of [URLS[0], URLS[3]]) cache.subscribe(url, () => {})
@@ -134,8 +134,9 @@ test('after clear, visible images load again and prefetch waits for the next cov
   await cache.clear()
   await host.advanceTime(1000)
   assert.deepEqual(getStoredUrls(host), [URLS[0], URLS[3]])
-  assert.deepEqual(cache.getCoverProgress(), { savedCount: 2, totalCount: 8, isDownloading: false, pauseReason: null })
-  cache.setCoverUrls(URLS)
+  const progress = cache.getCoverProgress()
+  assert.deepEqual(progress, { savedCount: 2, totalCount: 8, isDownloading: false, pauseReason: 'cleared' })
+  cache.resumePrefetch()
   await host.advanceTime(1000)
   assert.deepEqual(getStoredUrls(host), URLS)
 })
