@@ -2,7 +2,6 @@
 
 import { useDispatch, useSelector } from 'react-redux'
 
-import { accountActions } from '#core/account/slice.js'
 import { selectCollectionItems, selectWantItems } from '#core/entities/list-selectors.js'
 import { selectProfile } from '#core/entities/selectors.js'
 import { exportActions } from '#core/export/actions.js'
@@ -17,7 +16,7 @@ import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
 import { ScreenHeader } from '#views/layouts/screen-header.jsx'
 import { Screen, ScrollContent } from '#views/layouts/screen.jsx'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
-import { ConfirmSheet } from '#views/sheets/confirm-sheet.jsx'
+import { SignOutSheet } from '#views/sheets/sign-out-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
 import { formatDateTime } from '#views/text/dates.js'
 import { getErrorMessage } from '#views/text/error-messages.js'
@@ -26,9 +25,6 @@ import { DISCLAIMER } from '#views/text/labels.js'
 import { CrashReportsSection } from './crash-reports-section.jsx'
 import { FailedActionsSection } from './failed-actions-section.jsx'
 import { StorageSection } from './storage-section.jsx'
-
-const SIGN_OUT_MESSAGE = 'This removes your sign-in, records, covers and value history from this phone. ' +
-  'Your collection on Discogs is not changed.'
 
 function AccountSection () {
   const dispatch = useDispatch()
@@ -70,14 +66,9 @@ function ExportSection () {
 }
 
 export function SettingsPage () {
-  const dispatch = useDispatch()
   const { goBack } = useAppNavigation()
   const { openSheet } = useSheet()
   const { deviceInfo } = useServices()
-  const signOut = () => dispatch(accountActions.signOut())
-  const signOutSheet = (
-    <ConfirmSheet title='Sign out?' message={SIGN_OUT_MESSAGE} confirmLabel='Sign out' onConfirm={signOut} />
-  )
 
   return (
     <Screen testID='settings-screen'>
@@ -94,7 +85,7 @@ export function SettingsPage () {
           <FieldRow label='Version' value={deviceInfo.getAppVersion()} />
           <Note>{DISCLAIMER}</Note>
         </Section>
-        <Button variant='destructive' label='Sign out' onPress={() => openSheet(signOutSheet)} />
+        <Button variant='destructive' label='Sign out' onPress={() => openSheet(<SignOutSheet />)} />
       </ScrollContent>
     </Screen>
   )

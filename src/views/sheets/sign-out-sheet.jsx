@@ -1,0 +1,16 @@
+// Confirms a sign-out.
+
+import { useDispatch } from 'react-redux'
+
+import { accountActions } from '#core/account/slice.js'
+
+import { ConfirmSheet } from './confirm-sheet.jsx'
+
+const MESSAGE = 'This removes your sign-in, records, covers and value history from this phone. ' +
+  'Your collection on Discogs is not changed.'
+
+export function SignOutSheet () {
+  const dispatch = useDispatch()
+  const signOut = () => dispatch(accountActions.signOut())
+  return <ConfirmSheet title='Sign out?' message={MESSAGE} confirmLabel='Sign out' onConfirm={signOut} />
+}
