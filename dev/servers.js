@@ -20,7 +20,8 @@ export async function startServers ({
   bundleRoutes,
   requestsPerMinute = DEMO_REQUESTS_PER_MINUTE,
   catalogueOptions,
-  backendEnvironment
+  backendEnvironment,
+  clock
 }) {
   const url = `http://${DEV_HOST}:${port}`
   const publicUrl = url + CATALOGUE_PREFIX
@@ -35,6 +36,7 @@ export async function startServers ({
 
   try {
     backend = await createBackend({
+      clock,
       config: loadConfig({
         DATABASE_URL: databaseUrl,
         PUBLIC_URL: url,

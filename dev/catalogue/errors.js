@@ -35,10 +35,10 @@ export function createApiError (name, overrides) {
   return createHttpError({ ...API_ERRORS[name], ...overrides })
 }
 
-export function createValidationError (parameterName) {
+export function createValidationError (parameterName, location = 'body') {
   return createHttpError({
     statusCode: 422,
     message: 'See "detail" for validation errors.',
-    detail: [{ msg: `Invalid ${parameterName}`, loc: ['body', parameterName], type: 'value_error' }]
+    detail: [{ msg: `Invalid ${parameterName}`, loc: [location, parameterName], type: 'value_error' }]
   })
 }

@@ -33,6 +33,10 @@ export const FAULT_HANDLERS = {
       return payload
     })
   },
+  lateApply ({ request, reply, lateWrites }, { status = 504, delayMs }) {
+    lateWrites.addWrite({ request, delayMs })
+    return sendHtmlPage({ reply, status, title: 'Gateway error' })
+  },
   imageForbidden: ({ reply }) => sendHtmlPage({ reply, status: 403, title: 'Forbidden' }),
   imageHtml: ({ reply }) => sendHtmlPage({ reply, status: 200, title: 'Checking your browser' }),
   imageTruncated ({ request }) {

@@ -9,7 +9,7 @@ function createDeferred () {
   return deferred
 }
 
-export function createInterceptors () {
+export function createInterceptors ({ lateWrites }) {
   const interceptors = new Set()
 
   function addInterceptor ({ count = Infinity, every = 1, ...matcher }, handleRequest) {
@@ -37,7 +37,7 @@ export function createInterceptors () {
       throw new TypeError(`Unknown fault type=${type}; expected one of ${Object.keys(FAULT_HANDLERS).join(', ')}`)
     }
     const kind = type.startsWith('image') ? 'image' : 'api'
-    return addInterceptor({ kind, ...options }, context => FAULT_HANDLERS[type](context, options))
+    return addInterceptor({ kind, ...options }, context => FAULT_HANDLERS[type]({ ...context, lateWrites }, options))
   }
 
   function beforeRequest (matcher, onRequest) {

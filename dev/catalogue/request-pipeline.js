@@ -1,4 +1,4 @@
-// The steps that precede every route, in order: log, credentials, User-Agent, rate limit, interceptors.
+// The steps that precede every route, in order: late writes, log, credentials, User-Agent, rate limit, interceptors.
 
 import { createApiError } from './errors.js'
 import { sendHtmlPage } from './faults.js'
@@ -8,7 +8,7 @@ import { createRateLimiter } from './rate-limiter.js'
 const ANONYMOUS_LIMIT_RATIO = 25 / 60
 const APPLICATION_AGENT_PATTERN = /^(?!(?:mozilla|axios|node|node-fetch|undici|curl|okhttp)\/)[\w.-]+\/\d/i
 
-export function addRequestPipeline (app, { settings, tokenStore, interceptors, requestLog, getNowMs }) {
+export function addRequestPipeline (app, { settings, tokenStore, interceptors, lateWrites, requestLog, getNowMs }) {
   const admitApiRequest = createRateLimiter({ getNowMs })
   const admitImageRequest = createRateLimiter({ getNowMs })
 
@@ -31,6 +31,7 @@ export function addRequestPipeline (app, { settings, tokenStore, interceptors, r
     const { kind = 'api' } = request.routeOptions.config
     if (kind === 'page') return
 
+    lateWrites.applyDueWrites()
     request.credentials = kind === 'image' ? {} : authenticateRequest({ request, tokenStore })
     request.payloadTransforms = []
     request.logEntry = {

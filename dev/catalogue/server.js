@@ -5,6 +5,8 @@ import Fastify from 'fastify'
 
 import { createApiError } from './errors.js'
 import { createInterceptors } from './interceptors.js'
+import { createLateWrites } from './late-writes.js'
+import { createListHistory } from './list-history.js'
 import { CONSUMER_KEY, CONSUMER_SECRET, createTokenStore } from './oauth/token-store.js'
 import { matchesRequest } from './request-matcher.js'
 import { addRequestPipeline } from './request-pipeline.js'
@@ -40,25 +42,34 @@ export async function startFakeCatalogue ({
   requestsPerMinute = DEFAULT_LIMIT_PER_MINUTE,
   imagesPerMinute = DEFAULT_LIMIT_PER_MINUTE,
   publicUrl,
-  isFolderIdOmitted = false
+  isFolderIdOmitted = false,
+  maxNotesLength = Infinity,
+  listLagMs = 0
 } = {}) {
-  const settings = { requestsPerMinute, imagesPerMinute, publicUrl, isFolderIdOmitted }
+  const settings = { requestsPerMinute, imagesPerMinute, publicUrl, isFolderIdOmitted, maxNotesLength, listLagMs }
   const store = createStore({ accounts, releases })
-  const website = createWebsite({ store, getNowMs })
+  const listHistory = createListHistory({ getNowMs })
+  const website = createWebsite({ store, listHistory, getNowMs })
   const tokenStore = createTokenStore({ store, getNowMs })
-  const interceptors = createInterceptors()
+  const lateWrites = createLateWrites({ getNowMs })
+  const interceptors = createInterceptors({ lateWrites })
   const requestLog = []
 
   const app = Fastify({ forceCloseConnections: true })
   app.register(formBody)
-  addRequestPipeline(app, { settings, tokenStore, interceptors, requestLog, getNowMs })
+  addRequestPipeline(app, { settings, tokenStore, interceptors, lateWrites, requestLog, getNowMs })
   app.setErrorHandler(sendError)
   app.setNotFoundHandler(() => { throw createApiError('unknownResource') })
-  for (const plugin of ROUTE_PLUGINS) app.register(plugin, { settings, store, website, tokenStore })
+  for (const plugin of ROUTE_PLUGINS) app.register(plugin, { settings, store, listHistory, website, tokenStore })
 
   const url = await app.listen({ host: '127.0.0.1', port })
   settings.publicUrl ??= url
   const getAuthorizeUrl = () => `${settings.publicUrl}/oauth/authorize`
+
+  function getAccount (username) {
+    lateWrites.applyDueWrites()
+    return { ...store.getAccount(username) }
+  }
 
   return {
     url,
@@ -74,7 +85,7 @@ export async function startFakeCatalogue ({
     configure (changes) { Object.assign(settings, changes) },
 
     addAccount: store.addAccount,
-    getAccount: username => ({ ...store.getAccount(username) }),
+    getAccount,
     website: { ...website, revokeTokens: tokenStore.revokeTokens },
 
     approveAuthorization ({ authorizeUrl, username }) {

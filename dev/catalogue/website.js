@@ -15,7 +15,7 @@ function mergeFieldValues ({ currentValues, changedValues }) {
   return nonEmptyValues.sort((left, right) => left.fieldId - right.fieldId)
 }
 
-export function createWebsite ({ store, getNowMs }) {
+export function createWebsite ({ store, listHistory: { applyChanges }, getNowMs }) {
   let nextInstanceId = FIRST_ADDED_INSTANCE_ID
   let nextFolderId = FIRST_ADDED_FOLDER_ID
 
@@ -29,13 +29,13 @@ export function createWebsite ({ store, getNowMs }) {
     const releaseRating = account.collection.find(item => item.releaseId === releaseId)?.rating ?? 0
     const dateAdded = getTimestamp()
     const item = { instanceId, releaseId, folderId, dateAdded, rating: rating ?? releaseRating, fieldValues }
-    account.collection = [...account.collection, item]
+    applyChanges(account, { collection: [...account.collection, item] })
     return item
   }
 
   function removeCopy ({ username, instanceId }) {
     const account = store.getAccount(username)
-    account.collection = account.collection.filter(item => item.instanceId !== instanceId)
+    applyChanges(account, { collection: account.collection.filter(item => item.instanceId !== instanceId) })
   }
 
   /** `rating` belongs to the release, so it changes on every copy. */
@@ -48,25 +48,27 @@ export function createWebsite ({ store, getNowMs }) {
       folderId: folderId ?? copy.folderId,
       fieldValues: mergeFieldValues({ currentValues: copy.fieldValues, changedValues: fieldValues })
     }
-    account.collection = account.collection
+    const collection = account.collection
       .map(item => item === copy ? editedCopy : item)
       .map(item => item.releaseId === copy.releaseId ? { ...item, rating: rating ?? item.rating } : item)
+    applyChanges(account, { collection })
   }
 
   /** Also edits an existing want. */
-  function addWant ({ username, releaseId, notes }) {
+  function addWant ({ username, releaseId, notes, rating }) {
     const account = store.getAccount(username)
     store.declareRelease(releaseId)
     const existingWant = account.wantlist.find(want => want.releaseId === releaseId)
-    const want = { releaseId, dateAdded: getTimestamp(), ...existingWant, notes: notes ?? existingWant?.notes ?? '' }
-    if (existingWant) account.wantlist = account.wantlist.map(item => item === existingWant ? want : item)
-    else account.wantlist = [...account.wantlist, want]
+    const previousWant = existingWant ?? { releaseId, dateAdded: getTimestamp(), notes: '', rating: 0 }
+    const want = { ...previousWant, notes: notes ?? previousWant.notes, rating: rating ?? previousWant.rating }
+    const replaceWant = item => item === existingWant ? want : item
+    applyChanges(account, { wantlist: existingWant ? account.wantlist.map(replaceWant) : [...account.wantlist, want] })
     return want
   }
 
   function removeWant ({ username, releaseId }) {
     const account = store.getAccount(username)
-    account.wantlist = account.wantlist.filter(want => want.releaseId !== releaseId)
+    applyChanges(account, { wantlist: account.wantlist.filter(want => want.releaseId !== releaseId) })
   }
 
   function addFolder ({ username, name }) {
@@ -76,8 +78,16 @@ export function createWebsite ({ store, getNowMs }) {
     return folder
   }
 
+  /** Moves the folder's copies to Uncategorized. */
+  function removeFolder ({ username, folderId }) {
+    const account = store.getAccount(username)
+    const moveItem = item => item.folderId === folderId ? { ...item, folderId: UNCATEGORIZED_FOLDER_ID } : item
+    const folders = account.folders.filter(folder => folder.id !== folderId)
+    applyChanges(account, { folders, collection: account.collection.map(moveItem) })
+  }
+
   function updateAccount ({ username, ...changes }) {
-    Object.assign(store.getAccount(username), changes)
+    applyChanges(store.getAccount(username), changes)
   }
 
   function updateRelease ({ releaseId, ...changes }) {
@@ -88,5 +98,16 @@ export function createWebsite ({ store, getNowMs }) {
     updateRelease({ releaseId, isRemoved: true })
   }
 
-  return { addCopy, removeCopy, editCopy, addWant, removeWant, addFolder, updateAccount, updateRelease, removeRelease }
+  return {
+    addCopy,
+    removeCopy,
+    editCopy,
+    addWant,
+    removeWant,
+    addFolder,
+    removeFolder,
+    updateAccount,
+    updateRelease,
+    removeRelease
+  }
 }

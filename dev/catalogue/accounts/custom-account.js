@@ -53,7 +53,7 @@ export function createAccount ({
     folders,
     fields,
     collection: completeEntries(collection, index => getItemDefaults(firstInstanceId + index)),
-    wantlist: completeEntries(wantlist, () => ({ notes: '' })),
+    wantlist: completeEntries(wantlist, () => ({ notes: '', rating: 0 })),
     releases
   }
 }

@@ -1,7 +1,6 @@
 // Folders, fields, value and the reads and writes of collection items.
 
 import { ALL_FOLDER_ID, UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
-import { MAX_RATING } from '@sleevecase/common/limits.js'
 
 import { createApiError, createValidationError } from '../errors.js'
 import { sortListItems } from '../list-order.js'
@@ -9,6 +8,7 @@ import { requireOwner } from '../oauth/authentication.js'
 import { serializeAddedItem, serializeCollectionItem, serializeFolders } from '../serializers/lists.js'
 import { paginateItems } from '../serializers/pagination.js'
 import { serializeCollectionValue } from '../serializers/prices.js'
+import { assertValidRating, truncateNotes } from '../written-values.js'
 
 const COLLECTION_PATH = '/users/:username/collection'
 const RELEASE_PATH = `${COLLECTION_PATH}/folders/:folderId/releases/:releaseId`
@@ -19,20 +19,17 @@ function acceptsItems ({ account, folderId }) {
   return folderId === UNCATEGORIZED_FOLDER_ID || account.folders.some(folder => folder.id === folderId)
 }
 
-function isValidRating (rating) {
-  return Number.isInteger(rating) && rating >= 0 && rating <= MAX_RATING
-}
-
 function isValidFieldValue ({ field, value }) {
-  if (typeof value !== 'string') return false
+  if (!field || typeof value !== 'string') return false
   return field.type !== 'dropdown' || value === '' || field.options.includes(value)
 }
 
-export async function registerCollectionRoutes (app, { settings, store, website }) {
+export async function registerCollectionRoutes (app, { settings, store, listHistory, website }) {
   const getFolders = request => serializeFolders(requireOwner({ request, store }))
+  const findFolder = request => getFolders(request).find(({ id }) => id === Number(request.params.folderId))
 
   function getFolder (request) {
-    const folder = getFolders(request).find(({ id }) => id === Number(request.params.folderId))
+    const folder = findFolder(request)
     if (!folder) throw createApiError('unknownFolder')
     return folder
   }
@@ -51,11 +48,12 @@ export async function registerCollectionRoutes (app, { settings, store, website 
     return serializeCollectionItem({ item, release, publicUrl: settings.publicUrl })
   }
 
-  function getItemPage ({ request, includesItem, isFolderIdOmitted = false }) {
-    const { collection } = requireOwner({ request, store })
-    const includedItems = includesItem ? collection.filter(includesItem) : collection
-    const sortedItems = sortListItems({ items: includedItems, query: request.query, store })
-    const { pagination, items } = paginateItems({ request, items: sortedItems })
+  function getItemPage ({ request, includesItem, lagMs = 0, isFolderIdOmitted = false }) {
+    const account = requireOwner({ request, store })
+    const selectItems = ({ collection }) => includesItem ? collection.filter(includesItem) : collection
+    const laggingItems = selectItems(listHistory.getLaggingLists({ account, lagMs }))
+    const listedItems = sortListItems({ items: laggingItems, query: request.query, store })
+    const { pagination, items } = paginateItems({ request, items: selectItems(account), listedItems })
     const rows = items.map(serializeRow)
     return { pagination, releases: isFolderIdOmitted ? rows.map(row => ({ ...row, folder_id: undefined })) : rows }
   }
@@ -74,9 +72,10 @@ export async function registerCollectionRoutes (app, { settings, store, website 
 
   app.get(`${COLLECTION_PATH}/folders/:folderId/releases`, async request => {
     const { id } = getFolder(request)
+    const lagMs = settings.listLagMs
     return id === ALL_FOLDER_ID
-      ? getItemPage({ request, isFolderIdOmitted: settings.isFolderIdOmitted })
-      : getItemPage({ request, includesItem: item => item.folderId === id })
+      ? getItemPage({ request, lagMs, isFolderIdOmitted: settings.isFolderIdOmitted })
+      : getItemPage({ request, lagMs, includesItem: item => item.folderId === id })
   })
 
   app.get(`${COLLECTION_PATH}/releases/:releaseId`, async request =>
@@ -102,17 +101,18 @@ export async function registerCollectionRoutes (app, { settings, store, website 
     const { account, instanceId } = resolveCopy(request)
     const { rating, folder_id: folderId } = request.body ?? {}
     if (folderId !== undefined && !acceptsItems({ account, folderId })) throw createApiError('invalidTargetFolder')
-    if (rating !== undefined && !isValidRating(rating)) throw createValidationError('rating')
+    assertValidRating(rating)
     website.editCopy({ username: account.username, instanceId, folderId, rating })
     return reply.code(204).send()
   })
 
   app.post(`${INSTANCE_PATH}/fields/:fieldId`, async (request, reply) => {
+    if (!findFolder(request)) throw createValidationError('folder_id', 'path')
     const { account, instanceId } = resolveCopy(request)
     const field = account.fields.find(({ id }) => id === Number(request.params.fieldId))
-    if (!field) throw createApiError('unknownResource')
-    const value = request.body?.value
-    if (!isValidFieldValue({ field, value })) throw createValidationError('value')
+    const sentValue = request.body?.value
+    if (!isValidFieldValue({ field, value: sentValue })) throw createValidationError('value')
+    const value = field.type === 'dropdown' ? sentValue : truncateNotes(sentValue, settings)
     website.editCopy({ username: account.username, instanceId, fieldValues: [{ fieldId: field.id, value }] })
     return reply.code(204).send()
   })

@@ -58,7 +58,7 @@ export function serializeWant ({ want, release, username, publicUrl }) {
     resource_url: `${getUserUrl(username)}/wants/${want.releaseId}`,
     date_added: formatTimestamp(want.dateAdded),
     basic_information: serializeSummary({ release, recordedSummary: want.recordedSummary, publicUrl }),
-    rating: want.rating ?? 0,
+    rating: want.rating,
     notes: want.notes
   }
 }

@@ -10,8 +10,11 @@ function parsePositiveInteger (text, defaultValue) {
   return /^[1-9]\d*$/.test(text) ? Number(text) : defaultValue
 }
 
-/** `reportedPageCount` reproduces the wrong upper bound in the 404 message of search and wantlist. */
-export function paginateItems ({ request, items, maxItemCount = Infinity, reportedPageCount }) {
+/**
+ * The counts describe `items`, and the rows come from `listedItems`.
+ * `reportedPageCount` reproduces the wrong upper bound in the 404 message of search and wantlist.
+ */
+export function paginateItems ({ request, items, listedItems = items, maxItemCount = Infinity, reportedPageCount }) {
   const page = parsePositiveInteger(request.query.page, 1)
   const pageSize = Math.min(parsePositiveInteger(request.query.per_page, DEFAULT_PAGE_SIZE), MAX_PAGE_SIZE)
   const pageCount = Math.max(1, Math.ceil(Math.min(items.length, maxItemCount) / pageSize))
@@ -31,6 +34,6 @@ export function paginateItems ({ request, items, maxItemCount = Infinity, report
   }
   return {
     pagination: { page, pages: pageCount, per_page: pageSize, items: items.length, urls },
-    items: items.slice((page - 1) * pageSize, page * pageSize)
+    items: listedItems.slice((page - 1) * pageSize, page * pageSize)
   }
 }
