@@ -13,5 +13,10 @@ export function createProfiles ({ accounts, profileApi }) {
     return context.account.currency ?? (await refreshProfile({ context })).currency
   }
 
-  return { refreshProfile, getCurrency }
+  async function saveCurrency ({ context, currency }) {
+    context.account.currency = currency
+    await accounts.saveProfile(context.account)
+  }
+
+  return { refreshProfile, getCurrency, saveCurrency }
 }

@@ -15,6 +15,10 @@ const FIND_ACCOUNTS_SQL = `
   FROM unnest($1::bytea[]) WITH ORDINALITY AS input (token_hash, position)
   JOIN sessions session USING (token_hash) JOIN accounts account ON account.id = session.account_id`
 
+// The lock makes two concurrent sign-outs see each other's deletion.
+const LOCK_ACCOUNT_SQL = `
+  SELECT id FROM accounts WHERE id = (SELECT account_id FROM sessions WHERE token_hash = $1) FOR UPDATE`
+
 const DELETE_UNUSED_ACCOUNT_SQL = `
   DELETE FROM accounts WHERE id = $1 AND NOT EXISTS (SELECT FROM sessions WHERE account_id = $1 AND last_used_at > $2)`
 
@@ -50,12 +54,12 @@ export function createSessions ({ database, clock, cipher }) {
   }
 
   /** Deleting the last unexpired session deletes the account, and every row that references it. */
-  async function deleteSession ({ accountId, sessionToken }) {
+  async function deleteSession (tokenHash) {
     await database.runTransaction(async ({ query }) => {
-      // The lock makes two concurrent sign-outs see each other's deletion.
-      await query('SELECT FROM accounts WHERE id = $1 FOR UPDATE', [accountId])
-      await query('DELETE FROM sessions WHERE token_hash = $1', [hashToken(sessionToken)])
-      await query(DELETE_UNUSED_ACCOUNT_SQL, [accountId, getDate(clock, -SESSION_MAX_IDLE_MS)])
+      const [account] = await query(LOCK_ACCOUNT_SQL, [tokenHash])
+      if (!account) return
+      await query('DELETE FROM sessions WHERE token_hash = $1', [tokenHash])
+      await query(DELETE_UNUSED_ACCOUNT_SQL, [account.id, getDate(clock, -SESSION_MAX_IDLE_MS)])
     })
   }
 

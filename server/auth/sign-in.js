@@ -23,10 +23,11 @@ function createSignInError () {
 }
 
 export function createSignIn ({ config, database, clock, cipher, sessions, oauthApi }) {
+  const getCallbackUrl = () => `${config.publicUrl}/auth/callback`
+
   /** Returns the URL of the catalogue's authorization page. */
   async function startSignIn ({ context, state }) {
-    const callbackUrl = `${config.publicUrl}/auth/callback`
-    const requestCredentials = await oauthApi.fetchRequestCredentials({ context, callbackUrl })
+    const requestCredentials = await oauthApi.fetchRequestCredentials({ context, callbackUrl: getCallbackUrl() })
     const oauthToken = requestCredentials.key
     await database.query(INSERT_SIGN_IN_SQL, [
       hashToken(oauthToken),
@@ -62,5 +63,5 @@ export function createSignIn ({ config, database, clock, cipher, sessions, oauth
     })
   }
 
-  return { startSignIn, completeSignIn }
+  return { getCallbackUrl, startSignIn, completeSignIn }
 }

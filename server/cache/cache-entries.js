@@ -5,13 +5,14 @@ import { getDate } from '../shared/clock.js'
 
 /**
  * @typedef {object} CacheEntry
- * @property {?object} body Null when the catalogue has no such resource, or when nothing is cached.
+ * @property {?object} body Null when the catalogue has no such release, or when nothing is cached.
+ * @property {boolean} hasBody
  * @property {?Date} fetchedAt Null when nothing is cached.
  * @property {?Date} leasedUntil Set while a process has the catalogue call in flight.
  * @property {?number} convertedRecordVersion The version of the Release from which a migration rebuilt `body`.
  */
 
-const EMPTY_STATE = { fetchedAt: null, leasedUntil: null, convertedRecordVersion: null }
+const EMPTY_STATE = { hasBody: false, fetchedAt: null, leasedUntil: null, convertedRecordVersion: null }
 
 const ACQUIRE_LEASE_SQL = `
   INSERT INTO cache_entries AS entry (release_id, entry_type, scope, account_id, leased_until)
@@ -32,18 +33,18 @@ const WRITE_ENTRY_SQL = `
   SET body = $5, rarity_score = $6, fetched_at = $7, leased_until = NULL, converted_record_version = NULL`
 
 // LIMIT keeps this a primary-key lookup while the table statistics lag behind a large first sync.
-function createLookupSql (columns) {
+function createLookupSql (column) {
   return `
     SELECT input.position, entry.*
     FROM unnest($1::bigint[], $2::text[], $3::text[]) WITH ORDINALITY AS input (id, type, scope, position), LATERAL (
-      SELECT ${columns}, fetched_at AS "fetchedAt", leased_until AS "leasedUntil",
+      SELECT ${column}, body IS NOT NULL AS "hasBody", fetched_at AS "fetchedAt", leased_until AS "leasedUntil",
         converted_record_version AS "convertedRecordVersion"
       FROM cache_entries WHERE release_id = input.id AND entry_type = input.type AND scope = input.scope LIMIT 1
     ) entry`
 }
 
 const FIND_ENTRIES_SQL = createLookupSql('body')
-const FIND_METADATA_SQL = createLookupSql('body IS NOT NULL AS "hasBody", rarity_score AS "rarityScore"')
+const FIND_METADATA_SQL = createLookupSql('rarity_score AS "rarityScore"')
 
 function getKeyParameters ({ releaseId, entryType, scope }) {
   return [releaseId, entryType, scope]
@@ -58,9 +59,9 @@ export function createCacheEntries ({ database, clock }) {
     return await findEntryRow(getKeyParameters(key)) ?? { ...EMPTY_STATE, body: null }
   }
 
-  /** As readEntry, with `hasBody` and `rarityScore` in place of `body`. */
+  /** As readEntry, with `rarityScore` in place of `body`. */
   async function readMetadata (key) {
-    return await findMetadataRow(getKeyParameters(key)) ?? { ...EMPTY_STATE, hasBody: false, rarityScore: null }
+    return await findMetadataRow(getKeyParameters(key)) ?? { ...EMPTY_STATE, rarityScore: null }
   }
 
   async function acquireLease ({ key, staleEntry, leasedUntil }) {
@@ -77,7 +78,7 @@ export function createCacheEntries ({ database, clock }) {
     const fetchedAt = getDate(clock)
     const bodyJson = body && JSON.stringify(body)
     await database.query(WRITE_ENTRY_SQL, [...getKeyParameters(key), key.accountId, bodyJson, rarityScore, fetchedAt])
-    return { ...EMPTY_STATE, body, fetchedAt }
+    return { ...EMPTY_STATE, body, hasBody: body !== null, fetchedAt }
   }
 
   return { readEntry, readMetadata, acquireLease, clearLease, writeEntry }

@@ -33,7 +33,7 @@ export function createDetails ({ clock, cache, cacheEntries, releaseApi }) {
 
   async function readCachedRecord ({ releaseId }) {
     const entry = await cacheEntries.readEntry(getDetailKey(releaseId))
-    return { entry, record: buildRelease(entry) }
+    return { entry, isCached: entry.fetchedAt !== null, record: buildRelease(entry) }
   }
 
   async function hasFreshRecord ({ releaseId, maxAgeMs }) {

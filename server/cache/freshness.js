@@ -1,9 +1,10 @@
 // Decides whether a cache entry may answer. No SQL statement compares an entry's age with a maximum age.
 
-import { isFresh } from '@sleevecase/common/cache-ages.js'
+import { isFresh, NOT_FOUND_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
 
 function isWithinMaxAge ({ entry, maxAgeMs, nowMs }) {
-  return isFresh({ fetchedAt: entry.fetchedAt?.toISOString(), maxAgeMs, nowMs })
+  const entryMaxAgeMs = entry.hasBody === false ? Math.min(maxAgeMs, NOT_FOUND_MAX_AGE_MS) : maxAgeMs
+  return isFresh({ fetchedAt: entry.fetchedAt?.toISOString(), maxAgeMs: entryMaxAgeMs, nowMs })
 }
 
 /** A converted body lacks what its Release did not hold, so it is fetched again at any age. */

@@ -31,12 +31,14 @@ export function createReadThroughCache ({ config, clock, client, store }) {
     let isLeased = false
     try {
       isLeased = await store.acquireLease({ key, staleEntry, leasedUntil })
-      return isLeased ? await store.writeEntry({ key, ...await loadEntry() }) : null
-    } catch (error) {
-      if (isLeased) await store.clearLease({ key, leasedUntil })
-      throw error
+      if (!isLeased) return null
+      const values = { key, ...await loadEntry() }
+      const entry = await store.writeEntry(values)
+      isLeased = values.key !== key
+      return entry
     } finally {
       client.refundReservedToken(context)
+      if (isLeased) await store.clearLease({ key, leasedUntil })
     }
   }
 
@@ -58,7 +60,10 @@ export function createReadThroughCache ({ config, clock, client, store }) {
     return entry
   }
 
-  /** `request` is `{ context, key, maxAgeMs, loadEntry }`, where `loadEntry()` resolves to the values to store. */
+  /**
+   * `request` is `{ context, key, maxAgeMs, loadEntry }`. `loadEntry()` resolves to the values to store, which include
+   * a `key` when the response belongs to another entry.
+   */
   async function getEntry (request) {
     const { context, key, maxAgeMs } = request
     const entry = await store.readEntry(key)
@@ -66,10 +71,10 @@ export function createReadThroughCache ({ config, clock, client, store }) {
 
     const loadKey = JSON.stringify([key, context.priority])
     if (activeLoads.has(loadKey)) {
-      return activeLoads.get(loadKey).catch(error => {
+      await activeLoads.get(loadKey).catch(error => {
         if (SHARED_ERROR_CODES.includes(error.code)) throw error
-        return getEntry(request)
       })
+      return getEntry(request)
     }
     const activeLoad = loadOrAwaitEntry({ request, staleEntry: entry }).finally(() => activeLoads.delete(loadKey))
     activeLoads.set(loadKey, activeLoad)

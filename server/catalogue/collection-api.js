@@ -1,10 +1,10 @@
 // The catalogue's collection calls. A `copy` is `{ instanceId, releaseId, folderId }`, with its current folder.
 
-import { ignoreNotFound } from '../shared/errors.js'
 import { checkAddedCopy, checkCollectionPage, checkCollectionValue, checkFields, checkFolders } from './body-checks.js'
 import { getUserPath } from './client.js'
 import { createListQuery, mapCollectionItem, mapListPage } from './map-lists.js'
 import { normalizeList } from './map-release.js'
+import { createInvalidResponseError, ignoreUnknownRelease } from './responses.js'
 import { parseAmount } from './text.js'
 
 function getCopyPath ({ instanceId, releaseId, folderId }) {
@@ -48,16 +48,19 @@ export function createCollectionApi ({ client }) {
     return fetchItemPage({ context, path: `/folders/${folderId}/releases`, page })
   }
 
-  async function fetchCopies ({ context, releaseId }) {
-    const path = `/releases/${releaseId}`
-    const firstPage = await fetchItemPage({ context, path, page: 1 }).catch(ignoreNotFound)
-    if (!firstPage) return []
-    const copies = firstPage.items
-    for (let page = 2; page <= firstPage.pageCount; page++) {
-      const { items } = await fetchItemPage({ context, path, page })
-      copies.push(...items)
+  async function fetchAllItems ({ context, path }) {
+    const { items, itemCount, pageCount } = await fetchItemPage({ context, path, page: 1 })
+    for (let page = 2; page <= pageCount; page++) {
+      const nextPage = await fetchItemPage({ context, path, page })
+      items.push(...nextPage.items)
     }
-    return copies
+    if (items.length < itemCount) throw createInvalidResponseError(`rowCount=${items.length}, itemCount=${itemCount}`)
+    return items
+  }
+
+  /** Returns every copy or throws, because callers conclude from a missing copy that it does not exist. */
+  async function fetchCopies ({ context, releaseId }) {
+    return await fetchAllItems({ context, path: `/releases/${releaseId}` }).catch(ignoreUnknownRelease) ?? []
   }
 
   /** Every call creates a copy. `item` is null when the catalogue sends the documented short body. */

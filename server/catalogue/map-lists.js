@@ -6,10 +6,14 @@ import { ApiError } from '../shared/errors.js'
 import { mapSummary, normalizeList } from './map-release.js'
 import { createInvalidResponseError } from './responses.js'
 
+// The catalogue cannot empty a want's note, so other clients clear it with a zero-width space.
+const BLANK_NOTES_PATTERN = /^[\s\u200b]*$/
+
 function mapListedRelease (item) {
   const dateAdded = new Date(item.date_added).toJSON()
   if (dateAdded === null) throw createInvalidResponseError('date_added is not a date')
-  return { releaseId: item.id, dateAdded, release: mapSummary({ ...item.basic_information, id: item.id }) }
+  const release = mapSummary({ ...item.basic_information, id: item.id })
+  return { releaseId: item.id, rating: item.rating ?? 0, dateAdded, release }
 }
 
 /** `folderId` is null when the catalogue omits it. */
@@ -17,14 +21,14 @@ export function mapCollectionItem (item) {
   return {
     instanceId: item.instance_id,
     folderId: item.folder_id ?? null,
-    rating: item.rating ?? 0,
     fieldValues: normalizeList(item.notes).map(note => ({ fieldId: note.field_id, value: String(note.value ?? '') })),
     ...mapListedRelease(item)
   }
 }
 
 export function mapWantItem (item) {
-  return { notes: item.notes || null, ...mapListedRelease(item) }
+  const notes = item.notes ?? ''
+  return { notes: BLANK_NOTES_PATTERN.test(notes) ? null : notes, ...mapListedRelease(item) }
 }
 
 /** Oldest first, so that an addition during a sync does not shift the earlier pages. */

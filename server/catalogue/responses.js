@@ -11,6 +11,15 @@ const CODE_BY_STATUS = {
   422: ERROR_CODES.catalogueRejected
 }
 
+// The recorded wording, and that of the documentation.
+const UNKNOWN_RELEASE_PATTERN = /^(that release does not exist or may have been deleted|release not found)/i
+
+class UnknownReleaseError extends ApiError {
+  constructor () {
+    super(ERROR_CODES.notFound, 'The catalogue has no such release')
+  }
+}
+
 export class SellerSettingsError extends ApiError {
   constructor () {
     super(ERROR_CODES.forbidden, 'The account has no seller settings')
@@ -36,6 +45,17 @@ export function createInvalidResponseError (description) {
   return new ApiError(ERROR_CODES.catalogueUnavailable, `The catalogue's response is not usable: ${description}`)
 }
 
+/** A rejection handler that returns null for the release's own 404. Any other 404 says nothing about the release. */
+export function ignoreUnknownRelease (error) {
+  if (error instanceof UnknownReleaseError) return null
+  if (error.code === ERROR_CODES.notFound) throw createInvalidResponseError('status=404 does not name the release')
+  throw error
+}
+
+function hasInvalidPath (errorBody) {
+  return errorBody.detail?.[0]?.loc?.[0] === 'path'
+}
+
 /** Each value is NaN when its header is absent or malformed. */
 export function parseRateLimitHeaders ({ headers, nowMs }) {
   const retryAfter = headers.get('retry-after')
@@ -56,5 +76,8 @@ export function parseJsonResponse ({ status, text }) {
   if (!CODE_BY_STATUS[status]) throw createInvalidResponseError(`status=${status}`)
   if (/seller settings/i.test(body.message)) throw new SellerSettingsError()
   if (status === 404 && /^user does not exist/i.test(body.message)) throw new UnknownUsernameError()
-  throw new ApiError(CODE_BY_STATUS[status], `The catalogue answered status=${status}`)
+  if (status === 404 && UNKNOWN_RELEASE_PATTERN.test(body.message)) throw new UnknownReleaseError()
+  // A field write under a deleted folder is a 422 about its path, where the other writes answer 404.
+  const code = status === 422 && hasInvalidPath(body) ? ERROR_CODES.notFound : CODE_BY_STATUS[status]
+  throw new ApiError(code, `The catalogue answered status=${status}`)
 }

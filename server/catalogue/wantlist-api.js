@@ -16,13 +16,16 @@ export function createWantlistApi ({ client }) {
     return mapListPage({ pagination, items: wants.map(mapWantItem), expectedPage: page })
   }
 
-  async function addWant ({ context, releaseId, notes }) {
-    const request = { context, path: `${getWantlistPath(context)}/${releaseId}`, body: notes ? { notes } : undefined }
-    const item = mapWantItem(checkWant(await client.fetchJson({ ...request, method: 'PUT' })))
-    if (!notes || item.notes === notes) return item
-    // PUT does not always store the notes; POST edits them.
-    await client.fetchJson({ ...request, method: 'POST' })
-    return { ...item, notes }
+  /** An existing want keeps its note when `notes` is empty, and its rating when `rating` is undefined. */
+  async function addWant ({ context, releaseId, notes, rating }) {
+    const path = `${getWantlistPath(context)}/${releaseId}`
+    const writeWant = request => client.fetchJson({ context, path, ...request }).then(checkWant).then(mapWantItem)
+    const want = await writeWant({ method: 'PUT' })
+    // PUT ignores notes and rating; POST edits them.
+    const changes = {}
+    if (notes && notes !== want.notes) changes.notes = notes
+    if (rating !== undefined && rating !== want.rating) changes.rating = rating
+    return Object.keys(changes).length === 0 ? want : writeWant({ method: 'POST', body: changes })
   }
 
   async function removeWant ({ context, releaseId }) {

@@ -1,5 +1,5 @@
-// Removes and edits copies. The catalogue addresses a copy by its folder and answers 404 after a move on the website,
-// so a 404 is final only when a lookup by release confirms it.
+// Removes and edits copies. The catalogue addresses a copy by its folder, which the website can change or delete,
+// so `not_found` is final only when a lookup by release confirms it.
 
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
@@ -24,7 +24,7 @@ export function createCopyEditor ({ collectionApi }) {
       const movedCopy = folderId !== copy.folderId && await tryWrite({ ...copy, folderId })
       if (movedCopy) return movedCopy
     }
-    const message = `The catalogue answered status=404 although instanceId=${copy.instanceId} exists`
+    const message = `The catalogue lists instanceId=${copy.instanceId} but does not find it for a write`
     throw new ApiError(ERROR_CODES.catalogueRejected, message)
   }
 

@@ -1,4 +1,4 @@
-// Turns every failure into a `{ code, message }` response.
+// Turns every failure into a `{ code, message }` response, or for a web view into a redirect that names the code.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { MAX_BODY_BYTE_COUNT } from '@sleevecase/common/limits.js'
@@ -19,11 +19,17 @@ function convertToApiError (error) {
   return new ApiError(ERROR_CODES.internalError, 'Internal server error', { cause: error })
 }
 
+/** A route that a web view opens sets `config.getErrorPageUrl(code)`, because the app can read only the view's URL. */
 export function handleError (error, request, reply) {
   const apiError = convertToApiError(error)
   const { code, message, statusCode, retryAfterMs } = apiError
   const logLevel = statusCode === 500 ? 'error' : 'warn'
   if (statusCode >= 500) request.log[logLevel]({ req: request, err: apiError }, 'Request failed')
+  const errorPageUrl = request.routeOptions.config?.getErrorPageUrl?.(code)
+  if (errorPageUrl && request.headers.accept?.includes('text/html')) {
+    reply.redirect(errorPageUrl, 302)
+    return
+  }
   if (retryAfterMs !== undefined) reply.header('retry-after', Math.max(Math.ceil(retryAfterMs / 1000), 1))
   reply.code(statusCode).send({ code, message })
 }

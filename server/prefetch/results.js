@@ -25,16 +25,23 @@ const COUNT_COMPETING_JOBS_SQL = `
 
 // The currency is read with the jobs, because one of them may have set it after this request was authenticated.
 const READ_FINISHED_JOBS_SQL = `
-  SELECT release_id AS "releaseId", resource_type AS "resourceType", status, max_age_ms AS "maxAgeMs",
+  SELECT id, release_id AS "releaseId", resource_type AS "resourceType", status, max_age_ms AS "maxAgeMs",
     result_number AS "resultNumber", (SELECT currency FROM accounts WHERE id = $1)
   FROM prefetch_jobs WHERE account_id = $1 AND result_number > $2 ORDER BY result_number LIMIT ${PAGE_SIZE}`
 
+const REOPEN_JOBS_SQL = `
+  WITH queue AS (SELECT account_id FROM prefetch_queues WHERE account_id = $1 FOR NO KEY UPDATE)
+  UPDATE prefetch_jobs
+  SET status = 'pending', failure_count = 0, available_at = 'epoch', finished_at = NULL, result_number = NULL
+  WHERE account_id = (SELECT account_id FROM queue) AND id = ANY($2) AND status = 'fetched'`
+
 export function createPrefetchResults ({ database, clock, policy, recordCaches }) {
+  /** Returns null for a job that was fetched before the account's currency or seller status changed. */
   async function readResult ({ accountId, job: { releaseId, resourceType, status, maxAgeMs, currency } }) {
     const account = { id: accountId, currency }
-    const { entry, record } = await recordCaches[resourceType].readCachedRecord({ account, releaseId })
-    // A fetched job has no entry after the account's currency changed.
-    const isFetched = status === 'fetched' && entry.fetchedAt !== null
+    const { entry, isCached, record } = await recordCaches[resourceType].readCachedRecord({ account, releaseId })
+    const isFetched = status === 'fetched'
+    if (isFetched && !isCached) return null
     const hasResult = isFetched || isFallbackEntry({ entry, maxAgeMs, nowMs: clock.now() })
     if (!hasResult) return { releaseId, resourceType, status: 'failed', data: null }
     return { releaseId, resourceType, status: entry.body ? 'ready' : 'notFound', data: record }
@@ -60,8 +67,14 @@ export function createPrefetchResults ({ database, clock, policy, recordCaches }
     const [epoch, resultNumber] = cursor.split('_')
     const lastResultNumber = epoch === queue.epoch ? Number(resultNumber) : 0
     const jobs = await database.query(READ_FINISHED_JOBS_SQL, [accountId, lastResultNumber])
+    const items = await Promise.all(jobs.map(job => readResult({ accountId, job })))
+    const outdatedJobIds = jobs.filter((job, index) => items[index] === null).map(job => job.id)
+    if (outdatedJobIds.length > 0) {
+      await database.query(REOPEN_JOBS_SQL, [accountId, outdatedJobIds])
+      return readResults({ accountId, cursor })
+    }
     return {
-      items: await Promise.all(jobs.map(job => readResult({ accountId, job }))),
+      items,
       nextCursor: `${queue.epoch}_${jobs.at(-1)?.resultNumber ?? lastResultNumber}`,
       pendingCount: queue.pendingCount,
       estimatedRemainingSeconds: await estimateRemainingSeconds({ accountId, queue })

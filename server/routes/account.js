@@ -1,8 +1,12 @@
-// The profile and sign-out routes.
+// The profile, seller settings and sign-out routes.
 
+import { hashToken } from '../auth/secrets.js'
+import { createObjectSchema, ID } from '../shared/json-schema.js'
 import { getModelReference, NO_CONTENT } from './schemas.js'
 
-export function registerAccountRoutes (app, { profiles, sessions }) {
+const SELLER_STATUS = { type: ['boolean', 'null'], description: 'Null when the release does not exist' }
+
+export function registerAccountRoutes (app, { profiles, prices, sessions }) {
   app.get('/me', {
     schema: {
       operationId: 'getProfile',
@@ -11,14 +15,23 @@ export function registerAccountRoutes (app, { profiles, sessions }) {
     }
   }, (request, reply) => profiles.refreshProfile({ context: reply.createCallContext() }))
 
+  app.get('/me/seller-settings', {
+    schema: {
+      operationId: 'getSellerSettings',
+      summary: 'Ask the catalogue anew whether it gives the account price suggestions',
+      querystring: createObjectSchema({ releaseId: ID }),
+      response: { 200: createObjectSchema({ hasSellerSettings: SELLER_STATUS }) }
+    }
+  }, ({ query: { releaseId } }, reply) => prices.refreshSellerStatus({ context: reply.createCallContext(), releaseId }))
+
   app.delete('/auth/session', {
     schema: {
       operationId: 'deleteSession',
       summary: "Sign out; the account's rows are deleted with its last session",
       response: { 204: NO_CONTENT }
     }
-  }, async ({ account, sessionToken }, reply) => {
-    await sessions.deleteSession({ accountId: account.id, sessionToken })
+  }, async ({ sessionToken }, reply) => {
+    await sessions.deleteSession(hashToken(sessionToken))
     return reply.code(204).send()
   })
 }

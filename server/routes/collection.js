@@ -1,10 +1,11 @@
 // The collection routes. The backend passes collections through and never stores them.
 
-import { MAX_RATING } from '@sleevecase/common/limits.js'
 import { PRIORITIES } from '../rate-limit/policy.js'
 import { getDate } from '../shared/clock.js'
 import { COUNT, createArraySchema, createObjectSchema, ID } from '../shared/json-schema.js'
-import { createListSchema, createPageSchema, getModelReference, NO_CONTENT, NOTES, PAGE_QUERY } from './schemas.js'
+import {
+  createListSchema, createPageSchema, getModelReference, NO_CONTENT, NOTES, PAGE_QUERY, RATING
+} from './schemas.js'
 
 // Each field value costs a catalogue request.
 const MAX_FIELD_VALUE_COUNT = 10
@@ -18,7 +19,7 @@ const COPY_ADDRESS_SCHEMAS = {
 }
 
 const CHANGE_PROPERTIES = {
-  rating: { ...COUNT, maximum: MAX_RATING },
+  rating: RATING,
   folderId: ID,
   fieldValues: { ...createArraySchema(FIELD_VALUE), maxItems: MAX_FIELD_VALUE_COUNT }
 }
@@ -71,6 +72,18 @@ export function registerCollectionRoutes (app, services) {
   }, (request, reply) => {
     const context = reply.createCallContext(PRIORITIES.list)
     return collectionPages.fetchPage({ context, page: request.query.page })
+  })
+
+  app.get('/collection/releases/:releaseId', {
+    schema: {
+      operationId: 'getCopies',
+      summary: "List the account's copies of a release",
+      params: createObjectSchema({ releaseId: ID }),
+      response: { 200: createListSchema('CollectionItem') }
+    }
+  }, async ({ params: { releaseId } }, reply) => {
+    const context = reply.createCallContext()
+    return { items: await collectionApi.fetchCopies({ context, releaseId }) }
   })
 
   app.post('/collection', {

@@ -1,6 +1,6 @@
 // The response models and the request schemas that several routes share. docs/openapi.json is generated from them.
 
-import { MAX_NOTES_LENGTH } from '@sleevecase/common/limits.js'
+import { MAX_NOTES_LENGTH, MAX_RATING } from '@sleevecase/common/limits.js'
 import {
   COUNT, createArraySchema, createObjectSchema, ID, makeNullable, NUMBER, STRING
 } from '../shared/json-schema.js'
@@ -13,6 +13,7 @@ const NULLABLE_INTEGER = makeNullable(INTEGER)
 const AMOUNT = makeNullable(NUMBER)
 
 export const NOTES = { type: 'string', maxLength: MAX_NOTES_LENGTH }
+export const RATING = { ...COUNT, maximum: MAX_RATING, description: '0 means no rating' }
 export const PAGE_NUMBER = { ...ID, maximum: 100_000, default: 1 }
 export const PAGE_QUERY = createObjectSchema({}, { page: PAGE_NUMBER })
 export const NO_CONTENT = { type: 'null', description: 'Done' }
@@ -106,12 +107,12 @@ export const MODEL_SCHEMAS = {
   }),
   CollectionItem: createObjectSchema({
     instanceId: INTEGER,
-    folderId: INTEGER,
-    rating: INTEGER,
+    folderId: { ...NULLABLE_INTEGER, description: 'Null only in a read by release, when the catalogue omits it' },
+    rating: RATING,
     fieldValues: createArraySchema(createObjectSchema({ fieldId: INTEGER, value: STRING })),
     ...LISTED_RELEASE_PROPERTIES
   }),
-  WantItem: createObjectSchema({ notes: NULLABLE_STRING, ...LISTED_RELEASE_PROPERTIES }),
+  WantItem: createObjectSchema({ notes: NULLABLE_STRING, rating: RATING, ...LISTED_RELEASE_PROPERTIES }),
   CollectionValue: createObjectSchema({
     min: AMOUNT,
     median: AMOUNT,

@@ -2,7 +2,7 @@
 
 import { PRIORITIES } from '../rate-limit/policy.js'
 import { createObjectSchema, ID, makeNullable } from '../shared/json-schema.js'
-import { createPageSchema, getModelReference, NO_CONTENT, NOTES, PAGE_QUERY } from './schemas.js'
+import { createPageSchema, getModelReference, NO_CONTENT, NOTES, PAGE_QUERY, RATING } from './schemas.js'
 
 export function registerWantlistRoutes (app, { wantlistApi }) {
   app.get('/wantlist', {
@@ -20,12 +20,12 @@ export function registerWantlistRoutes (app, { wantlistApi }) {
   app.post('/wantlist', {
     schema: {
       operationId: 'addWant',
-      summary: 'Add a want; safe to repeat',
-      body: createObjectSchema({ releaseId: ID }, { notes: makeNullable(NOTES) }),
+      summary: 'Add a want and return it as the catalogue stored it; safe to repeat',
+      body: createObjectSchema({ releaseId: ID }, { notes: makeNullable(NOTES), rating: RATING }),
       response: { 201: getModelReference('WantItem') }
     }
-  }, async ({ body: { releaseId, notes } }, reply) => {
-    const item = await wantlistApi.addWant({ context: reply.createCallContext(), releaseId, notes })
+  }, async ({ body: { releaseId, notes, rating } }, reply) => {
+    const item = await wantlistApi.addWant({ context: reply.createCallContext(), releaseId, notes, rating })
     return reply.code(201).send(item)
   })
 

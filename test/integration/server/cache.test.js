@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { DAY_MS, HOUR_MS } from '@sleevecase/common/cache-ages.js'
 import { startFixture } from './support/fixture.js'
-import { assertError, createRange } from './support/requests.js'
+import { assertError, collectResults, createRange, enqueueJobs, GENERIC_404_FAULT } from './support/requests.js'
 
 const PRICED_RELEASE = { id: 100, lowestPrice: 12.5, numForSale: 3, suggestedPrice: 26 }
 const { catalogue, addUser, advanceClock } = await startFixture()
@@ -49,7 +49,7 @@ test("one account's revoked token does not fail another account's concurrent req
   assert.deepEqual([(await revokedResponse).status, (await otherResponse).status], [401, 200])
 })
 
-test('a 404 is cached as final, with an empty price and no suggestion request', async () => {
+test("a release's own 404 is final for a day, with an empty price and no suggestion request", async () => {
   const user = await addUser({ hasSellerSettings: true })
   for (let index = 0; index < 2; index++) {
     assertError(await user.sendRequest('GET', '/releases/999'), 404, 'not_found')
@@ -66,6 +66,14 @@ test('a 404 is cached as final, with an empty price and no suggestion request', 
     })
   }
   assert.equal(catalogue.getRequests().length, 2)
+
+  catalogue.website.updateRelease({ releaseId: 999 })
+  for (const [elapsedMs, expectedStatus] of [[23 * HOUR_MS, 'notFound'], [HOUR_MS, 'ready']]) {
+    advanceClock(elapsedMs)
+    for (const resourceType of ['detail', 'price']) await enqueueJobs({ ...user, resourceType, releaseIds: [999] })
+    const { items } = await collectResults(user)
+    assert.deepEqual(items.map(item => item.status), [expectedStatus, expectedStatus])
+  }
 })
 
 test('nothing for sale and no suggestions are a final result for a seller', async () => {
@@ -78,13 +86,20 @@ test('a transient failure is never cached as a missing price', async () => {
   const user = await addUser({ hasSellerSettings: true, releases: [PRICED_RELEASE] })
   for (const path of ['/stats', '/price_suggestions']) {
     const invalidBodyFault = { type: 'customBody', body: { message: 'Maintenance' } }
-    for (const fault of [{ type: 'serverError' }, { type: 'html', status: 404 }, invalidBodyFault]) {
+    for (const fault of [{ type: 'serverError' }, { type: 'html', status: 404 }, invalidBodyFault, GENERIC_404_FAULT]) {
       catalogue.addFault({ ...fault, path, count: 1 })
       assertError(await user.sendRequest('GET', '/releases/100/price'), 502, 'catalogue_unavailable')
     }
   }
   const price = await getPrice(user)
   assert.deepEqual([price.lowest, price.numForSale, Math.round(price.suggested)], [12.5, 3, 26])
+})
+
+test('a detail is requested again after a generic JSON 404', async () => {
+  const { sendRequest } = await addUser({ collection: [1] })
+  catalogue.addFault({ ...GENERIC_404_FAULT, count: 1 })
+  assertError(await sendRequest('GET', '/releases/1'), 502, 'catalogue_unavailable')
+  assert.equal((await sendRequest('GET', '/releases/1')).status, 200)
 })
 
 test('lowest prices are shared per currency for 24 hours, and suggestions are not shared', async () => {

@@ -38,6 +38,9 @@ const INPUTS_BY_OPERATION = {
   createSession: {
     body: { state, oauthToken: createTokenInput('token'), oauthVerifier: createTokenInput('verifier') }
   },
+  revokeSession: { body: { sessionTokenHash: createTokenInput('a'.repeat(64)) } },
+  getSellerSettings: { query: { releaseId: urlNumber } },
+  getCopies: { path: { releaseId: urlNumber } },
   getCollectionPage: { query: { page: urlNumber } },
   addCopy: { headers: { 'idempotency-key': idempotencyKey }, body: { releaseId: bodyNumber, folderId: bodyNumber } },
   editCopy: {
@@ -53,7 +56,7 @@ const INPUTS_BY_OPERATION = {
   },
   removeCopy: copyAddress,
   getWantlistPage: { query: { page: urlNumber } },
-  addWant: { body: { releaseId: bodyNumber, notes } },
+  addWant: { body: { releaseId: bodyNumber, notes, rating: bodyNumber } },
   removeWant: { path: { releaseId: urlNumber } },
   getRelease: { path: { id: urlNumber } },
   getPrice: { path: { id: urlNumber } },
@@ -109,13 +112,14 @@ for (const { method, pathTemplate, operationId } of operationsWithInput) {
   })
 }
 
-test('every route except health and sign-in requires a session', async () => {
+test('every route except health, sign-in and revocation requires a session', async () => {
   const publicOperationIds = []
   for (const { method, pathTemplate, operationId } of operations) {
     const { status } = await backend.sendRequest(method, pathTemplate.replace(/\{\w+\}/, '1'))
     if (status !== 401) publicOperationIds.push(operationId)
   }
-  assert.deepEqual(publicOperationIds, ['getHealth', 'startSignIn', 'getCallbackPage', 'createSession'])
+  const expectedIds = ['getHealth', 'startSignIn', 'getCallbackPage', 'createSession', 'revokeSession']
+  assert.deepEqual(publicOperationIds, expectedIds)
 })
 
 test('a malformed URL, malformed JSON or another content type is refused', async () => {
@@ -163,6 +167,6 @@ test('any text in a query or in notes reaches the catalogue unchanged', async ()
     assert.equal((await sendRequest('GET', `/search?q=${encodeURIComponent(text)}`)).status, 200)
     assert.equal(catalogue.getRequests().at(-1).query.q, text)
     assert.equal((await sendRequest('POST', '/wantlist', { body: { releaseId: 1, notes: text } })).status, 201)
-    assert.equal(catalogue.getRequests().at(-1).body.notes, text)
+    assert.equal(catalogue.getRequests({ method: 'POST' }).at(-1).body.notes, text)
   }), PROPERTY_OPTIONS)
 })

@@ -10,6 +10,7 @@ import { startFixture } from './support/fixture.js'
 import { assertError, collectResults, createRange, enqueueJobs } from './support/requests.js'
 import { startServerProcess } from './support/server-process.js'
 
+const START_PATH = `/auth/start?state=${'a'.repeat(32)}`
 const logLines = []
 const authorizationHeaders = []
 const { backend, catalogue, clock, addUser, advanceClock } = await startFixture({
@@ -94,6 +95,8 @@ test('the backend answers 503 while PostgreSQL refuses connections, then recover
   fault.remove()
   await waitUntil(async () => (await sendRequest('GET', '/health')).status === 503)
   assertError(await sendRequest('GET', '/me'), 503, 'database_unavailable')
+  const startResponse = await sendRequest('GET', START_PATH, { headers: { accept: 'text/html' } })
+  assert.equal(startResponse.headers.location, `${backend.backendUrl}/auth/callback?error=database_unavailable`)
 
   await runMaintenanceStatement(`ALTER DATABASE ${backend.databaseName} ALLOW_CONNECTIONS true`)
   await waitUntil(async () => (await sendRequest('GET', '/health')).status === 200)
@@ -106,6 +109,14 @@ test('backends that start together on an empty database all start', async t => {
   const requestFunctions = await Promise.all(createRange(0, 3).map(() => startSecondBackend(t, { environment })))
     .finally(() => t.after(drop))
   assert.deepEqual(await getStatuses(3, index => requestFunctions[index]('GET', '/health')), [200, 200, 200])
+})
+
+test("every response's Date header comes from the injected clock", async t => {
+  const nowMs = clock.now() + 120_000
+  t.mock.method(clock, 'now', () => nowMs)
+  for (const path of ['/health', '/me', '/unknown', '/releases/%E0%A4%A']) {
+    assert.equal((await backend.sendRequest('GET', path)).headers.date, new Date(nowMs).toUTCString(), path)
+  }
 })
 
 test('a catalogue that does not answer gives catalogue_timeout', async t => {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { hash } from 'node:crypto'
 import { test } from 'node:test'
 import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 import { startFixture } from './support/fixture.js'
@@ -74,6 +75,23 @@ test('the callback page reflects nothing from its URL and is not cacheable', asy
   assert.doesNotMatch(body, /marker/)
 })
 
+test('a failed start redirects a web view to the callback page with the cause, and gives others JSON', async () => {
+  const headers = { accept: 'text/html,application/xhtml+xml,*/*;q=0.8' }
+  for (const [state, faultType, expectedStatus, expectedCode] of [
+    ['short', 'serverError', 400, 'invalid_request'],
+    [STATE, 'serverError', 502, 'catalogue_unavailable'],
+    [STATE, 'rateLimit', 429, 'rate_limited']
+  ]) {
+    const fault = catalogue.addFault({ type: faultType, kind: 'token' })
+    const path = `/auth/start?state=${state}`
+    const response = await backend.sendRequest('GET', path, { headers })
+    const expectedUrl = `${backend.backendUrl}/auth/callback?error=${expectedCode}`
+    assert.deepEqual([response.status, response.headers.location], [302, expectedUrl])
+    assertError(await backend.sendRequest('GET', path), expectedStatus, expectedCode)
+    fault.remove()
+  }
+})
+
 test('the database holds neither the session token nor readable credentials', async () => {
   const { sessionToken } = await addUser()
   const readSecretsSql = 'SELECT token_hash, encrypted_credentials FROM sessions JOIN accounts ON id = account_id'
@@ -112,6 +130,24 @@ test("the account's rows are deleted with its last session, and the shared cache
   await secondDevice.sendRequest('DELETE', '/auth/session')
   for (const table of ACCOUNT_TABLES) assert.equal(await countRows(table), 0, table)
   assert.deepEqual(await backend.query('SELECT entry_type FROM cache_entries'), [{ entry_type: 'lowestPrice' }])
+})
+
+test("a token's hash grants no access, and a revocation by it ends that session as a sign-out does", async () => {
+  const user = await addUser({ collection: [1] })
+  const secondDevice = await backend.signIn(user)
+  await enqueueJobs({ ...user, releaseIds: [1] })
+  async function revokeSession ({ sessionToken }) {
+    const body = { sessionTokenHash: hash('sha256', sessionToken) }
+    assert.equal((await backend.sendRequest('POST', '/auth/revocations', { body })).status, 204)
+  }
+  const headers = { authorization: `Bearer ${hash('sha256', user.sessionToken)}` }
+  assertError(await backend.sendRequest('GET', '/me', { headers }), 401, 'unauthorized')
+
+  for (const session of [user, user, { sessionToken: 'unknown' }]) await revokeSession(session)
+  assertError(await user.sendRequest('GET', '/me'), 401, 'unauthorized')
+  assert.equal((await collectResults(secondDevice)).items.length, 1)
+  await revokeSession(secondDevice)
+  for (const table of ACCOUNT_TABLES) assert.equal(await countRows(table), 0, table)
 })
 
 test('a catalogue response that arrives after sign-out recreates no row', async () => {

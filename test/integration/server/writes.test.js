@@ -210,3 +210,42 @@ test('adding and removing a want are safe to repeat, and notes are stored althou
   assert.deepEqual(getWants(), [])
   assertError(await sendRequest('POST', '/wantlist', { body: { releaseId: 999 } }), 404, 'not_found')
 })
+
+test('a want is returned as the catalogue stored it, and an omitted note or rating keeps its value', async t => {
+  const { sendRequest } = await addOwner()
+  catalogue.configure({ maxNotesLength: 4 })
+  t.after(() => catalogue.configure({ maxNotesLength: Infinity }))
+  for (const [values, expectedValues, expectedMethods] of [
+    [{ notes: '', rating: 0 }, [null, 0], ['PUT']],
+    [{ notes: 'mono only', rating: 4 }, ['mono', 4], ['PUT', 'POST']],
+    [{}, ['mono', 4], ['PUT']],
+    [{ notes: 'mono', rating: 4 }, ['mono', 4], ['PUT']],
+    [{ rating: 0 }, ['mono', 0], ['PUT', 'POST']]
+  ]) {
+    catalogue.clearRequests()
+    const { body: want } = await sendRequest('POST', '/wantlist', { body: { releaseId: 8, ...values } })
+    assert.deepEqual([want.notes, want.rating], expectedValues)
+    assert.deepEqual(catalogue.getRequests().map(({ method }) => method), expectedMethods)
+  }
+})
+
+test('a listed want has its rating, and a note of only U+200B is null', async () => {
+  const { sendRequest } = await addUser({ wantlist: [{ releaseId: 8, notes: '\u200b', rating: 3 }] })
+  const [want] = (await sendRequest('GET', '/wantlist')).body.items
+  assert.deepEqual([want.notes, want.rating], [null, 3])
+})
+
+test('a field write under a deleted folder finds the copy, and a bad dropdown value causes no lookup', async () => {
+  const { username, sendRequest, getCopies } = await addOwner()
+  function writeCondition (value) {
+    const body = { fieldValues: [{ fieldId: 1, value }] }
+    return sendRequest('PATCH', '/collection/70?releaseId=7&folderId=11', { body })
+  }
+  catalogue.website.editCopy({ username, instanceId: 70, folderId: 11 })
+  assertError(await writeCondition('Shiny'), 422, 'catalogue_rejected')
+  catalogue.website.removeFolder({ username, folderId: 11 })
+  assert.equal((await writeCondition('Mint (M)')).status, 204)
+  assert.deepEqual(catalogue.getRequests().map(({ status }) => status), [422, 422, 200, 204])
+  assertError(await writeCondition('Shiny'), 422, 'catalogue_rejected')
+  assert.deepEqual(getCopies()[0].fieldValues, [{ fieldId: 1, value: 'Mint (M)' }])
+})

@@ -3,6 +3,12 @@
 import assert from 'node:assert/strict'
 import { waitUntil } from '#test/support/wait-until.js'
 
+export const GENERIC_404_FAULT = {
+  type: 'customBody',
+  status: 404,
+  body: { message: 'The requested resource was not found.' }
+}
+
 export function createRange (firstValue, length) {
   return Array.from({ length }, (_, index) => firstValue + index)
 }
