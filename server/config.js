@@ -20,7 +20,7 @@ const ENVIRONMENT_SCHEMA = {
     HOST: { ...REQUIRED_TEXT, default: '127.0.0.1' },
     PORT: { type: 'integer', minimum: 0, maximum: 65535, default: 3000 },
     // A hop count would be parsed as an IPv4 address and match no proxy.
-    TRUST_PROXY: { type: 'string', pattern: '^(?!\\d+$)', default: 'false' },
+    TRUST_PROXY: { type: 'string', pattern: '^(?!\\d+$)', default: 'loopback' },
     LOG_LEVEL: { enum: ['debug', 'info', 'warn', 'error', 'silent'], default: 'info' },
     CATALOGUE_CONSUMER_KEY: REQUIRED_TEXT,
     CATALOGUE_CONSUMER_SECRET: REQUIRED_TEXT,

@@ -1,4 +1,4 @@
-// Deletes expired rows at start-up and then hourly. Every process may run it; the statements are idempotent.
+// Deletes expired sessions every minute and other expired rows hourly. Every process may run it concurrently.
 
 import { DAY_MS, DETAIL_MAX_AGE_MS, HOUR_MS, OWNED_PRICE_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
 import { SESSION_MAX_IDLE_MS } from './auth/sessions.js'
@@ -11,12 +11,16 @@ const RESULT_RETENTION_MS = 14 * DAY_MS
 const DETAIL_RETENTION_MS = DETAIL_MAX_AGE_MS + RESULT_RETENTION_MS
 const PRICE_RETENTION_MS = OWNED_PRICE_MAX_AGE_MS + RESULT_RETENTION_MS
 const COMPLETED_ADD_RETENTION_MS = 90 * DAY_MS
+const SESSION_PRUNING_INTERVAL_MS = 60_000
 
 const PRUNING_RULES = [
   { maxAgeMs: 0, sql: 'DELETE FROM pending_sign_ins WHERE expires_at <= $1' },
   { maxAgeMs: 0, sql: 'DELETE FROM add_locks WHERE expires_at <= $1' },
-  { maxAgeMs: SESSION_MAX_IDLE_MS, sql: 'DELETE FROM sessions WHERE last_used_at <= $1' },
-  { maxAgeMs: SESSION_MAX_IDLE_MS, sql: 'DELETE FROM accounts WHERE last_request_at <= $1' },
+  {
+    maxAgeMs: SESSION_MAX_IDLE_MS,
+    sql: `DELETE FROM accounts WHERE last_request_at <= $1
+      OR (encrypted_credentials IS NULL AND NOT EXISTS (SELECT FROM add_requests WHERE account_id = accounts.id))`
+  },
   {
     maxAgeMs: COMPLETED_ADD_RETENTION_MS,
     sql: 'DELETE FROM add_requests WHERE instance_id IS NOT NULL AND created_at <= $1'
@@ -40,18 +44,26 @@ const PRUNING_RULES = [
   }
 ]
 
-export function createPruning ({ database, clock, logger }) {
+export function createPruning ({ database, clock, logger, sessions }) {
   function logError (error) {
     logger.warn({ err: error }, 'Pruning failed')
   }
 
-  async function runCycle () {
+  async function pruneRows () {
     for (const { maxAgeMs, sql } of PRUNING_RULES) {
       await database.query(sql, [getDate(clock, -maxAgeMs)]).catch(logError)
     }
     return HOUR_MS
   }
 
-  const { requestCycle, stop } = createBackgroundLoop({ clock, runCycle })
-  return { start: requestCycle, stop }
+  async function pruneSessions () {
+    await sessions.pruneSessions().catch(logError)
+    return SESSION_PRUNING_INTERVAL_MS
+  }
+
+  const loops = [pruneRows, pruneSessions].map(runCycle => createBackgroundLoop({ clock, runCycle }))
+  return {
+    start: () => loops.forEach(loop => loop.requestCycle()),
+    stop: () => Promise.all(loops.map(loop => loop.stop()))
+  }
 }

@@ -18,6 +18,7 @@ import { createAddLock } from './collection/add-lock.js'
 import { createCopyAdder } from './collection/copy-adder.js'
 import { createCopyEditor } from './collection/copy-editor.js'
 import { createCollectionPages } from './collection/pages.js'
+import { createCollectionValue } from './collection/value.js'
 import { createDatabase } from './database/database.js'
 import { createPrefetchJobs } from './prefetch/jobs.js'
 import { createPrefetchQueue } from './prefetch/queue.js'
@@ -30,18 +31,19 @@ import { VERSION } from './version.js'
 
 export function createServices ({ config, pool, clock, fetch, logger }) {
   const database = createDatabase({ pool })
-  const pruning = createPruning({ database, clock, logger })
   const cipher = createCipher({ key: config.tokenEncryptionKey })
   const accounts = createAccounts({ database })
   const sessions = createSessions({ database, clock, cipher })
+  const pruning = createPruning({ database, clock, logger, sessions })
 
   const policy = createPolicy(config.catalogue)
   const tokenBucket = createTokenBucket({ database, clock, policy })
   const transport = createTransport({ config, clock, fetch, version: VERSION })
-  const client = createCatalogueClient({ config, clock, policy, tokenBucket, transport, cipher, accounts })
+  const client = createCatalogueClient({ config, clock, logger, policy, tokenBucket, transport, cipher, accounts })
   const releaseApi = createReleaseApi({ client })
   const collectionApi = createCollectionApi({ client })
-  const profiles = createProfiles({ accounts, profileApi: createProfileApi({ client, releaseApi }) })
+  const profileApi = createProfileApi({ client, releaseApi })
+  const profiles = createProfiles({ accounts, profileApi })
 
   const onSuggestionsRefused = account => prefetchQueue.finishCachedPriceJobs(account)
   const recordCaches = createRecordCaches({
@@ -49,8 +51,8 @@ export function createServices ({ config, pool, clock, fetch, logger }) {
   })
   const { detail: details, price: prices } = recordCaches
   const prefetchQueue = createPrefetchQueue({ config, database, clock, recordCaches })
-  const prefetchJobs = createPrefetchJobs({ database, clock })
-  const prefetchWorkers = createPrefetchWorkers({ clock, logger, policy, prefetchJobs, recordCaches })
+  const prefetchJobs = createPrefetchJobs({ database, clock, policy })
+  const prefetchWorkers = createPrefetchWorkers({ clock, logger, policy, prefetchJobs, recordCaches, profileApi })
   const addLock = createAddLock({ database, clock })
 
   function start () {
@@ -67,11 +69,13 @@ export function createServices ({ config, pool, clock, fetch, logger }) {
 
   return {
     database,
+    cipher,
     sessions,
     signIn: createSignIn({ config, database, clock, cipher, sessions, oauthApi: createOauthApi({ client }) }),
     profiles,
     collectionApi,
     collectionPages: createCollectionPages({ accounts, collectionApi }),
+    collectionValue: createCollectionValue({ clock, profiles, collectionApi }),
     copyAdder: createCopyAdder({ database, clock, addLock, collectionApi, details }),
     copyEditor: createCopyEditor({ collectionApi }),
     wantlistApi: createWantlistApi({ client }),

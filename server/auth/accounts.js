@@ -26,6 +26,23 @@ export async function assertAccountAuthorized ({ query, accountId }) {
   if (rows.length === 0) throw createMissingCredentialsError()
 }
 
+/** Also deletes every row that references the account. */
+export async function deleteAccount ({ query, account }) {
+  await query('DELETE FROM accounts WHERE id = $1', [account.id])
+}
+
+/**
+ * Deletes the credentials, seller status, sessions, jobs and suggestions, unless a newer sign-in has replaced the
+ * credentials. Idempotency keys stay, because the user may sign in again and retry an add.
+ */
+export async function deleteCredentials ({ query, account: { id, encryptedCredentials } }) {
+  const revokedRows = await query(REVOKE_CREDENTIALS_SQL, [id, encryptedCredentials])
+  if (revokedRows.length === 0) return
+  for (const table of ['sessions', 'prefetch_queues', 'cache_entries']) {
+    await query(`DELETE FROM ${table} WHERE account_id = $1`, [id])
+  }
+}
+
 export function createAccounts ({ database }) {
   async function saveProfile ({ id, username, currency }) {
     await database.query('UPDATE accounts SET username = $2, currency = $3 WHERE id = $1', [id, username, currency])
@@ -36,18 +53,8 @@ export function createAccounts ({ database }) {
     await database.query('UPDATE accounts SET folder_counts = $2 WHERE id = $1', [id, folderCountsJson])
   }
 
-  /**
-   * Deletes the credentials, seller status, sessions, jobs and suggestions, unless a newer sign-in has replaced the
-   * credentials. Idempotency keys stay, because the user may sign in again and retry an add.
-   */
-  async function revokeCredentials ({ id, encryptedCredentials }) {
-    await database.runTransaction(async ({ query }) => {
-      const revokedRows = await query(REVOKE_CREDENTIALS_SQL, [id, encryptedCredentials])
-      if (revokedRows.length === 0) return
-      for (const table of ['sessions', 'prefetch_queues', 'cache_entries']) {
-        await query(`DELETE FROM ${table} WHERE account_id = $1`, [id])
-      }
-    })
+  async function revokeCredentials (account) {
+    await database.runTransaction(({ query }) => deleteCredentials({ query, account }))
   }
 
   return { saveProfile, saveFolderCounts, revokeCredentials }

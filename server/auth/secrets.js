@@ -1,10 +1,11 @@
 // Protects secrets at rest: catalogue credentials under AES-256-GCM, random tokens as SHA-256 hashes.
 
-import { createCipheriv, createDecipheriv, hash, randomBytes } from 'node:crypto'
+import { createCipheriv, createDecipheriv, hash, hkdfSync, randomBytes } from 'node:crypto'
 
 const ALGORITHM = 'aes-256-gcm'
 const IV_LENGTH = 12
 const AUTH_TAG_LENGTH = 16
+const PSEUDONYM_LENGTH = 8
 
 export function createSessionToken () {
   return randomBytes(32).toString('base64url')
@@ -36,5 +37,10 @@ export function createCipher ({ key }) {
     }
   }
 
-  return { encryptValue, decryptValue }
+  /** Returns a stable name for `text`, from which even a guessable text cannot be found without the key. */
+  function getPseudonym (text) {
+    return Buffer.from(hkdfSync('sha256', key, text, 'pseudonym', PSEUDONYM_LENGTH)).toString('hex')
+  }
+
+  return { encryptValue, decryptValue, getPseudonym }
 }

@@ -1,6 +1,7 @@
 // The OAuth 1.0a flow. An exchange succeeds once, and the app's `state` binds it to the device that started it.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { PRIORITIES } from '../rate-limit/policy.js'
 import { getDate } from '../shared/clock.js'
 import { ApiError } from '../shared/errors.js'
 import { hashToken } from './secrets.js'
@@ -11,9 +12,10 @@ const INSERT_SIGN_IN_SQL = `
   INSERT INTO pending_sign_ins (request_token_hash, state_hash, encrypted_credentials, expires_at)
   VALUES ($1, $2, $3, $4)`
 
-const FIND_SIGN_IN_SQL = `
-  SELECT encrypted_credentials AS ciphertext FROM pending_sign_ins
-  WHERE request_token_hash = $1 AND state_hash = $2 AND expires_at > $3`
+const START_EXCHANGE_SQL = `
+  UPDATE pending_sign_ins SET exchange_count = exchange_count + 1
+  WHERE request_token_hash = $1 AND state_hash = $2 AND expires_at > $3
+  RETURNING encrypted_credentials AS ciphertext, exchange_count AS "exchangeCount"`
 
 const UPDATE_SIGN_IN_SQL = 'UPDATE pending_sign_ins SET encrypted_credentials = $2 WHERE request_token_hash = $1'
 const DELETE_SIGN_IN_SQL = 'DELETE FROM pending_sign_ins WHERE request_token_hash = $1 RETURNING 1'
@@ -23,11 +25,9 @@ function createSignInError () {
 }
 
 export function createSignIn ({ config, database, clock, cipher, sessions, oauthApi }) {
-  const getCallbackUrl = () => `${config.publicUrl}/auth/callback`
-
   /** Returns the URL of the catalogue's authorization page. */
   async function startSignIn ({ context, state }) {
-    const requestCredentials = await oauthApi.fetchRequestCredentials({ context, callbackUrl: getCallbackUrl() })
+    const requestCredentials = await oauthApi.fetchRequestCredentials({ context })
     const oauthToken = requestCredentials.key
     await database.query(INSERT_SIGN_IN_SQL, [
       hashToken(oauthToken),
@@ -39,11 +39,9 @@ export function createSignIn ({ config, database, clock, cipher, sessions, oauth
   }
 
   // The catalogue accepts a verifier once. Its answer is stored so that the app can retry when the identity call fails.
-  async function getAccessCredentials ({ context, state, oauthToken, oauthVerifier }) {
-    const [row] = await database.query(FIND_SIGN_IN_SQL, [hashToken(oauthToken), hashToken(state), getDate(clock)])
-    const pending = row && cipher.decryptValue({ ciphertext: row.ciphertext, ownerId: oauthToken })
-    if (pending?.oauthVerifier === oauthVerifier) return pending.accessCredentials
-    if (!pending?.requestCredentials) throw createSignInError()
+  async function getAccessCredentials ({ context, pending, oauthToken, oauthVerifier }) {
+    if (pending.oauthVerifier === oauthVerifier) return pending.accessCredentials
+    if (!pending.requestCredentials) throw createSignInError()
 
     const credentials = pending.requestCredentials
     const accessCredentials = await oauthApi.fetchAccessCredentials({ context, credentials, oauthVerifier })
@@ -54,7 +52,12 @@ export function createSignIn ({ config, database, clock, cipher, sessions, oauth
 
   /** Returns a new session token. */
   async function completeSignIn ({ context, state, oauthToken, oauthVerifier }) {
-    const credentials = await getAccessCredentials({ context, state, oauthToken, oauthVerifier })
+    const [row] = await database.query(START_EXCHANGE_SQL, [hashToken(oauthToken), hashToken(state), getDate(clock)])
+    const pending = row && cipher.decryptValue({ ciphertext: row.ciphertext, ownerId: oauthToken })
+    if (!pending) throw createSignInError()
+    // Otherwise one start would allow any number of interactive calls with wrong verifiers.
+    if (row.exchangeCount > 1) context.priority = PRIORITIES.anonymous
+    const credentials = await getAccessCredentials({ context, pending, oauthToken, oauthVerifier })
     const identity = await oauthApi.fetchIdentity({ context, credentials })
     return database.runTransaction(async transaction => {
       const deletedRows = await transaction.query(DELETE_SIGN_IN_SQL, [hashToken(oauthToken)])
@@ -63,5 +66,5 @@ export function createSignIn ({ config, database, clock, cipher, sessions, oauth
     })
   }
 
-  return { getCallbackUrl, startSignIn, completeSignIn }
+  return { startSignIn, completeSignIn }
 }

@@ -3,7 +3,10 @@
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { getPauseDurations } from '../rate-limit/policy.js'
 import { ApiError } from '../shared/errors.js'
-import { parseJsonResponse, parseRateLimitHeaders, SellerSettingsError } from './responses.js'
+import { findRedirectTarget } from './redirects.js'
+import {
+  OutageError, parseCredentials, parseJsonResponse, parseRateLimitHeaders, SellerSettingsError
+} from './responses.js'
 
 // A call starts only when this much time remains before the context's deadline.
 const MIN_CALL_DURATION_MS = 3000
@@ -15,16 +18,19 @@ export function getUserPath ({ username }) {
   return `/users/${encodeURIComponent(username)}`
 }
 
-export function createCatalogueClient ({ config, clock, policy, tokenBucket, transport, cipher, accounts }) {
+export function getCallbackUrl ({ publicUrl }) {
+  return `${publicUrl}/auth/callback`
+}
+
+export function createCatalogueClient ({ config, clock, logger, policy, tokenBucket, transport, cipher, accounts }) {
   async function reserveToken (context) {
-    const { account, priority, signal } = context
+    const { callerId, priority, signal } = context
     const deadlineMs = context.deadlineMs - MIN_CALL_DURATION_MS
     if (clock.now() > deadlineMs) {
       const message = 'Earlier catalogue calls used the time until the request deadline'
       throw new ApiError(ERROR_CODES.catalogueTimeout, message)
     }
-    const accountId = account?.id ?? null
-    context.reservedToken = await tokenBucket.acquireToken({ accountId, priority, deadlineMs, signal })
+    context.reservedToken = await tokenBucket.acquireToken({ callerId, priority, deadlineMs, signal })
   }
 
   function refundReservedToken (context) {
@@ -56,17 +62,45 @@ export function createCatalogueClient ({ config, clock, policy, tokenBucket, tra
     }
   }
 
+  /** As sendCall, but follows the redirects of a GET. Each takes a token. */
+  async function sendRedirectedCall (request, redirectCount = 0) {
+    const response = await sendCall(request)
+    const target = findRedirectTarget({ apiUrl: config.catalogue.apiUrl, request, response, redirectCount })
+    return target ? sendRedirectedCall({ ...request, ...target }, redirectCount + 1) : response
+  }
+
+  /** The first OAuth leg, which is signed with the application's credentials alone. */
+  async function fetchRequestCredentials ({ context }) {
+    const oauthParameters = { oauth_callback: getCallbackUrl(config) }
+    const response = await sendCall({ context, path: '/oauth/request_token', oauthParameters })
+    if (response.status !== 401) return parseCredentials(response)
+    const message = 'The catalogue refuses the application; check CATALOGUE_CONSUMER_KEY and CATALOGUE_CONSUMER_SECRET'
+    logger.error(message)
+    throw new OutageError(ERROR_CODES.catalogueUnavailable, message)
+  }
+
+  function decryptCredentials (account) {
+    const credentials = cipher.decryptValue({ ciphertext: account.encryptedCredentials, ownerId: account.id })
+    if (credentials) return credentials
+    const message = "The account's stored credentials do not decrypt with TOKEN_ENCRYPTION_KEY"
+    logger.warn(message)
+    throw new ApiError(ERROR_CODES.unauthorized, message)
+  }
+
+  // A wrong consumer secret gets the same 401 as a revoked token. It can be rotated at any time, so no earlier
+  // success counts as proof.
+  async function revokeCredentials (context) {
+    await fetchRequestCredentials({ context })
+    await accounts.revokeCredentials(context.account)
+  }
+
   /**
    * Calls the catalogue as the context's account and resolves to the JSON body. A 401 revokes the stored credentials.
    * A 403, or a 401 with `isUnauthorizedAmbiguous`, does so only when the identity route answers 401 too.
    */
   async function fetchJson ({ context, isUnauthorizedAmbiguous = false, ...request }) {
-    const { account } = context
-    const credentials = cipher.decryptValue({ ciphertext: account.encryptedCredentials, ownerId: account.id })
-    if (!credentials) {
-      throw new ApiError(ERROR_CODES.unauthorized, 'The stored credentials do not decrypt with the current key')
-    }
-    const response = await sendCall({ context, credentials, ...request })
+    const credentials = decryptCredentials(context.account)
+    const response = await sendRedirectedCall({ context, credentials, ...request })
     try {
       return parseJsonResponse(response)
     } catch (error) {
@@ -77,10 +111,10 @@ export function createCatalogueClient ({ config, clock, policy, tokenBucket, tra
         await fetchJson({ context, path: IDENTITY_PATH })
         throw new ApiError(ERROR_CODES.forbidden, error.message)
       }
-      if (isUnauthorized) await accounts.revokeCredentials(account)
+      if (isUnauthorized) await revokeCredentials(context)
       throw error
     }
   }
 
-  return { reserveToken, refundReservedToken, sendCall, fetchJson }
+  return { reserveToken, refundReservedToken, sendCall, fetchRequestCredentials, fetchJson }
 }

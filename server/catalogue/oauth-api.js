@@ -1,18 +1,10 @@
-// The catalogue's sign-in calls, made before an account exists. The token legs answer with form-encoded text.
+// The catalogue's sign-in calls, made before an account exists.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { ApiError } from '../shared/errors.js'
 import { checkUser } from './body-checks.js'
 import { IDENTITY_PATH } from './client.js'
-import { createInvalidResponseError, parseJsonResponse } from './responses.js'
-
-function parseCredentials ({ status, text }) {
-  const fields = new URLSearchParams(text.trim())
-  const credentials = { key: fields.get('oauth_token'), secret: fields.get('oauth_token_secret') }
-  const hasCredentials = status === 200 && credentials.key && credentials.secret
-  if (!hasCredentials) throw createInvalidResponseError(`status=${status} without OAuth credentials`)
-  return credentials
-}
+import { parseCredentials, parseJsonResponse } from './responses.js'
 
 export function createOauthApi ({ client }) {
   async function sendExchangeCall (request) {
@@ -21,15 +13,6 @@ export function createOauthApi ({ client }) {
       throw new ApiError(ERROR_CODES.signInFailed, `The catalogue refused the exchange with status=${response.status}`)
     }
     return response
-  }
-
-  async function fetchRequestCredentials ({ context, callbackUrl }) {
-    const oauthParameters = { oauth_callback: callbackUrl }
-    const response = await client.sendCall({ context, path: '/oauth/request_token', oauthParameters })
-    if (response.status === 401) {
-      throw createInvalidResponseError('status=401; check CATALOGUE_CONSUMER_KEY and CATALOGUE_CONSUMER_SECRET')
-    }
-    return parseCredentials(response)
   }
 
   async function fetchAccessCredentials ({ context, credentials, oauthVerifier }) {
@@ -44,5 +27,5 @@ export function createOauthApi ({ client }) {
     return { userId: id, username }
   }
 
-  return { fetchRequestCredentials, fetchAccessCredentials, fetchIdentity }
+  return { fetchRequestCredentials: client.fetchRequestCredentials, fetchAccessCredentials, fetchIdentity }
 }

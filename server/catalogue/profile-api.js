@@ -22,8 +22,12 @@ export function createProfileApi ({ client, releaseApi }) {
     }
   }
 
+  async function fetchIdentity ({ context }) {
+    return checkUser(await client.fetchJson({ context, path: IDENTITY_PATH }))
+  }
+
   async function fetchRenamedUser ({ context }) {
-    const { username } = checkUser(await client.fetchJson({ context, path: IDENTITY_PATH }))
+    const { username } = await fetchIdentity({ context })
     const user = await fetchOwnUser({ context, username })
     if (!user) throw new UnknownUsernameError()
     return user
@@ -46,5 +50,5 @@ export function createProfileApi ({ client, releaseApi }) {
     }
   }
 
-  return { fetchProfile }
+  return { fetchIdentity, fetchProfile }
 }

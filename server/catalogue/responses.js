@@ -20,6 +20,9 @@ class UnknownReleaseError extends ApiError {
   }
 }
 
+/** A failure that is typical of the whole service or of the route to it, rather than of one resource. */
+export class OutageError extends ApiError {}
+
 export class SellerSettingsError extends ApiError {
   constructor () {
     super(ERROR_CODES.forbidden, 'The account has no seller settings')
@@ -41,8 +44,8 @@ function parseJson (text) {
   }
 }
 
-export function createInvalidResponseError (description) {
-  return new ApiError(ERROR_CODES.catalogueUnavailable, `The catalogue's response is not usable: ${description}`)
+export function createInvalidResponseError (description, ErrorType = ApiError) {
+  return new ErrorType(ERROR_CODES.catalogueUnavailable, `The catalogue's response is not usable: ${description}`)
 }
 
 /** A rejection handler that returns null for the release's own 404. Any other 404 says nothing about the release. */
@@ -71,8 +74,9 @@ export function parseJsonResponse ({ status, text }) {
   if (status === 204) return null
   const body = parseJson(text)
   // An HTML page comes from a proxy or from maintenance, so its status says nothing about the token or the resource.
-  if (body === null) throw createInvalidResponseError(`status=${status} without a JSON body`)
+  if (body === null) throw createInvalidResponseError(`status=${status} without a JSON body`, OutageError)
   if (status < 300) return body
+  if (status > 500) throw createInvalidResponseError(`status=${status}`, OutageError)
   if (!CODE_BY_STATUS[status]) throw createInvalidResponseError(`status=${status}`)
   if (/seller settings/i.test(body.message)) throw new SellerSettingsError()
   if (status === 404 && /^user does not exist/i.test(body.message)) throw new UnknownUsernameError()
@@ -80,4 +84,13 @@ export function parseJsonResponse ({ status, text }) {
   // A field write under a deleted folder is a 422 about its path, where the other writes answer 404.
   const code = status === 422 && hasInvalidPath(body) ? ERROR_CODES.notFound : CODE_BY_STATUS[status]
   throw new ApiError(code, `The catalogue answered status=${status}`)
+}
+
+/** Returns the `{ key, secret }` of a token leg, which answers with form-encoded text. */
+export function parseCredentials ({ status, text }) {
+  const fields = new URLSearchParams(text.trim())
+  const credentials = { key: fields.get('oauth_token'), secret: fields.get('oauth_token_secret') }
+  const hasCredentials = status === 200 && credentials.key && credentials.secret
+  if (!hasCredentials) throw createInvalidResponseError(`status=${status} without OAuth credentials`, OutageError)
+  return credentials
 }

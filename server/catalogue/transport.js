@@ -1,8 +1,22 @@
 // Signs and sends one HTTP request to the catalogue. It knows nothing of the rate limit or of status codes.
 
+import { text as readText } from 'node:stream/consumers'
 import OAuth from 'oauth-1.0a'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { ApiError } from '../shared/errors.js'
+import { createInvalidResponseError, OutageError } from './responses.js'
+
+const MAX_RESPONSE_BYTE_COUNT = 5 * 1024 * 1024
+
+/** Counts decompressed bytes, and cancels the download at the limit. */
+async function * limitBodySize (chunks) {
+  let byteCount = 0
+  for await (const chunk of chunks) {
+    byteCount += chunk.length
+    if (byteCount > MAX_RESPONSE_BYTE_COUNT) throw createInvalidResponseError(`over ${MAX_RESPONSE_BYTE_COUNT} bytes`)
+    yield chunk
+  }
+}
 
 export function createTransport ({ config, clock, fetch, version }) {
   const { apiUrl, consumerKey, consumerSecret } = config.catalogue
@@ -33,12 +47,16 @@ export function createTransport ({ config, clock, fetch, version }) {
       // Following a redirect would be a request without a token.
       const options = { method, headers, body: JSON.stringify(body), redirect: 'manual', signal: controller.signal }
       const response = await fetch(url, options)
-      return { status: response.status, headers: response.headers, text: await response.text() }
-    } catch ({ cause }) {
+      const text = await readText(limitBodySize(response.body ?? []))
+      return { status: response.status, headers: response.headers, text }
+    } catch (error) {
+      if (error instanceof ApiError) throw error
       if (controller.signal.aborted) {
-        throw new ApiError(ERROR_CODES.catalogueTimeout, `The catalogue did not answer within timeoutMs=${timeoutMs}`)
+        const message = `The catalogue did not answer within timeoutMs=${timeoutMs}`
+        throw new OutageError(ERROR_CODES.catalogueTimeout, message)
       }
-      throw new ApiError(ERROR_CODES.catalogueUnavailable, 'The connection to the catalogue failed', { cause })
+      const { cause } = error
+      throw new OutageError(ERROR_CODES.catalogueUnavailable, 'The connection to the catalogue failed', { cause })
     } finally {
       clock.clearTimeout(timer)
       activeControllers.delete(controller)

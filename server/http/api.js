@@ -2,9 +2,10 @@
 
 import compress from '@fastify/compress'
 import helmet from '@fastify/helmet'
-import rateLimit from '@fastify/rate-limit'
+import rateLimit, { normalizeIP } from '@fastify/rate-limit'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { REQUEST_TIMEOUT_MS } from '@sleevecase/common/limits.js'
+import { hashToken } from '../auth/secrets.js'
 import { createCallContext } from '../catalogue/call-context.js'
 import { PRIORITIES } from '../rate-limit/policy.js'
 import { registerAccountRoutes } from '../routes/account.js'
@@ -27,14 +28,21 @@ const REQUEST_DEADLINE_MS = REQUEST_TIMEOUT_MS - 2000
 const BEARER_PATTERN = /^Bearer ([\w-]+)$/i
 const ERROR_RESPONSE = { description: 'An error', ...getModelReference('Error') }
 
-async function registerAuthenticatedRoutes (app, { config, clock, services }) {
+async function registerAuthenticatedRoutes (app, { config, services }) {
   app.addHook('onRoute', route => { route.schema.security = [{ sessionToken: [] }] })
   app.addHook('onRequest', async function authenticateRequest (request) {
-    request.sessionToken = BEARER_PATTERN.exec(request.headers.authorization)?.[1]
-    request.account = request.sessionToken && await services.sessions.findAccount(request.sessionToken)
+    const sessionToken = BEARER_PATTERN.exec(request.headers.authorization)?.[1]
+    request.sessionTokenHash = sessionToken && hashToken(sessionToken)
+    request.account = sessionToken && await services.sessions.findAccount(request.sessionTokenHash)
     if (!request.account) {
       throw new ApiError(ERROR_CODES.unauthorized, 'The Authorization header names no active session')
     }
+  })
+  // The app discards its token after a 401, so it could never end that session itself.
+  app.setErrorHandler(async function expireRejectedSession (error, { sessionTokenHash }) {
+    const isSessionRejected = error.code === ERROR_CODES.unauthorized && sessionTokenHash
+    if (isSessionRejected) await services.sessions.expireSession(sessionTokenHash)
+    throw error
   })
   app.addHook('onRequest', createRequestLimitHook({
     app,
@@ -44,7 +52,7 @@ async function registerAuthenticatedRoutes (app, { config, clock, services }) {
   }))
 
   registerAccountRoutes(app, services)
-  registerCollectionRoutes(app, { ...services, clock })
+  registerCollectionRoutes(app, services)
   registerWantlistRoutes(app, services)
   registerReleaseRoutes(app, services)
   registerSearchRoutes(app, services)
@@ -60,7 +68,7 @@ export async function registerApi (app, { config, clock, services }) {
   await app.register(rateLimit, { global: false })
 
   app.decorateRequest('account', null)
-  app.decorateRequest('sessionToken', null)
+  app.decorateRequest('sessionTokenHash', null)
   app.decorateRequest('deadlineMs', 0)
   app.decorateReply('createCallContext', function (priority = PRIORITIES.interactive) {
     // A client that disconnects, such as an outdated search, stops waiting for a token.
@@ -68,7 +76,8 @@ export async function registerApi (app, { config, clock, services }) {
     this.raw.once('close', () => { if (!this.sent) controller.abort() })
     if (this.raw.destroyed) controller.abort()
     const { account, deadlineMs } = this.request
-    return createCallContext({ account, priority, deadlineMs, signal: controller.signal })
+    const callerId = account?.id ?? services.cipher.getPseudonym(normalizeIP(this.request.ip))
+    return createCallContext({ account, callerId, priority, deadlineMs, signal: controller.signal })
   })
 
   app.addHook('onRoute', route => { route.schema.response.default = ERROR_RESPONSE })
@@ -84,5 +93,5 @@ export async function registerApi (app, { config, clock, services }) {
 
   registerHealthRoute(app, services)
   registerSignInRoutes(app, { ...services, config })
-  await app.register(registerAuthenticatedRoutes, { config, clock, services })
+  await app.register(registerAuthenticatedRoutes, { config, services })
 }

@@ -20,33 +20,40 @@ const PRICE_GROUPS = PREFETCH_GROUPS.filter(group => group.resourceType === 'pri
 const LOOKUP_BATCH_SIZE = 1000
 
 // A job without a given sort key continues those of its resource type, or starts between the first two of the other
-// type, so the types alternate.
+// type, so the types alternate. A pending job changes only to move to an earlier stage, and keeps its lease or delay.
+// A failed job keeps its failure_count, which leaves it one attempt.
 const INSERT_JOBS_SQL = `
   WITH previous AS (
     SELECT coalesce(max(sort_key) FILTER (WHERE resource_type = $2), min(sort_key) - 0.5, 0) AS sort_key
     FROM prefetch_jobs WHERE account_id = $1 AND status = 'pending' AND stage = $3
   )
   INSERT INTO prefetch_jobs AS job (account_id, resource_type, stage, max_age_ms, available_at, release_id, sort_key)
-  SELECT $1, $2, $3, $4, $5, input.release_id, coalesce(input.sort_key, previous.sort_key + input.position)
-  FROM previous, unnest($6::bigint[], $7::real[]) WITH ORDINALITY AS input (release_id, sort_key, position)
+  SELECT $1, $2, $3, $4, 'epoch', input.release_id, coalesce(input.sort_key, previous.sort_key + input.position)
+  FROM previous, unnest($5::bigint[], $6::real[]) WITH ORDINALITY AS input (release_id, sort_key, position)
   ON CONFLICT (account_id, release_id, resource_type) DO UPDATE SET
-    stage = excluded.stage, sort_key = excluded.sort_key,
-    max_age_ms = excluded.max_age_ms, available_at = excluded.available_at,
-    status = 'pending', failure_count = 0, finished_at = NULL, result_number = NULL
+    stage = excluded.stage, sort_key = excluded.sort_key, max_age_ms = excluded.max_age_ms,
+    failure_count = CASE job.status WHEN 'fetched' THEN 0 ELSE job.failure_count END,
+    status = 'pending', finished_at = NULL, result_number = NULL
   WHERE job.status <> 'pending' OR excluded.stage < job.stage`
+
+const FIND_DELAYED_FAILURES_SQL = `
+  SELECT release_id AS "releaseId" FROM prefetch_jobs
+  WHERE account_id = $1 AND resource_type = $2 AND release_id = ANY($3) AND status = 'failed' AND available_at > $4`
 
 // A job that another list queued with a lower max_age_ms stays pending, because the entry may be too old for it.
 const FINISH_JOBS_SQL = `
-  WITH cached AS (
+  WITH finished AS (
     SELECT id, row_number() OVER (ORDER BY stage DESC, sort_key DESC) - 1 AS reverse_index FROM prefetch_jobs
     WHERE account_id = $1 AND resource_type = $2 AND release_id = ANY($3) AND status = 'pending' AND max_age_ms >= $4
   ), queue AS (
-    UPDATE prefetch_queues SET result_count = result_count + (SELECT count(*) FROM cached)
+    UPDATE prefetch_queues SET result_count = result_count + (SELECT count(*) FROM finished)
     WHERE account_id = $1 RETURNING result_count
   )
   UPDATE prefetch_jobs job
-  SET status = 'fetched', finished_at = $5, result_number = queue.result_count - cached.reverse_index
-  FROM cached, queue WHERE job.id = cached.id`
+  SET status = $6, finished_at = $5, result_number = queue.result_count - finished.reverse_index,
+    failed_run_count = CASE $6 WHEN 'failed' THEN failed_run_count ELSE 0 END,
+    available_at = CASE $6 WHEN 'failed' THEN available_at ELSE 'epoch' END
+  FROM finished, queue WHERE job.id = finished.id`
 
 const COUNT_PENDING_JOBS_SQL = "SELECT count(*) FROM prefetch_jobs WHERE account_id = $1 AND status = 'pending'"
 
@@ -82,8 +89,15 @@ export function createPrefetchQueue ({ config, database, clock, recordCaches }) 
     return rarityScores.map(rarityScore => rarityScore ?? UNKNOWN_RARITY_SORT_KEY)
   }
 
-  async function finishJobs ({ query, account, group, freshIds }) {
-    await query(FINISH_JOBS_SQL, [account.id, group.resourceType, freshIds, group.maxAgeMs, getDate(clock)])
+  async function finishJobs ({ query, account, group, releaseIds, status }) {
+    if (releaseIds.length === 0) return
+    await query(FINISH_JOBS_SQL, [account.id, group.resourceType, releaseIds, group.maxAgeMs, getDate(clock), status])
+  }
+
+  /** Returns the releases whose job has failed too recently for another attempt. */
+  async function findDelayedReleaseIds ({ query, account, group, releaseIds }) {
+    const jobs = await query(FIND_DELAYED_FAILURES_SQL, [account.id, group.resourceType, releaseIds, getDate(clock)])
+    return jobs.map(job => job.releaseId)
   }
 
   function assertWithinJobLimit (pendingCount) {
@@ -98,9 +112,10 @@ export function createPrefetchQueue ({ config, database, clock, recordCaches }) 
     const batch = { account, group, releaseIds: [...new Set(releaseIds)] }
     const [freshIds, sortKeys] = await Promise.all([findFreshReleaseIds(batch), readSortKeys(batch)])
     return runWithLockedQueue(account.id, async query => {
-      const jobValues = [account.id, resourceType, group.stage, group.maxAgeMs, getDate(clock)]
-      await query(INSERT_JOBS_SQL, [...jobValues, batch.releaseIds, sortKeys])
-      await finishJobs({ query, account, group, freshIds })
+      const delayedIds = await findDelayedReleaseIds({ query, ...batch })
+      await query(INSERT_JOBS_SQL, [account.id, resourceType, group.stage, group.maxAgeMs, batch.releaseIds, sortKeys])
+      await finishJobs({ query, account, group, releaseIds: freshIds, status: 'fetched' })
+      await finishJobs({ query, account, group, releaseIds: delayedIds, status: 'failed' })
       const [{ count: pendingCount }] = await query(COUNT_PENDING_JOBS_SQL, [account.id])
       assertWithinJobLimit(pendingCount)
       return pendingCount
@@ -112,7 +127,8 @@ export function createPrefetchQueue ({ config, database, clock, recordCaches }) 
     for (const group of PRICE_GROUPS) {
       const jobs = await database.query(READ_PENDING_JOBS_SQL, [account.id, group.resourceType, group.stage])
       const freshIds = await findFreshReleaseIds({ account, group, releaseIds: jobs.map(job => job.releaseId) })
-      await runWithLockedQueue(account.id, query => finishJobs({ query, account, group, freshIds }))
+      const batch = { account, group, releaseIds: freshIds, status: 'fetched' }
+      await runWithLockedQueue(account.id, query => finishJobs({ query, ...batch }))
     }
   }
 

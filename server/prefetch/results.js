@@ -31,8 +31,7 @@ const READ_FINISHED_JOBS_SQL = `
 
 const REOPEN_JOBS_SQL = `
   WITH queue AS (SELECT account_id FROM prefetch_queues WHERE account_id = $1 FOR NO KEY UPDATE)
-  UPDATE prefetch_jobs
-  SET status = 'pending', failure_count = 0, available_at = 'epoch', finished_at = NULL, result_number = NULL
+  UPDATE prefetch_jobs SET status = 'pending', failure_count = 0, finished_at = NULL, result_number = NULL
   WHERE account_id = (SELECT account_id FROM queue) AND id = ANY($2) AND status = 'fetched'`
 
 export function createPrefetchResults ({ database, clock, policy, recordCaches }) {

@@ -2,28 +2,35 @@
 
 import { PRIORITIES, WINDOW_MARGIN_MS, WINDOW_MS } from './policy.js'
 
-// Tokens of one account, priority and second share an entry, which bounds the state's size at any limit.
+// Tokens of one caller, priority and second share an entry, which bounds the state's size at any limit.
 const ENTRY_DURATION_MS = 1000
 // A grant that is late by less than this does not delay the following ones.
 const SPACING_TOLERANCE_MS = 100
 
 export function createBucketState () {
-  return { spentEntries: [], waiters: [], nextSpacedAtMs: 0, pausedUntilMs: 0, backgroundPausedUntilMs: 0 }
+  return {
+    spentEntries: [],
+    waiters: [],
+    nextSpacedAtMs: 0,
+    pausedUntilMs: 0,
+    backgroundPausedUntilMs: 0,
+    updatedAtMs: 0
+  }
 }
 
 function getReturnTime (entry) {
   return entry.spentAtMs + WINDOW_MS + WINDOW_MARGIN_MS
 }
 
-function findEntry (state, { accountId, priority, spentAtMs }) {
-  return state.spentEntries.findLast(entry => entry.accountId === accountId && entry.priority === priority &&
+function findEntry (state, { callerId, priority, spentAtMs }) {
+  return state.spentEntries.findLast(entry => entry.callerId === callerId && entry.priority === priority &&
     Math.floor(entry.spentAtMs / ENTRY_DURATION_MS) === Math.floor(spentAtMs / ENTRY_DURATION_MS))
 }
 
 /** Returns the earliest time at which fewer than `tokenCount` tokens are spent. */
-function getTimeBelowCount (state, tokenCount) {
+function getTimeBelowCount ({ spentEntries }, tokenCount) {
   let newerCount = 0
-  const blockingEntry = state.spentEntries.findLast(entry => (newerCount += entry.count) >= tokenCount)
+  const blockingEntry = spentEntries.findLast(entry => (newerCount += entry.count) >= tokenCount)
   return blockingEntry ? getReturnTime(blockingEntry) : 0
 }
 
@@ -35,12 +42,22 @@ export function countSpentTokens (state, matchesEntry) {
   return state.spentEntries.reduce((sum, entry) => matchesEntry(entry) ? sum + entry.count : sum, 0)
 }
 
+function getAnonymousReadyTime ({ state, policy }) {
+  const spentEntries = state.spentEntries.filter(entry => entry.priority === PRIORITIES.anonymous)
+  const nextSpacedAtMs = (spentEntries.at(-1)?.spentAtMs ?? 0) + policy.anonymousSpacingMs
+  const spacedAtMs = Math.max(nextSpacedAtMs, getTimeBelowCount({ spentEntries }, policy.anonymousLimit))
+  const burstAtMs = getTimeBelowCount({ spentEntries }, policy.anonymousBurstLimit)
+  return Math.min(spacedAtMs, burstAtMs)
+}
+
 /** Returns the earliest time at which a call of `priority` may take a token. */
 export function getReadyTime ({ state, policy, priority }) {
-  if (priority === PRIORITIES.interactive) return Math.max(state.pausedUntilMs, getTimeBelowCount(state, policy.limit))
+  const availableAtMs = Math.max(state.pausedUntilMs, getTimeBelowCount(state, policy.limit))
+  if (priority === PRIORITIES.interactive) return availableAtMs
+  if (priority === PRIORITIES.anonymous) return Math.max(availableAtMs, getAnonymousReadyTime({ state, policy }))
   const spacedAtMs = Math.max(state.nextSpacedAtMs, getTimeBelowCount(state, policy.backgroundLimit))
   const burstAtMs = priority === PRIORITIES.list ? getTimeBelowCount(state, policy.burstLimit) : Infinity
-  return Math.max(state.pausedUntilMs, state.backgroundPausedUntilMs, Math.min(spacedAtMs, burstAtMs))
+  return Math.max(availableAtMs, state.backgroundPausedUntilMs, Math.min(spacedAtMs, burstAtMs))
 }
 
 export function addSpentToken (state, token) {

@@ -9,30 +9,39 @@ const HEARTBEAT_INTERVAL_MS = 1250
 const WAITER_EXPIRY_MS = 2 * HEARTBEAT_INTERVAL_MS
 
 /** An account past its interactive limit is scheduled like a list page, so it cannot drain the reserve. */
-function getEffectivePriority ({ state, policy, waiter: { accountId, priority } }) {
+function getEffectivePriority ({ state, policy, waiter: { callerId, priority } }) {
   if (priority !== PRIORITIES.interactive) return priority
-  const spentCount = countSpentTokens(state, entry => entry.accountId === accountId && entry.priority === priority)
+  const spentCount = countSpentTokens(state, entry => entry.callerId === callerId && entry.priority === priority)
   return spentCount < policy.accountInteractiveLimit ? priority : PRIORITIES.list
 }
 
-/** Orders by priority, then by the account that was served longest ago, then by arrival. */
+function countWaitersByCaller (waiters) {
+  const countsByCallerId = new Map()
+  for (const { callerId } of waiters) countsByCallerId.set(callerId, (countsByCallerId.get(callerId) ?? 0) + 1)
+  return countsByCallerId
+}
+
+/** Orders by priority, then by the caller that was served longest ago or has the fewest waiters, then by arrival. */
 function rankWaiters ({ state, policy, waiters }) {
-  const { interactive, list, prefetch } = PRIORITIES
+  const { interactive, anonymous, list, prefetch } = PRIORITIES
   const isPrefetchBelowMinimum = countSpentTokens(state, entry => entry.priority === prefetch) < policy.prefetchMinimum
-  const priorityOrder = isPrefetchBelowMinimum ? [interactive, prefetch, list] : [interactive, list, prefetch]
+  const backgroundOrder = isPrefetchBelowMinimum ? [prefetch, list] : [list, prefetch]
+  const priorityOrder = [interactive, anonymous, ...backgroundOrder]
+  const waiterCounts = countWaitersByCaller(waiters)
   return waiters.map(waiter => {
     const priority = getEffectivePriority({ state, policy, waiter })
-    const isOwnEntry = entry => entry.accountId === waiter.accountId && entry.priority === priority
+    const isOwnEntry = entry => entry.callerId === waiter.callerId && entry.priority === priority
     const lastServedAtMs = state.spentEntries.findLast(isOwnEntry)?.spentAtMs ?? 0
     return { waiter, priority, lastServedAtMs, readyAtMs: getReadyTime({ state, policy, priority }) }
   }).sort((left, right) => priorityOrder.indexOf(left.priority) - priorityOrder.indexOf(right.priority) ||
     left.lastServedAtMs - right.lastServedAtMs ||
+    waiterCounts.get(left.waiter.callerId) - waiterCounts.get(right.waiter.callerId) ||
     left.waiter.queuedAtMs - right.waiter.queuedAtMs ||
     left.waiter.processId.localeCompare(right.waiter.processId))
 }
 
 /**
- * Spends tokens in `state` for `localWaiters`, each `{ processId, accountId, priority, queuedAtMs, deadlineMs }`, and
+ * Spends tokens in `state` for `localWaiters`, each `{ processId, callerId, priority, queuedAtMs, deadlineMs }`, and
  * publishes those that keep waiting. `rejections` cannot be served by their deadline. `nextRunAtMs` is null without
  * waiters.
  */
@@ -47,7 +56,7 @@ export function scheduleWaiters ({ state, policy, processId, localWaiters, nowMs
   while (true) {
     const next = candidates.find(candidate => candidate.readyAtMs <= nowMs)
     if (!next) break
-    const token = { accountId: next.waiter.accountId, priority: next.priority, spentAtMs: nowMs }
+    const token = { callerId: next.waiter.callerId, priority: next.priority, spentAtMs: nowMs }
     spendToken({ state: projectedState, policy, token })
     if (next.waiter.processId === processId) {
       spendToken({ state, policy, token })
@@ -59,8 +68,8 @@ export function scheduleWaiters ({ state, policy, processId, localWaiters, nowMs
 
   const unserved = candidates.filter(({ waiter }) => waiter.processId === processId)
   const waiting = unserved.filter(({ waiter, readyAtMs }) => readyAtMs <= waiter.deadlineMs)
-  state.waiters = remoteWaiters.concat(waiting.map(({ waiter: { accountId, priority, queuedAtMs } }) => (
-    { processId, accountId, priority, queuedAtMs, expiresAtMs: nowMs + WAITER_EXPIRY_MS }
+  state.waiters = remoteWaiters.concat(waiting.map(({ waiter: { callerId, priority, queuedAtMs } }) => (
+    { processId, callerId, priority, queuedAtMs, expiresAtMs: nowMs + WAITER_EXPIRY_MS }
   )))
   const readyTimesMs = waiting.map(candidate => candidate.readyAtMs)
   return {

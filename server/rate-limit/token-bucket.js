@@ -23,14 +23,28 @@ export function createTokenBucket ({ database, clock, policy }) {
   const waiters = new Set()
   const pendingUpdates = []
   const loop = createBackgroundLoop({ clock, runCycle })
+  let clockOffsetMs = 0
+
+  // Every time in the state is a bucket time, which never runs backwards. A process whose clock is behind the state,
+  // or was set back, continues from the state's time instead of waiting for it.
+  const getBucketTime = () => clock.now() + clockOffsetMs
+
+  function synchronizeClock ({ updatedAtMs = 0 }) {
+    const lagMs = Math.max(updatedAtMs - getBucketTime(), 0)
+    clockOffsetMs += lagMs
+    for (const waiter of waiters) waiter.deadlineMs += lagMs
+  }
 
   async function commitSchedule () {
     while (true) {
       const [row] = await database.query('SELECT version, state FROM token_bucket')
       const { version, state } = row ?? { version: 0, state: createBucketState() }
+      synchronizeClock(state)
+      const nowMs = getBucketTime()
+      state.updatedAtMs = nowMs
       const updateCount = pendingUpdates.length
-      for (const updateState of pendingUpdates) updateState(state)
-      const schedule = scheduleWaiters({ state, policy, processId, localWaiters: [...waiters], nowMs: clock.now() })
+      for (const updateState of pendingUpdates) updateState(state, nowMs)
+      const schedule = scheduleWaiters({ state, policy, processId, localWaiters: [...waiters], nowMs })
       const swappedRows = await database.query(SWAP_STATE_SQL, [version, JSON.stringify(state)])
       if (swappedRows.length === 1) {
         pendingUpdates.splice(0, updateCount)
@@ -46,8 +60,9 @@ export function createTokenBucket ({ database, clock, policy }) {
         if (removeWaiter(waiter)) waiter.resolve(token)
         else refundToken(token)
       }
-      for (const { waiter, readyAtMs } of rejections) rejectWaiter(waiter, createBusyError(readyAtMs - clock.now()))
-      return nextRunAtMs === null ? null : Math.max(Math.ceil(nextRunAtMs - clock.now()), 0)
+      const nowMs = getBucketTime()
+      for (const { waiter, readyAtMs } of rejections) rejectWaiter(waiter, createBusyError(readyAtMs - nowMs))
+      return nextRunAtMs === null ? null : Math.max(Math.ceil(nextRunAtMs - nowMs), 0)
     } catch (error) {
       for (const waiter of waiters) rejectWaiter(waiter, error)
       return null
@@ -70,14 +85,14 @@ export function createTokenBucket ({ database, clock, policy }) {
   }
 
   /** Resolves to a token. Rejects with `catalogue_busy` once `signal` aborts or `deadlineMs` cannot be met. */
-  async function acquireToken ({ accountId, priority, deadlineMs, signal }) {
+  async function acquireToken ({ callerId, priority, deadlineMs, signal }) {
     if (signal.aborted) throw createBusyError(0)
-    const isInSameQueue = waiter => waiter.accountId === accountId && waiter.priority === priority
+    const isInSameQueue = waiter => waiter.callerId === callerId && waiter.priority === priority
     const queueLength = [...waiters].filter(isInSameQueue).length
     if (queueLength >= policy.limit) throw createBusyError(WINDOW_MS)
     return new Promise((resolve, reject) => {
-      const queuedAtMs = clock.now()
-      const waiter = { processId, accountId, priority, deadlineMs, queuedAtMs, signal, resolve, reject, handleAbort }
+      const bucketTimes = { queuedAtMs: getBucketTime(), deadlineMs: deadlineMs + clockOffsetMs }
+      const waiter = { processId, callerId, priority, ...bucketTimes, signal, resolve, reject, handleAbort }
       function handleAbort () {
         rejectWaiter(waiter, createBusyError(0))
         loop.requestCycle()
@@ -94,7 +109,7 @@ export function createTokenBucket ({ database, clock, policy }) {
 
   /** Restarts the token's window when its call starts too long after the grant for WINDOW_MARGIN_MS to cover it. */
   function recordTokenUse (token) {
-    const spentAtMs = clock.now()
+    const spentAtMs = getBucketTime()
     if (spentAtMs - token.spentAtMs < WINDOW_MARGIN_MS / 3) return
     queueUpdate(state => {
       removeSpentToken(state, token)
@@ -104,8 +119,7 @@ export function createTokenBucket ({ database, clock, policy }) {
 
   function pauseCalls ({ pauseMs, backgroundPauseMs }) {
     if (pauseMs === 0 && backgroundPauseMs === 0) return
-    const nowMs = clock.now()
-    queueUpdate(state => {
+    queueUpdate((state, nowMs) => {
       state.pausedUntilMs = Math.max(state.pausedUntilMs, nowMs + pauseMs)
       state.backgroundPausedUntilMs = Math.max(state.backgroundPausedUntilMs, nowMs + backgroundPauseMs)
     })

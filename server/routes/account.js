@@ -1,6 +1,5 @@
 // The profile, seller settings and sign-out routes.
 
-import { hashToken } from '../auth/secrets.js'
 import { createObjectSchema, ID } from '../shared/json-schema.js'
 import { getModelReference, NO_CONTENT } from './schemas.js'
 
@@ -30,8 +29,8 @@ export function registerAccountRoutes (app, { profiles, prices, sessions }) {
       summary: "Sign out; the account's rows are deleted with its last session",
       response: { 204: NO_CONTENT }
     }
-  }, async ({ sessionToken }, reply) => {
-    await sessions.deleteSession(hashToken(sessionToken))
+  }, async ({ sessionTokenHash }, reply) => {
+    await sessions.deleteSession(sessionTokenHash)
     return reply.code(204).send()
   })
 }

@@ -1,7 +1,6 @@
 // The collection routes. The backend passes collections through and never stores them.
 
 import { PRIORITIES } from '../rate-limit/policy.js'
-import { getDate } from '../shared/clock.js'
 import { COUNT, createArraySchema, createObjectSchema, ID } from '../shared/json-schema.js'
 import {
   createListSchema, createPageSchema, getModelReference, NO_CONTENT, NOTES, PAGE_QUERY, RATING
@@ -29,7 +28,7 @@ function getAddressedCopy ({ params, query }) {
 }
 
 export function registerCollectionRoutes (app, services) {
-  const { clock, profiles, collectionApi, collectionPages, copyAdder, copyEditor } = services
+  const { collectionApi, collectionPages, collectionValue, copyAdder, copyEditor } = services
 
   app.get('/folders', {
     schema: {
@@ -56,11 +55,7 @@ export function registerCollectionRoutes (app, services) {
       summary: "Read the catalogue's estimate of the value",
       response: { 200: getModelReference('CollectionValue') }
     }
-  }, async (request, reply) => {
-    const context = reply.createCallContext(PRIORITIES.list)
-    const currency = await profiles.getCurrency({ context })
-    return { ...await collectionApi.fetchValue({ context }), currency, fetchedAt: getDate(clock).toISOString() }
-  })
+  }, (request, reply) => collectionValue.fetchValue({ context: reply.createCallContext(PRIORITIES.list) }))
 
   app.get('/collection', {
     schema: {

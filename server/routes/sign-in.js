@@ -1,5 +1,7 @@
 // The `/auth` routes that need no session. Those that spend catalogue requests have a low limit per address.
 
+import { getCallbackUrl } from '../catalogue/client.js'
+import { PRIORITIES } from '../rate-limit/policy.js'
 import { createRequestLimitHook } from './request-limits.js'
 import { NO_CONTENT } from './schemas.js'
 import { createObjectSchema, STRING } from '../shared/json-schema.js'
@@ -25,7 +27,7 @@ export function registerSignInRoutes (app, { config, signIn, sessions }) {
   const limitOptions = { app, subject: 'sign-ins per address', requestsPerMinute }
 
   app.get('/auth/start', {
-    config: { getErrorPageUrl: code => `${signIn.getCallbackUrl()}?error=${code}` },
+    config: { getErrorPageUrl: code => `${getCallbackUrl(config)}?error=${code}` },
     onRequest: createRequestLimitHook(limitOptions),
     schema: {
       operationId: 'startSignIn',
@@ -35,7 +37,7 @@ export function registerSignInRoutes (app, { config, signIn, sessions }) {
       response: { 302: { type: 'null', description: "A redirect to the catalogue's authorization page" } }
     }
   }, async ({ query: { state } }, reply) => {
-    const authorizeUrl = await signIn.startSignIn({ context: reply.createCallContext(), state })
+    const authorizeUrl = await signIn.startSignIn({ context: reply.createCallContext(PRIORITIES.anonymous), state })
     return reply.redirect(authorizeUrl)
   })
 

@@ -73,6 +73,16 @@ test('a format 1 detail is fetched again once, and its prices and 404s are not',
   assert.deepEqual(paths.filter(path => /101|999/.test(path)), ['/releases/101'])
 })
 
+test('the migration drops a format 1 detail with a non-numeric have, and a price in another currency', async t => {
+  const setupSql = `
+    UPDATE cache_entries SET data = (data::jsonb || '{"have": "many", "currency": "JPY"}')::json
+    WHERE release_id = 101 AND entry_type IN ('detail', 'lowestPrice')`
+  const { seller } = await openFormat1Database(t, { elapsedMs: 600_000, setupSql })
+  for (const path of ['/releases/101', '/releases/101/price']) {
+    assertError(await seller.sendRequest('GET', path), 502, 'catalogue_unavailable')
+  }
+})
+
 test('a job fetches a converted detail again', async () => {
   const { sendRequest } = await addUserWithConvertedDetail()
   assert.equal(await enqueueJobs({ sendRequest, releaseIds: [1] }), 1)

@@ -1,7 +1,9 @@
 // A format 1 database opens whole after every migration. These tests use only routes, and so depend on no schema.
 
 import assert from 'node:assert/strict'
+import { hash } from 'node:crypto'
 import { test } from 'node:test'
+import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 import { waitUntil } from '#test/support/wait-until.js'
 import { assertFormat1Fields, MANIFEST, openFormat1Database } from './support/format-1.js'
 import { assertError } from './support/requests.js'
@@ -78,4 +80,17 @@ test('the idempotency key stays bound to its release and to its copy', async t =
   assertError(await addCopy(releaseId + 1), 400, 'invalid_request')
   assertFormat1Fields(await addCopy(releaseId), { status: 201, body: { instanceId } })
   assert.deepEqual(catalogueRequests.filter(({ method }) => method === 'POST'), [])
+})
+
+test('a stored session lasts for 90 idle days, and a revocation by its hash ends it', async t => {
+  const { sendRequest, seller, buyer } = await openFormat1Database(t, { elapsedMs: 89 * DAY_MS })
+  await sendRequest('POST', '/auth/revocations', { body: { sessionTokenHash: hash('sha256', seller.sessionToken) } })
+  assertError(await seller.sendRequest('GET', '/prefetch/results'), 401, 'unauthorized')
+  assert.equal((await buyer.sendRequest('GET', '/prefetch/results')).status, 200)
+})
+
+test('a stored 404 is requested again after a day', async t => {
+  const fetchResponse = async () => Response.json({ id: 999, title: 'Restored' })
+  const { seller } = await openFormat1Database(t, { elapsedMs: DAY_MS, fetchResponse })
+  assert.equal((await seller.sendRequest('GET', '/releases/999')).body.title, 'Restored')
 })

@@ -4,24 +4,16 @@ import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 import { createRecordCaches } from '#server/cache/record-caches.js'
 import { createPrefetchQueue } from '#server/prefetch/queue.js'
 import { createPrefetchResults } from '#server/prefetch/results.js'
-import { createPruning } from '#server/pruning.js'
 import { waitUntil } from '#test/support/wait-until.js'
 import { startFixture } from './support/fixture.js'
 import { assertError, collectResults, createRange, enqueueJobs } from './support/requests.js'
 
 const environment = { ACCOUNT_MAX_PENDING_JOBS: 500 }
-const { backend, catalogue, clock, addUser, countRows, advanceClock } = await startFixture({ environment })
+const { backend, catalogue, clock, addUser, countRows, advanceClock, pruneAfter } = await startFixture({ environment })
 
 async function prefetchReleases ({ sendRequest, releaseIds, listType, cursor }) {
   for (const resourceType of ['detail', 'price']) await enqueueJobs({ sendRequest, listType, resourceType, releaseIds })
   return collectResults({ sendRequest, cursor })
-}
-
-async function pruneAfter (durationMs) {
-  advanceClock(durationMs)
-  const pruning = createPruning({ database: backend, clock, logger: { warn: ({ err }) => assert.ifError(err) } })
-  pruning.start()
-  await pruning.stop()
 }
 
 test('a cold release costs 2 requests, 3 for a seller, and only suggestions after another account', async () => {

@@ -93,3 +93,16 @@ test('an unknown release or a generic 404 leaves the seller status unchanged', a
   assertError(await user.sendRequest('GET', '/me/seller-settings?releaseId=1'), 502, 'catalogue_unavailable')
   assert.equal((await getPrice(user)).hasSellerSettings, false)
 })
+
+test('the collection value names the currency of its amounts, for one more request after a change', async () => {
+  const { username, sendRequest } = await addUser({ collection: [1], releases })
+  for (const [currency, expectedMedian] of [['CAD', 27], ['DKK', 136], ['JPY', 3000], ['USD', 20]]) {
+    catalogue.website.updateAccount({ username, currency })
+    for (const expectedRequestCount of [2, 1]) {
+      catalogue.clearRequests()
+      const { body } = await sendRequest('GET', '/collection/value')
+      assert.deepEqual([body.median, body.currency], [expectedMedian, currency])
+      assert.equal(catalogue.getRequests().length, expectedRequestCount)
+    }
+  }
+})

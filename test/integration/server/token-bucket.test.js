@@ -16,9 +16,9 @@ function createBucket (t, requestsPerMinute) {
   return bucket
 }
 
-function acquireWithoutWait (bucket, accountId = 1) {
+function acquireWithoutWait (bucket, callerId = 1) {
   const { signal } = new AbortController()
-  return bucket.acquireToken({ accountId, priority: 'interactive', deadlineMs: nowMs, signal })
+  return bucket.acquireToken({ callerId, priority: 'interactive', deadlineMs: nowMs, signal })
 }
 
 test('buckets that race for one row grant exactly the limit', async t => {

@@ -10,10 +10,10 @@ const ENVIRONMENT = {
   TOKEN_ENCRYPTION_KEY: Buffer.alloc(32, 1).toString('base64')
 }
 
-test('loadConfig defaults to Discogs at 60 requests a minute, on loopback, trusting no proxy', () => {
+test('loadConfig defaults to Discogs at 60 requests a minute, on loopback, trusting a loopback proxy', () => {
   const { catalogue, host, trustProxy, publicUrl } = loadConfig(ENVIRONMENT)
   assert.deepEqual([catalogue.apiUrl, catalogue.requestsPerMinute], ['https://api.discogs.com', 60])
-  assert.deepEqual([host, trustProxy, publicUrl], ['127.0.0.1', false, 'https://backend.example'])
+  assert.deepEqual([host, trustProxy, publicUrl], ['127.0.0.1', 'loopback', 'https://backend.example'])
 })
 
 test('loadConfig names every missing variable', () => {

@@ -9,11 +9,11 @@ import { scheduleWaiters } from '#server/rate-limit/scheduler.js'
 const START_MS = 1_000_000
 
 function createWaiter (properties) {
-  return { processId: 'local', accountId: 1, queuedAtMs: START_MS, deadlineMs: Infinity, ...properties }
+  return { processId: 'local', callerId: 1, queuedAtMs: START_MS, deadlineMs: Infinity, ...properties }
 }
 
 function createWaiters (count, properties) {
-  return Array.from({ length: count }, (_, index) => createWaiter({ accountId: 100 + index, ...properties }))
+  return Array.from({ length: count }, (_, index) => createWaiter({ callerId: 100 + index, ...properties }))
 }
 
 function createBucket (requestsPerMinute = 60) {
@@ -76,11 +76,11 @@ test('prefetch is evenly spaced and uses 85% of the real limit and 84% of a high
 test('list pages precede prefetch, which keeps a tenth of the limit, and accounts take turns', () => {
   const waiters = [
     createWaiter({ priority: 'prefetch' }),
-    ...createWaiters(3, { priority: 'list', accountId: 2 }),
-    createWaiter({ priority: 'list', accountId: 3 })
+    ...createWaiters(3, { priority: 'list', callerId: 2 }),
+    createWaiter({ priority: 'list', callerId: 3 })
   ]
   const lastWindowTokens = createBucket().runSaturated(waiters, 1_200_000).slice(-52)
-  const countTokens = accountId => lastWindowTokens.filter(token => token.accountId === accountId).length
+  const countTokens = callerId => lastWindowTokens.filter(token => token.callerId === callerId).length
   const [prefetchCount, ...listCounts] = [1, 2, 3].map(countTokens)
   assert.equal(prefetchCount, 6)
   assert.deepEqual(listCounts, [23, 23])
@@ -131,4 +131,14 @@ test('getPauseDurations follows Retry-After and the remaining count, and ignores
     const { pauseMs, backgroundPauseMs } = getPauseDurations({ policy, status, ...rateLimit })
     assert.deepEqual([pauseMs, backgroundPauseMs], expectedDurations)
   }
+})
+
+test('anonymous calls burst to 3 tokens, then come 8.7 s apart, and a new caller precedes those that flood', () => {
+  const { runSchedule, runSaturated } = createBucket()
+  const floodWaiters = [1, 2].flatMap(() => createWaiters(30, { priority: 'anonymous' }))
+  const timesMs = runSaturated(floodWaiters, 60_000).map(token => token.spentAtMs - START_MS)
+  assert.deepEqual([timesMs.length, timesMs.slice(2, 5)], [9, [0, 8679, 17_358]])
+  const newWaiter = createWaiter({ priority: 'anonymous', queuedAtMs: START_MS + 60_000 })
+  const { grants } = runSchedule([...floodWaiters, newWaiter], 61_000)
+  assert.deepEqual(grants.map(grant => grant.waiter), [newWaiter])
 })

@@ -1,9 +1,14 @@
 // One backend per test file, emptied before each test, with a clock that tests can advance.
 
+import assert from 'node:assert/strict'
 import { after, beforeEach } from 'node:test'
 import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
+import { createSessions } from '#server/auth/sessions.js'
+import { createBackend } from '#server/backend.js'
+import { loadConfig } from '#server/config.js'
+import { createPruning } from '#server/pruning.js'
 import { systemClock } from '#server/shared/clock.js'
-import { startTestBackend } from '#test/support/backend.js'
+import { createRequestFunction, startTestBackend } from '#test/support/backend.js'
 
 export async function startFixture (options) {
   let clockOffsetMs = 0
@@ -37,5 +42,21 @@ export async function startFixture (options) {
     clockOffsetMs += durationMs
   }
 
-  return { backend, catalogue, clock, addUser, countRows, advanceClock }
+  async function pruneAfter (durationMs) {
+    advanceClock(durationMs)
+    const dependencies = { database: backend, clock, logger: { warn: ({ err }) => assert.ifError(err) } }
+    const pruning = createPruning({ ...dependencies, sessions: createSessions(dependencies) })
+    pruning.start()
+    await pruning.stop()
+  }
+
+  /** Starts another backend on the same database until the test ends, and returns its request function. */
+  async function startSecondBackend (testContext, { environment, sessionToken, logStream }) {
+    const config = loadConfig({ ...backend.environment, LOG_LEVEL: logStream ? 'warn' : 'silent', ...environment })
+    const app = await createBackend({ config, clock, logStream })
+    testContext.after(() => app.close())
+    return createRequestFunction({ backendUrl: await app.listen({ host: '127.0.0.1', port: 0 }), sessionToken })
+  }
+
+  return { backend, catalogue, clock, addUser, countRows, advanceClock, pruneAfter, startSecondBackend }
 }

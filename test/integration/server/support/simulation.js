@@ -61,7 +61,11 @@ export async function runSimulation ({ backendCount = 3 }, runScenario) {
 
   const reportActivity = () => activity.emit('change')
   const pools = Array.from({ length: backendCount }, () => createPool(config).on('release', reportActivity))
-  const apps = pools.map(pool => buildApp({ config, pool, clock, fetch: fetchWithLatency }))
+  const hostClockOffsetsMs = pools.map(() => 0)
+  const apps = pools.map((pool, index) => {
+    const hostClock = { ...clock, now: () => clock.now() + hostClockOffsetsMs[index] }
+    return buildApp({ config, pool, clock: hostClock, fetch: fetchWithLatency })
+  })
   await applyMigrations({ databaseUrl, logger: apps[0].log })
   await Promise.all(apps.map(app => app.ready()))
 
@@ -85,7 +89,16 @@ export async function runSimulation ({ backendCount = 3 }, runScenario) {
   }
 
   const completion = new AbortController()
-  const simulation = { catalogue, clock, advanceTime, setTime: timers.setSystemTime, addUser, latencyMs: LATENCY_MS }
+  const simulation = {
+    catalogue,
+    clock,
+    hostClockOffsetsMs,
+    advanceTime,
+    setTime: timers.setSystemTime,
+    addUser,
+    sendAnonymousRequest: createInjectFunction(),
+    latencyMs: LATENCY_MS
+  }
   const outcome = runScenario(simulation)
     .finally(() => Promise.all(apps.map(app => app.close())))
   Promise.allSettled([outcome]).then(() => completion.abort())
