@@ -15,6 +15,7 @@ import { createSearchApi } from './catalogue/search-api.js'
 import { createTransport } from './catalogue/transport.js'
 import { createWantlistApi } from './catalogue/wantlist-api.js'
 import { createAddLock } from './collection/add-lock.js'
+import { createAddRequests } from './collection/add-requests.js'
 import { createCopyAdder } from './collection/copy-adder.js'
 import { createCopyEditor } from './collection/copy-editor.js'
 import { createCollectionPages } from './collection/pages.js'
@@ -54,6 +55,7 @@ export function createServices ({ config, pool, clock, fetch, logger }) {
   const prefetchJobs = createPrefetchJobs({ database, clock, policy })
   const prefetchWorkers = createPrefetchWorkers({ clock, logger, policy, prefetchJobs, recordCaches, profileApi })
   const addLock = createAddLock({ database, clock })
+  const addRequests = createAddRequests({ database, clock })
 
   function start () {
     pruning.start()
@@ -76,7 +78,7 @@ export function createServices ({ config, pool, clock, fetch, logger }) {
     collectionApi,
     collectionPages: createCollectionPages({ accounts, collectionApi }),
     collectionValue: createCollectionValue({ clock, profiles, collectionApi }),
-    copyAdder: createCopyAdder({ database, clock, addLock, collectionApi, details }),
+    copyAdder: createCopyAdder({ clock, addLock, addRequests, collectionApi, details }),
     copyEditor: createCopyEditor({ collectionApi }),
     wantlistApi: createWantlistApi({ client }),
     searchApi: createSearchApi({ client }),

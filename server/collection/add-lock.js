@@ -22,8 +22,9 @@ export function createAddLock ({ database, clock }) {
     const waitDeadlineMs = clock.now() + MAX_WAIT_MS
     while ((await database.query(ACQUIRE_LOCK_SQL, [...parameters, getDate(clock)])).length === 0) {
       if (clock.now() >= waitDeadlineMs) {
+        // The holder may be posting with the same key, so the code must not say that nothing was applied.
         const message = `Another add of releaseId=${releaseId} is in progress`
-        throw new ApiError(ERROR_CODES.catalogueBusy, message, { retryAfterMs: MAX_WAIT_MS })
+        throw new ApiError(ERROR_CODES.catalogueTimeout, message)
       }
       await sleep({ clock, durationMs: POLL_INTERVAL_MS })
     }

@@ -1,27 +1,28 @@
-// Adds a copy at most once per idempotency key, although every catalogue POST creates one. The key is stored with the
-// release's instance ids before the POST, and a retry looks for a copy that has appeared since.
+// Adds a copy at most once per idempotency key, although every catalogue POST creates one. An attempt is stored before
+// its POST, and no other POST for the account and release follows until that attempt is resolved.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { getDate } from '../shared/clock.js'
 import { ApiError } from '../shared/errors.js'
 
-// The catalogue may still be processing a POST that timed out, so it is not repeated within this time.
-const REPOST_DELAY_MS = 60_000
+// The catalogue may apply a POST for this long after a gateway, the connection or this process has failed.
+const MAX_APPLY_DELAY_MS = 60_000
 
-const READ_REQUESTS_SQL = `
-  SELECT idempotency_key AS "idempotencyKey", release_id AS "releaseId", previous_instance_ids AS "previousInstanceIds",
-    instance_id AS "instanceId", timed_out_at AS "timedOutAt"
-  FROM add_requests WHERE account_id = $1 AND (idempotency_key = $2 OR release_id = $3)`
+// From the POST, these codes prove that it was not applied. The app reads them in the same way.
+const NOT_APPLIED_CODES = [
+  ERROR_CODES.unauthorized,
+  ERROR_CODES.forbidden,
+  ERROR_CODES.notFound,
+  ERROR_CODES.limitExceeded,
+  ERROR_CODES.catalogueRejected,
+  ERROR_CODES.rateLimited,
+  ERROR_CODES.catalogueBusy
+]
 
-const INSERT_REQUEST_SQL = `
-  INSERT INTO add_requests (account_id, idempotency_key, release_id, previous_instance_ids, created_at)
-  VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING RETURNING 1`
-
-const SAVE_TIMEOUT_SQL = 'UPDATE add_requests SET timed_out_at = $3 WHERE account_id = $1 AND idempotency_key = $2'
-const SAVE_INSTANCE_ID_SQL = 'UPDATE add_requests SET instance_id = $3 WHERE account_id = $1 AND idempotency_key = $2'
-
-function createKeyReuseError () {
-  return new ApiError(ERROR_CODES.invalidRequest, 'Idempotency-Key was already used with another releaseId')
+/** A rejection handler for the steps after a key's POST has succeeded, or may have. */
+function throwAsUnknownOutcome (error) {
+  if (!NOT_APPLIED_CODES.includes(error.code)) throw error
+  const message = `The add may have been applied, and its check failed with code=${error.code}`
+  throw new ApiError(ERROR_CODES.catalogueUnavailable, message, { retryAfterMs: error.retryAfterMs, cause: error })
 }
 
 function getCopy ({ copies, instanceId }) {
@@ -30,15 +31,45 @@ function getCopy ({ copies, instanceId }) {
   throw new ApiError(ERROR_CODES.notFound, `instanceId=${instanceId} was added and is no longer in the collection`)
 }
 
-/** Returns a copy that is newer than `storedRequest` and belongs to no other key, preferably in `folderId`. */
-function findUnclaimedCopy ({ copies, storedRequest, storedRequests, folderId }) {
-  const claimedInstanceIds = storedRequests.map(request => request.instanceId)
-  const knownInstanceIds = new Set([...storedRequest.previousInstanceIds, ...claimedInstanceIds])
-  const newCopies = copies.filter(copy => !knownInstanceIds.has(copy.instanceId))
-  return newCopies.find(copy => copy.folderId === folderId) ?? newCopies[0]
-}
+export function createCopyAdder ({ clock, addLock, addRequests, collectionApi, details }) {
+  /** Assigns to `request` a copy that is newer than it and belongs to no other key, preferably one in `folderId`. */
+  async function claimCopy ({ request, requests, copies, folderId }) {
+    const knownInstanceIds = new Set([...request.previousInstanceIds, ...requests.map(({ instanceId }) => instanceId)])
+    const newCopies = copies.filter(({ instanceId }) => !knownInstanceIds.has(instanceId))
+    const copy = newCopies.find(candidate => candidate.folderId === folderId) ?? newCopies[0]
+    if (copy) await addRequests.markAsApplied(request, copy.instanceId)
+    return copy
+  }
 
-export function createCopyAdder ({ database, clock, addLock, collectionApi, details }) {
+  /** Returns the release's copies once no attempt in `requests` is unresolved. */
+  async function resolveAttempts ({ context, releaseId, folderId, requests }) {
+    const readStartMs = clock.now()
+    const copies = await collectionApi.fetchCopies({ context, releaseId })
+    for (const request of requests.filter(({ unresolvedAt }) => unresolvedAt !== null)) {
+      if (await claimCopy({ request, requests, copies, folderId })) continue
+      // A time from a clock that was ahead would extend the wait by that clock's error.
+      if (request.unresolvedAt > clock.now()) await addRequests.markAsUnresolved(request)
+      const retryAfterMs = request.unresolvedAt.getTime() + MAX_APPLY_DELAY_MS - readStartMs
+      if (retryAfterMs > 0) {
+        const message = `An earlier add of releaseId=${releaseId} may still be applied`
+        throw new ApiError(ERROR_CODES.catalogueBusy, message, { retryAfterMs })
+      }
+      await addRequests.markAsNotApplied(request)
+    }
+    return copies
+  }
+
+  async function postCopy ({ context, releaseId, folderId, request }) {
+    await addRequests.markAsUnresolved(request)
+    try {
+      return await collectionApi.createCopy({ context, releaseId, folderId })
+    } catch (error) {
+      if (NOT_APPLIED_CODES.includes(error.code)) await addRequests.markAsNotApplied(request)
+      else await addRequests.markAsUnresolved(request)
+      throw error
+    }
+  }
+
   // The catalogue's answer to an add has no genres or styles, and in its documented form no item at all.
   async function completeItem ({ context, releaseId, instanceId, item }) {
     if (!item) return getCopy({ copies: await collectionApi.fetchCopies({ context, releaseId }), instanceId })
@@ -47,48 +78,26 @@ export function createCopyAdder ({ database, clock, addLock, collectionApi, deta
     return { ...item, release: { ...item.release, genres, styles } }
   }
 
-  async function createCopy ({ context, releaseId, folderId, keyParameters, timedOutAt }) {
-    const retryAfterMs = timedOutAt ? timedOutAt.getTime() + REPOST_DELAY_MS - clock.now() : 0
-    if (retryAfterMs > 0) {
-      const message = `A timed-out add of releaseId=${releaseId} may still be applied`
-      throw new ApiError(ERROR_CODES.catalogueBusy, message, { retryAfterMs })
-    }
-    try {
-      return await collectionApi.createCopy({ context, releaseId, folderId })
-    } catch (error) {
-      if (error.code === ERROR_CODES.catalogueTimeout) {
-        await database.query(SAVE_TIMEOUT_SQL, [...keyParameters, getDate(clock)])
-      }
-      throw error
-    }
+  async function createCopy ({ context, releaseId, folderId, request }) {
+    const { instanceId, item } = await postCopy({ context, releaseId, folderId, request })
+    await addRequests.markAsApplied(request, instanceId)
+    return completeItem({ context, releaseId, instanceId, item }).catch(throwAsUnknownOutcome)
   }
 
-  async function findOrCreateCopy ({ context, idempotencyKey, releaseId, folderId }) {
-    const keyParameters = [context.account.id, idempotencyKey]
-    const storedRequests = await database.query(READ_REQUESTS_SQL, [...keyParameters, releaseId])
-    const storedRequest = storedRequests.find(request => request.idempotencyKey === idempotencyKey)
-    if (storedRequest && storedRequest.releaseId !== releaseId) throw createKeyReuseError()
-
-    const copies = await collectionApi.fetchCopies({ context, releaseId })
-    if (storedRequest?.instanceId) return getCopy({ copies, instanceId: storedRequest.instanceId })
-    if (!storedRequest) {
-      const previousInstanceIds = JSON.stringify(copies.map(copy => copy.instanceId))
-      const parameters = [...keyParameters, releaseId, previousInstanceIds, getDate(clock)]
-      const insertedRows = await database.query(INSERT_REQUEST_SQL, parameters)
-      if (insertedRows.length === 0) throw createKeyReuseError()
-    }
-
-    const existingCopy = storedRequest && findUnclaimedCopy({ copies, storedRequest, storedRequests, folderId })
-    const attempt = { context, releaseId, folderId, keyParameters, timedOutAt: storedRequest?.timedOutAt }
-    const { instanceId, item } = existingCopy ?? await createCopy(attempt)
-    await database.query(SAVE_INSTANCE_ID_SQL, [...keyParameters, instanceId])
-    return existingCopy ?? completeItem({ context, releaseId, instanceId, item })
+  async function findOrCreateCopy (add) {
+    const { requests, ownRequest } = await addRequests.readRequests(add)
+    const mayBeApplied = Boolean(ownRequest?.instanceId ?? ownRequest?.unresolvedAt)
+    const resolution = resolveAttempts({ ...add, requests })
+    const copies = await (mayBeApplied ? resolution.catch(throwAsUnknownOutcome) : resolution)
+    const request = ownRequest ?? await addRequests.insertRequest({ ...add, copies })
+    if (request.instanceId !== null) return getCopy({ copies, instanceId: request.instanceId })
+    return await claimCopy({ ...add, request, requests, copies }) ?? createCopy({ ...add, request })
   }
 
-  /** `request` is `{ context, idempotencyKey, releaseId, folderId }`. Returns the collection item. */
-  async function addCopy (request) {
-    const item = await addLock.runExclusively(request, () => findOrCreateCopy(request))
-    return { ...item, folderId: item.folderId ?? request.folderId }
+  /** `add` is `{ context, idempotencyKey, releaseId, folderId }`. Returns the collection item. */
+  async function addCopy (add) {
+    const item = await addLock.runExclusively(add, () => findOrCreateCopy(add))
+    return { ...item, folderId: item.folderId ?? add.folderId }
   }
 
   return { addCopy }
