@@ -13,8 +13,9 @@ function OptionRow ({ option: { label, description, count }, isSelected, onPress
   const theme = useTheme()
   const rowStyle = [styles.option, { borderColor: theme.divider }]
   const markColor = isSelected ? theme.accent : theme.textTertiary
+  // An option may close its sheet, which uncovers another control.
   return (
-    <Touchable role='radio' aria-checked={isSelected} style={rowStyle} onPress={onPress}>
+    <Touchable role='radio' aria-checked={isSelected} isRepeatable={false} style={rowStyle} onPress={onPress}>
       <View style={[styles.mark, isSelected && styles.selectedMark, { borderColor: markColor }]} />
       <View style={styles.labels}>
         <Text variant={isSelected ? 'bodyBold' : 'body'}>{label}</Text>

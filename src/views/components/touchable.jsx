@@ -4,12 +4,20 @@ import { Pressable, StyleSheet } from 'react-native'
 
 import { MIN_TOUCH_SIZE } from '#styles/metrics.js'
 
-export function Touchable ({ isDisabled = false, style, ...pressableProps }) {
+import { guardPress } from './double-tap-guard.js'
+
+const REPEATABLE_ROLES = ['checkbox', 'radio']
+
+/** A double tap counts as one press, unless `isRepeatable`: the control stays in position and is tapped in series. */
+export function Touchable ({
+  role = 'button', isDisabled = false, isRepeatable = REPEATABLE_ROLES.includes(role), style, onPress, ...pressableProps
+}) {
   return (
     <Pressable
-      role='button'
+      role={role}
       disabled={isDisabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, isDisabled && styles.disabled]}
+      onPress={guardPress({ onPress, isRepeatable })}
       {...pressableProps}
     />
   )

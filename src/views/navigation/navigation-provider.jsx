@@ -3,20 +3,17 @@
 
 import { useLayoutEffect, useMemo, useRef } from 'react'
 import { Keyboard } from 'react-native'
-import { createSearchParams, generatePath, useLocation, useNavigate } from 'react-router-native'
+import { createSearchParams, generatePath, useNavigate } from 'react-router-native'
 
 import { PATHS } from './paths.js'
 import { NavigationContext } from './use-app-navigation.js'
 
-function createNavigation (routerRef) {
+function createNavigation (navigateRef) {
   function navigate (target, options) {
     Keyboard.dismiss()
-    routerRef.current.navigate(target, options)
+    navigateRef.current(target, options)
   }
-  function openScreen (pathname, query = {}) {
-    // A double tap would otherwise stack the screen twice.
-    if (routerRef.current.pathname !== pathname) navigate({ pathname, search: String(createSearchParams(query)) })
-  }
+  const openScreen = (pathname, query = {}) => navigate({ pathname, search: String(createSearchParams(query)) })
   const openTab = ({ pathname, search, state }) => navigate({ pathname, search }, { replace: true, state })
   return {
     openScreen,
@@ -30,11 +27,10 @@ function createNavigation (routerRef) {
 
 export function NavigationProvider ({ children }) {
   const navigate = useNavigate()
-  const { pathname } = useLocation()
-  const routerRef = useRef(null)
+  const navigateRef = useRef(null)
   useLayoutEffect(() => {
-    routerRef.current = { navigate, pathname }
+    navigateRef.current = navigate
   })
-  const navigation = useMemo(() => createNavigation(routerRef), [])
+  const navigation = useMemo(() => createNavigation(navigateRef), [])
   return <NavigationContext value={navigation}>{children}</NavigationContext>
 }

@@ -25,7 +25,7 @@ export function RandomPickSheet ({ initialRelease, pickRelease, onOpen }) {
     onOpen(release.id)
   }
   const buttons = [
-    { label: 'Pick another', onPress: () => setRelease(pickRelease()) },
+    { label: 'Pick another', isRepeatable: true, onPress: () => setRelease(pickRelease()) },
     { label: 'Open', variant: 'primary', onPress: openRelease }
   ]
   return (

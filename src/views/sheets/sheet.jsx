@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { contentColumn, MOVE_DURATION_MS, OVERLAY_SHADOW, spacing } from '#styles/metrics.js'
 import { ButtonRow, IconButton } from '#views/components/button.jsx'
+import { guardPress } from '#views/components/double-tap-guard.js'
 import { Text } from '#views/components/text.jsx'
 import { useAccessibilityFocus } from '#views/hooks/use-accessibility-focus.js'
 import { useHardwareBack } from '#views/hooks/use-hardware-back.js'
@@ -21,12 +22,13 @@ const MIN_TOP_GAP = 64
 function Backdrop ({ animatedIndex, style }) {
   const theme = useTheme()
   const { closeSheet } = useSheet()
+  const handlePress = guardPress({ onPress: closeSheet })
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 0.55], 'clamp')
   }))
   return (
     <Animated.View style={[style, { backgroundColor: theme.scrim }, animatedStyle]}>
-      <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={closeSheet} />
+      <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={handlePress} />
     </Animated.View>
   )
 }

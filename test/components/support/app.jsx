@@ -38,8 +38,11 @@ export async function launchApp () {
   await runUntilIdle()
 }
 
+export const getControl = name => screen.getByRole(/^(button|link|tab)$/, { name })
+
+/** Presses with an event that has no position, as TalkBack does. */
 export async function pressControl (name) {
-  await fireEventAsync.press(screen.getByRole(/^(button|link|tab)$/, { name }))
+  await fireEventAsync.press(getControl(name), { nativeEvent: {} })
   await runUntilIdle()
 }
 

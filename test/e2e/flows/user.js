@@ -24,6 +24,11 @@ export function createUser (app) {
     await waitForSheetToClose()
   }
 
+  // Rows are rendered some frames after a scroll.
+  function waitForReleaseAt ({ x, y }) {
+    return page.waitForFunction(point => document.elementFromPoint(...point).closest('[data-testid=release]'), [x, y])
+  }
+
   // FlashList recycles its cells, so their order in the document is not their order on screen.
   function readReleases () {
     return getElement('release').evaluateAll(elements => elements
@@ -41,6 +46,7 @@ export function createUser (app) {
     getText,
     pressButton,
     typeQuery,
+    waitForReleaseAt,
     waitForSheetToClose,
     waitForText,
     openTab: name => getControl('tab', name).click(),
@@ -60,9 +66,9 @@ export function createUser (app) {
       await getControl('heading', title).waitFor()
     },
 
-    // Playwright's own click would scroll a partly hidden row into view. Rows are rendered some frames after a scroll.
+    // Playwright's own click would scroll a partly hidden row into view.
     async openReleaseAt ({ x, y }) {
-      await page.waitForFunction(point => document.elementFromPoint(...point).closest('[data-testid=release]'), [x, y])
+      await waitForReleaseAt({ x, y })
       await page.mouse.click(x, y)
       await getElement('release-screen').waitFor()
     },

@@ -6,6 +6,7 @@ import { DEMO_USERNAMES } from '#dev/catalogue/accounts/demo-accounts.js'
 import { createSettingsCookie } from '#dev/preview/device-settings.js'
 import { getLaunchOptions } from './chromium.js'
 import { readStorage } from './storage.js'
+import { separateClicks } from './taps.js'
 
 /** Collects uncaught errors and console errors. Failed requests are expected offline, so they are left out. */
 function collectErrors (page) {
@@ -29,6 +30,7 @@ export async function openApp ({
     ? await browser.newContext(contextOptions)
     : await chromium.launchPersistentContext(profileDirectory, { ...getLaunchOptions(), ...contextOptions })
   if (settings) await context.addCookies([{ url, ...createSettingsCookie(settings) }])
+  await context.addInitScript(separateClicks)
   const page = context.pages()[0] ?? await context.newPage()
   const errors = collectErrors(page)
   const signInFrame = page.getByTitle('Sign-in page')

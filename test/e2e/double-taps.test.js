@@ -1,0 +1,193 @@
+// The second tap of a double tap must not press what the first one has moved under the finger.
+
+import assert from 'node:assert/strict'
+import { beforeEach, test } from 'node:test'
+
+import { createMainAccount } from '#dev/catalogue/accounts/main-account.js'
+import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
+import { waitForAssertions, waitUntil } from '#test/support/wait-until.js'
+
+import { createExampleAccount, startSession } from './flows/session.js'
+import { createUser } from './flows/user.js'
+import { tapTwice } from './support/taps.js'
+
+const { oldest, owned, unlisted, unlistedPressing, wanted, withoutArt, withoutYear } = EXAMPLE_RELEASES
+const { blackCover, boxSet, duplicate, greyCover, upcE, whiteCover } = EXAMPLE_RELEASES
+const CASES = [
+  { gapMs: 130, ownedRelease: oldest, scannedRelease: unlisted, failedWants: [blackCover, boxSet] },
+  { gapMs: 240, ownedRelease: withoutArt, scannedRelease: unlistedPressing, failedWants: [duplicate, greyCover] },
+  { gapMs: 350, ownedRelease: withoutYear, scannedRelease: wanted, failedWants: [upcE, whiteCover] }
+]
+// Where Release Detail has its wantlist button.
+const BOTTOM_RIGHT_POINT = { x: 320, y: 812 }
+
+const wantlist = createMainAccount().wantlist.slice(0, 12).map(item => ({ ...item, notes: 'VG+ or better' }))
+const accounts = [{ ...createExampleAccount(), wantlist }]
+const { environment, user, catalogue, getRemoteAccount } = await startSession({ accounts, hasTouch: true })
+const { page } = user
+const getButton = name => user.getControl('button', name).first()
+const assertVisible = async locator => assert.ok(await locator.isVisible(), `${locator} is not visible`)
+const getWriteMethods = () => catalogue.getRequests().map(request => request.method).filter(method => method !== 'GET')
+await user.connectAccount()
+await user.waitForCompleteCache()
+
+// Playwright's own actionability check would scroll a sheet or screen into view before it has opened.
+function waitForCenter (locator) {
+  return waitUntil(() => locator.evaluate(element => {
+    const { x, y, width, height } = element.getBoundingClientRect()
+    const center = { x: x + width / 2, y: y + height / 2 }
+    return !element.disabled && element.contains(document.elementFromPoint(center.x, center.y)) && center
+  }))
+}
+
+async function pressTwice (locator, gapMs) {
+  await tapTwice({ page: locator.page(), point: await waitForCenter(locator), gapMs })
+}
+
+// Release Detail disables its buttons while a write is pending.
+const waitForPendingWrite = () => waitForCenter(getButton(/(to|from) wantlist$/))
+
+async function assertWrites (expectedMethods) {
+  await waitUntil(() => getWriteMethods().length >= expectedMethods.length)
+  assert.deepEqual(getWriteMethods(), expectedMethods)
+}
+
+beforeEach(async () => {
+  await user.restart()
+  catalogue.clearRequests()
+})
+
+for (const { gapMs, ownedRelease, scannedRelease, failedWants } of CASES) {
+  test(`gapMs=${gapMs}: "Remove from collection" asks for confirmation and removes nothing`, async () => {
+    await user.openRelease(ownedRelease)
+    const center = await waitForCenter(getButton('Remove from collection'))
+    // The sheet's Remove appears over the right half of the button.
+    await tapTwice({ page, point: { ...center, x: center.x + 30 }, gapMs })
+    await assertVisible(user.getControl('dialog', 'Remove this copy?'))
+    await assertWrites([])
+  })
+
+  test(`gapMs=${gapMs}: a wantlist row's X removes one want, which Undo restores`, async () => {
+    const wantCount = getRemoteAccount().wantlist.length
+    await user.openTab('Wantlist')
+    await user.pressButton('Edit')
+    await pressTwice(getButton(/^Remove .+ from wantlist$/), gapMs)
+    await getButton('Undo').waitFor()
+    assert.equal(await user.getElement('screen-subtitle').innerText(), String(wantCount - 1))
+    await assertWrites(['DELETE'])
+    await user.pressButton('Undo')
+    await user.waitForText('Added to your wantlist')
+    assert.equal(getRemoteAccount().wantlist.length, wantCount)
+  })
+
+  test(`gapMs=${gapMs}: "Remove from wantlist" does not add the want again`, async () => {
+    await user.openTab('Wantlist')
+    await user.getElement('release').first().click()
+    await pressTwice(getButton('Remove from wantlist'), gapMs)
+    await waitForPendingWrite()
+    await assertVisible(getButton('Add to wantlist'))
+    await assertWrites(['DELETE'])
+  })
+
+  test(`gapMs=${gapMs}: Retry runs one failed action`, async () => {
+    for (const release of failedWants) {
+      catalogue.addFault({ type: 'serverError', method: 'PUT', count: 1 })
+      await user.openRelease(release)
+      await user.pressButton('Add to wantlist')
+      await assertWrites(['PUT'])
+      await waitForPendingWrite()
+      await user.goBack()
+      catalogue.clearRequests()
+    }
+    await user.pressButton('Settings')
+    await getButton('Retry').waitFor()
+    const expectedCount = await user.getControl('button', 'Retry').count() - 1
+    await pressTwice(getButton('Retry'), gapMs)
+    await user.waitForText('Added to your wantlist')
+    assert.equal(await user.getControl('button', 'Retry').count(), expectedCount)
+    await assertWrites(['PUT'])
+  })
+
+  test(`gapMs=${gapMs}: Open, in "Pick a record", only opens the record`, async () => {
+    await user.pressButton(/^Pick a/)
+    await pressTwice(getButton('Open'), gapMs)
+    await assertVisible(user.getElement('release-screen'))
+    await waitForPendingWrite()
+    await assertWrites([])
+  })
+
+  test(`gapMs=${gapMs}: a bottom row only opens its record, once`, async () => {
+    await user.openTab('Insights')
+    await getButton(/: \d\d records$/).click()
+    await user.waitForReleaseAt(BOTTOM_RIGHT_POINT)
+    await tapTwice({ page, point: BOTTOM_RIGHT_POINT, gapMs })
+    await waitForPendingWrite()
+    await assertWrites([])
+    await user.goBack()
+    await user.getElement('release-list').waitFor()
+  })
+
+  test(`gapMs=${gapMs}: "Add another copy" asks for the folder`, async () => {
+    await user.openRelease(owned)
+    await user.pressButton('Add to collection')
+    await pressTwice(getButton('Add another copy'), gapMs)
+    await assertVisible(user.getControl('radiogroup', 'Folder'))
+    await assertWrites([])
+  })
+
+  test(`gapMs=${gapMs}: Add keeps the scan result`, async () => {
+    await user.pressButton('Scan a barcode')
+    await user.scanBarcode(scannedRelease.barcode)
+    await user.pressButton('Add to collection')
+    await pressTwice(getButton('Add'), gapMs)
+    await user.waitForText('Added to Uncategorized')
+    await assertVisible(user.getRelease(scannedRelease.title))
+    await assertWrites(['POST'])
+  })
+
+  test(`gapMs=${gapMs}: "Browse collection" opens Collection`, async () => {
+    const newUser = createUser(await environment.openApp({ hasTouch: true }))
+    await newUser.signIn()
+    const center = await waitForCenter(newUser.getControl('button', 'Browse collection'))
+    await tapTwice({ page: newUser.page, point: { ...center, x: center.x + 30 }, gapMs })
+    assert.equal(await newUser.page.getByRole('tab', { selected: true }).innerText(), 'Collection')
+    await newUser.close()
+  })
+
+  test(`gapMs=${gapMs}: Export shares one file`, async () => {
+    const listTypes = []
+    page.on('download', download => listTypes.push(download.suggestedFilename().split('-')[1]))
+    await user.pressButton('Settings')
+    await waitForCenter(getButton('Back'))
+    await getButton('Export collection').scrollIntoViewIfNeeded()
+    await pressTwice(getButton('Export collection'), gapMs)
+    await waitUntil(() => listTypes.length > 0)
+    await user.pressButton('Export wantlist')
+    await waitUntil(() => listTypes.includes('wantlist'))
+    assert.deepEqual(listTypes, ['collection', 'wantlist'])
+  })
+
+  test(`gapMs=${gapMs}: the backdrop does not close the sheet that has just opened`, async () => {
+    await pressTwice(getButton(/^Sort:/), gapMs)
+    await assertVisible(user.getControl('dialog', 'Sort by'))
+  })
+}
+
+test('a tap at the same point 500 ms later is accepted', async () => {
+  await pressTwice(getButton(/^Sort:/), 500)
+  await user.waitForSheetToClose()
+})
+
+test('a quick tap at another point is accepted', async () => {
+  const point = await waitForCenter(user.getControl('tab', 'Wantlist'))
+  await tapTwice({ page, point, secondPoint: await waitForCenter(getButton('Settings')), gapMs: 130 })
+  await user.getElement('settings-screen').waitFor()
+})
+
+test('quick taps on adjacent stars are accepted', async () => {
+  await user.openRelease(owned)
+  await user.pressButton('Edit copy')
+  const { x, y } = await waitForCenter(user.getControl('radio', '1 star'))
+  await tapTwice({ page, point: { x: x + 15, y }, secondPoint: { x: x + 30, y }, gapMs: 130 })
+  await waitForAssertions(async () => assert.ok(await user.getControl('radio', '2 stars').isChecked()))
+})
