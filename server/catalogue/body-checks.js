@@ -25,9 +25,9 @@ function createPageCheck (listKey, itemSchema) {
   }))
 }
 
-/** The mappers skip null elements. */
+/** The mappers read a value that is not an array as an empty list, and skip null elements. */
 function createListSchema (itemSchema) {
-  return makeNullable(createArraySchema(makeNullable(itemSchema)))
+  return { if: { type: 'array' }, then: createArraySchema(makeNullable(itemSchema)) }
 }
 
 const OPTIONAL_STRING = makeNullable(STRING)
