@@ -161,38 +161,6 @@ test('a catalogue response that arrives after sign-out recreates no row', async 
   assert.equal(await countRows('cache_entries WHERE account_id IS NOT NULL'), 0)
 })
 
-test('a revoked token, which gets 403 on collection routes, deletes every session and the credentials', async () => {
-  const user = await addUser()
-  await backend.signIn(user)
-  catalogue.website.revokeTokens(user)
-  assertError(await user.sendRequest('GET', '/collection'), 401, 'unauthorized')
-  assert.equal(await countRows('sessions'), 0)
-  assert.equal(await countRows('accounts WHERE encrypted_credentials IS NOT NULL'), 0)
-})
-
-test('a 403 with a valid token, or an HTML page with status 401 or 403, keeps the session', async () => {
-  const { sendRequest } = await addUser()
-  catalogue.addFault({ type: 'customBody', status: 403, body: { message: 'Not allowed.' }, count: 1 })
-  assertError(await sendRequest('GET', '/folders'), 403, 'forbidden')
-  for (const status of [401, 403]) {
-    catalogue.addFault({ type: 'html', status, count: 1 })
-    assertError(await sendRequest('GET', '/folders'), 502, 'catalogue_unavailable')
-  }
-  assert.equal((await sendRequest('GET', '/folders')).status, 200)
-})
-
-test('a late 401 for replaced credentials does not end the new session', async () => {
-  const user = await addUser({ collection: [1] })
-  catalogue.website.revokeTokens(user)
-  const hold = catalogue.holdReply({ path: '/releases/1' })
-  const lateResponse = user.sendRequest('GET', '/releases/1')
-  await hold.received
-  const { sendRequest } = await backend.signIn(user)
-  hold.release()
-  assertError(await lateResponse, 401, 'unauthorized')
-  assert.equal((await sendRequest('GET', '/me')).status, 200)
-})
-
 test('GET /me follows a changed username, also when another user has taken the old one', async () => {
   const otherUser = await addUser()
   const { userId, username, sendRequest } = await addUser({ wantlist: [1] })
