@@ -6,8 +6,9 @@ import { createCoverTracker } from './cover-tracker.js'
 import { createDownloadQueue } from './download-queue.js'
 import { createFileStore } from './file-store.js'
 import { createHostLimiter } from './host-limiter.js'
-import { createFileName, isImageUrl } from './image-files.js'
+import { isImageUrl } from './image-files.js'
 import { createSubscriptions } from './subscriptions.js'
+import { createUrlMemo } from './url-memo.js'
 
 const MAX_BYTE_COUNT = 1e9
 // Prefetch stops here, so that it never evicts an image that the user has seen.
@@ -17,15 +18,14 @@ const UNAVAILABLE_STATE = { status: 'unavailable', uri: null }
 
 /** Nothing is downloaded until setConditions reports a connection. */
 export function createImageCache ({ fileSystem, clock = systemClock, maxByteCount = MAX_BYTE_COUNT }) {
-  const fileNamesByUrl = new Map()
-  const readyStatesByFileName = new Map()
   let conditions = { isConnected: false, isMetered: false, isForeground: true }
   let isDiskLow = false
   let isIndexLoaded = false
   let isPrefetchSuspended = false
-  let isStopped = false
   let onStatusChange = null
 
+  const urlMemo = createUrlMemo({ fileSystem })
+  const { getFileName } = urlMemo
   const subscriptions = createSubscriptions({ clock })
   const hostLimiter = createHostLimiter({ clock })
   const fileStore = createFileStore({
@@ -46,22 +46,6 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
     }
   })
   const coverTracker = createCoverTracker({ getFileName, isCached })
-
-  function getFileName (url) {
-    const knownFileName = fileNamesByUrl.get(url)
-    if (knownFileName) return knownFileName
-    const fileName = createFileName(url)
-    // Mounted views and aborted downloads still pass the account's URLs after stop().
-    if (!isStopped) fileNamesByUrl.set(url, fileName)
-    return fileName
-  }
-
-  function getReadyState (fileName) {
-    if (!readyStatesByFileName.has(fileName)) {
-      readyStatesByFileName.set(fileName, { status: 'ready', uri: fileSystem.getFileUri(fileName) })
-    }
-    return readyStatesByFileName.get(fileName)
-  }
 
   function getUncachedVisibleUrls () {
     return subscriptions.getUrls().filter(url => !isCached(url)).sort(subscriptions.comparePriority)
@@ -106,7 +90,7 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
     if (!isImageUrl(url)) return UNAVAILABLE_STATE
     if (!isIndexLoaded) return PENDING_STATE
     if (!isCached(url)) return conditions.isConnected && !queue.hasFailed(url) ? PENDING_STATE : UNAVAILABLE_STATE
-    return getReadyState(getFileName(url))
+    return urlMemo.getReadyState(url)
   }
 
   function subscribe (url, listener) {
@@ -125,7 +109,7 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
 
   /** Failed images get another attempt under the new conditions. */
   function setConditions (changes) {
-    isStopped = false
+    urlMemo.start()
     conditions = { ...conditions, ...changes }
     if (!conditions.isConnected) queue.abortDownloads()
     retryFailedImages()
@@ -200,9 +184,7 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
     stop () {
       coverTracker.clearUrls()
       setConditions({ isConnected: false })
-      isStopped = true
-      fileNamesByUrl.clear()
-      readyStatesByFileName.clear()
+      urlMemo.stop()
     }
   }
 }

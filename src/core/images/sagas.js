@@ -31,7 +31,7 @@ const COVERS_PER_DISK_CHECK = 200
 
 const selectLastSyncAt = state => selectSync(state).lastSyncAt
 const selectIsSyncing = state => selectSync(state).syncState === 'syncing'
-const selectIsFirstSyncRunning = state => selectIsSyncing(state) && selectLastSyncAt(state) === null
+const selectHasFirstSyncEnded = state => selectLastSyncAt(state) !== null || selectSync(state).syncState === 'error'
 const selectHaveDownloadsFailed = state => selectCoverProgress(state).pauseReason === 'failed'
 const selectDiskCheckIndex = state => Math.floor(selectCoverProgress(state).savedCount / COVERS_PER_DISK_CHECK)
 // Failed downloads are among these, because a failed write is the first sign of a disk that another app has filled.
@@ -66,7 +66,7 @@ function * checkDiskSpace (imageCache) {
 
 function * updateCoverUrls (imageCache) {
   // Covers download in the grid's default order, which is unknown until the first sync ends.
-  yield call(waitForState, state => !selectIsFirstSyncRunning(state))
+  yield call(waitForState, selectHasFirstSyncEnded)
   yield call(sleep, COVER_LIST_DELAY_MS)
   const urls = yield select(selectCoverUrls)
   for (const chunk of splitIntoChunks(urls, HASH_CHUNK_SIZE)) {

@@ -7,6 +7,8 @@ import { addSummaryKeys } from '#core/entities/stored-keys.js'
 import { createImageCache } from '#core/images/image-cache.js'
 import { watchImages } from '#core/images/sagas.js'
 import { selectAreCoversComplete, selectCoverProgress } from '#core/images/selectors.js'
+import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
+import { preferenceActions } from '#core/preferences/slice.js'
 import { rootReducer } from '#core/reducers.js'
 import { repositoryActions } from '#core/repository/actions.js'
 import { syncActions } from '#core/sync/slice.js'
@@ -33,6 +35,7 @@ function startSaga ({ coverUrls, host = createImageHost(), isMetered = false, fr
   const store = configureStore({ reducer: rootReducer, middleware: () => [sagaMiddleware], preloadedState })
   store.dispatch(connectionActions.setNetworkState({ isConnected: true, isMetered }))
   store.dispatch(repositoryActions.receiveChanges({ upsert: createTables(coverUrls) }))
+  store.dispatch(preferenceActions.receiveStoredValues({ [PREFERENCE_KEYS.lastSyncAt]: '2027-01-01T00:00:00.000Z' }))
   const task = sagaMiddleware.run(watchImages)
 
   async function getProgressAfter (durationMs) {
