@@ -1,13 +1,24 @@
 // The diagnostics opt-out, storage measurement and "Clear cache".
 
-import { all, call, getContext, put, takeEvery, takeLatest, takeLeading } from 'redux-saga/effects'
+import { buffers } from 'redux-saga'
+import {
+  actionChannel, all, call, getContext, put, race, take, takeEvery, takeLatest, takeLeading
+} from 'redux-saga/effects'
 
+import { connectionActions } from '#core/api/slice.js'
 import { findTableNames } from '#core/entities/tables.js'
+import { imageActions } from '#core/images/slice.js'
 import { notificationActions } from '#core/notifications/slice.js'
+import { repositoryActions } from '#core/repository/actions.js'
 import { commitChanges } from '#core/repository/sagas.js'
 import { runStorageOperation } from '#core/repository/storage-errors.js'
+import { sleep } from '#core/runtime/effects.js'
 import { reportStorageFailure, runOptionalTask } from '#core/runtime/supervision.js'
 import { settingsActions } from './slice.js'
+
+const MEASUREMENT_INTERVAL_MS = 1000
+// setAppState is among these because the user frees space in other apps.
+const STORAGE_EVENTS = [repositoryActions.receiveChanges, imageActions.updateProgress, connectionActions.setAppState]
 
 function * restoreDiagnosticsSetting () {
   const isEnabled = yield call([yield getContext('preferenceStorage'), 'loadDiagnosticsSetting'])
@@ -38,11 +49,33 @@ export function * watchStorageFailures () {
 }
 
 function * measureStorage () {
-  yield put(settingsActions.receiveStorageUsage(yield all({
-    databaseByteCount: call([yield getContext('repository'), 'getByteCount']),
-    imageByteCount: call([yield getContext('imageCache'), 'getByteCount']),
-    freeByteCount: call([yield getContext('deviceInfo'), 'getFreeByteCount'])
-  })))
+  try {
+    const storageUsage = yield all({
+      databaseByteCount: call([yield getContext('repository'), 'getByteCount']),
+      imageByteCount: call([yield getContext('imageCache'), 'getByteCount']),
+      freeByteCount: call([yield getContext('deviceInfo'), 'getFreeByteCount'])
+    })
+    yield put(settingsActions.receiveStorageUsage(storageUsage))
+  } catch {
+    yield put(settingsActions.failMeasurement())
+  }
+}
+
+function * measureStorageOnChange () {
+  const events = yield actionChannel(STORAGE_EVENTS, buffers.sliding(1))
+  try {
+    while (true) {
+      yield call(measureStorage)
+      yield take(events)
+      yield call(sleep, MEASUREMENT_INTERVAL_MS)
+    }
+  } finally {
+    events.close()
+  }
+}
+
+function * measureStorageUntilClosed () {
+  yield race([call(measureStorageOnChange), take(settingsActions.closeStorageUsage)])
 }
 
 function * clearCache () {
@@ -57,7 +90,8 @@ function * clearCache () {
 
 export function * watchStorage () {
   yield all([
-    takeLatest(settingsActions.measureStorage, runOptionalTask, measureStorage),
+    takeLatest(settingsActions.openStorageUsage, measureStorageUntilClosed),
+    takeLatest(settingsActions.measureStorage, measureStorage),
     takeLeading(settingsActions.clearCache, runOptionalTask, clearCache)
   ])
 }

@@ -10,17 +10,26 @@ function applyDiagnosticsSetting (state, { payload: { isEnabled } }) {
 
 export const { actions: settingsActions, reducer: settingsReducer } = createSlice({
   name: 'settings',
-  initialState: { isDiagnosticsOn: false, storageUsage: null },
+  initialState: { isDiagnosticsOn: false, storageUsage: null, hasMeasurementFailed: false },
   reducers: {
     setDiagnostics: applyDiagnosticsSetting,
     receiveDiagnosticsSetting: applyDiagnosticsSetting,
+    /** Measures now, and after each change until closeStorageUsage. */
+    openStorageUsage () {},
+    closeStorageUsage () {},
     measureStorage () {},
     receiveStorageUsage (state, { payload }) {
       state.storageUsage = payload
+      state.hasMeasurementFailed = false
+    },
+    failMeasurement (state) {
+      state.storageUsage = null
+      state.hasMeasurementFailed = true
     },
     clearCache () {}
   },
   extraReducers: builder => builder.addCase(accountActions.unloadAccount, state => {
     state.storageUsage = null
+    state.hasMeasurementFailed = false
   })
 })

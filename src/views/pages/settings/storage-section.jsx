@@ -3,10 +3,10 @@
 import { useEffect } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectStorageUsage } from '#core/settings/selectors.js'
+import { selectHasMeasurementFailed, selectStorageUsage } from '#core/settings/selectors.js'
 import { settingsActions } from '#core/settings/slice.js'
 import { Button } from '#views/components/button.jsx'
-import { FieldRow, Section } from '#views/components/section.jsx'
+import { FieldRow, Note, Section } from '#views/components/section.jsx'
 import { TextSkeleton } from '#views/components/skeleton.jsx'
 import { ConfirmSheet } from '#views/sheets/confirm-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
@@ -20,6 +20,7 @@ export function StorageSection () {
   const dispatch = useDispatch()
   const { openSheet } = useSheet()
   const usage = useSelector(selectStorageUsage)
+  const hasFailed = useSelector(selectHasMeasurementFailed)
   const clearCache = () => dispatch(settingsActions.clearCache())
   const sheet = (
     <ConfirmSheet
@@ -31,12 +32,14 @@ export function StorageSection () {
   )
 
   useEffect(() => {
-    dispatch(settingsActions.measureStorage())
+    dispatch(settingsActions.openStorageUsage())
+    return () => { dispatch(settingsActions.closeStorageUsage()) }
   }, [dispatch])
 
   return (
     <Section title='Storage'>
-      {!usage && <TextSkeleton label='Measuring storage' />}
+      {hasFailed && <Note>The storage in use couldn’t be measured.</Note>}
+      {!usage && !hasFailed && <TextSkeleton label='Measuring storage' />}
       {usage && (
         <>
           <FieldRow label='Storage used' value={formatByteCount(usage.databaseByteCount + usage.imageByteCount)} />
