@@ -11,7 +11,8 @@ function * runTransaction (action) {
     const errorCode = isRestore && !isUnlocked ? 'nothingToRestore' : null
     yield put(purchaseActions.receivePurchaseState({ isUnlocked, errorCode }))
   } catch {
-    yield put(purchaseActions.receivePurchaseState({ isUnlocked: false, errorCode: 'purchaseFailed' }))
+    const errorCode = isRestore ? 'restoreFailed' : 'purchaseFailed'
+    yield put(purchaseActions.receivePurchaseState({ isUnlocked: false, errorCode }))
   }
 }
 

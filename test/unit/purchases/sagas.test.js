@@ -18,6 +18,7 @@ for (const [description, action, runTransaction, status, errorCode] of [
   ['a cancelled purchase is not an error', BUY, async () => false, 'locked', null],
   ['a rejected purchase is reported', BUY, rejectTransaction, 'locked', 'purchaseFailed'],
   ['a restored purchase unlocks the app', RESTORE, async () => true, 'unlocked', null],
+  ['a rejected restore is reported', RESTORE, rejectTransaction, 'locked', 'restoreFailed'],
   ['a restore without a purchase is reported', RESTORE, async () => false, 'locked', 'nothingToRestore']
 ]) {
   test(`${description}, with one transaction for a double tap`, async t => {

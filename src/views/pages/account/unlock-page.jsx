@@ -14,6 +14,10 @@ const FAILURE_NOTICES = {
     title: 'Purchase not completed',
     message: 'The store didn’t confirm it. Check your connection and try again.'
   },
+  restoreFailed: {
+    title: 'Purchase not restored',
+    message: 'The store couldn’t be asked for your purchase. Check your connection and try again.'
+  },
   nothingToRestore: {
     title: 'No purchase to restore',
     message: 'Check that you are signed in to the store account that bought Sleevecase.'
