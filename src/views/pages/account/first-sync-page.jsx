@@ -1,12 +1,13 @@
 // First Sync: the progress of each list. Browsing can start once the lists are stored.
 
+import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { accountActions } from '#core/account/slice.js'
 import { selectProfile } from '#core/entities/selectors.js'
 import { selectCacheProgress } from '#core/prefetch/selectors.js'
-import { selectSync, selectSyncProgress } from '#core/sync/selectors.js'
+import { selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
+import { spacing } from '#styles/metrics.js'
 import { Button, ButtonRow } from '#views/components/button.jsx'
 import { Notice } from '#views/components/notice.jsx'
 import { BACKGROUND_SAVING_NOTE, RemainingTimeRow } from '#views/components/cache-progress.jsx'
@@ -14,27 +15,42 @@ import { ProgressRow } from '#views/components/progress-bar.jsx'
 import { Note } from '#views/components/section.jsx'
 import { StatusPanel } from '#views/components/status-panel.jsx'
 import { Text } from '#views/components/text.jsx'
+import { Touchable } from '#views/components/touchable.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
 import { ScreenHeader } from '#views/layouts/screen-header.jsx'
 import { BottomBar, Screen, ScrollContent } from '#views/layouts/screen.jsx'
+import { SignOutSheet } from '#views/sheets/sign-out-sheet.jsx'
+import { useSheet } from '#views/sheets/use-sheet.js'
 import { getErrorMessage } from '#views/text/error-messages.js'
 
 import { CoverPreview } from './cover-preview.jsx'
+import { ListProgress } from './list-progress.jsx'
+
+function getStatusMessage ({ canBrowse, hasFailed, username }) {
+  if (canBrowse) return 'Your lists are on this phone. You can start browsing.'
+  if (hasFailed) return `The records of ${username} are not all on this phone yet.`
+  return `Copying the records of ${username} to this phone.`
+}
+
+function SignOutButton () {
+  const { openSheet } = useSheet()
+  return (
+    <Touchable aria-label='Sign out' style={styles.signOutButton} onPress={() => openSheet(<SignOutSheet />)}>
+      <Text variant='button' color='accent'>Sign out</Text>
+    </Touchable>
+  )
+}
 
 export function FirstSyncPage ({ onBrowse }) {
   const dispatch = useDispatch()
   const username = useSelector(state => selectProfile(state)?.username)
   const { syncState, errorCode, lastSyncAt, pausedUntilMs } = useSelector(selectSync)
-  const { folderCount, collection, wantlist } = useSelector(selectSyncProgress)
-  const { detailCount, releaseCount } = useSelector(selectCacheProgress)
+  const { detailCount, releaseCount, pendingCount } = useSelector(selectCacheProgress)
   const canBrowse = lastSyncAt !== null
   const hasFailed = !canBrowse && syncState === 'error'
-  const message = canBrowse
-    ? 'Your lists are on this phone. You can start browsing while the rest is saved.'
-    : `Copying the records of ${username} to this phone.`
+  const message = getStatusMessage({ canBrowse, hasFailed, username })
   const failureButtons = [
-    { label: 'Sign out', onPress: () => dispatch(accountActions.signOut()) },
     releaseCount > 0 && { label: 'Browse anyway', onPress: onBrowse },
     { label: 'Retry', variant: 'primary', onPress: () => dispatch(syncActions.resumeSync()) }
   ]
@@ -43,7 +59,7 @@ export function FirstSyncPage ({ onBrowse }) {
   return (
     <Screen>
       <ConnectivityNotice />
-      <ScreenHeader title='First sync' />
+      <ScreenHeader title='First sync'><SignOutButton /></ScreenHeader>
       <ScrollContent>
         <Text color='textSecondary'>{message}</Text>
         {hasFailed && <Notice title='Sync didn’t finish' message={getErrorMessage(errorCode)} />}
@@ -51,17 +67,16 @@ export function FirstSyncPage ({ onBrowse }) {
           <Notice
             color='warning'
             title='Sync paused'
-            message='Discogs asked us to wait a moment. It resumes by itself.'
+            message='Discogs allows only so many requests a minute. The sync resumes by itself.'
           />
         )}
         <StatusPanel>
-          <ProgressRow label='Folders' count={folderCount ?? 0} totalCount={folderCount} />
-          <ProgressRow label='Collection' count={collection.loadedCount} totalCount={collection.totalCount} />
-          <ProgressRow label='Wantlist' count={wantlist.loadedCount} totalCount={wantlist.totalCount} />
+          <ListProgress areListsStored={canBrowse} />
           <ProgressRow label='Release details' count={detailCount} totalCount={canBrowse ? releaseCount : null} />
           <RemainingTimeRow />
         </StatusPanel>
-        <Note>{BACKGROUND_SAVING_NOTE}</Note>
+        {!canBrowse && <Note>Your lists are copied only while the app is open.</Note>}
+        {canBrowse && pendingCount > 0 && <Note>{BACKGROUND_SAVING_NOTE}</Note>}
         <CoverPreview isLoading={!canBrowse} />
       </ScrollContent>
       <BottomBar>
@@ -72,3 +87,7 @@ export function FirstSyncPage ({ onBrowse }) {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  signOutButton: { justifyContent: 'center', paddingHorizontal: spacing.md - spacing.xs }
+})
