@@ -20,6 +20,7 @@ import { purchases } from '#platform/purchases.js'
 import { createRandomId } from '#platform/random-id.js'
 import { clearRendererCaches } from '#platform/renderer-caches.js'
 import { secureStore } from '#platform/secure-store.js'
+import { computeSha256 } from '#platform/sha256.js'
 import { createSqlDriver } from '#platform/sql-driver.js'
 import { Root } from '#views/root.jsx'
 // Metro selects the .ios or .android file only for a relative specifier without an extension.
@@ -39,6 +40,7 @@ const services = {
   connectivity,
   appState,
   createRandomId,
+  computeSha256,
   fileSystem,
   clearRendererCaches,
   extractPalette,

@@ -11,6 +11,7 @@ import { extractPalette } from '#platform/palette.js'
 import { preferences } from '#platform/preferences.js'
 import { createRandomId } from '#platform/random-id.js'
 import { clearRendererCaches } from '#platform/renderer-caches.js'
+import { computeSha256 } from '#platform/sha256.js'
 import { Root } from '#views/root.jsx'
 import { AuthView, clearAuthStorage } from './services/auth-view.jsx'
 import { BarcodeCamera } from './services/barcode-camera.jsx'
@@ -32,6 +33,7 @@ const services = {
   connectivity,
   appState,
   createRandomId,
+  computeSha256,
   fileSystem,
   clearRendererCaches,
   extractPalette,

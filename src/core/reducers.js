@@ -2,6 +2,7 @@
 
 import { combineReducers } from '@reduxjs/toolkit'
 
+import { sessionReducer } from '#core/account/session-slice.js'
 import { accountActions, accountReducer } from '#core/account/slice.js'
 import { connectionReducer } from '#core/api/slice.js'
 import { catalogueReducer } from '#core/catalogue/slice.js'
@@ -36,6 +37,7 @@ const combinedReducer = combineReducers({
   releases: releaseReducer,
   scanner: scannerReducer,
   search: searchReducer,
+  sessions: sessionReducer,
   settings: settingsReducer,
   sync: syncReducer,
   tables: tableReducer
@@ -43,6 +45,6 @@ const combinedReducer = combineReducers({
 
 export function rootReducer (state, action) {
   if (!accountActions.unloadAccount.match(action)) return combinedReducer(state, action)
-  const { connection, purchases, settings } = state
-  return combinedReducer({ connection, purchases, settings }, action)
+  const { connection, purchases, sessions, settings } = state
+  return combinedReducer({ connection, purchases, sessions, settings }, action)
 }

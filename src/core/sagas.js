@@ -2,6 +2,7 @@
 
 import { all, call } from 'redux-saga/effects'
 
+import { watchRevocations } from '#core/account/revocations.js'
 import { watchAccount } from '#core/account/sagas.js'
 import { watchConnection } from '#core/api/sagas.js'
 import { watchCatalogueSearch } from '#core/catalogue/sagas.js'
@@ -19,7 +20,7 @@ import { startDiagnostics, watchDiagnostics, watchStorage, watchStorageFailures 
 import { watchSync } from '#core/sync/sagas.js'
 import { watchWrites } from '#core/writes/sagas.js'
 
-const DEVICE_SAGAS = [watchConnection, watchDiagnostics, watchPurchases, watchStorageFailures]
+const DEVICE_SAGAS = [watchConnection, watchDiagnostics, watchPurchases, watchRevocations, watchStorageFailures]
 
 const ACCOUNT_SAGAS = [
   watchPreferences,

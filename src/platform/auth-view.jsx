@@ -11,6 +11,8 @@ const ALLOWED_SCHEMES = ['https', 'about', 'blob']
 
 const getScheme = url => url.split(':')[0]
 const removeQuery = url => url.split(/[?#]/)[0]
+// The catalogue answers 4xx or 503 with pages that the user can complete: a challenge, or a rejected password.
+const canUserContinue = statusCode => statusCode < 500 || statusCode === 503
 
 export function AuthView ({ startUrl, callbackUrl, onCallback, onError }) {
   const isSettledRef = useRef(false)
@@ -37,9 +39,9 @@ export function AuthView ({ startUrl, callbackUrl, onCallback, onError }) {
     return removeQuery(url) !== callbackUrl && [...ALLOWED_SCHEMES, getScheme(startUrl)].includes(getScheme(url))
   }
 
-  // The catalogue answers 4xx or 503 with pages that the user can complete: a challenge, or a rejected password.
-  function handleHttpError ({ nativeEvent }) {
-    if (removeQuery(nativeEvent.url) === removeQuery(startUrl)) reportError()
+  function handleHttpError ({ nativeEvent: { url, statusCode } }) {
+    const isBackendPage = removeQuery(url) === removeQuery(startUrl)
+    if (isBackendPage || !canUserContinue(statusCode)) reportError()
   }
 
   return (

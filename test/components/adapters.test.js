@@ -7,6 +7,7 @@ import { fileSharing } from '#platform/file-sharing.js'
 import { extractPalette } from '#platform/palette.js'
 import { preferences } from '#platform/preferences.js'
 import { secureStore } from '#platform/secure-store.js'
+import { computeSha256 } from '#platform/sha256.js'
 import { createSqlDriver } from '#platform/sql-driver.js'
 import { device } from './native-modules/device.js'
 import { expoModules } from './native-modules/expo-modules.js'
@@ -25,6 +26,10 @@ test('secureStore entries stay on this device and need no biometric prompt', asy
   await secureStore.setItem('sessionToken', 'secret')
   const expectedOptions = { accessible: 'AccessibleAfterFirstUnlockThisDeviceOnly', storage: 'KeystoreAESGCM_NoAuth' }
   expect([...device.keychain.values()]).toMatchObject([expectedOptions])
+})
+
+test('computeSha256 returns the lower-case hexadecimal digest', async () => {
+  expect(await computeSha256('abc')).toBe('ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad')
 })
 
 test('sqlDriver returns row objects and keeps the SQLite error message', async () => {

@@ -53,7 +53,7 @@ test('AuthView lets a Cloudflare challenge load', async () => {
     'about:blank',
     'blob:https://www.discogs.com/1'
   ]
-  await emitWebViewEvent('onHttpError', { url: pageUrl, statusCode: 403 })
+  for (const statusCode of [403, 503]) await emitWebViewEvent('onHttpError', { url: pageUrl, statusCode })
   for (const url of frameUrls) {
     expect(await requestNavigation(url, { isTopFrame: false })).toBe(true)
   }
@@ -74,6 +74,7 @@ test('AuthView blocks cleartext, local files and links into other apps', async (
 
 test.each([
   ['onHttpError', { url: START_URL, statusCode: 502 }],
+  ['onHttpError', { url: 'https://www.discogs.com/oauth/authorize?oauth_token=T', statusCode: 500 }],
   ['onLoadingError', { url: START_URL, code: -2 }],
   [process.env.EXPO_OS === 'ios' ? 'onContentProcessDidTerminate' : 'onRenderProcessGone', {}]
 ])('AuthView reports %s as an error', async (handlerName, nativeEvent) => {

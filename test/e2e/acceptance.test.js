@@ -159,5 +159,6 @@ test('check 12: a confirmed sign-out shows Welcome, and a restart finds no colle
   await user.restart()
   await user.getControl('button', 'Connect account').waitFor()
   const emptyStorage = { secureStoreKeys: [], preferenceKeys: [], imageFileNames: [], databaseByteCount: 0 }
-  assert.deepEqual(await user.readStorage(), emptyStorage)
+  // The hash of the session token stays until the backend has confirmed the revocation.
+  await waitForAssertions(async () => assert.deepEqual(await user.readStorage(), emptyStorage))
 })

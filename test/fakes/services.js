@@ -1,6 +1,6 @@
 // Fakes of the device services that the sagas use, except the repository.
 
-import { randomUUID } from 'node:crypto'
+import { createHash, randomUUID } from 'node:crypto'
 
 import { createFakeFileSystem } from './file-system.js'
 import { createFakeKeyValueStore } from './key-value-store.js'
@@ -56,6 +56,7 @@ export function createFakeServices () {
     purchases: { isUnlocked: async () => true, buy: async () => true, restore: async () => true },
     deviceInfo: { getAppVersion: () => '1.0.0', getFreeByteCount: async () => 64 * 1024 ** 3 },
     createRandomId: () => randomUUID(),
+    computeSha256: async text => createHash('sha256').update(text).digest('hex'),
     extractPalette: async () => FAKE_PALETTE,
     clearRendererCaches: async () => {},
     clearAuthStorage: async () => {}

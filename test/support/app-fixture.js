@@ -15,6 +15,10 @@ import { startTestBackend } from './backend.js'
 export const COLLECTION_PAGES = { method: 'GET', path: /\/collection\/folders\/0\/releases$/ }
 export const WANTLIST_PAGES = { method: 'GET', path: /\/wants$/ }
 
+const SESSION_KEY_PATTERN = /^sessionTokenHash:([0-9a-f]{64})$/
+
+const isAccountKey = key => key !== 'diagnosticsOn' && !SESSION_KEY_PATTERN.test(key)
+
 export const createIdRange = (firstId, count) => Array.from({ length: count }, (_, index) => firstId + index)
 
 const sortByProperty = (records, property) => [...records].sort((first, second) => first[property] - second[property])
@@ -52,12 +56,17 @@ export function assertListsMatchCatalogue ({ app, catalogue, username }) {
   assertSummariesMatchLists(app)
 }
 
+export function listStoredSessionHashes ({ services }) {
+  return [...services.preferences.entries.keys()].flatMap(key => key.match(SESSION_KEY_PATTERN)?.[1] ?? [])
+}
+
+/** The diagnostics opt-out and the hashes of sessions that await their revocation may remain. */
 export function assertDeviceWiped ({ services, sqlDriver, localSqlDriver, store }) {
   const { tables, pendingActions, preferences, releases } = store.getState()
   assert.deepEqual({
     databaseFiles: [sqlDriver.fileBytes, localSqlDriver.fileBytes],
     keychainKeys: [...services.secureStore.entries.keys()],
-    preferenceKeys: [...services.preferences.entries.keys()].filter(key => key !== 'diagnosticsOn'),
+    preferenceKeys: [...services.preferences.entries.keys()].filter(isAccountKey),
     fileNames: [...services.fileSystem.files.keys(), ...services.fileSharing.sharedFiles.map(file => file.fileName)],
     recordsInMemory: [...Object.values(tables), releases.catalogueSummaries].flatMap(table => [...table.values()])
       .concat(pendingActions, Object.values(preferences), Object.values(releases.openReleases))

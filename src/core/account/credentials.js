@@ -2,21 +2,27 @@
 
 import { call, getContext, select } from 'redux-saga/effects'
 
-import { api } from '#core/api/api.js'
-import { sendRequest } from '#core/api/request.js'
 import { selectProfile } from '#core/entities/selectors.js'
 import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { storePreference } from '#core/preferences/sagas.js'
 import { isRecordStored } from '#core/repository/changes.js'
 import { runStorageOperation } from '#core/repository/storage-errors.js'
 import { runOptionalTask } from '#core/runtime/supervision.js'
+import { abandonSession } from './revocations.js'
 
 const SESSION_TOKEN_KEY = 'sessionToken'
 
-/** An entry that the keychain cannot decrypt counts as absent, so the user can browse and sign in again. */
+/**
+ * Returns `{ sessionToken, isReadable }`. An entry that the keychain cannot read gives a null `sessionToken`, so the
+ * user can browse and sign in again.
+ */
 export function * loadSessionToken () {
   const secureStore = yield getContext('secureStore')
-  return yield call(() => secureStore.getItem(SESSION_TOKEN_KEY).catch(() => null))
+  try {
+    return { sessionToken: yield call([secureStore, 'getItem'], SESSION_TOKEN_KEY), isReadable: true }
+  } catch {
+    return { sessionToken: null, isReadable: false }
+  }
 }
 
 export function * storeSessionToken (sessionToken) {
@@ -24,16 +30,14 @@ export function * storeSessionToken (sessionToken) {
   yield call(runStorageOperation, () => secureStore.setItem(SESSION_TOKEN_KEY, sessionToken))
 }
 
-export function * removeSessionToken () {
+/** Deletes the token without waiting for the backend to end its session. */
+export function * endSession () {
   const apiClient = yield getContext('apiClient')
   const secureStore = yield getContext('secureStore')
   apiClient.setSessionToken(null)
+  const { sessionToken } = yield call(loadSessionToken)
+  if (sessionToken) yield call(runOptionalTask, abandonSession, sessionToken)
   yield call(runStorageOperation, () => secureStore.removeItem(SESSION_TOKEN_KEY))
-}
-
-/** One attempt only: a session that is not deleted expires on the backend. */
-export function * revokeSession (sessionToken) {
-  yield call(runOptionalTask, sendRequest, api.deleteSession(), { sessionToken, maxRetryCount: 0 })
 }
 
 export function * storeProfile ({ userId, username, currency }) {

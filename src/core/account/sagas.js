@@ -1,7 +1,7 @@
 // The account's lifecycle. Launch, sign-in, sign-out and database corruption each start a new pass, which
 // resets the store, prepares the device's storage, loads it and runs the account's sagas until the next event.
 
-import { all, call, getContext, put, race, setContext, take, takeEvery } from 'redux-saga/effects'
+import { all, call, fork, getContext, put, race, setContext, take, takeEvery } from 'redux-saga/effects'
 
 import { connectionActions } from '#core/api/slice.js'
 import { entityActions } from '#core/entities/slice.js'
@@ -13,8 +13,9 @@ import { repositoryActions } from '#core/repository/actions.js'
 import { createPersistence } from '#core/repository/persistence.js'
 import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
 import { reportError, runOptionalTask, superviseSaga } from '#core/runtime/supervision.js'
-import { loadSessionToken, removeSessionToken, storeProfile, storeSessionToken } from './credentials.js'
+import { endSession, loadSessionToken, storeProfile, storeSessionToken } from './credentials.js'
 import { watchDamagedRecords } from './damaged-records.js'
+import { abandonOtherSessions } from './revocations.js'
 import { waitForCredentials } from './sign-in.js'
 import { accountActions } from './slice.js'
 import { wipeAccount } from './wipe.js'
@@ -36,6 +37,7 @@ function * prepareStorage ({ signOut, credentials, corruption }) {
   if (!storedProfile && !credentials) {
     if (!signOut) yield call(assertDatabaseNotNewer)
     yield call(wipeAccount)
+    yield call(runOptionalTask, abandonOtherSessions, null)
     return false
   }
   if (credentials && storedProfile && credentials.profile.userId !== storedProfile.userId) {
@@ -65,13 +67,15 @@ function * finishLaunch ({ persistence, hasSession }) {
 
 function * launchAccount ({ persistence, accountSagas }) {
   const apiClient = yield getContext('apiClient')
-  const [sessionToken] = yield all([
+  const [{ sessionToken, isReadable }] = yield all([
     call(loadSessionToken),
     call(persistence.loadTables, findTableNames({ loadStage: 'launch' }))
   ])
   apiClient.setSessionToken(sessionToken)
+  // A keychain that cannot be read now may still hold a valid token for the next launch.
+  if (isReadable) yield fork(runOptionalTask, abandonOtherSessions, sessionToken)
   yield all([
-    takeEvery(connectionActions.reportSessionExpiry, runOptionalTask, removeSessionToken),
+    takeEvery(connectionActions.reportSessionExpiry, runOptionalTask, endSession),
     ...accountSagas.map(saga => call(superviseSaga, saga)),
     call(finishLaunch, { persistence, hasSession: Boolean(sessionToken) })
   ])
@@ -107,6 +111,11 @@ function * runLifecyclePass ({ event, accountSagas }) {
   return nextEvent
 }
 
+function getFailureStatus ({ event, errorCode }) {
+  if (event.signOut) return 'signOutFailed'
+  return errorCode === APP_ERROR_CODES.newerDatabase ? 'newerDatabase' : 'storageFailed'
+}
+
 export function * watchAccount (accountSagas) {
   let event = {}
   while (true) {
@@ -114,8 +123,7 @@ export function * watchAccount (accountSagas) {
       event = yield call(runLifecyclePass, { event, accountSagas })
     } catch (error) {
       const errorCode = yield call(reportError, error)
-      const status = errorCode === APP_ERROR_CODES.newerDatabase ? 'newerDatabase' : 'storageFailed'
-      yield put(accountActions.unloadAccount({ status }))
+      yield put(accountActions.unloadAccount({ status: getFailureStatus({ event, errorCode }) }))
       const action = yield take([accountActions.retryLaunch, accountActions.signOut])
       event = { signOut: event.signOut || accountActions.signOut.match(action) }
     }

@@ -4,7 +4,14 @@ import { createSlice } from '@reduxjs/toolkit'
 
 import { connectionActions } from '#core/api/slice.js'
 
-const createSignInState = status => ({ status, startUrl: null, callbackUrl: null })
+/** Causes of a failed sign-in, in addition to those of a failed request. */
+export const SIGN_IN_ERROR_CODES = Object.freeze({ notApproved: 'notApproved', pageFailed: 'pageFailed' })
+
+function createSignInState (status, values) {
+  return { status, startUrl: null, callbackUrl: null, errorCode: null, ...values }
+}
+
+export const isSignInRunning = ({ status }) => status !== 'idle' && status !== 'failed'
 
 export const { actions: accountActions, reducer: accountReducer } = createSlice({
   name: 'account',
@@ -12,13 +19,20 @@ export const { actions: accountActions, reducer: accountReducer } = createSlice(
   reducers: {
     startSignIn () {},
     startAuthorization (state, { payload: { startUrl, callbackUrl } }) {
-      state.signIn = { status: 'authorizing', startUrl, callbackUrl }
+      state.signIn = createSignInState('authorizing', { startUrl, callbackUrl })
     },
     completeSignIn (state) {
       if (state.signIn.status === 'authorizing') state.signIn = createSignInState('exchanging')
     },
+    reportPageFailure (state) {
+      if (state.signIn.status === 'authorizing') state.signIn = createSignInState('diagnosing')
+    },
+    failSignIn (state, { payload: { errorCode } }) {
+      state.signIn = createSignInState('failed', { errorCode })
+    },
     cancelSignIn (state) {
-      if (state.signIn.status !== 'idle') state.signIn = createSignInState('failed')
+      if (!isSignInRunning(state.signIn)) return
+      state.signIn = createSignInState('failed', { errorCode: SIGN_IN_ERROR_CODES.notApproved })
     },
     signOut () {},
     retryLaunch () {},

@@ -1,18 +1,11 @@
 // Removes everything that belongs to the account from the device. The account's sagas must already be cancelled.
 
-import { call, getContext, spawn } from 'redux-saga/effects'
+import { call, getContext } from 'redux-saga/effects'
 
 import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { storePreference } from '#core/preferences/sagas.js'
 import { convertToStorageError } from '#core/repository/storage-errors.js'
-import { loadSessionToken, removeSessionToken, revokeSession } from './credentials.js'
-
-function * endSession () {
-  const sessionToken = yield call(loadSessionToken)
-  // Detached, so that a slow or absent network does not delay the wipe.
-  if (sessionToken) yield spawn(revokeSession, sessionToken)
-  yield call(removeSessionToken)
-}
+import { endSession } from './credentials.js'
 
 /** Attempts every step, then throws the first error. */
 export function * wipeAccount () {

@@ -12,7 +12,8 @@ export const api = {
   getHealth: () => ({ url: '/health', isPublic: true }),
   createSession: ({ state, oauthToken, oauthVerifier }) =>
     ({ method: 'POST', url: '/auth/session', data: { state, oauthToken, oauthVerifier }, isPublic: true }),
-  deleteSession: () => ({ method: 'DELETE', url: '/auth/session' }),
+  revokeSession: ({ sessionTokenHash }) =>
+    ({ method: 'POST', url: '/auth/revocations', data: { sessionTokenHash }, isPublic: true }),
 
   getProfile: () => ({ url: '/me' }),
   getFolders: () => ({ url: '/folders' }),

@@ -4,13 +4,19 @@ import pLimit from 'p-limit'
 
 import { runStorageOperation } from '#core/repository/storage-errors.js'
 
-/** The only key that belongs to the device and survives a wipe. */
 const DIAGNOSTICS_KEY = 'diagnosticsOn'
+// Each hash is a key of its own, so that no write can replace another hash.
+const SESSION_KEY_PREFIX = 'sessionTokenHash:'
+
+const isSessionKey = key => key.startsWith(SESSION_KEY_PREFIX)
+
+/** A key that belongs to the device survives a wipe. */
+const isDeviceKey = key => key === DIAGNOSTICS_KEY || isSessionKey(key)
 
 export function createPreferenceStorage ({ preferences }) {
   const runExclusively = pLimit(1)
   const enqueueOperation = operation => runExclusively(runStorageOperation, operation)
-  const listAccountKeys = async () => (await preferences.getAllKeys()).filter(key => key !== DIAGNOSTICS_KEY)
+  const listAccountKeys = async () => (await preferences.getAllKeys()).filter(key => !isDeviceKey(key))
   const readValue = async key => JSON.parse(await preferences.getItem(key))
 
   /** A nullish `value` removes the key. */
@@ -33,6 +39,15 @@ export function createPreferenceStorage ({ preferences }) {
 
     loadDiagnosticsSetting: () => enqueueOperation(async () => await readValue(DIAGNOSTICS_KEY) ?? true),
 
-    saveDiagnosticsSetting: isEnabled => saveValue(DIAGNOSTICS_KEY, isEnabled)
+    saveDiagnosticsSetting: isEnabled => saveValue(DIAGNOSTICS_KEY, isEnabled),
+
+    listSessionTokenHashes: () => enqueueOperation(async () => {
+      const sessionKeys = (await preferences.getAllKeys()).filter(isSessionKey)
+      return sessionKeys.map(key => key.slice(SESSION_KEY_PREFIX.length))
+    }),
+
+    addSessionTokenHash: hash => saveValue(SESSION_KEY_PREFIX + hash, true),
+
+    removeSessionTokenHash: hash => saveValue(SESSION_KEY_PREFIX + hash, null)
   }
 }

@@ -3,12 +3,14 @@
 import { useEffect, useState } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectAccountStatus, selectSignIn } from '#core/account/selectors.js'
+import { selectAccountStatus, selectIsSigningIn } from '#core/account/selectors.js'
 import { selectProfile } from '#core/entities/selectors.js'
 import { selectPurchase } from '#core/purchases/selectors.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { AuthorizationPage } from '#views/pages/account/authorization-page.jsx'
-import { NewerDatabasePage, SigningOutPage, StorageFailurePage } from '#views/pages/account/status-pages.jsx'
+import {
+  NewerDatabasePage, SigningOutPage, SignOutFailurePage, StorageFailurePage
+} from '#views/pages/account/status-pages.jsx'
 import { FirstSyncPage } from '#views/pages/account/first-sync-page.jsx'
 import { UnlockPage } from '#views/pages/account/unlock-page.jsx'
 import { WelcomePage } from '#views/pages/account/welcome-page.jsx'
@@ -18,6 +20,7 @@ import { useSheet } from '#views/sheets/use-sheet.js'
 const STATUS_PAGES = {
   signedOut: WelcomePage,
   signingOut: SigningOutPage,
+  signOutFailed: SignOutFailurePage,
   newerDatabase: NewerDatabasePage,
   storageFailed: StorageFailurePage
 }
@@ -41,7 +44,7 @@ export function AccountGate ({ onReady }) {
   const accountStatus = useSelector(selectAccountStatus)
   const userId = useSelector(state => selectProfile(state)?.userId)
   const purchaseStatus = useSelector(state => selectPurchase(state).status)
-  const isSigningIn = useSelector(state => ['authorizing', 'exchanging'].includes(selectSignIn(state).status))
+  const isSigningIn = useSelector(selectIsSigningIn)
   const isLoading = accountStatus === 'loading' || purchaseStatus === 'loading'
 
   useEffect(() => {

@@ -43,7 +43,7 @@ const createPage = items => ({ page: 1, pageCount: 1, itemCount: items.length, i
 function createBodiesByRoute (fetchedAt) {
   return {
     'POST /auth/session': { sessionToken: SESSION_TOKEN },
-    'DELETE /auth/session': null,
+    'POST /auth/revocations': null,
     'GET /me': { userId: 1, username: 'collector', currency: 'USD', collectionCount: 1, wantlistCount: 1 },
     'GET /folders': { items: [{ id: 1, name: 'Uncategorized', count: 1 }] },
     'GET /collection/fields': { items: [{ id: 3, name: 'Notes', type: 'textarea', position: 1, options: [] }] },
@@ -69,7 +69,7 @@ function createBodiesByRoute (fetchedAt) {
 }
 
 export function respondAsBackend ({ route, headers }) {
-  const isAuthorized = route === 'POST /auth/session' || headers.authorization === `Bearer ${SESSION_TOKEN}`
+  const isAuthorized = route.startsWith('POST /auth/') || headers.authorization === `Bearer ${SESSION_TOKEN}`
   if (!isAuthorized) return { status: 401, body: { code: 'unauthorized' } }
   const body = createBodiesByRoute(new Date().toISOString())[route]
   if (body === undefined) return { status: 404, body: { code: 'not_found' } }

@@ -6,7 +6,7 @@ import { turboModules } from '../native-modules/turbo-modules.js'
 
 Object.defineProperties(NativeModules, Object.getOwnPropertyDescriptors(turboModules))
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'))
+jest.mock('expo-crypto', () => jest.requireActual('../native-modules/crypto.js').expoCrypto)
 jest.mock('react-native-nitro-modules', () => jest.requireActual('../native-modules/nitro-modules.js').nitroModules)
 jest.mock('react-native-safe-area-context', () => {
   return jest.requireActual('react-native-safe-area-context/jest/mock').default

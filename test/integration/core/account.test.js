@@ -12,7 +12,7 @@ import { settingsActions } from '#core/settings/slice.js'
 import { syncActions } from '#core/sync/slice.js'
 import { writeActions } from '#core/writes/actions.js'
 import {
-  COLLECTION_PAGES, assertDeviceWiped, assertListsMatchCatalogue, createAppFixture
+  COLLECTION_PAGES, assertDeviceWiped, assertListsMatchCatalogue, createAppFixture, listStoredSessionHashes
 } from '#test/support/app-fixture.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
@@ -24,6 +24,8 @@ const ACCOUNT = { collection: [1, 2], wantlist: [3] }
 function waitForNoAccountRows (backend) {
   return waitUntil(async () => (await backend.query('SELECT FROM accounts')).length === 0)
 }
+
+const waitForRevocations = app => app.waitForState(() => listStoredSessionHashes(app).length === 0)
 
 /** Starts an app that has data in every store. */
 async function startUsedApp (testContext) {
@@ -39,27 +41,6 @@ async function expireSession ({ app, website, username }) {
   website.revokeTokens({ username })
   await app.syncNow()
   assert.equal(app.select(selectAccountStatus), 'expired')
-}
-
-for (const [description, createAction] of Object.entries({
-  cancelled: () => accountActions.cancelSignIn(),
-  denied: callbackUrl => accountActions.completeSignIn({ url: `${callbackUrl}?denied=token` }),
-  rejected (callbackUrl) {
-    const url = `${callbackUrl}?oauth_token=unknown&oauth_verifier=unknown`
-    return accountActions.completeSignIn({ url })
-  }
-})) {
-  test(`a ${description} sign-in fails, stores nothing and can be retried`, async t => {
-    const context = await startApp(t, { ...ACCOUNT, isSignedIn: false })
-    const { app } = context
-    app.dispatch(accountActions.startSignIn())
-    app.dispatch(createAction(app.select(selectSignIn).callbackUrl))
-    await app.waitForState(state => selectSignIn(state).status === 'failed')
-    assertDeviceWiped(app)
-
-    await app.signIn(context)
-    assertListsMatchCatalogue(context)
-  })
 }
 
 test('a sign-in whose profile request fails deletes its session', async t => {
@@ -84,6 +65,7 @@ test('a 401 clears the session and keeps the cache, also for the next sign-in of
   const context = await startUsedApp(t)
   const { app } = context
   await expireSession(context)
+  await waitForRevocations(app)
   app.network.requests.length = 0
   await app.restart()
   assert.equal(app.select(selectAccountStatus), 'expired')
@@ -145,6 +127,7 @@ test('sign-out leaves only the diagnostics opt-out, on the device and on the bac
   assertDeviceWiped(app)
   assert.deepEqual(cleanups.map(cleanup => cleanup.mock.callCount()), [1, 1])
   await waitForNoAccountRows(backend)
+  await waitForRevocations(app)
   await app.restart()
   assert.equal(app.select(selectAccountStatus), 'signedOut')
   assert.equal(app.select(selectIsDiagnosticsOn), false)
@@ -209,7 +192,7 @@ for (const [description, getTarget] of Object.entries(WIPE_STEPS)) {
 
   test(`a wipe that fails to remove ${description} reports it and can be retried`, async t => {
     const app = await signOutWithStep(t, async () => { throw new Error('Input/output error') })
-    await app.waitForState(state => selectAccountStatus(state) === 'storageFailed')
+    await app.waitForState(state => selectAccountStatus(state) === 'signOutFailed')
     app.dispatch(accountActions.retryLaunch())
     await app.waitForState(state => selectAccountStatus(state) === 'signedOut')
     assertDeviceWiped(app)

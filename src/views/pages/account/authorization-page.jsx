@@ -13,6 +13,11 @@ import { useServices } from '#views/hooks/use-services.js'
 import { ScreenHeader } from '#views/layouts/screen-header.jsx'
 import { Screen } from '#views/layouts/screen.jsx'
 
+const WAITING_TEXTS = {
+  exchanging: { title: 'Signing in', message: 'Confirming your approval with Discogs.' },
+  diagnosing: { title: 'The page didn’t load', message: 'Checking the connection.' }
+}
+
 export function AuthorizationPage () {
   const dispatch = useDispatch()
   const { AuthView } = useServices()
@@ -20,6 +25,7 @@ export function AuthorizationPage () {
   const paddingBottom = useSafeAreaInsets().bottom
   const completeSignIn = url => dispatch(accountActions.completeSignIn({ url }))
   const cancelSignIn = () => dispatch(accountActions.cancelSignIn())
+  const reportPageFailure = () => dispatch(accountActions.reportPageFailure())
   useHardwareBack(cancelSignIn)
 
   return (
@@ -33,10 +39,10 @@ export function AuthorizationPage () {
               startUrl={startUrl}
               callbackUrl={callbackUrl}
               onCallback={completeSignIn}
-              onError={cancelSignIn}
+              onError={reportPageFailure}
             />
             )
-          : <EmptyState title='Signing in' message='Confirming your approval with Discogs.' />}
+          : <EmptyState {...WAITING_TEXTS[status]} />}
       </View>
     </Screen>
   )

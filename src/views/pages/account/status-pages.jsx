@@ -20,22 +20,29 @@ export function CrashPage ({ resetErrorBoundary }) {
   return (
     <StatusPage
       title='Sleevecase ran into a problem'
-      message='Your records are still saved on this phone.'
+      message='Restarting keeps everything that is saved on this phone.'
       buttons={[button]}
     />
   )
 }
 
-export function StorageFailurePage () {
+function RetryPage ({ title, message }) {
   const dispatch = useDispatch()
   const button = { label: 'Try again', variant: 'primary', onPress: () => dispatch(accountActions.retryLaunch()) }
+  return <StatusPage title={title} message={message} buttons={[button]} />
+}
+
+export function StorageFailurePage () {
   return (
-    <StatusPage
-      title='Your saved records can’t be opened'
+    <RetryPage
+      title='Sleevecase can’t use its storage'
       message='Check that this phone has free storage space, then try again.'
-      buttons={[button]}
     />
   )
+}
+
+export function SignOutFailurePage () {
+  return <RetryPage title='Sign-out didn’t finish' message='Some of your data may still be on this phone.' />
 }
 
 export function NewerDatabasePage () {

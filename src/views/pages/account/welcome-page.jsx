@@ -4,21 +4,21 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectSignIn } from '#core/account/selectors.js'
 import { accountActions } from '#core/account/slice.js'
-import { selectIsConnected } from '#core/api/selectors.js'
 import { Button } from '#views/components/button.jsx'
 import { Notice } from '#views/components/notice.jsx'
 import { Note } from '#views/components/section.jsx'
 import { DISCLAIMER } from '#views/text/labels.js'
+import { getSignInFailureMessage } from '#views/text/sign-in-messages.js'
 
 import { IntroLayout } from './intro-layout.jsx'
 
 export function WelcomePage ({ isExpired = false, onBrowse }) {
   const dispatch = useDispatch()
-  const hasFailed = useSelector(state => selectSignIn(state).status === 'failed')
-  const isConnected = useSelector(selectIsConnected)
-  const failureMessage = isConnected
-    ? 'Sleevecase needs your approval on Discogs to read your collection.'
-    : 'There is no connection. Signing in needs one.'
+  const { status, errorCode } = useSelector(selectSignIn)
+  const hasFailed = status === 'failed'
+  const expiryMessage = onBrowse
+    ? 'Connect again to sync. Your records are still on this phone.'
+    : 'Connect again to finish copying your records to this phone.'
   const startSignIn = () => dispatch(accountActions.startSignIn())
 
   return (
@@ -26,14 +26,8 @@ export function WelcomePage ({ isExpired = false, onBrowse }) {
       title='Sleevecase'
       message='Your Discogs collection, in your pocket. See what you own and what it is worth, even with no signal.'
     >
-      {hasFailed && <Notice title='Sign-in not completed' message={failureMessage} />}
-      {isExpired && !hasFailed && (
-        <Notice
-          color='warning'
-          title='Your sign-in has expired'
-          message='Connect again to sync. Your records are still on this phone.'
-        />
-      )}
+      {hasFailed && <Notice title='Sign-in not completed' message={getSignInFailureMessage(errorCode)} />}
+      {isExpired && !hasFailed && <Notice color='warning' title='Your sign-in has expired' message={expiryMessage} />}
       <Button variant='primary' label={hasFailed ? 'Try again' : 'Connect account'} onPress={startSignIn} />
       {onBrowse && <Button label='Browse saved records' onPress={onBrowse} />}
       {!isExpired && <Note>Needs a free Discogs account.</Note>}
