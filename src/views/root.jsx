@@ -17,7 +17,6 @@ import displayFont from '../../assets/fonts/DepartureMono-Regular.otf'
 import { ServicesContext } from './hooks/use-services.js'
 import { ThemeContext } from './hooks/use-theme.js'
 import { AccountGate } from './layouts/account-gate.jsx'
-import { ToastHost } from './layouts/toast-host.jsx'
 import { CrashPage } from './pages/account/status-pages.jsx'
 import { SheetHost } from './sheets/sheet-host.jsx'
 
@@ -61,7 +60,6 @@ export function Root ({ services, onReady }) {
           <ErrorBoundary FallbackComponent={CrashPage} onError={handleError}>
             <StoreProvider services={services}>
               {(hasLoadedFonts || fontError) && <SheetHost><AccountGate onReady={onReady} /></SheetHost>}
-              <ToastHost />
             </StoreProvider>
           </ErrorBoundary>
         </ThemeContext>

@@ -3,6 +3,7 @@
 import { NativeRouter } from 'react-router-native'
 
 import { ScreenStack } from './layouts/screen-stack.jsx'
+import { ToastHost } from './layouts/toast-host.jsx'
 import { NavigationProvider } from './navigation/navigation-provider.jsx'
 import { PATHS } from './navigation/paths.js'
 import { CollectionPage, FilteredCollectionPage } from './pages/collection-page.jsx'
@@ -35,6 +36,7 @@ export function AppRoutes () {
       <NavigationProvider>
         <ScreenStack routes={ROUTES} />
       </NavigationProvider>
+      <ToastHost />
     </NativeRouter>
   )
 }

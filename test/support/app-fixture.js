@@ -27,7 +27,7 @@ function normalizeCopy ({ instanceId, releaseId, folderId, rating, fieldValues }
   return { instanceId, releaseId, folderId, rating, fieldValues: sortByProperty(fieldValues, 'fieldId') }
 }
 
-const normalizeWant = ({ releaseId, notes }) => ({ releaseId, notes: notes || null })
+const normalizeWant = ({ releaseId, notes, rating }) => ({ releaseId, notes: notes || null, rating: rating ?? 0 })
 
 function normalizeLists ({ collection, wantlist, folders }) {
   return {
@@ -106,6 +106,7 @@ export function createAppFixture () {
     const app = await startTestApp({ backend, clock, services })
     testContext.after(async () => {
       catalogue.clearFaults()
+      catalogue.configure({ listLagMs: 0, maxNotesLength: Infinity })
       await app.stop().finally(backend.reset)
     })
     app.setForeground(isForeground)

@@ -46,6 +46,8 @@ export async function startTestApp ({
     localSqlDriver,
     network,
     clock,
+    /** Called after each action, also of a restarted app. */
+    onStateChange: null,
     get store () { return instance.store },
     get imageCache () { return instance.imageCache },
     dispatch: action => instance.store.dispatch(action),
@@ -76,6 +78,14 @@ export async function startTestApp ({
       return app.select(selectSync)
     },
 
+    /** Skips `durationMs` on the clock, timer by timer. */
+    async passTime (durationMs) {
+      let hasElapsed = false
+      clock.setTimeout(() => { hasElapsed = true }, durationMs)
+      await app.waitForState(() => hasElapsed)
+      await app.waitForIdle()
+    },
+
     waitForWrites: () => app.waitForState(state => selectQueuedActions(state).length === 0),
 
     waitForPrefetch: () => app.waitForState(
@@ -86,6 +96,7 @@ export async function startTestApp ({
 
     async start () {
       instance = network.connectClient(() => createApp(services))
+      instance.store.subscribe(() => app.onStateChange?.())
       await app.waitForState(state => selectAccountStatus(state) !== 'loading', { isTimeFrozen: true })
     },
 

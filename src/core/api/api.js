@@ -20,6 +20,7 @@ export const api = {
   getFields: () => ({ url: '/collection/fields' }),
   getCollectionPage: ({ page }) => ({ url: '/collection', params: { page } }),
   getWantlistPage: ({ page }) => ({ url: '/wantlist', params: { page } }),
+  getCopies: ({ releaseId }) => ({ url: `/collection/releases/${releaseId}` }),
   getCollectionValue: () => ({ url: '/collection/value' }),
 
   getRelease: ({ releaseId }) => ({ url: `/releases/${releaseId}` }),
@@ -35,8 +36,8 @@ export const api = {
   }),
   removeCopy: copy => ({ method: 'DELETE', ...getCopyLocation(copy) }),
   editCopy: ({ changes, ...copy }) => ({ method: 'PATCH', ...getCopyLocation(copy), data: changes }),
-  addWant: ({ releaseId, notes }) =>
-    ({ method: 'POST', url: '/wantlist', data: notes ? { releaseId, notes } : { releaseId } }),
+  addWant: ({ releaseId, notes, rating }) =>
+    ({ method: 'POST', url: '/wantlist', data: { releaseId, ...(notes && { notes }), ...(rating && { rating }) } }),
   removeWant: ({ releaseId }) => ({ method: 'DELETE', url: `/wantlist/${releaseId}` }),
 
   queuePrefetch: ({ listType, resourceType, releaseIds }) =>

@@ -23,7 +23,7 @@ const CATALOGUE_ERROR_CODES = [ERROR_CODES.catalogueUnavailable, ERROR_CODES.cat
 const TRANSIENT_ERROR_CODES = [...UNREACHABLE_ERROR_CODES, ...CATALOGUE_ERROR_CODES]
 const RATE_LIMIT_ERROR_CODES = [ERROR_CODES.rateLimited, ERROR_CODES.catalogueBusy]
 
-function * assertConnected () {
+export function * assertConnected () {
   if (yield select(selectIsConnected)) return
   throw new AppError('The device has no network connection', { code: APP_ERROR_CODES.offline })
 }

@@ -7,11 +7,13 @@ import { mergeRelease } from './release-shapes.js'
 import { createListRemovals, createSummaryRecord } from './summaries.js'
 import { addRecordVersion } from './tables.js'
 
-function createAdditionChanges ({ tables, action, tableName, entry: { release: summary, ...item } }) {
-  const upsert = { [tableName]: [addRecordVersion(tableName, item)] }
-  if (tables.summaries.has(action.releaseId)) return { upsert }
+/** Each of `entries` is an item of the release of `action`, with the `release` that the backend sent, if any. */
+export function createItemUpserts ({ tables, action, tableName, entries }) {
+  const upsert = { [tableName]: entries.map(({ release, ...item }) => addRecordVersion(tableName, item)) }
+  if (entries.length === 0 || tables.summaries.has(action.releaseId)) return upsert
+  const [{ release: summary }] = entries
   const summaryRecord = summary && createSummaryRecord(mergeRelease({ summary, details: [action.release] }))
-  return { upsert: { ...upsert, summaries: [summaryRecord ?? action.release] } }
+  return { ...upsert, summaries: [summaryRecord ?? action.release] }
 }
 
 function createEditChanges ({ tables: { collectionItems }, action: { instanceId, releaseId, changes } }) {
@@ -29,15 +31,16 @@ const CHANGE_BUILDERS = {
   addCollection ({ tables, action, response }) {
     const { releaseId, folderId, createdAt: dateAdded } = action
     const entry = response ?? { instanceId: -releaseId, releaseId, folderId, dateAdded, rating: 0, fieldValues: [] }
-    return createAdditionChanges({ tables, action, tableName: 'collectionItems', entry })
+    return { upsert: createItemUpserts({ tables, action, tableName: 'collectionItems', entries: [entry] }) }
   },
   removeCollection ({ tables, action }) {
     return { remove: createListRemovals({ tables, instanceIds: [action.instanceId] }) }
   },
   editCollection: createEditChanges,
   addWant ({ tables, action, response }) {
-    const entry = response ?? { releaseId: action.releaseId, dateAdded: action.createdAt, notes: action.notes }
-    return createAdditionChanges({ tables, action, tableName: 'wantItems', entry })
+    const { releaseId, notes, rating, createdAt: dateAdded } = action
+    const entry = response ?? { releaseId, dateAdded, notes, rating }
+    return { upsert: createItemUpserts({ tables, action, tableName: 'wantItems', entries: [entry] }) }
   },
   removeWant ({ tables, action }) {
     return { remove: createListRemovals({ tables, wantedReleaseIds: [action.releaseId] }) }

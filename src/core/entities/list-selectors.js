@@ -9,7 +9,7 @@ import { compareFolders, countItemsByFolder } from './folders.js'
 import { selectStoredTables } from './selectors.js'
 import { applyChanges } from './tables.js'
 
-const selectPendingActions = state => state.pendingActions
+export const selectPendingActions = state => state.pendingActions
 
 export const selectQueuedActions = createAccountSelector(
   [selectPendingActions],

@@ -34,20 +34,26 @@ async function recomputeDetailStats ({ records, loadRecords }) {
 
 const MOVE_LOCAL_TABLES = [
   { tableName: 'detailStats', createChanges: recomputeDetailStats },
-  // The repository copies the outbox to the local file.
+  // The repository copies the outbox to the local file. Format 1 did not record whether a failed action was applied,
+  // so each gets an attempt.
   `CREATE TABLE localChanges (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
+   CREATE TABLE recentWrites (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
    INSERT INTO localChanges
-     SELECT 1, json_object('id', 1, 'upsert', json_object('valuePoints', json(points), 'pendingActions', json(actions)))
-     FROM (SELECT json_group_array(json(body)) AS points FROM valuePoints WHERE json_valid(body)),
-       (SELECT json_group_array(json(body)) AS actions FROM pendingActions WHERE json_valid(body))
-     WHERE points <> '[]' OR actions <> '[]';
+     SELECT 1, json_object('id', 1, 'upsert', json_object(
+       'valuePoints', json(points), 'pendingActions', json(actions), 'writeAttempts', json(attempts)))
+     FROM (SELECT json_group_array(json(body)) AS points FROM valuePoints WHERE json_valid(body)), (
+       SELECT json_group_array(json(body)) AS actions,
+         json_group_array(json_object('id', id, 'action', json(body), 'mayApplyUntil', NULL)) AS attempts
+       FROM pendingActions WHERE json_valid(body)
+     ) WHERE points <> '[]' OR actions <> '[]';
    DROP TABLE valuePoints;
    DROP TABLE pendingActions;`
 ]
 
 const CREATE_LOCAL_TABLES = [
   `CREATE TABLE valuePoints (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
-   CREATE TABLE pendingActions (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;`
+   CREATE TABLE pendingActions (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
+   CREATE TABLE writeAttempts (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;`
 ]
 
 export const MIGRATIONS = {

@@ -5,9 +5,7 @@ import { createAction } from '@reduxjs/toolkit'
 import { repositoryActions } from '#core/repository/actions.js'
 import { applyChanges, findTableNames } from './tables.js'
 
-// Pending actions have their own slice, because they reach the store before they are stored.
 const TABLE_NAMES = [...findTableNames({ loadStage: 'launch' }), ...findTableNames({ loadStage: 'deferred' })]
-  .filter(tableName => tableName !== 'pendingActions')
 
 const initialState = Object.fromEntries(TABLE_NAMES.map(tableName => [tableName, new Map()]))
 

@@ -8,7 +8,8 @@ import { applyTableChanges } from '#core/repository/changes.js'
  * @typedef {{ fieldId: number, value: string }} FieldValue
  * @typedef {{ instanceId: number, releaseId: number, folderId: number, dateAdded: string, rating: number,
  *   fieldValues: FieldValue[] }} CollectionItem
- * @typedef {{ releaseId: number, dateAdded: string, notes: ?string }} WantItem
+ * @typedef {{ releaseId: number, dateAdded: string, notes: ?string, rating: number }} WantItem Version 1 has
+ *   no rating.
  * @typedef {ReleaseSummary & { searchText: string, artistKey: string, titleKey: string, labelKey: string,
  *   formatKey: string, genreKey: string, styleKey: string }} SummaryRecord
  * @typedef {{ id: number, name: string }} Folder
@@ -16,6 +17,7 @@ import { applyTableChanges } from '#core/repository/changes.js'
  *
  * @typedef {{ page: number, pageCount: number, itemCount: number, fetchedAt: string, ids: number[],
  *   changedEntries: { id: number, item: CollectionItem | WantItem, summary: SummaryRecord }[] }} PageRecord
+ * @typedef {{ id: string, tableName: string, itemId: number, writtenAt: string }} RecentWrite
  *
  * @typedef {{ releaseId: number, have: ?number, want: ?number, country: ?string, barcodes: string[],
  *   detailCachedAt: string, isNotFound: boolean, isFromMirror?: boolean, barcodeText: string, barcodeKeys: string[],
@@ -33,15 +35,17 @@ import { applyTableChanges } from '#core/repository/changes.js'
  * @typedef {{ folderId?: number, rating?: number, fieldValues?: FieldValue[] }} CopyChanges
  * @typedef {{ id: string, kind: 'addCollection' | 'removeCollection' | 'editCollection' | 'addWant' | 'removeWant',
  *   releaseId: number, folderId: ?number, instanceId: ?number, state: 'queued' | 'failed', error: ?string,
- *   createdAt: string, release: SummaryRecord, knownInstanceIds?: number[], changes?: CopyChanges,
- *   notes?: ?string }} PendingAction
+ *   createdAt: string, release: SummaryRecord, knownInstanceIds?: number[], isRetry?: boolean,
+ *   changes?: CopyChanges, isPartOfAdd?: boolean, notes?: ?string, rating?: number }} PendingAction
+ * @typedef {{ id: string, action: PendingAction, mayApplyUntil: ?string, isRepeated: boolean }} WriteAttempt
+ *   A request whose outcome is not known. `mayApplyUntil` is null until it has ended.
  *
  * @typedef {object} TableDefinition
  * @property {string} keyProperty The property whose value identifies a record.
  * @property {'launch' | 'deferred' | 'onDemand'} loadStage A launch table is in the store before the first screen,
  *   and a deferred one shortly after.
  * @property {'synced' | 'local'} durability Selects the database file. Only synced records can be fetched again.
- * @property {'lists' | 'checkpoint' | 'detail' | 'price' | 'cover' | 'user'} source What produces the records.
+ * @property {'lists' | 'checkpoint' | 'write' | 'detail' | 'price' | 'cover' | 'user'} source Of the records.
  * @property {boolean} isCache Whether "Clear cache" empties the table.
  * @property {number} recordVersion A record with a lower version stays readable and is fetched again.
  */
@@ -58,19 +62,21 @@ const LOCAL = { ...SYNCED, durability: 'local', source: 'user', loadStage: 'laun
 /** @type {Object<string, TableDefinition>} Each comment names the table's record type. */
 export const TABLES = Object.freeze({
   collectionItems: { ...LISTS, keyProperty: 'instanceId' }, // CollectionItem
-  wantItems: { ...LISTS, keyProperty: 'releaseId' }, // WantItem
+  wantItems: { ...LISTS, keyProperty: 'releaseId', recordVersion: 2 }, // WantItem
   summaries: { ...LISTS, keyProperty: 'id' }, // SummaryRecord
   folders: { ...LISTS, keyProperty: 'id' }, // Folder
   fields: { ...LISTS, keyProperty: 'id' }, // Field
   collectionPages: { ...CHECKPOINT, keyProperty: 'page' }, // PageRecord
   wantlistPages: { ...CHECKPOINT, keyProperty: 'page' }, // PageRecord
+  recentWrites: { ...SYNCED, keyProperty: 'id', source: 'write', loadStage: 'launch' }, // RecentWrite
   details: { ...DETAIL, keyProperty: 'id' }, // Release
   detailStats: { ...DETAIL, keyProperty: 'releaseId', loadStage: 'deferred' }, // DetailStats
   textLines: { ...DETAIL, keyProperty: 'releaseId' }, // TextLines
   prices: { ...CACHE, keyProperty: 'releaseId', source: 'price', loadStage: 'deferred' }, // PriceRecord
   palettes: { ...CACHE, keyProperty: 'releaseId', source: 'cover' }, // PaletteRecord
   valuePoints: { ...LOCAL, keyProperty: 'id' }, // ValuePoint
-  pendingActions: { ...LOCAL, keyProperty: 'id' } // PendingAction
+  pendingActions: { ...LOCAL, keyProperty: 'id' }, // PendingAction
+  writeAttempts: { ...LOCAL, keyProperty: 'id' } // WriteAttempt
 })
 
 /** Returns the names of the tables whose definition has every value of `criteria`. */

@@ -1,1 +1,1 @@
-export const selectLatestNotification = state => state.notifications.latest
+export const selectCurrentNotification = state => state.notifications[0] ?? null

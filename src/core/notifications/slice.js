@@ -1,16 +1,24 @@
-// The latest event to tell the user about. It holds a type and codes; the views own the wording.
+// The events to tell the user about, the one on screen first. Each has a type and codes; the views own the wording.
 
 import { createSlice, nanoid } from '@reduxjs/toolkit'
 
 export const { actions: notificationActions, reducer: notificationReducer } = createSlice({
   name: 'notifications',
-  initialState: { latest: null },
+  initialState: [],
   reducers: {
+    /**
+     * Replaces the earlier notifications, but waits behind those that have `hasOffer`. One with `items` is merged
+     * into an earlier one of its type.
+     */
     showNotification: {
       prepare: notification => ({ payload: { ...notification, id: nanoid() } }),
-      reducer (state, { payload }) {
-        state.latest = payload
+      reducer (notifications, { payload }) {
+        const earlier = payload.items && notifications.find(({ type }) => type === payload.type)
+        if (!earlier) return [...notifications.filter(({ hasOffer }) => hasOffer), payload]
+        Object.assign(earlier, { id: payload.id, items: [...earlier.items, ...payload.items] })
       }
-    }
+    },
+    dismissNotification: (notifications, { payload }) => notifications.filter(({ id }) => id !== payload.id),
+    clearNotifications: () => []
   }
 })

@@ -2,7 +2,7 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
-import { pendingActionEvents } from '#core/entities/pending-action-slice.js'
+import { repositoryActions } from '#core/repository/actions.js'
 
 export const { actions: prefetchActions, reducer: prefetchReducer } = createSlice({
   name: 'prefetch',
@@ -17,7 +17,9 @@ export const { actions: prefetchActions, reducer: prefetchReducer } = createSlic
       state.addedReleaseIds.splice(0, count)
     }
   },
-  extraReducers: builder => builder.addCase(pendingActionEvents.confirmAction, (state, { payload: { action } }) => {
-    if (['addCollection', 'addWant'].includes(action.kind)) state.addedReleaseIds.push(action.releaseId)
+  extraReducers: builder => builder.addCase(repositoryActions.receiveChanges, (state, { payload: { upsert } }) => {
+    if (!upsert?.recentWrites) return
+    const writtenItems = [...(upsert.collectionItems ?? []), ...(upsert.wantItems ?? [])]
+    state.addedReleaseIds.push(...writtenItems.map(item => item.releaseId))
   })
 })

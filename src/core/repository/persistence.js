@@ -45,12 +45,11 @@ export function createPersistence ({ repository, store }) {
       dispatchIfOpen(repositoryActions.receiveTables(recordsByTable))
     }),
 
-    commitChanges: (createChanges, createEvent) => enqueueOperation(async () => {
+    commitChanges: createChanges => enqueueOperation(async () => {
       const changes = await createChanges(store.getState(), loadIfOpen)
       if (isClosed) return
       await repository.saveChanges(changes)
       dispatchIfOpen(repositoryActions.receiveChanges(changes))
-      if (createEvent) dispatchIfOpen(createEvent(changes))
     }),
 
     /** Drops queued operations and later dispatches, so that nothing is written after a wipe has started. */

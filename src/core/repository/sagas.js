@@ -4,11 +4,11 @@ import { call, getContext } from 'redux-saga/effects'
 
 /**
  * `createChanges(state, loadRecords)` returns a change set or a promise of one. It runs after every earlier commit
- * has reached the store, and no other commit runs until it has finished and `createEvent(changes)` is dispatched.
+ * has reached the store, and no other commit runs until it has finished.
  */
-export function * commitChanges (createChanges, createEvent) {
+export function * commitChanges (createChanges) {
   const persistence = yield getContext('persistence')
-  yield call(persistence.commitChanges, createChanges, createEvent)
+  yield call(persistence.commitChanges, createChanges)
 }
 
 export function * loadRecords (tableName, ids) {

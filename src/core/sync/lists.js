@@ -72,11 +72,20 @@ export function hasConstantTotal (pages) {
   return pages.every(page => page !== null && page.itemCount === pages[0].itemCount)
 }
 
-/** Returns the remote ids when the total never changed and the unique ids equal it, and null otherwise. */
-export function getCompleteIds (pages) {
-  if (!hasConstantTotal(pages)) return null
-  const ids = new Set(pages.flatMap(page => page.ids))
-  return ids.size === pages[0].itemCount ? ids : null
+/**
+ * Compares a read with the stored `table`. It is complete when the total never changed and the unique ids equal it.
+ * It is lagging when it lacks a confirmed write; the catalogue's total can then be ahead of its rows.
+ */
+export function compareRead ({ pages, table, writtenIds }) {
+  const remoteIds = new Set(pages.flatMap(page => page?.ids ?? []))
+  const missingIds = findMissingIds(table, remoteIds).filter(id => !writtenIds.has(id))
+  const isLagging = [...writtenIds].some(id => remoteIds.has(id) !== table.has(id))
+  const hasAllRows = isLagging ? missingIds.length === 0 : remoteIds.size === pages[0].itemCount
+  return { missingIds, isLagging, isComplete: hasConstantTotal(pages) && hasAllRows }
+}
+
+export function findMissingIds (table, remoteIds) {
+  return [...table.keys()].filter(id => !remoteIds.has(id))
 }
 
 /** Returns the `upsert` part of a change set. Unchanged records are left out and keep their identity. */
@@ -86,7 +95,7 @@ export function createListUpserts ({ list, pages, tables, writtenIds }) {
   // The lists can describe one release differently. The collection's summary wins, or each sync would rewrite it.
   const skippedReleaseIds = list === WANT_LIST ? getOwnedReleaseIds(tables.collectionItems) : new Set()
   for (const { id, item, summary } of pages.flatMap(page => page?.changedEntries ?? [])) {
-    if (writtenIds.includes(id)) continue
+    if (writtenIds.has(id)) continue
     if (tables[list.tableName].get(id) !== item) items.push(item)
     const isSummaryChanged = tables.summaries.get(summary.id) !== summary
     if (isSummaryChanged && !skippedReleaseIds.has(summary.id)) summaries.set(summary.id, summary)

@@ -11,15 +11,13 @@ import { commitChanges, loadRecords } from '#core/repository/sagas.js'
 import { getNowMs, getTimestamp } from '#core/runtime/effects.js'
 import { AppError } from '#core/runtime/errors.js'
 import { createPageRecord, hasConstantTotal, isListDataFresh } from './lists.js'
-import { selectWrittenIds } from './selectors.js'
 import { syncActions } from './slice.js'
 
 const CONCURRENT_PAGE_COUNT = 4
 
-const selectHasWrites = state => Object.values(selectWrittenIds(state)).some(ids => ids.length > 0)
-
 /** Returns the page's record, or null when the list has become shorter than `page`. */
 function * readPage ({ list, page }) {
+  const fetchedAt = yield call(getTimestamp)
   let response
   try {
     response = yield call(sendRequest, list.createRequest({ page }), { isBackground: true })
@@ -32,9 +30,8 @@ function * readPage ({ list, page }) {
     throw new AppError(message, { code: ERROR_CODES.limitExceeded })
   }
   const tables = yield select(selectStoredTables)
-  const pageRecord = createPageRecord({ list, response, tables, fetchedAt: yield call(getTimestamp) })
-  // The written ids do not survive a restart, so a page that may predate a write must not either.
-  yield call(commitChanges, state => ({ upsert: { [list.pageTableName]: selectHasWrites(state) ? [] : [pageRecord] } }))
+  const pageRecord = createPageRecord({ list, response, tables, fetchedAt })
+  yield call(commitChanges, () => ({ upsert: { [list.pageTableName]: [pageRecord] } }))
   return pageRecord
 }
 

@@ -19,6 +19,3 @@ export const selectSync = createAccountSelector(
 )
 
 export const selectSyncProgress = state => state.sync.progress
-
-/** Ids by table name. Pages of the running sync may predate these writes, so the sync leaves the items alone. */
-export const selectWrittenIds = state => state.sync.writtenIds

@@ -1,9 +1,6 @@
-// The state and progress of the list sync, and the items that the user wrote while it ran.
+// The state and progress of the list sync.
 
 import { createSlice } from '@reduxjs/toolkit'
-
-import { pendingActionEvents } from '#core/entities/pending-action-slice.js'
-import { TABLES } from '#core/entities/tables.js'
 
 const initialState = {
   syncState: 'idle',
@@ -13,8 +10,7 @@ const initialState = {
     folderCount: null,
     collection: { loadedCount: 0, totalCount: null },
     wantlist: { loadedCount: 0, totalCount: null }
-  },
-  writtenIds: { collectionItems: [], wantItems: [] }
+  }
 }
 
 export const { actions: syncActions, reducer: syncReducer } = createSlice({
@@ -31,18 +27,12 @@ export const { actions: syncActions, reducer: syncReducer } = createSlice({
     updateProgress (state, { payload }) {
       Object.assign(state.progress, payload)
     },
+    /** `{ readTimeMs }`: both lists are stored as pages showed them from that time on. */
+    finishListRead () {},
     finishSync (state, { payload: { errorCode } }) {
       state.syncState = errorCode ? 'error' : 'idle'
       state.isUserRequested = false
       state.errorCode = errorCode
     }
-  },
-  extraReducers: builder => builder.addCase(pendingActionEvents.confirmAction, (state, { payload: { changes } }) => {
-    if (state.syncState !== 'syncing') return
-    const { upsert, remove } = changes
-    for (const [tableName, ids] of Object.entries(state.writtenIds)) {
-      const upsertedIds = upsert?.[tableName]?.map(record => record[TABLES[tableName].keyProperty])
-      ids.push(...(upsertedIds ?? []), ...(remove[tableName] ?? []))
-    }
-  })
+  }
 })

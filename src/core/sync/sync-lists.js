@@ -1,33 +1,31 @@
 // A full sync. Additions and edits are stored list by list; deletions are stored together at the end, and only
 // when both lists were read completely.
 
-import { all, call, select } from 'redux-saga/effects'
+import { all, call, getContext, put, select } from 'redux-saga/effects'
 
 import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
+import { LIST_LAG_MS, isNewerThanRead } from '#core/entities/recent-writes.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { createListRemovals } from '#core/entities/summaries.js'
 import { addRecordVersion, findTableNames } from '#core/entities/tables.js'
 import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { storePreference } from '#core/preferences/sagas.js'
 import { commitChanges } from '#core/repository/sagas.js'
-import { getTimestamp } from '#core/runtime/effects.js'
+import { getTimestamp, sleep } from '#core/runtime/effects.js'
 import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
 import { runOptionalTask } from '#core/runtime/supervision.js'
 import { refreshCollectionValue } from './collection-value.js'
-import { COLLECTION_LIST, WANT_LIST, createListUpserts, findEqualRecord, getCompleteIds } from './lists.js'
+import { COLLECTION_LIST, WANT_LIST, compareRead, createListUpserts, findEqualRecord, findMissingIds } from './lists.js'
 import { readList } from './read-list.js'
-import { selectWrittenIds } from './selectors.js'
+import { syncActions } from './slice.js'
 
 const MAX_READ_COUNT = 4
 
-function excludeWrittenIds ({ state, list, ids }) {
-  const writtenIds = selectWrittenIds(state)[list.tableName]
-  return ids.filter(id => !writtenIds.includes(id))
-}
-
-function findMissingIds (table, remoteIds) {
-  return [...table.keys()].filter(id => !remoteIds.has(id))
+/** Returns the ids of the items that the sync must leave alone, because its pages may predate a write to them. */
+function selectWrittenIds (state, { list, isProtected }) {
+  const recentWrites = [...selectStoredTables(state).recentWrites.values()].filter(isProtected)
+  return new Set(recentWrites.filter(({ tableName }) => tableName === list.tableName).map(({ itemId }) => itemId))
 }
 
 function findChangedRecords ({ state, tableName, records }) {
@@ -40,42 +38,54 @@ function findChangedRecords ({ state, tableName, records }) {
  * Stores the additions and edits of `list`, and returns the ids to delete, or null when the reads did not settle them.
  * A removal plus an addition between two pages hides a row from a complete read, so two must lack an id.
  */
-function * syncList ({ list, checkpoint }) {
+function * syncList ({ list, checkpoint, isProtected }) {
   let previouslyMissingIds = new Set()
   let removedIds = null
   let pages
   for (let readCount = 1; readCount <= MAX_READ_COUNT && removedIds === null; readCount++) {
     const isLastRead = readCount === MAX_READ_COUNT
     pages = yield call(readList, { list, checkpoint: readCount === 1 ? checkpoint : [], isLastRead })
-    const remoteIds = getCompleteIds(pages)
-    if (!remoteIds) continue
-    const state = yield select()
-    const absentIds = findMissingIds(selectStoredTables(state)[list.tableName], remoteIds)
-    const missingIds = excludeWrittenIds({ state, list, ids: absentIds })
-    if (missingIds.every(id => previouslyMissingIds.has(id))) removedIds = missingIds
-    previouslyMissingIds = new Set(missingIds)
+    const table = (yield select(selectStoredTables))[list.tableName]
+    const writtenIds = yield select(selectWrittenIds, { list, isProtected })
+    const { missingIds, isLagging, isComplete } = compareRead({ pages, table, writtenIds })
+    if (isComplete) {
+      if (missingIds.every(id => previouslyMissingIds.has(id))) removedIds = missingIds
+      previouslyMissingIds = new Set(missingIds)
+    } else if (isLagging && !isLastRead) {
+      yield call(sleep, LIST_LAG_MS)
+    }
   }
   yield call(commitChanges, state => {
-    const writtenIds = selectWrittenIds(state)[list.tableName]
+    const writtenIds = selectWrittenIds(state, { list, isProtected })
     return { upsert: createListUpserts({ list, pages, tables: selectStoredTables(state), writtenIds }) }
   })
   return removedIds
 }
 
-function createRemovals ({ state, folders, fields, instanceIds, wantedReleaseIds }) {
+function createRemovals ({ state, folders, fields, instanceIds, wantedReleaseIds, isProtected }) {
   const tables = selectStoredTables(state)
+  function omitWrittenIds (ids, list) {
+    const writtenIds = selectWrittenIds(state, { list, isProtected })
+    return ids.filter(id => !writtenIds.has(id))
+  }
   return {
     folders: findMissingIds(tables.folders, new Set(folders.map(({ id }) => id))),
     fields: findMissingIds(tables.fields, new Set(fields.map(({ id }) => id))),
+    recentWrites: [...tables.recentWrites.values()].filter(write => !isProtected(write)).map(({ id }) => id),
     ...createListRemovals({
       tables,
-      instanceIds: excludeWrittenIds({ state, list: COLLECTION_LIST, ids: instanceIds }),
-      wantedReleaseIds: excludeWrittenIds({ state, list: WANT_LIST, ids: wantedReleaseIds })
+      instanceIds: omitWrittenIds(instanceIds, COLLECTION_LIST),
+      wantedReleaseIds: omitWrittenIds(wantedReleaseIds, WANT_LIST)
     })
   }
 }
 
 export function * syncLists ({ folders, checkpoints }) {
+  const clock = yield getContext('clock')
+  const checkpointTimesMs = Object.values(checkpoints).flat().map(page => Date.parse(page.fetchedAt))
+  const readTimeMs = Math.min(clock.getNowMs(), ...checkpointTimesMs)
+  const isProtected = recentWrite => isNewerThanRead({ recentWrite, readTimeMs, nowMs: clock.getNowMs() })
+
   const { items: fields } = yield call(sendRequest, api.getFields(), { isBackground: true })
   const folderRecords = folders.map(({ id, name }) => ({ id, name }))
   yield call(commitChanges, state => ({
@@ -84,21 +94,22 @@ export function * syncLists ({ folders, checkpoints }) {
       fields: findChangedRecords({ state, tableName: 'fields', records: fields })
     }
   }))
-  const instanceIds = yield call(syncList, { list: COLLECTION_LIST, checkpoint: checkpoints.collection })
+  const instanceIds = yield call(syncList, { list: COLLECTION_LIST, checkpoint: checkpoints.collection, isProtected })
   const [wantedReleaseIds] = yield all([
-    call(syncList, { list: WANT_LIST, checkpoint: checkpoints.wantlist }),
+    call(syncList, { list: WANT_LIST, checkpoint: checkpoints.wantlist, isProtected }),
     call(runOptionalTask, refreshCollectionValue)
   ])
 
   const isComplete = instanceIds !== null && wantedReleaseIds !== null
   yield call(commitChanges, state => ({
     clear: findTableNames({ source: 'checkpoint' }),
-    remove: isComplete ? createRemovals({ state, folders, fields, instanceIds, wantedReleaseIds }) : {}
+    remove: isComplete ? createRemovals({ state, folders, fields, instanceIds, wantedReleaseIds, isProtected }) : {}
   }))
   if (!isComplete) {
     const message = `A list kept changing during MAX_READ_COUNT=${MAX_READ_COUNT} reads`
     throw new AppError(message, { code: APP_ERROR_CODES.incompleteSync })
   }
+  yield put(syncActions.finishListRead({ readTimeMs }))
   yield call(storePreference, PREFERENCE_KEYS.lastSyncAt, yield call(getTimestamp))
   yield call(storePreference, PREFERENCE_KEYS.isFullSyncDue, undefined)
 }

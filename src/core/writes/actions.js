@@ -1,4 +1,4 @@
-// What the user asks the write sagas to do.
+// The commands of the write sagas.
 
 import { createAction } from '@reduxjs/toolkit'
 
@@ -9,5 +9,7 @@ export const writeActions = {
   addWant: createAction('writes/addWant'),
   removeWant: createAction('writes/removeWant'),
   retryAction: createAction('writes/retryAction'),
-  dismissAction: createAction('writes/dismissAction')
+  dismissAction: createAction('writes/dismissAction'),
+  /** Resumes the checks of a release's attempts after a launch. */
+  resumeChecks: createAction('writes/resumeChecks')
 }

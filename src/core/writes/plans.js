@@ -1,31 +1,29 @@
 // Turns a user's write into the properties of a PendingAction, or into null when the lists already reflect it,
-// as after the first tap of a double tap. A plan with an `id` replaces that failed action.
+// as after the first tap of a double tap. A plan with an `errorCode` is refused.
 
 import { UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 
+import { omitEmptyChanges } from '#core/entities/assignments.js'
 import { findCopies } from '#core/entities/copies.js'
 import {
   selectCollectionItems, selectFailedActions, selectQueuedActions, selectWantItems
 } from '#core/entities/list-selectors.js'
+import { selectStoredTables } from '#core/entities/selectors.js'
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
-import { isEditOverwritten } from './kinds.js'
+import { selectAttempts } from './selectors.js'
 
-function findFailedActions (state, { kind, releaseId, instanceId = null }) {
-  return selectFailedActions(state)
-    .filter(action => action.kind === kind && action.releaseId === releaseId && action.instanceId === instanceId)
+function findAction (actions, { kind, releaseId }) {
+  return actions.find(action => action.kind === kind && action.releaseId === releaseId)
 }
 
 export function planAddCopy (state, { releaseId, folderId = UNCATEGORIZED_FOLDER_ID }) {
-  const kind = 'addCollection'
-  if (selectQueuedActions(state).some(action => action.kind === kind && action.releaseId === releaseId)) return null
-  const copies = findCopies({ collectionItems: selectCollectionItems(state), releaseId })
-  const knownInstanceIds = copies.map(item => item.instanceId)
-  // A failed add may have been applied. Until the user has seen a new copy, adding again reuses its idempotency key.
-  const hasNewCopy = action => knownInstanceIds.some(instanceId => !action.knownInstanceIds.includes(instanceId))
-  const failedAction = findFailedActions(state, { kind, releaseId })
-    .find(action => action.error !== ERROR_CODES.notFound && !hasNewCopy(action))
-  return { id: failedAction?.id, kind, releaseId, folderId, knownInstanceIds }
+  const plan = { kind: 'addCollection', releaseId, folderId }
+  if (findAction(selectQueuedActions(state), plan)) return null
+  const copies = findCopies({ collectionItems: selectStoredTables(state).collectionItems, releaseId })
+  const earlierActions = [...selectFailedActions(state), ...selectAttempts(state).map(attempt => attempt.action)]
+  const isRetry = findAction(earlierActions, plan) !== undefined
+  return { ...plan, knownInstanceIds: copies.map(item => item.instanceId), isRetry }
 }
 
 function planCopyWrite (state, { kind, instanceId }) {
@@ -35,31 +33,26 @@ function planCopyWrite (state, { kind, instanceId }) {
 }
 
 export function planRemoveCopy (state, { instanceId }) {
-  const plan = planCopyWrite(state, { kind: 'removeCollection', instanceId })
-  return plan && { ...plan, id: findFailedActions(state, plan)[0]?.id }
+  return planCopyWrite(state, { kind: 'removeCollection', instanceId })
 }
 
-export function planEditCopy (state, { instanceId, changes: { folderId, rating, fieldValues } }) {
+export function planEditCopy (state, { instanceId, changes: requestedChanges, isPartOfAdd }) {
   const kind = 'editCollection'
-  const entries = Object.entries({ folderId, rating, fieldValues })
-    .filter(([, value]) => value !== undefined && value.length !== 0)
-  if (entries.length === 0) return null
+  const changes = omitEmptyChanges(requestedChanges)
+  if (Object.keys(changes).length === 0) return null
   const plan = planCopyWrite(state, { kind, instanceId })
-  if (!plan) return { kind, releaseId: null, errorCode: ERROR_CODES.notFound }
-  const changes = Object.fromEntries(entries)
-  const failedAction = selectFailedActions(state).find(action => isEditOverwritten(action, { instanceId, changes }))
-  return { ...plan, changes, id: failedAction?.id }
+  return plan ? { ...plan, changes, isPartOfAdd } : { kind, releaseId: null, errorCode: ERROR_CODES.notFound }
 }
 
-export function planAddWant (state, { releaseId, notes }) {
+export function planAddWant (state, { releaseId, ...values }) {
   if (selectWantItems(state).has(releaseId)) return null
-  const [failedAction] = findFailedActions(state, { kind: 'addWant', releaseId })
-  return { id: failedAction?.id, kind: 'addWant', releaseId, notes: notes ?? failedAction?.notes ?? null }
+  const plan = { kind: 'addWant', releaseId }
+  // A failed Undo holds the only copy of the want's note and rating.
+  const { notes = null, rating = 0 } = { ...findAction(selectFailedActions(state), plan), ...values }
+  return { ...plan, notes, rating }
 }
 
 export function planRemoveWant (state, { releaseId }) {
   const item = selectWantItems(state).get(releaseId)
-  if (!item) return null
-  const [failedAction] = findFailedActions(state, { kind: 'removeWant', releaseId })
-  return { id: failedAction?.id, kind: 'removeWant', releaseId, notes: item.notes }
+  return item ? { kind: 'removeWant', releaseId, notes: item.notes, rating: item.rating } : null
 }

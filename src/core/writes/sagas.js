@@ -1,87 +1,36 @@
-// Runs writes: optimistic update, stored PendingAction, request, then one commit that stores the result and
-// removes the action. Writes to one release run in order; writes to different releases run concurrently.
+// Turns the user's writes into queued actions. Each release has its own queue, so releases do not wait for each other.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { all, call, getContext, put, select, takeEvery } from 'redux-saga/effects'
 
-import { sendRequest } from '#core/api/request.js'
-import { createActionChanges } from '#core/entities/action-changes.js'
-import { selectFailedActions, selectQueuedActions } from '#core/entities/list-selectors.js'
+import { selectPendingActions } from '#core/entities/list-selectors.js'
 import { pendingActionEvents } from '#core/entities/pending-action-slice.js'
+import { LIST_LAG_MS } from '#core/entities/recent-writes.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { createSummaryRecord } from '#core/entities/summaries.js'
-import { findTableNames } from '#core/entities/tables.js'
-import { notificationActions } from '#core/notifications/slice.js'
 import { selectReleaseSummary } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
-import { commitChanges } from '#core/repository/sagas.js'
-import { getTimestamp, waitForState } from '#core/runtime/effects.js'
-import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
+import { areArraysEqual } from '#core/runtime/arrays.js'
+import { getNowMs, takeLeadingPerRelease, waitForState } from '#core/runtime/effects.js'
+import { runOptionalTask } from '#core/runtime/supervision.js'
+import { syncActions } from '#core/sync/slice.js'
 import { writeActions } from './actions.js'
-import { WRITE_KINDS } from './kinds.js'
+import { settleByStoredLists } from './checks.js'
+import { notifyFailure, offerUndo } from './notifications.js'
 import { planAddCopy, planAddWant, planEditCopy, planRemoveCopy, planRemoveWant } from './plans.js'
+import { runReleaseQueue } from './release-queue.js'
+import { selectAction, selectAttempts } from './selectors.js'
+import { commitWriteState } from './storage.js'
 
-const selectIsFirstForRelease = (state, { id, releaseId }) =>
-  selectQueuedActions(state).find(action => action.releaseId === releaseId).id === id
-
-function * storeAction (action) {
-  yield call(commitChanges, () => ({ upsert: { pendingActions: [action] } }))
-}
-
-function * notifyFailure ({ kind, releaseId, errorCode }) {
-  yield put(notificationActions.showNotification({ type: 'writeFailed', kind, releaseId, errorCode }))
-}
-
-function createConfirmedChanges ({ state, action, response }) {
-  const { isObsolete } = WRITE_KINDS[action.kind]
-  const { upsert, remove } = createActionChanges({ tables: selectStoredTables(state), action, response })
-  const obsoleteActions = selectFailedActions(state)
-    .filter(other => other.releaseId === action.releaseId && isObsolete(other, action))
-  return {
-    // Pages that an unfinished sync stored before this write would undo it on resumption.
-    clear: findTableNames({ source: 'checkpoint' }),
-    remove: { ...remove, pendingActions: [action, ...obsoleteActions].map(({ id }) => id) },
-    upsert
-  }
-}
-
-function * sendAction (action) {
-  const { createRequest, successNotificationType } = WRITE_KINDS[action.kind]
-  yield call(storeAction, action)
-  yield call(waitForState, selectIsFirstForRelease, action)
-  // An earlier write or a sync may have moved the copy since the action was created.
-  const { folderId } = (yield select(selectStoredTables)).collectionItems.get(action.instanceId) ?? action
-  const response = yield call(sendRequest, createRequest({ ...action, folderId }))
-  const isNewCopy = action.kind === 'addCollection' &&
-    !(yield select(selectStoredTables)).collectionItems.has(response.instanceId)
-  const createEvent = changes => pendingActionEvents.confirmAction({ action, changes })
-  yield call(commitChanges, state => createConfirmedChanges({ state, action, response }), createEvent)
-  // An earlier attempt with the same idempotency key created the copy in the folder that was chosen then.
-  if (isNewCopy && response.folderId !== folderId) {
-    yield put(writeActions.editCopy({ instanceId: response.instanceId, changes: { folderId } }))
-  }
-  if (successNotificationType) {
-    const notification = { type: successNotificationType, releaseId: action.releaseId, folderId: response?.folderId }
-    yield put(notificationActions.showNotification(notification))
-  }
-}
-
-function * runAction (properties) {
-  const action = { ...properties, state: 'queued', error: null }
+function * queueAction (properties) {
+  // Restored actions are ordered by this time, so it must rise even if the clock does not.
+  const laterTimesMs = (yield select(selectPendingActions)).map(({ createdAt }) => Date.parse(createdAt) + 1)
+  const createdAt = new Date(Math.max(yield call(getNowMs), ...laterTimesMs)).toISOString()
+  const action = { ...properties, createdAt }
   yield put(releaseActions.receiveCatalogueSummaries([action.release]))
   yield put(pendingActionEvents.queueAction(action))
-  if (action.kind === 'removeWant') {
-    const { releaseId, notes } = action
-    yield put(notificationActions.showNotification({ type: 'wantRemoved', releaseId, notes }))
-  }
-  try {
-    yield call(sendAction, action)
-  } catch (error) {
-    const failedAction = { ...action, state: 'failed', error: yield call(reportError, error) }
-    yield put(pendingActionEvents.failAction(failedAction))
-    yield call(runOptionalTask, storeAction, failedAction)
-    yield call(notifyFailure, { ...action, errorCode: failedAction.error })
-  }
+  if (action.kind === 'removeWant') yield call(offerUndo, action)
+  yield call(commitWriteState)
 }
 
 function * startWrite (planWrite, { payload }) {
@@ -91,29 +40,37 @@ function * startWrite (planWrite, { payload }) {
   if (plan.errorCode || !summary) return yield call(notifyFailure, { errorCode: ERROR_CODES.notFound, ...plan })
 
   const createRandomId = yield getContext('createRandomId')
-  yield call(runAction, {
-    folderId: null,
-    instanceId: null,
-    ...plan,
-    id: plan.id ?? createRandomId(),
-    createdAt: yield call(getTimestamp),
-    release: createSummaryRecord(summary)
-  })
-}
-
-function * findFailedAction (id) {
-  return (yield select(selectFailedActions)).find(action => action.id === id)
+  const release = createSummaryRecord(summary)
+  yield call(queueAction, { id: createRandomId(), folderId: null, instanceId: null, ...plan, release })
 }
 
 function * retryAction ({ payload: { id } }) {
-  const action = yield call(findFailedAction, id)
-  if (action) yield call(runAction, action)
+  const action = yield select(selectAction, id)
+  if (action?.state === 'failed') yield call(queueAction, { ...action, isRetry: true })
 }
 
+// The action's attempts remain, so a later write still waits for their outcome.
 function * dismissAction ({ payload: { id } }) {
-  if (!(yield call(findFailedAction, id))) return
+  if ((yield select(selectAction, id))?.state !== 'failed') return
   yield put(pendingActionEvents.removeAction({ id }))
-  yield call(commitChanges, () => ({ remove: { pendingActions: [id] } }))
+  yield call(commitWriteState)
+}
+
+function * resumeChecks () {
+  for (const { action } of yield select(selectAttempts)) yield put(writeActions.resumeChecks(action))
+}
+
+function * settleOnListChanges () {
+  const selectLists = state => [selectStoredTables(state).collectionItems, selectStoredTables(state).wantItems]
+  while (true) {
+    const lists = yield select(selectLists)
+    yield call(runOptionalTask, settleByStoredLists)
+    yield call(waitForState, state => !areArraysEqual(selectLists(state), lists))
+  }
+}
+
+function * settleAfterListRead ({ payload: { readTimeMs } }) {
+  yield call(settleByStoredLists, { readTimeMs: readTimeMs - LIST_LAG_MS })
 }
 
 export function * watchWrites () {
@@ -124,6 +81,10 @@ export function * watchWrites () {
     takeEvery(writeActions.addWant, runOptionalTask, startWrite, planAddWant),
     takeEvery(writeActions.removeWant, runOptionalTask, startWrite, planRemoveWant),
     takeEvery(writeActions.retryAction, runOptionalTask, retryAction),
-    takeEvery(writeActions.dismissAction, runOptionalTask, dismissAction)
+    takeEvery(writeActions.dismissAction, runOptionalTask, dismissAction),
+    takeEvery(syncActions.finishListRead, runOptionalTask, settleAfterListRead),
+    takeLeadingPerRelease([pendingActionEvents.queueAction, writeActions.resumeChecks], runReleaseQueue),
+    call(settleOnListChanges),
+    call(resumeChecks)
   ])
 }

@@ -8,6 +8,7 @@ import { formatQuantity } from '#views/text/counts.js'
 
 import { IconButton } from './button.jsx'
 import { Chip } from './chip.jsx'
+import { Note } from './section.jsx'
 import { Text } from './text.jsx'
 
 const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => index + 1)
@@ -32,6 +33,7 @@ export function RatingField ({ value, onChange }) {
         </View>
         {value > 0 && <Chip aria-label='Clear rating' label='Clear' onPress={() => onChange(0)} />}
       </View>
+      <Note>A rating applies to all your copies of this record.</Note>
     </View>
   )
 }

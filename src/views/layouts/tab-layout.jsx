@@ -1,4 +1,4 @@
-// The frame around the tabs: the connection banner above, the progress strip and the tab bar below.
+// The frame around the tabs: the connection notice above, the status lines and the tab bar below.
 
 import { Platform, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -14,6 +14,7 @@ import { TABS } from '#views/navigation/paths.js'
 import { ConnectivityNotice } from './connectivity-notice.jsx'
 import { ProgressStrip } from './progress-strip.jsx'
 import { Screen } from './screen.jsx'
+import { UnsettledActionsNotice } from './unsettled-actions-notice.jsx'
 
 // iOS has no trait for the role 'tab', so VoiceOver would read a tab as plain text.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
@@ -41,6 +42,7 @@ export function TabLayout ({ activeTabPath, onSelectTab, children }) {
     <Screen>
       <ConnectivityNotice />
       <View style={styles.content}>{children}</View>
+      <UnsettledActionsNotice />
       <ProgressStrip />
       <View role='tablist' style={[styles.tabBar, barColors]}>
         {TABS.map(tab => (

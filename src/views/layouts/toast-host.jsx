@@ -1,13 +1,14 @@
-// Shows the latest notification as a toast and announces it to screen readers.
+// Shows the current notification as a toast and announces it to screen readers.
 
-import { useEffect } from 'react'
+import { useEffect, useLayoutEffect } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast from 'react-native-toast-message'
 import { useSelector, useStore } from 'react-redux'
 
-import { selectLatestNotification } from '#core/notifications/selectors.js'
+import { selectCurrentNotification } from '#core/notifications/selectors.js'
+import { notificationActions } from '#core/notifications/slice.js'
 import { MAX_CONTENT_WIDTH, MOVE_DURATION_MS, OVERLAY_SHADOW, spacing } from '#styles/metrics.js'
 import { darkTheme } from '#styles/themes.js'
 import { Text } from '#views/components/text.jsx'
@@ -46,27 +47,44 @@ function ToastCard ({ isVisible, text1, text2, hide, props: { buttonLabel, onBut
 
 const TOAST_CONFIG = { notification: toastProps => <ToastCard {...toastProps} /> }
 
+function selectDescription (state) {
+  const notification = selectCurrentNotification(state)
+  return notification && describeNotification({ notification, state })
+}
+
+function selectAnnouncement (state) {
+  const description = selectDescription(state)
+  return description && joinParts([description.title, description.message], '. ')
+}
+
 export function ToastHost () {
   const store = useStore()
   const insets = useSafeAreaInsets()
   const animationDurationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS
-  const notification = useSelector(selectLatestNotification)
+  const notificationId = useSelector(state => selectCurrentNotification(state)?.id)
+  const announcement = useSelector(selectAnnouncement)
+
+  // The screens that precede the routes show their own errors.
+  useLayoutEffect(() => { store.dispatch(notificationActions.clearNotifications()) }, [store])
 
   useEffect(() => {
-    if (!notification) {
-      Toast.hide()
-      return
-    }
-    const { title, message, button } = describeNotification({ notification, state: store.getState() })
+    const notification = selectCurrentNotification(store.getState())
+    if (!notification) return Toast.hide()
+    const dismissNotification = () => { store.dispatch(notificationActions.dismissNotification(notification)) }
+    const description = selectDescription(store.getState())
+    if (!description) return dismissNotification()
+
+    const { title, message, button } = description
     Toast.show({
       text1: title,
       text2: message,
       visibilityTime: button || notification.errorCode ? LONG_DURATION_MS : SHORT_DURATION_MS,
       animationConfig: { type: 'timing', duration: animationDurationMs },
-      props: { buttonLabel: button?.label, onButtonPress: () => store.dispatch(button.action) }
+      props: { buttonLabel: button?.label, onButtonPress: () => button.actions.forEach(store.dispatch) },
+      onHide: dismissNotification
     })
-    AccessibilityInfo.announceForAccessibility(joinParts([title, message], '. '))
-  }, [animationDurationMs, notification, store])
+    AccessibilityInfo.announceForAccessibility(announcement)
+  }, [animationDurationMs, announcement, notificationId, store])
 
   const bottomOffset = insets.bottom + BOTTOM_OFFSET
   return <Toast config={TOAST_CONFIG} type='notification' position='bottom' bottomOffset={bottomOffset} />

@@ -2,16 +2,17 @@
 // Leaving with unsaved changes asks first.
 
 import { useState } from 'react'
-import { useDispatch, useSelector } from 'react-redux'
+import { useDispatch, useSelector, useStore } from 'react-redux'
 import { useParams } from 'react-router-native'
 
 import { MAX_NOTES_LENGTH } from '@sleevecase/common/limits.js'
 
 import { selectCanWrite } from '#core/account/selectors.js'
-import { getFieldValue } from '#core/entities/fields.js'
+import { omitEmptyChanges } from '#core/entities/assignments.js'
 import { selectCollectionItems, selectFields, selectFolders } from '#core/entities/list-selectors.js'
 import { selectReleaseSummary } from '#core/releases/selectors.js'
 import { writeActions } from '#core/writes/actions.js'
+import { selectUnsavedChanges } from '#core/writes/selectors.js'
 import { Button } from '#views/components/button.jsx'
 import { Notice } from '#views/components/notice.jsx'
 import { RatingField } from '#views/components/rating-field.jsx'
@@ -28,18 +29,27 @@ import { createFolderOptions } from '#views/sheets/picker-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
 import { formatCount } from '#views/text/counts.js'
 
-/** Returns only what differs from `item`, since each changed field costs one catalogue request. */
-function getChanges ({ item, fields, draft }) {
-  const fieldValues = fields
-    .filter(field => field.id in draft.valuesByFieldId)
-    .filter(field => draft.valuesByFieldId[field.id] !== getFieldValue(item, field))
-    .map(field => ({ fieldId: field.id, value: draft.valuesByFieldId[field.id] }))
-  return {
-    ...(draft.folderId !== item.folderId && { folderId: draft.folderId }),
-    ...(draft.rating !== item.rating && { rating: draft.rating }),
-    ...(fieldValues.length > 0 && { fieldValues })
-  }
+const RESTORED_MESSAGE = 'Discogs hasn’t confirmed it, so it is filled in again here.'
+
+function createDraft ({ item, unsavedChanges: { folderId = item.folderId, rating = item.rating, fieldValues = [] } }) {
+  const entries = [...item.fieldValues, ...fieldValues].map(({ fieldId, value }) => [fieldId, value])
+  return { folderId, rating, valuesByFieldId: Object.fromEntries(entries) }
 }
+
+const getDraftValue = (draft, field) => draft.valuesByFieldId[field.id] ?? ''
+
+/** Returns the values of `draft` that differ from any of `baseDrafts`. Each field costs one catalogue request. */
+function getChanges ({ fields, draft, baseDrafts }) {
+  const isChanged = getValue => baseDrafts.some(baseDraft => getValue(baseDraft) !== getValue(draft))
+  const changedFields = fields.filter(field => isChanged(values => getDraftValue(values, field)))
+  return omitEmptyChanges({
+    folderId: isChanged(values => values.folderId) ? draft.folderId : undefined,
+    rating: isChanged(values => values.rating) ? draft.rating : undefined,
+    fieldValues: changedFields.map(field => ({ fieldId: field.id, value: getDraftValue(draft, field) }))
+  })
+}
+
+const hasChanges = changes => Object.keys(changes).length > 0
 
 function getLengthError (value) {
   if (value.length <= MAX_NOTES_LENGTH) return null
@@ -80,14 +90,17 @@ export function EditCopyPage () {
   const folders = useSelector(selectFolders)
   const fields = useSelector(selectFields)
   const canWrite = useSelector(selectCanWrite)
-  const [draft, setDraft] = useState({ folderId: item.folderId, rating: item.rating, valuesByFieldId: {} })
-  const changes = getChanges({ item, fields, draft })
-  const hasChanges = Object.keys(changes).length > 0
+  const store = useStore()
+  const [unsavedChanges] = useState(() => selectUnsavedChanges(store.getState(), instanceId))
+  const initialDraft = createDraft({ item, unsavedChanges })
+  const [draft, setDraft] = useState(initialDraft)
+  // An unsaved value that the user has reset is sent too, because the catalogue may hold the unsaved one.
+  const changes = getChanges({ fields, draft, baseDrafts: [createDraft({ item, unsavedChanges: {} }), initialDraft] })
   const hasLengthError = changes.fieldValues?.some(({ value }) => getLengthError(value))
-  const canSave = hasChanges && canWrite && Boolean(storedItem) && !hasLengthError
+  const canSave = hasChanges(changes) && canWrite && Boolean(storedItem) && !hasLengthError
 
   function requestClose () {
-    if (!hasChanges) return goBack()
+    if (!hasChanges(getChanges({ fields, draft, baseDrafts: [initialDraft] }))) return goBack()
     openSheet(<DiscardChangesSheet onConfirm={goBack} />)
   }
   function saveChanges () {
@@ -110,6 +123,7 @@ export function EditCopyPage () {
           </Text>
         )}
         {!storedItem && <Notice title='This copy is gone' message='It was removed from your collection on Discogs.' />}
+        {hasChanges(unsavedChanges) && <Notice color='warning' title='Your last edit' message={RESTORED_MESSAGE} />}
         <SelectField
           label='Folder'
           options={createFolderOptions(folders)}
@@ -121,7 +135,7 @@ export function EditCopyPage () {
           <CollectionField
             key={field.id}
             field={field}
-            value={draft.valuesByFieldId[field.id] ?? getFieldValue(item, field)}
+            value={getDraftValue(draft, field)}
             onChange={value => setDraft({ ...draft, valuesByFieldId: { ...draft.valuesByFieldId, [field.id]: value } })}
           />
         ))}

@@ -2,7 +2,6 @@
 
 import { useMemo, useState } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
-import Toast from 'react-native-toast-message'
 
 import { Layer } from '#views/layouts/layer.jsx'
 
@@ -12,9 +11,8 @@ export function SheetHost ({ children }) {
   const [sheet, setSheet] = useState({ key: 0, element: null, isClosing: false })
   const controls = useMemo(() => ({
     openSheet (element) {
-      // The keyboard and a toast are drawn above the sheet.
+      // The keyboard is drawn above the sheet.
       Keyboard.dismiss()
-      Toast.hide()
       setSheet(({ key }) => ({ key: key + 1, element, isClosing: false }))
     },
     closeSheet: () => setSheet(current => ({ ...current, isClosing: true }))

@@ -3,6 +3,7 @@
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { MAX_LIST_ITEM_COUNT } from '@sleevecase/common/limits.js'
 
+import { SAFE_TEXT_LENGTH } from '#core/writes/attempts.js'
 import { formatCount } from './counts.js'
 
 const BUSY_MESSAGE = 'Discogs is busy right now.'
@@ -12,9 +13,10 @@ const ERROR_MESSAGES = {
   offline: 'There is no connection.',
   unreachable: UNREACHABLE_MESSAGE,
   timeout: 'The request took too long.',
-  interrupted: 'The app closed before Discogs answered.',
+  interrupted: 'The app closed before the change went through.',
   incompleteSync: 'Your lists kept changing on Discogs while they were read.',
   writePending: 'This copy is still being added.',
+  textChanged: `Discogs didn’t keep the text as typed. It may cut a note at ${SAFE_TEXT_LENGTH} characters.`,
   storageFull: 'This phone is out of storage space.',
   storageFailed: 'Saving to this phone failed.',
   storageCorrupt: 'The records saved on this phone were damaged, and are being copied again.',
@@ -33,18 +35,6 @@ const ERROR_MESSAGES = {
   [ERROR_CODES.databaseUnavailable]: UNREACHABLE_MESSAGE
 }
 
-const WRITE_FAILURE_TITLES = {
-  addCollection: 'Not added to your collection',
-  removeCollection: 'Not removed from your collection',
-  editCollection: 'Changes to your copy not saved',
-  addWant: 'Not added to your wantlist',
-  removeWant: 'Not removed from your wantlist'
-}
-
 export function getErrorMessage (errorCode) {
   return ERROR_MESSAGES[errorCode] ?? 'Something went wrong.'
-}
-
-export function getWriteFailureTitle (kind) {
-  return WRITE_FAILURE_TITLES[kind]
 }

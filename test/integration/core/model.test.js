@@ -18,8 +18,8 @@ test('the sync, write and sign-out invariants hold for any interleaving of actio
   const backend = await startBackendOnClock({ clock })
   t.after(backend.stop)
 
-  async function runSequence (commands) {
-    const { model, real: system } = await startSystem({ backend, clock })
+  async function runSequence (listLagMs, commands) {
+    const { model, real: system } = await startSystem({ backend, clock, listLagMs })
     const { app, catalogue } = system
     try {
       assertInvariants(model, system)
@@ -39,7 +39,7 @@ test('the sync, write and sign-out invariants hold for any interleaving of actio
   }
 
   await fc.assert(
-    fc.asyncProperty(fc.commands(COMMANDS, { maxCommands: 30, size: 'max' }), runSequence),
-    { numRuns: Number(MODEL_RUN_COUNT), seed: Number(MODEL_SEED), includeErrorInReport: true }
+    fc.asyncProperty(fc.constantFrom(0, 40_000), fc.commands(COMMANDS, { maxCommands: 30, size: 'max' }), runSequence),
+    { numRuns: Number(MODEL_RUN_COUNT), seed: Number(MODEL_SEED), includeErrorInReport: true, endOnFailure: true }
   )
 })

@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import { selectAccountStatus } from '#core/account/selectors.js'
 import { accountActions } from '#core/account/slice.js'
 import { selectFailedActions } from '#core/entities/list-selectors.js'
-import { selectLatestNotification } from '#core/notifications/selectors.js'
+import { selectCurrentNotification } from '#core/notifications/selectors.js'
 import { selectPreference } from '#core/preferences/selectors.js'
 import { preferenceActions } from '#core/preferences/slice.js'
 import { selectCacheProgress } from '#core/prefetch/selectors.js'
@@ -62,7 +62,7 @@ test('a full disk fails syncs and writes, loses nothing, and still shows a fetch
   app.dispatch(writeActions.removeWant({ releaseId: 3 }))
   await app.waitForWrites()
   assert.equal(app.select(selectFailedActions)[0].error, 'storageFull')
-  assert.equal(app.select(selectLatestNotification).type, 'writeFailed')
+  assert.equal(app.select(selectCurrentNotification).type, 'writeFailed')
   assert.deepEqual(catalogue.getRequests({ method: 'DELETE' }), [])
   app.dispatch(releaseActions.openRelease({ releaseId: 1 }))
   await app.waitForIdle()
@@ -80,7 +80,7 @@ test('prefetch results that a full disk refused are collected after the next syn
   const { app } = await startApp(t, ACCOUNT)
   app.sqlDriver.isFull = true
   app.setForeground(true)
-  await app.waitForState(state => selectLatestNotification(state)?.errorCode === 'storageFull')
+  await app.waitForState(state => selectCurrentNotification(state)?.errorCode === 'storageFull')
 
   app.sqlDriver.isFull = false
   await app.syncNow()
@@ -99,7 +99,7 @@ test('"Clear cache" removes images, details and prices, frees their space, and k
 
   app.dispatch(settingsActions.clearCache())
   await app.waitForState(state => selectStorageUsage(state) !== previousUsage)
-  assert.equal(app.select(selectLatestNotification).type, 'cacheCleared')
+  assert.equal(app.select(selectCurrentNotification).type, 'cacheCleared')
   assert.equal(app.select(selectStorageUsage).imageByteCount, 0)
   assert.ok(app.select(selectStorageUsage).databaseByteCount < previousUsage.databaseByteCount)
 

@@ -8,7 +8,7 @@ import {
   selectCollectionItems, selectCopyFields, selectFolders, selectSummaries, selectWantItems
 } from '#core/entities/list-selectors.js'
 import { selectProfile } from '#core/entities/selectors.js'
-import { selectLatestNotification } from '#core/notifications/selectors.js'
+import { selectCurrentNotification } from '#core/notifications/selectors.js'
 import { selectSync, selectSyncProgress } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import {
@@ -147,7 +147,7 @@ test('a refresh without a connection reports the failure', async t => {
   const { app } = await startApp(t, { collection: [1] })
   app.setConnected(false)
   assert.equal((await app.syncNow()).errorCode, 'offline')
-  assert.equal(app.select(selectLatestNotification).type, 'syncFailed')
+  assert.equal(app.select(selectCurrentNotification).type, 'syncFailed')
 })
 
 test('an unreachable backend is reported, and both the status and the sync recover without user action', async t => {

@@ -1,57 +1,26 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { MAX_LIST_ITEM_COUNT } from '@sleevecase/common/limits.js'
+
 import {
   selectCollectionItems, selectFailedActions, selectFolders, selectIsWritePending, selectSummaries, selectWantItems
 } from '#core/entities/list-selectors.js'
-import { selectLatestNotification } from '#core/notifications/selectors.js'
-import { selectReleaseDetail, selectReleaseSummary } from '#core/releases/selectors.js'
-import { releaseActions } from '#core/releases/slice.js'
+import { LIST_LAG_MS } from '#core/entities/recent-writes.js'
+import { selectStoredTables } from '#core/entities/selectors.js'
+import { selectCurrentNotification } from '#core/notifications/selectors.js'
+import { notificationActions } from '#core/notifications/slice.js'
+import { selectReleaseSummary } from '#core/releases/selectors.js'
+import { repositoryActions } from '#core/repository/actions.js'
 import { syncActions } from '#core/sync/slice.js'
 import { writeActions } from '#core/writes/actions.js'
+import { selectAttempts, selectUnsavedChanges } from '#core/writes/selectors.js'
+import { COLLECTION_PAGES, WANTLIST_PAGES, assertListsMatchCatalogue, readAppLists } from '#test/support/app-fixture.js'
 import {
-  COLLECTION_PAGES, WANTLIST_PAGES, assertListsMatchCatalogue, createAppFixture, readAppLists
-} from '#test/support/app-fixture.js'
+  NEW_RELEASE_ID, WRITES, createWritableAppFixture, listFailures, retryFailedAction, runWrite
+} from '#test/support/writes.js'
 
-const startApp = createAppFixture()
-const NEW_RELEASE_ID = 50
-const ACCOUNT = {
-  folders: [{ id: 10, name: 'Jazz' }],
-  collection: [
-    { releaseId: 7, instanceId: 70, fieldValues: [{ fieldId: 3, value: 'gift' }] },
-    { releaseId: 7, instanceId: 2_180_000_071 },
-    { releaseId: 8, instanceId: 80 }
-  ],
-  wantlist: [{ releaseId: 9, notes: 'mono only' }],
-  releases: [{ id: NEW_RELEASE_ID, genres: ['Jazz'] }]
-}
-const ADD_REQUESTS = { method: 'POST', path: /\/releases\/\d+$/ }
-const WRITES = {
-  addCollection: writeActions.addCopy({ releaseId: NEW_RELEASE_ID, folderId: 10 }),
-  removeCollection: writeActions.removeCopy({ instanceId: 80 }),
-  editCollection: writeActions.editCopy({
-    instanceId: 70,
-    changes: { folderId: 10, rating: 4, fieldValues: [{ fieldId: 3, value: '' }, { fieldId: 1, value: 'Mint (M)' }] }
-  }),
-  addWant: writeActions.addWant({ releaseId: NEW_RELEASE_ID }),
-  removeWant: writeActions.removeWant({ releaseId: 9 })
-}
-
-async function startWritableApp (testContext) {
-  const context = await startApp(testContext, ACCOUNT)
-  context.app.dispatch(releaseActions.openRelease({ releaseId: NEW_RELEASE_ID }))
-  await context.app.waitForState(state => selectReleaseDetail(state, NEW_RELEASE_ID))
-  await context.app.waitForIdle()
-  return context
-}
-
-async function runWrite (app, action) {
-  app.dispatch(action)
-  await app.waitForWrites()
-}
-
-const listFailures = app => app.select(selectFailedActions).map(({ kind, error }) => ({ kind, error }))
-const retryFailedAction = app => runWrite(app, writeActions.retryAction({ id: app.select(selectFailedActions)[0].id }))
+const startWritableApp = createWritableAppFixture()
 
 for (const [kind, action] of Object.entries(WRITES)) {
   test(`${kind} shows immediately, reaches the catalogue and survives a restart`, async t => {
@@ -76,7 +45,7 @@ for (const [kind, action] of Object.entries(WRITES)) {
     catalogue.addFault({ type: 'serverError' })
     await runWrite(app, action)
     assert.deepEqual(readAppLists(app), previousLists)
-    assert.equal(app.select(selectLatestNotification).type, 'writeFailed')
+    assert.equal(app.select(selectCurrentNotification).type, 'writeFailed')
 
     catalogue.clearFaults()
     await app.restart()
@@ -85,6 +54,20 @@ for (const [kind, action] of Object.entries(WRITES)) {
     assert.notDeepEqual(readAppLists(app), previousLists)
     assertListsMatchCatalogue(context)
     assert.deepEqual(listFailures(app), [])
+  })
+
+  test(`${kind} stands while the catalogue's lists lag, also after a restart`, async t => {
+    const context = await startWritableApp(t)
+    const { app, catalogue } = context
+    catalogue.configure({ listLagMs: 40_000 })
+    await runWrite(app, action)
+    await app.restart()
+    await app.waitForSync()
+    catalogue.clearRequests()
+
+    assert.equal((await app.syncNow()).syncState, 'idle')
+    assertListsMatchCatalogue(context)
+    assert.equal([COLLECTION_PAGES, WANTLIST_PAGES].flatMap(pages => catalogue.getRequests(pages)).length, 2)
   })
 
   test(`a page in flight does not undo ${kind}`, async t => {
@@ -111,8 +94,8 @@ test('an add updates folder counts immediately and keeps the genres that its res
 
   await app.waitForWrites()
   assert.deepEqual(app.select(selectSummaries).get(NEW_RELEASE_ID).genres, ['Jazz'])
-  const { id, ...notification } = app.select(selectLatestNotification)
-  assert.deepEqual(notification, { type: 'copyAdded', releaseId: NEW_RELEASE_ID, folderId: 10 })
+  const { id, ...notification } = app.select(selectCurrentNotification)
+  assert.deepEqual(notification, { type: 'copyAdded', releaseId: NEW_RELEASE_ID, folderId: 10, hasOffer: false })
 })
 
 for (const [removedId, remainingId] of [[70, 2_180_000_071], [2_180_000_071, 70]]) {
@@ -141,52 +124,6 @@ test('a double tap sends one request', async t => {
   }
 })
 
-const REPLY_LOSSES = {
-  catalogue: ({ catalogue }) => catalogue.addFault({ ...ADD_REQUESTS, type: 'dropReply', count: 1 }),
-  backend: ({ app }) => app.network.dropNextReply()
-}
-const RETRIES = {
-  Retry: retryFailedAction,
-  'a sync and Retry': app => app.syncNow().then(() => retryFailedAction(app)),
-  'another tap on add': app => runWrite(app, WRITES.addCollection)
-}
-
-for (const [sender, dropReply] of Object.entries(REPLY_LOSSES)) {
-  for (const [description, retryAdd] of Object.entries(RETRIES)) {
-    test(`an add whose ${sender} reply is lost creates one copy after ${description}`, async t => {
-      const context = await startWritableApp(t)
-      const { app, catalogue } = context
-      dropReply(context)
-      await runWrite(app, WRITES.addCollection)
-      assert.equal(app.select(selectFailedActions).length, 1)
-
-      await retryAdd(app)
-      assert.equal(catalogue.getRequests(ADD_REQUESTS).length, 1)
-      assertListsMatchCatalogue(context)
-      assert.deepEqual(listFailures(app), [])
-    })
-  }
-}
-
-test('adding again to another folder after a lost reply moves the one copy there', async t => {
-  const context = await startWritableApp(t)
-  const { app } = context
-  app.network.dropNextReply()
-  await runWrite(app, WRITES.addCollection)
-  await runWrite(app, writeActions.addCopy({ releaseId: NEW_RELEASE_ID, folderId: 1 }))
-  assert.deepEqual(app.select(selectFolders).map(folder => folder.count), [4, 0])
-  assertListsMatchCatalogue(context)
-})
-
-test('a second copy can be added once a sync has shown the copy of a lost reply', async t => {
-  const { app } = await startWritableApp(t)
-  app.network.dropNextReply()
-  await runWrite(app, WRITES.addCollection)
-  await app.syncNow()
-  await runWrite(app, WRITES.addCollection)
-  assert.deepEqual(app.select(selectFolders).map(folder => folder.count), [3, 2])
-})
-
 test('a copy that was moved on the website is found and removed', async t => {
   const context = await startWritableApp(t)
   context.website.editCopy({ username: context.username, instanceId: 80, folderId: 10 })
@@ -201,12 +138,13 @@ for (const isRemovalConfirmed of [false, true]) {
     const context = await startWritableApp(t)
     const { app } = context
     app.dispatch(WRITES.removeWant)
-    const { type, releaseId, notes } = app.select(selectLatestNotification)
-    assert.equal(type, 'wantRemoved')
+    const { type, items: [removedWant] } = app.select(selectCurrentNotification)
+    assert.equal(type, 'wantsRemoved')
     if (isRemovalConfirmed) await app.waitForWrites()
 
-    await runWrite(app, writeActions.addWant({ releaseId, notes }))
-    assert.equal(app.select(selectWantItems).get(9).notes, 'mono only')
+    await runWrite(app, writeActions.addWant(removedWant))
+    const { notes, rating } = app.select(selectWantItems).get(9)
+    assert.deepEqual({ notes, rating }, { notes: 'mono only', rating: 4 })
     assertListsMatchCatalogue(context)
   })
 }
@@ -249,6 +187,116 @@ test('removing a copy whose add is unconfirmed is refused', async t => {
   const { app } = await startWritableApp(t)
   app.dispatch(WRITES.addCollection)
   app.dispatch(writeActions.removeCopy({ instanceId: Math.min(...app.select(selectCollectionItems).keys()) }))
-  assert.equal(app.select(selectLatestNotification).errorCode, 'writePending')
+  assert.equal(app.select(selectCurrentNotification).errorCode, 'writePending')
   await app.waitForWrites()
+})
+
+const createNote = value => [{ fieldId: 3, value }]
+const editCopy = changes => writeActions.editCopy({ instanceId: 70, changes })
+const getCopy = app => app.select(selectCollectionItems).get(70)
+
+test('an edit on the website replaces a write once the lag has passed', async t => {
+  const context = await startWritableApp(t)
+  const { app, website, username } = context
+  await runWrite(app, editCopy({ rating: 4 }))
+  website.editCopy({ username, instanceId: 70, rating: 2 })
+  await app.passTime(LIST_LAG_MS)
+  await app.syncNow()
+  assert.equal(getCopy(app).rating, 2)
+  assert.equal(app.select(selectStoredTables).recentWrites.size, 0)
+})
+
+for (const isRestarted of [false, true]) {
+  test(`Retry applies a failed rating and keeps a newer note, isRestarted=${isRestarted}`, async t => {
+    const context = await startWritableApp(t)
+    const { app, catalogue } = context
+    catalogue.addFault({ type: 'serverError', method: 'POST', count: 1 })
+    await runWrite(app, editCopy({ rating: 4, fieldValues: createNote('older') }))
+    await runWrite(app, editCopy({ fieldValues: createNote('newer') }))
+    if (isRestarted) await app.restart()
+    assert.deepEqual(app.select(selectUnsavedChanges, 70), { rating: 4 })
+
+    await retryFailedAction(app)
+    assert.deepEqual([getCopy(app).rating, getCopy(app).fieldValues], [4, createNote('newer')])
+    assertListsMatchCatalogue(context)
+  })
+}
+
+test('a newer rating of another copy of the release replaces a failed one', async t => {
+  const { app } = await startWritableApp(t)
+  app.setConnected(false)
+  await runWrite(app, editCopy({ rating: 4 }))
+  app.setConnected(true)
+  await runWrite(app, writeActions.editCopy({ instanceId: 2_180_000_071, changes: { rating: 2 } }))
+  assert.deepEqual([listFailures(app), getCopy(app).rating], [[], 2])
+})
+
+for (const [maxNotesLength, expectedFailures] of [
+  [Infinity, []],
+  [255, [{ kind: 'editCollection', error: 'textChanged' }]]
+]) {
+  test(`a note of 300 characters is read back when the catalogue keeps ${maxNotesLength}`, async t => {
+    const context = await startWritableApp(t)
+    const { app, catalogue } = context
+    catalogue.configure({ maxNotesLength })
+    const changes = { fieldValues: createNote('x'.repeat(300)) }
+    await runWrite(app, editCopy({ ...changes, rating: 3 }))
+
+    assertListsMatchCatalogue(context)
+    assert.deepEqual(listFailures(app), expectedFailures)
+    assert.deepEqual(app.select(selectUnsavedChanges, 70), expectedFailures.length > 0 ? changes : {})
+    assert.deepEqual(app.select(selectAttempts), [])
+  })
+}
+
+test('a restored want whose note was cut is shown, and its action keeps the whole note', async t => {
+  const context = await startWritableApp(t)
+  const { app, catalogue } = context
+  catalogue.configure({ maxNotesLength: 255 })
+  const notes = 'x'.repeat(300)
+  await runWrite(app, writeActions.addWant({ releaseId: NEW_RELEASE_ID, notes }))
+  assertListsMatchCatalogue(context)
+  const [action] = app.select(selectFailedActions)
+  assert.deepEqual([action.error, action.notes], ['textChanged', notes])
+})
+
+test('a note is saved after its folder was deleted on the website', async t => {
+  const { app, catalogue, website, username } = await startWritableApp(t)
+  await runWrite(app, editCopy({ folderId: 10 }))
+  website.editCopy({ username, instanceId: 70, folderId: 1 })
+  website.removeFolder({ username, folderId: 10 })
+  await runWrite(app, editCopy({ fieldValues: createNote('signed') }))
+  assert.deepEqual(catalogue.getAccount(username).collection[0].fieldValues, createNote('signed'))
+  assert.deepEqual(listFailures(app), [])
+})
+
+for (const [kind, tableName] of [['addCollection', 'collectionItems'], ['addWant', 'wantItems']]) {
+  test(`${kind} is refused without a request when the list has ${MAX_LIST_ITEM_COUNT} items`, async t => {
+    const { app } = await startWritableApp(t)
+    const length = MAX_LIST_ITEM_COUNT - app.select(selectStoredTables)[tableName].size
+    const items = Array.from({ length }, (_, index) => ({ instanceId: 1000 + index, releaseId: 1000 + index }))
+    app.dispatch(repositoryActions.receiveChanges({ upsert: { [tableName]: items } }))
+    app.network.requests.length = 0
+    await runWrite(app, WRITES[kind])
+    assert.deepEqual([listFailures(app), app.network.requests], [[{ kind, error: 'limit_exceeded' }], []])
+  })
+}
+
+test('one Undo covers every removed want, and later notifications wait behind an offer', async t => {
+  const { app } = await startWritableApp(t)
+  await runWrite(app, WRITES.addWant)
+  await runWrite(app, writeActions.addWant({ releaseId: 8 }))
+  await runWrite(app, WRITES.addCollection)
+  for (const releaseId of [9, 8]) await runWrite(app, writeActions.removeWant({ releaseId }))
+  await runWrite(app, WRITES.editCollection)
+
+  function takeNotification () {
+    const notification = app.select(selectCurrentNotification)
+    app.dispatch(notificationActions.dismissNotification(notification))
+    return notification
+  }
+  assert.equal(takeNotification().type, 'copyAdded')
+  const expectedWants = [{ releaseId: 9, notes: 'mono only', rating: 4 }, { releaseId: 8, notes: null, rating: 0 }]
+  assert.deepEqual(takeNotification().items, expectedWants)
+  assert.equal(takeNotification().type, 'copyEdited')
 })

@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import Papa from 'papaparse'
 
 import { exportActions } from '#core/export/actions.js'
-import { selectLatestNotification } from '#core/notifications/selectors.js'
+import { selectCurrentNotification } from '#core/notifications/selectors.js'
 import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
 import { startTestApp } from '#test/support/app.js'
 import { startTestBackend } from '#test/support/backend.js'
@@ -27,6 +27,6 @@ test('exportList shares one file offline and reports a sharing failure', async c
 
   context.mock.method(fileSharing, 'shareTextFile', () => Promise.reject(new Error('No space left on device')))
   app.dispatch(exportActions.exportList({ listType: 'wantlist' }))
-  await app.waitForState(state => selectLatestNotification(state)?.type === 'exportFailed')
+  await app.waitForState(state => selectCurrentNotification(state)?.type === 'exportFailed')
   assert.equal(fileSharing.sharedFiles.length, 1)
 })

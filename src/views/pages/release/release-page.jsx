@@ -16,6 +16,7 @@ import { DataCredit } from '#views/components/data-credit.jsx'
 import { ScreenScrollView } from '#views/components/screen-scroll-view.jsx'
 import { ThemeContext, useTheme } from '#views/hooks/use-theme.js'
 import { Screen } from '#views/layouts/screen.jsx'
+import { UnsettledActionsNotice } from '#views/layouts/unsettled-actions-notice.jsx'
 import { useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
 
 import { ActionBar } from './action-bar.jsx'
@@ -98,6 +99,7 @@ export function ReleasePage () {
             <ReleaseSections release={release} detail={detail} />
           </ScreenScrollView>
         </View>
+        <UnsettledActionsNotice releaseId={releaseId} />
         <ActionBar release={release} cachedAt={detail?.detailCachedAt} />
       </Screen>
     </ThemeContext>

@@ -1,4 +1,4 @@
-// Settings: account and sync, failed changes, cache progress, storage, export, diagnostics and sign-out.
+// Settings: account and sync, unsettled changes, cache progress, storage, export, diagnostics and sign-out.
 
 import { useDispatch, useSelector } from 'react-redux'
 
@@ -23,8 +23,8 @@ import { getErrorMessage } from '#views/text/error-messages.js'
 import { DISCLAIMER } from '#views/text/labels.js'
 
 import { CrashReportsSection } from './crash-reports-section.jsx'
-import { FailedActionsSection } from './failed-actions-section.jsx'
 import { StorageSection } from './storage-section.jsx'
+import { UnsettledActionsSection } from './unsettled-actions-section.jsx'
 
 function AccountSection () {
   const dispatch = useDispatch()
@@ -75,7 +75,7 @@ export function SettingsPage () {
       <ConnectivityNotice />
       <ScreenHeader title='Settings' leadingButton={{ onPress: goBack }} />
       <ScrollContent reachesBottomEdge>
-        <FailedActionsSection />
+        <UnsettledActionsSection />
         <AccountSection />
         <CacheProgress />
         <StorageSection />

@@ -5,13 +5,16 @@ import assert from 'node:assert/strict'
 import fc from 'fast-check'
 
 import { selectAccountStatus } from '#core/account/selectors.js'
-import { selectFailedActions } from '#core/entities/list-selectors.js'
+import { selectFailedActions, selectPendingActions } from '#core/entities/list-selectors.js'
+import { LIST_LAG_MS } from '#core/entities/recent-writes.js'
+import { selectStoredTables } from '#core/entities/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { syncActions } from '#core/sync/slice.js'
 import { writeActions } from '#core/writes/actions.js'
+import { LATE_APPLY_WINDOW_MS } from '#core/writes/settlement.js'
 import { assertDeviceWiped, assertListsMatchCatalogue } from '#test/support/app-fixture.js'
 import { assertInvariants, findLoadedAccount } from './invariants.js'
-import { WEBSITE_EDITS, WRITES, editOnWebsite, pickElement, startWrite } from './list-edits.js'
+import { WEBSITE_EDITS, WRITES, WRITE_FAULTS, editOnWebsite, pickElement, startWrite } from './list-edits.js'
 import { NETWORK_FAULTS, clearFaults, waitForCompletion } from './system.js'
 
 const CATALOGUE_FAULT_TYPES = ['rateLimit', 'serverError', 'html', 'dropReply', 'unauthorized']
@@ -49,10 +52,12 @@ async function signIn ({ model, system, index }) {
   assertInvariants(model, system)
 }
 
-/** Asserts that one undisturbed sync makes the device and the catalogue equal. */
+/** Asserts that, once late writes and lagging lists have caught up, one undisturbed sync makes both sides equal. */
 export async function assertConvergence ({ model, system }) {
   const { app, catalogue } = system
   clearFaults(system)
+  await waitForCompletion(system)
+  await app.passTime(LATE_APPLY_WINDOW_MS + LIST_LAG_MS)
   await waitForCompletion(system)
   // The app learns of a revoked token only from its next request.
   if (app.select(selectAccountStatus) !== 'signedIn' || (await app.syncNow()).errorCode === 'unauthorized') {
@@ -61,28 +66,77 @@ export async function assertConvergence ({ model, system }) {
     await app.syncNow()
   }
   assert.equal((await app.waitForSync()).errorCode, null)
-  assertListsMatchCatalogue({ app, catalogue, username: findLoadedAccount(model, system).username })
+  const { username, writeLog } = findLoadedAccount(model, system)
+  assertListsMatchCatalogue({ app, catalogue, username })
+  assertInvariants(model, system)
+  writeLog.recordConvergence()
 }
 
+function retryFailedActions ({ app }) {
+  for (const { id } of app.select(selectFailedActions)) app.dispatch(writeActions.retryAction({ id }))
+}
+
+function dismissFailedActions ({ app, account }) {
+  for (const action of app.select(selectFailedActions)) {
+    account.writeLog.recordDismissal(action)
+    app.dispatch(writeActions.dismissAction(action))
+  }
+}
+
+async function restartApp ({ app, account }) {
+  // A restart loses what a full disk has refused to store.
+  const { pendingActions: storedActions } = app.select(selectStoredTables)
+  const unstoredActions = app.select(selectPendingActions).filter(({ id }) => !storedActions.has(id))
+  for (const action of unstoredActions) account.writeLog.recordDismissal(action)
+  await app.restart()
+}
+
+const FOLLOW_UPS = { none: () => {}, retryFailedActions, dismissFailedActions, restartApp }
+
+// Independent commands seldom pick one item twice.
+async function writeOneItemTwice (context) {
+  const { kinds: [firstKind, secondKind], followUps: [firstFollowUp, secondFollowUp], app } = context
+  startWrite({ ...context, kind: firstKind })
+  await app.waitForWrites()
+  assertInvariants(context.model, context.system)
+  await FOLLOW_UPS[firstFollowUp](context)
+  startWrite({ ...context, kind: secondKind, variant: (context.variant + 1) % 6, fault: 'none' })
+  await FOLLOW_UPS[secondFollowUp](context)
+}
+
+const createKeyArbitrary = object => fc.constantFrom(...Object.keys(object))
+const writeParameters = { index, variant: fc.nat(5), fault: createKeyArbitrary(WRITE_FAULTS) }
 const writeCommand = defineCommand('write', {
-  parameters: { kind: fc.constantFrom(...Object.keys(WRITES)), index, isReplyLost: fc.boolean() },
+  parameters: { ...writeParameters, kind: createKeyArbitrary(WRITES) },
   run: startWrite
+})
+const writePairCommand = defineCommand('writeOneItemTwice', {
+  parameters: {
+    ...writeParameters,
+    kinds: fc.constantFrom(['addCopy', 'addCopy'], ['editCopy', 'editNote'], ['addWant', 'removeWant']),
+    followUps: fc.tuple(createKeyArbitrary(FOLLOW_UPS), createKeyArbitrary(FOLLOW_UPS))
+  },
+  run: writeOneItemTwice
 })
 const syncCommand = defineCommand('sync', { run: ({ app }) => app.dispatch(syncActions.requestSync()) })
 const websiteCommand = defineCommand('editOnWebsite', {
-  parameters: { kind: fc.constantFrom(...Object.keys(WEBSITE_EDITS)), index, isBetweenPages: fc.boolean() },
+  parameters: { kind: createKeyArbitrary(WEBSITE_EDITS), index, isBetweenPages: fc.boolean() },
   run: editOnWebsite
 })
-const retryCommand = defineCommand('retryFailedActions', {
-  run: ({ app }) => app.select(selectFailedActions).forEach(({ id }) => app.dispatch(writeActions.retryAction({ id })))
-})
+const retryCommand = defineCommand('retryFailedActions', { run: retryFailedActions })
 
 /** A repeated entry is chosen proportionally more often. */
 export const COMMANDS = [
   ...Array(6).fill(writeCommand),
   ...Array(3).fill(syncCommand),
   ...Array(4).fill(websiteCommand),
+  ...Array(3).fill(writePairCommand),
   ...Array(2).fill(retryCommand),
+  defineCommand('dismissFailedActions', { run: dismissFailedActions }),
+  defineCommand('passTime', {
+    parameters: { durationMs: fc.constantFrom(4000, 30_000, 70_000) },
+    run: ({ app, durationMs }) => app.passTime(durationMs)
+  }),
   defineCommand('openRelease', {
     parameters: { index },
     run ({ app, account, index }) {
@@ -100,7 +154,7 @@ export const COMMANDS = [
   }),
   defineCommand('addNetworkFault', {
     parameters: {
-      type: fc.constantFrom(...Object.keys(NETWORK_FAULTS)),
+      type: createKeyArbitrary(NETWORK_FAULTS),
       skipCount: fc.nat(7),
       count: fc.integer({ min: 1, max: 5 })
     },
@@ -115,7 +169,7 @@ export const COMMANDS = [
     }
   }),
   defineCommand('clearFaults', { isAccountRequired: false, run: ({ system }) => clearFaults(system) }),
-  defineCommand('restart', { isAccountRequired: false, run: ({ app }) => app.restart() }),
+  defineCommand('restart', { isAccountRequired: false, run: restartApp }),
   defineCommand('revokeAndSignIn', {
     parameters: { index },
     async run ({ app, catalogue, account, model, system, index }) {

@@ -1,8 +1,6 @@
 // The changes to an account's lists that the model-based test makes, in the app and on the catalogue's website.
 
-import {
-  selectCollectionItems, selectFailedActions, selectQueuedActions, selectWantItems
-} from '#core/entities/list-selectors.js'
+import { selectCollectionItems, selectPendingActions, selectWantItems } from '#core/entities/list-selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { syncActions } from '#core/sync/slice.js'
 import { writeActions } from '#core/writes/actions.js'
@@ -25,75 +23,116 @@ const SEARCH_ROW = {
 
 export const pickElement = (elements, elementIndex) => [...elements].at(elementIndex % [...elements].length)
 
+let noteCount = 0
+
+const pickCopyId = ({ app, index }) => pickElement(app.select(selectCollectionItems).keys(), index)
+const createNote = ({ username }) => [{ fieldId: NOTES_FIELD_ID, value: `${username} ${++noteCount}` }]
+
+/** `method` is that of the first catalogue call that changes something. */
 export const WRITES = {
-  addCopy ({ app, account, index }) {
-    account.copyLimit++
-    const releaseId = pickElement(account.releaseIds, index)
-    app.dispatch(writeActions.addCopy({ releaseId, folderId: pickElement(FOLDER_IDS, index) }))
+  addCopy: {
+    method: 'POST',
+    createAction: ({ account, index, variant }) =>
+      writeActions.addCopy({ releaseId: pickElement(account.releaseIds, index), folderId: FOLDER_IDS[variant % 2] })
   },
-  removeCopy ({ app, model, index }) {
-    const instanceId = pickElement(app.select(selectCollectionItems).keys(), index)
-    model.removedKeys.add(`copy ${instanceId}`)
-    app.dispatch(writeActions.removeCopy({ instanceId }))
+  removeCopy: {
+    method: 'DELETE',
+    createAction: context => writeActions.removeCopy({ instanceId: pickCopyId(context) })
   },
-  editCopy ({ app, account, index }) {
-    const instanceId = pickElement(app.select(selectCollectionItems).keys(), index)
-    const fieldValues = [{ fieldId: NOTES_FIELD_ID, value: account.username }]
-    const changes = { folderId: pickElement(FOLDER_IDS, index), rating: Math.abs(index), fieldValues }
-    app.dispatch(writeActions.editCopy({ instanceId, changes }))
+  editCopy: {
+    method: 'POST',
+    createAction (context) {
+      const { account, variant } = context
+      const changes = { folderId: FOLDER_IDS[variant % 2], rating: variant, fieldValues: createNote(account) }
+      return writeActions.editCopy({ instanceId: pickCopyId(context), changes })
+    }
   },
-  addWant ({ app, account, index }) {
-    app.dispatch(writeActions.addWant({ releaseId: pickElement(account.releaseIds, index), notes: account.username }))
+  editNote: {
+    method: 'POST',
+    createAction: context =>
+      writeActions.editCopy({ instanceId: pickCopyId(context), changes: { fieldValues: createNote(context.account) } })
   },
-  removeWant ({ app, model, index }) {
-    const releaseId = pickElement(app.select(selectWantItems).keys(), index)
-    model.removedKeys.add(`want ${releaseId}`)
-    app.dispatch(writeActions.removeWant({ releaseId }))
+  addWant: {
+    method: 'PUT',
+    createAction ({ account: { releaseIds, username }, index, variant }) {
+      const values = variant % 2 === 0 ? {} : { notes: username, rating: variant }
+      return writeActions.addWant({ releaseId: pickElement(releaseIds, index), ...values })
+    }
+  },
+  removeWant: {
+    method: 'DELETE',
+    createAction: ({ app, index }) =>
+      writeActions.removeWant({ releaseId: pickElement(app.select(selectWantItems).keys(), index) })
   }
 }
 
+const createCatalogueFault = fault => ({ catalogue, method }) => catalogue.addFault({ ...fault, method, count: 1 })
+const createNetworkFault = type => ({ system }) => { system.networkFault = { type, skipCount: 0, count: 2 } }
+
+/** Untargeted faults seldom hit the one request that applies a write. */
+export const WRITE_FAULTS = {
+  none: () => {},
+  droppedReply: createCatalogueFault({ type: 'dropReply' }),
+  gatewayError: createCatalogueFault({ type: 'serverError', status: 502 }),
+  rejection: createCatalogueFault({ type: 'customBody', status: 422, body: { message: 'Rejected' } }),
+  shortDelay: createCatalogueFault({ type: 'lateApply', delayMs: 3000 }),
+  longDelay: createCatalogueFault({ type: 'lateApply', delayMs: 50_000 }),
+  lostReplies: createNetworkFault('lostReply'),
+  lateReplies: createNetworkFault('timeoutAfterDelivery')
+}
+
 export const WEBSITE_EDITS = {
-  addCopy ({ website, account, username, releaseId }) {
-    account.copyLimit++
-    website.addCopy({ username, releaseId })
+  addCopy ({ website, writeLog, username, releaseId }) {
+    writeLog.recordWebsiteAdd(website.addCopy({ username, releaseId }))
   },
-  removeCopy ({ app, website, account, username, collection, instanceId }) {
-    // If this copy is the result of an add whose reply was lost, the retry of that add replaces it and is no duplicate.
-    const { releaseId } = collection.find(item => item.instanceId === instanceId)
-    const hasUnconfirmedAdd = [...app.select(selectQueuedActions), ...app.select(selectFailedActions)]
-      .some(action => action.kind === 'addCollection' && action.releaseId === releaseId)
-    if (hasUnconfirmedAdd && !account.initialInstanceIds.includes(instanceId)) account.copyLimit++
-    // The copy may have been created since the invariants were last checked.
-    account.observedInstanceIds.add(instanceId)
-    website.removeCopy({ username, instanceId })
+  removeCopy ({ website, writeLog, username, copy }) {
+    writeLog.recordWebsiteRemoval(copy)
+    website.removeCopy({ username, instanceId: copy.instanceId })
   },
   replaceCopy (edit) {
     WEBSITE_EDITS.removeCopy(edit)
     WEBSITE_EDITS.addCopy(edit)
   },
-  moveCopy: ({ website, username, instanceId }) => website.editCopy({ username, instanceId, folderId: FOLDER_IDS[1] }),
-  rateCopy: ({ website, username, instanceId }) => website.editCopy({ username, instanceId, rating: 2 }),
-  addWant: ({ website, username, releaseId }) => website.addWant({ username, releaseId }),
-  removeWant ({ website, username, wantlist: [firstWant] }) {
-    if (firstWant) website.removeWant({ username, releaseId: firstWant.releaseId })
+  moveCopy ({ website, writeLog, username, copy: { instanceId } }) {
+    writeLog.recordWebsiteEdit(`folder ${instanceId}`)
+    website.editCopy({ username, instanceId, folderId: FOLDER_IDS[1] })
+  },
+  rateCopy ({ website, writeLog, username, copy: { instanceId, releaseId } }) {
+    writeLog.recordWebsiteEdit(`rating ${releaseId}`)
+    website.editCopy({ username, instanceId, rating: 2 })
+  },
+  addWant ({ website, writeLog, username, releaseId }) {
+    writeLog.recordWebsiteEdit(`want ${releaseId}`)
+    website.addWant({ username, releaseId })
+  },
+  removeWant ({ website, writeLog, username, wantlist: [firstWant] }) {
+    if (!firstWant) return
+    writeLog.recordWebsiteEdit(`want ${firstWant.releaseId}`)
+    website.removeWant({ username, releaseId: firstWant.releaseId })
   }
 }
 
 export function startWrite (context) {
-  const searchRows = context.account.releaseIds.map(id => ({ ...SEARCH_ROW, id }))
-  context.app.dispatch(releaseActions.receiveCatalogueSummaries(searchRows))
-  // Untargeted faults seldom hit the one request that applies a write.
-  if (context.isReplyLost) context.catalogue.addFault({ type: 'dropReply', method: 'POST', count: 1 })
-  WRITES[context.kind](context)
+  const { app, account, model, kind, fault } = context
+  const { method, createAction } = WRITES[kind]
+  app.dispatch(releaseActions.receiveCatalogueSummaries(account.releaseIds.map(id => ({ ...SEARCH_ROW, id }))))
+  const previousIds = app.select(selectPendingActions).map(({ id }) => id)
+  app.dispatch(createAction(context))
+  const action = app.select(selectPendingActions).find(({ id }) => !previousIds.includes(id))
+  if (!action) return
+
+  WRITE_FAULTS[fault]({ ...context, method })
+  account.writeLog.recordAction({ app, action })
+  if (kind === 'removeCopy') model.removedKeys.add(`copy ${action.instanceId}`)
+  if (kind === 'removeWant') model.removedKeys.add(`want ${action.releaseId}`)
 }
 
 export function editOnWebsite ({ app, catalogue, account, kind, index, isBetweenPages }) {
   function applyEdit () {
     const { username, collection, wantlist } = catalogue.getAccount(account.username)
-    const { instanceId } = pickElement(collection, index)
+    const copy = pickElement(collection, index)
     const releaseId = pickElement(account.releaseIds, index)
-    const { website } = catalogue
-    WEBSITE_EDITS[kind]({ app, website, account, username, collection, wantlist, instanceId, releaseId })
+    WEBSITE_EDITS[kind]({ website: catalogue.website, writeLog: account.writeLog, username, wantlist, copy, releaseId })
   }
   if (!isBetweenPages) return applyEdit()
   catalogue.beforeRequest({ ...COLLECTION_PAGES, query: { page: 2 }, count: 1 }, applyEdit)

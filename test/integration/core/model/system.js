@@ -1,9 +1,11 @@
 // The system under test for one command sequence: one device, two accounts, and the faults between them and the
 // catalogue.
 
+import { selectProfile } from '#core/entities/selectors.js'
 import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
 import { createIdRange } from '#test/support/app-fixture.js'
 import { startTestApp } from '#test/support/app.js'
+import { createWriteLog } from './write-log.js'
 
 export const FOLDER_IDS = [1, 10]
 export const NOTES_FIELD_ID = 3
@@ -31,7 +33,7 @@ function addAccount ({ catalogue, accountIndex }) {
     wantlist: [releaseIds[1], releaseIds[4]].map(releaseId => ({ releaseId, notes: username })),
     releases: releaseIds
   }))
-  return { username, isSeller, releaseIds, initialInstanceIds, copyLimit: COPY_COUNT, observedInstanceIds: new Set() }
+  return { username, isSeller, releaseIds, writeLog: createWriteLog({ catalogue, username }) }
 }
 
 const waitForever = () => new Promise(() => {})
@@ -44,10 +46,15 @@ export const NETWORK_FAULTS = {
   html: () => ({ status: 200, data: '<html>Sign in to this network</html>' })
 }
 
-export async function startSystem ({ backend, clock }) {
+export async function startSystem ({ backend, clock, listLagMs }) {
   const { catalogue } = backend
+  catalogue.configure({ listLagMs })
   const accounts = [0, 1].map(accountIndex => addAccount({ catalogue, accountIndex }))
   const app = await startTestApp({ backend, clock })
+  app.onStateChange = () => {
+    const username = app.select(selectProfile)?.username
+    accounts.find(account => account.username === username)?.writeLog.closeShownAdds(app)
+  }
   const system = { app, catalogue, networkFault: null }
 
   app.network.interceptRequest = (request, forwardRequest) => {

@@ -1,0 +1,114 @@
+// Runs the actions of one release in order, and between them checks its attempts until none is left.
+
+import { call, put, race, select } from 'redux-saga/effects'
+
+import { selectCanWrite } from '#core/account/selectors.js'
+import { isWantlistAction } from '#core/entities/assignments.js'
+import { pendingActionEvents } from '#core/entities/pending-action-slice.js'
+import { selectStoredTables } from '#core/entities/selectors.js'
+import { getBackoffDelayMs, getNowMs, sleep, waitForState } from '#core/runtime/effects.js'
+import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
+import { writeActions } from './actions.js'
+import { isRejection, sendAttempt } from './attempts.js'
+import { checkCopies, settleByStoredLists } from './checks.js'
+import { notifyFailure, notifySuccess } from './notifications.js'
+import { selectAction, selectAddedCopy, selectAttempts, selectNextAction, selectReleaseAttempts } from './selectors.js'
+import { findConflictingAttempts, getExpiryTimeMs, isAttemptApplied } from './settlement.js'
+import { commitWriteState, endAbandonedAttempts } from './storage.js'
+
+// A gateway's error often precedes the write by seconds, so one check comes early.
+const EARLY_CHECK_DELAY_MS = 5000
+const CHECK_BACKOFF = { baseDelayMs: 1000, maxDelayMs: 30 * 60_000 }
+
+function selectConflictingAttempts (state, action) {
+  return findConflictingAttempts({ attempts: selectAttempts(state), action })
+}
+
+function selectCollectionAttempts (state, releaseId) {
+  return selectReleaseAttempts(state, releaseId).filter(attempt => !isWantlistAction(attempt.action))
+}
+
+/** Returns when no earlier attempt can still duplicate or overwrite `action`, or when a check has settled it. */
+function * waitForEarlierAttempts (action) {
+  // The user may have added the copy on the website after the add failed.
+  const isRetriedAdd = action.kind === 'addCollection' && action.isRetry
+  if (!isRetriedAdd && (yield select(selectConflictingAttempts, action)).length === 0) return
+  while (true) {
+    yield call(endAbandonedAttempts, action.releaseId)
+    const startTimeMs = yield call(getNowMs)
+    if (!isWantlistAction(action)) yield call(checkCopies, { action, isRunning: true })
+    const expiryTimeMs = getExpiryTimeMs(yield select(selectConflictingAttempts, action))
+    if (expiryTimeMs <= startTimeMs || !(yield select(selectAction, action.id))) return
+    yield call(sleep, expiryTimeMs - startTimeMs)
+  }
+}
+
+/** A want cannot be read by itself, but its writes are safe to repeat. */
+function * sendAndCheck (action) {
+  try {
+    yield call(sendAttempt, action)
+  } catch (error) {
+    const isUnknown = (yield select(selectAttempts)).some(attempt => attempt.action.id === action.id)
+    if (isUnknown && !isWantlistAction(action)) yield call(runOptionalTask, checkCopies, { action, isRunning: true })
+    else if (isUnknown && !isRejection(error)) yield call(runOptionalTask, sendAttempt, action)
+    if (yield select(selectAction, action.id)) throw error
+  }
+}
+
+function * finishAction (action) {
+  const addedCopy = action.kind === 'addCollection' && (yield select(selectAddedCopy, action))
+  const { folderId } = action
+  if (!addedCopy || addedCopy.folderId === folderId) return yield call(notifySuccess, action)
+  // An earlier attempt created the copy in the folder that was chosen then.
+  yield put(writeActions.editCopy({ instanceId: addedCopy.instanceId, changes: { folderId }, isPartOfAdd: true }))
+}
+
+function * runAction (action) {
+  try {
+    yield call(waitForEarlierAttempts, action)
+    const remainingAction = yield select(selectAction, action.id)
+    if (remainingAction) yield call(sendAndCheck, remainingAction)
+    yield call(finishAction, action)
+  } catch (error) {
+    const errorCode = yield call(reportError, error)
+    yield put(pendingActionEvents.failAction({ id: action.id, error: errorCode }))
+    yield call(runOptionalTask, commitWriteState)
+    yield call(notifyFailure, { ...action, errorCode })
+  }
+}
+
+function * waitForNextCheck ({ attempts, checkIndex }) {
+  const remainingMs = getExpiryTimeMs(attempts) - (yield call(getNowMs)) || 0
+  const backoffMs = getBackoffDelayMs({ ...CHECK_BACKOFF, retryIndex: checkIndex })
+  if (checkIndex > 0) yield call(sleep, checkIndex === 1 ? EARLY_CHECK_DELAY_MS : Math.max(remainingMs, backoffMs))
+  yield call(waitForState, selectCanWrite)
+  return true
+}
+
+function * checkAttempts (releaseId) {
+  const tables = yield select(selectStoredTables)
+  const attempts = yield select(selectCollectionAttempts, releaseId)
+  const unseenAttempt = attempts.find(attempt => !isAttemptApplied({ attempt, tables }))
+  if (unseenAttempt) yield call(checkCopies, { action: unseenAttempt.action })
+  else yield call(settleByStoredLists)
+}
+
+export function * runReleaseQueue (releaseId) {
+  for (let checkIndex = 0; ; checkIndex++) {
+    const action = yield select(selectNextAction, releaseId)
+    if (action) {
+      // Running an action includes its first check.
+      checkIndex = 0
+      yield call(runAction, action)
+      continue
+    }
+    yield call(runOptionalTask, endAbandonedAttempts, releaseId)
+    const attempts = yield select(selectCollectionAttempts, releaseId)
+    if (attempts.length === 0 && !(yield select(selectNextAction, releaseId))) return
+    const [isCheckDue] = yield race([
+      call(waitForNextCheck, { attempts, checkIndex }),
+      call(waitForState, selectNextAction, releaseId)
+    ])
+    if (isCheckDue) yield call(runOptionalTask, checkAttempts, releaseId)
+  }
+}

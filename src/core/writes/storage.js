@@ -1,0 +1,64 @@
+// Stores pending actions, their attempts, and what the catalogue has confirmed.
+
+import { call, getContext, select } from 'redux-saga/effects'
+
+import { selectPendingActions } from '#core/entities/list-selectors.js'
+import { createRecentWrites } from '#core/entities/recent-writes.js'
+import { selectStoredTables } from '#core/entities/selectors.js'
+import { commitChanges } from '#core/repository/sagas.js'
+import { getNowMs, getTimestamp } from '#core/runtime/effects.js'
+import { selectAttempts, selectReleaseAttempts } from './selectors.js'
+import { LATE_APPLY_WINDOW_MS, findOverlappingAttempts } from './settlement.js'
+
+/** Returns the changes that make the stored actions equal to those in the store, without `removedId`. */
+function createActionTableChanges ({ state, removedId }) {
+  const storedActions = selectStoredTables(state).pendingActions
+  const actions = selectPendingActions(state).filter(action => action.id !== removedId)
+  const actionIds = new Set(actions.map(action => action.id))
+  return {
+    removedIds: [...storedActions.keys()].filter(id => !actionIds.has(id)),
+    changedActions: actions.filter(action => storedActions.get(action.id) !== action)
+  }
+}
+
+/**
+ * Commits `createChanges(state)` together with the current pending actions, so that a commit that a full disk
+ * refused is made up for by the next. Changed list items become recent writes. `removedId` is a confirmed action.
+ */
+export function * commitWriteState (createChanges = () => ({}), { removedId } = {}) {
+  const writtenAt = yield call(getTimestamp)
+  yield call(commitChanges, state => {
+    const changes = createChanges(state)
+    const { removedIds, changedActions } = createActionTableChanges({ state, removedId })
+    const recentWrites = createRecentWrites({ changes, writtenAt })
+    return {
+      remove: { ...changes.remove, pendingActions: removedIds },
+      upsert: { ...changes.upsert, pendingActions: changedActions, recentWrites }
+    }
+  })
+}
+
+/** Must finish before the request is sent. Returns the WriteAttempt. */
+export function * startAttempt (action) {
+  const createRandomId = yield getContext('createRandomId')
+  const earlierAttempts = findOverlappingAttempts({ attempts: yield select(selectAttempts), action })
+  const attempt = { id: createRandomId(), action, mayApplyUntil: null, isRepeated: earlierAttempts.length > 0 }
+  const writeAttempts = [...earlierAttempts.map(earlierAttempt => ({ ...earlierAttempt, isRepeated: true })), attempt]
+  yield call(commitWriteState, () => ({ upsert: { writeAttempts } }))
+  return attempt
+}
+
+/** `windowMs` is the time during which the catalogue may still apply the `attempts`. */
+export function * endAttempts ({ attempts, windowMs = LATE_APPLY_WINDOW_MS }) {
+  const mayApplyUntil = new Date((yield call(getNowMs)) + windowMs).toISOString()
+  const writeAttempts = attempts.map(attempt => ({ ...attempt, mayApplyUntil }))
+  yield call(commitWriteState, () => ({ upsert: { writeAttempts } }))
+}
+
+/** Ends the attempts that a closed app, a full disk or a wrong clock left without a valid `mayApplyUntil`. */
+export function * endAbandonedAttempts (releaseId) {
+  const latestTimeMs = (yield call(getNowMs)) + LATE_APPLY_WINDOW_MS
+  const isAbandoned = ({ mayApplyUntil }) => mayApplyUntil === null || Date.parse(mayApplyUntil) > latestTimeMs
+  const attempts = (yield select(selectReleaseAttempts, releaseId)).filter(isAbandoned)
+  if (attempts.length > 0) yield call(endAttempts, { attempts })
+}

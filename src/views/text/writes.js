@@ -1,0 +1,80 @@
+// Describes a write that is not settled: what is known of it, which copy it concerns and what Retry would write.
+
+import { MAX_RATING } from '@sleevecase/common/limits.js'
+
+import { isWantlistAction } from '#core/entities/assignments.js'
+import { getFieldValue } from '#core/entities/fields.js'
+import { selectCopyFields, selectFields, selectFolders, selectWantItems } from '#core/entities/list-selectors.js'
+import { selectStoredTables } from '#core/entities/selectors.js'
+
+import { formatQuantity } from './counts.js'
+import { formatDate } from './dates.js'
+import { getErrorMessage } from './error-messages.js'
+import { getFolderName, joinParts } from './labels.js'
+
+const TITLES = {
+  addCollection: { rejected: 'Not added to your collection', unconfirmed: 'Add to collection not confirmed' },
+  removeCollection: { rejected: 'Not removed from your collection', unconfirmed: 'Removal of copy not confirmed' },
+  editCollection: { rejected: 'Changes to your copy not saved', unconfirmed: 'Changes to your copy not confirmed' },
+  addWant: { rejected: 'Not added to your wantlist', unconfirmed: 'Add to wantlist not confirmed' },
+  removeWant: { rejected: 'Not removed from your wantlist', unconfirmed: 'Removal from wantlist not confirmed' }
+}
+const CLEARED_VALUE = 'Cleared'
+
+const formatRating = rating => rating > 0 ? `${rating} of ${MAX_RATING}` : CLEARED_VALUE
+
+/** Returns a `{ label, value }` row for each value that `action` writes. */
+export function selectWrittenValues (state, action) {
+  const { kind, changes, notes, rating: wantRating } = action
+  if (kind === 'addWant') {
+    const rows = [{ label: 'Notes', value: notes }, { label: 'Rating', value: wantRating && formatRating(wantRating) }]
+    return rows.filter(({ value }) => value)
+  }
+  const { folderId, rating, fieldValues = [] } = (kind === 'addCollection' ? action : changes) ?? {}
+  const getFieldName = fieldId => selectFields(state).find(({ id }) => id === fieldId)?.name ?? 'Deleted field'
+  return [
+    folderId !== undefined && { label: 'Folder', value: getFolderName({ folders: selectFolders(state), folderId }) },
+    rating !== undefined && { label: 'Rating', value: formatRating(rating) },
+    ...fieldValues.map(({ fieldId, value }) => ({ label: getFieldName(fieldId), value: value || CLEARED_VALUE }))
+  ].filter(Boolean)
+}
+
+/** Tells the copy of `action` from the others of its release. Returns '' for an action without a copy. */
+export function selectCopyDescription (state, { instanceId }) {
+  if (instanceId === null) return ''
+  const item = selectStoredTables(state).collectionItems.get(instanceId)
+  if (!item) return 'This copy is no longer in your collection.'
+  const folderName = getFolderName({ folders: selectFolders(state), folderId: item.folderId })
+  const mediaCondition = getFieldValue(item, selectCopyFields(state).mediaCondition)
+  return joinParts([`The copy in ${folderName}`, mediaCondition, `added ${formatDate(item.dateAdded)}`])
+}
+
+// Part of an edit or of a restored want may be saved already, so the title names only what is not.
+function selectTitle (state, action) {
+  const { kind, releaseId, changes, isUnconfirmed } = action
+  const isItemStored = changes || (kind === 'addWant' && !isUnconfirmed && selectWantItems(state).has(releaseId))
+  const labels = isItemStored ? selectWrittenValues(state, action).map(({ label }) => label) : []
+  if (labels.length === 0) return TITLES[kind][isUnconfirmed ? 'unconfirmed' : 'rejected']
+  return `${labels.join(', ')} not ${isUnconfirmed ? 'confirmed' : 'saved'}`
+}
+
+function getUnconfirmedMessage (action) {
+  if (action.state === 'queued') return 'Checking with Discogs. This can take a minute.'
+  const nextStep = isWantlistAction(action) ? 'It is safe to retry.' : 'Sleevecase checks when it can.'
+  return `Discogs may or may not have the change. ${nextStep}`
+}
+
+/** `action` is an entry of selectUnsettledActions, or the `{ kind, error }` of a write that was refused. */
+export function selectOutcomeText (state, action) {
+  const message = action.isUnconfirmed ? getUnconfirmedMessage(action) : getErrorMessage(action.error)
+  return { title: selectTitle(state, action), message }
+}
+
+/** Returns, for example, "1 change not saved · 2 not confirmed". */
+export function summarizeUnsettledActions (actions) {
+  const unconfirmedCount = actions.filter(action => action.isUnconfirmed).length
+  const rejectedCount = actions.length - unconfirmedCount
+  if (rejectedCount === 0) return `${formatQuantity(unconfirmedCount, 'change')} not confirmed`
+  const rejectedText = `${formatQuantity(rejectedCount, 'change')} not saved`
+  return joinParts([rejectedText, unconfirmedCount > 0 && `${unconfirmedCount} not confirmed`])
+}

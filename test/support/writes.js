@@ -1,0 +1,53 @@
+// An account and one write of each kind, for the tests of the write sagas.
+
+import { selectFailedActions } from '#core/entities/list-selectors.js'
+import { selectReleaseDetail } from '#core/releases/selectors.js'
+import { releaseActions } from '#core/releases/slice.js'
+import { writeActions } from '#core/writes/actions.js'
+import { createAppFixture } from './app-fixture.js'
+
+export const NEW_RELEASE_ID = 50
+const ACCOUNT = {
+  folders: [{ id: 10, name: 'Jazz' }],
+  collection: [
+    { releaseId: 7, instanceId: 70, fieldValues: [{ fieldId: 3, value: 'gift' }] },
+    { releaseId: 7, instanceId: 2_180_000_071 },
+    { releaseId: 8, instanceId: 80 }
+  ],
+  wantlist: [{ releaseId: 9, notes: 'mono only', rating: 4 }],
+  releases: [{ id: NEW_RELEASE_ID, genres: ['Jazz'] }]
+}
+export const ADD_REQUESTS = { method: 'POST', path: /\/releases\/\d+$/ }
+export const WRITES = {
+  addCollection: writeActions.addCopy({ releaseId: NEW_RELEASE_ID, folderId: 10 }),
+  removeCollection: writeActions.removeCopy({ instanceId: 80 }),
+  editCollection: writeActions.editCopy({
+    instanceId: 70,
+    changes: { folderId: 10, rating: 4, fieldValues: [{ fieldId: 3, value: '' }, { fieldId: 1, value: 'Mint (M)' }] }
+  }),
+  addWant: writeActions.addWant({ releaseId: NEW_RELEASE_ID }),
+  removeWant: writeActions.removeWant({ releaseId: 9 })
+}
+
+/** Returns `startWritableApp(testContext)`, whose app has NEW_RELEASE_ID open. */
+export function createWritableAppFixture () {
+  const startApp = createAppFixture()
+  return async function startWritableApp (testContext) {
+    const context = await startApp(testContext, ACCOUNT)
+    context.app.dispatch(releaseActions.openRelease({ releaseId: NEW_RELEASE_ID }))
+    await context.app.waitForState(state => selectReleaseDetail(state, NEW_RELEASE_ID))
+    await context.app.waitForIdle()
+    return context
+  }
+}
+
+export async function runWrite (app, action) {
+  app.dispatch(action)
+  await app.waitForWrites()
+}
+
+export const listFailures = app => app.select(selectFailedActions).map(({ kind, error }) => ({ kind, error }))
+
+export function retryFailedAction (app) {
+  return runWrite(app, writeActions.retryAction({ id: app.select(selectFailedActions)[0].id }))
+}
