@@ -26,6 +26,7 @@ const ACCOUNT_SAGAS = [
   watchPreferences,
   watchWrites,
   watchSync,
+  watchCollectionValue,
   watchPrefetch,
   watchReleases,
   watchPrices,

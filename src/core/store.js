@@ -29,7 +29,7 @@ export function createApp (services) {
     clock,
     store,
     imageCache,
-    apiClient: createApiClient({ backendUrl }),
+    apiClient: createApiClient({ backendUrl, clock }),
     tokenBucket: createTokenBucket(REQUEST_BUCKET_OPTIONS),
     preferenceStorage: createPreferenceStorage({ preferences })
   })

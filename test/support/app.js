@@ -18,7 +18,8 @@ import { createWasmRepository, createWasmSqlDriver } from '#test/fakes/sql-drive
 const WAIT_TIMEOUT_MS = 30_000
 
 function selectIsPrefetchIdle (state) {
-  return selectUnqueuedRevision(state) === null && selectCacheProgress(state).pendingCount === 0
+  const isQueuingDue = selectSync(state).syncState === 'syncing' || selectDueChecks(state).length > 0
+  return !isQueuingDue && selectCacheProgress(state).pendingCount === 0
 }
 
 export async function hasPendingJobs (backend) {

@@ -1,4 +1,4 @@
-// Removes the rows that are not readable records, and marks their source to be fetched again.
+// Removes the rows that are not readable records, so that a sync or the prefetch replaces them.
 
 import { call, takeEvery } from 'redux-saga/effects'
 
@@ -12,10 +12,9 @@ import { runOptionalTask } from '#core/runtime/supervision.js'
 function * discardRecords ({ payload: { tableName, ids } }) {
   const { source, isCache } = TABLES[tableName]
   // Before the removal, because until then every launch reports the rows again.
-  if (source === 'lists') yield call(storePreference, PREFERENCE_KEYS.isFullSyncDue, true)
+  if (source === 'lists') yield call(storePreference, PREFERENCE_KEYS.fullSyncRequestedAt, yield call(getTimestamp))
   const tableNames = isCache ? findTableNames({ source }) : [tableName]
   yield call(commitChanges, () => ({ remove: Object.fromEntries(tableNames.map(name => [name, ids])) }))
-  if (isCache) yield call(storePreference, PREFERENCE_KEYS.prefetchRevision, undefined)
 }
 
 export function * watchDamagedRecords () {

@@ -46,8 +46,6 @@ function * prepareStorage ({ signOut, credentials, corruption }) {
     yield put(preferenceActions.receiveStoredValues(storedValues))
   }
   if (credentials) {
-    // The backend drops an account's prefetch jobs when its token is revoked.
-    yield call(storePreference, PREFERENCE_KEYS.prefetchRevision, undefined)
     yield call(storeSessionToken, credentials.sessionToken)
     yield call(storeProfile, credentials.profile)
   }

@@ -16,6 +16,7 @@ export const api = {
     ({ method: 'POST', url: '/auth/revocations', data: { sessionTokenHash }, isPublic: true }),
 
   getProfile: () => ({ url: '/me' }),
+  getSellerSettings: ({ releaseId }) => ({ url: '/me/seller-settings', params: { releaseId } }),
   getFolders: () => ({ url: '/folders' }),
   getFields: () => ({ url: '/collection/fields' }),
   getCollectionPage: ({ page }) => ({ url: '/collection', params: { page } }),

@@ -6,6 +6,8 @@ import axios from 'axios'
 import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
 
 const NO_CONTENT_STATUS = 204
+// A smaller difference to the Date header can be latency.
+const MIN_CLOCK_OFFSET_MS = 60_000
 const BACKEND_ERROR_CODES = new Set(Object.values(ERROR_CODES))
 const ERROR_CODE_BY_STATUS = { 401: ERROR_CODES.unauthorized, 429: ERROR_CODES.rateLimited }
 
@@ -24,11 +26,20 @@ function throwNetworkError (error) {
   throw new AppError(`Request received no response, code=${error.code}`, { code: APP_ERROR_CODES.unreachable })
 }
 
-export function createApiClient ({ backendUrl }) {
+export function createApiClient ({ backendUrl, clock }) {
   const httpClient = axios.create({ baseURL: backendUrl, validateStatus: null })
   let currentSessionToken = null
+  let clockOffsetMs = 0
+
+  function handleResponse (response) {
+    const body = parseResponse(response)
+    const offsetMs = Date.parse(response.headers.date) - clock.getNowMs()
+    clockOffsetMs = Math.abs(offsetMs) > MIN_CLOCK_OFFSET_MS ? offsetMs : 0
+    return body
+  }
 
   return {
+    getBackendNowMs: () => clock.getNowMs() + clockOffsetMs,
     getSessionToken: () => currentSessionToken,
 
     setSessionToken (sessionToken) {
@@ -39,7 +50,7 @@ export function createApiClient ({ backendUrl }) {
       const authorization = sessionToken && { Authorization: `Bearer ${sessionToken}` }
       return httpClient
         .request({ method, url, params, data, signal, headers: { ...headers, ...authorization } })
-        .then(parseResponse, throwNetworkError)
+        .then(handleResponse, throwNetworkError)
     }
   }
 }

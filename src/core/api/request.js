@@ -28,6 +28,12 @@ export function * assertConnected () {
   throw new AppError('The device has no network connection', { code: APP_ERROR_CODES.offline })
 }
 
+/** The backend dates details and prices, so their age is measured on its clock. The phone's may be wrong. */
+export function * getBackendNowMs () {
+  const apiClient = yield getContext('apiClient')
+  return apiClient.getBackendNowMs()
+}
+
 function * updateReachability (isReachable) {
   if (isReachable !== (yield select(selectIsReachable))) yield put(connectionActions.setReachability({ isReachable }))
 }

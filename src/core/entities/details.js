@@ -15,7 +15,13 @@ const EMPTY_STATS = { have: null, want: null, country: null, barcodes: [] }
 export function isDetailFresh ({ stats, nowMs }) {
   if (stats === undefined || stats.isFromMirror) return false
   const isCurrent = stats.isNotFound || isRecordCurrent('detailStats', stats)
-  return isCurrent && isFresh({ fetchedAt: stats.detailCachedAt, maxAgeMs: DETAIL_MAX_AGE_MS, nowMs })
+  const maxAgeMs = stats.isNotFound ? NOT_FOUND_MAX_AGE_MS : DETAIL_MAX_AGE_MS
+  return isCurrent && isFresh({ fetchedAt: stats.detailCachedAt, maxAgeMs, nowMs })
+}
+
+/** False for a release that the catalogue never found, whose barcodes are therefore unknown. */
+export function hasDetailContent (stats) {
+  return !stats.isNotFound || stats.have !== null || stats.barcodes.length > 0
 }
 
 /** Returns the record of `detail` for each table whose source is a detail. */
@@ -30,24 +36,24 @@ export function createDetailRecords (detail) {
 }
 
 // A release that is no longer found keeps what is stored about it.
-function createNotFoundRecords ({ releaseId, timestamp, storedStats }) {
+function createNotFoundRecords ({ releaseId, timeMs, storedStats }) {
   const stats = storedStats ?? { releaseId, ...EMPTY_STATS, ...createDetailKeys(EMPTY_STATS) }
-  return { detailStats: { ...stats, detailCachedAt: timestamp, isNotFound: true, isFromMirror: false } }
+  return { detailStats: { ...stats, detailCachedAt: new Date(timeMs).toISOString(), isNotFound: true, isFromMirror: false } }
 }
 
 /**
- * Returns the `upsert` part of a change set. Each of `results` is `{ releaseId, detail, timestamp }`, where `detail`
- * is null for a release that the catalogue reported as not found at `timestamp`.
+ * Returns the `upsert` part of a change set. Each of `results` is `{ releaseId, detail, timeMs }`, where `detail`
+ * is null for a release that the catalogue reported as not found at `timeMs`.
  */
 export async function createDetailUpserts ({ results, detailStats, loadRecords }) {
   const upsert = { details: [], detailStats: [], textLines: [] }
   for (const chunk of splitIntoChunks(results, MERGE_CHUNK_SIZE)) {
     const storedDetails = await loadRecords('details', chunk.map(result => result.releaseId))
     const storedDetailsById = new Map(storedDetails.map(detail => [detail.id, detail]))
-    for (const { releaseId, detail, timestamp } of chunk) {
+    for (const { releaseId, detail, timeMs } of chunk) {
       const records = detail
         ? createDetailRecords(mergeRelease({ details: [storedDetailsById.get(releaseId), detail] }))
-        : createNotFoundRecords({ releaseId, timestamp, storedStats: detailStats.get(releaseId) })
+        : createNotFoundRecords({ releaseId, timeMs, storedStats: detailStats.get(releaseId) })
       for (const [tableName, record] of Object.entries(records)) upsert[tableName].push(record)
     }
   }

@@ -38,6 +38,7 @@ const MOVE_LOCAL_TABLES = [
   // so each gets an attempt.
   `CREATE TABLE localChanges (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE TABLE recentWrites (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
+   CREATE TABLE failedJobs (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
    INSERT INTO localChanges
      SELECT 1, json_object('id', 1, 'upsert', json_object(
        'valuePoints', json(points), 'pendingActions', json(actions), 'writeAttempts', json(attempts)))

@@ -6,8 +6,13 @@ import { selectCurrency, selectPrices } from './selectors.js'
 import { addPriceKeys } from './stored-keys.js'
 import { addRecordVersion, isRecordCurrent } from './tables.js'
 
+/** A price in a former currency, or from before the user filled in seller settings, is shown but must be replaced. */
+export function isPriceComplete (price, currency) {
+  return Boolean(price) && price.currency === currency && !price.areSuggestionsDue
+}
+
 export function isPriceFresh ({ price, currency, maxAgeMs, nowMs }) {
-  if (price?.currency !== currency || !isRecordCurrent('prices', price)) return false
+  if (!isPriceComplete(price, currency) || !isRecordCurrent('prices', price)) return false
   return isFresh({ fetchedAt: price.fetchedAt, maxAgeMs, nowMs })
 }
 

@@ -12,6 +12,9 @@ export const selectAreDeferredTablesLoaded = state => state.areDeferredTablesLoa
 export const selectProfile = state => selectPreference(state, PREFERENCE_KEYS.profile) ?? null
 export const selectCurrency = state => selectProfile(state)?.currency ?? null
 
+/** Until this is true, an item that the stored lists lack may still be on the catalogue's. */
+export const selectHasSynced = state => Boolean(selectPreference(state, PREFERENCE_KEYS.lastSyncAt))
+
 /** Map of releaseId to DetailStats. */
 export const selectDetailStats = state => selectStoredTables(state).detailStats
 

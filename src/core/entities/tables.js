@@ -26,12 +26,13 @@ import { applyTableChanges } from '#core/repository/changes.js'
  *   TextLines
  * @typedef {{ releaseId: number, lowest: ?number, previousLowest: ?number, currency: string, numForSale: number,
  *   suggested: ?number, suggestionsByCondition: Object<string, number>, suggestionCurrency: ?string,
- *   hasSellerSettings: boolean, fetchedAt: string, maxAmount: number }} PriceRecord
+ *   hasSellerSettings: boolean, areSuggestionsDue?: boolean, fetchedAt: string, maxAmount: number }} PriceRecord
  * @typedef {{ releaseId: number, coverUrl: string, palette: { bg: string, accent: string } }} PaletteRecord
+ * @typedef {{ id: string, releaseId: number, resourceType: 'detail' | 'price' }} FailedJob
  *
  * @typedef {{ min: ?number, median: ?number, max: ?number, formatted: Object<string, string>, currency: string,
  *   fetchedAt: string }} CollectionValue
- * @typedef {{ id: string, date: string, value: CollectionValue }} ValuePoint
+ * @typedef {{ id: string, value: CollectionValue, collectionChecksum?: number }} ValuePoint
  * @typedef {{ folderId?: number, rating?: number, fieldValues?: FieldValue[] }} CopyChanges
  * @typedef {{ id: string, kind: 'addCollection' | 'removeCollection' | 'editCollection' | 'addWant' | 'removeWant',
  *   releaseId: number, folderId: ?number, instanceId: ?number, state: 'queued' | 'failed', error: ?string,
@@ -45,7 +46,7 @@ import { applyTableChanges } from '#core/repository/changes.js'
  * @property {'launch' | 'deferred' | 'onDemand'} loadStage A launch table is in the store before the first screen,
  *   and a deferred one shortly after.
  * @property {'synced' | 'local'} durability Selects the database file. Only synced records can be fetched again.
- * @property {'lists' | 'checkpoint' | 'write' | 'detail' | 'price' | 'cover' | 'user'} source Of the records.
+ * @property {'lists' | 'checkpoint' | 'write' | 'detail' | 'price' | 'cover' | 'job' | 'user'} source
  * @property {boolean} isCache Whether "Clear cache" empties the table.
  * @property {number} recordVersion A record with a lower version stays readable and is fetched again.
  */
@@ -74,6 +75,7 @@ export const TABLES = Object.freeze({
   textLines: { ...DETAIL, keyProperty: 'releaseId' }, // TextLines
   prices: { ...CACHE, keyProperty: 'releaseId', source: 'price', loadStage: 'deferred' }, // PriceRecord
   palettes: { ...CACHE, keyProperty: 'releaseId', source: 'cover' }, // PaletteRecord
+  failedJobs: { ...CACHE, keyProperty: 'id', source: 'job', loadStage: 'deferred' }, // FailedJob
   valuePoints: { ...LOCAL, keyProperty: 'id' }, // ValuePoint
   pendingActions: { ...LOCAL, keyProperty: 'id' }, // PendingAction
   writeAttempts: { ...LOCAL, keyProperty: 'id' } // WriteAttempt

@@ -1,9 +1,11 @@
 // The catalogue's value of the collection, and its history.
 
-import { createAccountSelector } from '#core/runtime/memoization.js'
-import { selectCurrency, selectStoredTables } from './selectors.js'
+import { lightFormat } from 'date-fns/lightFormat'
 
 const getFetchTimeMs = point => Date.parse(point.value.fetchedAt)
+
+/** The local day of a CollectionValue. It comes from the backend's clock, because the phone's may be wrong. */
+export const getValueDate = value => lightFormat(new Date(value.fetchedAt), 'yyyy-MM-dd')
 
 const selectValuePoints = createAccountSelector(
   [state => selectStoredTables(state).valuePoints],
@@ -13,9 +15,22 @@ const selectValuePoints = createAccountSelector(
 /** The latest CollectionValue. Its currency differs from the account's until the first sync after a currency change. */
 export const selectCollectionValue = state => selectValuePoints(state).at(-1)?.value ?? null
 
-export const selectValueHistory = createAccountSelector(
-  [selectValuePoints, selectCurrency],
-  (valuePoints, currency) => valuePoints
-    .filter(({ value }) => value.currency === currency && value.median !== null)
-    .map(({ date, value: { min, median, max } }) => ({ date, min, median, max }))
+/** Changes when a copy is added or removed, and not when one is edited. */
+export const selectCollectionChecksum = createAccountSelector(
+  [state => selectStoredTables(state).collectionItems],
+  collectionItems => [...collectionItems.values()].reduce((sum, item) => sum + item.releaseId, 0)
 )
+
+export function selectIsValueOutdated (state) {
+  const point = selectValuePoints(state).at(-1)
+  return point?.value.currency !== selectCurrency(state) || point.collectionChecksum !== selectCollectionChecksum(state)
+}
+
+function listHistoryPoints (valuePoints, currency) {
+  const values = valuePoints.map(point => point.value).filter(value => value.currency === currency)
+  // A point that format 1 stored under a wrong date shares its real day with another.
+  const valuesByDate = new Map(values.filter(value => value.median !== null).map(value => [getValueDate(value), value]))
+  return Array.from(valuesByDate, ([date, { min, median, max }]) => ({ date, min, median, max }))
+}
+
+export const selectValueHistory = createAccountSelector([selectValuePoints, selectCurrency], listHistoryPoints)

@@ -33,14 +33,12 @@ const selectGenreCounts = createChartSelector({ facet: 'genre', listValues: valu
 // A price in a former account currency counts as covered but cannot be ranked, so it makes the ranking provisional.
 const selectCoverage = createAccountSelector([selectEntryPrices, selectCurrency], (prices, currency) => {
   let pricedCount = 0
-  let hasForeignPrice = false
+  let isProvisional = false
   for (let index = 0; index < prices.length; index++) {
-    const price = prices[index]
-    if (price === undefined) continue
-    pricedCount++
-    if (price.currency !== currency && price.lowest !== null) hasForeignPrice = true
+    if (prices[index] !== undefined) pricedCount++
+    isProvisional ||= !isPriceComplete(prices[index], currency)
   }
-  return { itemCount: prices.length, pricedCount, isProvisional: pricedCount < prices.length || hasForeignPrice }
+  return { itemCount: prices.length, pricedCount, isProvisional }
 })
 
 // A release is represented by its most valuable copy. Rows arrive in artist order, which the sort keeps for ties.

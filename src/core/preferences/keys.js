@@ -4,8 +4,7 @@ export const PREFERENCE_KEYS = Object.freeze({
   /** The owner of the stored data. A launch that finds no profile wipes every store. */
   profile: 'profile',
   lastSyncAt: 'lastSyncAt',
-  /** Makes the next sync read all pages. It is removed when one has. */
-  isFullSyncDue: 'isFullSyncDue',
-  prefetchCursor: 'prefetchCursor',
-  prefetchRevision: 'prefetchRevision'
+  /** Until a sync has read all pages after this time, each one tries to. */
+  fullSyncRequestedAt: 'fullSyncRequestedAt',
+  prefetchCursor: 'prefetchCursor'
 })

@@ -20,6 +20,9 @@ export function findDueReleaseIds ({ tables, group, candidateIds, currency, nowM
   if (group.resourceType === 'detail') {
     return releaseIds.filter(releaseId => !isDetailFresh({ stats: tables.detailStats.get(releaseId), nowMs }))
   }
-  const criteria = { currency, maxAgeMs: group.maxAgeMs, nowMs }
-  return releaseIds.filter(releaseId => !isPriceFresh({ price: tables.prices.get(releaseId), ...criteria }))
+  return releaseIds.filter(releaseId => {
+    // The price of a release that was not found is empty, and expires with that answer.
+    const maxAgeMs = tables.detailStats.get(releaseId)?.isNotFound ? NOT_FOUND_MAX_AGE_MS : group.maxAgeMs
+    return !isPriceFresh({ price: tables.prices.get(releaseId), currency, maxAgeMs, nowMs })
+  })
 }

@@ -36,16 +36,15 @@ const RETRY_BACKOFF = { baseDelayMs: POLL_INTERVAL_MS, maxDelayMs: 60_000 }
 const BATCH_FRACTION = 0.05
 
 function selectCanPrefetch (state) {
-  const hasSynced = selectSync(state).lastSyncAt !== null
-  return hasSynced && selectCanRunBackgroundRequests(state) && selectAreDeferredTablesLoaded(state)
+  return selectHasSynced(state) && selectCanRunBackgroundRequests(state) && selectAreDeferredTablesLoaded(state)
 }
 
-const selectIsQueuingDue = state => selectUnqueuedRevision(state) !== null || selectAddedReleaseIds(state).length > 0
+const selectIsQueuingDue = state => selectDueChecks(state).length > 0
 
 function * queueGroup ({ group, candidateIds }) {
   const tables = yield select(selectStoredTables)
   const currency = yield select(selectCurrency)
-  const dueIds = findDueReleaseIds({ tables, group, candidateIds, currency, nowMs: yield call(getNowMs) })
+  const dueIds = findDueReleaseIds({ tables, group, candidateIds, currency, nowMs: yield call(getBackendNowMs) })
   for (const releaseIds of splitIntoChunks(dueIds, MAX_PREFETCH_ID_COUNT)) {
     const { pendingCount } = yield call(sendRequest, api.queuePrefetch({ ...group, releaseIds }))
     yield put(prefetchActions.receiveQueueStatus({ pendingCount }))
@@ -53,46 +52,35 @@ function * queueGroup ({ group, candidateIds }) {
 }
 
 function * queueJobs () {
-  const revision = yield select(selectUnqueuedRevision)
-  const addedReleaseIds = yield select(selectAddedReleaseIds)
-  const candidateIds = revision ? null : addedReleaseIds
+  const dueChecks = yield select(selectDueChecks)
+  const candidateIds = dueChecks.includes(null) ? null : dueChecks
   try {
     for (const group of PREFETCH_GROUPS) yield call(queueGroup, { group, candidateIds })
   } catch (error) {
     // The account's queue is full. The next sync queues the remainder.
     if (error.code !== ERROR_CODES.limitExceeded) throw error
   }
-  yield put(prefetchActions.acknowledgeAddedReleases({ count: addedReleaseIds.length }))
-  if (revision) yield call(storePreference, PREFERENCE_KEYS.prefetchRevision, revision)
+  yield put(prefetchActions.finishChecks({ count: dueChecks.length }))
 }
 
-// A failed job stores nothing, so it is never mistaken for a final result.
 function * readBatch (cursor) {
   const targetCount = (yield select(selectSummaries)).size * BATCH_FRACTION
-  const results = []
-  const prices = []
+  const jobs = []
   let page = { nextCursor: cursor }
-  const hasCapacity = () => results.length + prices.length < targetCount
   do {
     page = yield call(sendRequest, api.getPrefetchResults({ cursor: page.nextCursor }))
-    const timestamp = yield call(getTimestamp)
-    for (const { releaseId, resourceType, data } of page.items.filter(item => item.status !== 'failed')) {
-      if (resourceType === 'price') prices.push(data)
-      else results.push({ releaseId, detail: data, timestamp })
-    }
-  } while (page.items.length === PAGE_SIZE && hasCapacity() && (yield select(selectCanPrefetch)))
-  return { results, prices, lastPage: page }
+    jobs.push(...page.items)
+  } while (page.items.length === PAGE_SIZE && jobs.length < targetCount && (yield select(selectCanPrefetch)))
+  return { jobs, lastPage: page }
 }
 
 /** Returns the batch's last page. The cursor is stored after the results, and storing a result twice is harmless. */
 function * collectBatch () {
   const cursor = yield select(selectPreference, PREFERENCE_KEYS.prefetchCursor)
-  const { results, prices, lastPage } = yield call(readBatch, cursor)
-  if (results.length + prices.length > 0) {
-    yield call(commitChanges, async (state, loadRecords) => {
-      const detailUpserts = await createDetailUpserts({ results, detailStats: selectDetailStats(state), loadRecords })
-      return { upsert: { ...detailUpserts, prices: createPriceRecords(state, prices) } }
-    })
+  const { jobs, lastPage } = yield call(readBatch, cursor)
+  if (jobs.length > 0) {
+    const timeMs = yield call(getBackendNowMs)
+    yield call(commitChanges, (state, loadRecords) => createResultChanges({ state, loadRecords, jobs, timeMs }))
   }
   const { nextCursor, pendingCount, estimatedRemainingSeconds } = lastPage
   if (nextCursor !== cursor) yield call(storePreference, PREFERENCE_KEYS.prefetchCursor, nextCursor)

@@ -1,25 +1,37 @@
-import { lruMemoize } from '@reduxjs/toolkit'
+// How many of the listed releases have their detail and price, and how many could not be loaded.
 
-import { selectSummaries } from '#core/entities/list-selectors.js'
-import { selectCurrency, selectDetailStats, selectPrices } from '#core/entities/selectors.js'
-import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
-import { selectPreference } from '#core/preferences/selectors.js'
-import { createAccountSelector } from '#core/runtime/memoization.js'
-import { selectSync } from '#core/sync/selectors.js'
-
-function countListedRecords (summaries, table) {
+function countListedRecords ({ summaries, table, isCounted }) {
   let count = 0
   table.forEach((record, releaseId) => {
-    if (summaries.has(releaseId)) count++
+    if (summaries.has(releaseId) && isCounted(record)) count++
   })
   return count
 }
 
+function createDetailCounter (isCounted) {
+  return createAccountSelector(
+    [selectSummaries, selectDetailStats],
+    (summaries, table) => countListedRecords({ summaries, table, isCounted })
+  )
+}
+
+const selectDetailCount = createDetailCounter(Boolean)
+
+/** The listed releases whose barcodes are known. */
+export const selectScannableCount = createDetailCounter(hasDetailContent)
+
+const selectPriceCount = createAccountSelector(
+  [selectSummaries, selectPrices, selectCurrency],
+  (summaries, table, currency) =>
+    countListedRecords({ summaries, table, isCounted: price => isPriceComplete(price, currency) })
+)
+
+/** A release that the catalogue does not find counts as having its detail and price. */
 export const selectCacheProgress = createAccountSelector(
   [
     state => selectSummaries(state).size,
-    createAccountSelector([selectSummaries, selectDetailStats], countListedRecords),
-    createAccountSelector([selectSummaries, selectPrices], countListedRecords),
+    selectDetailCount,
+    selectPriceCount,
     state => state.prefetch.pendingCount,
     state => state.prefetch.estimatedRemainingSeconds
   ],
@@ -28,10 +40,30 @@ export const selectCacheProgress = createAccountSelector(
   { memoize: lruMemoize }
 )
 
-export const selectAddedReleaseIds = state => state.prefetch.addedReleaseIds
+/** The jobs that the backend gave up on, of listed releases that still lack their result. */
+const selectFailedJobs = createAccountSelector(
+  [state => selectStoredTables(state).failedJobs, selectSummaries, selectDetailStats, selectPrices, selectCurrency],
+  (failedJobs, summaries, detailStats, prices, currency) => {
+    const hasResult = ({ releaseId, resourceType }) =>
+      resourceType === 'detail' ? detailStats.has(releaseId) : isPriceComplete(prices.get(releaseId), currency)
+    return [...failedJobs.values()].filter(job => summaries.has(job.releaseId) && !hasResult(job))
+  }
+)
 
-/** The lists are queued once per full sync and currency. Returns that revision, or null if it is queued already. */
-export function selectUnqueuedRevision (state) {
-  const revision = `${selectSync(state).lastSyncAt} ${selectCurrency(state)}`
-  return revision === selectPreference(state, PREFERENCE_KEYS.prefetchRevision) ? null : revision
+/** Returns whether a listed release has neither a result nor a failure for `resourceType`. */
+export function selectIsAwaitingResults (state, resourceType) {
+  const { releaseCount, detailCount, priceCount } = selectCacheProgress(state)
+  const failedCount = selectFailedJobs(state).filter(job => job.resourceType === resourceType).length
+  return (resourceType === 'detail' ? detailCount : priceCount) + failedCount < releaseCount
 }
+
+/** The listed releases that the catalogue does not find, or whose detail or price failed. */
+export const selectUnloadableCount = createAccountSelector(
+  [selectFailedJobs, selectDetailStats, state => selectDetailCount(state) - selectScannableCount(state)],
+  (failedJobs, detailStats, notFoundCount) => {
+    const isFound = releaseId => !detailStats.has(releaseId) || hasDetailContent(detailStats.get(releaseId))
+    return notFoundCount + new Set(failedJobs.map(job => job.releaseId).filter(isFound)).size
+  }
+)
+
+export const selectDueChecks = state => state.prefetch.dueChecks

@@ -1,25 +1,32 @@
-// The size of the account's prefetch queue on the backend, and added releases that are not yet queued.
+// The size of the account's prefetch queue on the backend, and the reasons to queue more.
 
-import { createSlice } from '@reduxjs/toolkit'
+const initialState = {
+  pendingCount: 0,
+  estimatedRemainingSeconds: null,
+  /** Each is the id of a release to check for missing or stale data, or null for every listed release. */
+  dueChecks: []
+}
 
-import { repositoryActions } from '#core/repository/actions.js'
+function addDueChecks (state, { payload: { remove = {}, upsert = {} } }) {
+  const writtenItems = upsert.recentWrites ? [...(upsert.collectionItems ?? []), ...(upsert.wantItems ?? [])] : []
+  const damagedIds = [...(remove.detailStats ?? []), ...(remove.prices ?? [])]
+  state.dueChecks.push(...writtenItems.map(item => item.releaseId), ...damagedIds)
+}
 
 export const { actions: prefetchActions, reducer: prefetchReducer } = createSlice({
   name: 'prefetch',
-  initialState: { pendingCount: 0, estimatedRemainingSeconds: null, addedReleaseIds: [] },
+  initialState,
   reducers: {
     receiveQueueStatus (state, { payload }) {
       const { pendingCount, estimatedRemainingSeconds = state.estimatedRemainingSeconds } = payload
       state.pendingCount = pendingCount
       state.estimatedRemainingSeconds = pendingCount > 0 ? estimatedRemainingSeconds : null
     },
-    acknowledgeAddedReleases (state, { payload: { count } }) {
-      state.addedReleaseIds.splice(0, count)
+    finishChecks (state, { payload: { count } }) {
+      state.dueChecks.splice(0, count)
     }
   },
-  extraReducers: builder => builder.addCase(repositoryActions.receiveChanges, (state, { payload: { upsert } }) => {
-    if (!upsert?.recentWrites) return
-    const writtenItems = [...(upsert.collectionItems ?? []), ...(upsert.wantItems ?? [])]
-    state.addedReleaseIds.push(...writtenItems.map(item => item.releaseId))
-  })
+  extraReducers: builder => builder
+    .addCase(repositoryActions.receiveChanges, addDueChecks)
+    .addCase(syncActions.finishSync, state => { state.dueChecks.push(null) })
 })

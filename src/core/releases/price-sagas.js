@@ -17,7 +17,8 @@ function * loadPrice (releaseId) {
   yield call(waitForState, selectAreDeferredTablesLoaded)
   const storedPrice = yield select(selectPrice, releaseId)
   const currency = yield select(selectCurrency)
-  if (isPriceFresh({ price: storedPrice, currency, maxAgeMs: PRICE_MAX_AGE_MS, nowMs: yield call(getNowMs) })) return
+  const nowMs = yield call(getBackendNowMs)
+  if (isPriceFresh({ price: storedPrice, currency, maxAgeMs: PRICE_MAX_AGE_MS, nowMs })) return
 
   yield put(priceActions.startPriceRequest({ releaseId }))
   try {

@@ -51,7 +51,7 @@ function * refreshDetail (releaseId) {
   if (yield select(selectIsClosed, releaseId)) return
   const stats = (yield select(selectDetailStats)).get(releaseId)
   const hasResult = stats?.isNotFound || (yield select(selectReleaseDetail, releaseId)) !== null
-  if (hasResult && isDetailFresh({ stats, nowMs: yield call(getNowMs) })) {
+  if (hasResult && isDetailFresh({ stats, nowMs: yield call(getBackendNowMs) })) {
     if (stats.isNotFound) yield put(releaseActions.updateOpenRelease({ releaseId, status: 'notFound' }))
     return
   }
@@ -60,7 +60,7 @@ function * refreshDetail (releaseId) {
     const detail = yield call(fetchDetail, releaseId)
     // Shown before it is stored, so that a full disk does not hide it.
     yield put(releaseActions.updateOpenRelease(detail ? { releaseId, detail } : { releaseId, status: 'notFound' }))
-    const results = [{ releaseId, detail, timestamp: yield call(getTimestamp) }]
+    const results = [{ releaseId, detail, timeMs: yield call(getBackendNowMs) }]
     yield call(commitChanges, async (state, loadRecords) => (
       { upsert: await createDetailUpserts({ results, detailStats: selectDetailStats(state), loadRecords }) }
     ))

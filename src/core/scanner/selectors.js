@@ -57,7 +57,7 @@ export const selectScan = scopeToAccount(() => {
     if (lookup === null) return null
     const savedSummaries = selectStableSummaries(state, lookup.barcode)
     const searchRows = selectStableSearchRows(state, savedSummaries)
-    const { releaseCount, detailCount } = selectCacheProgress(state)
-    return getScan(lookup, savedSummaries, searchRows, releaseCount - detailCount)
+    const uncheckedCount = selectSummaries(state).size - selectScannableCount(state)
+    return getScan(lookup, savedSummaries, searchRows, uncheckedCount)
   }
 })

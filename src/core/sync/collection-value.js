@@ -1,15 +1,39 @@
-// Stores the catalogue's collection value as one point per local day and currency.
+// Stores the collection's value as one point per local day and currency, and keeps it in step with the copies.
 
-import { lightFormat } from 'date-fns/lightFormat'
-import { call } from 'redux-saga/effects'
+// Lets several adds or removals share one request.
+const REFRESH_DELAY_MS = 3000
+const RETRY_BACKOFF = { baseDelayMs: LIST_LAG_MS, maxDelayMs: 30 * 60_000 }
 
-import { api } from '#core/api/api.js'
-import { sendRequest } from '#core/api/request.js'
-import { commitChanges } from '#core/repository/sagas.js'
-import { getNowMs } from '#core/runtime/effects.js'
+function selectCanRefresh (state) {
+  const isIdle = selectSync(state).syncState !== 'syncing' && selectQueuedActions(state).length === 0
+  return isIdle && selectHasSynced(state) && selectCanRunBackgroundRequests(state)
+}
 
-export function * refreshCollectionValue () {
+/** With `mayLag`, an unchanged value is not stored, because it may predate the latest write. */
+export function * refreshCollectionValue ({ mayLag = false } = {}) {
+  const collectionChecksum = yield select(selectCollectionChecksum)
   const value = yield call(sendRequest, api.getCollectionValue())
-  const date = lightFormat(yield call(getNowMs), 'yyyy-MM-dd')
-  yield call(commitChanges, () => ({ upsert: { valuePoints: [{ id: `${date}:${value.currency}`, date, value }] } }))
+  if (mayLag && value.median === (yield select(selectCollectionValue))?.median) return
+  const point = { id: `${getValueDate(value)}:${value.currency}`, value, collectionChecksum }
+  yield call(commitChanges, () => ({ upsert: { valuePoints: [point] } }))
+}
+
+function * refreshIfOutdated ({ delayMs, mayLag }) {
+  yield call(sleep, delayMs)
+  yield call(waitForState, selectCanRefresh)
+  if (yield select(selectIsValueOutdated)) yield call(runOptionalTask, refreshCollectionValue, { mayLag })
+}
+
+function * refreshUntilCurrent () {
+  yield call(refreshIfOutdated, { delayMs: REFRESH_DELAY_MS, mayLag: true })
+  for (let retryIndex = 0; ; retryIndex++) {
+    yield call(refreshIfOutdated, { delayMs: getBackoffDelayMs({ ...RETRY_BACKOFF, retryIndex }) })
+  }
+}
+
+export function * watchCollectionValue () {
+  while (true) {
+    yield call(waitForState, state => selectCanRefresh(state) && selectIsValueOutdated(state))
+    yield race([call(refreshUntilCurrent), call(waitForState, state => !selectIsValueOutdated(state))])
+  }
 }

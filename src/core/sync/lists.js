@@ -10,11 +10,14 @@ import { TABLES, addRecordVersion, findTableNames, isRecordCurrent } from '#core
 import { isRecordStored } from '#core/repository/changes.js'
 
 const LIST_MAX_AGE_MS = 6 * HOUR_MS
+// Nothing documents that the profile's count is exact, so a small lasting difference must not stop deletions.
+const COUNT_TOLERANCE = 0.01
 
 export const COLLECTION_LIST = {
   listType: 'collection',
   tableName: 'collectionItems',
   pageTableName: 'collectionPages',
+  countName: 'collectionCount',
   createRequest: api.getCollectionPage
 }
 
@@ -22,12 +25,12 @@ export const WANT_LIST = {
   listType: 'wantlist',
   tableName: 'wantItems',
   pageTableName: 'wantlistPages',
+  countName: 'wantlistCount',
   createRequest: api.getWantlistPage
 }
 
 export function isListDataFresh ({ fetchedAt, nowMs }) {
-  // A time in the future means that the device's clock was set back.
-  return Date.parse(fetchedAt) <= nowMs && isFresh({ fetchedAt, maxAgeMs: LIST_MAX_AGE_MS, nowMs })
+  return isFresh({ fetchedAt, maxAgeMs: LIST_MAX_AGE_MS, nowMs })
 }
 
 /** Compares the stored lists with the counts in the profile, which may be null, and with the remote folders. */
@@ -82,6 +85,11 @@ export function compareRead ({ pages, table, writtenIds }) {
   const isLagging = [...writtenIds].some(id => remoteIds.has(id) !== table.has(id))
   const hasAllRows = isLagging ? missingIds.length === 0 : remoteIds.size === pages[0].itemCount
   return { missingIds, isLagging, isComplete: hasConstantTotal(pages) && hasAllRows }
+}
+
+/** Returns whether the profile counts items that a read of `itemCount` lacks. `profileCount` may be null. */
+export function isContradictedByProfile ({ itemCount, profileCount, writtenIds }) {
+  return itemCount + writtenIds.size < profileCount * (1 - COUNT_TOLERANCE)
 }
 
 export function findMissingIds (table, remoteIds) {

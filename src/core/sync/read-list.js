@@ -35,11 +35,12 @@ function * readPage ({ list, page }) {
   return pageRecord
 }
 
-/** Returns the recent pages that an unfinished sync stored, consecutive from page 1. */
-export function * loadCheckpoint (list) {
+/** Returns the recent pages that an unfinished sync stored after `requestedAt`, if given, consecutive from page 1. */
+export function * loadCheckpoint ({ list, requestedAt }) {
   const nowMs = yield call(getNowMs)
   const pages = (yield call(loadRecords, list.pageTableName)).sort((first, second) => first.page - second.page)
-  const isUnusable = ({ page, fetchedAt }, index) => page !== index + 1 || !isListDataFresh({ fetchedAt, nowMs })
+  const isUnusable = ({ page, fetchedAt }, index) =>
+    page !== index + 1 || !isListDataFresh({ fetchedAt, nowMs }) || Date.parse(fetchedAt) <= Date.parse(requestedAt)
   const endIndex = pages.findIndex(isUnusable)
   return endIndex === -1 ? pages : pages.slice(0, endIndex)
 }

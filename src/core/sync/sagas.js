@@ -24,10 +24,15 @@ import { selectSync } from './selectors.js'
 import { syncActions } from './slice.js'
 import { syncLists } from './sync-lists.js'
 
-const RETRY_BACKOFF = { baseDelayMs: 5000, maxDelayMs: 30 * 60_000 }
-// The connection banner and the sign-in screen already show these conditions.
+const CONNECTION_BACKOFF = { baseDelayMs: 5000, maxDelayMs: 30 * 60_000 }
+// These retries reach the catalogue, so they are rarer.
+const CATALOGUE_BACKOFF = { baseDelayMs: 60_000, maxDelayMs: 60 * 60_000 }
+// The connection notice and the sign-in screen already show these conditions.
 const SILENT_ERROR_CODES = [APP_ERROR_CODES.offline, ERROR_CODES.unauthorized]
-const EMPTY_CHECKPOINTS = { collection: [], wantlist: [] }
+// Only the user can end these conditions.
+const PERMANENT_ERROR_CODES = [ERROR_CODES.unauthorized, ERROR_CODES.limitExceeded, APP_ERROR_CODES.storageFull]
+
+const selectFullSyncRequestedAt = state => selectPreference(state, PREFERENCE_KEYS.fullSyncRequestedAt)
 
 function * syncAccount (knownProfile) {
   const profile = knownProfile ?? (yield call(sendRequest, api.getProfile(), { isBackground: true }))
@@ -40,23 +45,23 @@ function * syncAccount (knownProfile) {
     wantlist: { loadedCount: 0, totalCount: profile.wantlistCount }
   }))
 
+  const requestedAt = yield select(selectFullSyncRequestedAt)
   const checkpoints = yield all({
-    collection: call(loadCheckpoint, COLLECTION_LIST),
-    wantlist: call(loadCheckpoint, WANT_LIST)
+    collection: call(loadCheckpoint, { list: COLLECTION_LIST, requestedAt }),
+    wantlist: call(loadCheckpoint, { list: WANT_LIST, requestedAt })
   })
   const tables = yield select(selectStoredTables)
-  const isReadDue = checkpoints.collection.length > 0 ||
+  const isReadDue = Boolean(requestedAt) ||
+    checkpoints.collection.length > 0 ||
     !isListDataFresh({ fetchedAt: (yield select(selectSync)).lastSyncAt, nowMs: yield call(getNowMs) }) ||
     hasRemoteChanges({ tables, profile, folders }) ||
     hasOutdatedRecords(tables)
-  if (!isReadDue && (yield select(selectCollectionValue))?.currency !== profile.currency) {
-    yield call(runOptionalTask, refreshCollectionValue)
+  if (isReadDue) yield call(syncLists, { profile, folders, checkpoints })
+  if (isReadDue || (yield select(selectIsValueOutdated))) yield call(runOptionalTask, refreshCollectionValue)
+  if (requestedAt && requestedAt === (yield select(selectFullSyncRequestedAt))) {
+    yield call(runOptionalTask, checkSellerSettings)
+    yield call(storePreference, PREFERENCE_KEYS.fullSyncRequestedAt, undefined)
   }
-  // Read last, so that a request that arrived during the comparison is not lost.
-  const { isUserRequested } = yield select(selectSync)
-  const isFullSyncDue = isUserRequested || (yield select(selectPreference, PREFERENCE_KEYS.isFullSyncDue))
-  if (isFullSyncDue) yield call(syncLists, { folders, checkpoints: EMPTY_CHECKPOINTS })
-  else if (isReadDue) yield call(syncLists, { folders, checkpoints })
 }
 
 /** Returns the error code, or null on success. */
@@ -65,32 +70,49 @@ function * runSync (knownProfile) {
   let errorCode = null
   try {
     yield call(syncAccount, knownProfile)
+    // The user asked after this run had chosen its pages.
+    if (yield select(selectFullSyncRequestedAt)) yield call(syncAccount)
   } catch (error) {
     errorCode = yield call(reportError, error)
   }
   const { isUserRequested, lastSyncAt } = yield select(selectSync)
   const isSilent = !isUserRequested && lastSyncAt !== null && SILENT_ERROR_CODES.includes(errorCode)
-  if (errorCode && isUserRequested) yield put(notificationActions.showNotification({ type: 'syncFailed', errorCode }))
   yield put(syncActions.finishSync({ errorCode: isSilent ? null : errorCode }))
+  if (errorCode && isUserRequested) yield put(notificationActions.showNotification({ type: 'syncFailed', errorCode }))
   return errorCode
 }
 
-function * waitForConnection ({ errorCode, retryIndex }) {
-  if (errorCode !== APP_ERROR_CODES.offline) yield call(sleep, getBackoffDelayMs({ ...RETRY_BACKOFF, retryIndex }))
+function * waitForRetry ({ errorCode, retryIndex }) {
+  const backoff = UNREACHABLE_ERROR_CODES.includes(errorCode) ? CONNECTION_BACKOFF : CATALOGUE_BACKOFF
+  if (errorCode !== APP_ERROR_CODES.offline) yield call(sleep, getBackoffDelayMs({ ...backoff, retryIndex }))
   yield call(waitForState, selectCanRunBackgroundRequests)
 }
 
-export function * watchSync () {
+function * runSyncs () {
   let errorCode = yield call(runSync, yield getContext('signInProfile'))
   let retryIndex = 0
   while (true) {
-    const isConnectionError = errorCode === APP_ERROR_CODES.offline || UNREACHABLE_ERROR_CODES.includes(errorCode)
+    const isRetryDue = errorCode !== null && !PERMANENT_ERROR_CODES.includes(errorCode)
     yield race([
-      take([syncActions.requestSync, syncActions.resumeSync]),
+      call(waitForState, state => selectSync(state).isUserRequested),
+      take(syncActions.resumeSync),
       call(waitForTransition, selectIsForeground),
-      ...(isConnectionError ? [call(waitForConnection, { errorCode, retryIndex })] : [])
+      ...(isRetryDue ? [call(waitForRetry, { errorCode, retryIndex })] : [])
     ])
-    retryIndex = isConnectionError ? retryIndex + 1 : 0
+    retryIndex = isRetryDue ? retryIndex + 1 : 0
     errorCode = yield call(runSync)
   }
+}
+
+// The request is stored, so that it outlasts a failure and a restart. Further requests join it until its sync ends.
+function * storeSyncRequests () {
+  while (true) {
+    yield call(waitForTransition, state => selectSync(state).isUserRequested)
+    const value = yield call(getTimestamp)
+    yield put(preferenceActions.setPreference({ key: PREFERENCE_KEYS.fullSyncRequestedAt, value }))
+  }
+}
+
+export function * watchSync () {
+  yield all([call(storeSyncRequests), call(runSyncs)])
 }

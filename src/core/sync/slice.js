@@ -17,7 +17,7 @@ export const { actions: syncActions, reducer: syncReducer } = createSlice({
   name: 'sync',
   initialState,
   reducers: {
-    /** A running sync absorbs the request, and reads all pages if it has not started to. */
+    /** Makes a sync read all pages, now or as soon as it can. */
     requestSync (state) {
       state.isUserRequested = true
     },

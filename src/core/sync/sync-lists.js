@@ -34,21 +34,34 @@ function findChangedRecords ({ state, tableName, records }) {
     .map(record => addRecordVersion(tableName, record))
 }
 
+function * assertProfileAgrees ({ list: { countName }, profile, itemCount, writtenIds }) {
+  if (!isContradictedByProfile({ itemCount, profileCount: profile[countName], writtenIds })) return
+  // The list may have changed since the sync requested the profile.
+  const { [countName]: profileCount } = yield call(sendRequest, api.getProfile(), { isBackground: true })
+  if (!isContradictedByProfile({ itemCount, profileCount, writtenIds })) return
+  const message = `The pages have itemCount=${itemCount}, but the profile has ${countName}=${profileCount}`
+  throw new AppError(message, { code: APP_ERROR_CODES.incompleteSync })
+}
+
 /**
  * Stores the additions and edits of `list`, and returns the ids to delete, or null when the reads did not settle them.
  * A removal plus an addition between two pages hides a row from a complete read, so two must lack an id.
  */
-function * syncList ({ list, checkpoint, isProtected }) {
+function * syncList ({ list, checkpoints, profile, isProtected }) {
   let previouslyMissingIds = new Set()
   let removedIds = null
   let pages
   for (let readCount = 1; readCount <= MAX_READ_COUNT && removedIds === null; readCount++) {
     const isLastRead = readCount === MAX_READ_COUNT
-    pages = yield call(readList, { list, checkpoint: readCount === 1 ? checkpoint : [], isLastRead })
+    const checkpoint = readCount === 1 ? checkpoints[list.listType] : []
+    pages = yield call(readList, { list, checkpoint, isLastRead })
     const table = (yield select(selectStoredTables))[list.tableName]
     const writtenIds = yield select(selectWrittenIds, { list, isProtected })
     const { missingIds, isLagging, isComplete } = compareRead({ pages, table, writtenIds })
     if (isComplete) {
+      const [{ itemCount }] = pages
+      const claimsAbsence = missingIds.length > 0 || itemCount === 0
+      if (claimsAbsence) yield call(assertProfileAgrees, { list, profile, itemCount, writtenIds })
       if (missingIds.every(id => previouslyMissingIds.has(id))) removedIds = missingIds
       previouslyMissingIds = new Set(missingIds)
     } else if (isLagging && !isLastRead) {
@@ -80,7 +93,7 @@ function createRemovals ({ state, folders, fields, instanceIds, wantedReleaseIds
   }
 }
 
-export function * syncLists ({ folders, checkpoints }) {
+export function * syncLists ({ profile, folders, checkpoints }) {
   const clock = yield getContext('clock')
   const checkpointTimesMs = Object.values(checkpoints).flat().map(page => Date.parse(page.fetchedAt))
   const readTimeMs = Math.min(clock.getNowMs(), ...checkpointTimesMs)
@@ -94,11 +107,8 @@ export function * syncLists ({ folders, checkpoints }) {
       fields: findChangedRecords({ state, tableName: 'fields', records: fields })
     }
   }))
-  const instanceIds = yield call(syncList, { list: COLLECTION_LIST, checkpoint: checkpoints.collection, isProtected })
-  const [wantedReleaseIds] = yield all([
-    call(syncList, { list: WANT_LIST, checkpoint: checkpoints.wantlist, isProtected }),
-    call(runOptionalTask, refreshCollectionValue)
-  ])
+  const instanceIds = yield call(syncList, { list: COLLECTION_LIST, checkpoints, profile, isProtected })
+  const wantedReleaseIds = yield call(syncList, { list: WANT_LIST, checkpoints, profile, isProtected })
 
   const isComplete = instanceIds !== null && wantedReleaseIds !== null
   yield call(commitChanges, state => ({
@@ -111,5 +121,4 @@ export function * syncLists ({ folders, checkpoints }) {
   }
   yield put(syncActions.finishListRead({ readTimeMs }))
   yield call(storePreference, PREFERENCE_KEYS.lastSyncAt, yield call(getTimestamp))
-  yield call(storePreference, PREFERENCE_KEYS.isFullSyncDue, undefined)
 }

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux'
 import { selectAreCoversComplete } from '#core/images/selectors.js'
 import { selectCacheProgress } from '#core/prefetch/selectors.js'
 import { spacing } from '#styles/metrics.js'
-import { formatRemainingTime } from '#views/text/counts.js'
+import { formatQuantity, formatRemainingTime } from '#views/text/counts.js'
 
 import { CoverProgress } from './cover-progress.jsx'
 import { ProgressRow } from './progress-bar.jsx'
@@ -23,22 +23,41 @@ export function RemainingTimeRow () {
   return <FieldRow label='Time left' value={hasEstimate && formatRemainingTime(estimatedRemainingSeconds)} />
 }
 
+function selectHasAllResults (state) {
+  return selectHasSynced(state) && !['detail', 'price'].some(type => selectIsAwaitingResults(state, type))
+}
+
+function selectTitle (state) {
+  if (!selectHasAllResults(state) || !selectAreCoversComplete(state)) return 'Not fully saved yet'
+  const unloadableCount = selectUnloadableCount(state)
+  return unloadableCount === 0 ? 'Ready for offline use' : `Saved, except ${formatQuantity(unloadableCount, 'record')}`
+}
+
+function selectNextStepNote (state) {
+  if (selectCacheProgress(state).pendingCount > 0) return BACKGROUND_SAVING_NOTE
+  return selectHasAllResults(state) ? null : 'Missing details and prices are requested after each sync.'
+}
+
 export function CacheProgress () {
   const { releaseCount, detailCount, priceCount } = useSelector(selectCacheProgress)
-  const hasAllCovers = useSelector(selectAreCoversComplete)
-  const isComplete = detailCount >= releaseCount && priceCount >= releaseCount && hasAllCovers
-  const title = isComplete ? 'Ready for offline use' : 'Saved for offline use'
+  const totalCount = useSelector(selectHasSynced) ? releaseCount : null
+  const unloadableCount = useSelector(selectUnloadableCount)
+  const title = useSelector(selectTitle)
+  const nextStepNote = useSelector(selectNextStepNote)
+  const unloadableNote = `${formatQuantity(unloadableCount, 'record')} could not be loaded from Discogs. ` +
+    'Later syncs ask again.'
 
   return (
     <View style={styles.container}>
       <StatusPanel>
         <Text role='heading' aria-level={2} variant='label'>{title}</Text>
-        <ProgressRow label='Details' count={detailCount} totalCount={releaseCount} />
-        <ProgressRow label='Prices' count={priceCount} totalCount={releaseCount} />
+        <ProgressRow label='Details' count={detailCount} totalCount={totalCount} />
+        <ProgressRow label='Prices' count={priceCount} totalCount={totalCount} />
+        {unloadableCount > 0 && <Note>{unloadableNote}</Note>}
         <CoverProgress />
         <RemainingTimeRow />
       </StatusPanel>
-      {!isComplete && <Note>{BACKGROUND_SAVING_NOTE}</Note>}
+      {nextStepNote && <Note>{nextStepNote}</Note>}
     </View>
   )
 }

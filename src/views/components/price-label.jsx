@@ -12,6 +12,8 @@ import { getPriceBasisLabel } from '#views/text/labels.js'
 import { Note } from './section.jsx'
 import { Text } from './text.jsx'
 
+const NOT_LOADED_TEXT = 'price not loaded'
+
 function PriceLabel ({ amount, currency, caption }) {
   return (
     <>
@@ -23,7 +25,7 @@ function PriceLabel ({ amount, currency, caption }) {
 
 /** Tells a price that is not loaded (`price` is nullish) apart from a release with nothing for sale. */
 export function LowestPriceLabel ({ price, caption }) {
-  if (!price) return <Note>price not loaded</Note>
+  if (!price) return <Note>{NOT_LOADED_TEXT}</Note>
   if (price.lowest !== null) return <PriceLabel amount={price.lowest} currency={price.currency} caption={caption} />
   return (
     <>
@@ -35,11 +37,12 @@ export function LowestPriceLabel ({ price, caption }) {
 
 function selectCopyValue (state, item) {
   const mediaCondition = getFieldValue(item, selectCopyFields(state).mediaCondition)
-  return getCopyValue(selectPrice(state, item.releaseId), mediaCondition, selectProfile(state)?.currency)
+  return getCopyValue(selectPrice(state, item.releaseId), mediaCondition, selectCurrency(state))
 }
 
 export function CopyValueLabel ({ item }) {
   const value = useSelector(state => selectCopyValue(state, item), shallowEqual)
-  if (!value) return <Note>no price</Note>
+  const isLoaded = useSelector(state => isPriceComplete(selectPrice(state, item.releaseId), selectCurrency(state)))
+  if (!value) return <Note>{isLoaded ? 'no price' : NOT_LOADED_TEXT}</Note>
   return <PriceLabel amount={value.amount} currency={value.currency} caption={getPriceBasisLabel(value)} />
 }

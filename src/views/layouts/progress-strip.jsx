@@ -22,9 +22,11 @@ function formatRatio (count, totalCount) {
   return `${formatCount(count)}/${formatCount(totalCount)}`
 }
 
-function describePrefetch ({ releaseCount, detailCount, priceCount }) {
-  if (detailCount < releaseCount) return `Saving details ${formatRatio(detailCount, releaseCount)}`
-  return priceCount < releaseCount ? `Saving prices ${formatRatio(priceCount, releaseCount)}` : 'Updating prices'
+function describePrefetch (state) {
+  const { releaseCount, detailCount, priceCount } = selectCacheProgress(state)
+  if (selectIsAwaitingResults(state, 'detail')) return `Saving details ${formatRatio(detailCount, releaseCount)}`
+  if (selectIsAwaitingResults(state, 'price')) return `Saving prices ${formatRatio(priceCount, releaseCount)}`
+  return 'Updating saved records'
 }
 
 function selectActivity (state) {
@@ -41,7 +43,7 @@ function selectActivity (state) {
   const cacheProgress = selectCacheProgress(state)
   if (cacheProgress.pendingCount > 0) {
     const seconds = cacheProgress.estimatedRemainingSeconds
-    return { title: describePrefetch(cacheProgress), detail: seconds === null ? '' : formatRemainingTime(seconds) }
+    return { title: describePrefetch(state), detail: seconds === null ? '' : formatRemainingTime(seconds) }
   }
   const covers = selectCoverProgress(state)
   if (!covers.isDownloading) return null

@@ -5,6 +5,7 @@ export const DISCLAIMER =
   '‘Discogs’ is a trademark of Zink Media, LLC.'
 export const DATA_CREDIT = 'Data provided by Discogs.'
 
+export const UNSYNCED_LISTS_NOTE = 'Your first sync isn’t finished, so some of your records may be missing.'
 export const UNKNOWN_FOLDER_NAME = 'Unknown folder'
 
 export const SORT_LABELS = {

@@ -54,7 +54,7 @@ const DESCRIPTION_BUILDERS = {
   wantsRemoved: describeRemovedWants,
   writeFailed: describeFailedWrite,
   syncFailed: describeFailedSync,
-  storageFailed: ({ errorCode }) => ({ title: 'Not saved on this phone', message: getErrorMessage(errorCode) }),
+  storageFailed: ({ errorCode }) => ({ title: 'Storage problem', message: getErrorMessage(errorCode) }),
   cacheCleared: () => ({ title: 'Cache cleared' }),
   exportFailed: () => ({ title: 'Export didn’t finish', message: 'The file couldn’t be saved or shared.' })
 }

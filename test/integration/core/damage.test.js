@@ -121,7 +121,6 @@ for (const tableName of FETCHED_TABLE_NAMES) {
     await app.waitForState(hasOldRecord)
 
     app.setConnected(true)
-    if (TABLES[tableName].isCache) await app.syncNow()
     await app.waitForState(() => !hasOldRecord())
   })
 }

@@ -100,3 +100,16 @@ test('damaged records of format 1 cost only themselves', async t => {
   assert.deepEqual(app.select(selectValueHistory).map(point => point.date), ['2027-01-04', '2027-01-06'])
   assert.equal(app.select(selectFailedActions).length, 2)
 })
+
+test('a value point that a wrong clock dated appears on its real day', async t => {
+  const extraSql = `INSERT INTO valuePoints
+    SELECT '2028-01-05:USD', json_set(body, '$.id', '2028-01-05:USD', '$.date', '2028-01-05')
+    FROM valuePoints WHERE id = '2027-01-05:USD'`
+  const { app } = await startUpgradedApp(t, { extraSql })
+  assert.deepEqual(app.select(selectValueHistory).map(point => point.date), ['2027-01-04', '2027-01-05', '2027-01-06'])
+})
+
+test('the failed actions of format 1 count as not confirmed until they are checked', async t => {
+  const { app } = await startUpgradedApp(t)
+  assert.deepEqual(app.select(selectUnsettledActions).map(action => action.isUnconfirmed), [true, true])
+})

@@ -120,7 +120,7 @@ test('a release that answers 404 or has nothing for sale gets a final, empty pri
   assert.deepEqual(listQueuedJobs(app), [])
 })
 
-test('a failed price is not stored, costs nothing at launch and is queued again at the next sync', async t => {
+test('a failed price is counted and not stored, and is queued again at the next launch', async t => {
   const { app, backend, catalogue } = await startApp(t, { collection: [13], releases: [{ id: 13, lowestPrice: 20 }] })
   // The backend's retries wait on real timers, so the job starts at its last attempt.
   await backend.query('ALTER TABLE prefetch_jobs ALTER failure_count SET DEFAULT 100')
@@ -130,13 +130,15 @@ test('a failed price is not stored, costs nothing at launch and is queued again 
   await app.waitForPrefetch()
   assert.equal(app.select(selectPrice, 13), null)
 
+  app.setConnected(false)
+  await app.restart()
+  assert.deepEqual([app.select(selectIsAwaitingResults, 'price'), app.select(selectUnloadableCount)], [false, 1])
+
   fault.remove()
-  app.network.requests.length = 0
+  app.setConnected(true)
   await app.restart()
   await app.waitForPrefetch()
-  assert.deepEqual(listQueuedJobs(app), [])
-  await syncAfter({ app, dayCount: 0 })
-  assert.equal(app.select(selectPrice, 13).lowest, 20)
+  assert.deepEqual([app.select(selectPrice, 13).lowest, app.select(selectUnloadableCount)], [20, 0])
 })
 
 test('an added release is prefetched without a sync', async t => {
@@ -182,7 +184,7 @@ test('a change of currency replaces every price and the value, and compares noth
 test('a new sign-in queues the jobs that the backend dropped with the revoked token', async t => {
   const context = await startApp(t, { collection: [1] })
   const { app, catalogue, website, username } = context
-  const hasQueuedJobs = () => app.services.preferences.entries.has('prefetchRevision')
+  const hasQueuedJobs = () => app.select(selectDueChecks).length === 0
   catalogue.beforeRequest({ path: /^\/releases\/1$/, count: 1 }, async () => {
     await waitUntil(hasQueuedJobs)
     website.revokeTokens({ username })

@@ -89,7 +89,7 @@ test('prefetch results that a full disk refused are collected after the next syn
   assert.deepEqual([detailCount, priceCount], [3, 3])
 })
 
-test('"Clear cache" removes images, details and prices, frees their space, and keeps the lists', async t => {
+test('"Clear cache" removes images, details and prices, and keeps the lists; the next launch refills it', async t => {
   const context = await startApp(t, { collection: createIdRange(1, 20), isForeground: true })
   const { app } = context
   await app.imageCache.loadImage('https://images.test/cover.jpeg')
@@ -103,12 +103,13 @@ test('"Clear cache" removes images, details and prices, frees their space, and k
   assert.equal(app.select(selectStorageUsage).imageByteCount, 0)
   assert.ok(app.select(selectStorageUsage).databaseByteCount < previousUsage.databaseByteCount)
 
+  app.setConnected(false)
   await app.restart()
-  await app.waitForPrefetch()
   assertListsMatchCatalogue(context)
   const { detailCount, priceCount } = app.select(selectCacheProgress)
   assert.deepEqual([detailCount, priceCount, await app.services.repository.loadRecords('textLines')], [0, 0, []])
-  await app.syncNow()
+  app.setConnected(true)
+  await app.restart()
   await app.waitForPrefetch()
   assert.equal(app.select(selectCacheProgress).detailCount, 20)
 })

@@ -23,7 +23,7 @@ const createFailure = (status, code, headers = {}) => ({ status, headers, data: 
 async function runRequest ({ responses, options, tokenBucket = { reserveToken: () => 0 } }) {
   const clock = createFakeClock()
   const network = createFakeNetwork()
-  const apiClient = network.connectClient(() => createApiClient({ backendUrl: 'http://backend.test' }))
+  const apiClient = network.connectClient(() => createApiClient({ backendUrl: 'http://backend.test', clock }))
   apiClient.setSessionToken('current-token')
   const attemptTimes = []
   network.interceptRequest = () => responses[attemptTimes.push(clock.getOffsetMs() / 1000) - 1] ?? responses.at(-1)

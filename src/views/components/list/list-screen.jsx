@@ -32,6 +32,8 @@ export function ListScreen ({
   const otherLayout = layout === 'grid' ? 'list' : 'grid'
   const Header = isStacked ? ScreenHeader : TabHeader
   const isFiltered = list.entryCount !== totalCount
+  const isCountKnown = useSelector(selectHasSynced) || totalCount > 0
+  const countText = isFiltered ? formatProgress({ count: list.entryCount, totalCount }) : formatCount(totalCount)
 
   function showAllEntries () {
     setQuery('')
@@ -55,7 +57,7 @@ export function ListScreen ({
     <View testID={`${listType}-screen`} style={styles.screen}>
       <Header
         title={title}
-        subtitle={isFiltered ? formatProgress({ count: list.entryCount, totalCount }) : formatCount(totalCount)}
+        subtitle={isCountKnown ? countText : undefined}
         leadingButton={isStacked && { onPress: goBack }}
       >
         {totalCount > 0 && <IconButton icon={otherLayout} label={`Show as ${otherLayout}`} onPress={toggleLayout} />}

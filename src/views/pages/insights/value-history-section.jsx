@@ -31,8 +31,8 @@ function HistoryChart ({ history, currency }) {
 }
 
 export function ValueHistorySection () {
-  const history = useSelector(selectValueHistory).filter(point => point.median !== null)
-  const currency = useSelector(state => selectCollectionValue(state)?.currency)
+  const history = useSelector(selectValueHistory)
+  const currency = useSelector(selectCurrency)
   if (history.length === 0) return null
   return (
     <Section title='Value history'>

@@ -17,12 +17,14 @@ const MAX_DISPLAY_AMOUNT_LENGTH = 10
 
 function Estimate ({ value: { min, median, max, currency, fetchedAt } }) {
   const formatAmount = amount => amount === null ? 'unknown' : formatMoney({ amount, currency, isRounded: true })
+  const isOutdated = useSelector(selectIsValueOutdated)
   const medianText = formatAmount(median)
   return (
     <>
       <Text variant={medianText.length > MAX_DISPLAY_AMOUNT_LENGTH ? 'title' : 'display'}>{medianText}</Text>
       <FieldRow label={`min ${formatAmount(min)}`} value={`max ${formatAmount(max)}`} />
       <Note>{`From Discogs, ${formatTimeAgo(fetchedAt)}`}</Note>
+      {isOutdated && <Note>It may not include your latest changes yet.</Note>}
     </>
   )
 }
@@ -35,7 +37,7 @@ export function ValuePanel ({ pricedCount, itemCount }) {
       <Text role='heading' aria-level={2} variant='label'>Estimated value · median</Text>
       {hasEstimate
         ? <Estimate value={value} />
-        : <Text variant='secondary'>Discogs has not given an estimate yet. The next sync asks again.</Text>}
+        : <Text variant='secondary'>{value ? 'Discogs has no estimate.' : 'The estimate isn’t loaded yet.'}</Text>}
       <View style={styles.coverage}>
         <ProgressBar label='Price coverage' count={pricedCount} totalCount={itemCount} />
         <Text variant='secondary'>{`priced ${formatProgress({ count: pricedCount, totalCount: itemCount })}`}</Text>

@@ -19,7 +19,8 @@ import { formatDateTime, formatTimeAgo } from '#views/text/dates.js'
 import { MissingData } from './detail-placeholder.jsx'
 
 const NO_SELLER_SETTINGS_NOTE =
-  'Discogs suggests values only once you fill in the seller settings on its website. You don’t have to sell anything.'
+  'Discogs suggests values only once you fill in the seller settings on its website. ' +
+  'You don’t have to sell anything. Afterwards, use Sync now in Settings.'
 
 function PriceRow ({ label, value, note }) {
   return (
@@ -33,30 +34,28 @@ function PriceRow ({ label, value, note }) {
   )
 }
 
-function getSuggestionNote ({ suggestion: { condition, isDefaultCondition }, isOwned }) {
+function getSuggestionNote ({ suggestion: { condition, isDefaultCondition }, isUngraded }) {
   if (!isDefaultCondition) return `Discogs’ estimate for your copy in ${condition}.`
-  return `Discogs’ estimate for a copy in ${condition}.${isOwned ? ' Grade your copy for a closer one.' : ''}`
+  return `Discogs’ estimate for a copy in ${condition}.${isUngraded ? ' Grade your copy for a closer one.' : ''}`
+}
+
+function describeMissingSuggestion ({ areSuggestionsDue, hasSellerSettings }) {
+  if (areSuggestionsDue) return { value: 'Not loaded', note: 'This price was saved before your seller settings.' }
+  const note = hasSellerSettings ? 'Discogs has no suggestion for this release.' : NO_SELLER_SETTINGS_NOTE
+  return { value: 'None', note }
 }
 
 // Copies in the same condition share one row.
 function SuggestionRows ({ price, copies }) {
   const isOwned = copies.length > 0
   const mediaConditions = isOwned ? [...new Set(copies.map(copy => copy.mediaCondition))] : ['']
-  const suggestions = mediaConditions
-    .map(mediaCondition => getSuggestedValue({ price, mediaCondition }))
-    .filter(Boolean)
-  if (suggestions.length === 0) {
-    const note = price.hasSellerSettings ? 'Discogs has no suggestion for this release.' : NO_SELLER_SETTINGS_NOTE
-    return <PriceRow label='Suggested value' value='None' note={note} />
-  }
-  return suggestions.map((suggestion, index) => (
-    <PriceRow
-      key={index}
-      label='Suggested value'
-      value={formatMoney(suggestion)}
-      note={getSuggestionNote({ suggestion, isOwned })}
-    />
-  ))
+  const rows = mediaConditions.flatMap(mediaCondition => {
+    const suggestion = getSuggestedValue({ price, mediaCondition })
+    const isUngraded = isOwned && mediaCondition === ''
+    return suggestion ? { value: formatMoney(suggestion), note: getSuggestionNote({ suggestion, isUngraded }) } : []
+  })
+  if (rows.length === 0) rows.push(describeMissingSuggestion(price))
+  return rows.map((row, index) => <PriceRow key={index} label='Suggested value' {...row} />)
 }
 
 export function PriceSection ({ release }) {

@@ -12,7 +12,7 @@ import { useCopyDetails } from '#views/hooks/use-copy-details.js'
 import { useOwnership } from '#views/hooks/use-ownership.js'
 import { formatCopyCount, formatQuantity } from '#views/text/counts.js'
 import { formatDate } from '#views/text/dates.js'
-import { joinParts } from '#views/text/labels.js'
+import { UNSYNCED_LISTS_NOTE, joinParts } from '#views/text/labels.js'
 
 function describePressing ({ year, formats, labels }) {
   return joinParts([year, formatFormats(formats), formatVariant(formats), formatLabels(labels)])
@@ -53,15 +53,16 @@ function selectClosestMatch (state, releases) {
 function describeUncheckedRecords (uncheckedCount) {
   const subject = `${formatQuantity(uncheckedCount, 'record')} of yours`
   const verb = uncheckedCount === 1 ? 'is' : 'are'
-  return `${subject} ${verb} not checked yet, because the details are still being saved.`
+  return `${subject} ${verb} not checked yet, because the details aren’t on this phone.`
 }
 
-function describeUnmatchedScan ({ status, uncheckedCount, releaseCount }) {
-  const uncheckedLine = uncheckedCount > 0 && describeUncheckedRecords(uncheckedCount)
+function describeUnmatchedScan ({ status, uncheckedCount, releaseCount, hasSynced }) {
+  const uncheckedLine = hasSynced ? uncheckedCount > 0 && describeUncheckedRecords(uncheckedCount) : UNSYNCED_LISTS_NOTE
   const hasCatalogueAnswer = status === 'ready'
   if (releaseCount > 0) {
     const line = 'Neither your collection nor your wantlist has a release listed below.'
-    return { title: 'Found on Discogs', lines: [line, !hasCatalogueAnswer && uncheckedLine] }
+    const lines = hasSynced ? [line, !hasCatalogueAnswer && uncheckedLine] : [uncheckedLine]
+    return { title: 'Found on Discogs', lines }
   }
   if (hasCatalogueAnswer) {
     const line = 'Discogs may list the record without its barcode. Try its title or catalogue number.'
@@ -93,8 +94,9 @@ function MatchHeadline ({ relation, release }) {
 
 export function ScanHeadline ({ scan: { status, uncheckedCount }, releases }) {
   const match = useSelector(state => selectClosestMatch(state, releases), shallowEqual)
+  const hasSynced = useSelector(selectHasSynced)
   if (match) return <MatchHeadline {...match} />
-  return <Headline {...describeUnmatchedScan({ status, uncheckedCount, releaseCount: releases.length })} />
+  return <Headline {...describeUnmatchedScan({ status, uncheckedCount, releaseCount: releases.length, hasSynced })} />
 }
 
 const styles = StyleSheet.create({

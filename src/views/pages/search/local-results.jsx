@@ -11,6 +11,7 @@ import { ListHeading } from '#views/components/list-heading.jsx'
 import { OwnershipBadges } from '#views/components/ownership-badges.jsx'
 import { ReleaseRow } from '#views/components/release-row.jsx'
 import { Text } from '#views/components/text.jsx'
+import { UNSYNCED_LISTS_NOTE, joinParts } from '#views/text/labels.js'
 
 import { ResultList } from './result-list.jsx'
 
@@ -35,12 +36,13 @@ function prependHeading (title, rows) {
 }
 
 function NoMatches ({ query, onSearchCatalogue }) {
+  const hasSynced = useSelector(selectHasSynced)
   if (query === '') {
     const message = 'Search by artist, title, label, catalogue number, barcode, track or runout. ' +
       'It works with no signal.'
     return <EmptyState title='Do I own this?' message={message} />
   }
-  const message = `Nothing saved on this phone fits “${query}”.`
+  const message = joinParts([`Nothing saved on this phone fits “${query}”.`, !hasSynced && UNSYNCED_LISTS_NOTE], ' ')
   const button = { label: 'Search the catalogue', onPress: onSearchCatalogue }
   return <EmptyState title='No saved record matches' message={message} buttons={[button]} />
 }
