@@ -17,6 +17,7 @@ import { superviseSaga } from '#core/runtime/supervision.js'
 import { watchScanner } from '#core/scanner/sagas.js'
 import { watchSearchIndexes } from '#core/search/sagas.js'
 import { startDiagnostics, watchDiagnostics, watchStorage, watchStorageFailures } from '#core/settings/sagas.js'
+import { watchCollectionValue } from '#core/sync/collection-value.js'
 import { watchSync } from '#core/sync/sagas.js'
 import { watchWrites } from '#core/writes/sagas.js'
 

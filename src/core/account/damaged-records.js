@@ -7,6 +7,7 @@ import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { storePreference } from '#core/preferences/sagas.js'
 import { repositoryActions } from '#core/repository/actions.js'
 import { commitChanges } from '#core/repository/sagas.js'
+import { getTimestamp } from '#core/runtime/effects.js'
 import { runOptionalTask } from '#core/runtime/supervision.js'
 
 function * discardRecords ({ payload: { tableName, ids } }) {

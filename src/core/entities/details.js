@@ -1,6 +1,6 @@
 // Builds the stored records of a release detail, and decides when they are stale.
 
-import { DETAIL_MAX_AGE_MS, isFresh } from '@sleevecase/common/cache-ages.js'
+import { DETAIL_MAX_AGE_MS, NOT_FOUND_MAX_AGE_MS, isFresh } from '@sleevecase/common/cache-ages.js'
 
 import { splitIntoChunks } from '#core/runtime/arrays.js'
 import { mergeRelease } from './release-shapes.js'
@@ -38,7 +38,8 @@ export function createDetailRecords (detail) {
 // A release that is no longer found keeps what is stored about it.
 function createNotFoundRecords ({ releaseId, timeMs, storedStats }) {
   const stats = storedStats ?? { releaseId, ...EMPTY_STATS, ...createDetailKeys(EMPTY_STATS) }
-  return { detailStats: { ...stats, detailCachedAt: new Date(timeMs).toISOString(), isNotFound: true, isFromMirror: false } }
+  const detailCachedAt = new Date(timeMs).toISOString()
+  return { detailStats: { ...stats, detailCachedAt, isNotFound: true, isFromMirror: false } }
 }
 
 /**

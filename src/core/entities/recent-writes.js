@@ -9,12 +9,14 @@ export const LIST_LAG_MS = 60_000
 
 const ITEM_TABLE_NAMES = ['collectionItems', 'wantItems']
 
+export const getRecentWriteId = (tableName, itemId) => `${tableName} ${itemId}`
+
 /** Returns a RecentWrite for each list item that `changes` affects. */
 export function createRecentWrites ({ changes: { remove = {}, upsert = {} }, writtenAt }) {
   return ITEM_TABLE_NAMES.flatMap(tableName => {
     const upsertedIds = (upsert[tableName] ?? []).map(item => item[TABLES[tableName].keyProperty])
     const itemIds = [...upsertedIds, ...(remove[tableName] ?? [])]
-    return itemIds.map(itemId => ({ id: `${tableName} ${itemId}`, tableName, itemId, writtenAt }))
+    return itemIds.map(itemId => ({ id: getRecentWriteId(tableName, itemId), tableName, itemId, writtenAt }))
   })
 }
 

@@ -2,6 +2,9 @@
 
 import { lightFormat } from 'date-fns/lightFormat'
 
+import { createAccountSelector } from '#core/runtime/memoization.js'
+import { selectCurrency, selectStoredTables } from './selectors.js'
+
 const getFetchTimeMs = point => Date.parse(point.value.fetchedAt)
 
 /** The local day of a CollectionValue. It comes from the backend's clock, because the phone's may be wrong. */

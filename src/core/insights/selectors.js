@@ -3,6 +3,7 @@
 import { RARITY_BANDS } from '@sleevecase/common/rarity.js'
 
 import { UNKNOWN_VALUE } from '#core/entities/facet-keys.js'
+import { isPriceComplete } from '#core/entities/prices.js'
 import { selectCurrency } from '#core/entities/selectors.js'
 import { selectFacetGroups, sortFacetCounts } from '#core/lists/facets.js'
 import { LIST_TABLES } from '#core/lists/list-tables.js'

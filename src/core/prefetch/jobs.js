@@ -1,5 +1,7 @@
 // Decides which details and prices the backend should fetch.
 
+import { NOT_FOUND_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
+
 import { getOwnedReleaseIds } from '#core/entities/copies.js'
 import { isDetailFresh } from '#core/entities/details.js'
 import { isPriceFresh } from '#core/entities/prices.js'

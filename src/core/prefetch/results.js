@@ -1,5 +1,9 @@
 // Turns finished prefetch jobs into a change set.
 
+import { createDetailUpserts } from '#core/entities/details.js'
+import { createPriceRecords } from '#core/entities/prices.js'
+import { selectStoredTables } from '#core/entities/selectors.js'
+
 function createFailedJob ({ releaseId, resourceType }) {
   return { id: `${resourceType} ${releaseId}`, releaseId, resourceType }
 }

@@ -7,27 +7,24 @@ import { call, put, race, select, take } from 'redux-saga/effects'
 
 import { selectCanRunBackgroundRequests } from '#core/account/selectors.js'
 import { api } from '#core/api/api.js'
-import { sendRequest } from '#core/api/request.js'
-import { createDetailUpserts } from '#core/entities/details.js'
+import { getBackendNowMs, sendRequest } from '#core/api/request.js'
 import { selectSummaries } from '#core/entities/list-selectors.js'
-import { createPriceRecords } from '#core/entities/prices.js'
 import {
-  selectAreDeferredTablesLoaded, selectCurrency, selectDetailStats, selectStoredTables
+  selectAreDeferredTablesLoaded, selectCurrency, selectHasSynced, selectStoredTables
 } from '#core/entities/selectors.js'
 import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { storePreference } from '#core/preferences/sagas.js'
 import { selectPreference } from '#core/preferences/selectors.js'
 import { commitChanges } from '#core/repository/sagas.js'
 import { splitIntoChunks } from '#core/runtime/arrays.js'
-import {
-  getBackoffDelayMs, getNowMs, getTimestamp, sleep, waitForState, waitForTransition
-} from '#core/runtime/effects.js'
+import { getBackoffDelayMs, sleep, waitForState, waitForTransition } from '#core/runtime/effects.js'
 import { isStorageErrorCode } from '#core/runtime/errors.js'
 import { reportError } from '#core/runtime/supervision.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { findDueReleaseIds } from './jobs.js'
-import { selectAddedReleaseIds, selectUnqueuedRevision } from './selectors.js'
+import { createResultChanges } from './results.js'
+import { selectDueChecks } from './selectors.js'
 import { prefetchActions } from './slice.js'
 
 const POLL_INTERVAL_MS = 2000
@@ -39,7 +36,7 @@ function selectCanPrefetch (state) {
   return selectHasSynced(state) && selectCanRunBackgroundRequests(state) && selectAreDeferredTablesLoaded(state)
 }
 
-const selectIsQueuingDue = state => selectDueChecks(state).length > 0
+const selectIsQueuingDue = state => selectDueChecks(state).length > 0 && selectSync(state).syncState !== 'syncing'
 
 function * queueGroup ({ group, candidateIds }) {
   const tables = yield select(selectStoredTables)

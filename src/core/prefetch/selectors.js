@@ -1,5 +1,13 @@
 // How many of the listed releases have their detail and price, and how many could not be loaded.
 
+import { lruMemoize } from '@reduxjs/toolkit'
+
+import { hasDetailContent } from '#core/entities/details.js'
+import { selectSummaries } from '#core/entities/list-selectors.js'
+import { isPriceComplete } from '#core/entities/prices.js'
+import { selectCurrency, selectDetailStats, selectPrices, selectStoredTables } from '#core/entities/selectors.js'
+import { createAccountSelector } from '#core/runtime/memoization.js'
+
 function countListedRecords ({ summaries, table, isCounted }) {
   let count = 0
   table.forEach((record, releaseId) => {

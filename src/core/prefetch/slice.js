@@ -1,5 +1,10 @@
 // The size of the account's prefetch queue on the backend, and the reasons to queue more.
 
+import { createSlice } from '@reduxjs/toolkit'
+
+import { repositoryActions } from '#core/repository/actions.js'
+import { syncActions } from '#core/sync/slice.js'
+
 const initialState = {
   pendingCount: 0,
   estimatedRemainingSeconds: null,

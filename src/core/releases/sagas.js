@@ -5,13 +5,11 @@ import { all, call, getContext, put, select, takeEvery } from 'redux-saga/effect
 
 import { selectCanRunBackgroundRequests } from '#core/account/selectors.js'
 import { api } from '#core/api/api.js'
-import { sendRequest } from '#core/api/request.js'
+import { getBackendNowMs, sendRequest } from '#core/api/request.js'
 import { createDetailUpserts, isDetailFresh } from '#core/entities/details.js'
 import { selectAreDeferredTablesLoaded, selectDetailStats } from '#core/entities/selectors.js'
 import { commitChanges, loadRecords } from '#core/repository/sagas.js'
-import {
-  getNowMs, getTimestamp, takeLeadingPerRelease, waitForState, waitForTransition
-} from '#core/runtime/effects.js'
+import { takeLeadingPerRelease, waitForState, waitForTransition } from '#core/runtime/effects.js'
 import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
 import {
   selectDetailStatus, selectHasReadStoredDetail, selectOpenReleaseIds, selectReleaseDetail, selectReleaseSummary

@@ -4,10 +4,11 @@
 import { lruMemoize } from '@reduxjs/toolkit'
 import { getBarcodeLookupKeys } from '@sleevecase/common/barcodes.js'
 
+import { selectSummaries } from '#core/entities/list-selectors.js'
 import { sortByOwnership } from '#core/entities/ownership.js'
 import { selectDetailStats } from '#core/entities/selectors.js'
 import { selectPreference } from '#core/preferences/selectors.js'
-import { selectCacheProgress } from '#core/prefetch/selectors.js'
+import { selectScannableCount } from '#core/prefetch/selectors.js'
 import { selectReleaseSummary } from '#core/releases/selectors.js'
 import { addToGroup, areArraysEqual } from '#core/runtime/arrays.js'
 import { createAccountSelector, scopeToAccount } from '#core/runtime/memoization.js'

@@ -1,5 +1,21 @@
 // Stores the collection's value as one point per local day and currency, and keeps it in step with the copies.
 
+import { call, race, select } from 'redux-saga/effects'
+
+import { selectCanRunBackgroundRequests } from '#core/account/selectors.js'
+import { api } from '#core/api/api.js'
+import { sendRequest } from '#core/api/request.js'
+import { selectQueuedActions } from '#core/entities/list-selectors.js'
+import { LIST_LAG_MS } from '#core/entities/recent-writes.js'
+import { selectHasSynced } from '#core/entities/selectors.js'
+import {
+  getValueDate, selectCollectionChecksum, selectCollectionValue, selectIsValueOutdated
+} from '#core/entities/value-selectors.js'
+import { commitChanges } from '#core/repository/sagas.js'
+import { getBackoffDelayMs, sleep, waitForState } from '#core/runtime/effects.js'
+import { runOptionalTask } from '#core/runtime/supervision.js'
+import { selectSync } from './selectors.js'
+
 // Lets several adds or removals share one request.
 const REFRESH_DELAY_MS = 3000
 const RETRY_BACKOFF = { baseDelayMs: LIST_LAG_MS, maxDelayMs: 30 * 60_000 }

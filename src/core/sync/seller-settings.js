@@ -1,5 +1,13 @@
 // Notices that the user has filled in seller settings, without which the catalogue suggests no prices.
 
+import { call, select } from 'redux-saga/effects'
+
+import { api } from '#core/api/api.js'
+import { sendRequest } from '#core/api/request.js'
+import { selectAreDeferredTablesLoaded, selectDetailStats, selectPrices } from '#core/entities/selectors.js'
+import { commitChanges } from '#core/repository/sagas.js'
+import { waitForState } from '#core/runtime/effects.js'
+
 function selectPricesWithoutSettings (state) {
   return [...selectPrices(state).values()].filter(price => !price.hasSellerSettings && !price.areSuggestionsDue)
 }

@@ -1,7 +1,7 @@
 // A full sync. Additions and edits are stored list by list; deletions are stored together at the end, and only
 // when both lists were read completely.
 
-import { all, call, getContext, put, select } from 'redux-saga/effects'
+import { call, getContext, put, select } from 'redux-saga/effects'
 
 import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
@@ -14,9 +14,9 @@ import { storePreference } from '#core/preferences/sagas.js'
 import { commitChanges } from '#core/repository/sagas.js'
 import { getTimestamp, sleep } from '#core/runtime/effects.js'
 import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
-import { runOptionalTask } from '#core/runtime/supervision.js'
-import { refreshCollectionValue } from './collection-value.js'
-import { COLLECTION_LIST, WANT_LIST, compareRead, createListUpserts, findEqualRecord, findMissingIds } from './lists.js'
+import {
+  COLLECTION_LIST, WANT_LIST, compareRead, createListUpserts, findEqualRecord, findMissingIds, isContradictedByProfile
+} from './lists.js'
 import { readList } from './read-list.js'
 import { syncActions } from './slice.js'
 

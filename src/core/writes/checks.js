@@ -8,6 +8,7 @@ import { createItemUpserts } from '#core/entities/action-changes.js'
 import { isWantlistAction } from '#core/entities/assignments.js'
 import { selectQueuedActions } from '#core/entities/list-selectors.js'
 import { pendingActionEvents } from '#core/entities/pending-action-slice.js'
+import { getRecentWriteId } from '#core/entities/recent-writes.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { createListRemovals } from '#core/entities/summaries.js'
 import { applyChanges } from '#core/entities/tables.js'
@@ -35,11 +36,20 @@ function * settleWrites ({ isIncluded, runningAction, readTimeMs }) {
   yield call(commitWriteState, () => ({ remove: { writeAttempts: attemptIds } }))
 }
 
-/** Settles by the stored lists, which hold every change from before `readTimeMs`. */
+// A damaged database lacks items too, so absence alone does not confirm a removal.
+function needsCompleteRead ({ tables: { recentWrites }, action: { kind, instanceId, releaseId } }) {
+  if (kind === 'removeCollection') return !recentWrites.has(getRecentWriteId('collectionItems', instanceId))
+  return kind === 'removeWant' && !recentWrites.has(getRecentWriteId('wantItems', releaseId))
+}
+
+/** Settles by the stored lists. `readTimeMs` is given after a complete read that shows every earlier change. */
 export function * settleByStoredLists ({ readTimeMs = -Infinity } = {}) {
+  const tables = yield select(selectStoredTables)
   // A running action may depend on an attempt, so the queue of its release settles that.
   const busyReleaseIds = new Set((yield select(selectQueuedActions)).map(action => action.releaseId))
-  yield call(settleWrites, { isIncluded: action => !busyReleaseIds.has(action.releaseId), readTimeMs })
+  const isDecidable = action => readTimeMs > -Infinity || !needsCompleteRead({ tables, action })
+  const isIncluded = action => !busyReleaseIds.has(action.releaseId) && isDecidable(action)
+  yield call(settleWrites, { isIncluded, readTimeMs })
 }
 
 // Only a copy that the user asked to remove is deleted. Any other deletion needs a complete sync.

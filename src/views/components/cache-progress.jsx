@@ -3,8 +3,9 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
+import { selectHasSynced } from '#core/entities/selectors.js'
 import { selectAreCoversComplete } from '#core/images/selectors.js'
-import { selectCacheProgress } from '#core/prefetch/selectors.js'
+import { selectCacheProgress, selectIsAwaitingResults, selectUnloadableCount } from '#core/prefetch/selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { formatQuantity, formatRemainingTime } from '#views/text/counts.js'
 

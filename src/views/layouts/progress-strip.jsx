@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 
 import { selectCoverProgress } from '#core/images/selectors.js'
-import { selectCacheProgress } from '#core/prefetch/selectors.js'
+import { selectCacheProgress, selectIsAwaitingResults } from '#core/prefetch/selectors.js'
 import { selectSync, selectSyncProgress } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { spacing } from '#styles/metrics.js'

@@ -7,7 +7,7 @@ import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 
 import { selectFailedActions } from '#core/entities/list-selectors.js'
 import { selectAreDeferredTablesLoaded, selectStoredTables } from '#core/entities/selectors.js'
-import { TABLES, findTableNames } from '#core/entities/tables.js'
+import { findTableNames } from '#core/entities/tables.js'
 import { selectValueHistory } from '#core/entities/value-selectors.js'
 import { selectCacheProgress } from '#core/prefetch/selectors.js'
 import { selectReleaseDetail } from '#core/releases/selectors.js'

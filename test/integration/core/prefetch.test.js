@@ -7,7 +7,9 @@ import { selectAccountStatus } from '#core/account/selectors.js'
 import { selectSummaries } from '#core/entities/list-selectors.js'
 import { selectDetailStats, selectPrice, selectPrices } from '#core/entities/selectors.js'
 import { selectCollectionValue, selectValueHistory } from '#core/entities/value-selectors.js'
-import { selectCacheProgress } from '#core/prefetch/selectors.js'
+import {
+  selectCacheProgress, selectDueChecks, selectIsAwaitingResults, selectUnloadableCount
+} from '#core/prefetch/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { writeActions } from '#core/writes/actions.js'
 import { createAppFixture, createIdRange } from '#test/support/app-fixture.js'

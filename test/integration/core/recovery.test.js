@@ -5,6 +5,14 @@ import { test } from 'node:test'
 
 import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 
+import { selectHasSynced, selectPrice } from '#core/entities/selectors.js'
+import { selectCollectionValue, selectIsValueOutdated, selectValueHistory } from '#core/entities/value-selectors.js'
+import { selectInsights } from '#core/insights/selectors.js'
+import { selectIsAwaitingResults, selectUnloadableCount } from '#core/prefetch/selectors.js'
+import { selectScan } from '#core/scanner/selectors.js'
+import { scannerActions } from '#core/scanner/slice.js'
+import { selectSync } from '#core/sync/selectors.js'
+import { writeActions } from '#core/writes/actions.js'
 import { startTestApp } from '#test/support/app.js'
 import {
   COLLECTION_PAGES, WANTLIST_PAGES, assertListsMatchCatalogue, createAppFixture, createIdRange
@@ -122,7 +130,7 @@ test("after a seller's change of currency, nothing is ready or final until the n
 for (const isRestarted of [false, true]) {
   test(`the collection value follows a removal in one request, isRestarted=${isRestarted}`, async t => {
     const collection = [1, { releaseId: 40, instanceId: 80 }]
-    const releases = [{ id: 40, lowestPrice: 12_345 }]
+    const releases = [{ id: 40, lowestPrice: 12_345, suggestedPrice: 12_345 }]
     const { app } = await startApp(t, { collection, releases, isForeground: true })
     assert.ok(app.select(selectCollectionValue).median > 12_345)
     app.dispatch(writeActions.removeCopy({ instanceId: 80 }))

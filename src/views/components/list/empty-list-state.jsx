@@ -3,6 +3,9 @@
 
 import { useDispatch, useSelector } from 'react-redux'
 
+import { selectHasSynced } from '#core/entities/selectors.js'
+import { selectSync } from '#core/sync/selectors.js'
+import { syncActions } from '#core/sync/slice.js'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { PATHS } from '#views/navigation/paths.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'

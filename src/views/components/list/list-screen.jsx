@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux'
 
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 
+import { selectHasSynced } from '#core/entities/selectors.js'
 import { createListSelector } from '#core/lists/selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { IconButton } from '#views/components/button.jsx'

@@ -3,7 +3,8 @@
 import { parseISO } from 'date-fns/parseISO'
 import { useSelector } from 'react-redux'
 
-import { selectCollectionValue, selectValueHistory } from '#core/entities/value-selectors.js'
+import { selectCurrency } from '#core/entities/selectors.js'
+import { selectValueHistory } from '#core/entities/value-selectors.js'
 import { formatMoney } from '#core/text/money.js'
 import { LineChart } from '#views/components/charts/line-chart.jsx'
 import { FieldRow, Note, Section } from '#views/components/section.jsx'

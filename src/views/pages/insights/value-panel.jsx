@@ -3,7 +3,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectCollectionValue } from '#core/entities/value-selectors.js'
+import { selectCollectionValue, selectIsValueOutdated } from '#core/entities/value-selectors.js'
 import { formatMoney } from '#core/text/money.js'
 import { spacing } from '#styles/metrics.js'
 import { ProgressBar } from '#views/components/progress-bar.jsx'

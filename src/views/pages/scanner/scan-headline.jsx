@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native'
 import { shallowEqual, useSelector } from 'react-redux'
 
 import { listRelations, selectOwnership, sortByOwnership } from '#core/entities/ownership.js'
+import { selectHasSynced } from '#core/entities/selectors.js'
 import { formatFormats, formatLabels, formatVariant } from '#core/text/release-text.js'
 import { Text } from '#views/components/text.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'

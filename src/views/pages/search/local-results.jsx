@@ -3,6 +3,7 @@
 import { memo, useEffect, useMemo } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
+import { selectHasSynced } from '#core/entities/selectors.js'
 import { selectLocalMatches, selectTextMatches } from '#core/lists/search-results.js'
 import { searchActions } from '#core/search/slice.js'
 import { DataCredit } from '#views/components/data-credit.jsx'
