@@ -1,6 +1,7 @@
 // The two synced lists, and the rules that decide whether a list must be read and whether a read is complete.
 
 import { HOUR_MS, isFresh } from '@sleevecase/common/cache-ages.js'
+import { PAGE_SIZE } from '@sleevecase/common/limits.js'
 
 import { api } from '#core/api/api.js'
 import { getOwnedReleaseIds } from '#core/entities/copies.js'
@@ -77,14 +78,17 @@ export function hasConstantTotal (pages) {
 
 /**
  * Compares a read with the stored `table`. It is complete when the total never changed and the unique ids equal it.
- * It is lagging when it lacks a confirmed write; the catalogue's total can then be ahead of its rows.
+ * The catalogue's total can be ahead of its rows. `mayLag` means that only a later read can tell what is missing.
  */
 export function compareRead ({ pages, table, writtenIds }) {
-  const remoteIds = new Set(pages.flatMap(page => page?.ids ?? []))
+  if (!hasConstantTotal(pages)) return { isComplete: false, mayLag: false }
+  const [{ itemCount }] = pages
+  const remoteIds = new Set(pages.flatMap(page => page.ids))
   const missingIds = findMissingIds(table, remoteIds).filter(id => !writtenIds.has(id))
-  const isLagging = [...writtenIds].some(id => remoteIds.has(id) !== table.has(id))
-  const hasAllRows = isLagging ? missingIds.length === 0 : remoteIds.size === pages[0].itemCount
-  return { missingIds, isLagging, isComplete: hasConstantTotal(pages) && hasAllRows }
+  const lacksConfirmedWrite = [...writtenIds].some(id => remoteIds.has(id) !== table.has(id))
+  const isComplete = lacksConfirmedWrite ? missingIds.length === 0 : remoteIds.size === itemCount
+  // Rows that the total no longer counts can push others beyond a full last page.
+  return { missingIds, isComplete, mayLag: !isComplete || pages.at(-1).ids.length === PAGE_SIZE }
 }
 
 /** Returns whether the profile counts items that a read of `itemCount` lacks. `profileCount` may be null. */

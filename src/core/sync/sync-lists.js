@@ -57,16 +57,15 @@ function * syncList ({ list, checkpoints, profile, isProtected }) {
     pages = yield call(readList, { list, checkpoint, isLastRead })
     const table = (yield select(selectStoredTables))[list.tableName]
     const writtenIds = yield select(selectWrittenIds, { list, isProtected })
-    const { missingIds, isLagging, isComplete } = compareRead({ pages, table, writtenIds })
+    const { missingIds, isComplete, mayLag } = compareRead({ pages, table, writtenIds })
     if (isComplete) {
       const [{ itemCount }] = pages
       const claimsAbsence = missingIds.length > 0 || itemCount === 0
       if (claimsAbsence) yield call(assertProfileAgrees, { list, profile, itemCount, writtenIds })
       if (missingIds.every(id => previouslyMissingIds.has(id))) removedIds = missingIds
       previouslyMissingIds = new Set(missingIds)
-    } else if (isLagging && !isLastRead) {
-      yield call(sleep, LIST_LAG_MS)
     }
+    if (removedIds === null && mayLag && !isLastRead) yield call(sleep, LIST_LAG_MS)
   }
   yield call(commitChanges, state => {
     const writtenIds = selectWrittenIds(state, { list, isProtected })

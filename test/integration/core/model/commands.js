@@ -44,7 +44,15 @@ function defineCommand (name, { parameters = {}, run, isAccountRequired = true }
   }))
 }
 
+/** Loading the account again loses what a full disk has refused to store. */
+function recordUnstoredActions ({ model, system }) {
+  const { pendingActions: storedActions } = system.app.select(selectStoredTables)
+  const unstoredActions = system.app.select(selectPendingActions).filter(({ id }) => !storedActions.has(id))
+  for (const action of unstoredActions) findLoadedAccount(model, system).writeLog.recordDismissal(action)
+}
+
 async function signIn ({ model, system, index }) {
+  recordUnstoredActions({ model, system })
   clearFaults(system)
   await system.app.waitForIdle()
   await system.app.authorize(pickElement(model.accounts, index))
@@ -57,7 +65,10 @@ export async function assertConvergence ({ model, system }) {
   const { app, catalogue } = system
   clearFaults(system)
   await waitForCompletion(system)
-  await app.passTime(LATE_APPLY_WINDOW_MS + LIST_LAG_MS)
+  await app.passTime(LATE_APPLY_WINDOW_MS)
+  // The fake catalogue applies late writes when it is read, and their lag starts then.
+  assertInvariants(model, system)
+  await app.passTime(LIST_LAG_MS)
   await waitForCompletion(system)
   // The app learns of a revoked token only from its next request.
   if (app.select(selectAccountStatus) !== 'signedIn' || (await app.syncNow()).errorCode === 'unauthorized') {
@@ -83,12 +94,9 @@ function dismissFailedActions ({ app, account }) {
   }
 }
 
-async function restartApp ({ app, account }) {
-  // A restart loses what a full disk has refused to store.
-  const { pendingActions: storedActions } = app.select(selectStoredTables)
-  const unstoredActions = app.select(selectPendingActions).filter(({ id }) => !storedActions.has(id))
-  for (const action of unstoredActions) account.writeLog.recordDismissal(action)
-  await app.restart()
+async function restartApp (context) {
+  recordUnstoredActions(context)
+  await context.app.restart()
 }
 
 const FOLLOW_UPS = { none: () => {}, retryFailedActions, dismissFailedActions, restartApp }
