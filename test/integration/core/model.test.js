@@ -11,7 +11,7 @@ import { COMMANDS, assertConvergence } from './model/commands.js'
 import { assertInvariants, findLoadedAccount } from './model/invariants.js'
 import { clearFaults, startSystem } from './model/system.js'
 
-const { MODEL_RUN_COUNT = 20, MODEL_SEED = 1 } = process.env
+const { MODEL_RUN_COUNT = 20, MODEL_SEED = 1, MODEL_START_INDEX: path } = process.env
 
 test('the sync, write and sign-out invariants hold for any interleaving of actions and faults', async t => {
   const clock = createFakeClock()
@@ -40,6 +40,6 @@ test('the sync, write and sign-out invariants hold for any interleaving of actio
 
   await fc.assert(
     fc.asyncProperty(fc.constantFrom(0, 40_000), fc.commands(COMMANDS, { maxCommands: 30, size: 'max' }), runSequence),
-    { numRuns: Number(MODEL_RUN_COUNT), seed: Number(MODEL_SEED), includeErrorInReport: true, endOnFailure: true }
+    { numRuns: Number(MODEL_RUN_COUNT), seed: Number(MODEL_SEED), path, includeErrorInReport: true, endOnFailure: true }
   )
 })
