@@ -10,13 +10,10 @@ import { listAssignments, omitTargets } from './assignments.js'
 /** A failed action loses what a later one assigns, so that its retry cannot overwrite a newer value. */
 function omitSupersededTargets (actions) {
   const laterTargets = new Set()
-  const removedInstanceIds = new Set()
-  const findRemainder = action => removedInstanceIds.has(action.instanceId) ? null : omitTargets(action, laterTargets)
   const remainingActions = []
   for (const action of [...actions].reverse()) {
-    remainingActions.push(action.state === 'queued' ? action : findRemainder(action))
+    remainingActions.push(action.state === 'queued' ? action : omitTargets(action, laterTargets))
     for (const { target } of listAssignments(action)) laterTargets.add(target)
-    if (action.kind === 'removeCollection') removedInstanceIds.add(action.instanceId)
   }
   return remainingActions.filter(Boolean).reverse()
 }

@@ -6,7 +6,7 @@ import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
 import { createItemUpserts } from '#core/entities/action-changes.js'
 import { isWantlistAction } from '#core/entities/assignments.js'
-import { selectQueuedActions } from '#core/entities/list-selectors.js'
+import { selectFailedActions, selectQueuedActions } from '#core/entities/list-selectors.js'
 import { pendingActionEvents } from '#core/entities/pending-action-slice.js'
 import { getRecentWriteId } from '#core/entities/recent-writes.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
@@ -14,6 +14,7 @@ import { createListRemovals } from '#core/entities/summaries.js'
 import { applyChanges } from '#core/entities/tables.js'
 import { isRecordStored } from '#core/repository/changes.js'
 import { getNowMs } from '#core/runtime/effects.js'
+import { writeActions } from './actions.js'
 import { notifySuccess } from './notifications.js'
 import { selectAction, selectAttempts, selectReleaseAttempts, selectUnsettledActions } from './selectors.js'
 import { findSettlement } from './settlement.js'
@@ -36,10 +37,21 @@ function * settleWrites ({ isIncluded, runningAction, readTimeMs }) {
   yield call(commitWriteState, () => ({ remove: { writeAttempts: attemptIds } }))
 }
 
+function isRecentlyWritten ({ tables, action }) {
+  const itemKey = isWantlistAction(action) ? ['wantItems', action.releaseId] : ['collectionItems', action.instanceId]
+  return tables.recentWrites.has(getRecentWriteId(...itemKey))
+}
+
 // A damaged database lacks items too, so absence alone does not confirm a removal.
-function needsCompleteRead ({ tables: { recentWrites }, action: { kind, instanceId, releaseId } }) {
-  if (kind === 'removeCollection') return !recentWrites.has(getRecentWriteId('collectionItems', instanceId))
-  return kind === 'removeWant' && !recentWrites.has(getRecentWriteId('wantItems', releaseId))
+function needsCompleteRead ({ tables, action }) {
+  return ['removeCollection', 'removeWant'].includes(action.kind) && !isRecentlyWritten({ tables, action })
+}
+
+export function * discardEditsOfRemovedCopies () {
+  const tables = yield select(selectStoredTables)
+  const isRemoved = action => !tables.collectionItems.has(action.instanceId) && isRecentlyWritten({ tables, action })
+  const edits = (yield select(selectFailedActions)).filter(({ kind }) => kind === 'editCollection').filter(isRemoved)
+  for (const { id } of edits) yield put(writeActions.dismissAction({ id }))
 }
 
 /** Settles by the stored lists. `readTimeMs` is given after a complete read that shows every earlier change. */

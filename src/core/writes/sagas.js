@@ -15,7 +15,7 @@ import { getNowMs, takeLeadingPerRelease, waitForState } from '#core/runtime/eff
 import { runOptionalTask } from '#core/runtime/supervision.js'
 import { syncActions } from '#core/sync/slice.js'
 import { writeActions } from './actions.js'
-import { settleByStoredLists } from './checks.js'
+import { discardEditsOfRemovedCopies, settleByStoredLists } from './checks.js'
 import { notifyFailure, offerUndo } from './notifications.js'
 import { planAddCopy, planAddWant, planEditCopy, planRemoveCopy, planRemoveWant } from './plans.js'
 import { runReleaseQueue } from './release-queue.js'
@@ -64,6 +64,7 @@ function * settleOnListChanges () {
   const selectLists = state => [selectStoredTables(state).collectionItems, selectStoredTables(state).wantItems]
   while (true) {
     const lists = yield select(selectLists)
+    yield call(discardEditsOfRemovedCopies)
     yield call(runOptionalTask, settleByStoredLists)
     yield call(waitForState, state => !areArraysEqual(selectLists(state), lists))
   }

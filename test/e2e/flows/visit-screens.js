@@ -107,10 +107,11 @@ async function visitScanner ({ user, inspectScreen }) {
 
 async function visitSettings ({ user, catalogue, inspectScreen }) {
   await user.openTab('Search')
-  catalogue.addFault({ type: 'serverError', method: 'PUT', count: 1 })
+  catalogue.addFault({ type: 'customBody', status: 422, body: {}, method: 'PUT', count: 1 })
   await user.getControl('button', 'Add to wantlist').first().click()
   await user.waitForText('Not added to your wantlist')
-  await user.pressButton('Settings')
+  await inspectScreen('change-not-saved')
+  await user.pressButton(/Review$/)
   await inspectScreen('settings')
   await user.getControl('button', 'Sign out').scrollIntoViewIfNeeded()
   await inspectScreen('settings-end')

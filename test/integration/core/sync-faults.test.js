@@ -173,3 +173,12 @@ test('pages stored by a killed sync do not undo a later write', async t => {
   await app.waitForSync()
   assertListsMatchCatalogue(context)
 })
+
+test('lagging rows that push copies beyond a full last page make no copy disappear', async t => {
+  const context = await startApp(t, { collection: createCollection(102) })
+  const { app, catalogue, website, username } = context
+  catalogue.configure({ listLagMs: 40_000 })
+  for (const instanceId of [1, 2]) website.removeCopy({ username, instanceId })
+  assert.equal((await app.syncNow()).syncState, 'idle')
+  assertListsMatchCatalogue(context)
+})

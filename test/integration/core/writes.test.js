@@ -300,3 +300,16 @@ test('one Undo covers every removed want, and later notifications wait behind an
   assert.deepEqual(takeNotification().items, expectedWants)
   assert.equal(takeNotification().type, 'copyEdited')
 })
+
+test('a failed edit is kept until the removal of its copy is confirmed', async t => {
+  const { app } = await startWritableApp(t)
+  const removeCopy = writeActions.removeCopy({ instanceId: 70 })
+  app.setConnected(false)
+  await runWrite(app, WRITES.editCollection)
+  await runWrite(app, removeCopy)
+  assert.deepEqual(listFailures(app).map(({ kind }) => kind), ['editCollection', 'removeCollection'])
+
+  app.setConnected(true)
+  await runWrite(app, removeCopy)
+  assert.deepEqual(listFailures(app), [])
+})

@@ -21,7 +21,7 @@ const SEARCH_ROW = {
   thumbnailUrl: ''
 }
 
-export const pickElement = (elements, elementIndex) => [...elements].at(elementIndex % [...elements].length)
+export const pickElement = ([...elements], elementIndex) => elements.at(elementIndex % elements.length)
 
 let noteCount = 0
 
