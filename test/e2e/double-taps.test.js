@@ -91,7 +91,7 @@ for (const { gapMs, ownedRelease, scannedRelease, failedWants } of CASES) {
 
   test(`gapMs=${gapMs}: Retry runs one failed action`, async () => {
     for (const release of failedWants) {
-      catalogue.addFault({ type: 'serverError', method: 'PUT', count: 1 })
+      catalogue.addFault({ type: 'customBody', status: 422, body: {}, method: 'PUT', count: 1 })
       await user.openRelease(release)
       await user.pressButton('Add to wantlist')
       await assertWrites(['PUT'])

@@ -3,7 +3,6 @@ import { readFile } from 'node:fs/promises'
 import { test } from 'node:test'
 
 import Papa from 'papaparse'
-import pg from 'pg'
 
 import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 
@@ -12,7 +11,9 @@ import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
 import { startSession } from './flows/session.js'
 
 const { nonLatin, owned, wanted } = EXAMPLE_RELEASES
-const { user, catalogue, environment, getRemoteAccount } = await startSession()
+let clockOffsetMs = 0
+const clock = { now: () => Date.now() + clockOffsetMs, setTimeout, clearTimeout }
+const { user, catalogue, getRemoteAccount } = await startSession({ clock })
 const itemCount = getRemoteAccount().collection.length
 await user.connectAccount()
 await user.waitForCompleteCache()
@@ -50,11 +51,8 @@ test('the collection exports as a CSV file with one row per copy', async () => {
 test('two days later, Insights draws the value history and the wantlist marks a dropped price', async () => {
   catalogue.website.updateRelease({ releaseId: wanted.id, lowestPrice: 25 })
   catalogue.website.updateRelease({ releaseId: owned.id, suggestedPrice: 900 })
-  // The backend keeps its own clock, so its cache is emptied instead of aged.
-  const client = new pg.Client(environment.databaseUrl)
-  await client.connect()
-  await client.query('DELETE FROM cache_entries').finally(() => client.end())
-  await user.page.clock.setSystemTime(Date.now() + 2 * DAY_MS)
+  clockOffsetMs = 2 * DAY_MS
+  await user.page.clock.setSystemTime(clock.now())
   await user.restart()
   await user.openTab('Wantlist')
   assert.match(await user.getRelease('down $6.00').innerText(), /^Nordlys[^]*\$25\.00/)

@@ -54,9 +54,9 @@ export function CacheProgress () {
         <Text role='heading' aria-level={2} variant='label'>{title}</Text>
         <ProgressRow label='Details' count={detailCount} totalCount={totalCount} />
         <ProgressRow label='Prices' count={priceCount} totalCount={totalCount} />
+        <RemainingTimeRow />
         {unloadableCount > 0 && <Note>{unloadableNote}</Note>}
         <CoverProgress />
-        <RemainingTimeRow />
       </StatusPanel>
       {nextStepNote && <Note>{nextStepNote}</Note>}
     </View>

@@ -57,7 +57,12 @@ export const Gallery = memo(function Gallery ({ coverUrl, imageUrls = [], title,
         ))}
       </ScrollView>
       {urls.length > 1 && (
-        <Touchable aria-label={`${counterText}, next image`} style={styles.counterTarget} onPress={showNextImage}>
+        <Touchable
+          isRepeatable
+          aria-label={`${counterText}, next image`}
+          style={styles.counterTarget}
+          onPress={showNextImage}
+        >
           <Text variant='caption' style={[styles.counter, { backgroundColor: theme.surface }]}>{counterText}</Text>
         </Touchable>
       )}
