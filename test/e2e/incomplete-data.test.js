@@ -44,5 +44,6 @@ test('a release that Discogs does not find is counted, and progress ends without
   await user.pressButton('Sync now')
   await user.waitForText('Saved, except 1 record')
   await user.waitForText(/^1 record could not be loaded/)
+  assert.equal(await user.getText('3 of 4').count(), 2)
   assert.equal(await user.getText('Ready for offline use').count(), 0)
 })

@@ -35,7 +35,7 @@ test('an edit whose folder is refused shows its note as saved, and lists the cop
   await user.openTab('Collection')
   await user.openRelease(owned)
   await user.pressButton('Edit copy')
-  await user.waitForText('A rating applies to all your copies of this record.')
+  await user.waitForText('A rating applies to all your copies.')
   await user.chooseOption(/^Folder:/, /^Rock/)
   await user.getControl('textbox', 'Notes').fill('Signed sleeve')
   const fault = catalogue.addFault({ ...REJECTION, path: /\/instances\/\d+$/ })

@@ -28,6 +28,8 @@ const selectDetailCount = createDetailCounter(Boolean)
 /** The listed releases whose barcodes are known. */
 export const selectScannableCount = createDetailCounter(hasDetailContent)
 
+export const selectNotFoundCount = state => selectDetailCount(state) - selectScannableCount(state)
+
 const selectPriceCount = createAccountSelector(
   [selectSummaries, selectPrices, selectCurrency],
   (summaries, table, currency) =>
@@ -67,7 +69,7 @@ export function selectIsAwaitingResults (state, resourceType) {
 
 /** The listed releases that the catalogue does not find, or whose detail or price failed. */
 export const selectUnloadableCount = createAccountSelector(
-  [selectFailedJobs, selectDetailStats, state => selectDetailCount(state) - selectScannableCount(state)],
+  [selectFailedJobs, selectDetailStats, selectNotFoundCount],
   (failedJobs, detailStats, notFoundCount) => {
     const isFound = releaseId => !detailStats.has(releaseId) || hasDetailContent(detailStats.get(releaseId))
     return notFoundCount + new Set(failedJobs.map(job => job.releaseId).filter(isFound)).size

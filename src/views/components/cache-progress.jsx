@@ -5,7 +5,9 @@ import { useSelector } from 'react-redux'
 
 import { selectHasSynced } from '#core/entities/selectors.js'
 import { selectAreCoversComplete } from '#core/images/selectors.js'
-import { selectCacheProgress, selectIsAwaitingResults, selectUnloadableCount } from '#core/prefetch/selectors.js'
+import {
+  selectCacheProgress, selectIsAwaitingResults, selectNotFoundCount, selectUnloadableCount
+} from '#core/prefetch/selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { formatQuantity, formatRemainingTime } from '#views/text/counts.js'
 
@@ -42,6 +44,7 @@ function selectNextStepNote (state) {
 export function CacheProgress () {
   const { releaseCount, detailCount, priceCount } = useSelector(selectCacheProgress)
   const totalCount = useSelector(selectHasSynced) ? releaseCount : null
+  const notFoundCount = useSelector(selectNotFoundCount)
   const unloadableCount = useSelector(selectUnloadableCount)
   const title = useSelector(selectTitle)
   const nextStepNote = useSelector(selectNextStepNote)
@@ -52,8 +55,8 @@ export function CacheProgress () {
     <View style={styles.container}>
       <StatusPanel>
         <Text role='heading' aria-level={2} variant='label'>{title}</Text>
-        <ProgressRow label='Details' count={detailCount} totalCount={totalCount} />
-        <ProgressRow label='Prices' count={priceCount} totalCount={totalCount} />
+        <ProgressRow label='Details' count={detailCount - notFoundCount} totalCount={totalCount} />
+        <ProgressRow label='Prices' count={Math.min(priceCount, releaseCount - notFoundCount)} totalCount={totalCount} />
         <RemainingTimeRow />
         {unloadableCount > 0 && <Note>{unloadableNote}</Note>}
         <CoverProgress />

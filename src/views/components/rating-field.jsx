@@ -33,7 +33,7 @@ export function RatingField ({ value, onChange }) {
         </View>
         {value > 0 && <Chip aria-label='Clear rating' label='Clear' onPress={() => onChange(0)} />}
       </View>
-      <Note>A rating applies to all your copies of this record.</Note>
+      <Note>A rating applies to all your copies.</Note>
     </View>
   )
 }

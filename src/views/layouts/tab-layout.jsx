@@ -42,8 +42,8 @@ export function TabLayout ({ activeTabPath, onSelectTab, children }) {
     <Screen>
       <ConnectivityNotice />
       <View style={styles.content}>{children}</View>
-      <UnsettledActionsNotice />
       <ProgressStrip />
+      <UnsettledActionsNotice />
       <View role='tablist' style={[styles.tabBar, barColors]}>
         {TABS.map(tab => (
           <TabButton key={tab.path} tab={tab} isActive={tab.path === activeTabPath} onSelect={onSelectTab} />

@@ -19,6 +19,7 @@ import { RatingField } from '#views/components/rating-field.jsx'
 import { SelectField } from '#views/components/select-field.jsx'
 import { Text } from '#views/components/text.jsx'
 import { TextField } from '#views/components/text-field.jsx'
+import { useFailureToastDismissal } from '#views/hooks/use-failure-toast-dismissal.js'
 import { useHardwareBack } from '#views/hooks/use-hardware-back.js'
 import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
 import { ScreenHeader } from '#views/layouts/screen-header.jsx'
@@ -108,6 +109,7 @@ export function EditCopyPage () {
     goBack()
   }
   useHardwareBack(() => isFocused && requestClose())
+  useFailureToastDismissal()
 
   return (
     <Screen avoidsKeyboard>

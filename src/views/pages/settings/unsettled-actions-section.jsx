@@ -10,6 +10,7 @@ import { spacing } from '#styles/metrics.js'
 import { ButtonRow } from '#views/components/button.jsx'
 import { FieldRow, Note, Section } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
+import { useFailureToastDismissal } from '#views/hooks/use-failure-toast-dismissal.js'
 import { selectCopyDescription, selectOutcomeText, selectWrittenValues } from '#views/text/writes.js'
 
 function areRowsEqual (firstRows, secondRows) {
@@ -55,6 +56,7 @@ function ActionGroup ({ title, actions }) {
 
 export function UnsettledActionsSection () {
   const actions = useSelector(selectUnsettledActions)
+  useFailureToastDismissal()
   return (
     <>
       <ActionGroup title='Changes not saved' actions={actions.filter(action => !action.isUnconfirmed)} />
