@@ -28,3 +28,15 @@ export const ERROR_CODES = Object.freeze({
   /** 500 */
   internalError: 'internal_error'
 })
+
+/** In answer to a write of one catalogue call, these codes prove that it was not applied. */
+export const REJECTION_CODES = [
+  ERROR_CODES.invalidRequest,
+  ERROR_CODES.unauthorized,
+  ERROR_CODES.forbidden,
+  ERROR_CODES.notFound,
+  ERROR_CODES.limitExceeded,
+  ERROR_CODES.catalogueRejected,
+  ERROR_CODES.rateLimited,
+  ERROR_CODES.catalogueBusy
+]

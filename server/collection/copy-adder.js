@@ -1,26 +1,15 @@
 // Adds a copy at most once per idempotency key, although every catalogue POST creates one. An attempt is stored before
 // its POST, and no other POST for the account and release follows until that attempt is resolved.
 
-import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { ERROR_CODES, REJECTION_CODES } from '@sleevecase/common/error-codes.js'
 import { ApiError } from '../shared/errors.js'
 
 // The catalogue may apply a POST for this long after a gateway, the connection or this process has failed.
 const MAX_APPLY_DELAY_MS = 60_000
 
-// From the POST, these codes prove that it was not applied. The app reads them in the same way.
-const NOT_APPLIED_CODES = [
-  ERROR_CODES.unauthorized,
-  ERROR_CODES.forbidden,
-  ERROR_CODES.notFound,
-  ERROR_CODES.limitExceeded,
-  ERROR_CODES.catalogueRejected,
-  ERROR_CODES.rateLimited,
-  ERROR_CODES.catalogueBusy
-]
-
 /** A rejection handler for the steps after a key's POST has succeeded, or may have. */
 function throwAsUnknownOutcome (error) {
-  if (!NOT_APPLIED_CODES.includes(error.code)) throw error
+  if (!REJECTION_CODES.includes(error.code)) throw error
   const message = `The add may have been applied, and its check failed with code=${error.code}`
   throw new ApiError(ERROR_CODES.catalogueUnavailable, message, { retryAfterMs: error.retryAfterMs, cause: error })
 }
@@ -64,7 +53,7 @@ export function createCopyAdder ({ clock, addLock, addRequests, collectionApi, d
     try {
       return await collectionApi.createCopy({ context, releaseId, folderId })
     } catch (error) {
-      if (NOT_APPLIED_CODES.includes(error.code)) await addRequests.markAsNotApplied(request)
+      if (REJECTION_CODES.includes(error.code)) await addRequests.markAsNotApplied(request)
       else await addRequests.markAsUnresolved(request)
       throw error
     }

@@ -1,6 +1,6 @@
 // Sends one attempt of an action, which ends as confirmed, rejected or unknown.
 
-import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { ERROR_CODES, REJECTION_CODES } from '@sleevecase/common/error-codes.js'
 import { MAX_LIST_ITEM_COUNT } from '@sleevecase/common/limits.js'
 import { call, select } from 'redux-saga/effects'
 
@@ -17,19 +17,6 @@ import { commitWriteState, endAttempts, startAttempt } from './storage.js'
 /** The catalogue may cut a longer text. */
 export const SAFE_TEXT_LENGTH = 255
 
-// After any other error the catalogue may have applied the request.
-const REJECTION_CODES = [
-  ERROR_CODES.invalidRequest,
-  ERROR_CODES.unauthorized,
-  ERROR_CODES.forbidden,
-  ERROR_CODES.notFound,
-  ERROR_CODES.limitExceeded,
-  ERROR_CODES.catalogueRejected,
-  ERROR_CODES.rateLimited,
-  ERROR_CODES.catalogueBusy,
-  APP_ERROR_CODES.textChanged
-]
-
 const REQUEST_BUILDERS = {
   addCollection: api.addCopy,
   removeCollection: api.removeCopy,
@@ -40,7 +27,7 @@ const REQUEST_BUILDERS = {
 
 const ITEM_SELECTORS = { addCollection: selectCollectionItems, addWant: selectWantItems }
 
-export const isRejection = error => REJECTION_CODES.includes(error.code)
+export const isRejection = error => REJECTION_CODES.includes(error.code) || error.code === APP_ERROR_CODES.textChanged
 
 /** The backend needs several catalogue calls for such an action, so a rejection can follow an applied part. */
 function hasSeveralSteps (action) {
@@ -83,7 +70,7 @@ function * recordFailure ({ attempt, error }) {
 }
 
 /** Throws unless `action` is confirmed. The attempt remains stored for as long as its outcome is unknown. */
-export function * sendAttempt (action) {
+export function * sendWrite (action) {
   yield call(assertConnected)
   yield call(assertListCapacity, action)
   const attempt = yield call(startAttempt, action)

@@ -9,7 +9,7 @@ import { selectStoredTables } from '#core/entities/selectors.js'
 import { getBackoffDelayMs, getNowMs, sleep, waitForState } from '#core/runtime/effects.js'
 import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
 import { writeActions } from './actions.js'
-import { isRejection, sendAttempt } from './attempts.js'
+import { isRejection, sendWrite } from './attempts.js'
 import { checkCopies, settleByStoredLists } from './checks.js'
 import { notifyFailure, notifySuccess } from './notifications.js'
 import { selectAction, selectAddedCopy, selectAttempts, selectNextAction, selectReleaseAttempts } from './selectors.js'
@@ -46,11 +46,11 @@ function * waitForEarlierAttempts (action) {
 /** A want cannot be read by itself, but its writes are safe to repeat. */
 function * sendAndCheck (action) {
   try {
-    yield call(sendAttempt, action)
+    yield call(sendWrite, action)
   } catch (error) {
     const isUnknown = (yield select(selectAttempts)).some(attempt => attempt.action.id === action.id)
     if (isUnknown && !isWantlistAction(action)) yield call(runOptionalTask, checkCopies, { action, isRunning: true })
-    else if (isUnknown && !isRejection(error)) yield call(runOptionalTask, sendAttempt, action)
+    else if (isUnknown && !isRejection(error)) yield call(runOptionalTask, sendWrite, action)
     if (yield select(selectAction, action.id)) throw error
   }
 }
