@@ -11,7 +11,7 @@ const getFieldTarget = ({ instanceId }, { fieldId }) => `copy ${instanceId} fiel
 const getRatingTarget = ({ releaseId }) => `release ${releaseId} rating`
 const getWantTarget = ({ releaseId }) => `release ${releaseId} want`
 
-const normalizeText = text => (text ?? '').replace(/\s+/g, ' ').trim()
+const normalizeText = text => (text ?? '').replaceAll('\r\n', '\n').trim()
 
 /** The catalogue may trim a text or change its line breaks. */
 export function areTextsEqual (firstText, secondText) {

@@ -36,8 +36,8 @@ import { applyTableChanges } from '#core/repository/changes.js'
  * @typedef {{ folderId?: number, rating?: number, fieldValues?: FieldValue[] }} CopyChanges
  * @typedef {{ id: string, kind: 'addCollection' | 'removeCollection' | 'editCollection' | 'addWant' | 'removeWant',
  *   releaseId: number, folderId: ?number, instanceId: ?number, state: 'queued' | 'failed', error: ?string,
- *   createdAt: string, release: SummaryRecord, knownInstanceIds?: number[], isRetry?: boolean,
- *   changes?: CopyChanges, isPartOfAdd?: boolean, notes?: ?string, rating?: number }} PendingAction
+ *   createdAt: string, release: SummaryRecord, knownInstanceIds?: number[], attemptedFolderIds?: number[],
+ *   isRetry?: boolean, changes?: CopyChanges, isPartOfAdd?: boolean, notes?: ?string, rating?: number }} PendingAction
  * @typedef {{ id: string, action: PendingAction, mayApplyUntil: ?string, isRepeated: boolean }} WriteAttempt
  *   A request whose outcome is not known. `mayApplyUntil` is null until it has ended.
  *

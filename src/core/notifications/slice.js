@@ -13,9 +13,9 @@ export const { actions: notificationActions, reducer: notificationReducer } = cr
     showNotification: {
       prepare: notification => ({ payload: { ...notification, id: nanoid() } }),
       reducer (notifications, { payload }) {
-        const earlier = payload.items && notifications.find(({ type }) => type === payload.type)
-        if (!earlier) return [...notifications.filter(({ hasOffer }) => hasOffer), payload]
-        Object.assign(earlier, { id: payload.id, items: [...earlier.items, ...payload.items] })
+        const mergeTarget = payload.items && notifications.find(({ type }) => type === payload.type)
+        if (!mergeTarget) return [...notifications.filter(({ hasOffer }) => hasOffer), payload]
+        Object.assign(mergeTarget, { id: payload.id, items: [...mergeTarget.items, ...payload.items] })
       }
     },
     dismissNotification: (notifications, { payload }) => notifications.filter(({ id }) => id !== payload.id),

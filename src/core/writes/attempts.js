@@ -12,6 +12,7 @@ import { selectCollectionItems, selectWantItems } from '#core/entities/list-sele
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
 import { runOptionalTask } from '#core/runtime/supervision.js'
+import { LATE_APPLY_WINDOW_MS, UNANSWERED_WINDOW_MS } from './settlement.js'
 import { commitWriteState, endAttempts, startAttempt } from './storage.js'
 
 /** The catalogue may cut a longer text. */
@@ -64,7 +65,9 @@ function * requestWrite (attempt) {
 }
 
 function * recordFailure ({ attempt, error }) {
-  if (!isRejection(error)) yield call(endAttempts, { attempts: [attempt] })
+  const isAnswered = Object.values(ERROR_CODES).includes(error.code)
+  const windowMs = isAnswered ? LATE_APPLY_WINDOW_MS : UNANSWERED_WINDOW_MS
+  if (!isRejection(error)) yield call(endAttempts, { attempts: [attempt], windowMs })
   else if (hasSeveralSteps(attempt.action)) yield call(endAttempts, { attempts: [attempt], windowMs: 0 })
   else yield call(commitWriteState, () => ({ remove: { writeAttempts: [attempt.id] } }))
 }

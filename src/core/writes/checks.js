@@ -24,17 +24,18 @@ import { commitWriteState } from './storage.js'
 function * settleWrites ({ isIncluded, runningAction, readTimeMs }) {
   const failedActions = (yield select(selectUnsettledActions)).filter(action => action.state === 'failed')
   const actions = [...failedActions.filter(isIncluded), ...(runningAction ? [runningAction] : [])]
-  const attempts = (yield select(selectAttempts)).filter(attempt => isIncluded(attempt.action))
+  const allAttempts = yield select(selectAttempts)
+  const attempts = allAttempts.filter(attempt => isIncluded(attempt.action))
   if (actions.length + attempts.length === 0) return
 
   const tables = yield select(selectStoredTables)
   const nowMs = yield call(getNowMs)
-  const { targetsByActionId, attemptIds } = findSettlement({ actions, attempts, tables, readTimeMs, nowMs })
-  yield put(pendingActionEvents.confirmTargets(targetsByActionId))
+  const settlement = findSettlement({ actions, attempts, allAttempts, tables, readTimeMs, nowMs })
+  yield put(pendingActionEvents.confirmTargets(settlement.targetsByActionId))
   for (const action of failedActions.filter(({ isUnconfirmed }) => isUnconfirmed)) {
     if (!(yield select(selectAction, action.id))) yield call(notifySuccess, action)
   }
-  yield call(commitWriteState, () => ({ remove: { writeAttempts: attemptIds } }))
+  yield call(commitWriteState, () => ({ remove: { writeAttempts: settlement.attemptIds } }))
 }
 
 function isRecentlyWritten ({ tables, action }) {
@@ -90,6 +91,6 @@ export function * checkCopies ({ action, isRunning = false }) {
   const readTimeMs = yield call(getNowMs)
   const { items: entries } = yield call(sendRequest, api.getCopies({ releaseId }))
   yield call(commitWriteState, state => createCopyChanges({ state, action, entries }))
-  const isIncluded = other => other.releaseId === releaseId && !isWantlistAction(other)
+  const isIncluded = otherAction => otherAction.releaseId === releaseId && !isWantlistAction(otherAction)
   yield call(settleWrites, { isIncluded, runningAction: isRunning ? action : null, readTimeMs })
 }

@@ -11,7 +11,7 @@ import {
 } from '#core/entities/list-selectors.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
-import { selectAttempts } from './selectors.js'
+import { selectReleaseAttempts } from './selectors.js'
 
 function findAction (actions, { kind, releaseId }) {
   return actions.find(action => action.kind === kind && action.releaseId === releaseId)
@@ -21,9 +21,10 @@ export function planAddCopy (state, { releaseId, folderId = UNCATEGORIZED_FOLDER
   const plan = { kind: 'addCollection', releaseId, folderId }
   if (findAction(selectQueuedActions(state), plan)) return null
   const copies = findCopies({ collectionItems: selectStoredTables(state).collectionItems, releaseId })
-  const earlierActions = [...selectFailedActions(state), ...selectAttempts(state).map(attempt => attempt.action)]
-  const isRetry = findAction(earlierActions, plan) !== undefined
-  return { ...plan, knownInstanceIds: copies.map(item => item.instanceId), isRetry }
+  const attemptedActions = selectReleaseAttempts(state, releaseId).map(attempt => attempt.action)
+  const attemptedFolderIds = attemptedActions.filter(({ kind }) => kind === plan.kind).map(action => action.folderId)
+  const isRetry = attemptedFolderIds.length > 0 || findAction(selectFailedActions(state), plan) !== undefined
+  return { ...plan, knownInstanceIds: copies.map(item => item.instanceId), attemptedFolderIds, isRetry }
 }
 
 function planCopyWrite (state, { kind, instanceId }) {

@@ -1,13 +1,15 @@
 // Runs the actions of one release in order, and between them checks its attempts until none is left.
 
-import { call, put, race, select } from 'redux-saga/effects'
+import { call, put, race, select, take } from 'redux-saga/effects'
 
 import { selectCanWrite } from '#core/account/selectors.js'
 import { isWantlistAction } from '#core/entities/assignments.js'
 import { pendingActionEvents } from '#core/entities/pending-action-slice.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { getBackoffDelayMs, getNowMs, sleep, waitForState } from '#core/runtime/effects.js'
+import { isStorageErrorCode } from '#core/runtime/errors.js'
 import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
+import { syncActions } from '#core/sync/slice.js'
 import { writeActions } from './actions.js'
 import { isRejection, sendWrite } from './attempts.js'
 import { checkCopies, settleByStoredLists } from './checks.js'
@@ -56,10 +58,11 @@ function * sendAndCheck (action) {
 }
 
 function * finishAction (action) {
-  const addedCopy = action.kind === 'addCollection' && (yield select(selectAddedCopy, action))
-  const { folderId } = action
-  if (!addedCopy || addedCopy.folderId === folderId) return yield call(notifySuccess, action)
-  // An earlier attempt created the copy in the folder that was chosen then.
+  const { folderId, attemptedFolderIds = [] } = action
+  const addedCopy = yield select(selectAddedCopy, action)
+  // An earlier attempt created the copy in the folder that was chosen then. A copy from the website is not moved.
+  const needsMove = addedCopy?.folderId !== folderId && attemptedFolderIds.includes(addedCopy?.folderId)
+  if (!needsMove) return yield call(notifySuccess, action)
   yield put(writeActions.editCopy({ instanceId: addedCopy.instanceId, changes: { folderId }, isPartOfAdd: true }))
 }
 
@@ -78,11 +81,10 @@ function * runAction (action) {
 }
 
 function * waitForNextCheck ({ attempts, checkIndex }) {
-  const remainingMs = getExpiryTimeMs(attempts) - (yield call(getNowMs)) || 0
+  const remainingMs = getExpiryTimeMs(attempts) - (yield call(getNowMs))
   const backoffMs = getBackoffDelayMs({ ...CHECK_BACKOFF, retryIndex: checkIndex })
   if (checkIndex > 0) yield call(sleep, checkIndex === 1 ? EARLY_CHECK_DELAY_MS : Math.max(remainingMs, backoffMs))
   yield call(waitForState, selectCanWrite)
-  return true
 }
 
 function * checkAttempts (releaseId) {
@@ -93,22 +95,31 @@ function * checkAttempts (releaseId) {
   else yield call(settleByStoredLists)
 }
 
-export function * runReleaseQueue (releaseId) {
-  for (let checkIndex = 0; ; checkIndex++) {
-    const action = yield select(selectNextAction, releaseId)
-    if (action) {
-      // Running an action includes its first check.
-      checkIndex = 0
-      yield call(runAction, action)
-      continue
+function * checkUntilSettled ({ releaseId, firstCheckIndex }) {
+  for (let checkIndex = firstCheckIndex; ; checkIndex++) {
+    try {
+      yield call(endAbandonedAttempts, releaseId)
+      const attempts = yield select(selectCollectionAttempts, releaseId)
+      if (attempts.length === 0) return
+      yield call(waitForNextCheck, { attempts, checkIndex })
+      yield call(checkAttempts, releaseId)
+    } catch (error) {
+      // Retrying on a timer would repeat the request and the notification while the disk is full.
+      if (isStorageErrorCode(error.code)) yield take(syncActions.finishSync)
+      else yield call(reportError, error)
     }
-    yield call(runOptionalTask, endAbandonedAttempts, releaseId)
-    const attempts = yield select(selectCollectionAttempts, releaseId)
-    if (attempts.length === 0 && !(yield select(selectNextAction, releaseId))) return
-    const [isCheckDue] = yield race([
-      call(waitForNextCheck, { attempts, checkIndex }),
-      call(waitForState, selectNextAction, releaseId)
-    ])
-    if (isCheckDue) yield call(runOptionalTask, checkAttempts, releaseId)
   }
+}
+
+export function * runReleaseQueue (releaseId) {
+  let firstCheckIndex = 0
+  do {
+    while (yield select(selectNextAction, releaseId)) {
+      yield call(runAction, yield select(selectNextAction, releaseId))
+      // Running an action includes its first check.
+      firstCheckIndex = 1
+    }
+    const checks = call(checkUntilSettled, { releaseId, firstCheckIndex })
+    yield race([checks, call(waitForState, selectNextAction, releaseId)])
+  } while (yield select(selectNextAction, releaseId))
 }

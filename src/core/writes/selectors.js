@@ -4,7 +4,7 @@ import { findNewCopies, omitEmptyChanges } from '#core/entities/assignments.js'
 import { selectFailedActions, selectPendingActions, selectQueuedActions } from '#core/entities/list-selectors.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { createAccountSelector } from '#core/runtime/memoization.js'
-import { findOverlappingAttempts } from './settlement.js'
+import { findOverlappingAttempts, mayBeApplied } from './settlement.js'
 
 export const selectAttempts = createAccountSelector(
   [state => selectStoredTables(state).writeAttempts],
@@ -21,16 +21,19 @@ export function selectNextAction (state, releaseId) {
   return selectQueuedActions(state).find(action => action.releaseId === releaseId)
 }
 
+function followsUnknownOutcome ({ attempts, action }) {
+  return findOverlappingAttempts({ attempts, action }).some(attempt => attempt.mayApplyUntil !== null)
+}
+
 /**
  * The failed actions, and the queued ones that follow an unknown outcome. Each has `isUnconfirmed`, which is true
  * when the catalogue may have applied it, and false when it has not.
  */
 export const selectUnsettledActions = createAccountSelector(
   [selectPendingActions, selectAttempts],
-  (actions, allAttempts) => actions.flatMap(action => {
+  (actions, attempts) => actions.flatMap(action => {
     const isFailed = action.state === 'failed'
-    const attempts = isFailed ? allAttempts : allAttempts.filter(attempt => attempt.mayApplyUntil !== null)
-    const isUnconfirmed = findOverlappingAttempts({ attempts, action }).length > 0
+    const isUnconfirmed = isFailed ? mayBeApplied({ attempts, action }) : followsUnknownOutcome({ attempts, action })
     return isFailed || isUnconfirmed ? { ...action, isUnconfirmed } : []
   })
 )

@@ -1,9 +1,13 @@
 // The rule for unknown outcomes. An attempt stands for a request that the catalogue may have applied, or may still
 // apply. A change that a read shows is confirmed; one that it lacks is rejected only after `mayApplyUntil`.
 
+import { REQUEST_TIMEOUT_MS } from '@sleevecase/common/limits.js'
+
 import { listAssignments } from '#core/entities/assignments.js'
 
 export const LATE_APPLY_WINDOW_MS = 60_000
+/** Without a reply, the backend may still be working on the request. */
+export const UNANSWERED_WINDOW_MS = REQUEST_TIMEOUT_MS + LATE_APPLY_WINDOW_MS
 
 const isExpired = (attempt, timeMs) => Date.parse(attempt.mayApplyUntil) <= timeMs
 
@@ -28,6 +32,12 @@ export function findConflictingAttempts ({ attempts, action }) {
   return attempts.filter(attempt => assignments.some(assignment => isContradicted({ attempt, assignment })))
 }
 
+/** Returns whether one of `attempts` may have written a value of `action`. */
+export function mayBeApplied ({ attempts, action }) {
+  return listAssignments(action).some(({ target, value }) =>
+    attempts.some(attempt => findAssignedValues({ attempt, target }).includes(value)))
+}
+
 export function isAttemptApplied ({ attempt, tables }) {
   return listAssignments(attempt.action).every(assignment => assignment.isApplied(tables))
 }
@@ -39,10 +49,10 @@ export function getExpiryTimeMs (attempts) {
 
 /**
  * Returns the confirmed targets of `actions` by action id, and the ids of the `attempts` whose outcome is now known.
- * `tables` hold every change that the catalogue applied before `readTimeMs`.
+ * `tables` hold what those attempts applied before `readTimeMs`. Any of `allAttempts` can put a value in doubt.
  */
-export function findSettlement ({ actions, attempts, tables, readTimeMs, nowMs }) {
-  const openAttempts = attempts.filter(attempt => !isExpired(attempt, readTimeMs))
+export function findSettlement ({ actions, attempts, allAttempts, tables, readTimeMs, nowMs }) {
+  const openAttempts = allAttempts.filter(attempt => !attempts.includes(attempt) || !isExpired(attempt, readTimeMs))
   const isConfirmed = assignment =>
     assignment.isApplied(tables) && !openAttempts.some(attempt => isContradicted({ attempt, assignment }))
   const listConfirmedTargets = action => listAssignments(action).filter(isConfirmed).map(({ target }) => target)

@@ -8,7 +8,7 @@ import { selectStoredTables } from '#core/entities/selectors.js'
 import { commitChanges } from '#core/repository/sagas.js'
 import { getNowMs, getTimestamp } from '#core/runtime/effects.js'
 import { selectAttempts, selectReleaseAttempts } from './selectors.js'
-import { LATE_APPLY_WINDOW_MS, findOverlappingAttempts } from './settlement.js'
+import { UNANSWERED_WINDOW_MS, findOverlappingAttempts } from './settlement.js'
 
 /** Returns the changes that make the stored actions equal to those in the store, without `removedId`. */
 function createActionTableChanges ({ state, removedId }) {
@@ -38,27 +38,37 @@ export function * commitWriteState (createChanges = () => ({}), { removedId } = 
   })
 }
 
+// An attempt that was settled meanwhile stays removed.
+function updateAttempts ({ state, attempts, properties }) {
+  const { writeAttempts } = selectStoredTables(state)
+  const storedAttempts = attempts.flatMap(({ id }) => writeAttempts.get(id) ?? [])
+  return storedAttempts.map(attempt => ({ ...attempt, ...properties }))
+}
+
 /** Must finish before the request is sent. Returns the WriteAttempt. */
 export function * startAttempt (action) {
   const createRandomId = yield getContext('createRandomId')
   const earlierAttempts = findOverlappingAttempts({ attempts: yield select(selectAttempts), action })
   const attempt = { id: createRandomId(), action, mayApplyUntil: null, isRepeated: earlierAttempts.length > 0 }
-  const writeAttempts = [...earlierAttempts.map(earlierAttempt => ({ ...earlierAttempt, isRepeated: true })), attempt]
-  yield call(commitWriteState, () => ({ upsert: { writeAttempts } }))
+  yield call(commitWriteState, state => {
+    const repeatedAttempts = updateAttempts({ state, attempts: earlierAttempts, properties: { isRepeated: true } })
+    return { upsert: { writeAttempts: [...repeatedAttempts, attempt] } }
+  })
   return attempt
 }
 
 /** `windowMs` is the time during which the catalogue may still apply the `attempts`. */
-export function * endAttempts ({ attempts, windowMs = LATE_APPLY_WINDOW_MS }) {
-  const mayApplyUntil = new Date((yield call(getNowMs)) + windowMs).toISOString()
-  const writeAttempts = attempts.map(attempt => ({ ...attempt, mayApplyUntil }))
-  yield call(commitWriteState, () => ({ upsert: { writeAttempts } }))
+export function * endAttempts ({ attempts, windowMs }) {
+  const properties = { mayApplyUntil: new Date((yield call(getNowMs)) + windowMs).toISOString() }
+  yield call(commitWriteState, state => ({
+    upsert: { writeAttempts: updateAttempts({ state, attempts, properties }) }
+  }))
 }
 
 /** Ends the attempts that a closed app, a full disk or a wrong clock left without a valid `mayApplyUntil`. */
 export function * endAbandonedAttempts (releaseId) {
-  const latestTimeMs = (yield call(getNowMs)) + LATE_APPLY_WINDOW_MS
+  const latestTimeMs = (yield call(getNowMs)) + UNANSWERED_WINDOW_MS
   const isAbandoned = ({ mayApplyUntil }) => mayApplyUntil === null || Date.parse(mayApplyUntil) > latestTimeMs
   const attempts = (yield select(selectReleaseAttempts, releaseId)).filter(isAbandoned)
-  if (attempts.length > 0) yield call(endAttempts, { attempts })
+  if (attempts.length > 0) yield call(endAttempts, { attempts, windowMs: UNANSWERED_WINDOW_MS })
 }

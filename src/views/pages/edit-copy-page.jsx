@@ -94,9 +94,11 @@ export function EditCopyPage () {
   const store = useStore()
   const [unsavedChanges] = useState(() => selectUnsavedChanges(store.getState(), instanceId))
   const initialDraft = createDraft({ item, unsavedChanges })
+  const storedDraft = createDraft({ item, unsavedChanges: {} })
+  const isRestored = hasChanges(getChanges({ fields, draft: initialDraft, baseDrafts: [storedDraft] }))
   const [draft, setDraft] = useState(initialDraft)
   // An unsaved value that the user has reset is sent too, because the catalogue may hold the unsaved one.
-  const changes = getChanges({ fields, draft, baseDrafts: [createDraft({ item, unsavedChanges: {} }), initialDraft] })
+  const changes = getChanges({ fields, draft, baseDrafts: [storedDraft, initialDraft] })
   const hasLengthError = changes.fieldValues?.some(({ value }) => getLengthError(value))
   const canSave = hasChanges(changes) && canWrite && Boolean(storedItem) && !hasLengthError
 
@@ -125,7 +127,7 @@ export function EditCopyPage () {
           </Text>
         )}
         {!storedItem && <Notice title='This copy is gone' message='It was removed from your collection on Discogs.' />}
-        {hasChanges(unsavedChanges) && <Notice color='warning' title='Your last edit' message={RESTORED_MESSAGE} />}
+        {isRestored && <Notice color='warning' title='Your last edit' message={RESTORED_MESSAGE} />}
         <SelectField
           label='Folder'
           options={createFolderOptions(folders)}

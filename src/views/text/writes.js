@@ -6,6 +6,8 @@ import { isWantlistAction } from '#core/entities/assignments.js'
 import { getFieldValue } from '#core/entities/fields.js'
 import { selectCopyFields, selectFields, selectFolders, selectWantItems } from '#core/entities/list-selectors.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
+import { APP_ERROR_CODES } from '#core/runtime/errors.js'
+import { SAFE_TEXT_LENGTH } from '#core/writes/attempts.js'
 
 import { formatQuantity } from './counts.js'
 import { formatDate } from './dates.js'
@@ -64,9 +66,17 @@ function getUnconfirmedMessage (action) {
   return `Discogs may or may not have the change. ${nextStep}`
 }
 
+// After a lost reply, the action's own error does not explain why its text is not saved.
+function selectHasCutText (state, { instanceId, changes }) {
+  const item = selectStoredTables(state).collectionItems.get(instanceId)
+  return item && changes?.fieldValues?.some(({ fieldId, value }) =>
+    value.length > SAFE_TEXT_LENGTH && getFieldValue(item, { id: fieldId }) === value.slice(0, SAFE_TEXT_LENGTH))
+}
+
 /** `action` is an entry of selectUnsettledActions, or the `{ kind, error }` of a write that was refused. */
 export function selectOutcomeText (state, action) {
-  const message = action.isUnconfirmed ? getUnconfirmedMessage(action) : getErrorMessage(action.error)
+  const errorCode = selectHasCutText(state, action) ? APP_ERROR_CODES.textChanged : action.error
+  const message = action.isUnconfirmed ? getUnconfirmedMessage(action) : getErrorMessage(errorCode)
   return { title: selectTitle(state, action), message }
 }
 

@@ -10,7 +10,7 @@ import { LIST_LAG_MS } from '#core/entities/recent-writes.js'
 import { selectCurrentNotification } from '#core/notifications/selectors.js'
 import { writeActions } from '#core/writes/actions.js'
 import { selectAttempts, selectUnsavedChanges, selectUnsettledActions } from '#core/writes/selectors.js'
-import { LATE_APPLY_WINDOW_MS } from '#core/writes/settlement.js'
+import { LATE_APPLY_WINDOW_MS, UNANSWERED_WINDOW_MS } from '#core/writes/settlement.js'
 import { assertListsMatchCatalogue, readAppLists } from '#test/support/app-fixture.js'
 import {
   ADD_REQUESTS, NEW_RELEASE_ID, WRITES, createWritableAppFixture, retryFailedAction, runWrite
@@ -84,7 +84,8 @@ for (const [kind, action] of Object.entries(WRITES)) {
     assert.deepEqual(listOutcomes(app), ['unknown'])
 
     await app.passTime(LATE_APPLY_WINDOW_MS / 2 + LIST_LAG_MS)
-    if (kind.endsWith('Want')) await app.syncNow()
+    app.setForeground(true)
+    await app.waitForSync()
     assert.deepEqual(listOutcomes(app), ['rejected'])
     assert.equal(countChecks(app), kind.endsWith('Want') ? 0 : 3)
   })
@@ -219,5 +220,77 @@ test('an add that the app was closed during is checked at the next launch', asyn
   await app.restart()
   hold.release()
   await app.waitForState(state => selectAttempts(state).length === 0)
+  assertOneNewCopy(context)
+})
+
+test('an Undo that was never sent stays listed while the outcome of the removal is unknown', async t => {
+  const { app, catalogue } = await startWritableApp(t)
+  const hold = catalogue.holdReply({ method: 'DELETE' })
+  app.dispatch(WRITES.removeWant)
+  app.dispatch(writeActions.addWant(app.select(selectCurrentNotification).items[0]))
+  await hold.received
+  await app.restart()
+  hold.release()
+  await app.waitForSync()
+  await app.passTime(2 * UNANSWERED_WINDOW_MS)
+  await app.syncNow()
+  assert.deepEqual(listOutcomes(app), ['rejected'])
+
+  await retryFailedAction(app)
+  assert.equal(app.select(selectWantItems).get(9).notes, 'mono only')
+})
+
+test('an add that the backend sends after the connection dropped is not duplicated by Retry', async t => {
+  const context = await startWritableApp(t)
+  const { app, catalogue } = context
+  catalogue.addFault({ ...ADD_REQUESTS, type: 'lateApply', delayMs: 55_000, count: 1 })
+  app.network.interceptRequest = (request, forwardRequest) => {
+    app.network.interceptRequest = null
+    app.clock.setTimeout(() => forwardRequest({ signal: undefined }), 10_000)
+    throw new Error('The fake network dropped the connection')
+  }
+  await runWrite(app, WRITES.addCollection)
+  await retryFailedAction(app)
+  await app.passTime(LATE_APPLY_WINDOW_MS)
+  assertOneNewCopy(context)
+})
+
+test('Retry leaves a copy that the user added on the website in its folder', async t => {
+  const { app, website, username } = await startWritableApp(t)
+  app.setConnected(false)
+  await runWrite(app, WRITES.addCollection)
+  website.addCopy({ username, releaseId: NEW_RELEASE_ID, folderId: 1 })
+  app.setConnected(true)
+  await retryFailedAction(app)
+  assert.deepEqual([listFolderCounts(app), app.select(selectCurrentNotification).folderId], [[4, 0], 1])
+})
+
+test('a failed edit that only breaks a line is not confirmed by the old text', async t => {
+  const { app, catalogue } = await startWritableApp(t)
+  await runWrite(app, editNote('A1 skips B2 clean'))
+  catalogue.addFault({ type: 'serverError', status: 502, method: 'POST' })
+  await runWrite(app, editNote('A1 skips\nB2 clean'))
+  assert.deepEqual(listOutcomes(app), ['unknown'])
+})
+
+test('a write that was never sent is rejected although an earlier one had an unknown outcome', async t => {
+  const { app } = await startWritableApp(t)
+  app.network.dropNextReply()
+  await runWrite(app, WRITES.addWant)
+  app.setConnected(false)
+  await runWrite(app, writeActions.removeWant({ releaseId: NEW_RELEASE_ID }))
+  assert.deepEqual(listOutcomes(app), ['rejected'])
+})
+
+test('a disk that fills during an add pauses the checks until the next sync', async t => {
+  const context = await startWritableApp(t)
+  const { app, catalogue } = context
+  catalogue.beforeRequest({ ...ADD_REQUESTS, count: 1 }, () => app.setDiskFull(true))
+  await runWrite(app, WRITES.addCollection)
+  await app.passTime(60 * 60_000)
+  assert.deepEqual([countChecks(app), app.select(selectCurrentNotification).type], [1, 'writeFailed'])
+
+  app.setDiskFull(false)
+  await app.syncNow()
   assertOneNewCopy(context)
 })

@@ -39,7 +39,7 @@ function ActionEntry ({ action }) {
         {copyDescription !== '' && <Note>{copyDescription}</Note>}
       </View>
       {writtenValues.map((row, index) => <FieldRow key={index} {...row} />)}
-      <Note>{message}</Note>
+      <Note>{isUnconfirmed ? message : `At the last try: ${message}`}</Note>
       <ButtonRow buttons={buttons} />
     </View>
   )
