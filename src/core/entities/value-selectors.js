@@ -15,8 +15,10 @@ const selectValuePoints = createAccountSelector(
   valuePoints => [...valuePoints.values()].sort((first, second) => getFetchTimeMs(first) - getFetchTimeMs(second))
 )
 
+export const selectLatestValuePoint = state => selectValuePoints(state).at(-1)
+
 /** The latest CollectionValue. Its currency differs from the account's until the first sync after a currency change. */
-export const selectCollectionValue = state => selectValuePoints(state).at(-1)?.value ?? null
+export const selectCollectionValue = state => selectLatestValuePoint(state)?.value ?? null
 
 /** Changes when a copy is added or removed, and not when one is edited. */
 export const selectCollectionChecksum = createAccountSelector(
@@ -25,7 +27,7 @@ export const selectCollectionChecksum = createAccountSelector(
 )
 
 export function selectIsValueOutdated (state) {
-  const point = selectValuePoints(state).at(-1)
+  const point = selectLatestValuePoint(state)
   return point?.value.currency !== selectCurrency(state) || point.collectionChecksum !== selectCollectionChecksum(state)
 }
 

@@ -1,20 +1,21 @@
 // Stores the collection's value as one point per local day and currency, and keeps it in step with the copies.
 
-import { call, race, select } from 'redux-saga/effects'
+import { call, put, race, select } from 'redux-saga/effects'
 
 import { selectCanRunBackgroundRequests } from '#core/account/selectors.js'
 import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
 import { selectQueuedActions } from '#core/entities/list-selectors.js'
-import { LIST_LAG_MS } from '#core/entities/recent-writes.js'
-import { selectHasSynced } from '#core/entities/selectors.js'
+import { LIST_LAG_MS, isNewerThanRead } from '#core/entities/recent-writes.js'
+import { selectCurrency, selectHasSynced, selectStoredTables } from '#core/entities/selectors.js'
 import {
-  getValueDate, selectCollectionChecksum, selectCollectionValue, selectIsValueOutdated
+  getValueDate, selectCollectionChecksum, selectIsValueOutdated, selectLatestValuePoint
 } from '#core/entities/value-selectors.js'
 import { commitChanges } from '#core/repository/sagas.js'
-import { getBackoffDelayMs, sleep, waitForState } from '#core/runtime/effects.js'
+import { getBackoffDelayMs, getNowMs, sleep, waitForState } from '#core/runtime/effects.js'
 import { runOptionalTask } from '#core/runtime/supervision.js'
 import { selectSync } from './selectors.js'
+import { syncActions } from './slice.js'
 
 // Lets several adds or removals share one request.
 const REFRESH_DELAY_MS = 3000
@@ -25,31 +26,39 @@ function selectCanRefresh (state) {
   return isIdle && selectHasSynced(state) && selectCanRunBackgroundRequests(state)
 }
 
-/** With `mayLag`, an unchanged value is not stored, because it may predate the latest write. */
-export function * refreshCollectionValue ({ mayLag = false } = {}) {
-  const collectionChecksum = yield select(selectCollectionChecksum)
+// A value that may predate a write is shown, but keeps the previous checksum, so that it is requested again.
+function selectCoveredChecksum (state, nowMs) {
+  const isPossiblyMissed = recentWrite =>
+    recentWrite.tableName === 'collectionItems' && isNewerThanRead({ recentWrite, readTimeMs: nowMs, nowMs })
+  const mayLag = [...selectStoredTables(state).recentWrites.values()].some(isPossiblyMissed)
+  return mayLag ? selectLatestValuePoint(state)?.collectionChecksum : selectCollectionChecksum(state)
+}
+
+export function * refreshCollectionValue () {
+  const collectionChecksum = yield select(selectCoveredChecksum, yield call(getNowMs))
   const value = yield call(sendRequest, api.getCollectionValue())
-  if (mayLag && value.median === (yield select(selectCollectionValue))?.median) return
   const point = { id: `${getValueDate(value)}:${value.currency}`, value, collectionChecksum }
   yield call(commitChanges, () => ({ upsert: { valuePoints: [point] } }))
+  // The user has changed the currency on the website.
+  if (value.currency !== (yield select(selectCurrency))) yield put(syncActions.resumeSync())
 }
 
-function * refreshIfOutdated ({ delayMs, mayLag }) {
+function * refreshAfter (delayMs) {
   yield call(sleep, delayMs)
   yield call(waitForState, selectCanRefresh)
-  if (yield select(selectIsValueOutdated)) yield call(runOptionalTask, refreshCollectionValue, { mayLag })
+  yield call(runOptionalTask, refreshCollectionValue)
 }
 
-function * refreshUntilCurrent () {
-  yield call(refreshIfOutdated, { delayMs: REFRESH_DELAY_MS, mayLag: true })
-  for (let retryIndex = 0; ; retryIndex++) {
-    yield call(refreshIfOutdated, { delayMs: getBackoffDelayMs({ ...RETRY_BACKOFF, retryIndex }) })
-  }
+function * refreshRepeatedly () {
+  yield call(refreshAfter, REFRESH_DELAY_MS)
+  for (let retryIndex = 0; ; retryIndex++) yield call(refreshAfter, getBackoffDelayMs({ ...RETRY_BACKOFF, retryIndex }))
 }
 
 export function * watchCollectionValue () {
   while (true) {
     yield call(waitForState, state => selectCanRefresh(state) && selectIsValueOutdated(state))
-    yield race([call(refreshUntilCurrent), call(waitForState, state => !selectIsValueOutdated(state))])
+    const checksum = yield select(selectCollectionChecksum)
+    const selectIsSuperseded = state => !selectIsValueOutdated(state) || selectCollectionChecksum(state) !== checksum
+    yield race([call(refreshRepeatedly), call(waitForState, selectIsSuperseded)])
   }
 }

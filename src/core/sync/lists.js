@@ -4,15 +4,17 @@ import { HOUR_MS, isFresh } from '@sleevecase/common/cache-ages.js'
 import { PAGE_SIZE } from '@sleevecase/common/limits.js'
 
 import { api } from '#core/api/api.js'
+import { isWantlistAction } from '#core/entities/assignments.js'
 import { getOwnedReleaseIds } from '#core/entities/copies.js'
 import { countItemsByFolder } from '#core/entities/folders.js'
+import { LIST_LAG_MS } from '#core/entities/recent-writes.js'
 import { createSummaryRecord } from '#core/entities/summaries.js'
 import { TABLES, addRecordVersion, findTableNames, isRecordCurrent } from '#core/entities/tables.js'
 import { isRecordStored } from '#core/repository/changes.js'
 
 const LIST_MAX_AGE_MS = 6 * HOUR_MS
 // Nothing documents that the profile's count is exact, so a small lasting difference must not stop deletions.
-const COUNT_TOLERANCE = 0.01
+const COUNT_TOLERANCE = { fraction: 0.01, minItemCount: 2 }
 
 export const COLLECTION_LIST = {
   listType: 'collection',
@@ -46,6 +48,12 @@ export function hasRemoteChanges ({ tables, profile, folders }) {
 export function hasOutdatedRecords (tables) {
   const isOutdated = tableName => [...tables[tableName].values()].some(record => !isRecordCurrent(tableName, record))
   return findTableNames({ source: 'lists' }).some(isOutdated)
+}
+
+/** Returns whether only a read of the wantlist can settle a write, and would settle it now. */
+export function hasUnconfirmedWant ({ tables: { writeAttempts, pendingActions }, nowMs }) {
+  return [...writeAttempts.values()].some(({ action, mayApplyUntil }) =>
+    isWantlistAction(action) && pendingActions.has(action.id) && Date.parse(mayApplyUntil) + LIST_LAG_MS <= nowMs)
 }
 
 /** Returns the record of `tableName` that already holds the fetched `record`, or null. */
@@ -93,7 +101,8 @@ export function compareRead ({ pages, table, writtenIds }) {
 
 /** Returns whether the profile counts items that a read of `itemCount` lacks. `profileCount` may be null. */
 export function isContradictedByProfile ({ itemCount, profileCount, writtenIds }) {
-  return itemCount + writtenIds.size < profileCount * (1 - COUNT_TOLERANCE)
+  const toleratedCount = Math.max(COUNT_TOLERANCE.minItemCount, profileCount * COUNT_TOLERANCE.fraction)
+  return profileCount - itemCount - writtenIds.size > (itemCount === 0 ? 0 : toleratedCount)
 }
 
 export function findMissingIds (table, remoteIds) {

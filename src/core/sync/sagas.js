@@ -22,7 +22,9 @@ import {
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
 import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
 import { refreshCollectionValue } from './collection-value.js'
-import { COLLECTION_LIST, WANT_LIST, hasOutdatedRecords, hasRemoteChanges, isListDataFresh } from './lists.js'
+import {
+  COLLECTION_LIST, WANT_LIST, hasOutdatedRecords, hasRemoteChanges, hasUnconfirmedWant, isListDataFresh
+} from './lists.js'
 import { loadCheckpoint } from './read-list.js'
 import { selectSync } from './selectors.js'
 import { checkSellerSettings } from './seller-settings.js'
@@ -56,10 +58,12 @@ function * syncAccount (knownProfile) {
     wantlist: call(loadCheckpoint, { list: WANT_LIST, requestedAt })
   })
   const tables = yield select(selectStoredTables)
+  const nowMs = yield call(getNowMs)
   const isReadDue = Boolean(requestedAt) ||
     checkpoints.collection.length > 0 ||
-    !isListDataFresh({ fetchedAt: (yield select(selectSync)).lastSyncAt, nowMs: yield call(getNowMs) }) ||
+    !isListDataFresh({ fetchedAt: (yield select(selectSync)).lastSyncAt, nowMs }) ||
     hasRemoteChanges({ tables, profile, folders }) ||
+    hasUnconfirmedWant({ tables, nowMs }) ||
     hasOutdatedRecords(tables)
   if (isReadDue) yield call(syncLists, { profile, folders, checkpoints })
   if (isReadDue || (yield select(selectIsValueOutdated))) yield call(runOptionalTask, refreshCollectionValue)

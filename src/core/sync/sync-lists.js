@@ -22,10 +22,18 @@ import { syncActions } from './slice.js'
 
 const MAX_READ_COUNT = 4
 
-/** Returns the ids of the items that the sync must leave alone, because its pages may predate a write to them. */
-function selectWrittenIds (state, { list, isProtected }) {
-  const recentWrites = [...selectStoredTables(state).recentWrites.values()].filter(isProtected)
-  return new Set(recentWrites.filter(({ tableName }) => tableName === list.tableName).map(({ itemId }) => itemId))
+/**
+ * Splits the recent writes to a list by a `read` of it, which is `{ list, readTimeMs, clock }`. The sync must leave
+ * `writtenIds` alone, because its pages may predate the writes to those items.
+ */
+function selectRecentWrites (state, { list, readTimeMs, clock }) {
+  const { recentWrites } = selectStoredTables(state)
+  const writes = [...recentWrites.values()].filter(write => write.tableName === list.tableName)
+  const isNewer = recentWrite => isNewerThanRead({ recentWrite, readTimeMs, nowMs: clock.getNowMs() })
+  return {
+    writtenIds: new Set(writes.filter(isNewer).map(write => write.itemId)),
+    expiredWriteIds: writes.filter(write => !isNewer(write)).map(write => write.id)
+  }
 }
 
 function findChangedRecords ({ state, tableName, records }) {
@@ -34,70 +42,63 @@ function findChangedRecords ({ state, tableName, records }) {
     .map(record => addRecordVersion(tableName, record))
 }
 
-function * assertProfileAgrees ({ list: { countName }, profile, itemCount, writtenIds }) {
-  if (!isContradictedByProfile({ itemCount, profileCount: profile[countName], writtenIds })) return
+function * checkProfileCount ({ list: { countName }, profile, itemCount, writtenIds }) {
+  if (!isContradictedByProfile({ itemCount, profileCount: profile[countName], writtenIds })) return true
   // The list may have changed since the sync requested the profile.
   const { [countName]: profileCount } = yield call(sendRequest, api.getProfile(), { isBackground: true })
-  if (!isContradictedByProfile({ itemCount, profileCount, writtenIds })) return
-  const message = `The pages have itemCount=${itemCount}, but the profile has ${countName}=${profileCount}`
-  throw new AppError(message, { code: APP_ERROR_CODES.incompleteSync })
+  return !isContradictedByProfile({ itemCount, profileCount, writtenIds })
 }
 
 /**
- * Stores the additions and edits of `list`, and returns the ids to delete, or null when the reads did not settle them.
- * A removal plus an addition between two pages hides a row from a complete read, so two must lack an id.
+ * Stores the additions and edits of `list`. Returns its last read with `removedIds`, the ids to delete, which is null
+ * when the reads did not settle them. A removal plus an addition between two pages hides a row from a complete read,
+ * so two must lack an id.
  */
-function * syncList ({ list, checkpoints, profile, isProtected }) {
+function * syncList ({ list, checkpoints, profile }) {
+  const clock = yield getContext('clock')
   let previouslyMissingIds = new Set()
   let removedIds = null
-  let pages
+  let read
   for (let readCount = 1; readCount <= MAX_READ_COUNT && removedIds === null; readCount++) {
     const isLastRead = readCount === MAX_READ_COUNT
     const checkpoint = readCount === 1 ? checkpoints[list.listType] : []
-    pages = yield call(readList, { list, checkpoint, isLastRead })
+    const pages = yield call(readList, { list, checkpoint, isLastRead })
+    const [{ itemCount, fetchedAt }] = pages
+    read = { list, pages, readTimeMs: Date.parse(fetchedAt), clock }
+
     const table = (yield select(selectStoredTables))[list.tableName]
-    const writtenIds = yield select(selectWrittenIds, { list, isProtected })
+    const { writtenIds } = yield select(selectRecentWrites, read)
     const { missingIds, isComplete, mayLag } = compareRead({ pages, table, writtenIds })
     if (isComplete) {
-      const [{ itemCount }] = pages
       const claimsAbsence = missingIds.length > 0 || itemCount === 0
-      if (claimsAbsence) yield call(assertProfileAgrees, { list, profile, itemCount, writtenIds })
+      if (claimsAbsence && !(yield call(checkProfileCount, { list, profile, itemCount, writtenIds }))) break
       if (missingIds.every(id => previouslyMissingIds.has(id))) removedIds = missingIds
       previouslyMissingIds = new Set(missingIds)
     }
     if (removedIds === null && mayLag && !isLastRead) yield call(sleep, LIST_LAG_MS)
   }
   yield call(commitChanges, state => {
-    const writtenIds = selectWrittenIds(state, { list, isProtected })
-    return { upsert: createListUpserts({ list, pages, tables: selectStoredTables(state), writtenIds }) }
+    const { writtenIds } = selectRecentWrites(state, read)
+    return { upsert: createListUpserts({ list, pages: read.pages, tables: selectStoredTables(state), writtenIds }) }
   })
-  return removedIds
+  return { ...read, removedIds }
 }
 
-function createRemovals ({ state, folders, fields, instanceIds, wantedReleaseIds, isProtected }) {
+function createRemovals ({ state, folders, fields, reads }) {
   const tables = selectStoredTables(state)
-  function omitWrittenIds (ids, list) {
-    const writtenIds = selectWrittenIds(state, { list, isProtected })
-    return ids.filter(id => !writtenIds.has(id))
-  }
+  const [instanceIds, wantedReleaseIds] = reads.map(read => {
+    const { writtenIds } = selectRecentWrites(state, read)
+    return read.removedIds.filter(id => !writtenIds.has(id))
+  })
   return {
     folders: findMissingIds(tables.folders, new Set(folders.map(({ id }) => id))),
     fields: findMissingIds(tables.fields, new Set(fields.map(({ id }) => id))),
-    recentWrites: [...tables.recentWrites.values()].filter(write => !isProtected(write)).map(({ id }) => id),
-    ...createListRemovals({
-      tables,
-      instanceIds: omitWrittenIds(instanceIds, COLLECTION_LIST),
-      wantedReleaseIds: omitWrittenIds(wantedReleaseIds, WANT_LIST)
-    })
+    recentWrites: reads.flatMap(read => selectRecentWrites(state, read).expiredWriteIds),
+    ...createListRemovals({ tables, instanceIds, wantedReleaseIds })
   }
 }
 
 export function * syncLists ({ profile, folders, checkpoints }) {
-  const clock = yield getContext('clock')
-  const checkpointTimesMs = Object.values(checkpoints).flat().map(page => Date.parse(page.fetchedAt))
-  const readTimeMs = Math.min(clock.getNowMs(), ...checkpointTimesMs)
-  const isProtected = recentWrite => isNewerThanRead({ recentWrite, readTimeMs, nowMs: clock.getNowMs() })
-
   const { items: fields } = yield call(sendRequest, api.getFields(), { isBackground: true })
   const folderRecords = folders.map(({ id, name }) => ({ id, name }))
   yield call(commitChanges, state => ({
@@ -106,18 +107,18 @@ export function * syncLists ({ profile, folders, checkpoints }) {
       fields: findChangedRecords({ state, tableName: 'fields', records: fields })
     }
   }))
-  const instanceIds = yield call(syncList, { list: COLLECTION_LIST, checkpoints, profile, isProtected })
-  const wantedReleaseIds = yield call(syncList, { list: WANT_LIST, checkpoints, profile, isProtected })
+  const reads = []
+  for (const list of [COLLECTION_LIST, WANT_LIST]) reads.push(yield call(syncList, { list, checkpoints, profile }))
 
-  const isComplete = instanceIds !== null && wantedReleaseIds !== null
+  const isComplete = reads.every(read => read.removedIds !== null)
   yield call(commitChanges, state => ({
     clear: findTableNames({ source: 'checkpoint' }),
-    remove: isComplete ? createRemovals({ state, folders, fields, instanceIds, wantedReleaseIds, isProtected }) : {}
+    remove: isComplete ? createRemovals({ state, folders, fields, reads }) : {}
   }))
   if (!isComplete) {
-    const message = `A list kept changing during MAX_READ_COUNT=${MAX_READ_COUNT} reads`
+    const message = `A list contradicts the profile, or changed during MAX_READ_COUNT=${MAX_READ_COUNT} reads`
     throw new AppError(message, { code: APP_ERROR_CODES.incompleteSync })
   }
-  yield put(syncActions.finishListRead({ readTimeMs }))
+  yield put(syncActions.finishListRead({ readTimeMs: Math.min(...reads.map(read => read.readTimeMs)) }))
   yield call(storePreference, PREFERENCE_KEYS.lastSyncAt, yield call(getTimestamp))
 }

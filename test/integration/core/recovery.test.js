@@ -5,7 +5,7 @@ import { test } from 'node:test'
 
 import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 
-import { selectHasSynced, selectPrice } from '#core/entities/selectors.js'
+import { selectCurrency, selectHasSynced, selectPrice, selectProfile } from '#core/entities/selectors.js'
 import { selectCollectionValue, selectIsValueOutdated, selectValueHistory } from '#core/entities/value-selectors.js'
 import { selectInsights } from '#core/insights/selectors.js'
 import { selectIsAwaitingResults, selectUnloadableCount } from '#core/prefetch/selectors.js'
@@ -128,7 +128,7 @@ test("after a seller's change of currency, nothing is ready or final until the n
 })
 
 for (const isRestarted of [false, true]) {
-  test(`the collection value follows a removal in one request, isRestarted=${isRestarted}`, async t => {
+  test(`the collection value follows a removal within seconds, isRestarted=${isRestarted}`, async t => {
     const collection = [1, { releaseId: 40, instanceId: 80 }]
     const releases = [{ id: 40, lowestPrice: 12_345, suggestedPrice: 12_345 }]
     const { app } = await startApp(t, { collection, releases, isForeground: true })
@@ -138,9 +138,10 @@ for (const isRestarted of [false, true]) {
     assert.equal(app.select(selectIsValueOutdated), true)
     if (isRestarted) await app.restart()
 
-    await app.passTime(5 * 60_000)
+    await app.passTime(4000)
     assert.ok(app.select(selectCollectionValue).median < 1000)
-    assert.deepEqual([app.select(selectIsValueOutdated), countRequests(app, '/collection/value')], [false, 1])
+    await app.passTime(60 * 60_000)
+    assert.deepEqual([app.select(selectIsValueOutdated), countRequests(app, '/collection/value')], [false, 2])
   })
 }
 
@@ -150,7 +151,8 @@ test('a value that lags behind a removal is requested again, and an edit request
   await app.passTime(5 * 60_000)
   assert.equal(countRequests(app, '/collection/value'), 0)
 
-  const previousValue = app.select(selectCollectionValue)
+  const storedValue = app.select(selectCollectionValue)
+  const previousValue = { ...storedValue, median: storedValue.median - 0.5 }
   const isFirstValueRequest = ({ url }) => url === '/collection/value' && countRequests(app, url) === 1
   app.network.interceptRequest = request => isFirstValueRequest(request) ? { data: previousValue } : undefined
   app.dispatch(writeActions.removeCopy({ instanceId: 70 }))
@@ -195,3 +197,31 @@ for (const [releaseId, dayCount] of [[42, -365], [43, 365]]) {
     assert.deepEqual(app.select(selectValueHistory).map(point => point.date), [firstDate, getDate()])
   })
 }
+
+test('a profile count that is one too high does not stop a deletion', async t => {
+  const context = await startApp(t, { collection: [{ releaseId: 1, instanceId: 70 }, 2, 3] })
+  const { app, website, username } = context
+  website.removeCopy({ username, instanceId: 70 })
+  const profile = { ...app.select(selectProfile), collectionCount: 3, wantlistCount: 0 }
+  app.network.interceptRequest = ({ url }) => url === '/me' ? { data: profile } : undefined
+  assert.equal((await app.syncNow()).syncState, 'idle')
+  assertListsMatchCatalogue(context)
+})
+
+test('a sync that waits out the lag accepts a later change to a written item', async t => {
+  const context = await startApp(t, { collection: [1], wantlist: [2, 3] })
+  const { app, website, username } = context
+  app.dispatch(writeActions.addWant({ releaseId: 1 }))
+  await app.waitForWrites()
+  for (const releaseId of [1, 2]) website.removeWant({ username, releaseId })
+  assert.equal((await app.syncNow()).syncState, 'idle')
+  assertListsMatchCatalogue(context)
+})
+
+test('a value in a new currency starts a sync instead of being polled', async t => {
+  const { app, website, username } = await startApp(t, ONE_COPY)
+  website.updateAccount({ username, currency: 'EUR' })
+  app.dispatch(writeActions.removeCopy({ instanceId: 70 }))
+  await app.passTime(2 * 60 * 60_000)
+  assert.deepEqual([app.select(selectCurrency), app.select(selectIsValueOutdated)], ['EUR', false])
+})
