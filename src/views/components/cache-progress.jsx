@@ -45,6 +45,7 @@ export function CacheProgress () {
   const { releaseCount, detailCount, priceCount } = useSelector(selectCacheProgress)
   const totalCount = useSelector(selectHasSynced) ? releaseCount : null
   const notFoundCount = useSelector(selectNotFoundCount)
+  const foundPriceCount = Math.min(priceCount, releaseCount - notFoundCount)
   const unloadableCount = useSelector(selectUnloadableCount)
   const title = useSelector(selectTitle)
   const nextStepNote = useSelector(selectNextStepNote)
@@ -56,7 +57,7 @@ export function CacheProgress () {
       <StatusPanel>
         <Text role='heading' aria-level={2} variant='label'>{title}</Text>
         <ProgressRow label='Details' count={detailCount - notFoundCount} totalCount={totalCount} />
-        <ProgressRow label='Prices' count={Math.min(priceCount, releaseCount - notFoundCount)} totalCount={totalCount} />
+        <ProgressRow label='Prices' count={foundPriceCount} totalCount={totalCount} />
         <RemainingTimeRow />
         {unloadableCount > 0 && <Note>{unloadableNote}</Note>}
         <CoverProgress />

@@ -8,9 +8,10 @@ import { selectStoredTables } from '#core/entities/selectors.js'
 import { selectUnsettledActions } from '#core/writes/selectors.js'
 
 /** Returns `{ key, value, readValue }` for each value. `readValue(lists)` is undefined when the copy is gone. */
-function listValues ({ kind, releaseId, instanceId, changes = {} }) {
+function listValues ({ kind, releaseId, instanceId, notes, changes = {} }) {
   const findCopy = lists => lists.collection.find(item => item.instanceId === instanceId)
-  const isWanted = lists => lists.wantlist.some(item => item.releaseId === releaseId)
+  const hasNotes = item => kind === 'removeWant' || !notes || item.notes === notes
+  const isWanted = lists => lists.wantlist.some(item => item.releaseId === releaseId && hasNotes(item))
   const readNote = lists => findCopy(lists) && (findCopy(lists).fieldValues[0]?.value ?? '')
   return [
     { key: `want ${releaseId}`, value: { addWant: true, removeWant: false }[kind], readValue: isWanted },
