@@ -28,6 +28,9 @@ import { startTestApp } from '#test/support/app.js'
 import { restorePhoneFormat1 } from '#test/support/format-1.js'
 import { createView } from '#test/support/store-state.js'
 
+// The fixture was written in this time zone, which decides the day of a value point.
+process.env.TZ = 'UTC'
+
 async function startUpgradedApp (testContext, options) {
   const { recordsByTable, ...stores } = await restorePhoneFormat1(options)
   const app = await startTestApp({ backend: { backendUrl: 'http://127.0.0.1' }, isConnected: false, ...stores })
