@@ -92,6 +92,8 @@ test('a failed first sync names the cause, and Retry completes it', async () => 
 })
 
 test('First Sync keeps its full counts through a later sync', async () => {
+  // A running sync would absorb the return to the foreground. Details are requested only after it has ended.
+  await waitUntil(() => catalogue.getRequests({ path: /^\/releases\// }).length > 0)
   catalogue.clearRequests()
   const hold = catalogue.holdReply({ path: /folders$/ })
   await user.page.evaluate(() => {
