@@ -118,6 +118,8 @@ for (const { gapMs, ownedRelease, scannedRelease, failedWants } of CASES) {
 
   test(`gapMs=${gapMs}: a bottom row only opens its record, once`, async () => {
     await user.openTab('Insights')
+    // Until the stored details and prices are read, the first such segment is the rarity Unknown, which then empties.
+    await user.waitForText(/^priced [1-9]/)
     await getButton(/: \d\d records$/).click()
     await user.waitForReleaseAt(BOTTOM_RIGHT_POINT)
     await tapTwice({ page, point: BOTTOM_RIGHT_POINT, gapMs })
