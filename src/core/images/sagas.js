@@ -7,13 +7,14 @@ import { all, call, getContext, put, select, take, takeEvery } from 'redux-saga/
 
 import { selectIsConnected, selectIsForeground, selectIsMetered, selectIsReachable } from '#core/api/selectors.js'
 import { selectSummaries } from '#core/entities/list-selectors.js'
+import { selectHasSynced } from '#core/entities/selectors.js'
 import { createListSelector } from '#core/lists/selectors.js'
 import { selectPreference } from '#core/preferences/selectors.js'
 import { preferenceActions } from '#core/preferences/slice.js'
 import { splitIntoChunks } from '#core/runtime/arrays.js'
 import { getNowMs, getTimestamp, sleep, waitForState } from '#core/runtime/effects.js'
 import { runOptionalTask } from '#core/runtime/supervision.js'
-import { selectSync } from '#core/sync/selectors.js'
+import { selectIsSyncing, selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { isImageUrl } from './image-files.js'
 import { selectCoverProgress } from './selectors.js'
@@ -30,8 +31,7 @@ const MIN_FREE_BYTE_COUNT = 200e6
 const COVERS_PER_DISK_CHECK = 200
 
 const selectLastSyncAt = state => selectSync(state).lastSyncAt
-const selectIsSyncing = state => selectSync(state).syncState === 'syncing'
-const selectHasFirstSyncEnded = state => selectLastSyncAt(state) !== null || selectSync(state).syncState === 'error'
+const selectHasFirstSyncEnded = state => selectHasSynced(state) || selectSync(state).syncState === 'error'
 const selectHaveDownloadsFailed = state => selectCoverProgress(state).pauseReason === 'failed'
 const selectDiskCheckIndex = state => Math.floor(selectCoverProgress(state).savedCount / COVERS_PER_DISK_CHECK)
 // Failed downloads are among these, because a failed write is the first sign of a disk that another app has filled.

@@ -20,7 +20,7 @@ import { splitIntoChunks } from '#core/runtime/arrays.js'
 import { getBackoffDelayMs, sleep, waitForState, waitForTransition } from '#core/runtime/effects.js'
 import { isStorageErrorCode } from '#core/runtime/errors.js'
 import { reportError } from '#core/runtime/supervision.js'
-import { selectSync } from '#core/sync/selectors.js'
+import { selectIsSyncing } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { findDueReleaseIds } from './jobs.js'
 import { createResultChanges } from './results.js'
@@ -36,7 +36,7 @@ function selectCanPrefetch (state) {
   return selectHasSynced(state) && selectCanRunBackgroundRequests(state) && selectAreDeferredTablesLoaded(state)
 }
 
-const selectIsQueuingDue = state => selectDueChecks(state).length > 0 && selectSync(state).syncState !== 'syncing'
+const selectIsQueuingDue = state => selectDueChecks(state).length > 0 && !selectIsSyncing(state)
 
 function * queueGroup ({ group, candidateIds }) {
   const tables = yield select(selectStoredTables)

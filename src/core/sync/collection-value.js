@@ -14,7 +14,7 @@ import {
 import { commitChanges } from '#core/repository/sagas.js'
 import { getBackoffDelayMs, getNowMs, sleep, waitForState } from '#core/runtime/effects.js'
 import { runOptionalTask } from '#core/runtime/supervision.js'
-import { selectSync } from './selectors.js'
+import { selectIsSyncing } from './selectors.js'
 import { syncActions } from './slice.js'
 
 // Lets several adds or removals share one request.
@@ -22,7 +22,7 @@ const REFRESH_DELAY_MS = 3000
 const RETRY_BACKOFF = { baseDelayMs: LIST_LAG_MS, maxDelayMs: 30 * 60_000 }
 
 function selectCanRefresh (state) {
-  const isIdle = selectSync(state).syncState !== 'syncing' && selectQueuedActions(state).length === 0
+  const isIdle = !selectIsSyncing(state) && selectQueuedActions(state).length === 0
   return isIdle && selectHasSynced(state) && selectCanRunBackgroundRequests(state)
 }
 

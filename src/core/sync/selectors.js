@@ -11,11 +11,12 @@ export const selectSync = createAccountSelector(
     state => state.sync.isUserRequested,
     state => state.sync.errorCode,
     state => selectPreference(state, PREFERENCE_KEYS.lastSyncAt) ?? null,
-    state => state.sync.syncState === 'syncing' ? selectBusyUntilMs(state) : null
+    state => selectIsSyncing(state) ? selectBusyUntilMs(state) : null
   ],
   (syncState, isUserRequested, errorCode, lastSyncAt, pausedUntilMs) =>
     ({ syncState, isUserRequested, errorCode, lastSyncAt, pausedUntilMs }),
   { memoize: lruMemoize }
 )
 
+export const selectIsSyncing = state => state.sync.syncState === 'syncing'
 export const selectSyncProgress = state => state.sync.progress

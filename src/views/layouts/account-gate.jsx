@@ -4,9 +4,8 @@ import { useEffect, useState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { selectAccountStatus, selectIsSigningIn } from '#core/account/selectors.js'
-import { selectProfile } from '#core/entities/selectors.js'
+import { selectHasSynced, selectProfile } from '#core/entities/selectors.js'
 import { selectPurchase } from '#core/purchases/selectors.js'
-import { selectSync } from '#core/sync/selectors.js'
 import { AuthorizationPage } from '#views/pages/account/authorization-page.jsx'
 import {
   NewerDatabasePage, SigningOutPage, SignOutFailurePage, StorageFailurePage
@@ -26,7 +25,7 @@ const STATUS_PAGES = {
 }
 
 function AccountPages ({ isExpired }) {
-  const hasSynced = useSelector(state => selectSync(state).lastSyncAt !== null)
+  const hasSynced = useSelector(selectHasSynced)
   const [isFirstSync, setIsFirstSync] = useState(!hasSynced)
   const [isBrowsingExpired, setIsBrowsingExpired] = useState(false)
 

@@ -4,7 +4,7 @@
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectHasSynced } from '#core/entities/selectors.js'
-import { selectSync } from '#core/sync/selectors.js'
+import { selectIsSyncing } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { PATHS } from '#views/navigation/paths.js'
@@ -12,7 +12,7 @@ import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
 
 function UnsyncedListState () {
   const dispatch = useDispatch()
-  const isSyncing = useSelector(state => selectSync(state).syncState === 'syncing')
+  const isSyncing = useSelector(selectIsSyncing)
   const resumeSync = () => dispatch(syncActions.resumeSync())
   const button = { label: 'Sync now', variant: 'primary', isDisabled: isSyncing, onPress: resumeSync }
   return <EmptyState title='Not synced yet' message='This list hasn’t been copied from Discogs.' buttons={[button]} />
