@@ -21,10 +21,7 @@ import { createCopyEditor } from './collection/copy-editor.js'
 import { createCollectionPages } from './collection/pages.js'
 import { createCollectionValue } from './collection/value.js'
 import { createDatabase } from './database/database.js'
-import { createPrefetchJobs } from './prefetch/jobs.js'
-import { createPrefetchQueue } from './prefetch/queue.js'
-import { createPrefetchResults } from './prefetch/results.js'
-import { createPrefetchWorkers } from './prefetch/workers.js'
+import { createPrefetch } from './prefetch/prefetch.js'
 import { createPruning } from './pruning.js'
 import { createPolicy } from './rate-limit/policy.js'
 import { createTokenBucket } from './rate-limit/token-bucket.js'
@@ -46,24 +43,22 @@ export function createServices ({ config, pool, clock, fetch, logger }) {
   const profileApi = createProfileApi({ client, releaseApi })
   const profiles = createProfiles({ accounts, profileApi })
 
-  const onSuggestionsRefused = account => prefetchQueue.finishCachedPriceJobs(account)
+  const onSuggestionsRefused = account => prefetch.queue.finishCachedPriceJobs(account)
   const recordCaches = createRecordCaches({
     config, database, clock, client, releaseApi, profiles, onSuggestionsRefused
   })
   const { detail: details, price: prices } = recordCaches
-  const prefetchQueue = createPrefetchQueue({ config, database, clock, recordCaches })
-  const prefetchJobs = createPrefetchJobs({ database, clock, policy })
-  const prefetchWorkers = createPrefetchWorkers({ clock, logger, policy, prefetchJobs, recordCaches, profileApi })
+  const prefetch = createPrefetch({ config, database, clock, logger, policy, tokenBucket, recordCaches, profileApi })
   const addLock = createAddLock({ database, clock })
   const addRequests = createAddRequests({ database, clock })
 
   function start () {
     pruning.start()
-    prefetchWorkers.pollJobs()
+    prefetch.start()
   }
 
   async function stop () {
-    const stopping = Promise.all([prefetchWorkers.stop(), pruning.stop()])
+    const stopping = Promise.all([prefetch.stop(), pruning.stop()])
     transport.abortRequests()
     await stopping
     await tokenBucket.stop()
@@ -84,9 +79,7 @@ export function createServices ({ config, pool, clock, fetch, logger }) {
     searchApi: createSearchApi({ client }),
     details,
     prices,
-    prefetchQueue,
-    prefetchWorkers,
-    prefetchResults: createPrefetchResults({ database, clock, policy, recordCaches }),
+    prefetch,
     start,
     stop
   }

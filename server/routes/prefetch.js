@@ -23,7 +23,7 @@ const RESULT_PAGE = createObjectSchema({
   estimatedRemainingSeconds: COUNT
 })
 
-export function registerPrefetchRoutes (app, { prefetchQueue, prefetchWorkers, prefetchResults }) {
+export function registerPrefetchRoutes (app, { prefetch }) {
   app.post('/prefetch', {
     schema: {
       operationId: 'enqueuePrefetchJobs',
@@ -36,8 +36,8 @@ export function registerPrefetchRoutes (app, { prefetchQueue, prefetchWorkers, p
       response: { 202: createObjectSchema({ pendingCount: COUNT }) }
     }
   }, async ({ account, body: { listType, resourceType, releaseIds } }, reply) => {
-    const pendingCount = await prefetchQueue.enqueueJobs({ account, listType, resourceType, releaseIds })
-    prefetchWorkers.pollJobs()
+    const pendingCount = await prefetch.queue.enqueueJobs({ account, listType, resourceType, releaseIds })
+    prefetch.workers.pollJobs()
     return reply.code(202).send({ pendingCount })
   })
 
@@ -50,5 +50,5 @@ export function registerPrefetchRoutes (app, { prefetchQueue, prefetchWorkers, p
       querystring: createObjectSchema({}, { cursor: CURSOR }),
       response: { 200: RESULT_PAGE }
     }
-  }, ({ account, query }) => prefetchResults.readResults({ accountId: account.id, cursor: query.cursor }))
+  }, ({ account, query }) => prefetch.results.readResults({ accountId: account.id, cursor: query.cursor }))
 }
