@@ -5,6 +5,7 @@ export const MAX_QUERY_LENGTH = 200
 export const MAX_NOTES_LENGTH = 10_000
 export const MAX_BODY_BYTE_COUNT = 1024 * 1024
 export const MAX_PREFETCH_ID_COUNT = 1000
+export const MAX_LOOKUP_ID_COUNT = 200
 export const MAX_RATING = 5
 export const PAGE_SIZE = 100
 export const REQUEST_TIMEOUT_MS = 20_000
