@@ -1,6 +1,6 @@
 // In-memory `repository` service. The contract suite runs on it and on the SQL repository.
 
-import { applyChanges, findTableNames } from '#core/entities/tables.js'
+import { TABLES, applyChanges, findTableNames } from '#core/entities/tables.js'
 
 const createEmptyTables = criteria => Object.fromEntries(findTableNames(criteria).map(name => [name, new Map()]))
 const copyAsJson = value => JSON.parse(JSON.stringify(value))
@@ -12,9 +12,17 @@ export function createFakeRepository () {
     return copyAsJson([...new Set(ids)].flatMap(id => tables[tableName].get(id) ?? []))
   }
 
+  async function findIds (tableName, terms) {
+    const { keyProperty, indexedProperty } = TABLES[tableName]
+    const matchesTerms = text => terms.every(patterns => patterns.some(pattern => text.includes(pattern)))
+    const records = [...tables[tableName].values()]
+    return records.filter(record => matchesTerms(record[indexedProperty])).map(record => record[keyProperty])
+  }
+
   return {
     async open () {},
     loadRecords,
+    findIds,
     async saveChanges (changes) {
       tables = applyChanges(tables, copyAsJson(changes))
     },

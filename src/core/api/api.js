@@ -26,6 +26,8 @@ export const api = {
 
   getRelease: ({ releaseId }) => ({ url: `/releases/${releaseId}` }),
   getPrice: ({ releaseId }) => ({ url: `/releases/${releaseId}/price` }),
+  lookUpReleases: releaseIds => ({ method: 'POST', url: '/releases/lookup', data: { releaseIds } }),
+  lookUpMasters: masterIds => ({ method: 'POST', url: '/masters/lookup', data: { masterIds } }),
   searchCatalogue: ({ query, page }) => ({ url: '/search', params: { q: query, page } }),
   lookUpBarcode: ({ barcode }) => ({ url: `/barcode/${encodeURIComponent(barcode)}` }),
 
@@ -41,7 +43,7 @@ export const api = {
     ({ method: 'POST', url: '/wantlist', data: { releaseId, ...(notes && { notes }), ...(rating && { rating }) } }),
   removeWant: ({ releaseId }) => ({ method: 'DELETE', url: `/wantlist/${releaseId}` }),
 
-  queuePrefetch: ({ listType, resourceType, releaseIds }) =>
-    ({ method: 'POST', url: '/prefetch', data: { listType, resourceType, releaseIds } }),
+  queuePrefetch: ({ listType, resourceType, isRefresh, releaseIds, positions }) =>
+    ({ method: 'POST', url: '/prefetch', data: { listType, resourceType, isRefresh, releaseIds, positions } }),
   getPrefetchResults: ({ cursor }) => ({ url: '/prefetch/results', params: { cursor } })
 }

@@ -39,6 +39,9 @@ const MOVE_LOCAL_TABLES = [
   `CREATE TABLE localChanges (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE TABLE recentWrites (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE TABLE failedJobs (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
+   CREATE TABLE masters (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
+   CREATE TABLE masterBarcodes (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
+   CREATE VIRTUAL TABLE masterBarcodesIndex USING fts5(words, content='', contentless_delete=1, detail=none);
    INSERT INTO localChanges
      SELECT 1, json_object('id', 1, 'upsert', json_object(
        'valuePoints', json(points), 'pendingActions', json(actions), 'writeAttempts', json(attempts)))

@@ -27,6 +27,11 @@ import { applyTableChanges } from '#core/repository/changes.js'
  * @typedef {{ releaseId: number, lowest: ?number, previousLowest: ?number, currency: string, numForSale: number,
  *   suggested: ?number, suggestionsByCondition: Object<string, number>, suggestionCurrency: ?string,
  *   hasSellerSettings: boolean, areSuggestionsDue?: boolean, fetchedAt: string, maxAmount: number }} PriceRecord
+ * @typedef {{ id: number, originalYear: ?number, versionCount: number, mirrorDate: string }} MasterRecord
+ *   `versionCount` is 0 for a master that the mirror of `mirrorDate` lacks.
+ * @typedef {{ id: number, year: ?number, country: ?string, formats: ReleaseSummary['formats'] }} Pressing
+ * @typedef {{ masterId: number, barcodes: { key: string, pressings: Pressing[] }[], searchText: string }}
+ *   MasterBarcodes
  * @typedef {{ releaseId: number, coverUrl: string, palette: { bg: string, accent: string } }} PaletteRecord
  * @typedef {{ id: string, releaseId: number, resourceType: 'detail' | 'price' }} FailedJob
  *
@@ -46,7 +51,8 @@ import { applyTableChanges } from '#core/repository/changes.js'
  * @property {'launch' | 'deferred' | 'onDemand'} loadStage A launch table is in the store before the first screen,
  *   and a deferred one shortly after.
  * @property {'synced' | 'local'} durability Selects the database file. Only synced records can be fetched again.
- * @property {'lists' | 'checkpoint' | 'write' | 'detail' | 'price' | 'cover' | 'job' | 'user'} source
+ * @property {'lists' | 'checkpoint' | 'write' | 'detail' | 'master' | 'price' | 'cover' | 'job' | 'user'} source
+ * @property {string} [indexedProperty] The search text by which `findIds` finds a record.
  * @property {boolean} isCache Whether "Clear cache" empties the table.
  * @property {number} recordVersion A record with a lower version stays readable and is fetched again.
  */
@@ -58,6 +64,7 @@ const LISTS = { ...SYNCED, source: 'lists', loadStage: 'launch' }
 const CHECKPOINT = { ...SYNCED, source: 'checkpoint' }
 const CACHE = { ...SYNCED, isCache: true }
 const DETAIL = { ...CACHE, source: 'detail', recordVersion: RELEASE_RECORD_VERSION }
+const MASTER = { ...CACHE, source: 'master' }
 const LOCAL = { ...SYNCED, durability: 'local', source: 'user', loadStage: 'launch' }
 
 /** @type {Object<string, TableDefinition>} Each comment names the table's record type. */
@@ -73,6 +80,8 @@ export const TABLES = Object.freeze({
   details: { ...DETAIL, keyProperty: 'id' }, // Release
   detailStats: { ...DETAIL, keyProperty: 'releaseId', loadStage: 'deferred' }, // DetailStats
   textLines: { ...DETAIL, keyProperty: 'releaseId' }, // TextLines
+  masters: { ...MASTER, keyProperty: 'id' }, // MasterRecord
+  masterBarcodes: { ...MASTER, keyProperty: 'masterId', indexedProperty: 'searchText' }, // MasterBarcodes
   prices: { ...CACHE, keyProperty: 'releaseId', source: 'price', loadStage: 'deferred' }, // PriceRecord
   palettes: { ...CACHE, keyProperty: 'releaseId', source: 'cover' }, // PaletteRecord
   failedJobs: { ...CACHE, keyProperty: 'id', source: 'job', loadStage: 'deferred' }, // FailedJob

@@ -3,6 +3,7 @@
 import { migrateDatabase } from './sql-migrations.js'
 import { readRecords, runTransaction, writeChanges } from './sql-statements.js'
 import { convertToStorageError } from './storage-errors.js'
+import { findIndexedIds } from './text-index.js'
 
 /** Each error that a method throws carries `durability`, which identifies the file. */
 export function createDatabaseFile ({ sqlDriver, tables, migrations, durability }) {
@@ -41,6 +42,8 @@ export function createDatabaseFile ({ sqlDriver, tables, migrations, durability 
       const table = { tableName, ...tables[tableName], onDamage }
       return runQuery(() => readRecords({ connection, table, ids }))
     },
+
+    findIds: (tableName, terms) => runQuery(() => findIndexedIds({ connection, tableName, terms })),
 
     saveChanges (changes) {
       return runQuery(() => runTransaction(connection, () => writeChanges({ connection, tables, changes })))

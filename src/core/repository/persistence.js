@@ -38,6 +38,8 @@ export function createPersistence ({ repository, store }) {
   return {
     loadRecords: (tableName, ids) => enqueueOperation(() => loadAndReportDamage(tableName, ids)),
 
+    findIds: (tableName, terms) => enqueueOperation(() => repository.findIds(tableName, terms)),
+
     /** Loads whole tables into the store with one dispatch. */
     loadTables: tableNames => enqueueOperation(async () => {
       const recordsByTable = {}

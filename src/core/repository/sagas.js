@@ -15,3 +15,8 @@ export function * loadRecords (tableName, ids) {
   const persistence = yield getContext('persistence')
   return yield call(persistence.loadRecords, tableName, ids)
 }
+
+export function * findIds (tableName, terms) {
+  const persistence = yield getContext('persistence')
+  return yield call(persistence.findIds, tableName, terms)
+}

@@ -1,4 +1,4 @@
-// The repository over two SQLite files, one per durability. It stores and loads records; it never sorts or searches.
+// The repository over two SQLite files, one per durability. It stores, finds and loads records.
 // A change set that spans both files commits in the synced file, with its local part in an outbox table. That part
 // is then copied to the local file, which is safe to repeat, so a crash between the two commits loses nothing.
 
@@ -80,6 +80,9 @@ export function createSqlRepository ({ sqlDrivers, tables, migrations }) {
      * ones among `ids`. `onDamage(ids)` receives the rows that were left out because they are not readable.
      */
     loadRecords: serializeCalls(loadRecords),
+
+    /** `(tableName, terms)`: returns the ids whose indexed text matches every term, as text-index.js describes. */
+    findIds: serializeCalls((tableName, terms) => files[tables[tableName].durability].findIds(tableName, terms)),
 
     /** Applies a change set atomically. */
     saveChanges: serializeCalls(saveChanges),

@@ -3,6 +3,7 @@
 // that are not readable records, which are left out of the result.
 
 import { splitIntoChunks } from '#core/runtime/arrays.js'
+import { addToIndex, clearIndex, removeFromIndex } from './text-index.js'
 
 export const FIRST_ROW_KEY = Number.MIN_SAFE_INTEGER
 
@@ -72,16 +73,31 @@ export async function readRecords ({ connection, table, ids }) {
   return getRecords()
 }
 
+async function clearTable ({ connection, tableName, indexedProperty }) {
+  await connection.execute(`DELETE FROM ${tableName}`)
+  if (indexedProperty) await clearIndex({ connection, tableName })
+}
+
+async function removeRecords ({ connection, tableName, indexedProperty }, ids) {
+  await connection.run(`DELETE FROM ${tableName} WHERE ${ID_FILTER}`, [JSON.stringify(ids)])
+  if (indexedProperty) await removeFromIndex({ connection, tableName, ids })
+}
+
+async function upsertRecords ({ connection, tableName, keyProperty, indexedProperty }, records) {
+  const rowsSql = `SELECT value ->> '${keyProperty}', value FROM json_each(?)`
+  const sql = `INSERT OR REPLACE INTO ${tableName} (id, body) ${rowsSql}`
+  for (const chunk of splitIntoChunks(records, WRITE_CHUNK_SIZE)) {
+    await connection.run(sql, [JSON.stringify(chunk)])
+    if (!indexedProperty) continue
+    await addToIndex({ connection, tableName, indexedProperty, ids: chunk.map(record => record[keyProperty]) })
+  }
+}
+
 export async function writeChanges ({ connection, tables, changes: { clear = [], remove = {}, upsert = {} } }) {
-  for (const tableName of clear) await connection.execute(`DELETE FROM ${tableName}`)
-  for (const [tableName, ids] of Object.entries(remove)) {
-    await connection.run(`DELETE FROM ${tableName} WHERE ${ID_FILTER}`, [JSON.stringify(ids)])
-  }
-  for (const [tableName, records] of Object.entries(upsert)) {
-    const rowsSql = `SELECT value ->> '${tables[tableName].keyProperty}', value FROM json_each(?)`
-    const sql = `INSERT OR REPLACE INTO ${tableName} (id, body) ${rowsSql}`
-    for (const chunk of splitIntoChunks(records, WRITE_CHUNK_SIZE)) await connection.run(sql, [JSON.stringify(chunk)])
-  }
+  const getTarget = tableName => ({ connection, tableName, ...tables[tableName] })
+  for (const tableName of clear) await clearTable(getTarget(tableName))
+  for (const [tableName, ids] of Object.entries(remove)) await removeRecords(getTarget(tableName), ids)
+  for (const [tableName, records] of Object.entries(upsert)) await upsertRecords(getTarget(tableName), records)
 }
 
 export async function runTransaction (connection, operation) {

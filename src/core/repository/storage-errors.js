@@ -3,7 +3,7 @@
 import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
 
 const FULL_PATTERN = /disk is full|no space left|ENOSPC/i
-const CORRUPT_PATTERN = /disk image is malformed|malformed database schema|not a database|no such table/i
+const CORRUPT_PATTERN = /disk image is malformed|malformed database schema|not a database|no such table|fts5: corrupt/i
 
 function getStorageErrorCode (error) {
   if (FULL_PATTERN.test(error.message)) return APP_ERROR_CODES.storageFull

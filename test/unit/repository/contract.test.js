@@ -69,6 +69,24 @@ for (const [name, createRepository] of Object.entries({
       assert.deepEqual(await repository.loadRecords('textLines', []), [])
     })
 
+    test('findIds needs one pattern of every term, and follows upserts, removals and a clear', async () => {
+      const repository = createRepository()
+      const saveTexts = textsById => repository.saveChanges({
+        upsert: { masterBarcodes: Object.entries(textsById).map(([id, searchText]) => ({ masterId: +id, searchText })) }
+      })
+      const findIds = async (...terms) => (await repository.findIds('masterBarcodes', terms)).sort()
+      await saveTexts({ 1: ' 123 456 ', 2: ' 1234 789 ', 3: ' 456 ' })
+      assert.deepEqual(await findIds([' 123']), [1, 2])
+      assert.deepEqual(await findIds([' 123 ']), [1])
+      assert.deepEqual(await findIds([' 12'], [' 789 ', ' 0']), [2])
+
+      await saveTexts({ 1: ' 789 ' })
+      await repository.saveChanges({ remove: { masterBarcodes: [2, 99] } })
+      assert.deepEqual([await findIds([' 123']), await findIds([' 789']), await findIds([' 456'])], [[], [1], [3]])
+      await repository.saveChanges({ clear: ['masterBarcodes'] })
+      assert.deepEqual(await findIds([' 456', ' 789']), [])
+    })
+
     test('tables larger than one chunk load completely, and getByteCount follows their size', async () => {
       const repository = createRepository()
       const emptyByteCount = await repository.getByteCount()
