@@ -4,4 +4,4 @@
  * The current version of the `Release` shape. Raise it when `Release` gains a field. A record's `recordVersion` is
  * the highest version whose fields it has in full, so a record with a lower one is readable but incomplete.
  */
-export const RELEASE_RECORD_VERSION = 1
+export const RELEASE_RECORD_VERSION = 2

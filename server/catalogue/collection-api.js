@@ -3,7 +3,7 @@
 import { checkAddedCopy, checkCollectionPage, checkCollectionValue, checkFields, checkFolders } from './body-checks.js'
 import { getUserPath } from './client.js'
 import { createListQuery, mapCollectionItem, mapListPage } from './map-lists.js'
-import { normalizeList } from './map-release.js'
+import { normalizeList } from './values.js'
 import { createInvalidResponseError, ignoreUnknownRelease } from './responses.js'
 import { parseAmount } from './text.js'
 

@@ -3,8 +3,9 @@
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { MAX_LIST_ITEM_COUNT, PAGE_SIZE } from '@sleevecase/common/limits.js'
 import { ApiError } from '../shared/errors.js'
-import { mapSummary, normalizeList } from './map-release.js'
+import { mapSummary } from './map-release.js'
 import { createInvalidResponseError } from './responses.js'
+import { normalizeList } from './values.js'
 
 // The catalogue cannot empty a want's note, so other clients clear it with a zero-width space.
 const BLANK_NOTES_PATTERN = /^[\s\u200b]*$/

@@ -2,26 +2,31 @@
 // Any key of a release but `id` and `title` may be absent or null.
 
 import { getStoredBarcodeKey } from '@sleevecase/common/barcodes.js'
+import { mapCredits } from './map-credits.js'
 import { convertMarkupToText, formatArtistCredit, normalizeText, removeNameSuffix, splitSearchTitle } from './text.js'
+import { getEntityId, normalizeList, parsePositiveInteger } from './values.js'
 
 const TRACK_TYPE_BY_CATALOGUE_TYPE = { heading: 'heading', index: 'work' }
-
-export function normalizeList (value) {
-  return Array.isArray(value) ? value.filter(element => element !== null) : []
-}
-
-function parsePositiveInteger (value) {
-  const number = Number.parseInt(value, 10)
-  return Number.isSafeInteger(number) && number > 0 ? number : null
-}
 
 function mapImageUrl (value) {
   const url = normalizeText(value)
   return /^https?:\/\//.test(url) && !/\/spacer\.gif(\?|$)/.test(url) ? url : ''
 }
 
+function mapArtists (artists) {
+  return {
+    artists: artists.map(artist => removeNameSuffix(artist.name)),
+    artistIds: artists.map(getEntityId),
+    artistCredit: formatArtistCredit(artists)
+  }
+}
+
 function mapLabel (label) {
-  return { name: removeNameSuffix(label.name), catno: normalizeText(label.catno) }
+  return { id: getEntityId(label), name: removeNameSuffix(label.name), catno: normalizeText(label.catno) }
+}
+
+function mapCompany (company) {
+  return { ...mapLabel(company), role: normalizeText(company.entity_type_name) }
 }
 
 function mapFormat (format) {
@@ -34,12 +39,14 @@ function mapFormat (format) {
 }
 
 function mapTrack (track, leafType) {
+  const artists = normalizeList(track.artists)
   return {
     position: normalizeText(track.position),
     title: normalizeText(track.title),
     duration: normalizeText(track.duration),
     type: TRACK_TYPE_BY_CATALOGUE_TYPE[track.type_] ?? leafType,
-    artistCredit: track.artists ? formatArtistCredit(normalizeList(track.artists)) : ''
+    artistCredit: '',
+    ...(artists.length > 0 && mapArtists(artists))
   }
 }
 
@@ -58,13 +65,11 @@ function mapCatalogueFacts ({ country, community }) {
 }
 
 export function mapSummary (body) {
-  const artists = normalizeList(body.artists)
   return {
     id: body.id,
     masterId: body.master_id ?? 0,
     title: normalizeText(body.title),
-    artists: artists.map(artist => removeNameSuffix(artist.name)),
-    artistCredit: formatArtistCredit(artists),
+    ...mapArtists(normalizeList(body.artists)),
     year: parsePositiveInteger(body.year),
     labels: normalizeList(body.labels).map(mapLabel),
     formats: normalizeList(body.formats).map(mapFormat),
@@ -108,7 +113,9 @@ export function mapRelease (body) {
     identifiers,
     notes: convertMarkupToText(body.notes) || null,
     images: images.map(image => mapImageUrl(image.uri)),
-    tracklist: mapTracks(body.tracklist, 'track')
+    tracklist: mapTracks(body.tracklist, 'track'),
+    credits: mapCredits(body),
+    companies: normalizeList(body.companies).map(mapCompany)
   }
 }
 

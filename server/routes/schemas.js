@@ -33,15 +33,37 @@ export function createPageSchema (modelName) {
 const FORMAT = createObjectSchema({ name: STRING, qty: INTEGER, descriptions: STRINGS, text: NULLABLE_STRING })
 const FIELD_TYPE = { ...STRING, enum: ['dropdown', 'textarea'] }
 const FORMATTED_AMOUNTS = createObjectSchema({ min: NULLABLE_STRING, median: NULLABLE_STRING, max: NULLABLE_STRING })
+const ENTITY_ID = { ...INTEGER, description: '0 when unknown' }
+
+const ARTIST_PROPERTIES = {
+  artists: { ...STRINGS, description: 'Canonical names' },
+  artistIds: { ...createArraySchema(ENTITY_ID), description: 'Parallel to artists' }
+}
+
+const TRACK = createObjectSchema({
+  position: STRING,
+  title: STRING,
+  duration: STRING,
+  type: { ...STRING, enum: ['track', 'heading', 'work', 'subTrack'] },
+  artistCredit: { ...STRING, description: 'Empty unless the track has artists of its own' }
+}, ARTIST_PROPERTIES)
+
+const CREDIT = createObjectSchema({
+  artistId: ENTITY_ID,
+  name: { ...STRING, description: 'The canonical name' },
+  creditedName: { ...NULLABLE_STRING, description: 'The name as printed, when it differs' },
+  role: STRING,
+  trackPositions: { ...STRINGS, description: 'Empty for the whole release' }
+})
 
 const SUMMARY_PROPERTIES = {
   id: INTEGER,
   masterId: { ...INTEGER, description: '0 when the release has no master' },
   title: STRING,
-  artists: { ...STRINGS, description: 'Canonical names' },
+  ...ARTIST_PROPERTIES,
   artistCredit: { ...STRING, description: 'The names as printed, with their joins' },
   year: NULLABLE_INTEGER,
-  labels: createArraySchema(createObjectSchema({ name: STRING, catno: STRING })),
+  labels: createArraySchema(createObjectSchema({ id: ENTITY_ID, name: STRING, catno: STRING })),
   formats: createArraySchema(FORMAT),
   genres: STRINGS,
   styles: STRINGS,
@@ -81,15 +103,13 @@ export const MODEL_SCHEMAS = {
     identifiers: createArraySchema(createObjectSchema({ type: STRING, value: STRING, description: NULLABLE_STRING })),
     notes: { ...NULLABLE_STRING, description: 'Plain text' },
     images: { ...STRINGS, description: 'The primary image is first' },
-    tracklist: createArraySchema(createObjectSchema({
-      position: STRING,
-      title: STRING,
-      duration: STRING,
-      type: { ...STRING, enum: ['track', 'heading', 'work', 'subTrack'] },
-      artistCredit: STRING
-    })),
+    tracklist: createArraySchema(TRACK),
+    credits: createArraySchema(CREDIT),
+    companies: createArraySchema(createObjectSchema({ id: ENTITY_ID, name: STRING, role: STRING, catno: STRING })),
     recordVersion: { ...INTEGER, description: 'The highest version of this shape that the record fully satisfies' },
     detailCachedAt: DATE_TIME
+  }, {
+    isFromMirror: { type: 'boolean', description: 'A record from the mirror has no images and no have or want count' }
   }),
   PriceInfo: createObjectSchema({
     releaseId: INTEGER,

@@ -1,5 +1,7 @@
 // Builds store states for selector tests through the real reducers, without sagas.
 
+import { RELEASE_RECORD_VERSION } from '@sleevecase/common/record-versions.js'
+
 import { createDetailRecords } from '#core/entities/details.js'
 import { addPriceKeys } from '#core/entities/stored-keys.js'
 import { createSummaryRecord } from '#core/entities/summaries.js'
@@ -22,7 +24,8 @@ const FOLDERS = [{ id: 1, name: 'Uncategorized' }, { id: 10, name: 'Jazz' }, { i
 export function createSummary ({ id, artists = ['Artist'], ...overrides }) {
   const formats = [{ name: 'Vinyl', qty: 1, descriptions: [], text: null }]
   const defaults = { masterId: 0, title: `Title ${id}`, year: 1970, labels: [], formats, genres: [], styles: [] }
-  return { id, artists, artistCredit: artists.join(', '), coverUrl: '', ...defaults, ...overrides }
+  const artistIds = artists.map(() => 0)
+  return { id, artists, artistIds, artistCredit: artists.join(', '), coverUrl: '', ...defaults, ...overrides }
 }
 
 export function createPrice (overrides) {
@@ -46,7 +49,7 @@ export function addPrices (state, prices) {
 
 export function createDetail (overrides) {
   const defaults = { have: 0, want: 0, country: null, barcodes: [], identifiers: [], tracklist: [] }
-  return { ...defaults, detailCachedAt: TIMESTAMP, ...overrides }
+  return { ...defaults, recordVersion: RELEASE_RECORD_VERSION, detailCachedAt: TIMESTAMP, ...overrides }
 }
 
 /** Stores partial Release objects and loads their track titles and runouts. */

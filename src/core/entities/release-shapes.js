@@ -8,9 +8,10 @@ import { getRecordVersion } from './tables.js'
  * @property {number} masterId 0 without a master.
  * @property {string} title
  * @property {string[]} artists Canonical names.
+ * @property {number[]} [artistIds] Parallel to `artists`. An unknown id is 0, and version 1 has no ids.
  * @property {string} artistCredit The names as printed, with their joins.
  * @property {?number} year
- * @property {{ name: string, catno: string }[]} labels
+ * @property {{ id?: number, name: string, catno: string }[]} labels
  * @property {{ name: string, qty: number, descriptions: string[], text: ?string }[]} formats
  * @property {string[]} genres
  * @property {string[]} styles
@@ -19,18 +20,25 @@ import { getRecordVersion } from './tables.js'
  * @typedef {ReleaseSummary & { country: ?string, have: ?number, want: ?number, barcodes: string[],
  *   thumbnailUrl: string }} SearchRow A catalogue search result. It has one artist entry and the first label only.
  *
- * @typedef {{ position: string, title: string, duration: string, type: string, artistCredit: string }} Track
+ * @typedef {{ position: string, title: string, duration: string, type: string, artistCredit: string,
+ *   artists?: string[], artistIds?: number[] }} Track Only a track with artists of its own has the last two.
+ * @typedef {{ artistId: number, name: string, creditedName: ?string, role: string, trackPositions: string[] }} Credit
+ *   `creditedName` is null unless it differs from `name`. `trackPositions` is empty for the whole release.
+ * @typedef {{ id: number, name: string, role: string, catno: string }} Company
  * @typedef {{ type: string, value: string, description: ?string }} Identifier
  * @typedef {ReleaseSummary & { country: ?string, have: ?number, want: ?number, barcodes: string[], released: ?string,
  *   identifiers: Identifier[], notes: ?string, images: string[], tracklist: Track[], detailCachedAt: string,
- *   recordVersion?: number, isFromMirror?: boolean, contentCachedAt?: string }} Release
+ *   credits?: Credit[], companies?: Company[], recordVersion?: number, isFromMirror?: boolean,
+ *   contentCachedAt?: string }} Release
  * A detail. `contentCachedAt` dates the tracks and identifiers of one that was merged from two.
+ * Version 1 has no credits, companies, ids or track `artists`.
  */
 
 /** Accepts any of the three shapes. */
 export function pickSummaryFields (release) {
-  const { id, masterId, title, artists, artistCredit, year, labels, formats, genres, styles, coverUrl } = release
-  return { id, masterId, title, artists, artistCredit, year, labels, formats, genres, styles, coverUrl }
+  const { id, masterId, title, artists, artistIds, artistCredit } = release
+  const { year, labels, formats, genres, styles, coverUrl } = release
+  return { id, masterId, title, artists, artistIds, artistCredit, year, labels, formats, genres, styles, coverUrl }
 }
 
 function pickApiFields ({ coverUrl, images, have, want, detailCachedAt }) {

@@ -140,7 +140,7 @@ test('GET /search passes the query intact and maps the rows', async () => {
   const [row] = (await sendRequest('GET', `/search?q=${encodeURIComponent(text)}`)).body.items
   assert.deepEqual(catalogue.getRequests().map(({ query }) => [query.q, query.type]), [[text, 'release']])
   const rowValues = [row.id, row.artistCredit, row.title, row.year, row.country, row.labels]
-  assert.deepEqual(rowValues, [1002, 'Omen', title, 1985, 'UK', [{ name: 'Lantern', catno: 'LN 1' }]])
+  assert.deepEqual(rowValues, [1002, 'Omen', title, 1985, 'UK', [{ id: 0, name: 'Lantern', catno: 'LN 1' }]])
 })
 
 test('GET /barcode lists each release that carries the code once, with at most 2 requests', async () => {

@@ -9,6 +9,7 @@ import { trimReleaseBody } from '#server/catalogue/release-body.js'
 import { convertDetail } from '#server/migrations/1799366400001_convert-cached-records.js'
 import { startFixture } from '#test/integration/server/support/fixture.js'
 import { assertError } from '#test/integration/server/support/requests.js'
+import { mapFormat1Release } from '#test/support/format-1-release.js'
 
 const DIRECTORY = process.env.RECORDED_RESPONSES_DIRECTORY
 const { catalogue, addUser } = await startFixture()
@@ -63,8 +64,24 @@ test('every recorded release maps alike from its full body, its stored body and 
     const release = mapRelease(readBody(file))
     const storedBody = trimReleaseBody(readBody(file))
     assert.deepEqual(mapRelease(storedBody), release, file)
-    assert.deepEqual(mapRelease(convertDetail(release)), release, file)
+    const format1Release = mapFormat1Release(storedBody)
+    assert.deepEqual(mapFormat1Release(convertDetail(format1Release)), format1Release, file)
     assert.doesNotMatch(JSON.stringify(storedBody), /"username"|"\w+_url"|"\w*price"|"videos"/, file)
+  }
+})
+
+test('every recorded credit and company is mapped, and equal credits once', () => {
+  for (const file of listFiles('recorded/releases')) {
+    const source = readBody(file)
+    const { credits, companies } = mapRelease(source)
+    const sourceTracks = source.tracklist.flatMap(track => [track, ...track.sub_tracks ?? []])
+    const sourceCredits = [source, ...sourceTracks].flatMap(owner => owner.extraartists ?? [])
+    const expectedKeys = new Set(sourceCredits.map(({ id, role }) => `${id} ${role.trim()}`))
+    assert.deepEqual(new Set(credits.map(({ artistId, role }) => `${artistId} ${role}`)), expectedKeys, file)
+    const uniqueCredits = new Set(credits.map(({ trackPositions, ...credit }) => JSON.stringify(credit)))
+    assert.equal(uniqueCredits.size, credits.length, file)
+    assert.doesNotMatch(credits.flatMap(credit => credit.trackPositions).join('\n'), / to |,/, file)
+    assert.deepEqual(companies.map(({ id }) => id), source.companies.map(({ id }) => id), file)
   }
 })
 
@@ -81,6 +98,8 @@ test('the recorded collection and wantlist map completely', async () => {
   const collection = await readItems('collection-3104')
   assert.equal(new Set(collection.map(item => item.instanceId)).size, 3104)
   assert.equal(collection.filter(item => item.release.year === null).length, 177)
+  const entityIds = collection.flatMap(({ release }) => [...release.artistIds, ...release.labels.map(({ id }) => id)])
+  assert.ok(!entityIds.includes(0))
   const hasRawValue = ({ coverUrl, artistCredit }) => /spacer\.gif/.test(coverUrl) || /\(\d+\)|,$/.test(artistCredit)
   assert.deepEqual(collection.filter(({ release }) => hasRawValue(release)), [])
   assert.equal(new Set((await readItems('wantlist-286')).map(item => item.releaseId)).size, 286)

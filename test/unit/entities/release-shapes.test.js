@@ -50,7 +50,7 @@ test('a merged detail keeps the date of its content', () => {
 })
 
 test('a richer detail is stored although its timestamp is not newer', async () => {
-  const loadRecords = async () => [createApiDetail({ detailCachedAt: FEBRUARY })]
+  const loadRecords = async () => [createApiDetail({ recordVersion: 1, detailCachedAt: FEBRUARY })]
   for (const detailCachedAt of [JANUARY, FEBRUARY]) {
     const results = [{ releaseId: 1, detail: createApiDetail({ recordVersion: 2, credits: ['Bass'], detailCachedAt }) }]
     const { details, detailStats } = await createDetailUpserts({ results, detailStats: new Map(), loadRecords })
@@ -60,7 +60,7 @@ test('a richer detail is stored although its timestamp is not newer', async () =
 })
 
 test('only an API detail of the current recordVersion is fresh', () => {
-  const details = [createApiDetail(), createMirrorDetail(), createApiDetail({ recordVersion: 0 })]
+  const details = [createApiDetail(), createMirrorDetail(), createApiDetail({ recordVersion: 1 })]
   const nowMs = Date.parse(details[0].detailCachedAt)
   const isStoredFresh = detail => isDetailFresh({ stats: createDetailRecords(detail).detailStats, nowMs })
   assert.deepEqual(details.map(isStoredFresh), [true, false, false])

@@ -6,13 +6,13 @@ import fc from 'fast-check'
 import { readRelease } from '#dev/catalogue/accounts/account-reader.js'
 import { createGeneratedAccount } from '#dev/catalogue/accounts/generated-account.js'
 import { createMainAccount } from '#dev/catalogue/accounts/main-account.js'
-import { mapRelease } from '#server/catalogue/map-release.js'
 import { convertDetail } from '#server/migrations/1799366400001_convert-cached-records.js'
+import { mapFormat1Release } from '#test/support/format-1-release.js'
 
 function assertRoundTrip (body) {
-  const release = mapRelease(body)
+  const release = mapFormat1Release(body)
   const storedBody = JSON.parse(JSON.stringify(convertDetail(release)))
-  assert.deepEqual(mapRelease(storedBody), release)
+  assert.deepEqual(mapFormat1Release(storedBody), release)
 }
 
 function generateText (fragments) {

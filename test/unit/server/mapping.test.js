@@ -85,6 +85,7 @@ test('mapSummary maps missing values and the spacer image to empty ones', () => 
     masterId: 0,
     title: 'Title',
     artists: [],
+    artistIds: [],
     artistCredit: '',
     year: null,
     labels: [],
@@ -140,7 +141,7 @@ test('mapSearchRow parses the year, keeps the first label and real barcodes, and
     barcode: ['BIEM', 'LN-1-A', '042285129120']
   })
   assert.deepEqual([row.year, row.barcodes, row.have], [1987, ['042285129120'], null])
-  assert.deepEqual(row.labels, [{ name: 'Lantern', catno: 'LN 1' }])
+  assert.deepEqual([row.artistIds, row.labels], [[0], [{ id: 0, name: 'Lantern', catno: 'LN 1' }]])
   assert.deepEqual(row.formats, [{ name: 'Vinyl', qty: 1, descriptions: ['LP'], text: null }])
 })
 
