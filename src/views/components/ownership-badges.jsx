@@ -16,19 +16,23 @@ const BADGES_BY_RELATION = {
   otherPressingWanted: { label: 'You want another pressing', color: 'warning', isOtherPressing: true }
 }
 
-export function OwnershipBadges ({ release, showsOtherPressings = true }) {
+export function OwnershipBadge ({ relation }) {
   const theme = useTheme()
-  const badges = listRelations(useOwnership(release))
-    .map(relation => BADGES_BY_RELATION[relation])
-    .filter(badge => showsOtherPressings || !badge.isOtherPressing)
-  if (badges.length === 0) return null
+  const { label, color } = BADGES_BY_RELATION[relation]
+  return (
+    <View style={[styles.badge, { borderColor: theme[color] }]}>
+      <Text variant='caption' color={color}>{label}</Text>
+    </View>
+  )
+}
+
+export function OwnershipBadges ({ release, showsOtherPressings = true }) {
+  const relations = listRelations(useOwnership(release))
+    .filter(relation => showsOtherPressings || !BADGES_BY_RELATION[relation].isOtherPressing)
+  if (relations.length === 0) return null
   return (
     <View style={styles.badges}>
-      {badges.map(({ label, color }) => (
-        <View key={label} style={[styles.badge, { borderColor: theme[color] }]}>
-          <Text variant='caption' color={color}>{label}</Text>
-        </View>
-      ))}
+      {relations.map(relation => <OwnershipBadge key={relation} relation={relation} />)}
     </View>
   )
 }

@@ -15,7 +15,7 @@ import { Text } from './text.jsx'
 
 const NOT_LOADED_TEXT = 'price not loaded'
 
-function PriceLabel ({ amount, currency, caption }) {
+export function PriceLabel ({ amount, currency, caption }) {
   return (
     <>
       <Text variant='bodyBold'>{formatMoney({ amount, currency })}</Text>

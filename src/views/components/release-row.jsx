@@ -3,30 +3,40 @@
 
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { formatFormats, formatLabels, formatVariant } from '#core/text/release-text.js'
+import { formatLabels, formatVariant } from '#core/text/release-text.js'
 import { spacing } from '#styles/metrics.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
-import { joinParts } from '#views/text/labels.js'
+import { describeEdition } from '#views/text/pressings.js'
 
 import { Cover } from './cover.jsx'
 import { Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 
 export const ROW_COVER_SIZE = 64
+const COVER_GAP = 12
 // Below this width, divided by the font scale, `price` moves under the text and `actions` stack vertically.
 const MIN_WIDE_ROW_WIDTH = 360
 const MIN_SIDE_BY_SIDE_ACTIONS_WIDTH = 500
 
-/** `price` and `children` are part of the row's touch target; `actions` are controls beside it. */
-export function ReleaseRow ({ release, coverUrl = release.coverUrl, price, actions, children }) {
+/** `price` and `children` are part of the row's touch target; `actions` are beside it and `footer` is below it. */
+export function ReleaseRow ({
+  release,
+  coverUrl = release.coverUrl,
+  title = release.title,
+  subtitle = release.artistCredit,
+  edition = describeEdition(release),
+  price,
+  actions,
+  footer,
+  children
+}) {
   const theme = useTheme()
   const { openRelease } = useAppNavigation()
   const { width, fontScale } = useWindowDimensions()
   const isWide = width / fontScale >= MIN_WIDE_ROW_WIDTH
   const variant = formatVariant(release.formats)
   const labels = formatLabels(release.labels)
-  const edition = joinParts([release.year, formatFormats(release.formats), release.country])
   const actionsStyle = [styles.actions, width >= MIN_SIDE_BY_SIDE_ACTIONS_WIDTH && styles.sideBySideActions]
 
   return (
@@ -34,8 +44,8 @@ export function ReleaseRow ({ release, coverUrl = release.coverUrl, price, actio
       <Touchable testID='release' style={styles.target} onPress={() => openRelease(release.id)}>
         <Cover url={coverUrl} size={ROW_COVER_SIZE} />
         <View style={styles.lines}>
-          <Text variant='bodyBold' numberOfLines={3}>{release.title}</Text>
-          <Text variant='secondary' color='textSecondary' numberOfLines={2}>{release.artistCredit}</Text>
+          <Text variant='bodyBold' numberOfLines={3}>{title}</Text>
+          {subtitle !== '' && <Text variant='secondary' color='textSecondary' numberOfLines={2}>{subtitle}</Text>}
           <Text variant='caption' color='textTertiary'>{edition}</Text>
           {variant !== '' && <Text variant='captionBold' color='textSecondary'>{variant}</Text>}
           {labels !== '' && <Text variant='caption' color='textTertiary'>{labels}</Text>}
@@ -45,6 +55,7 @@ export function ReleaseRow ({ release, coverUrl = release.coverUrl, price, actio
         {isWide && price && <View style={styles.price}>{price}</View>}
       </Touchable>
       {actions && <View style={actionsStyle}>{actions}</View>}
+      {footer && <View style={styles.footer}>{footer}</View>}
     </View>
   )
 }
@@ -52,14 +63,16 @@ export function ReleaseRow ({ release, coverUrl = release.coverUrl, price, actio
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-start',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderBottomWidth: 1
   },
-  target: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingVertical: 10 },
+  target: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: COVER_GAP, paddingVertical: 10 },
   lines: { flex: 1, gap: 1 },
   price: { alignItems: 'flex-end' },
   actions: { gap: spacing.xs, paddingVertical: 10 },
-  sideBySideActions: { flexDirection: 'row', gap: spacing.sm }
+  sideBySideActions: { flexDirection: 'row', gap: spacing.sm },
+  footer: { width: '100%', paddingLeft: ROW_COVER_SIZE + COVER_GAP }
 })

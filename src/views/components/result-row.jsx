@@ -1,30 +1,48 @@
-// A catalogue or scan result, with its badges and quick-add buttons.
+// A result of a search or a scan, with what the phone holds about it.
 
 import { memo } from 'react'
 import { useSelector } from 'react-redux'
 
 import { selectSummaries } from '#core/entities/list-selectors.js'
 import { useReleaseActions } from '#views/hooks/use-release-actions.jsx'
+import { describeEdition } from '#views/text/pressings.js'
 
 import { IconButton } from './button.jsx'
-import { OwnershipBadges } from './ownership-badges.jsx'
 import { ReleaseRow } from './release-row.jsx'
+import { OwnershipFacts, PriceFacts, useCountry } from './result-facts.jsx'
+import { Text } from './text.jsx'
 
-export const ResultRow = memo(function ResultRow ({ release, children }) {
+function QuickAddButtons ({ release }) {
   const { addCopy, toggleWant, isDisabled } = useReleaseActions(release)
-  // The cover of a listed release is already on disk; any other result downloads only its thumbnail.
-  const savedCoverUrl = useSelector(state => selectSummaries(state).get(release.id)?.coverUrl)
-  const coverUrl = savedCoverUrl || release.thumbnailUrl || release.coverUrl
-  const actions = (
+  return (
     <>
       <IconButton hasBorder isDisabled={isDisabled} {...addCopy} />
       <IconButton hasBorder isDisabled={isDisabled} {...toggleWant} />
     </>
   )
+}
+
+/**
+ * `matchingLine` is the text that a query matched, with its label. `isScanMatch` adds the lowest price to a copy's
+ * value, and omits the user's other pressings, which a scan lists as rows of their own.
+ */
+export const ResultRow = memo(function ResultRow ({
+  release, matchingLine, hasQuickAdd = false, isScanMatch = false, footer
+}) {
+  const country = useCountry(release)
+  // The cover of a listed release is already on disk; any other result downloads only its thumbnail.
+  const savedCoverUrl = useSelector(state => selectSummaries(state).get(release.id)?.coverUrl)
   return (
-    <ReleaseRow release={release} coverUrl={coverUrl} actions={actions}>
-      <OwnershipBadges release={release} />
-      {children}
+    <ReleaseRow
+      release={release}
+      coverUrl={savedCoverUrl || release.thumbnailUrl || release.coverUrl}
+      edition={describeEdition({ ...release, country })}
+      actions={hasQuickAdd && <QuickAddButtons release={release} />}
+      footer={footer}
+    >
+      {Boolean(matchingLine) && <Text variant='caption' color='accent' numberOfLines={4}>{matchingLine}</Text>}
+      <OwnershipFacts release={release} showsOtherPressings={!isScanMatch} />
+      <PriceFacts release={release} showsBoth={isScanMatch} />
     </ReleaseRow>
   )
 })

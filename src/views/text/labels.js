@@ -42,7 +42,7 @@ export function getFolderName ({ folders, folderId }) {
 }
 
 /** Returns "VG+" for "Very Good Plus (VG+)". */
-function abbreviateCondition (condition) {
+export function abbreviateCondition (condition) {
   return /\(([^\s)]+)/.exec(condition)?.[1] ?? condition
 }
 

@@ -5,42 +5,22 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectIsConnected } from '#core/api/selectors.js'
-import { selectPrice } from '#core/entities/selectors.js'
-import { selectPriceStatus } from '#core/releases/selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { Button } from '#views/components/button.jsx'
 import { DataCredit } from '#views/components/data-credit.jsx'
 import { COMMON_LIST_PROPS } from '#views/components/list/common-list-props.js'
 import { ListHeading } from '#views/components/list-heading.jsx'
 import { Notice } from '#views/components/notice.jsx'
-import { CopyValueLabel, LowestPriceLabel } from '#views/components/price-label.jsx'
 import { ResultRow } from '#views/components/result-row.jsx'
-import { Note } from '#views/components/section.jsx'
 import { RowSkeleton } from '#views/components/skeleton.jsx'
-import { useOwnership } from '#views/hooks/use-ownership.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
-import { formatShortTimestamp } from '#views/text/dates.js'
 import { getErrorMessage } from '#views/text/error-messages.js'
 
 import { ScanHeadline } from './scan-headline.jsx'
 
-function MatchPrices ({ release }) {
-  const price = useSelector(state => selectPrice(state, release.id))
-  const isLoading = useSelector(state => selectPriceStatus(state, release.id) === 'loading')
-  const [firstCopy] = useOwnership(release).copies
-  if (!price && isLoading) return <View style={styles.prices}><Note>loading price…</Note></View>
-  const caption = price && `lowest as of ${formatShortTimestamp(price.fetchedAt)}`
-  return (
-    <View style={styles.prices}>
-      <View style={styles.price}><LowestPriceLabel price={price} caption={caption} /></View>
-      {firstCopy && price?.suggested != null && <View style={styles.price}><CopyValueLabel item={firstCopy} /></View>}
-    </View>
-  )
-}
-
 function renderRow ({ item: row }) {
   if (row.isHeader) return <ListHeading title={row.key} count={row.count} />
-  return <ResultRow release={row.release}>{row.showsPrice && <MatchPrices release={row.release} />}</ResultRow>
+  return <ResultRow hasQuickAdd isScanMatch release={row.release} />
 }
 
 function createRows ({ savedReleases, catalogueReleases }) {

@@ -22,7 +22,7 @@ const SKELETON_ROW_COUNT = 5
 const FAILURE_TITLE = 'Search didn’t finish'
 
 function renderRow ({ item: row }) {
-  return <ResultRow release={row.release} />
+  return <ResultRow hasQuickAdd release={row.release} />
 }
 
 function NoResults ({ search: { query, status, errorCode }, onRetry, onSearchLocally }) {

@@ -1,0 +1,28 @@
+// One-line descriptions of pressings and of the user's copies.
+
+import { formatFormats } from '#core/text/release-text.js'
+import { formatQuantity } from './counts.js'
+import { abbreviateCondition, joinParts } from './labels.js'
+
+const MAX_COPY_LINE_COUNT = 3
+
+export function describeOrigin ({ year, country }) {
+  return joinParts([year, country]) || 'Year unknown'
+}
+
+export function describeEdition ({ year, formats, country }) {
+  return joinParts([year, formatFormats(formats), country])
+}
+
+function describeCopy ({ folderName, mediaCondition, sleeveCondition }) {
+  const [mediaGrade, sleeveGrade] = [mediaCondition, sleeveCondition].map(abbreviateCondition)
+  const grades = sleeveGrade && !mediaGrade ? `sleeve ${sleeveGrade}` : joinParts([mediaGrade, sleeveGrade], ' / ')
+  return joinParts([folderName, grades])
+}
+
+/** `copies` come from useCopyDetails. Returns at most MAX_COPY_LINE_COUNT lines. */
+export function describeCopies (copies) {
+  if (copies.length <= MAX_COPY_LINE_COUNT) return copies.map(describeCopy)
+  const lines = copies.slice(0, MAX_COPY_LINE_COUNT - 1).map(describeCopy)
+  return [...lines, `and ${formatQuantity(copies.length - lines.length, 'more copy', 'more copies')}`]
+}
