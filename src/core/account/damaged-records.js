@@ -15,7 +15,8 @@ function * discardRecords ({ payload: { tableName, ids } }) {
   // Before the removal, because until then every launch reports the rows again.
   if (source === 'lists') yield call(storePreference, PREFERENCE_KEYS.fullSyncRequestedAt, yield call(getTimestamp))
   const tableNames = isCache ? findTableNames({ source }) : [tableName]
-  yield call(commitChanges, () => ({ remove: Object.fromEntries(tableNames.map(name => [name, ids])) }))
+  const remove = Object.fromEntries(tableNames.map(name => [name, ids]))
+  yield call(commitChanges, () => ({ remove, clear: source === 'master' ? ['masterCoverage'] : [] }))
 }
 
 export function * watchDamagedRecords () {

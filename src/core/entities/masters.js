@@ -1,5 +1,21 @@
 // Builds the stored records of a master: its year and version count, and the barcodes of its pressings.
 
+import { createAccountSelector } from '#core/runtime/memoization.js'
+import { selectStoredTables } from './selectors.js'
+
+export function listMasterIds (summaries) {
+  const masterIds = new Set()
+  summaries.forEach(({ masterId }) => masterIds.add(masterId))
+  masterIds.delete(0)
+  return masterIds
+}
+
+/** Changes when an album joins or leaves the stored lists. */
+export const selectMasterChecksum = createAccountSelector(
+  [state => selectStoredTables(state).summaries],
+  summaries => [...listMasterIds(summaries)].reduce((sum, masterId) => sum + masterId, 0)
+)
+
 function createBarcodeRecord ({ id, barcodes }) {
   return { masterId: id, barcodes, searchText: ` ${barcodes.map(barcode => barcode.key).join(' ')} ` }
 }

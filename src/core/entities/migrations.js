@@ -42,6 +42,7 @@ const MOVE_LOCAL_TABLES = [
    CREATE TABLE masters (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE TABLE masterBarcodes (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE VIRTUAL TABLE masterBarcodesIndex USING fts5(words, content='', contentless_delete=1, detail=none);
+   CREATE TABLE masterCoverage (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
    INSERT INTO localChanges
      SELECT 1, json_object('id', 1, 'upsert', json_object(
        'valuePoints', json(points), 'pendingActions', json(actions), 'writeAttempts', json(attempts)))

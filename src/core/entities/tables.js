@@ -32,6 +32,8 @@ import { applyTableChanges } from '#core/repository/changes.js'
  * @typedef {{ id: number, year: ?number, country: ?string, formats: ReleaseSummary['formats'] }} Pressing
  * @typedef {{ masterId: number, barcodes: { key: string, pressings: Pressing[] }[], searchText: string }}
  *   MasterBarcodes
+ * @typedef {{ checksum: number, mirrorDate: string }} MasterCoverage The last set of listed masters that was looked
+ *   up completely.
  * @typedef {{ releaseId: number, coverUrl: string, palette: { bg: string, accent: string } }} PaletteRecord
  * @typedef {{ id: string, releaseId: number, resourceType: 'detail' | 'price' }} FailedJob
  *
@@ -82,6 +84,7 @@ export const TABLES = Object.freeze({
   textLines: { ...DETAIL, keyProperty: 'releaseId' }, // TextLines
   masters: { ...MASTER, keyProperty: 'id' }, // MasterRecord
   masterBarcodes: { ...MASTER, keyProperty: 'masterId', indexedProperty: 'searchText' }, // MasterBarcodes
+  masterCoverage: { ...MASTER, keyProperty: 'checksum', loadStage: 'deferred' }, // MasterCoverage
   prices: { ...CACHE, keyProperty: 'releaseId', source: 'price', loadStage: 'deferred' }, // PriceRecord
   palettes: { ...CACHE, keyProperty: 'releaseId', source: 'cover' }, // PaletteRecord
   failedJobs: { ...CACHE, keyProperty: 'id', source: 'job', loadStage: 'deferred' }, // FailedJob
