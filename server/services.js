@@ -21,6 +21,8 @@ import { createCopyEditor } from './collection/copy-editor.js'
 import { createCollectionPages } from './collection/pages.js'
 import { createCollectionValue } from './collection/value.js'
 import { createDatabase } from './database/database.js'
+import { createLookups } from './mirror/lookups.js'
+import { createMirror } from './mirror/mirror.js'
 import { createPrefetch } from './prefetch/prefetch.js'
 import { createPruning } from './pruning.js'
 import { createPolicy } from './rate-limit/policy.js'
@@ -33,6 +35,7 @@ export function createServices ({ config, pool, clock, fetch, logger }) {
   const accounts = createAccounts({ database })
   const sessions = createSessions({ database, clock, cipher })
   const pruning = createPruning({ database, clock, logger, sessions })
+  const mirror = createMirror({ database })
 
   const policy = createPolicy(config.catalogue)
   const tokenBucket = createTokenBucket({ database, clock, policy })
@@ -65,7 +68,6 @@ export function createServices ({ config, pool, clock, fetch, logger }) {
   }
 
   return {
-    database,
     cipher,
     sessions,
     signIn: createSignIn({ config, database, clock, cipher, sessions, oauthApi: createOauthApi({ client }) }),
@@ -76,7 +78,9 @@ export function createServices ({ config, pool, clock, fetch, logger }) {
     copyAdder: createCopyAdder({ clock, addLock, addRequests, collectionApi, details }),
     copyEditor: createCopyEditor({ collectionApi }),
     wantlistApi: createWantlistApi({ client }),
-    searchApi: createSearchApi({ client }),
+    searchApi: createSearchApi({ client, mirror, clock }),
+    mirror,
+    lookups: createLookups({ clock, details, mirror }),
     details,
     prices,
     prefetch,

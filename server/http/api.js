@@ -11,6 +11,7 @@ import { PRIORITIES } from '../rate-limit/policy.js'
 import { registerAccountRoutes } from '../routes/account.js'
 import { registerCollectionRoutes } from '../routes/collection.js'
 import { registerHealthRoute } from '../routes/health.js'
+import { registerLookupRoutes } from '../routes/lookups.js'
 import { registerPrefetchRoutes } from '../routes/prefetch.js'
 import { registerReleaseRoutes } from '../routes/releases.js'
 import { getModelReference, MODEL_SCHEMAS } from '../routes/schemas.js'
@@ -55,6 +56,7 @@ async function registerAuthenticatedRoutes (app, { config, services }) {
   registerCollectionRoutes(app, services)
   registerWantlistRoutes(app, services)
   registerReleaseRoutes(app, services)
+  registerLookupRoutes(app, services)
   registerSearchRoutes(app, services)
   registerPrefetchRoutes(app, services)
 }

@@ -1,16 +1,14 @@
 // The health check. It needs no session and never calls the catalogue.
 
 import { createObjectSchema, STRING } from '../shared/json-schema.js'
+import { MIRROR_DATE } from './lookups.js'
 
-export function registerHealthRoute (app, { database }) {
+export function registerHealthRoute (app, { mirror }) {
   app.get('/health', {
     schema: {
       operationId: 'getHealth',
-      summary: 'Check that PostgreSQL answers',
-      response: { 200: createObjectSchema({ status: STRING }) }
+      summary: "Check that PostgreSQL answers, and read the mirror's date",
+      response: { 200: createObjectSchema({ status: STRING, mirrorDate: MIRROR_DATE }) }
     }
-  }, async () => {
-    await database.query('SELECT 1')
-    return { status: 'ok' }
-  })
+  }, async () => ({ status: 'ok', mirrorDate: await mirror.readDate() }))
 }

@@ -57,6 +57,8 @@ const INPUTS_BY_OPERATION = {
   removeCopy: copyAddress,
   getWantlistPage: { query: { page: urlNumber } },
   addWant: { body: { releaseId: bodyNumber, notes, rating: bodyNumber } },
+  lookUpReleases: { body: { releaseIds: createArrayInput(bodyNumber) } },
+  lookUpMasters: { body: { masterIds: createArrayInput(bodyNumber) } },
   removeWant: { path: { releaseId: urlNumber } },
   getRelease: { path: { id: urlNumber } },
   getPrice: { path: { id: urlNumber } },

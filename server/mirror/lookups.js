@@ -1,0 +1,82 @@
+// Answers batch lookups of releases and masters from the cache and the mirror. It never calls the catalogue.
+
+import { DETAIL_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
+import { RELEASE_RECORD_VERSION } from '@sleevecase/common/record-versions.js'
+import { isEntryFresh, isFallbackEntry } from '../cache/freshness.js'
+import { mapRelease } from '../catalogue/map-release.js'
+
+/** The limit on the JSON of a response's items, which the phone parses in one task. A first item may exceed it. */
+export const MAX_ITEMS_BYTE_COUNT = 1_000_000
+
+function buildMirrorRelease ({ body, mirrorDate }) {
+  const detailCachedAt = new Date(mirrorDate).toISOString()
+  return Object.assign(mapRelease(body), { isFromMirror: true, recordVersion: RELEASE_RECORD_VERSION, detailCachedAt })
+}
+
+function buildMaster ({ pressings: pressingBodies, ...master }) {
+  const barcodesByKey = new Map()
+  for (const body of pressingBodies.sort((left, right) => left.id - right.id)) {
+    const { id, year, country, formats } = mapRelease(body)
+    for (const key of body.barcodeKeys) {
+      if (!barcodesByKey.has(key)) barcodesByKey.set(key, { key, pressings: [] })
+      barcodesByKey.get(key).pressings.push({ id, year, country, formats })
+    }
+  }
+  return { ...master, barcodes: [...barcodesByKey.values()] }
+}
+
+/** `buildItem(id)` returns null for an item that was not read because of the limit. */
+function buildBoundedResponse ({ knownIds, buildItem, mirrorDate }) {
+  const items = []
+  let byteCount = 0
+  for (const id of knownIds) {
+    const item = buildItem(id)
+    if (!item) break
+    byteCount += Buffer.byteLength(JSON.stringify(item))
+    if (byteCount > MAX_ITEMS_BYTE_COUNT && items.length > 0) break
+    items.push(item)
+  }
+  return { items, remainingIds: knownIds.slice(items.length), mirrorDate }
+}
+
+export function createLookups ({ clock, details, mirror }) {
+  /** A converted body has fewer fields than the mirror's, so it answers only for a release that the mirror lacks. */
+  function isEntryPreferred ({ entry, isInMirror }) {
+    const freshnessQuery = { entry, maxAgeMs: DETAIL_MAX_AGE_MS, nowMs: clock.now() }
+    return entry.hasBody && (isEntryFresh(freshnessQuery) || (!isInMirror && isFallbackEntry(freshnessQuery)))
+  }
+
+  async function lookUpReleases (requestedIds) {
+    const releaseIds = [...new Set(requestedIds)]
+    const [{ mirrorDate, decodersById }, cacheResults] = await Promise.all([
+      mirror.findReleases({ releaseIds, maxByteCount: MAX_ITEMS_BYTE_COUNT }),
+      Promise.all(releaseIds.map(async releaseId => ({ releaseId, ...await details.readCachedRecord({ releaseId }) })))
+    ])
+    const cachedReleasesById = new Map(cacheResults
+      .filter(({ releaseId, entry }) => isEntryPreferred({ entry, isInMirror: decodersById.has(releaseId) }))
+      .map(({ releaseId, record }) => [releaseId, record]))
+
+    function buildItem (id) {
+      if (cachedReleasesById.has(id)) return cachedReleasesById.get(id)
+      const decodeRelease = decodersById.get(id)
+      return decodeRelease && buildMirrorRelease({ body: decodeRelease(), mirrorDate })
+    }
+
+    const knownIds = releaseIds.filter(id => cachedReleasesById.has(id) || decodersById.has(id))
+    return buildBoundedResponse({ knownIds, buildItem, mirrorDate })
+  }
+
+  async function lookUpMasters (requestedIds) {
+    const masterIds = [...new Set(requestedIds)]
+    const { mirrorDate, decodersById } = await mirror.findMasters({ masterIds, maxByteCount: MAX_ITEMS_BYTE_COUNT })
+
+    function buildItem (id) {
+      const decodeMaster = decodersById.get(id)
+      return decodeMaster && buildMaster(decodeMaster())
+    }
+
+    return buildBoundedResponse({ knownIds: [...decodersById.keys()], buildItem, mirrorDate })
+  }
+
+  return { lookUpReleases, lookUpMasters }
+}

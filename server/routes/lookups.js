@@ -1,0 +1,52 @@
+// The batch lookup routes. They answer from the cache and the mirror, and make no catalogue request.
+
+import { MAX_LOOKUP_ID_COUNT } from '@sleevecase/common/limits.js'
+import { COUNT, createArraySchema, createObjectSchema, ID, makeNullable, STRING } from '../shared/json-schema.js'
+import { getModelReference, MODEL_SCHEMAS } from './schemas.js'
+
+export const MIRROR_DATE = {
+  ...makeNullable(STRING),
+  description: 'The date of the imported dump as YYYY-MM-DD, or null without a mirror'
+}
+
+const LOOKUP_IDS = { ...createArraySchema(ID), maxItems: MAX_LOOKUP_ID_COUNT }
+const { id, year, country, formats } = MODEL_SCHEMAS.Release.properties
+const PRESSING = createObjectSchema({ id, year, country, formats })
+
+const MASTER = createObjectSchema({
+  id,
+  originalYear: { ...year, description: 'The earliest year of any version' },
+  versionCount: COUNT,
+  barcodes: createArraySchema(createObjectSchema({ key: STRING, pressings: createArraySchema(PRESSING) }))
+})
+
+function createLookupSchema (itemSchema) {
+  return createObjectSchema({
+    items: createArraySchema(itemSchema),
+    remainingIds: {
+      ...createArraySchema(ID),
+      description: 'Known ids that did not fit into this response. An id that is in neither array is unknown.'
+    },
+    mirrorDate: MIRROR_DATE
+  })
+}
+
+export function registerLookupRoutes (app, { lookups }) {
+  app.post('/releases/lookup', {
+    schema: {
+      operationId: 'lookUpReleases',
+      summary: 'Read the details of releases from the cache, or else from the mirror',
+      body: createObjectSchema({ releaseIds: LOOKUP_IDS }),
+      response: { 200: createLookupSchema(getModelReference('Release')) }
+    }
+  }, request => lookups.lookUpReleases(request.body.releaseIds))
+
+  app.post('/masters/lookup', {
+    schema: {
+      operationId: 'lookUpMasters',
+      summary: 'Read masters from the mirror, with the barcodes of their pressings',
+      body: createObjectSchema({ masterIds: LOOKUP_IDS }),
+      response: { 200: createLookupSchema(MASTER) }
+    }
+  }, request => lookups.lookUpMasters(request.body.masterIds))
+}
