@@ -3,6 +3,9 @@
 
 const LATE_HARVEST = { title: 'Late Harvest', artist: 'The Brass Orchards' }
 const CARTOGRAPHY = { title: 'Cartography', artist: 'Hollow Atlas', barcode: '656605214320' }
+const SNOWBLIND = { title: 'Snowblind', artist: 'Harold Enright' }
+const NORDLYS = { title: 'Nordlys', artist: 'Åsa Lindstrøm' }
+const SHARED_REISSUE = { ...SNOWBLIND, barcode: '602498133774' }
 
 export const EXAMPLE_RELEASES = {
   // In the collection
@@ -33,7 +36,7 @@ export const EXAMPLE_RELEASES = {
       '(And Other Songs For The End Of The Shipping Forecast)',
     artist: 'We Were Lighthouses With The Greater Yarmouth Amateur Orchestral Society'
   },
-  withoutArt: { id: 1_204_073, title: 'Basement Demos', artist: 'Pylon Youth' },
+  withoutArt: { id: 1_204_073, title: 'Basement Demos', artist: 'Pylon Youth' }, // Another owned band has this name
   withoutYear: { id: 1_204_089, title: 'Dubplate Special', artist: 'Ibis Sound System' },
   oldest: { id: 1_204_094, title: 'New Sounds From Lenox Avenue', artist: 'Dexter Amory' },
   coloured: { id: 1_204_101, ...CARTOGRAPHY },
@@ -41,19 +44,25 @@ export const EXAMPLE_RELEASES = {
   cyrillic: { id: 1_204_122, title: 'Последний этаж', artist: 'Маяк-7' },
   upcE: { id: 1_204_138, title: 'Static Bloom', artist: 'Juno Hale', barcode: '04252614' },
   withoutCheckDigit: { id: 1_204_145, title: 'Cœur Électrique', artist: 'Cassia Rey', barcode: '074644540024' },
-  whiteCover: { id: 1_204_153, title: 'Snowblind', artist: 'Harold Enright' },
+  whiteCover: { id: 1_204_153, ...SNOWBLIND }, // Its album has 50 versions
   blackCover: { id: 1_204_167, title: 'Lights Out', artist: 'Veil Of Static' },
   greyCover: { id: 1_204_179, title: 'Aggregate', artist: 'Concrete Choir' },
   ownedPressing: { id: 1_204_184, ...LATE_HARVEST },
   // On the wantlist
-  wanted: { id: 1_204_190, title: 'Nordlys', artist: 'Åsa Lindstrøm', barcode: '7033662019045' },
+  wanted: { id: 1_204_190, ...NORDLYS, barcode: '7033662019045' },
   wantedNoneForSale: { id: 1_204_208, title: 'Signal / Noise', artist: 'Delta Parallax' },
   wantedPressing: { id: 1_204_213, ...LATE_HARVEST },
   // Only in the catalogue
   unlistedPressing: { id: 1_204_229, ...LATE_HARVEST, barcode: '8718469540167' },
   sharedBarcode: { id: 1_204_236, ...CARTOGRAPHY },
   unlisted: { id: 1_204_241, title: 'Tangerine Motorway', artist: 'The Lay-Bys', barcode: '634457712348' },
-  punctuation: { id: 1_204_257, title: "Rock & Roll's 100% Proof", artist: 'Rory Maddox Band' }
+  punctuation: { id: 1_204_257, title: "Rock & Roll's 100% Proof", artist: 'Rory Maddox Band' },
+  reissue: { id: 1_204_262, ...SNOWBLIND, barcode: '5021556300418' },
+  sharedReissue: { id: 1_204_278, ...SHARED_REISSUE },
+  sharedReissueEurope: { id: 1_204_283, ...SHARED_REISSUE },
+  sharedReissueClear: { id: 1_204_299, ...SHARED_REISSUE },
+  wantedAlbumReissue: { id: 1_204_305, ...NORDLYS, barcode: '7033662019052' },
+  printedUpcE: { id: 1_204_311, title: 'Pocket Change', artist: 'The Turnstiles', barcode: '01234565' }
 }
 
 export const SAMPLE_BARCODES = [
@@ -61,6 +70,9 @@ export const SAMPLE_BARCODES = [
   { label: 'Wanted', barcode: EXAMPLE_RELEASES.wanted.barcode },
   { label: 'Another pressing', barcode: EXAMPLE_RELEASES.unlistedPressing.barcode },
   { label: 'Shared barcode', barcode: EXAMPLE_RELEASES.sharedBarcode.barcode },
+  { label: 'One reissue', barcode: EXAMPLE_RELEASES.reissue.barcode },
+  { label: 'Several reissues', barcode: EXAMPLE_RELEASES.sharedReissue.barcode },
+  { label: 'Reissue of a want', barcode: EXAMPLE_RELEASES.wantedAlbumReissue.barcode },
   { label: 'Not owned', barcode: EXAMPLE_RELEASES.unlisted.barcode },
   { label: 'Unknown', barcode: '000000000017' }
 ]

@@ -3,6 +3,7 @@
 import formBody from '@fastify/formbody'
 import Fastify from 'fastify'
 
+import { writeDump } from './dump/dump-writer.js'
 import { createApiError } from './errors.js'
 import { createInterceptors } from './interceptors.js'
 import { createLateWrites } from './late-writes.js'
@@ -87,6 +88,7 @@ export async function startFakeCatalogue ({
     addAccount: store.addAccount,
     getAccount,
     website: { ...website, revokeTokens: tokenStore.revokeTokens },
+    writeDump: options => writeDump({ store, ...options }),
 
     approveAuthorization ({ authorizeUrl, username }) {
       return tokenStore.approveRequestToken({ token: getRequestToken(authorizeUrl), username })

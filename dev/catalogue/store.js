@@ -2,10 +2,16 @@
 // Lists are replaced, never mutated, so account definitions can be shared.
 
 import { createApiError } from './errors.js'
-import { createRelease, isGeneratedReleaseId } from './releases/release-factory.js'
+import { isGeneratedReleaseId, listFirstBlockIds, listPressingIds } from './releases/generated-ids.js'
+import { createRelease } from './releases/release-factory.js'
 
 function getListedReleaseIds (account) {
   return [...account.collection, ...account.wantlist].map(item => item.releaseId)
+}
+
+function addGeneratedPressingIds (releaseIds) {
+  const pressingIds = releaseIds.filter(isGeneratedReleaseId).flatMap(listPressingIds)
+  return [...new Set([...releaseIds, ...pressingIds])]
 }
 
 export function createStore ({ accounts, releases = [] }) {
@@ -25,9 +31,17 @@ export function createStore ({ accounts, releases = [] }) {
     searchableIds.add(release.id)
   }
 
+  /** The other pressings of a generated album exist without a declaration, which would slow a large account. */
+  function isOtherPressing (releaseId) {
+    if (!isGeneratedReleaseId(releaseId) || releasesById.has(releaseId)) return false
+    const isAlbumDeclared = listFirstBlockIds(releaseId).some(pressingId => releasesById.has(pressingId))
+    return isAlbumDeclared && listPressingIds(releaseId).includes(releaseId)
+  }
+
   /** Also returns a removed release, because lists keep its rows. */
   function getListedRelease (releaseId) {
-    if (releasesById.get(releaseId) === null) releasesById.set(releaseId, createRelease({ id: releaseId }))
+    const needsGeneration = releasesById.get(releaseId) === null || isOtherPressing(releaseId)
+    if (needsGeneration) releasesById.set(releaseId, createRelease({ id: releaseId }))
     return releasesById.get(releaseId)
   }
 
@@ -39,8 +53,8 @@ export function createStore ({ accounts, releases = [] }) {
 
   /** A generated account's releases are searchable only by that account, so other searches generate none of them. */
   function getSearchableReleases (account) {
-    const releaseIds = new Set([...searchableIds, ...getListedReleaseIds(account)])
-    return [...releaseIds].map(getListedRelease).filter(release => !release.isRemoved)
+    const releaseIds = addGeneratedPressingIds([...searchableIds, ...getListedReleaseIds(account)])
+    return releaseIds.map(getListedRelease).filter(release => !release.isRemoved)
   }
 
   function addAccount (definition) {
@@ -64,6 +78,7 @@ export function createStore ({ accounts, releases = [] }) {
     getAccounts: () => [...accountsByUsername.values()],
     declareRelease,
     saveRelease,
+    getReleaseIds: () => addGeneratedPressingIds([...releasesById.keys()]),
     getRelease,
     getListedRelease,
     getSearchableReleases

@@ -3,27 +3,25 @@
 import { UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
 
 import { createRandom } from '../random.js'
-import { ALBUMS_PER_ARTIST, getGeneratedReleaseId, PRESSINGS_PER_ALBUM } from '../releases/release-factory.js'
+import { ALBUMS_PER_ARTIST, encodeReleaseId, getAlbumNumber, PRESSINGS_PER_BLOCK } from '../releases/generated-ids.js'
 import { generateCopyValues } from './copy-fields.js'
 import { createAccount } from './custom-account.js'
 
-// Each seed has its own range of artists. The product of both constants keeps release ids below 2^31.
-const SEED_COUNT = 1000
-const ARTISTS_PER_SEED = 120_000
 const FOLDER_NAMES = ['Living Room', 'Studio', 'Storage', 'DJ Bag', 'For Sale', 'To Clean']
 const FOLDERS = FOLDER_NAMES.map((name, index) => ({ id: 5_100_001 + index, name }))
 const FOLDER_IDS = [UNCATEGORIZED_FOLDER_ID, ...FOLDERS.map(folder => folder.id)]
 
 function generateReleaseIds ({ releaseCount, seed, random }) {
   const releaseIds = new Set()
-  for (let artistIndex = seed % SEED_COUNT * ARTISTS_PER_SEED; releaseIds.size < releaseCount; artistIndex++) {
+  for (let artistIndex = 0; releaseIds.size < releaseCount; artistIndex++) {
     const albumCount = Math.ceil(ALBUMS_PER_ARTIST * random.getFloat() ** 3)
     for (let albumIndex = 0; albumIndex < albumCount; albumIndex++) {
-      const getReleaseId = pressingIndex => getGeneratedReleaseId({ artistIndex, albumIndex, pressingIndex })
+      const albumNumber = getAlbumNumber({ seed, artistIndex, albumIndex })
+      const getReleaseId = pressingIndex => encodeReleaseId({ albumNumber, pressingIndex })
       const firstPressingIndex = Number(random.getBoolean(0.25))
       const hasSecondPressing = random.getBoolean(0.06)
       releaseIds.add(getReleaseId(firstPressingIndex))
-      if (hasSecondPressing) releaseIds.add(getReleaseId((firstPressingIndex + 1) % PRESSINGS_PER_ALBUM))
+      if (hasSecondPressing) releaseIds.add(getReleaseId((firstPressingIndex + 1) % PRESSINGS_PER_BLOCK))
     }
   }
   return random.shuffleItems([...releaseIds].slice(0, releaseCount))

@@ -3,14 +3,13 @@
 
 import { UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
 
-import { DISCOGRAPHIES } from '../data/discographies.js'
 import { FEATURED_RELEASES } from '../data/featured-releases.js'
 import { GENRE_PROFILES } from '../data/genre-profiles.js'
 import { EXAMPLE_RELEASES } from '../examples.js'
 import { createRandom } from '../random.js'
-import { addDataGaps, generateAlbum, generateCareer, generatePressing } from '../releases/pressings.js'
 import { createFieldValues, generateCopyValues } from './copy-fields.js'
 import { createAccount } from './custom-account.js'
+import { createPressingGroups, createReissues, createVariants } from './main-pressings.js'
 
 export const MAIN_USERNAME = 'crate.digger'
 
@@ -19,9 +18,6 @@ const WANT_COUNT = 50
 const DUPLICATE_COUNT = 14
 const WANTED_ALBUM_COUNT = 36
 const UNLISTED_ALBUM_COUNT = 12
-const PRESSING_COUNT = 3
-const FIRST_RELEASE_ID = 31_000_000
-const FIRST_MASTER_ID = 3_100_000
 const SPARE_FOLDER_NAME = 'For Sale'
 const SPARE_COPY_VALUES = ['Good (G)', 'Very Good (VG)', 'Spare copy']
 const WANT_NOTES = [
@@ -69,27 +65,6 @@ function createFeaturedEntries () {
   })
 }
 
-// Designs rotate within a genre, so the albums of one artist differ when they stand side by side.
-function listAlbums ([profileName, discography]) {
-  const { designs } = GENRE_PROFILES[profileName]
-  return discography.trim().split('\n').flatMap(line => {
-    const [artistName, titles] = line.trim().split(': ')
-    const career = generateCareer({ artistName, profileName })
-    return titles.split('; ').map((title, albumIndex) => ({ career, title, albumIndex }))
-  }).map((album, index) => ({ ...album, design: designs[index % designs.length] }))
-}
-
-/** Returns one array of pressings per album, the original first. */
-function createPressingGroups () {
-  return Object.entries(DISCOGRAPHIES).flatMap(listAlbums).map(({ design, ...options }, index) => {
-    const album = generateAlbum({ ...options, masterId: FIRST_MASTER_ID + index })
-    return Array.from({ length: PRESSING_COUNT }, (_, pressingIndex) => {
-      const id = FIRST_RELEASE_ID + index * PRESSING_COUNT + pressingIndex
-      return { ...addDataGaps(generatePressing({ id, album, pressingIndex })), cover: { design } }
-    })
-  })
-}
-
 export function createMainAccount () {
   const random = createRandom('main account')
   const featuredEntries = createFeaturedEntries()
@@ -114,6 +89,9 @@ export function createMainAccount () {
   const ownedAlbumPressings = ownedGroups.slice(-wantedPressingCount).map(pressings => pressings[1])
   const wants = [...unownedAlbumPressings, ...ownedAlbumPressings].map(release => generateWant({ release, random }))
 
+  const featuredReleases = featuredEntries.map(entry => entry.release)
+  const variants = createVariants(groups.map(pressings => pressings.at(-1)))
+
   return createAccount({
     username: MAIN_USERNAME,
     description: 'Jazz, rock and a bit of everything',
@@ -121,6 +99,6 @@ export function createMainAccount () {
     folders: FOLDERS,
     collection: [...random.shuffleItems([...items, ...duplicateItems]), ...featuredItems],
     wantlist: [...random.shuffleItems(wants), ...featuredWants],
-    releases: [...featuredEntries.map(entry => entry.release), ...groups.flat()]
+    releases: [...featuredReleases, ...groups.flat(), ...variants, ...createReissues(featuredReleases)]
   })
 }

@@ -2,28 +2,15 @@
 // `copies` puts a release in the collection and `wantNotes` on the wantlist.
 
 import { EXAMPLE_RELEASES } from '../examples.js'
+import {
+  CARTOGRAPHY, defineAlbum, defineFormat, definePressing, LATE_HARVEST, LP, NORDLYS, SNOWBLIND
+} from './featured-albums.js'
 import { BLUE_MERIDIAN_TRACKS, COMPILATION_TRACKS, NOTTURNI_TRACKS, SYMPHONY_TRACKS } from './featured-tracklists.js'
-import { parseList } from './parse-list.js'
+import { UNLISTED_RELEASES } from './unlisted-releases.js'
 
 const NEAR_MINT = 'Near Mint (NM or M-)'
 const VERY_GOOD_PLUS = 'Very Good Plus (VG+)'
 const ONE_COPY = [{ rating: 4, values: [NEAR_MINT, VERY_GOOD_PLUS] }]
-
-function defineFormat (name, descriptions, options) {
-  return { name, qty: '1', descriptions: parseList(descriptions), ...options }
-}
-
-function definePressing (year, country, [name, catno], ...formats) {
-  return { year, country, labels: [{ name, catno }], formats }
-}
-
-function defineAlbum (profileName, styles, [design, palette] = []) {
-  return { profileName, styles: parseList(styles), cover: { design, palette } }
-}
-
-const LP = defineFormat('Vinyl', 'LP, Album')
-const LATE_HARVEST = { ...defineAlbum('classicRock', 'Folk Rock, Prog Rock', ['rainbow', 'harvest']), masterId: 48_120 }
-const CARTOGRAPHY = { ...defineAlbum('indieRock', 'Indie Rock, Dream Pop', ['contours', 'lagoon']), masterId: 48_121 }
 
 export const FEATURED_RELEASES = {
   owned: {
@@ -45,6 +32,14 @@ export const FEATURED_RELEASES = {
       'Cut from the [b]original mono tapes[/b]. ' +
       'See the [url=https://example.com/lantern]Lantern discography[/url] for earlier pressings.',
     tracklist: BLUE_MERIDIAN_TRACKS,
+    credits: [
+      { name: 'Ada Okonkwo', role: 'Piano, Composed By' },
+      { name: 'Dexter Amory', anv: 'Dex Lamont', role: 'Tenor Saxophone', tracks: 'A1 to A3, B2' },
+      { name: 'Wendell Pike', role: 'Double Bass' },
+      { name: 'Horace Mabry', role: 'Drums' },
+      { name: 'Ruth K. Mandel', role: 'Producer' }
+    ],
+    companies: [{ name: 'Pier Nine Sound', role: 'Recorded At' }, { name: 'Quayside Pressing', role: 'Pressed By' }],
     market: { have: 1840, want: 2615, lowestPrice: 84, numForSale: 7, suggestedPrice: 142.5 },
     copies: [{ rating: 5, values: [VERY_GOOD_PLUS, NEAR_MINT, 'Numbered 212 of 1,500'] }]
   },
@@ -74,6 +69,11 @@ export const FEATURED_RELEASES = {
       { name: 'Ilse Brandauer' }
     ],
     tracklist: SYMPHONY_TRACKS,
+    credits: [
+      { name: 'Edvard Halvorsrud', anv: 'Halvorsrud', role: 'Composed By' },
+      { name: 'Ilse Brandauer', role: 'Conductor' },
+      { name: 'Mirela Văcărescu', role: 'Cello', tracks: 'B3, B4' }
+    ],
     copies: ONE_COPY
   },
   compilation: {
@@ -101,6 +101,7 @@ export const FEATURED_RELEASES = {
   withoutArt: {
     ...defineAlbum('postPunk', 'Punk'),
     ...definePressing(1978, 'UK', ['Not On Label', 'none'], defineFormat('Cassette', 'Promo')),
+    artists: ['Pylon Youth (2)'],
     masterId: 0,
     imageCount: 0,
     barcodes: ['none'],
@@ -147,7 +148,7 @@ export const FEATURED_RELEASES = {
     copies: ONE_COPY
   },
   whiteCover: {
-    ...defineAlbum('ambient', 'Ambient', ['plain', 'white']),
+    ...SNOWBLIND,
     ...definePressing(1979, 'UK', ['Still Air', 'AIR 004'], LP),
     copies: ONE_COPY
   },
@@ -167,7 +168,7 @@ export const FEATURED_RELEASES = {
     copies: ONE_COPY
   },
   wanted: {
-    ...defineAlbum('ambient', 'Ambient, Drone', ['waves', 'pine']),
+    ...NORDLYS,
     ...definePressing(2019, 'Norway', ['Littoral Editions', 'LE-190'], { ...LP, text: 'Clear' }),
     market: { have: 486, want: 703, lowestPrice: 31, numForSale: 12, suggestedPrice: 38.4 },
     wantNotes: 'Clear vinyl only, with the print'
@@ -183,19 +184,5 @@ export const FEATURED_RELEASES = {
     ...definePressing(1975, 'Japan', ['Windmill', 'WJ-9012~3'], { ...LP, qty: '2' }),
     wantNotes: 'Must have the obi'
   },
-  unlistedPressing: {
-    ...LATE_HARVEST,
-    ...definePressing(2016, 'Europe', ['Windmill', 'WM-2041R'],
-      defineFormat('Vinyl', 'LP, Album, Reissue, Remastered', { qty: '2', text: 'Orange, 180 Gram' }))
-  },
-  sharedBarcode: { ...CARTOGRAPHY, ...definePressing(2014, 'Europe', ['Contour', 'CON-143'], LP) },
-  unlisted: {
-    ...defineAlbum('indieRock', 'Indie Rock', ['stripes', 'tangerine']),
-    ...definePressing(2021, 'UK', ['Slow Post', 'SLOW-171'], LP),
-    market: { have: 912, want: 140, lowestPrice: 18.5, numForSale: 24, suggestedPrice: 21 }
-  },
-  punctuation: {
-    ...defineAlbum('classicRock', 'Hard Rock'),
-    ...definePressing(1976, 'US', ['Big Acre', 'BA 7100'], LP)
-  }
+  ...UNLISTED_RELEASES
 }

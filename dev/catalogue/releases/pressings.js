@@ -6,8 +6,8 @@ import { generateBarcode, generateBarcodeSpellings } from './barcodes.js'
 import { generateFormats } from './formats.js'
 
 export const FIRST_BARCODE_YEAR = 1981
+export const LAST_YEAR = 2025
 
-const LAST_YEAR = 2025
 const REISSUE_COUNTRIES = ['Europe', 'Europe', 'US', 'Japan', 'UK & Europe']
 
 /** Returns the values that stay the same across one artist's albums. */
@@ -91,6 +91,14 @@ export function generatePressing ({ id, album, pressingIndex = 0 }) {
     primaryImageIndex: 0,
     ...generateMarket({ formats, year, random })
   }
+}
+
+/** Returns the edition of `pressing` for another country, which carries the same barcode. */
+export function generateVariant ({ id, pressing }) {
+  const random = createRandom(`variant:${id}`)
+  const country = random.pickItem(REISSUE_COUNTRIES.filter(name => name !== pressing.country))
+  const labels = pressing.labels.map(({ name, catno }) => ({ name, catno: catno.replace(/\d$/, '$&X') }))
+  return { ...pressing, id, country, labels, ...generateMarket({ ...pressing, random }) }
 }
 
 /** Removes values at about the rates seen in real collections. */

@@ -4,27 +4,18 @@ import { GENRE_PROFILES } from '../data/genre-profiles.js'
 import { ARTIST_TEMPLATES, TITLE_TEMPLATES } from '../data/title-templates.js'
 import { createRandom } from '../random.js'
 import { generateBarcode } from './barcodes.js'
-import { addDataGaps, generateAlbum, generateCareer, generatePressing } from './pressings.js'
+import { ALBUMS_PER_ARTIST, decodeReleaseId, FIRST_GENERATED_ID, isGeneratedReleaseId } from './generated-ids.js'
+import { addDataGaps, generateAlbum, generateCareer, generatePressing, generateVariant } from './pressings.js'
 import { generateText } from './templates.js'
 
-export const ALBUMS_PER_ARTIST = 8
-export const PRESSINGS_PER_ALBUM = 2
-
-const FIRST_GENERATED_ID = 100_000_000
 const CUSTOM_MASTER_ID_OFFSET = 5_000_000
+// This pressing of a generated album has the barcode of the previous one.
+const VARIANT_PRESSING_INDEX = 3
 const LABEL_TEMPLATES = ['{coined}', '{surname} Records', '{adjective} {noun}', '{term} Recordings']
 const COMMON_PROFILE_NAMES = ['hardBop', 'classicRock', 'postPunk', 'indieRock', 'indieRock', 'techno', 'soul', 'folk']
 const WEIGHTED_PROFILE_NAMES = [
   ...Object.keys(GENRE_PROFILES), ...COMMON_PROFILE_NAMES, ...COMMON_PROFILE_NAMES, ...COMMON_PROFILE_NAMES
 ]
-
-export function isGeneratedReleaseId (id) {
-  return id >= FIRST_GENERATED_ID
-}
-
-export function getGeneratedReleaseId ({ artistIndex, albumIndex, pressingIndex }) {
-  return FIRST_GENERATED_ID + (artistIndex * ALBUMS_PER_ARTIST + albumIndex) * PRESSINGS_PER_ALBUM + pressingIndex
-}
 
 function generateArtistAlbum ({ artistKey, profileNames, albumIndex, masterId }) {
   const random = createRandom(`artist:${artistKey}`)
@@ -40,16 +31,16 @@ function generateArtistAlbum ({ artistKey, profileNames, albumIndex, masterId })
   return generateAlbum({ career, albumIndex, masterId, title })
 }
 
-// A generated id encodes its artist, album and pressing, so neighbouring ids share an artist or a master.
 function createGeneratedRelease (id) {
-  const albumNumber = Math.floor((id - FIRST_GENERATED_ID) / PRESSINGS_PER_ALBUM)
+  const { albumNumber, pressingIndex } = decodeReleaseId(id)
+  if (pressingIndex === VARIANT_PRESSING_INDEX) return generateVariant({ id, pressing: createGeneratedRelease(id - 1) })
   const album = generateArtistAlbum({
     artistKey: Math.floor(albumNumber / ALBUMS_PER_ARTIST),
     profileNames: WEIGHTED_PROFILE_NAMES,
     albumIndex: albumNumber % ALBUMS_PER_ARTIST,
     masterId: FIRST_GENERATED_ID + CUSTOM_MASTER_ID_OFFSET + albumNumber
   })
-  return addDataGaps(generatePressing({ id, album, pressingIndex: id % PRESSINGS_PER_ALBUM }))
+  return addDataGaps(generatePressing({ id, album, pressingIndex }))
 }
 
 function createCompleteRelease (id) {
@@ -62,7 +53,10 @@ function createCompleteRelease (id) {
   return { ...generatePressing({ id, album }), barcodes: [generateBarcode({ id })] }
 }
 
-/** An entry of `options.artists` is a name or `{ name, anv, join }`. */
+/**
+ * An entry of `options.artists` is a name or `{ name, anv, join }`, one of `credits` is `{ name, anv, role, tracks }`,
+ * and one of `companies` is `{ name, role, catno }`. Each may have an `id`, which otherwise follows from the name.
+ */
 export function createRelease (options) {
   const { id } = options
   const defaults = isGeneratedReleaseId(id) ? createGeneratedRelease(id) : createCompleteRelease(id)

@@ -1,8 +1,9 @@
 // Invents a tracklist on request. Pressings of one master share their tracks; the positions follow the format.
 
 import { GENRE_PROFILES } from '../data/genre-profiles.js'
-import { TITLE_TEMPLATES } from '../data/title-templates.js'
+import { ARTIST_TEMPLATES, TITLE_TEMPLATES } from '../data/title-templates.js'
 import { createRandom } from '../random.js'
+import { generateGenreCredit } from './credits.js'
 import { countDiscs, hasFormat } from './formats.js'
 import { generateText } from './templates.js'
 
@@ -30,8 +31,7 @@ function listPositions ({ sideLetters, trackCount }) {
   })
 }
 
-export function getTracklist (release) {
-  if (release.tracklist) return release.tracklist
+function generateTracks (release) {
   const random = createRandom(`tracks:${release.masterId || release.id}`)
   const { titleTemplates, trackCountRange } = GENRE_PROFILES[release.profileName]
   const isSingle = hasFormat(release, 'Single') || hasFormat(release, '7"')
@@ -47,4 +47,19 @@ export function getTracklist (release) {
   return [...titles].map((title, index) => (
     { position: positions[index], type_: 'track', title, duration: hasDurations ? generateDuration() : '' }
   ))
+}
+
+/** Every track of a compilation has its own artist. On other albums, some tracks credit their writer. */
+export function getTracklist (release) {
+  if (release.tracklist) return release.tracklist
+  const { profileName } = release
+  const random = createRandom(`track credits:${release.masterId || release.id}`)
+  const templates = ARTIST_TEMPLATES[GENRE_PROFILES[profileName].artistTemplates]
+  const isCompilation = release.artists[0]?.name === 'Various'
+  return generateTracks(release).map(track => {
+    if (isCompilation) return { ...track, artists: [{ name: generateText({ templates, random }) }] }
+    const hasWriter = !release.credits && random.getBoolean(0.15)
+    if (!hasWriter) return track
+    return { ...track, extraartists: [generateGenreCredit({ profileName, role: 'Written-By', random })] }
+  })
 }

@@ -1,4 +1,5 @@
-// Catalogue search by text or barcode. As on Discogs, a barcode search also returns rows that do not carry the code.
+// Catalogue search by text, barcode or catalogue number.
+// As on Discogs, a barcode search also returns rows that do not carry the code.
 
 import { requireAccount } from '../oauth/authentication.js'
 import { paginateItems } from '../serializers/pagination.js'
@@ -58,15 +59,28 @@ function searchByBarcode ({ releases, barcode }) {
   return [...matches, ...unrelatedReleases.slice(0, UNRELATED_ROW_COUNT)]
 }
 
+// Separators are ignored. Longer numbers match too and can outrank the exact one, so here they always do.
+function searchByCatalogueNumber ({ releases, catalogueNumber }) {
+  const removeSeparators = text => splitWords(text).join('')
+  const queryKey = removeSeparators(catalogueNumber)
+  if (!queryKey) return []
+  const listKeys = release => release.labels.map(({ catno = '' }) => removeSeparators(catno))
+  const getRank = release => Number(listKeys(release).includes(queryKey))
+  return releases
+    .filter(release => listKeys(release).some(key => key.startsWith(queryKey)))
+    .sort((left, right) => getRank(left) - getRank(right))
+}
+
 function listMasterResults (releases) {
   const releasesWithMaster = releases.filter(release => release.masterId)
   const releasesByMasterId = new Map(releasesWithMaster.map(release => [release.masterId, release]))
   return [...releasesByMasterId.values()].map(release => ({ type: 'master', release }))
 }
 
-function findResults ({ releases, query: { q: text = '', barcode, type } }) {
+function findResults ({ releases, query: { q: text = '', barcode, catno, type } }) {
   let matches = searchByText({ releases, text: String(text) })
   if (barcode !== undefined) matches = searchByBarcode({ releases: matches, barcode: String(barcode) })
+  if (catno !== undefined) matches = searchByCatalogueNumber({ releases: matches, catalogueNumber: String(catno) })
   const releaseResults = matches.map(release => ({ type: 'release', release }))
   return [...listMasterResults(matches), ...releaseResults].filter(result => !type || result.type === type)
 }

@@ -2,6 +2,7 @@
 
 import { hashText } from '../random.js'
 import { formatArtistCredit } from '../releases/artist-credit.js'
+import { getCompanies, getCredits } from '../releases/credits.js'
 import { getIdentifiers, getNotes, getReleaseDate } from '../releases/details.js'
 import { countDiscs } from '../releases/formats.js'
 import { getTracklist } from '../releases/tracklist.js'
@@ -9,25 +10,38 @@ import { serializeStats } from './prices.js'
 import { API_URL, getCoverUrls, getImageUrl, IMAGE_SIZE, THUMBNAIL_SIZE, WEBSITE_URL } from './urls.js'
 
 const VARIOUS_ARTIST_ID = 194
+const ENTITY_TYPES_BY_ROLE = { Label: '1', 'Pressed By': '17', 'Recorded At': '23' }
 
-const getEntityId = name => 1000 + hashText(name) % 9_000_000
+/** Namesakes get different ids, because their names differ in the number: "Omen" and "Omen (2)". */
+function getEntityId ({ id, name }) {
+  return id ?? (name === 'Various' ? VARIOUS_ARTIST_ID : 1000 + hashText(name) % 2_000_000_000)
+}
 
 function serializeMasterFields ({ masterId }) {
   return { master_id: masterId, master_url: masterId ? `${API_URL}/masters/${masterId}` : null }
 }
 
-function serializeArtist ({ name, anv = '', join = '' }) {
-  const id = name === 'Various' ? VARIOUS_ARTIST_ID : getEntityId(name)
-  return { name, anv, join, role: '', tracks: '', id, resource_url: `${API_URL}/artists/${id}` }
+function serializeArtist (artist) {
+  const { name, anv = '', join = '', role = '', tracks = '' } = artist
+  const id = getEntityId(artist)
+  return { name, anv, join, role, tracks, id, resource_url: `${API_URL}/artists/${id}` }
 }
 
-function serializeLabel ({ name, catno }) {
-  const id = getEntityId(name)
-  return { name, catno, entity_type: '1', entity_type_name: 'Label', id, resource_url: `${API_URL}/labels/${id}` }
+/** Also serializes a company, which is a label with another role. */
+function serializeLabel (label) {
+  const { name, catno = '', role = 'Label' } = label
+  const id = getEntityId(label)
+  const entityFields = { entity_type: ENTITY_TYPES_BY_ROLE[role], entity_type_name: role }
+  return { name, catno, ...entityFields, id, resource_url: `${API_URL}/labels/${id}` }
 }
 
 function serializeTrack (track) {
-  return track.artists ? { ...track, artists: track.artists.map(serializeArtist) } : track
+  return {
+    ...track,
+    ...(track.artists && { artists: track.artists.map(serializeArtist) }),
+    ...(track.extraartists && { extraartists: track.extraartists.map(serializeArtist) }),
+    ...(track.sub_tracks && { sub_tracks: track.sub_tracks.map(serializeTrack) })
+  }
 }
 
 function serializeImages ({ release, publicUrl }) {
@@ -79,8 +93,9 @@ function serializeGeneratedDetail ({ release, currency }) {
     notes: getNotes(release),
     identifiers: getIdentifiers(release),
     tracklist: getTracklist(release).map(serializeTrack),
+    extraartists: getCredits(release).map(serializeArtist),
     series: [],
-    companies: [],
+    companies: getCompanies(release).map(serializeLabel),
     format_quantity: countDiscs(release.formats),
     community: { have: release.have, want: release.want, status: 'Accepted', data_quality: 'Correct' },
     num_for_sale: stats.num_for_sale ?? 0,

@@ -123,3 +123,24 @@ test('barcode search appends unrelated rows, and 12 digits find a stored leading
   assert.deepEqual(await searchIds('0012345678905'), [8, 9, 1, 2, 3])
   assert.deepEqual(await searchIds('000000000017'), [1, 2, 3])
 })
+
+test('catno search ignores separators and puts longer numbers before the exact one', async t => {
+  const catalogueNumbers = ['SUB-15', 'SUB 150', 'SUB 1', 'XSUB 15']
+  const releases = catalogueNumbers.map((catno, index) => ({ id: index + 1, labels: [{ name: 'Subway', catno }] }))
+  const { getBody } = await startClient(t, { releases })
+  for (const [catno, expectedIds] of [['SUB+15', [2, 1]], ['sub15', [2, 1]], ['SUB+16', []], ['-', []]]) {
+    const { results } = await getBody(`/database/search?type=release&catno=${catno}`)
+    assert.deepEqual(results.map(row => row.id), expectedIds, catno)
+  }
+})
+
+test("the search and release routes find a generated album's unlisted pressings", async t => {
+  const account = createGeneratedAccount({ username: 'collector', itemCount: 10 })
+  const { getBody } = await startClient(t, { accounts: [account] })
+  const { results } = await getBody('/database/search?type=release')
+  const row = results.findLast(({ user_data: userData }) => !userData.in_collection)
+  const { master_id: masterId, identifiers } = await getBody(`/releases/${row.id}`)
+  assert.ok(results.some(otherRow => otherRow.user_data.in_collection && otherRow.master_id === masterId))
+  const barcodePage = await getBody(`/database/search?type=release&barcode=${identifiers[0].value}`)
+  assert.ok(barcodePage.results.some(({ id }) => id === row.id))
+})

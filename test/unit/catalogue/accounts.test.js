@@ -6,6 +6,7 @@ import { includesBarcode, parseBarcode } from '@sleevecase/common/barcodes.js'
 import { readAccountItems, readRelease } from '#dev/catalogue/accounts/account-reader.js'
 import { createDemoAccounts } from '#dev/catalogue/accounts/demo-accounts.js'
 import { createGeneratedAccount } from '#dev/catalogue/accounts/generated-account.js'
+import { UNLISTED_RELEASES } from '#dev/catalogue/data/unlisted-releases.js'
 import { EXAMPLE_RELEASES, SAMPLE_BARCODES } from '#dev/catalogue/examples.js'
 import { formatArtistCredit } from '#dev/catalogue/releases/artist-credit.js'
 import { createRelease } from '#dev/catalogue/releases/release-factory.js'
@@ -36,17 +37,13 @@ test('each example agrees with its release and has the list membership that its 
     duplicate: [2, 0],
     wanted: [0, 1],
     wantedNoneForSale: [0, 1],
-    wantedPressing: [0, 1],
-    unlistedPressing: [0, 0],
-    sharedBarcode: [0, 0],
-    unlisted: [0, 0],
-    punctuation: [0, 0]
+    wantedPressing: [0, 1]
   }
   for (const [name, { id, title, artist, barcode }] of Object.entries(EXAMPLE_RELEASES)) {
     const { detail } = readRelease({ account: mainAccount, releaseId: id })
     const countMatches = items => items.filter(item => item.releaseId === id).length
     const counts = [mainAccount.collection, mainAccount.wantlist].map(countMatches)
-    const expectedCounts = expectedCountsByName[name] ?? [1, 0]
+    const expectedCounts = name in UNLISTED_RELEASES ? [0, 0] : expectedCountsByName[name] ?? [1, 0]
     assert.deepEqual([detail.title, formatArtistCredit(detail.artists), counts], [title, artist, expectedCounts])
     if (barcode) assert.ok(findReleaseIds(barcode).includes(id), name)
   }
@@ -58,7 +55,7 @@ test('the oldest example precedes every other dated release', () => {
 })
 
 test('each sample barcode matches the expected number of releases', () => {
-  assert.deepEqual(SAMPLE_BARCODES.map(({ barcode }) => findReleaseIds(barcode).length), [1, 1, 1, 2, 1, 0])
+  assert.deepEqual(SAMPLE_BARCODES.map(({ barcode }) => findReleaseIds(barcode).length), [1, 1, 1, 2, 1, 3, 1, 1, 0])
 })
 
 test('a generated account depends only on its seed, and two seeds share no release', () => {
