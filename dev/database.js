@@ -38,11 +38,13 @@ function describeFailure ({ client, error }) {
     'or set DATABASE_URL to another server.'
 }
 
-async function runStatement ({ databaseUrl, sql }) {
+/** Resolves to the statement's rows. */
+export async function runStatement ({ databaseUrl, sql }) {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS })
   try {
     await client.connect()
-    await client.query(sql)
+    const { rows } = await client.query(sql)
+    return rows
   } catch (error) {
     throw new SetupError(describeFailure({ client, error }), { cause: error })
   } finally {

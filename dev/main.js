@@ -1,9 +1,10 @@
 // `npm run dev`: the fake catalogue, the real backend and the live browser preview, on one loopback origin.
 
 import { DEV_PORT, DEV_URL, METRO_PORT } from './addresses.js'
-import { createDemoAccounts } from './catalogue/accounts/demo-accounts.js'
+import { createDemoAccounts, DEMO_USERNAMES } from './catalogue/accounts/demo-accounts.js'
 import { loadRecordedAccount } from './catalogue/accounts/recorded-account.js'
 import { createDatabaseIfMissing, getDatabaseUrl } from './database.js'
+import { prepareDemoMirror } from './demo-mirror.js'
 import { startMetro } from './metro.js'
 import { findFreePort } from './ports.js'
 import { createLiveBundleRoutes } from './routes/bundle.js'
@@ -37,11 +38,20 @@ async function runServers () {
   const metro = startMetro({ port: await findFreePort(METRO_PORT) })
   stopFunctions.push(metro.stop)
   const bundleRoutes = createLiveBundleRoutes({ metroUrl: metro.url })
-  const servers = await startServers({ port: DEV_PORT, databaseUrl: getDatabaseUrl(), accounts, bundleRoutes })
+  const databaseUrl = getDatabaseUrl()
+  const servers = await startServers({ port: DEV_PORT, databaseUrl, accounts, bundleRoutes })
   stopFunctions.push(servers.stop)
 
-  await metro.buildPreview()
+  const [completeMirror] = await Promise.all([
+    prepareDemoMirror({ databaseUrl, accounts, importMirror: servers.importMirror }),
+    metro.buildPreview()
+  ])
   console.log(`\nSleevecase is running at ${DEV_URL}\nPress Ctrl+C to stop.\n`)
+  if (completeMirror) {
+    console.log(`Adding the releases of ${DEMO_USERNAMES.large} to the mirror. The other accounts are ready.`)
+    await completeMirror()
+    console.log('The mirror is complete.')
+  }
   throw new SetupError(`Metro exited with code ${await metro.exitCode}.`)
 }
 

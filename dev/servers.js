@@ -4,6 +4,7 @@ import { createBackend } from '#server/backend.js'
 import { loadConfig } from '#server/config.js'
 import { DEV_HOST } from './addresses.js'
 import { startFakeCatalogue } from './catalogue/server.js'
+import { importCatalogueDump } from './mirror.js'
 import { addControlRoutes } from './routes/controls.js'
 import { addCatalogueProxy, CATALOGUE_PREFIX, closeBlockedConnection, markAsDeviceRoute } from './routes/network.js'
 import { addPageRoutes } from './routes/pages.js'
@@ -21,11 +22,13 @@ export async function startServers ({
   requestsPerMinute = DEMO_REQUESTS_PER_MINUTE,
   catalogueOptions,
   backendEnvironment,
-  clock
+  clock,
+  hasMirror = false
 }) {
   const url = `http://${DEV_HOST}:${port}`
   const publicUrl = url + CATALOGUE_PREFIX
   const catalogue = await startFakeCatalogue({ accounts, requestsPerMinute, publicUrl, ...catalogueOptions })
+  const importMirror = dumpOptions => importCatalogueDump({ catalogue, databaseUrl, ...dumpOptions })
   let backend
 
   async function stop () {
@@ -58,9 +61,10 @@ export async function startServers ({
       app.register(bundleRoutes)
     })
     await backend.listen({ host: DEV_HOST, port })
+    if (hasMirror) await importMirror()
   } catch (error) {
     await stop()
     throw error
   }
-  return { url, catalogue, stop }
+  return { url, catalogue, importMirror, stop }
 }

@@ -2,6 +2,7 @@
 
 import { randomBytes } from 'node:crypto'
 import { startFakeCatalogue } from '#dev/catalogue/server.js'
+import { importCatalogueDump } from '#dev/mirror.js'
 import { createBackend } from '#server/backend.js'
 import { loadConfig } from '#server/config.js'
 import { createDatabase, createPool } from '#server/database/database.js'
@@ -64,8 +65,12 @@ export async function fetchSessionToken ({ sendRequest, catalogue, username }) {
   return body.sessionToken
 }
 
-/** `environment` overrides configuration variables. `clock`, `fetch` and `logStream` are passed to the backend. */
-export async function startTestBackend ({ catalogueOptions, environment: overrides, ...backendOptions } = {}) {
+/**
+ * `environment` overrides configuration variables, and `hasMirror` imports the catalogue's dump.
+ * `clock`, `fetch` and `logStream` are passed to the backend.
+ */
+export async function startTestBackend (options = {}) {
+  const { catalogueOptions, environment: overrides, hasMirror = false, ...backendOptions } = options
   const { databaseName, databaseUrl, drop } = await createTestDatabase()
   const catalogue = await startFakeCatalogue(catalogueOptions)
   const defaultUsername = catalogueOptions?.accounts?.[0]?.username
@@ -78,6 +83,7 @@ export async function startTestBackend ({ catalogueOptions, environment: overrid
   const pool = createPool({ databaseUrl, databasePoolSize: 1 })
   const { query, runTransaction } = createDatabase({ pool })
   const sendRequest = createRequestFunction({ backendUrl })
+  const importMirror = dumpOptions => importCatalogueDump({ catalogue, databaseUrl, ...dumpOptions })
 
   /** Approves the authorization as `username` and returns the callback URL. */
   function authorize ({ startUrl, username = defaultUsername }) {
@@ -101,6 +107,13 @@ export async function startTestBackend ({ catalogueOptions, environment: overrid
     await drop()
   }
 
+  try {
+    if (hasMirror) await importMirror()
+  } catch (error) {
+    await stop()
+    throw error
+  }
+
   return {
     backendUrl,
     catalogue,
@@ -112,6 +125,7 @@ export async function startTestBackend ({ catalogueOptions, environment: overrid
     sendRequest,
     authorize,
     signIn,
+    importMirror,
     reset,
     stop
   }

@@ -1,0 +1,45 @@
+// Keeps the mirror of `npm run dev` equal to the demo data. The large account's releases take too long to import at
+// every start, so a fingerprint of the data's sources is stored with the mirror. Any import drops it with its table.
+
+import { hash } from 'node:crypto'
+import { readdir, readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { format, subMonths } from 'date-fns'
+import { runStatement } from './database.js'
+import { PROJECT_DIRECTORY } from './expo-cli.js'
+
+const SOURCE_DIRECTORIES = ['common', 'dev/catalogue', 'server/mirror']
+const READ_FINGERPRINT_SQL = "SELECT obj_description(to_regclass('mirror.releases'), 'pg_class') AS fingerprint"
+
+function getDumpDate (ageInMonths) {
+  return format(subMonths(Date.now(), ageInMonths), 'yyyy-MM-01')
+}
+
+async function readSources (directory) {
+  const fileNames = await readdir(join(PROJECT_DIRECTORY, directory), { recursive: true })
+  const sourceNames = fileNames.filter(fileName => fileName.endsWith('.js')).sort()
+  return Promise.all(sourceNames.map(fileName => readFile(join(PROJECT_DIRECTORY, directory, fileName), 'utf8')))
+}
+
+async function computeFingerprint (accounts) {
+  const sources = await Promise.all(SOURCE_DIRECTORIES.map(readSources))
+  // The recorded account's releases come from files outside the project.
+  const definedReleases = accounts.map(account => account.releases)
+  return hash('sha256', JSON.stringify([getDumpDate(0), sources, definedReleases]))
+}
+
+/**
+ * Replaces a missing or outdated mirror with last month's dump, which lacks the generated releases.
+ * Resolves to a function that imports this month's, which has them, or to null when the mirror is current.
+ */
+export async function prepareDemoMirror ({ databaseUrl, accounts, importMirror }) {
+  const fingerprint = await computeFingerprint(accounts)
+  const [storedMirror] = await runStatement({ databaseUrl, sql: READ_FINGERPRINT_SQL })
+  if (storedMirror.fingerprint === fingerprint) return null
+  await importMirror({ dumpDate: getDumpDate(1), hasGeneratedReleases: false })
+
+  return async function completeMirror () {
+    await importMirror({ dumpDate: getDumpDate(0) })
+    await runStatement({ databaseUrl, sql: `COMMENT ON TABLE mirror.releases IS '${fingerprint}'` })
+  }
+}
