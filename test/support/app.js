@@ -6,7 +6,7 @@ import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:time
 import { selectAccountStatus, selectSignIn } from '#core/account/selectors.js'
 import { accountActions } from '#core/account/slice.js'
 import { selectQueuedActions } from '#core/entities/list-selectors.js'
-import { selectCacheProgress, selectDueChecks } from '#core/prefetch/selectors.js'
+import { selectDueChecks } from '#core/prefetch/selectors.js'
 import { createApp } from '#core/store.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
@@ -19,7 +19,7 @@ const WAIT_TIMEOUT_MS = 30_000
 
 function selectIsPrefetchIdle (state) {
   const isQueuingDue = selectSync(state).syncState === 'syncing' || selectDueChecks(state).length > 0
-  return !isQueuingDue && selectCacheProgress(state).pendingCount === 0
+  return !isQueuingDue && state.prefetch.pendingCount === 0
 }
 
 export async function hasPendingJobs (backend) {

@@ -4,6 +4,7 @@ import { DETAIL_MAX_AGE_MS, NOT_FOUND_MAX_AGE_MS, isFresh } from '@sleevecase/co
 
 import { splitIntoChunks } from '#core/runtime/arrays.js'
 import { mergeRelease } from './release-shapes.js'
+import { selectDetailStats } from './selectors.js'
 import { createDetailKeys } from './stored-keys.js'
 import { isRecordCurrent } from './tables.js'
 import { getTextLines } from './text-lines.js'
@@ -12,16 +13,21 @@ import { getTextLines } from './text-lines.js'
 const MERGE_CHUNK_SIZE = 100
 const EMPTY_STATS = { have: null, want: null, country: null, barcodes: [] }
 
+export const getDetailMaxAgeMs = stats => stats.isNotFound ? NOT_FOUND_MAX_AGE_MS : DETAIL_MAX_AGE_MS
+
+/** False without a detail, and for one from the mirror, which lacks the images and the have and want counts. */
+export const hasCatalogueAnswer = stats => stats !== undefined && !stats.isFromMirror
+
+export const isDetailCurrent = stats => stats.isNotFound || isRecordCurrent('detailStats', stats)
+
 export function isDetailFresh ({ stats, nowMs }) {
-  if (stats === undefined || stats.isFromMirror) return false
-  const isCurrent = stats.isNotFound || isRecordCurrent('detailStats', stats)
-  const maxAgeMs = stats.isNotFound ? NOT_FOUND_MAX_AGE_MS : DETAIL_MAX_AGE_MS
-  return isCurrent && isFresh({ fetchedAt: stats.detailCachedAt, maxAgeMs, nowMs })
+  if (!hasCatalogueAnswer(stats) || !isDetailCurrent(stats)) return false
+  return isFresh({ fetchedAt: stats.detailCachedAt, maxAgeMs: getDetailMaxAgeMs(stats), nowMs })
 }
 
 /** False for a release that the catalogue never found, whose barcodes are therefore unknown. */
 export function hasDetailContent (stats) {
-  return !stats.isNotFound || stats.have !== null || stats.barcodes.length > 0
+  return !stats.isNotFound || stats.have !== null || stats.recordVersion !== undefined
 }
 
 /** Returns the record of `detail` for each table whose source is a detail. */
@@ -43,10 +49,10 @@ function createNotFoundRecords ({ releaseId, timeMs, storedStats }) {
 }
 
 /**
- * Returns the `upsert` part of a change set. Each of `results` is `{ releaseId, detail, timeMs }`, where `detail`
- * is null for a release that the catalogue reported as not found at `timeMs`.
+ * Returns a change set. Each of `results` is `{ releaseId, detail, timeMs }`, where `detail` is null for a
+ * release that the catalogue reported as not found at `timeMs`.
  */
-export async function createDetailUpserts ({ results, detailStats, loadRecords }) {
+export async function createDetailChanges ({ state, loadRecords, results }) {
   const upsert = { details: [], detailStats: [], textLines: [] }
   for (const chunk of splitIntoChunks(results, MERGE_CHUNK_SIZE)) {
     const storedDetails = await loadRecords('details', chunk.map(result => result.releaseId))
@@ -54,9 +60,9 @@ export async function createDetailUpserts ({ results, detailStats, loadRecords }
     for (const { releaseId, detail, timeMs } of chunk) {
       const records = detail
         ? createDetailRecords(mergeRelease({ details: [storedDetailsById.get(releaseId), detail] }))
-        : createNotFoundRecords({ releaseId, timeMs, storedStats: detailStats.get(releaseId) })
+        : createNotFoundRecords({ releaseId, timeMs, storedStats: selectDetailStats(state).get(releaseId) })
       for (const [tableName, record] of Object.entries(records)) upsert[tableName].push(record)
     }
   }
-  return upsert
+  return { upsert }
 }

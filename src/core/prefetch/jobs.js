@@ -1,30 +1,55 @@
 // Decides which details and prices the backend should fetch.
 
-import { NOT_FOUND_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
+import { NOT_FOUND_MAX_AGE_MS, OWNED_PRICE_MAX_AGE_MS, PRICE_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
+import { getRarityScore } from '@sleevecase/common/rarity.js'
 
 import { getOwnedReleaseIds } from '#core/entities/copies.js'
-import { isDetailFresh } from '#core/entities/details.js'
-import { isPriceFresh } from '#core/entities/prices.js'
+import { getDetailMaxAgeMs, hasCatalogueAnswer, isDetailFresh } from '#core/entities/details.js'
+import { isPriceComplete, isPriceFresh } from '#core/entities/prices.js'
 
-// A release on both lists belongs to the more urgent group of each resource type.
-function listGroupReleaseIds ({ tables: { collectionItems, wantItems }, listType, resourceType }) {
-  const ownedIds = getOwnedReleaseIds(collectionItems)
-  if (listType === 'wantlist') {
-    return [...wantItems.keys()].filter(releaseId => resourceType === 'price' || !ownedIds.has(releaseId))
+function createDetailJob ({ releaseId, stats, isOwned, nowMs }) {
+  if (isDetailFresh({ stats, nowMs })) return null
+  const isRefresh = hasCatalogueAnswer(stats)
+  return {
+    releaseId,
+    listType: isOwned ? 'collection' : 'wantlist',
+    resourceType: 'detail',
+    isRefresh,
+    isMirrored: stats?.isFromMirror,
+    relativeAge: isRefresh ? (nowMs - Date.parse(stats.detailCachedAt)) / getDetailMaxAgeMs(stats) : 0
   }
-  return [...ownedIds].filter(releaseId => resourceType === 'detail' || !wantItems.has(releaseId))
 }
 
-/** Returns the ids in `group` whose resource is missing or stale. `candidateIds`, if given, limits the search. */
-export function findDueReleaseIds ({ tables, group, candidateIds, currency, nowMs }) {
-  const groupIds = listGroupReleaseIds({ tables, ...group })
-  const releaseIds = candidateIds ? groupIds.filter(releaseId => candidateIds.includes(releaseId)) : groupIds
-  if (group.resourceType === 'detail') {
-    return releaseIds.filter(releaseId => !isDetailFresh({ stats: tables.detailStats.get(releaseId), nowMs }))
+// Rare releases decide the list of the most valuable ones, so without a price they go first.
+function getPriceImportance ({ price, stats }) {
+  return price?.maxAmount ?? 1 - ((stats && getRarityScore(stats)) ?? 1)
+}
+
+function createPriceJob ({ releaseId, stats, price, isWanted, currency, nowMs }) {
+  const listMaxAgeMs = isWanted ? PRICE_MAX_AGE_MS : OWNED_PRICE_MAX_AGE_MS
+  // The price of a release that was not found is empty, and expires with that answer.
+  const maxAgeMs = stats?.isNotFound ? NOT_FOUND_MAX_AGE_MS : listMaxAgeMs
+  if (isPriceFresh({ price, currency, maxAgeMs, nowMs })) return null
+  const isRefresh = isPriceComplete(price, currency)
+  return {
+    releaseId,
+    listType: isWanted ? 'wantlist' : 'collection',
+    resourceType: 'price',
+    isRefresh,
+    relativeAge: isRefresh ? (nowMs - Date.parse(price.fetchedAt)) / maxAgeMs : 0,
+    importance: getPriceImportance({ price, stats })
   }
-  return releaseIds.filter(releaseId => {
-    // The price of a release that was not found is empty, and expires with that answer.
-    const maxAgeMs = tables.detailStats.get(releaseId)?.isNotFound ? NOT_FOUND_MAX_AGE_MS : group.maxAgeMs
-    return !isPriceFresh({ price: tables.prices.get(releaseId), currency, maxAgeMs, nowMs })
-  })
+}
+
+/** Returns a PrefetchJob for each missing or stale resource of `releaseIds`, which are listed. */
+export function findDueJobs ({ tables, releaseIds, currency, nowMs }) {
+  const ownedIds = getOwnedReleaseIds(tables.collectionItems)
+  const jobs = []
+  for (const releaseId of releaseIds) {
+    const stats = tables.detailStats.get(releaseId)
+    const price = tables.prices.get(releaseId)
+    jobs.push(createDetailJob({ releaseId, stats, isOwned: ownedIds.has(releaseId), nowMs }))
+    jobs.push(createPriceJob({ releaseId, stats, price, isWanted: tables.wantItems.has(releaseId), currency, nowMs }))
+  }
+  return jobs.filter(Boolean)
 }

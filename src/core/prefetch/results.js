@@ -1,6 +1,6 @@
 // Turns finished prefetch jobs into a change set.
 
-import { createDetailUpserts } from '#core/entities/details.js'
+import { createDetailChanges } from '#core/entities/details.js'
 import { createPriceRecords } from '#core/entities/prices.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 
@@ -13,11 +13,12 @@ export async function createResultChanges ({ state, loadRecords, jobs, timeMs })
   const answeredJobs = jobs.filter(job => job.status !== 'failed')
   const findAnsweredJobs = resourceType => answeredJobs.filter(job => job.resourceType === resourceType)
   const results = findAnsweredJobs('detail').map(({ releaseId, data }) => ({ releaseId, detail: data, timeMs }))
-  const { detailStats, failedJobs } = selectStoredTables(state)
+  const detailChanges = await createDetailChanges({ state, loadRecords, results })
+  const { failedJobs } = selectStoredTables(state)
   return {
     remove: { failedJobs: answeredJobs.map(job => createFailedJob(job).id).filter(id => failedJobs.has(id)) },
     upsert: {
-      ...await createDetailUpserts({ results, detailStats, loadRecords }),
+      ...detailChanges.upsert,
       prices: createPriceRecords(state, findAnsweredJobs('price').map(job => job.data)),
       failedJobs: jobs.filter(job => job.status === 'failed').map(createFailedJob)
     }

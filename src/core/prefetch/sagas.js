@@ -1,8 +1,7 @@
-// Queues missing details and prices on the backend, and collects the results while the app is in front and online.
+// Looks up what the backend has and queues the rest, then collects the results while the app is in front and online.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { MAX_PREFETCH_ID_COUNT, PAGE_SIZE } from '@sleevecase/common/limits.js'
-import { PREFETCH_GROUPS } from '@sleevecase/common/prefetch-groups.js'
+import { PAGE_SIZE } from '@sleevecase/common/limits.js'
 import { call, put, race, select, take } from 'redux-saga/effects'
 
 import { selectCanRunBackgroundRequests } from '#core/account/selectors.js'
@@ -16,18 +15,20 @@ import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { storePreference } from '#core/preferences/sagas.js'
 import { selectPreference } from '#core/preferences/selectors.js'
 import { commitChanges } from '#core/repository/sagas.js'
-import { splitIntoChunks } from '#core/runtime/arrays.js'
 import { getBackoffDelayMs, sleep, waitForState, waitForTransition } from '#core/runtime/effects.js'
 import { isStorageErrorCode } from '#core/runtime/errors.js'
-import { reportError } from '#core/runtime/supervision.js'
+import { ignoreErrorCode, reportError } from '#core/runtime/supervision.js'
 import { selectIsSyncing } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
-import { findDueReleaseIds } from './jobs.js'
+import { createQueueRequests } from './job-order.js'
+import { findDueJobs } from './jobs.js'
+import { lookUpListedRecords } from './lookups.js'
 import { createResultChanges } from './results.js'
 import { selectDueChecks } from './selectors.js'
 import { prefetchActions } from './slice.js'
 
 const POLL_INTERVAL_MS = 2000
+const REFRESH_POLL_INTERVAL_MS = 30_000
 const RETRY_BACKOFF = { baseDelayMs: POLL_INTERVAL_MS, maxDelayMs: 60_000 }
 // Each commit copies two tables, so a backlog is stored in a fixed number of batches rather than once per page.
 const BATCH_FRACTION = 0.05
@@ -38,26 +39,29 @@ function selectCanPrefetch (state) {
 
 const selectIsQueuingDue = state => selectDueChecks(state).length > 0 && !selectIsSyncing(state)
 
-function * queueGroup ({ group, candidateIds }) {
+function selectDueReleaseIds (state) {
+  const { summaries } = selectStoredTables(state)
+  const dueChecks = selectDueChecks(state)
+  if (dueChecks.includes(null)) return [...summaries.keys()]
+  return [...new Set(dueChecks)].filter(releaseId => summaries.has(releaseId))
+}
+
+function * queueJobs (releaseIds) {
   const tables = yield select(selectStoredTables)
   const currency = yield select(selectCurrency)
-  const dueIds = findDueReleaseIds({ tables, group, candidateIds, currency, nowMs: yield call(getBackendNowMs) })
-  for (const releaseIds of splitIntoChunks(dueIds, MAX_PREFETCH_ID_COUNT)) {
-    const { pendingCount } = yield call(sendRequest, api.queuePrefetch({ ...group, releaseIds }))
-    yield put(prefetchActions.receiveQueueStatus({ pendingCount }))
+  const jobs = findDueJobs({ tables, releaseIds, currency, nowMs: yield call(getBackendNowMs) })
+  for (const request of createQueueRequests(jobs)) {
+    yield put(prefetchActions.receiveQueueStatus(yield call(sendRequest, api.queuePrefetch(request))))
   }
 }
 
-function * queueJobs () {
-  const dueChecks = yield select(selectDueChecks)
-  const candidateIds = dueChecks.includes(null) ? null : dueChecks
-  try {
-    for (const group of PREFETCH_GROUPS) yield call(queueGroup, { group, candidateIds })
-  } catch (error) {
-    // The account's queue is full. The next sync queues the remainder.
-    if (error.code !== ERROR_CODES.limitExceeded) throw error
-  }
-  yield put(prefetchActions.finishChecks({ count: dueChecks.length }))
+function * runDueChecks () {
+  const { length: count } = yield select(selectDueChecks)
+  const releaseIds = yield select(selectDueReleaseIds)
+  yield call(lookUpListedRecords, releaseIds)
+  // The next sync queues what a full queue refused.
+  yield call(ignoreErrorCode, ERROR_CODES.limitExceeded, call(queueJobs, releaseIds))
+  yield put(prefetchActions.finishChecks({ count }))
 }
 
 function * readBatch (cursor) {
@@ -79,18 +83,19 @@ function * collectBatch () {
     const timeMs = yield call(getBackendNowMs)
     yield call(commitChanges, (state, loadRecords) => createResultChanges({ state, loadRecords, jobs, timeMs }))
   }
-  const { nextCursor, pendingCount, estimatedRemainingSeconds } = lastPage
+  const { items, nextCursor, ...queueStatus } = lastPage
   if (nextCursor !== cursor) yield call(storePreference, PREFERENCE_KEYS.prefetchCursor, nextCursor)
-  yield put(prefetchActions.receiveQueueStatus({ pendingCount, estimatedRemainingSeconds }))
+  yield put(prefetchActions.receiveQueueStatus(queueStatus))
   return lastPage
 }
 
 // Finished results are collected before queuing, because queuing a finished job publishes its result again.
 function * runPrefetchStep () {
-  const { items, pendingCount } = yield call(collectBatch)
+  const { items, pendingCount, missingCount } = yield call(collectBatch)
   if (items.length === PAGE_SIZE) return
-  if (yield select(selectIsQueuingDue)) return yield call(queueJobs)
-  yield race([call(waitForState, selectIsQueuingDue), ...(pendingCount > 0 ? [call(sleep, POLL_INTERVAL_MS)] : [])])
+  if (yield select(selectIsQueuingDue)) return yield call(runDueChecks)
+  const intervalMs = missingCount > 0 ? POLL_INTERVAL_MS : REFRESH_POLL_INTERVAL_MS
+  yield race([call(waitForState, selectIsQueuingDue), ...(pendingCount > 0 ? [call(sleep, intervalMs)] : [])])
 }
 
 export function * watchPrefetch () {

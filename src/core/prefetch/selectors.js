@@ -1,52 +1,57 @@
-// How many of the listed releases have their detail and price, and how many could not be loaded.
+// How much of what the listed releases need is stored, and how many could not be loaded.
 
 import { lruMemoize } from '@reduxjs/toolkit'
 
-import { hasDetailContent } from '#core/entities/details.js'
+import { hasCatalogueAnswer, hasDetailContent } from '#core/entities/details.js'
 import { selectSummaries } from '#core/entities/list-selectors.js'
+import { selectMasterChecksum } from '#core/entities/masters.js'
 import { isPriceComplete } from '#core/entities/prices.js'
-import { selectCurrency, selectDetailStats, selectPrices, selectStoredTables } from '#core/entities/selectors.js'
+import {
+  selectCurrency, selectDetailStats, selectHasSynced, selectPrices, selectStoredTables
+} from '#core/entities/selectors.js'
 import { createAccountSelector } from '#core/runtime/memoization.js'
 
-function countListedRecords ({ summaries, table, isCounted }) {
-  let count = 0
-  table.forEach((record, releaseId) => {
-    if (summaries.has(releaseId) && isCounted(record)) count++
+const selectDetailCounts = createAccountSelector([selectSummaries, selectDetailStats], (summaries, detailStats) => {
+  const counts = { detailCount: 0, scannableCount: 0, communityCount: 0 }
+  detailStats.forEach((stats, releaseId) => {
+    if (!summaries.has(releaseId)) return
+    counts.detailCount++
+    if (hasDetailContent(stats)) counts.scannableCount++
+    if (hasCatalogueAnswer(stats)) counts.communityCount++
   })
-  return count
-}
+  return counts
+})
 
-function createDetailCounter (isCounted) {
-  return createAccountSelector(
-    [selectSummaries, selectDetailStats],
-    (summaries, table) => countListedRecords({ summaries, table, isCounted })
-  )
-}
+/** The listed releases whose barcodes and tracks are known. */
+export const selectScannableCount = state => selectDetailCounts(state).scannableCount
 
-const selectDetailCount = createDetailCounter(Boolean)
-
-/** The listed releases whose barcodes are known. */
-export const selectScannableCount = createDetailCounter(hasDetailContent)
-
-export const selectNotFoundCount = state => selectDetailCount(state) - selectScannableCount(state)
+export const selectNotFoundCount = state => selectDetailCounts(state).detailCount - selectScannableCount(state)
 
 const selectPriceCount = createAccountSelector(
   [selectSummaries, selectPrices, selectCurrency],
-  (summaries, table, currency) =>
-    countListedRecords({ summaries, table, isCounted: price => isPriceComplete(price, currency) })
+  (summaries, prices, currency) => {
+    let priceCount = 0
+    prices.forEach((price, releaseId) => {
+      if (summaries.has(releaseId) && isPriceComplete(price, currency)) priceCount++
+    })
+    return priceCount
+  }
 )
 
-/** A release that the catalogue does not find counts as having its detail and price. */
+/**
+ * `communityCount` is the number of releases with have and want counts. A release that the catalogue does not find
+ * counts as having everything.
+ */
 export const selectCacheProgress = createAccountSelector(
   [
     state => selectSummaries(state).size,
-    selectDetailCount,
+    selectDetailCounts,
     selectPriceCount,
-    state => state.prefetch.pendingCount,
+    state => state.prefetch.missingCount,
     state => state.prefetch.estimatedRemainingSeconds
   ],
-  (releaseCount, detailCount, priceCount, pendingCount, estimatedRemainingSeconds) =>
-    ({ releaseCount, detailCount, priceCount, pendingCount, estimatedRemainingSeconds }),
+  (releaseCount, { detailCount, communityCount }, priceCount, missingCount, estimatedRemainingSeconds) =>
+    ({ releaseCount, detailCount, communityCount, priceCount, missingCount, estimatedRemainingSeconds }),
   { memoize: lruMemoize }
 )
 
@@ -54,17 +59,44 @@ export const selectCacheProgress = createAccountSelector(
 const selectFailedJobs = createAccountSelector(
   [state => selectStoredTables(state).failedJobs, selectSummaries, selectDetailStats, selectPrices, selectCurrency],
   (failedJobs, summaries, detailStats, prices, currency) => {
-    const hasResult = ({ releaseId, resourceType }) =>
-      resourceType === 'detail' ? detailStats.has(releaseId) : isPriceComplete(prices.get(releaseId), currency)
+    const hasResult = ({ releaseId, resourceType }) => resourceType === 'detail'
+      ? hasCatalogueAnswer(detailStats.get(releaseId))
+      : isPriceComplete(prices.get(releaseId), currency)
     return [...failedJobs.values()].filter(job => summaries.has(job.releaseId) && !hasResult(job))
   }
 )
 
-/** Returns whether a listed release has neither a result nor a failure for `resourceType`. */
-export function selectIsAwaitingResults (state, resourceType) {
-  const { releaseCount, detailCount, priceCount } = selectCacheProgress(state)
-  const failedCount = selectFailedJobs(state).filter(job => job.resourceType === resourceType).length
-  return (resourceType === 'detail' ? detailCount : priceCount) + failedCount < releaseCount
+/** The date of the mirror in which every listed master has been looked up, or null. */
+export function selectPressingsDate (state) {
+  const { masterCoverage } = selectStoredTables(state)
+  return masterCoverage.size === 0 ? null : masterCoverage.get(selectMasterChecksum(state))?.mirrorDate ?? null
+}
+
+/**
+ * Returns the first kind of data for which a listed release has neither a result nor a failure: 'details',
+ * 'pressings', 'prices' or 'community'. Returns null when nothing is awaited. A stale value is not awaited.
+ */
+export function selectAwaitedData (state) {
+  const { releaseCount, detailCount, priceCount, communityCount } = selectCacheProgress(state)
+  const findFailedJobs = resourceType => selectFailedJobs(state).filter(job => job.resourceType === resourceType)
+  const failedDetailJobs = findFailedJobs('detail')
+  const absentDetailCount = failedDetailJobs.filter(job => !selectDetailStats(state).has(job.releaseId)).length
+  if (!selectHasSynced(state) || detailCount + absentDetailCount < releaseCount) return 'details'
+  if (state.prefetch.runningLookups.master && selectPressingsDate(state) === null) return 'pressings'
+  if (priceCount + findFailedJobs('price').length < releaseCount) return 'prices'
+  return communityCount + failedDetailJobs.length < releaseCount ? 'community' : null
+}
+
+/** Whether a scan or a search finds every listed release that the catalogue has, without a connection. */
+export function selectCanAnswerOffline (state) {
+  const { releaseCount, detailCount } = selectCacheProgress(state)
+  return selectHasSynced(state) && detailCount === releaseCount && selectAwaitedData(state) !== 'pressings'
+}
+
+/** Whether a lookup or a queued job is fetching data that the phone lacks. */
+export function selectIsFetchingMissingData (state) {
+  const { missingCount, runningLookups } = state.prefetch
+  return (missingCount > 0 || runningLookups.detail || runningLookups.master) && selectAwaitedData(state) !== null
 }
 
 /** The listed releases that the catalogue does not find, or whose detail or price failed. */

@@ -1,4 +1,4 @@
-// The size of the account's prefetch queue on the backend, and the reasons to queue more.
+// The size of the account's prefetch queue on the backend, the running lookups, and the reasons to queue more.
 
 import { createSlice } from '@reduxjs/toolkit'
 
@@ -7,15 +7,19 @@ import { syncActions } from '#core/sync/slice.js'
 
 const initialState = {
   pendingCount: 0,
+  /** The pending jobs that are not refreshes. The estimate covers only these. */
+  missingCount: 0,
   estimatedRemainingSeconds: null,
+  runningLookups: { detail: false, master: false },
   /** Each is the id of a release to check for missing or stale data, or null for every listed release. */
   dueChecks: []
 }
 
 function addDueChecks (state, { payload: { remove = {}, upsert = {} } }) {
   const writtenItems = upsert.recentWrites ? [...(upsert.collectionItems ?? []), ...(upsert.wantItems ?? [])] : []
+  const unlistedIds = upsert.recentWrites ? remove.summaries ?? [] : []
   const damagedIds = [...(remove.detailStats ?? []), ...(remove.prices ?? [])]
-  state.dueChecks.push(...writtenItems.map(item => item.releaseId), ...damagedIds)
+  state.dueChecks.push(...writtenItems.map(item => item.releaseId), ...unlistedIds, ...damagedIds)
 }
 
 export const { actions: prefetchActions, reducer: prefetchReducer } = createSlice({
@@ -23,9 +27,13 @@ export const { actions: prefetchActions, reducer: prefetchReducer } = createSlic
   initialState,
   reducers: {
     receiveQueueStatus (state, { payload }) {
-      const { pendingCount, estimatedRemainingSeconds = state.estimatedRemainingSeconds } = payload
+      const { pendingCount, missingCount, estimatedRemainingSeconds = state.estimatedRemainingSeconds } = payload
       state.pendingCount = pendingCount
-      state.estimatedRemainingSeconds = pendingCount > 0 ? estimatedRemainingSeconds : null
+      state.missingCount = missingCount
+      state.estimatedRemainingSeconds = missingCount > 0 ? estimatedRemainingSeconds : null
+    },
+    setLookupState (state, { payload: { resourceType, isRunning } }) {
+      state.runningLookups[resourceType] = isRunning
     },
     finishChecks (state, { payload: { count } }) {
       state.dueChecks.splice(0, count)

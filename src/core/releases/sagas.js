@@ -6,7 +6,7 @@ import { all, call, getContext, put, select, takeEvery } from 'redux-saga/effect
 import { selectCanRunBackgroundRequests } from '#core/account/selectors.js'
 import { api } from '#core/api/api.js'
 import { getBackendNowMs, sendRequest } from '#core/api/request.js'
-import { createDetailUpserts, isDetailFresh } from '#core/entities/details.js'
+import { createDetailChanges, isDetailFresh } from '#core/entities/details.js'
 import { selectAreDeferredTablesLoaded, selectDetailStats } from '#core/entities/selectors.js'
 import { commitChanges, loadRecords } from '#core/repository/sagas.js'
 import { takeLeadingPerRelease, waitForState, waitForTransition } from '#core/runtime/effects.js'
@@ -41,6 +41,18 @@ function * fetchDetail (releaseId) {
   }
 }
 
+// The commit shows the detail, so a screen that says "cached" also opens offline. A full disk does not hide it.
+function * storeDetail ({ releaseId, detail }) {
+  const results = [{ releaseId, detail, timeMs: yield call(getBackendNowMs) }]
+  try {
+    yield call(commitChanges, (state, loadRecords) => createDetailChanges({ state, loadRecords, results }))
+  } catch (error) {
+    yield call(reportError, error)
+    if (detail) yield put(releaseActions.updateOpenRelease({ releaseId, detail }))
+  }
+  if (!detail) yield put(releaseActions.updateOpenRelease({ releaseId, status: 'notFound' }))
+}
+
 const selectIsClosed = (state, releaseId) => selectDetailStatus(state, releaseId) === 'idle'
 
 function * refreshDetail (releaseId) {
@@ -55,13 +67,7 @@ function * refreshDetail (releaseId) {
   }
   yield put(releaseActions.updateOpenRelease({ releaseId, status: 'loading' }))
   try {
-    const detail = yield call(fetchDetail, releaseId)
-    // Shown before it is stored, so that a full disk does not hide it.
-    yield put(releaseActions.updateOpenRelease(detail ? { releaseId, detail } : { releaseId, status: 'notFound' }))
-    const results = [{ releaseId, detail, timeMs: yield call(getBackendNowMs) }]
-    yield call(commitChanges, async (state, loadRecords) => (
-      { upsert: await createDetailUpserts({ results, detailStats: selectDetailStats(state), loadRecords }) }
-    ))
+    yield call(storeDetail, { releaseId, detail: yield call(fetchDetail, releaseId) })
   } catch (error) {
     yield call(reportError, error)
     yield put(releaseActions.updateOpenRelease({ releaseId, status: 'failed' }))

@@ -32,6 +32,15 @@ export function * runOptionalTask (task, ...parameters) {
   }
 }
 
+/** Runs `effect`, and returns undefined when it throws an error with `errorCode`. */
+export function * ignoreErrorCode (errorCode, effect) {
+  try {
+    return yield effect
+  } catch (error) {
+    if (error.code !== errorCode) throw error
+  }
+}
+
 /** Restarts `saga` when it throws: immediately the first time, with backoff when it keeps failing. */
 export function * superviseSaga (saga, ...parameters) {
   for (let retryIndex = 0; ; retryIndex++) {

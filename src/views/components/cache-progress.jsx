@@ -6,10 +6,12 @@ import { useSelector } from 'react-redux'
 import { selectHasSynced } from '#core/entities/selectors.js'
 import { selectAreCoversComplete } from '#core/images/selectors.js'
 import {
-  selectCacheProgress, selectIsAwaitingResults, selectNotFoundCount, selectUnloadableCount
+  selectAwaitedData, selectCacheProgress, selectCanAnswerOffline, selectNotFoundCount, selectPressingsDate,
+  selectUnloadableCount
 } from '#core/prefetch/selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { formatQuantity, formatRemainingTime } from '#views/text/counts.js'
+import { formatDate } from '#views/text/dates.js'
 
 import { CoverProgress } from './cover-progress.jsx'
 import { ProgressRow } from './progress-bar.jsx'
@@ -17,35 +19,56 @@ import { FieldRow, Note } from './section.jsx'
 import { StatusPanel } from './status-panel.jsx'
 import { Text } from './text.jsx'
 
+export const SHOP_READY_TITLE = 'Ready for the shop'
+const SHOP_READY_NOTE = 'Scans and searches find your records with no signal. The rest isn’t all saved yet.'
 export const BACKGROUND_SAVING_NOTE =
   'Details and prices keep being fetched while the app is closed. Covers download only while it is open.'
 
-export function RemainingTimeRow () {
-  const { pendingCount, estimatedRemainingSeconds } = useSelector(selectCacheProgress)
-  const hasEstimate = pendingCount > 0 && estimatedRemainingSeconds !== null
-  return <FieldRow label='Time left' value={hasEstimate && formatRemainingTime(estimatedRemainingSeconds)} />
+function RemainingTimeRow () {
+  const { estimatedRemainingSeconds: seconds } = useSelector(selectCacheProgress)
+  return <FieldRow label='Time left' value={seconds !== null && formatRemainingTime(seconds)} />
 }
 
-function selectHasAllResults (state) {
-  return selectHasSynced(state) && !['detail', 'price'].some(type => selectIsAwaitingResults(state, type))
+function selectPressingsText (state) {
+  const pressingsDate = selectPressingsDate(state)
+  if (pressingsDate) return `as of ${formatDate(pressingsDate)}`
+  return ['details', 'pressings'].includes(selectAwaitedData(state)) ? 'not saved yet' : 'need a signal'
+}
+
+/** The saved details, pressings, prices and counts. */
+export function ReleaseProgress () {
+  const { releaseCount, detailCount, priceCount, communityCount } = useSelector(selectCacheProgress)
+  const totalCount = useSelector(selectHasSynced) ? releaseCount : null
+  const notFoundCount = useSelector(selectNotFoundCount)
+  const pressingsText = useSelector(selectPressingsText)
+  return (
+    <>
+      <ProgressRow label='Release details' count={detailCount - notFoundCount} totalCount={totalCount} />
+      <FieldRow label='Other pressings' value={pressingsText} />
+      <ProgressRow label='Prices' count={Math.min(priceCount, releaseCount - notFoundCount)} totalCount={totalCount} />
+      {communityCount < detailCount && (
+        <ProgressRow label='Have/want counts' count={communityCount - notFoundCount} totalCount={totalCount} />
+      )}
+      <RemainingTimeRow />
+    </>
+  )
 }
 
 function selectTitle (state) {
-  if (!selectHasAllResults(state) || !selectAreCoversComplete(state)) return 'Not fully saved yet'
+  if (selectAwaitedData(state) !== null || !selectAreCoversComplete(state)) {
+    return selectCanAnswerOffline(state) ? SHOP_READY_TITLE : 'Not fully saved yet'
+  }
   const unloadableCount = selectUnloadableCount(state)
   return unloadableCount === 0 ? 'Ready for offline use' : `Saved, except ${formatQuantity(unloadableCount, 'record')}`
 }
 
 function selectNextStepNote (state) {
-  if (selectCacheProgress(state).pendingCount > 0) return BACKGROUND_SAVING_NOTE
-  return selectHasAllResults(state) ? null : 'Missing details and prices are requested after each sync.'
+  if (selectAwaitedData(state) === null) return null
+  const isQueued = selectCacheProgress(state).missingCount > 0
+  return isQueued ? BACKGROUND_SAVING_NOTE : 'Missing details and prices are requested after each sync.'
 }
 
 export function CacheProgress () {
-  const { releaseCount, detailCount, priceCount } = useSelector(selectCacheProgress)
-  const totalCount = useSelector(selectHasSynced) ? releaseCount : null
-  const notFoundCount = useSelector(selectNotFoundCount)
-  const foundPriceCount = Math.min(priceCount, releaseCount - notFoundCount)
   const unloadableCount = useSelector(selectUnloadableCount)
   const title = useSelector(selectTitle)
   const nextStepNote = useSelector(selectNextStepNote)
@@ -56,9 +79,8 @@ export function CacheProgress () {
     <View style={styles.container}>
       <StatusPanel>
         <Text role='heading' aria-level={2} variant='label'>{title}</Text>
-        <ProgressRow label='Details' count={detailCount - notFoundCount} totalCount={totalCount} />
-        <ProgressRow label='Prices' count={foundPriceCount} totalCount={totalCount} />
-        <RemainingTimeRow />
+        {title === SHOP_READY_TITLE && <Note>{SHOP_READY_NOTE}</Note>}
+        <ReleaseProgress />
         {unloadableCount > 0 && <Note>{unloadableNote}</Note>}
         <CoverProgress />
       </StatusPanel>

@@ -1,14 +1,16 @@
-// One line above the tab bar that reports the running or failed background work.
+// The strip above the tab bar that reports running or failed background work. Refreshes are not reported.
 
 import { StyleSheet } from 'react-native'
 import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 
 import { selectCoverProgress } from '#core/images/selectors.js'
-import { selectCacheProgress, selectIsAwaitingResults } from '#core/prefetch/selectors.js'
+import {
+  selectAwaitedData, selectCacheProgress, selectCanAnswerOffline, selectIsFetchingMissingData
+} from '#core/prefetch/selectors.js'
 import { selectSync, selectSyncProgress } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { spacing } from '#styles/metrics.js'
-import { CacheProgress } from '#views/components/cache-progress.jsx'
+import { CacheProgress, SHOP_READY_TITLE } from '#views/components/cache-progress.jsx'
 import { StatusPanel } from '#views/components/status-panel.jsx'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
@@ -23,10 +25,21 @@ function formatRatio (count, totalCount) {
 }
 
 function describePrefetch (state) {
-  const { releaseCount, detailCount, priceCount } = selectCacheProgress(state)
-  if (selectIsAwaitingResults(state, 'detail')) return `Saving details ${formatRatio(detailCount, releaseCount)}`
-  if (selectIsAwaitingResults(state, 'price')) return `Saving prices ${formatRatio(priceCount, releaseCount)}`
-  return 'Updating saved records'
+  const { releaseCount, detailCount, priceCount, communityCount, estimatedRemainingSeconds } =
+    selectCacheProgress(state)
+  const titles = {
+    details: `Saving details ${formatRatio(detailCount, releaseCount)}`,
+    pressings: 'Saving other pressings',
+    prices: `Saving prices ${formatRatio(priceCount, releaseCount)}`,
+    community: `Saving have/want ${formatRatio(communityCount, releaseCount)}`
+  }
+  const detail = estimatedRemainingSeconds === null ? '' : formatRemainingTime(estimatedRemainingSeconds)
+  return { title: titles[selectAwaitedData(state)], detail }
+}
+
+function describeCovers (state) {
+  const { isDownloading, savedCount, totalCount } = selectCoverProgress(state)
+  return isDownloading && { title: `Saving covers ${formatRatio(savedCount, totalCount)}`, detail: 'keep app open' }
 }
 
 function selectActivity (state) {
@@ -40,14 +53,8 @@ function selectActivity (state) {
   if (selectConnectionProblem(state)) return null
   if (syncState === 'error') return { title: 'Sync didn’t finish', detail: 'Retry', isFailure: true }
 
-  const cacheProgress = selectCacheProgress(state)
-  if (cacheProgress.pendingCount > 0) {
-    const seconds = cacheProgress.estimatedRemainingSeconds
-    return { title: describePrefetch(state), detail: seconds === null ? '' : formatRemainingTime(seconds) }
-  }
-  const covers = selectCoverProgress(state)
-  if (!covers.isDownloading) return null
-  return { title: `Saving covers ${formatRatio(covers.savedCount, covers.totalCount)}`, detail: 'keep app open' }
+  const description = selectIsFetchingMissingData(state) ? describePrefetch(state) : describeCovers(state)
+  return description && { ...description, isShopReady: selectCanAnswerOffline(state) }
 }
 
 export function ProgressStrip () {
@@ -63,6 +70,7 @@ export function ProgressStrip () {
   return (
     <StatusPanel style={styles.strip}>
       <Touchable style={styles.target} onPress={handlePress}>
+        {activity.isShopReady && <Text variant='captionBold' style={styles.heading}>{SHOP_READY_TITLE}</Text>}
         <Text variant='caption' style={styles.title}>{activity.title}</Text>
         <Text variant={activity.isFailure ? 'button' : 'caption'}>{activity.detail}</Text>
       </Touchable>
@@ -81,5 +89,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingHorizontal: spacing.md
   },
+  heading: { width: '100%' },
   title: { flexShrink: 1 }
 })

@@ -67,8 +67,11 @@ function createBodiesByRoute (fetchedAt) {
     },
     'GET /releases/7/price': { ...PRICE, fetchedAt },
     'GET /barcode/0012345678905': createPage([SEARCH_ROW]),
-    'POST /prefetch': { pendingCount: 0 },
-    'GET /prefetch/results': { items: [], nextCursor: '0', pendingCount: 0, estimatedRemainingSeconds: 0 }
+    'POST /releases/lookup': { items: [], remainingIds: [], mirrorDate: null },
+    'POST /masters/lookup': { items: [], remainingIds: [], mirrorDate: null },
+    'POST /prefetch': { pendingCount: 0, missingCount: 0 },
+    'GET /prefetch/results':
+      { items: [], nextCursor: '0', pendingCount: 0, missingCount: 0, estimatedRemainingSeconds: 0 }
   }
 }
 

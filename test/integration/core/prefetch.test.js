@@ -8,7 +8,7 @@ import { selectSummaries } from '#core/entities/list-selectors.js'
 import { selectDetailStats, selectPrice, selectPrices } from '#core/entities/selectors.js'
 import { selectCollectionValue, selectValueHistory } from '#core/entities/value-selectors.js'
 import {
-  selectCacheProgress, selectDueChecks, selectIsAwaitingResults, selectUnloadableCount
+  selectAwaitedData, selectCacheProgress, selectDueChecks, selectIsFetchingMissingData, selectUnloadableCount
 } from '#core/prefetch/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { writeActions } from '#core/writes/actions.js'
@@ -31,8 +31,8 @@ async function syncAfter ({ app, dayCount }) {
 test('prefetch stores a detail and a price for every listed release without touching the summaries', async t => {
   const { app } = await startApp(t, { collection: [1, 1, 2], wantlist: [2, 3] })
   const summaries = app.select(selectSummaries)
-  const emptyQueue = { pendingCount: 0, estimatedRemainingSeconds: null }
-  assert.deepEqual(app.select(selectCacheProgress), { releaseCount: 3, detailCount: 0, priceCount: 0, ...emptyQueue })
+  const progress = { releaseCount: 3, missingCount: 0, estimatedRemainingSeconds: null }
+  assert.deepEqual(app.select(selectCacheProgress), { ...progress, detailCount: 0, communityCount: 0, priceCount: 0 })
   app.setForeground(true)
   await app.waitForPrefetch()
 
@@ -43,7 +43,7 @@ test('prefetch stores a detail and a price for every listed release without touc
   assert.equal(app.select(selectSummaries), summaries)
   app.setConnected(false)
   await app.restart()
-  assert.deepEqual(app.select(selectCacheProgress), { releaseCount: 3, detailCount: 3, priceCount: 3, ...emptyQueue })
+  assert.deepEqual(app.select(selectCacheProgress), { ...progress, detailCount: 3, communityCount: 3, priceCount: 3 })
 })
 
 test('polling stops when no job is pending', async t => {
@@ -51,6 +51,23 @@ test('polling stops when no job is pending', async t => {
   app.clock.advanceTime(60_000)
   await app.waitForIdle()
   assert.deepEqual(app.network.requests, [])
+})
+
+test('a phone that waits only for refreshes polls twice a minute, and reports no missing data', async t => {
+  const { app, catalogue } = await startApp(t, { isForeground: true, wantlist: [2] })
+  const hold = catalogue.holdReply({ path: '/marketplace/stats' })
+  app.clock.advanceTime(2 * DAY_MS)
+  await app.syncNow()
+  await app.waitForState(state => selectDueChecks(state).length === 0)
+  await Promise.all([hold.received, app.waitForIdle()])
+  const queueRequests = app.network.requests.filter(({ url }) => url === '/prefetch')
+  assert.deepEqual(queueRequests.map(({ body }) => body.isRefresh), [true])
+
+  app.network.requests.length = 0
+  await app.passTime(59_000)
+  assert.deepEqual(app.network.requests.map(({ url }) => url), ['/prefetch/results'])
+  assert.deepEqual([app.select(selectAwaitedData), app.select(selectIsFetchingMissingData)], [null, false])
+  hold.release()
 })
 
 test('a killed prefetch resumes without fetching or downloading a stored detail again', async t => {
@@ -101,7 +118,7 @@ test('a sync queues wanted prices after a day, owned prices after a week and det
     [0.9, []],
     [0.2, ['wantlist price 2']],
     [6, ['wantlist price 2', 'collection price 1']],
-    [23, ['collection detail 1', 'wantlist price 2', 'wantlist detail 2', 'collection price 1']]
+    [23, ['wantlist price 2', 'collection price 1', 'collection detail 1', 'wantlist detail 2']]
   ]) {
     await syncAfter({ app, dayCount })
     assert.deepEqual(listQueuedJobs(app), expectedJobs)
@@ -134,7 +151,7 @@ test('a failed price is counted and not stored, and is queued again at the next 
 
   app.setConnected(false)
   await app.restart()
-  assert.deepEqual([app.select(selectIsAwaitingResults, 'price'), app.select(selectUnloadableCount)], [false, 1])
+  assert.deepEqual([app.select(selectAwaitedData), app.select(selectUnloadableCount)], [null, 1])
 
   fault.remove()
   app.setConnected(true)
@@ -149,7 +166,7 @@ test('an added release is prefetched without a sync', async t => {
   app.dispatch(writeActions.addWant({ releaseId: 14 }))
   await app.waitForPrefetch()
   assert.ok(app.select(selectPrice, 14) && app.select(selectDetailStats).has(14))
-  assert.deepEqual(listQueuedJobs(app), ['wantlist price 14', 'wantlist detail 14'])
+  assert.deepEqual(listQueuedJobs(app), ['wantlist detail 14', 'wantlist price 14'])
 })
 
 test('a refreshed price keeps the previous lowest, and the value history gains one point a day', async t => {

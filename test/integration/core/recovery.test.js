@@ -8,7 +8,7 @@ import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 import { selectCurrency, selectHasSynced, selectPrice, selectProfile } from '#core/entities/selectors.js'
 import { selectCollectionValue, selectIsValueOutdated, selectValueHistory } from '#core/entities/value-selectors.js'
 import { selectInsights } from '#core/insights/selectors.js'
-import { selectIsAwaitingResults, selectUnloadableCount } from '#core/prefetch/selectors.js'
+import { selectAwaitedData, selectUnloadableCount } from '#core/prefetch/selectors.js'
 import { selectScan } from '#core/scanner/selectors.js'
 import { scannerActions } from '#core/scanner/slice.js'
 import { selectSync } from '#core/sync/selectors.js'
@@ -114,7 +114,7 @@ test('"Sync now" brings suggestions after the user has filled in seller settings
 
 test("after a seller's change of currency, nothing is ready or final until the new suggestions arrive", async t => {
   const { app, website, username } = await startApp(t, { ...ONE_COPY, hasSellerSettings: true })
-  const readStatus = () => [app.select(selectInsights).isProvisional, app.select(selectIsAwaitingResults, 'price')]
+  const readStatus = () => [app.select(selectInsights).isProvisional, app.select(selectAwaitedData) === 'prices']
   website.updateAccount({ username, currency: 'JPY', sellerCurrency: 'JPY' })
   app.setForeground(false)
   await app.syncNow()

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { createDetailRecords, createDetailUpserts, isDetailFresh } from '#core/entities/details.js'
+import { createDetailChanges, createDetailRecords, isDetailFresh } from '#core/entities/details.js'
 import { mergeRelease } from '#core/entities/release-shapes.js'
 import { createDetail, createSummary } from '#test/support/store-state.js'
 
@@ -53,7 +53,7 @@ test('a richer detail is stored although its timestamp is not newer', async () =
   const loadRecords = async () => [createApiDetail({ recordVersion: 1, detailCachedAt: FEBRUARY })]
   for (const detailCachedAt of [JANUARY, FEBRUARY]) {
     const results = [{ releaseId: 1, detail: createApiDetail({ recordVersion: 2, credits: ['Bass'], detailCachedAt }) }]
-    const { details, detailStats } = await createDetailUpserts({ results, detailStats: new Map(), loadRecords })
+    const { upsert: { details, detailStats } } = await createDetailChanges({ results, loadRecords })
     assert.deepEqual([details[0].credits, details[0].detailCachedAt], [['Bass'], FEBRUARY])
     assert.equal(detailStats[0].recordVersion, 2)
   }

@@ -4,14 +4,13 @@ import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectProfile } from '#core/entities/selectors.js'
-import { selectCacheProgress } from '#core/prefetch/selectors.js'
+import { selectCacheProgress, selectCanAnswerOffline } from '#core/prefetch/selectors.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { spacing } from '#styles/metrics.js'
 import { Button, ButtonRow } from '#views/components/button.jsx'
 import { Notice } from '#views/components/notice.jsx'
-import { BACKGROUND_SAVING_NOTE, RemainingTimeRow } from '#views/components/cache-progress.jsx'
-import { ProgressRow } from '#views/components/progress-bar.jsx'
+import { BACKGROUND_SAVING_NOTE, ReleaseProgress } from '#views/components/cache-progress.jsx'
 import { Note } from '#views/components/section.jsx'
 import { StatusPanel } from '#views/components/status-panel.jsx'
 import { Text } from '#views/components/text.jsx'
@@ -27,7 +26,8 @@ import { getErrorMessage } from '#views/text/error-messages.js'
 import { CoverPreview } from './cover-preview.jsx'
 import { ListProgress } from './list-progress.jsx'
 
-function getStatusMessage ({ canBrowse, hasFailed, username }) {
+function getStatusMessage ({ canAnswerOffline, canBrowse, hasFailed, username }) {
+  if (canAnswerOffline) return 'Ready for the shop: scans and searches find your records with no signal.'
   if (canBrowse) return 'Your lists are on this phone. You can start browsing.'
   if (hasFailed) return `The records of ${username} are not all on this phone yet.`
   return `Copying the records of ${username} to this phone.`
@@ -46,10 +46,11 @@ export function FirstSyncPage ({ onBrowse }) {
   const dispatch = useDispatch()
   const username = useSelector(state => selectProfile(state)?.username)
   const { syncState, errorCode, lastSyncAt, pausedUntilMs } = useSelector(selectSync)
-  const { detailCount, releaseCount, pendingCount } = useSelector(selectCacheProgress)
+  const { releaseCount, missingCount } = useSelector(selectCacheProgress)
+  const canAnswerOffline = useSelector(selectCanAnswerOffline)
   const canBrowse = lastSyncAt !== null
   const hasFailed = !canBrowse && syncState === 'error'
-  const message = getStatusMessage({ canBrowse, hasFailed, username })
+  const message = getStatusMessage({ canAnswerOffline, canBrowse, hasFailed, username })
   const failureButtons = [
     releaseCount > 0 && { label: 'Browse anyway', onPress: onBrowse },
     { label: 'Retry', variant: 'primary', onPress: () => dispatch(syncActions.resumeSync()) }
@@ -72,11 +73,10 @@ export function FirstSyncPage ({ onBrowse }) {
         )}
         <StatusPanel>
           <ListProgress areListsStored={canBrowse} />
-          <ProgressRow label='Release details' count={detailCount} totalCount={canBrowse ? releaseCount : null} />
-          <RemainingTimeRow />
+          <ReleaseProgress />
         </StatusPanel>
         {!canBrowse && <Note>Your lists are copied only while the app is open.</Note>}
-        {canBrowse && pendingCount > 0 && <Note>{BACKGROUND_SAVING_NOTE}</Note>}
+        {canBrowse && missingCount > 0 && <Note>{BACKGROUND_SAVING_NOTE}</Note>}
         <CoverPreview isLoading={!canBrowse} />
       </ScrollContent>
       <BottomBar>

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectInsights } from '#core/insights/selectors.js'
+import { selectCacheProgress } from '#core/prefetch/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { spacing } from '#styles/metrics.js'
 import { ColumnChart, HorizontalBarChart } from '#views/components/charts/bar-chart.jsx'
@@ -26,8 +27,15 @@ const SEGMENT_COLORS = { rare: 'accent', unknown: 'chartRemainder' }
 
 const hasSegment = ({ value, count }) => value !== 'unknown' || count > 0
 
+function selectAreCountsMissing (state) {
+  const { communityCount, releaseCount } = selectCacheProgress(state)
+  return communityCount < releaseCount
+}
+
 function InsightSections ({ insights }) {
   const { openFilteredCollection } = useAppNavigation()
+  const hasUnknownRarity = insights.rarity.some(({ value, count }) => value === 'unknown' && count > 0)
+  const areCountsMissing = useSelector(selectAreCountsMissing) && hasUnknownRarity
   const createSegments = (filterName, entries) => entries.filter(hasSegment).map(({ value, count }) => ({
     key: value,
     label: getFilterValueLabel({ filterName, value }),
@@ -43,6 +51,7 @@ function InsightSections ({ insights }) {
       <Section title='Rarity' gap={0}>
         <HorizontalBarChart segments={createSegments('rarity', insights.rarity)} />
         <Note>By how many people on Discogs own it: Common from 1,000, Uncommon from 200, Scarce from 50.</Note>
+        {areCountsMissing && <Note>A record counts as Unknown until its have count is loaded.</Note>}
       </Section>
       <TopReleasesSection entries={insights.topReleases} isProvisional={insights.isProvisional} />
       <Section title='By decade'><ColumnChart segments={createSegments('decade', insights.decades)} /></Section>

@@ -10,7 +10,8 @@ import { useReleaseActions } from '#views/hooks/use-release-actions.jsx'
 import { useTheme } from '#views/hooks/use-theme.js'
 import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
 import { BottomBar } from '#views/layouts/screen.jsx'
-import { formatDate } from '#views/text/dates.js'
+
+import { formatDetailDate } from './pressing-notes.jsx'
 
 function ActionButton ({ action: { label, onPress }, isPrimary = false, isDisabled }) {
   const theme = useTheme()
@@ -31,11 +32,11 @@ function ActionButton ({ action: { label, onPress }, isPrimary = false, isDisabl
   )
 }
 
-export function ActionBar ({ release, cachedAt }) {
+export function ActionBar ({ release, detail }) {
   const { addCopy, removeCopy, toggleWant, isDisabled } = useReleaseActions(release)
   return (
     <>
-      <ConnectivityNotice effect={cachedAt && `cached on ${formatDate(cachedAt)}`} />
+      <ConnectivityNotice effect={detail && `cached on ${formatDetailDate(detail)}`} />
       <BottomBar>
         <View style={styles.buttons}>
           <ActionButton action={addCopy} isPrimary={!removeCopy} isDisabled={isDisabled} />

@@ -18,7 +18,10 @@ function Statistic ({ label, value }) {
   )
 }
 
-export function CommunitySection ({ have, want }) {
+export function CommunitySection ({ have, want, isFromMirror }) {
+  if (isFromMirror) {
+    return <Section title='Community'><Note>Have and want counts, and more images, aren’t loaded yet.</Note></Section>
+  }
   if (have == null || want == null) return null
   const score = getRarityScore({ have, want })
   return (

@@ -9,7 +9,14 @@ import { Text } from '#views/components/text.jsx'
 import { formatDate, formatTimeAgo } from '#views/text/dates.js'
 import { joinParts } from '#views/text/labels.js'
 
-export function PressingNotes ({ detail: { identifiers, notes, detailCachedAt } }) {
+/** A dump has a date but no time of day, so the phone's time zone must not move it. */
+export function formatDetailDate ({ detailCachedAt, isFromMirror }) {
+  return formatDate(isFromMirror ? detailCachedAt.split('T')[0] : detailCachedAt)
+}
+
+export function PressingNotes ({ detail }) {
+  const { identifiers, notes, detailCachedAt, isFromMirror } = detail
+  const source = isFromMirror ? 'Details from Discogs’ monthly data of' : 'Details cached on'
   const [isExpanded, setIsExpanded] = useState(false)
   const entries = notes ? [...identifiers, { type: 'Release notes', value: notes }] : identifiers
   return (
@@ -23,7 +30,7 @@ export function PressingNotes ({ detail: { identifiers, notes, detailCachedAt } 
           <Text selectable variant='secondary'>{value}</Text>
         </View>
       ))}
-      <Note>{`Details cached on ${formatDate(detailCachedAt)} (${formatTimeAgo(detailCachedAt)})`}</Note>
+      <Note>{`${source} ${formatDetailDate(detail)} (${formatTimeAgo(detailCachedAt)})`}</Note>
     </Section>
   )
 }

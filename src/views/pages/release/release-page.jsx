@@ -41,7 +41,7 @@ const ReleaseSections = memo(function ReleaseSections ({ release, detail }) {
       {detail ? <TracklistSection tracklist={detail.tracklist} /> : <DetailPlaceholder releaseId={release.id} />}
       {hasReadStoredDetail && (
         <>
-          <CommunitySection have={release.have} want={release.want} />
+          <CommunitySection have={release.have} want={release.want} isFromMirror={release.isFromMirror} />
           <PriceSection release={release} />
           <OwnershipSections release={release} />
           {detail && <PressingNotes detail={detail} />}
@@ -100,7 +100,7 @@ export function ReleasePage () {
           </ScreenScrollView>
         </View>
         <UnsettledActionsNotice releaseId={releaseId} />
-        <ActionBar release={release} cachedAt={detail?.detailCachedAt} />
+        <ActionBar release={release} detail={detail} />
       </Screen>
     </ThemeContext>
   )
