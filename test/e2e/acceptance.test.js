@@ -1,3 +1,5 @@
+// The twelve acceptance checks, on a backend with a mirror. Most other Chromium tests run without one.
+
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
@@ -12,7 +14,7 @@ import { startSession } from './flows/session.js'
 
 const { owned, duplicate, oldest, unlisted } = EXAMPLE_RELEASES
 const account = createMainAccount()
-const { user, catalogue, getRemoteAccount } = await startSession({ accounts: [account] })
+const { user, catalogue, getRemoteAccount } = await startSession({ accounts: [account], hasMirror: true })
 const YEAR_LINE_PATTERN = /^\d{4} · /m
 
 // Keeps one price pending until the coverage test releases it.

@@ -7,6 +7,7 @@ import Papa from 'papaparse'
 import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 
 import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
+import { waitUntil } from '#test/support/wait-until.js'
 
 import { startSession } from './flows/session.js'
 
@@ -55,6 +56,8 @@ test('two days later, Insights draws the value history and the wantlist marks a 
   await user.page.clock.setSystemTime(clock.now())
   await user.restart()
   await user.openTab('Wantlist')
+  // A sync collects refreshed prices without waiting for the next poll.
+  await waitUntil(() => user.syncNow().then(() => user.getRelease('down $6.00').isVisible()))
   assert.match(await user.getRelease('down $6.00').innerText(), /^Nordlys[^]*\$25\.00/)
   await user.openTab('Insights')
   await user.waitForText(/^Up \$[\d,]+ since/)
@@ -68,7 +71,9 @@ test('"Clear cache" removes details, prices and covers after a confirmation, and
   await user.pressButton('Clear cache', user.getControl('dialog', 'Clear the cache?'))
   await user.waitForText('Cache cleared')
   const emptyBar = user.page.locator('[aria-valuenow="0"]')
-  for (const name of ['Details', 'Prices', 'Covers']) await user.getControl('progressbar', name).and(emptyBar).waitFor()
+  for (const name of ['Release details', 'Prices', 'Covers']) {
+    await user.getControl('progressbar', name).and(emptyBar).waitFor()
+  }
   await user.goBack()
   assert.ok(await user.getText(`priced 0 of ${itemCount}`).isVisible())
 })

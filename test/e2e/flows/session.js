@@ -20,8 +20,8 @@ export function createExampleAccount ({ extraItemCount = 0 } = {}) {
   }
 }
 
-export async function startSession ({ accounts = [createExampleAccount()], clock, ...appOptions } = {}) {
-  const environment = await startEnvironment({ accounts, clock, requestsPerMinute: 60_000 })
+export async function startSession ({ accounts = [createExampleAccount()], clock, hasMirror, ...appOptions } = {}) {
+  const environment = await startEnvironment({ accounts, clock, hasMirror, requestsPerMinute: 60_000 })
   after(() => environment.stop())
   const user = createUser(await environment.openApp({ reducedMotion: 'reduce', ...appOptions }))
   afterEach(() => assert.deepEqual(user.errors.splice(0), []))
