@@ -27,24 +27,26 @@ const CLEAR_LEASE_SQL = `
   WHERE release_id = $1 AND entry_type = $2 AND scope = $3 AND leased_until = $4`
 
 const WRITE_ENTRY_SQL = `
-  INSERT INTO cache_entries (release_id, entry_type, scope, account_id, body, rarity_score, fetched_at)
-  VALUES ($1, $2, $3, $4, $5, $6, $7)
+  INSERT INTO cache_entries (release_id, entry_type, scope, account_id, body, fetched_at)
+  VALUES ($1, $2, $3, $4, $5, $6)
   ON CONFLICT (release_id, entry_type, scope) DO UPDATE
-  SET body = $5, rarity_score = $6, fetched_at = $7, leased_until = NULL, converted_record_version = NULL`
+  SET body = $5, fetched_at = $6, leased_until = NULL, converted_record_version = NULL`
+
+const METADATA_COLUMNS = `body IS NOT NULL AS "hasBody", fetched_at AS "fetchedAt", leased_until AS "leasedUntil",
+  converted_record_version AS "convertedRecordVersion"`
 
 // LIMIT keeps this a primary-key lookup while the table statistics lag behind a large first sync.
-function createLookupSql (column) {
+function createLookupSql (columns) {
   return `
     SELECT input.position, entry.*
     FROM unnest($1::bigint[], $2::text[], $3::text[]) WITH ORDINALITY AS input (id, type, scope, position), LATERAL (
-      SELECT ${column}, body IS NOT NULL AS "hasBody", fetched_at AS "fetchedAt", leased_until AS "leasedUntil",
-        converted_record_version AS "convertedRecordVersion"
+      SELECT ${columns}
       FROM cache_entries WHERE release_id = input.id AND entry_type = input.type AND scope = input.scope LIMIT 1
     ) entry`
 }
 
-const FIND_ENTRIES_SQL = createLookupSql('body')
-const FIND_METADATA_SQL = createLookupSql('rarity_score AS "rarityScore"')
+const FIND_ENTRIES_SQL = createLookupSql(`body, ${METADATA_COLUMNS}`)
+const FIND_METADATA_SQL = createLookupSql(METADATA_COLUMNS)
 
 function getKeyParameters ({ releaseId, entryType, scope }) {
   return [releaseId, entryType, scope]
@@ -59,9 +61,9 @@ export function createCacheEntries ({ database, clock }) {
     return await findEntryRow(getKeyParameters(key)) ?? { ...EMPTY_STATE, body: null }
   }
 
-  /** As readEntry, with `rarityScore` in place of `body`. */
+  /** As readEntry, without `body`. */
   async function readMetadata (key) {
-    return await findMetadataRow(getKeyParameters(key)) ?? { ...EMPTY_STATE, rarityScore: null }
+    return await findMetadataRow(getKeyParameters(key)) ?? EMPTY_STATE
   }
 
   async function acquireLease ({ key, staleEntry, leasedUntil }) {
@@ -74,10 +76,10 @@ export function createCacheEntries ({ database, clock }) {
     await database.query(CLEAR_LEASE_SQL, [...getKeyParameters(key), leasedUntil])
   }
 
-  async function writeEntry ({ key, body, rarityScore }) {
+  async function writeEntry ({ key, body }) {
     const fetchedAt = getDate(clock)
     const bodyJson = body && JSON.stringify(body)
-    await database.query(WRITE_ENTRY_SQL, [...getKeyParameters(key), key.accountId, bodyJson, rarityScore, fetchedAt])
+    await database.query(WRITE_ENTRY_SQL, [...getKeyParameters(key), key.accountId, bodyJson, fetchedAt])
     return { ...EMPTY_STATE, body, hasBody: body !== null, fetchedAt }
   }
 

@@ -2,7 +2,6 @@
 
 import { DETAIL_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { getRarityScore } from '@sleevecase/common/rarity.js'
 import { RELEASE_RECORD_VERSION } from '@sleevecase/common/record-versions.js'
 import { mapRelease } from '../catalogue/map-release.js'
 import { ApiError } from '../shared/errors.js'
@@ -26,7 +25,8 @@ export function createDetails ({ clock, cache, cacheEntries, releaseApi }) {
     async function loadEntry () {
       const body = await releaseApi.fetchRelease({ context, releaseId })
       // Mapping before the write keeps a body that does not map out of the cache.
-      return { body, rarityScore: body && getRarityScore(mapRelease(body)) }
+      if (body) mapRelease(body)
+      return { body }
     }
     return buildRelease(await cache.getEntry({ context, key: getDetailKey(releaseId), maxAgeMs, loadEntry }))
   }
@@ -55,11 +55,5 @@ export function createDetails ({ clock, cache, cacheEntries, releaseApi }) {
     }
   }
 
-  /** Returns the score of the cached detail, or null. */
-  async function readRarityScore (releaseId) {
-    const { rarityScore } = await cacheEntries.readMetadata(getDetailKey(releaseId))
-    return rarityScore
-  }
-
-  return { getFreshRecord, readCachedRecord, hasFreshRecord, getRelease, readRarityScore }
+  return { getFreshRecord, readCachedRecord, hasFreshRecord, getRelease }
 }

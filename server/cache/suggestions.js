@@ -33,8 +33,9 @@ export function createSuggestionCache ({
   /** Rethrows an `error` that is not a refusal. */
   async function saveRefusal ({ account, error }) {
     if (!(error instanceof SellerSettingsError)) throw error
+    const wasRefused = await readIsRefused(account)
     await sellerStatuses.writeEntry({ key: getStatusKey(account), hasSellerSettings: false })
-    await onSuggestionsRefused(account)
+    if (!wasRefused) await onSuggestionsRefused(account)
   }
 
   /** Requests the release's suggestions whatever is cached. `hasSellerSettings` is null when it does not exist. */

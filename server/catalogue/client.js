@@ -14,6 +14,13 @@ const MAX_RATE_LIMITED_ATTEMPT_COUNT = 3
 
 export const IDENTITY_PATH = '/oauth/identity'
 
+/** No call was made, so this says nothing about the catalogue. */
+export class DeadlineError extends ApiError {
+  constructor () {
+    super(ERROR_CODES.catalogueTimeout, 'Earlier catalogue calls used the time until the request deadline')
+  }
+}
+
 export function getUserPath ({ username }) {
   return `/users/${encodeURIComponent(username)}`
 }
@@ -26,10 +33,7 @@ export function createCatalogueClient ({ config, clock, logger, policy, tokenBuc
   async function reserveToken (context) {
     const { callerId, priority, signal } = context
     const deadlineMs = context.deadlineMs - MIN_CALL_DURATION_MS
-    if (clock.now() > deadlineMs) {
-      const message = 'Earlier catalogue calls used the time until the request deadline'
-      throw new ApiError(ERROR_CODES.catalogueTimeout, message)
-    }
+    if (clock.now() > deadlineMs) throw new DeadlineError()
     context.reservedToken = await tokenBucket.acquireToken({ callerId, priority, deadlineMs, signal })
   }
 

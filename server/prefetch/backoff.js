@@ -1,4 +1,4 @@
-// Pauses the prefetch of one process: for a time that the token bucket names, or increasingly while jobs keep failing.
+// Pauses one set of workers: for a time that the token bucket names, or increasingly while jobs keep failing.
 
 // A few failures in a row can be a coincidence.
 const TOLERATED_FAILURE_COUNT = 3

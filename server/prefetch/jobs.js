@@ -3,30 +3,36 @@
 import { DAY_MS, MAX_CLOCK_SKEW_MS } from '@sleevecase/common/cache-ages.js'
 import { ACCOUNT_COLUMNS } from '../auth/accounts.js'
 import { getDate } from '../shared/clock.js'
-import { RARITY_STAGE } from './queue.js'
 import { getMaxRetryDelayMs } from './retries.js'
 
 export const JOB_LEASE_MS = 60_000
 /** Jobs run for this long after the account's last request. */
 export const PREFETCH_MAX_IDLE_MS = 7 * DAY_MS
 
+/** Selects the position after the last pending job of account $1 and class $2. */
+export const END_POSITION_SQL = `
+  SELECT coalesce(max(position) + 1, 0) AS position FROM prefetch_jobs
+  WHERE account_id = $1 AND job_class = $2 AND status = 'pending'`
+
 // No lease or retry delay ends after $4, unless a clock that was ahead has set it.
 const NEXT_JOB_SQL = `
   SELECT id FROM prefetch_jobs
-  WHERE account_id = queue.account_id AND status = 'pending' AND (available_at <= $1 OR available_at > $4)
-  ORDER BY stage, failure_count, sort_key LIMIT 1`
+  WHERE account_id = backlog.account_id AND job_class = $6 AND status = 'pending'
+    AND (available_at <= $1 OR available_at > $4)
+  ORDER BY position, id LIMIT 1`
 
 const LEASE_JOB_SQL = `
-  WITH queue AS (
-    UPDATE prefetch_queues SET turn_number = nextval('prefetch_turn_numbers') WHERE account_id = (
-      SELECT queue.account_id FROM prefetch_queues queue JOIN accounts account ON account.id = queue.account_id,
+  WITH backlog AS (
+    UPDATE prefetch_backlogs SET turn_number = nextval('prefetch_turn_numbers') WHERE job_class = $6 AND account_id = (
+      SELECT backlog.account_id FROM prefetch_backlogs backlog JOIN accounts account ON account.id = backlog.account_id,
         LATERAL (${NEXT_JOB_SQL}) next_job
-      WHERE account.last_request_at > $2 AND account.encrypted_credentials <> ALL($5)
-      ORDER BY queue.turn_number LIMIT 1
+      WHERE backlog.job_class = $6 AND backlog.job_count > 0
+        AND account.last_request_at > $2 AND account.encrypted_credentials <> ALL($5)
+      ORDER BY backlog.turn_number LIMIT 1
     ) RETURNING account_id
   )
   UPDATE prefetch_jobs job SET available_at = $3 FROM accounts account
-  WHERE job.id = (SELECT next_job.id FROM queue, LATERAL (${NEXT_JOB_SQL} FOR UPDATE SKIP LOCKED) next_job)
+  WHERE job.id = (SELECT next_job.id FROM backlog, LATERAL (${NEXT_JOB_SQL} FOR UPDATE SKIP LOCKED) next_job)
     AND account.id = job.account_id
   RETURNING job.id AS "jobId", job.release_id AS "releaseId", job.resource_type AS "resourceType",
     job.max_age_ms AS "maxAgeMs", job.failure_count AS "failureCount", job.failed_run_count AS "failedRunCount",
@@ -35,18 +41,17 @@ const LEASE_JOB_SQL = `
 // A job whose max_age_ms was lowered during the lease stays pending, because its result may be too old.
 const FINISH_JOB_SQL = `
   WITH queue AS (
-    UPDATE prefetch_queues SET result_count = result_count + 1, turn_number = CASE WHEN $5 THEN turn_number ELSE 0 END
-    WHERE account_id = $1 RETURNING result_count
+    UPDATE prefetch_queues SET result_count = result_count + 1 WHERE account_id = $1 RETURNING result_count
   )
   UPDATE prefetch_jobs SET status = $3, finished_at = $4, result_number = queue.result_count,
-    failed_run_count = $7, available_at = $8
-  FROM queue WHERE id = $2 AND finished_at IS NULL AND max_age_ms = $6`
+    failed_run_count = $6, available_at = $7
+  FROM queue WHERE id = $2 AND finished_at IS NULL AND max_age_ms = $5`
 
-const SORT_PRICE_JOB_SQL = `
-  UPDATE prefetch_jobs SET sort_key = $3::real
-  WHERE account_id = $1 AND release_id = $2 AND resource_type = 'price' AND stage = ${RARITY_STAGE}`
+const RETRY_JOB_SQL = `
+  UPDATE prefetch_jobs SET position = (${END_POSITION_SQL}), available_at = $4, failure_count = $5 WHERE id = $3`
 
-const RESCHEDULE_JOB_SQL = 'UPDATE prefetch_jobs SET available_at = $2, failure_count = $3 WHERE id = $1'
+const END_LEASE_SQL = "UPDATE prefetch_jobs SET available_at = 'epoch' WHERE id = $1"
+const RESTORE_TURN_SQL = 'UPDATE prefetch_backlogs SET turn_number = 0 WHERE account_id = $1 AND job_class = $2'
 
 export function createPrefetchJobs ({ database, clock, policy }) {
   const maxDelayMs = Math.max(JOB_LEASE_MS + MAX_CLOCK_SKEW_MS, getMaxRetryDelayMs(policy))
@@ -57,16 +62,16 @@ export function createPrefetchJobs ({ database, clock, policy }) {
     return delayMs === 0 ? new Date(0) : getDate(clock, delayMs)
   }
 
-  /** Returns the first available job of the account that was served longest ago, or null. */
-  async function leaseJob () {
+  /** Returns the first available job of the account that `jobClass` served longest ago, or null. */
+  async function leaseJob (jobClass) {
     const activeSince = getDate(clock, -PREFETCH_MAX_IDLE_MS)
     const leasedUntil = getDate(clock, JOB_LEASE_MS)
+    const dates = [getDate(clock), activeSince, leasedUntil, getDate(clock, maxDelayMs)]
     const excludedCredentials = [...excludedCredentialsByAccountId.values()]
-    const parameters = [getDate(clock), activeSince, leasedUntil, getDate(clock, maxDelayMs), excludedCredentials]
-    const [row] = await database.query(LEASE_JOB_SQL, parameters)
+    const [row] = await database.query(LEASE_JOB_SQL, [...dates, excludedCredentials, jobClass])
     if (!row) return null
     const { jobId, releaseId, resourceType, maxAgeMs, failureCount, failedRunCount, ...account } = row
-    return { id: jobId, releaseId, resourceType, maxAgeMs, failureCount, failedRunCount, account }
+    return { id: jobId, jobClass, releaseId, resourceType, maxAgeMs, failureCount, failedRunCount, account }
   }
 
   /** Leaves the account's jobs to other processes until a sign-in replaces the credentials that failed here. */
@@ -74,29 +79,33 @@ export function createPrefetchJobs ({ database, clock, policy }) {
     excludedCredentialsByAccountId.set(id, encryptedCredentials)
   }
 
-  /** Publishes the job's result. An account whose job cost no catalogue call is served again next. */
-  async function finishJob ({ job, status, hasCalledCatalogue, failedRunCount, rerunDelayMs }) {
-    const resultValues = [job.account.id, job.id, status, getDate(clock), hasCalledCatalogue, job.maxAgeMs]
+  /** Publishes the job's result. */
+  async function finishJob ({ job, status, failedRunCount, rerunDelayMs }) {
+    const resultValues = [job.account.id, job.id, status, getDate(clock), job.maxAgeMs]
     await database.query(FINISH_JOB_SQL, [...resultValues, failedRunCount, getAvailableDate(rerunDelayMs)])
   }
 
-  function completeJob ({ job, hasCalledCatalogue }) {
-    return finishJob({ job, status: 'fetched', hasCalledCatalogue, failedRunCount: 0, rerunDelayMs: 0 })
+  function completeJob (job) {
+    return finishJob({ job, status: 'fetched', failedRunCount: 0, rerunDelayMs: 0 })
   }
 
   function failJob ({ job, rerunDelayMs }) {
-    const failedRunCount = job.failedRunCount + 1
-    return finishJob({ job, status: 'failed', hasCalledCatalogue: true, failedRunCount, rerunDelayMs })
+    return finishJob({ job, status: 'failed', failedRunCount: job.failedRunCount + 1, rerunDelayMs })
   }
 
-  /** Moves the release's owned price job, if there is one, to its position in the rarity order. */
-  async function sortPriceJob ({ account, releaseId, rarityScore }) {
-    await database.query(SORT_PRICE_JOB_SQL, [account.id, releaseId, rarityScore])
+  /** Moves the job behind the account's untried ones, so that an outage does not use up the attempts of a few. */
+  async function retryJob ({ job, delayMs, failureCount }) {
+    await database.query(RETRY_JOB_SQL, [job.account.id, job.jobClass, job.id, getAvailableDate(delayMs), failureCount])
   }
 
-  async function rescheduleJob ({ job, delayMs = 0, failureCount = job.failureCount }) {
-    await database.query(RESCHEDULE_JOB_SQL, [job.id, getAvailableDate(delayMs), failureCount])
+  async function endLease (job) {
+    await database.query(END_LEASE_SQL, [job.id])
   }
 
-  return { leaseJob, excludeCredentials, completeJob, failJob, sortPriceJob, rescheduleJob }
+  /** Serves the job's account next in the job's class. */
+  async function restoreTurn (job) {
+    await database.query(RESTORE_TURN_SQL, [job.account.id, job.jobClass])
+  }
+
+  return { leaseJob, excludeCredentials, completeJob, failJob, retryJob, endLease, restoreTurn }
 }

@@ -1,18 +1,39 @@
 // Builds the services of background prefetch.
 
+import { JOB_CLASSES, PRIORITIES } from '../rate-limit/policy.js'
+import { createBudgetReport } from './budget-report.js'
+import { createEstimator } from './estimator.js'
 import { createPrefetchJobs } from './jobs.js'
 import { createPrefetchQueue } from './queue.js'
 import { createPrefetchResults } from './results.js'
 import { createPrefetchWorkers } from './workers.js'
 
 export function createPrefetch (dependencies) {
+  const queue = createPrefetchQueue(dependencies)
+  const estimator = createEstimator(dependencies)
+  const budgetReport = createBudgetReport(dependencies)
+  const { readResults } = createPrefetchResults({ ...dependencies, estimator })
   const prefetchJobs = createPrefetchJobs(dependencies)
-  const workers = createPrefetchWorkers({ ...dependencies, prefetchJobs })
-  return {
-    queue: createPrefetchQueue(dependencies),
-    results: createPrefetchResults(dependencies),
-    workers,
-    start: workers.pollJobs,
-    stop: workers.stop
+  const createWorkers = jobClass => createPrefetchWorkers({ ...dependencies, prefetchJobs, jobClass })
+  const workersByClass = new Map(JOB_CLASSES.map(jobClass => [jobClass, createWorkers(jobClass)]))
+
+  /** As the queue's enqueueJobs, and starts on the jobs at once. */
+  async function submitJobs (batch) {
+    const queueCounts = await queue.enqueueJobs(batch)
+    workersByClass.get(batch.jobClass).pollJobs()
+    if (batch.jobClass === PRIORITIES.missing) estimator.sampleLoad()
+    return queueCounts
   }
+
+  function start () {
+    for (const workers of workersByClass.values()) workers.pollJobs()
+    estimator.sampleLoad()
+    budgetReport.start()
+  }
+
+  function stop () {
+    return Promise.all([...workersByClass.values(), estimator, budgetReport].map(service => service.stop()))
+  }
+
+  return { queue, submitJobs, readResults, start, stop }
 }

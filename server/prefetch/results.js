@@ -4,24 +4,14 @@ import { PAGE_SIZE } from '@sleevecase/common/limits.js'
 import { assertAccountAuthorized } from '../auth/accounts.js'
 import { isFallbackEntry } from '../cache/freshness.js'
 import { getDate } from '../shared/clock.js'
-import { PREFETCH_MAX_IDLE_MS } from './jobs.js'
+import { getQueueCounts, READ_ACCOUNT_BACKLOGS_SQL, summarizeBacklogs } from './backlogs.js'
 
 /** A cursor is the queue's epoch and the last result number. A cursor of another epoch reads from the start. */
 export const CURSOR_PATTERN = '^[0-9a-f-]{1,36}_\\d{1,15}$'
 const INITIAL_CURSOR = '0_0'
 
 const READ_QUEUE_SQL = `
-  SELECT epoch, pending.*, account.has_seller_settings AS "hasSellerSettings"
-  FROM prefetch_queues queue JOIN accounts account ON account.id = queue.account_id, (
-    SELECT count(*) AS "pendingCount", count(*) FILTER (WHERE resource_type = 'price') AS "pendingPriceCount"
-    FROM prefetch_jobs WHERE account_id = $1 AND status = 'pending'
-  ) pending WHERE queue.account_id = $1`
-
-// Accounts take turns, so each other account runs at most as many jobs as this one has left.
-const COUNT_COMPETING_JOBS_SQL = `
-  SELECT count(*) FROM accounts account,
-    LATERAL (SELECT FROM prefetch_jobs WHERE account_id = account.id AND status = 'pending' LIMIT $2) job
-  WHERE account.id <> $1 AND account.last_request_at > $3`
+  SELECT epoch, backlog.* FROM prefetch_queues, (${READ_ACCOUNT_BACKLOGS_SQL}) backlog WHERE account_id = $1`
 
 // The currency is read with the jobs, because one of them may have set it after this request was authenticated.
 const READ_FINISHED_JOBS_SQL = `
@@ -31,10 +21,11 @@ const READ_FINISHED_JOBS_SQL = `
 
 const REOPEN_JOBS_SQL = `
   WITH queue AS (SELECT account_id FROM prefetch_queues WHERE account_id = $1 FOR NO KEY UPDATE)
-  UPDATE prefetch_jobs SET status = 'pending', failure_count = 0, finished_at = NULL, result_number = NULL
+  UPDATE prefetch_jobs
+  SET status = 'pending', queued_at = $3, failure_count = 0, finished_at = NULL, result_number = NULL
   WHERE account_id = (SELECT account_id FROM queue) AND id = ANY($2) AND status = 'fetched'`
 
-export function createPrefetchResults ({ database, clock, policy, recordCaches }) {
+export function createPrefetchResults ({ database, clock, recordCaches, estimator }) {
   /** Returns null for a job that was fetched before the account's currency or seller status changed. */
   async function readResult ({ accountId, job: { releaseId, resourceType, status, maxAgeMs, currency } }) {
     const account = { id: accountId, currency }
@@ -46,22 +37,15 @@ export function createPrefetchResults ({ database, clock, policy, recordCaches }
     return { releaseId, resourceType, status: entry.body ? 'ready' : 'notFound', data: record }
   }
 
-  async function estimateRemainingSeconds ({ accountId, queue }) {
-    const { pendingCount, pendingPriceCount, hasSellerSettings } = queue
-    if (pendingCount === 0) return 0
-    const activeSince = getDate(clock, -PREFETCH_MAX_IDLE_MS)
-    const [competingJobs] = await database.query(COUNT_COMPETING_JOBS_SQL, [accountId, pendingCount, activeSince])
-    const requestCount = pendingCount + (hasSellerSettings ? pendingPriceCount : 0) + competingJobs.count
-    return Math.ceil(requestCount * policy.spacingMs / 1000)
-  }
-
   async function readResults ({ accountId, cursor = INITIAL_CURSOR }) {
-    // The count is read first: when it is 0, the following query sees every result.
-    const [queue] = await database.query(READ_QUEUE_SQL, [accountId])
+    // The counts are read first: when one is 0, the following query sees every result of its jobs.
+    const queueRows = await database.query(READ_QUEUE_SQL, [accountId])
+    const backlogs = summarizeBacklogs(queueRows)
+    const [queue] = queueRows
     if (!queue) {
       // A revocation deletes the queue, and the app stops polling when no job is pending.
       await assertAccountAuthorized({ query: database.query, accountId })
-      return { items: [], nextCursor: INITIAL_CURSOR, pendingCount: 0, estimatedRemainingSeconds: 0 }
+      return { items: [], nextCursor: INITIAL_CURSOR, pendingCount: 0, missingCount: 0, estimatedRemainingSeconds: 0 }
     }
     const [epoch, resultNumber] = cursor.split('_')
     const lastResultNumber = epoch === queue.epoch ? Number(resultNumber) : 0
@@ -69,14 +53,14 @@ export function createPrefetchResults ({ database, clock, policy, recordCaches }
     const items = await Promise.all(jobs.map(job => readResult({ accountId, job })))
     const outdatedJobIds = jobs.filter((job, index) => items[index] === null).map(job => job.id)
     if (outdatedJobIds.length > 0) {
-      await database.query(REOPEN_JOBS_SQL, [accountId, outdatedJobIds])
+      await database.query(REOPEN_JOBS_SQL, [accountId, outdatedJobIds, getDate(clock)])
       return readResults({ accountId, cursor })
     }
     return {
       items,
       nextCursor: `${queue.epoch}_${jobs.at(-1)?.resultNumber ?? lastResultNumber}`,
-      pendingCount: queue.pendingCount,
-      estimatedRemainingSeconds: await estimateRemainingSeconds({ accountId, queue })
+      ...getQueueCounts(backlogs),
+      estimatedRemainingSeconds: estimator.estimateRemainingSeconds({ accountId, ...backlogs.missing })
     }
   }
 

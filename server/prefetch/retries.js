@@ -1,6 +1,7 @@
 // Decides what follows a job's failed attempt. Only a failure that concerns the job itself can end it as `failed`.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { DeadlineError } from '../catalogue/client.js'
 import { OutageError } from '../catalogue/responses.js'
 
 const MAX_FAILURE_COUNT = 5
@@ -32,7 +33,7 @@ export function createRetries ({ logger, policy, backoff, prefetchJobs, profileA
     if (failureCount >= MAX_FAILURE_COUNT) {
       return prefetchJobs.failJob({ job, rerunDelayMs: getRerunDelayMs({ policy, job }) })
     }
-    return prefetchJobs.rescheduleJob({ job, failureCount, delayMs: getRetryDelayMs({ policy, failureCount }) })
+    return prefetchJobs.retryJob({ job, failureCount, delayMs: getRetryDelayMs({ policy, failureCount }) })
   }
 
   function isCatalogueAvailable (context) {
@@ -45,19 +46,20 @@ export function createRetries ({ logger, policy, backoff, prefetchJobs, profileA
       backoff.recordFailure()
     } else if (error instanceof OutageError && !await isCatalogueAvailable(context)) {
       backoff.recordFailure()
-      return prefetchJobs.rescheduleJob({ job })
+      return prefetchJobs.endLease(job)
     }
     return countFailure(job)
   }
 
   async function handleJobError ({ context, job, error }) {
-    if (context.signal.aborted || WAIT_ERROR_CODES.includes(error.code)) {
+    if (context.signal.aborted || error instanceof DeadlineError || WAIT_ERROR_CODES.includes(error.code)) {
       backoff.pauseJobs(error.retryAfterMs ?? DEFAULT_WAIT_MS)
-      return prefetchJobs.rescheduleJob({ job })
+      await prefetchJobs.endLease(job)
+      return prefetchJobs.restoreTurn(job)
     }
     if (error.code === ERROR_CODES.unauthorized) {
       prefetchJobs.excludeCredentials(job.account)
-      return prefetchJobs.rescheduleJob({ job })
+      return prefetchJobs.endLease(job)
     }
     logger.warn({ err: error }, 'Prefetch attempt failed')
     return handleCatalogueFailure({ context, job, error })

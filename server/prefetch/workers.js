@@ -1,8 +1,6 @@
-// Runs prefetch jobs in the background, a few at a time. The token bucket sets the pace.
+// Runs the prefetch jobs of one class, a few at a time. The token bucket sets the pace and the share of each class.
 
-import { getRarityScore } from '@sleevecase/common/rarity.js'
 import { createCallContext } from '../catalogue/call-context.js'
-import { PRIORITIES } from '../rate-limit/policy.js'
 import { createBackgroundLoop } from '../shared/background-loop.js'
 import { createBackoff } from './backoff.js'
 import { JOB_LEASE_MS } from './jobs.js'
@@ -13,7 +11,7 @@ const JOB_DEADLINE_MS = JOB_LEASE_MS - 5000
 const MIN_CONCURRENCY = 3
 const MAX_CONCURRENCY = 8
 
-export function createPrefetchWorkers ({ clock, logger, policy, prefetchJobs, recordCaches, profileApi }) {
+export function createPrefetchWorkers ({ clock, logger, policy, prefetchJobs, recordCaches, profileApi, jobClass }) {
   const concurrency = Math.min(Math.max(Math.ceil(1000 / policy.spacingMs), MIN_CONCURRENCY), MAX_CONCURRENCY)
   const activeRuns = new Set()
   const stopController = new AbortController()
@@ -30,14 +28,13 @@ export function createPrefetchWorkers ({ clock, logger, policy, prefetchJobs, re
   async function runJob (job) {
     const { account, releaseId, resourceType, maxAgeMs } = job
     const deadlineMs = clock.now() + JOB_DEADLINE_MS
-    const context = createCallContext({ account, priority: PRIORITIES.prefetch, deadlineMs, signal })
+    // Accounts took turns for the lease, so all jobs are one caller to the bucket, which serves them as they arrive.
+    const context = createCallContext({ account, callerId: jobClass, priority: jobClass, deadlineMs, signal })
     try {
-      const record = await recordCaches[resourceType].getFreshRecord({ context, releaseId, maxAgeMs })
-      const rarityScore = resourceType === 'detail' && record ? getRarityScore(record) : null
-      if (rarityScore !== null) await prefetchJobs.sortPriceJob({ account, releaseId, rarityScore })
-      const hasCalledCatalogue = context.callCount > 0
-      if (hasCalledCatalogue) backoff.recordSuccess()
-      await prefetchJobs.completeJob({ job, hasCalledCatalogue })
+      await recordCaches[resourceType].getFreshRecord({ context, releaseId, maxAgeMs })
+      if (context.callCount > 0) backoff.recordSuccess()
+      else await prefetchJobs.restoreTurn(job)
+      await prefetchJobs.completeJob(job)
     } catch (error) {
       await handleJobError({ context, job, error })
     }
@@ -47,7 +44,7 @@ export function createPrefetchWorkers ({ clock, logger, policy, prefetchJobs, re
     while (hasCapacity() && !signal.aborted) {
       const pauseMs = backoff.getRemainingMs()
       if (pauseMs > 0) return pauseMs
-      const job = await prefetchJobs.leaseJob().catch(logError)
+      const job = await prefetchJobs.leaseJob(jobClass).catch(logError)
       if (!job) return POLL_INTERVAL_MS
       const activeRun = runJob(job).catch(logError).finally(() => {
         activeRuns.delete(activeRun)

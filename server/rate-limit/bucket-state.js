@@ -1,6 +1,7 @@
 // The token bucket's shared state. A spent token returns only after the whole window, so no window exceeds the limit.
 
-import { PRIORITIES, WINDOW_MARGIN_MS, WINDOW_MS } from './policy.js'
+import { isPrefetchPriority, PRIORITIES, WINDOW_MARGIN_MS, WINDOW_MS } from './policy.js'
+import { addUsage, createUsage } from './usage.js'
 
 // Tokens of one caller, priority and second share an entry, which bounds the state's size at any limit.
 const ENTRY_DURATION_MS = 1000
@@ -14,6 +15,8 @@ export function createBucketState () {
     nextSpacedAtMs: 0,
     pausedUntilMs: 0,
     backgroundPausedUntilMs: 0,
+    refreshPausedUntilMs: 0,
+    usage: createUsage(),
     updatedAtMs: 0
   }
 }
@@ -50,14 +53,25 @@ function getAnonymousReadyTime ({ state, policy }) {
   return Math.min(spacedAtMs, burstAtMs)
 }
 
+/** Returns the earliest time at which a call of `priority` needs no spacing. Prefetch does not use up the burst. */
+function getBurstTime ({ state, policy, priority }) {
+  if (priority !== PRIORITIES.list) return Infinity
+  const spentEntries = state.spentEntries.filter(entry => !isPrefetchPriority(entry.priority))
+  return getTimeBelowCount({ spentEntries }, policy.burstLimit)
+}
+
 /** Returns the earliest time at which a call of `priority` may take a token. */
 export function getReadyTime ({ state, policy, priority }) {
   const availableAtMs = Math.max(state.pausedUntilMs, getTimeBelowCount(state, policy.limit))
   if (priority === PRIORITIES.interactive) return availableAtMs
   if (priority === PRIORITIES.anonymous) return Math.max(availableAtMs, getAnonymousReadyTime({ state, policy }))
-  const spacedAtMs = Math.max(state.nextSpacedAtMs, getTimeBelowCount(state, policy.backgroundLimit))
-  const burstAtMs = priority === PRIORITIES.list ? getTimeBelowCount(state, policy.burstLimit) : Infinity
-  return Math.max(availableAtMs, state.backgroundPausedUntilMs, Math.min(spacedAtMs, burstAtMs))
+  return Math.max(
+    availableAtMs,
+    state.backgroundPausedUntilMs,
+    priority === PRIORITIES.refresh ? state.refreshPausedUntilMs : 0,
+    getTimeBelowCount(state, policy.backgroundLimit),
+    Math.min(state.nextSpacedAtMs, getBurstTime({ state, policy, priority }))
+  )
 }
 
 export function addSpentToken (state, token) {
@@ -72,11 +86,27 @@ export function removeSpentToken (state, token) {
   if (entry) entry.count--
 }
 
+/**
+ * The tokens that return while a user is on the catalogue's authorization page are kept for their first sync.
+ * Anyone can start a sign-in, so these pauses are at least `signInPauseIntervalMs` apart.
+ */
+function pauseRefreshesForSignIn ({ state, policy, nowMs }) {
+  if (nowMs < state.refreshPausedUntilMs + policy.signInPauseIntervalMs) return
+  state.refreshPausedUntilMs = nowMs + policy.signInPauseMs
+}
+
 export function spendToken ({ state, policy, token }) {
-  const isBurst = token.priority === PRIORITIES.list && getTimeBelowCount(state, policy.burstLimit) <= token.spentAtMs
+  const isBurst = getBurstTime({ state, policy, priority: token.priority }) <= token.spentAtMs
   if (token.priority !== PRIORITIES.interactive && !isBurst) {
     const isOnSchedule = token.spentAtMs - state.nextSpacedAtMs < SPACING_TOLERANCE_MS
     state.nextSpacedAtMs = (isOnSchedule ? state.nextSpacedAtMs : token.spentAtMs) + policy.spacingMs
   }
+  if (token.priority === PRIORITIES.anonymous) pauseRefreshesForSignIn({ state, policy, nowMs: token.spentAtMs })
   addSpentToken(state, token)
+  state.usage = addUsage({ usage: state.usage, token, count: 1 })
+}
+
+export function refundSpentToken (state, token) {
+  removeSpentToken(state, token)
+  state.usage = addUsage({ usage: state.usage, token, count: -1 })
 }

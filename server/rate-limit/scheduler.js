@@ -2,17 +2,37 @@
 // Every process ranks the waiters of all processes alike and serves only its own.
 
 import { countSpentTokens, getReadyTime, removeReturnedTokens, spendToken } from './bucket-state.js'
-import { PRIORITIES } from './policy.js'
+import { isPrefetchPriority, MISSING_TOKENS_PER_REFRESH, PREFETCH_TOKENS_PER_BULK_PAGE, PRIORITIES } from './policy.js'
+import { countRecentPages } from './usage.js'
 
 const HEARTBEAT_INTERVAL_MS = 1250
 // The waiters of a process that was killed stop counting after this time.
 const WAITER_EXPIRY_MS = 2 * HEARTBEAT_INTERVAL_MS
 
-/** An account past its interactive limit is scheduled like a list page, so it cannot drain the reserve. */
-function getEffectivePriority ({ state, policy, waiter: { callerId, priority } }) {
-  if (priority !== PRIORITIES.interactive) return priority
-  const spentCount = countSpentTokens(state, entry => entry.callerId === callerId && entry.priority === priority)
-  return spentCount < policy.accountInteractiveLimit ? priority : PRIORITIES.list
+/**
+ * An account past its interactive limit is scheduled like a list page, so it cannot drain the reserve.
+ * An account past its page limit has to share with prefetch.
+ */
+function getEffectivePriority ({ state, policy, waiter: { callerId, priority }, isPrefetchActive, nowMs }) {
+  const { interactive, list, bulk } = PRIORITIES
+  const isOwnInteractiveEntry = entry => entry.callerId === callerId && entry.priority === interactive
+  const isPastInteractiveLimit = priority === interactive &&
+    countSpentTokens(state, isOwnInteractiveEntry) >= policy.accountInteractiveLimit
+  if (priority !== list && !isPastInteractiveLimit) return priority
+  const isPastPageLimit = countRecentPages({ usage: state.usage, callerId, nowMs }) >= policy.accountPageLimit
+  return isPastPageLimit && isPrefetchActive ? bulk : list
+}
+
+/** Returns the priorities in the order of their claim to the next token. A side that is owed its share comes first. */
+function getPriorityOrder ({ state, policy }) {
+  const { interactive, anonymous, list, bulk, missing, refresh } = PRIORITIES
+  const isRefreshOwed = state.usage.missingRunLength >= MISSING_TOKENS_PER_REFRESH
+  const isBulkOwed = state.usage.prefetchRunLength >= PREFETCH_TOKENS_PER_BULK_PAGE
+  const isPrefetchOwed = countSpentTokens(state, entry => isPrefetchPriority(entry.priority)) < policy.prefetchMinimum
+  const prefetchOrder = isRefreshOwed ? [refresh, missing] : [missing, refresh]
+  const sharedOrder = isBulkOwed ? [bulk, ...prefetchOrder] : [...prefetchOrder, bulk]
+  const backgroundOrder = isPrefetchOwed ? [...sharedOrder, list] : [list, ...sharedOrder]
+  return [interactive, anonymous, ...backgroundOrder]
 }
 
 function countWaitersByCaller (waiters) {
@@ -22,14 +42,12 @@ function countWaitersByCaller (waiters) {
 }
 
 /** Orders by priority, then by the caller that was served longest ago or has the fewest waiters, then by arrival. */
-function rankWaiters ({ state, policy, waiters }) {
-  const { interactive, anonymous, list, prefetch } = PRIORITIES
-  const isPrefetchBelowMinimum = countSpentTokens(state, entry => entry.priority === prefetch) < policy.prefetchMinimum
-  const backgroundOrder = isPrefetchBelowMinimum ? [prefetch, list] : [list, prefetch]
-  const priorityOrder = [interactive, anonymous, ...backgroundOrder]
+function rankWaiters ({ state, policy, waiters, nowMs }) {
+  const priorityOrder = getPriorityOrder({ state, policy })
+  const isPrefetchActive = [...waiters, ...state.spentEntries].some(({ priority }) => isPrefetchPriority(priority))
   const waiterCounts = countWaitersByCaller(waiters)
   return waiters.map(waiter => {
-    const priority = getEffectivePriority({ state, policy, waiter })
+    const priority = getEffectivePriority({ state, policy, waiter, isPrefetchActive, nowMs })
     const isOwnEntry = entry => entry.callerId === waiter.callerId && entry.priority === priority
     const lastServedAtMs = state.spentEntries.findLast(isOwnEntry)?.spentAtMs ?? 0
     return { waiter, priority, lastServedAtMs, readyAtMs: getReadyTime({ state, policy, priority }) }
@@ -51,7 +69,7 @@ export function scheduleWaiters ({ state, policy, processId, localWaiters, nowMs
   // The projection also spends the tokens that other processes are about to take.
   const projectedState = { ...state, spentEntries: state.spentEntries.map(entry => ({ ...entry })) }
   const grants = []
-  let candidates = rankWaiters({ state: projectedState, policy, waiters: [...remoteWaiters, ...localWaiters] })
+  let candidates = rankWaiters({ state: projectedState, policy, waiters: [...remoteWaiters, ...localWaiters], nowMs })
 
   while (true) {
     const next = candidates.find(candidate => candidate.readyAtMs <= nowMs)
@@ -63,7 +81,7 @@ export function scheduleWaiters ({ state, policy, processId, localWaiters, nowMs
       grants.push({ waiter: next.waiter, token })
     }
     const waiters = candidates.filter(candidate => candidate !== next).map(candidate => candidate.waiter)
-    candidates = rankWaiters({ state: projectedState, policy, waiters })
+    candidates = rankWaiters({ state: projectedState, policy, waiters, nowMs })
   }
 
   const unserved = candidates.filter(({ waiter }) => waiter.processId === processId)

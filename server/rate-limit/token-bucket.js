@@ -4,9 +4,10 @@ import { randomUUID } from 'node:crypto'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { createBackgroundLoop } from '../shared/background-loop.js'
 import { ApiError } from '../shared/errors.js'
-import { addSpentToken, createBucketState, removeSpentToken } from './bucket-state.js'
+import { addSpentToken, createBucketState, refundSpentToken, removeSpentToken } from './bucket-state.js'
 import { WINDOW_MARGIN_MS, WINDOW_MS } from './policy.js'
 import { scheduleWaiters } from './scheduler.js'
+import { getPrefetchTokensPerMs } from './usage.js'
 
 const SWAP_STATE_SQL = `
   INSERT INTO token_bucket (version, state) VALUES ($1::bigint + 1, $2)
@@ -35,10 +36,15 @@ export function createTokenBucket ({ database, clock, policy }) {
     for (const waiter of waiters) waiter.deadlineMs += lagMs
   }
 
+  /** The state of format 1 lacks some properties, which keep their initial values. */
+  async function readState () {
+    const [row] = await database.query('SELECT version, state FROM token_bucket')
+    return { version: row?.version ?? 0, state: { ...createBucketState(), ...row?.state } }
+  }
+
   async function commitSchedule () {
     while (true) {
-      const [row] = await database.query('SELECT version, state FROM token_bucket')
-      const { version, state } = row ?? { version: 0, state: createBucketState() }
+      const { version, state } = await readState()
       synchronizeClock(state)
       const nowMs = getBucketTime()
       state.updatedAtMs = nowMs
@@ -104,7 +110,7 @@ export function createTokenBucket ({ database, clock, policy }) {
   }
 
   function refundToken (token) {
-    queueUpdate(state => removeSpentToken(state, token))
+    queueUpdate(state => refundSpentToken(state, token))
   }
 
   /** Restarts the token's window when its call starts too long after the grant for WINDOW_MARGIN_MS to cover it. */
@@ -125,5 +131,12 @@ export function createTokenBucket ({ database, clock, policy }) {
     })
   }
 
-  return { acquireToken, refundToken, recordTokenUse, pauseCalls, stop: loop.stop }
+  /** Returns the tokens that each priority has ever spent in any process, and the rate that prefetch can expect. */
+  async function readUsage () {
+    const { state: { usage } } = await readState()
+    const prefetchTokensPerMs = getPrefetchTokensPerMs({ usage, policy, nowMs: getBucketTime() })
+    return { totalCounts: usage.totalCounts, prefetchTokensPerMs }
+  }
+
+  return { acquireToken, refundToken, recordTokenUse, pauseCalls, readUsage, stop: loop.stop }
 }

@@ -1,10 +1,14 @@
 // The prefetch routes. Neither calls the catalogue.
 
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { MAX_PREFETCH_ID_COUNT } from '@sleevecase/common/limits.js'
 import { CURSOR_PATTERN } from '../prefetch/results.js'
+import { PRIORITIES } from '../rate-limit/policy.js'
+import { ApiError } from '../shared/errors.js'
 import { COUNT, createArraySchema, createObjectSchema, ID, STRING } from '../shared/json-schema.js'
 import { getModelReference } from './schemas.js'
 
+const MAX_POSITION = 2 ** 31 - 1
 const RESOURCE_TYPE = { ...STRING, enum: ['detail', 'price'] }
 
 const RESULT = createObjectSchema({
@@ -16,29 +20,50 @@ const RESULT = createObjectSchema({
 
 const CURSOR = { type: 'string', pattern: CURSOR_PATTERN, description: 'The previous nextCursor; omitted at first' }
 
+const QUEUE_COUNTS = {
+  pendingCount: COUNT,
+  missingCount: { ...COUNT, description: 'The pending jobs that are not refreshes' }
+}
+
 const RESULT_PAGE = createObjectSchema({
   items: createArraySchema(RESULT),
   nextCursor: STRING,
-  pendingCount: COUNT,
-  estimatedRemainingSeconds: COUNT
+  ...QUEUE_COUNTS,
+  estimatedRemainingSeconds: { ...COUNT, description: 'Until missingCount is 0' }
 })
+
+const BATCH = createObjectSchema({
+  listType: { ...STRING, enum: ['collection', 'wantlist'] },
+  resourceType: RESOURCE_TYPE,
+  releaseIds: { ...createArraySchema(ID), maxItems: MAX_PREFETCH_ID_COUNT }
+}, {
+  isRefresh: { type: 'boolean', description: 'Whether the app holds older, usable values; false when omitted' },
+  positions: {
+    ...createArraySchema({ ...COUNT, maximum: MAX_POSITION }),
+    maxItems: MAX_PREFETCH_ID_COUNT,
+    description: "Parallel to releaseIds: each job's index in the account's order for its class, across requests"
+  }
+})
+
+function assertParallelPositions ({ releaseIds, positions }) {
+  if (!positions || positions.length === releaseIds.length) return
+  const message = `positions.length=${positions.length} must equal releaseIds.length=${releaseIds.length}`
+  throw new ApiError(ERROR_CODES.invalidRequest, message)
+}
 
 export function registerPrefetchRoutes (app, { prefetch }) {
   app.post('/prefetch', {
     schema: {
       operationId: 'enqueuePrefetchJobs',
       summary: 'Queue details or prices to be fetched in the background',
-      body: createObjectSchema({
-        listType: { ...STRING, enum: ['collection', 'wantlist'] },
-        resourceType: RESOURCE_TYPE,
-        releaseIds: { ...createArraySchema(ID), maxItems: MAX_PREFETCH_ID_COUNT }
-      }),
-      response: { 202: createObjectSchema({ pendingCount: COUNT }) }
+      body: BATCH,
+      response: { 202: createObjectSchema(QUEUE_COUNTS) }
     }
-  }, async ({ account, body: { listType, resourceType, releaseIds } }, reply) => {
-    const pendingCount = await prefetch.queue.enqueueJobs({ account, listType, resourceType, releaseIds })
-    prefetch.workers.pollJobs()
-    return reply.code(202).send({ pendingCount })
+  }, async ({ account, body: { listType, resourceType, releaseIds, isRefresh, positions } }, reply) => {
+    assertParallelPositions({ releaseIds, positions })
+    const jobClass = isRefresh ? PRIORITIES.refresh : PRIORITIES.missing
+    const queueCounts = await prefetch.submitJobs({ account, jobClass, listType, resourceType, releaseIds, positions })
+    return reply.code(202).send(queueCounts)
   })
 
   app.get('/prefetch/results', {
@@ -50,5 +75,5 @@ export function registerPrefetchRoutes (app, { prefetch }) {
       querystring: createObjectSchema({}, { cursor: CURSOR }),
       response: { 200: RESULT_PAGE }
     }
-  }, ({ account, query }) => prefetch.results.readResults({ accountId: account.id, cursor: query.cursor }))
+  }, ({ account, query }) => prefetch.readResults({ accountId: account.id, cursor: query.cursor }))
 }

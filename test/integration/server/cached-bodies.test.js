@@ -5,7 +5,9 @@ import { test } from 'node:test'
 import { DETAIL_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
 import { RELEASE_RECORD_VERSION } from '@sleevecase/common/record-versions.js'
 import { createRecordCaches } from '#server/cache/record-caches.js'
+import { createEstimator } from '#server/prefetch/estimator.js'
 import { createPrefetchResults } from '#server/prefetch/results.js'
+import { createPolicy } from '#server/rate-limit/policy.js'
 import { waitUntil } from '#test/support/wait-until.js'
 import { startFixture } from './support/fixture.js'
 import { assertFormat1Fields, openFormat1Database } from './support/format-1.js'
@@ -46,8 +48,8 @@ test('a stored body keeps credits, companies, series and ids, and no contributor
   const { sendRequest } = await addUser()
   catalogue.addFault({ type: 'customBody', body, count: 1 })
   assert.equal((await sendRequest('GET', '/releases/1')).body.recordVersion, RELEASE_RECORD_VERSION)
-  const expectedRow = { body: { ...createBody(), community: { have: 1, want: 3 } }, rarity_score: 0.25 }
-  assert.deepEqual(await backend.query('SELECT body, rarity_score FROM cache_entries'), [expectedRow])
+  const expectedRow = { body: { ...createBody(), community: { have: 1, want: 3 } } }
+  assert.deepEqual(await backend.query('SELECT body FROM cache_entries'), [expectedRow])
 })
 
 test('the migration converts every batch of details, and each reports recordVersion 1', async t => {
@@ -126,6 +128,8 @@ test('a poll reads 100 results with four queries', async t => {
   await collectResults({ sendRequest })
   const database = { query: t.mock.fn(backend.query) }
   const recordCaches = createRecordCaches({ database, clock })
-  const { items } = await createPrefetchResults({ database, clock, recordCaches }).readResults({ accountId: userId })
+  const estimator = createEstimator({ database, clock, policy: createPolicy({ requestsPerMinute: 60 }) })
+  const { readResults } = createPrefetchResults({ database, clock, recordCaches, estimator })
+  const { items } = await readResults({ accountId: userId })
   assert.deepEqual([items.length, database.query.mock.callCount()], [100, 4])
 })

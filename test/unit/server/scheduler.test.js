@@ -6,7 +6,7 @@ import { createBucketState } from '#server/rate-limit/bucket-state.js'
 import { createPolicy, getPauseDurations } from '#server/rate-limit/policy.js'
 import { scheduleWaiters } from '#server/rate-limit/scheduler.js'
 
-const START_MS = 1_000_000
+const START_MS = 10_000_000
 
 function createWaiter (properties) {
   return { processId: 'local', callerId: 1, queuedAtMs: START_MS, deadlineMs: Infinity, ...properties }
@@ -16,9 +16,9 @@ function createWaiters (count, properties) {
   return Array.from({ length: count }, (_, index) => createWaiter({ callerId: 100 + index, ...properties }))
 }
 
-function createBucket (requestsPerMinute = 60) {
+function createBucket (requestsPerMinute = 60, policyOverrides = {}) {
   const state = createBucketState()
-  const policy = createPolicy({ requestsPerMinute })
+  const policy = { ...createPolicy({ requestsPerMinute }), ...policyOverrides }
 
   function runSchedule (localWaiters, elapsedMs = 0) {
     const { processId } = localWaiters[0]
@@ -26,9 +26,9 @@ function createBucket (requestsPerMinute = 60) {
   }
 
   /** Returns the tokens that `waiters` get when each asks again at once. */
-  function runSaturated (waiters, durationMs) {
+  function runSaturated (waiters, endMs, startMs = 0) {
     const tokens = []
-    for (let elapsedMs = 0; elapsedMs < durationMs;) {
+    for (let elapsedMs = startMs; elapsedMs < endMs;) {
       const { grants, nextRunAtMs } = runSchedule(waiters, elapsedMs)
       tokens.push(...grants.map(grant => grant.token))
       if (grants.length === 0) elapsedMs = Math.ceil(nextRunAtMs) - START_MS
@@ -40,7 +40,7 @@ function createBucket (requestsPerMinute = 60) {
 }
 
 test('no 60 s window exceeds the limit for any sequence of requests', () => {
-  const anyPriority = fc.constantFrom('interactive', 'list', 'prefetch')
+  const anyPriority = fc.constantFrom('interactive', 'anonymous', 'list', 'missing', 'refresh')
   const step = fc.record({ delayMs: fc.nat(8000), count: fc.integer({ min: 1, max: 25 }), priority: anyPriority })
   const steps = fc.array(step, { minLength: 20, maxLength: 40 })
   fc.assert(fc.property(fc.integer({ min: 1, max: 80 }), steps, (limit, requestSteps) => {
@@ -66,7 +66,7 @@ test('list pages burst to 40 tokens, are then spaced, and leave 8 for users', ()
 test('prefetch is evenly spaced and uses 85% of the real limit and 84% of a high one, with a bounded state', () => {
   for (const [limit, expectedShare] of [[60, 0.85], [6000, 0.84]]) {
     const { state, runSaturated } = createBucket(limit)
-    const tokens = runSaturated([createWaiter({ priority: 'prefetch' })], 180_000)
+    const tokens = runSaturated([createWaiter({ priority: 'missing' })], 180_000)
     assert.ok(tokens.length >= 3 * expectedShare * limit, `limit=${limit}, tokenCount=${tokens.length}`)
     assert.ok(tokens[10].spentAtMs - tokens[0].spentAtMs > 10 * 60_000 / limit)
     assert.ok(state.spentEntries.length <= 62)
@@ -75,15 +75,65 @@ test('prefetch is evenly spaced and uses 85% of the real limit and 84% of a high
 
 test('list pages precede prefetch, which keeps a tenth of the limit, and accounts take turns', () => {
   const waiters = [
-    createWaiter({ priority: 'prefetch' }),
+    createWaiter({ priority: 'missing' }),
     ...createWaiters(3, { priority: 'list', callerId: 2 }),
     createWaiter({ priority: 'list', callerId: 3 })
   ]
-  const lastWindowTokens = createBucket().runSaturated(waiters, 1_200_000).slice(-52)
+  const lastWindowTokens = createBucket(60, { accountPageLimit: Infinity }).runSaturated(waiters, 1_200_000).slice(-52)
   const countTokens = callerId => lastWindowTokens.filter(token => token.callerId === callerId).length
   const [prefetchCount, ...listCounts] = [1, 2, 3].map(countTokens)
   assert.equal(prefetchCount, 6)
   assert.deepEqual(listCounts, [23, 23])
+})
+
+test('missing jobs get 4 tokens for each of a refresh, from the moment that they arrive', () => {
+  const { runSaturated } = createBucket()
+  const [missingWaiters, refreshWaiters] = ['missing', 'refresh'].map(priority => createWaiters(3, { priority }))
+  assert.equal(runSaturated(refreshWaiters, 60_000).length, 52)
+  const tokens = runSaturated([...missingWaiters, ...refreshWaiters], 80_000, 60_000)
+  assert.equal(tokens.slice(0, 15).map(token => token.priority[0]).join(''), 'mmmmr'.repeat(3))
+})
+
+for (const priority of ['missing', 'refresh']) {
+  test(`after 60 pages, an account leaves two thirds of the tokens to ${priority} jobs, until it has paused`, () => {
+    const { runSaturated } = createBucket()
+    const waiters = [createWaiter({ priority }), ...createWaiters(4, { priority: 'list', callerId: 2 })]
+    const countTokens = (tokens, tokenPriority) => tokens.filter(token => token.priority === tokenPriority).length
+    const tokens = runSaturated(waiters, 1_800_000)
+    assert.equal(countTokens(tokens, 'list'), 60)
+    assert.deepEqual([priority, 'bulk'].map(name => countTokens(tokens.slice(-51), name)), [34, 17])
+    assert.equal(countTokens(runSaturated(waiters, 2_700_000, 2_500_000), 'list'), 60)
+  })
+}
+
+test("an account past its page limit follows other accounts' pages, and is not slowed without prefetch", () => {
+  const { runSaturated } = createBucket()
+  const bulkWaiter = createWaiter({ priority: 'list', callerId: 2 })
+  assert.equal(runSaturated([bulkWaiter], 180_000).filter(token => token.priority === 'list').length, 3 * 52)
+  const waiters = [bulkWaiter, createWaiter({ priority: 'refresh' }), createWaiter({ priority: 'list', callerId: 3 })]
+  const tokens = runSaturated(waiters, 240_000, 180_000)
+  assert.ok(tokens.filter(token => token.callerId === 3).length >= 43)
+})
+
+test('a sign-in pauses refreshes, and list pages take the tokens that returned meanwhile at once', () => {
+  const { runSchedule, runSaturated } = createBucket()
+  const refreshWaiters = [createWaiter({ priority: 'refresh' })]
+  runSaturated(refreshWaiters, 120_000)
+  runSchedule([createWaiter({ priority: 'anonymous' })], 120_000)
+  assert.equal(runSaturated(refreshWaiters, 150_000, 120_000).length, 0)
+  assert.equal(runSchedule([createWaiter({ priority: 'missing' })], 150_000).grants.length, 1)
+  assert.equal(runSchedule(createWaiters(40, { priority: 'list' }), 150_000).grants.length, 24)
+})
+
+test('a sign-in every 5 minutes costs refreshes less than 5% of their tokens', () => {
+  const { runSchedule, runSaturated } = createBucket()
+  const [intervalMs, durationMs] = [300_000, 7_500_000]
+  let tokenCount = 0
+  for (let startMs = 0; startMs < durationMs; startMs += intervalMs) {
+    runSchedule([createWaiter({ priority: 'anonymous' })], startMs)
+    tokenCount += runSaturated([createWaiter({ priority: 'refresh' })], startMs + intervalMs, startMs).length
+  }
+  assert.ok(tokenCount > 0.95 * 52 * durationMs / 60_750, `tokenCount=${tokenCount}`)
 })
 
 test("one account's requests cannot take the reserve of the others", () => {
@@ -96,7 +146,7 @@ test("a process leaves the last token to another process's earlier waiter until 
   const { state, runSchedule } = createBucket(1)
   state.pausedUntilMs = START_MS + 100
   runSchedule([createWaiter({ priority: 'interactive', processId: 'remote' })])
-  const localWaiters = [createWaiter({ priority: 'prefetch' })]
+  const localWaiters = [createWaiter({ priority: 'missing' })]
   assert.deepEqual([100, 3000].map(elapsedMs => runSchedule(localWaiters, elapsedMs).grants.length), [0, 1])
 })
 
@@ -111,7 +161,7 @@ test('a waiter is rejected as soon as no token can return before its deadline', 
 test('a background pause holds list pages and prefetch but not users', () => {
   const { state, runSchedule } = createBucket()
   state.backgroundPausedUntilMs = START_MS + 1000
-  const { grants } = runSchedule(['prefetch', 'list', 'interactive'].map(priority => createWaiter({ priority })))
+  const { grants } = runSchedule(['missing', 'list', 'interactive'].map(priority => createWaiter({ priority })))
   assert.deepEqual(grants.map(({ token }) => token.priority), ['interactive'])
 })
 

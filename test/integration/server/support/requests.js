@@ -18,8 +18,10 @@ export function assertError (response, expectedStatus, expectedCode) {
   assert.deepEqual(Object.keys(response.body), ['code', 'message'])
 }
 
-export async function enqueueJobs ({ sendRequest, listType = 'collection', resourceType = 'detail', releaseIds }) {
-  const response = await sendRequest('POST', '/prefetch', { body: { listType, resourceType, releaseIds } })
+export async function enqueueJobs ({ sendRequest, listType = 'collection', resourceType = 'detail', ...batch }) {
+  const { releaseIds, isRefresh, positions } = batch
+  const body = { listType, resourceType, releaseIds, isRefresh, positions }
+  const response = await sendRequest('POST', '/prefetch', { body })
   assert.equal(response.status, 202)
   return response.body.pendingCount
 }
