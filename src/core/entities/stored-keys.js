@@ -5,6 +5,7 @@ import { getStoredBarcodeKey } from '@sleevecase/common/barcodes.js'
 
 import { createSortKey } from '#core/text/sort-key.js'
 import { createFacetKey, createFormatKey } from './facet-keys.js'
+import { createEntitySortKey, listArtists } from './name-keys.js'
 import { createBarcodeSearchText, createReleaseSearchText } from './search-text.js'
 
 // Sorts before any further word, so an artist's collaborations precede longer names with the same start.
@@ -14,9 +15,9 @@ export function addSummaryKeys (summary) {
   return {
     ...summary,
     searchText: createReleaseSearchText(summary),
-    artistKey: summary.artists.map(createSortKey).join(ARTIST_SEPARATOR),
+    artistKey: listArtists(summary).map(createEntitySortKey).join(ARTIST_SEPARATOR),
     titleKey: createSortKey(summary.title),
-    labelKey: createSortKey(summary.labels[0]?.name ?? ''),
+    labelKey: createEntitySortKey(summary.labels[0] ?? { name: '' }),
     formatKey: createFormatKey(summary.formats),
     genreKey: createFacetKey(summary.genres),
     styleKey: createFacetKey(summary.styles)

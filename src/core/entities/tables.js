@@ -73,7 +73,7 @@ const LOCAL = { ...SYNCED, durability: 'local', source: 'user', loadStage: 'laun
 export const TABLES = Object.freeze({
   collectionItems: { ...LISTS, keyProperty: 'instanceId' }, // CollectionItem
   wantItems: { ...LISTS, keyProperty: 'releaseId', recordVersion: 2 }, // WantItem
-  summaries: { ...LISTS, keyProperty: 'id' }, // SummaryRecord
+  summaries: { ...LISTS, keyProperty: 'id', recordVersion: 2 }, // SummaryRecord
   folders: { ...LISTS, keyProperty: 'id' }, // Folder
   fields: { ...LISTS, keyProperty: 'id' }, // Field
   collectionPages: { ...CHECKPOINT, keyProperty: 'page' }, // PageRecord

@@ -4,6 +4,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit'
 import { RARITY_BANDS } from '@sleevecase/common/rarity.js'
 
 import { UNKNOWN_VALUE, createFacetKey, splitFacetKey } from '#core/entities/facet-keys.js'
+import { listArtists, listEntityFacetValues } from '#core/entities/name-keys.js'
 import { addToGroup, groupIndexes } from '#core/runtime/arrays.js'
 import { LIST_TABLES } from './list-tables.js'
 import { compareTexts } from './sorting.js'
@@ -23,13 +24,13 @@ function groupByValues (keys, getValues = splitFacetKey) {
   return indexesByValue
 }
 
-const createLabelFacetKey = summary => createFacetKey(summary.labels.map(label => label.name))
+const createEntityFacetKey = entities => createFacetKey(entities.flatMap(listEntityFacetValues))
 const getDecadeValues = year => [String(getDecade(year) ?? UNKNOWN_VALUE)]
 
 const SUMMARY_GROUPERS = {
   format: summaries => groupByValues(summaries.map(summary => summary.formatKey)),
-  artist: summaries => groupByValues(summaries.map(summary => createFacetKey(summary.artists))),
-  label: summaries => groupByValues(summaries.map(createLabelFacetKey)),
+  artist: summaries => groupByValues(summaries.map(summary => createEntityFacetKey(listArtists(summary)))),
+  label: summaries => groupByValues(summaries.map(summary => createEntityFacetKey(summary.labels))),
   decade: summaries => groupByValues(summaries.map(summary => summary.year), getDecadeValues)
 }
 

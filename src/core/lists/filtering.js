@@ -4,12 +4,14 @@
 import { weakMapMemoize } from '@reduxjs/toolkit'
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 
+import { expandEntityFilterValue } from '#core/entities/name-keys.js'
 import { createMask, mergeIndexes } from '#core/runtime/arrays.js'
 import { searchRevision, selectReleaseIndex } from '#core/search/selectors.js'
 import { selectFacetGroups, sortFacetCounts } from './facets.js'
 import { LIST_TABLES } from './list-tables.js'
 
-const FILTER_FACETS = ['format', 'genre', 'style', 'decade', 'rarity', 'artist', 'label']
+const FILTER_FACETS = ['format', 'genre', 'style', 'decade', 'rarity']
+const ENTITY_FACETS = ['artist', 'label']
 
 // `releaseIds` only grows, so `documentCount` completes the cache key.
 const getFirstIndexesByDocumentId = weakMapMemoize(({ firstIndexesByReleaseId }, releaseIds, documentCount) =>
@@ -39,8 +41,11 @@ export function selectQuerySelection (state, { listType, query }) {
 /** Returns `{ facet, values, groups }` for the folder and each filter that restricts `view`. */
 export function selectActiveFilters (state, { listType, folderId = ALL_FOLDER_ID, filters = {} }) {
   const folderIds = listType === 'collection' && folderId !== ALL_FOLDER_ID ? [folderId] : []
-  const facetFilters = FILTER_FACETS.map(facet => ({ facet, values: filters[facet] ?? [] }))
-  return [{ facet: 'folder', values: folderIds }, ...facetFilters]
+  const getValues = facet => filters[facet] ?? []
+  const facetFilters = FILTER_FACETS.map(facet => ({ facet, values: getValues(facet) }))
+  const expandValues = facet => getValues(facet).flatMap(expandEntityFilterValue)
+  const entityFilters = ENTITY_FACETS.map(facet => ({ facet, values: expandValues(facet) }))
+  return [{ facet: 'folder', values: folderIds }, ...facetFilters, ...entityFilters]
     .filter(({ values }) => values.length > 0)
     .map(({ facet, values }) => ({ facet, values, groups: selectFacetGroups(state, { listType, facet }) }))
 }

@@ -1,5 +1,7 @@
 // Names that users see for codes in the state, and the notices that Discogs requires word for word.
 
+import { parseEntityFilterValue } from '#core/entities/name-keys.js'
+
 export const DISCLAIMER =
   'This application uses Discogs’ API but is not affiliated with, sponsored or endorsed by Discogs. ' +
   '‘Discogs’ is a trademark of Zink Media, LLC.'
@@ -32,6 +34,7 @@ export const FILTER_LABELS = {
 const RARITY_LABELS = { common: 'Common', uncommon: 'Uncommon', scarce: 'Scarce', rare: 'Rare' }
 
 export function getFilterValueLabel ({ filterName, value }) {
+  if (filterName === 'artist' || filterName === 'label') return parseEntityFilterValue(value).name
   if (value === 'unknown') return 'Unknown'
   if (filterName === 'decade') return `${value}s`
   return filterName === 'rarity' ? RARITY_LABELS[value] : value

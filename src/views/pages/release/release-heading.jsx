@@ -2,6 +2,7 @@
 
 import { StyleSheet, View } from 'react-native'
 
+import { createEntityFilterValue, listArtists } from '#core/entities/name-keys.js'
 import { formatFormats, formatLabels, formatVariant } from '#core/text/release-text.js'
 import { spacing } from '#styles/metrics.js'
 import { Chip, ChipGroup } from '#views/components/chip.jsx'
@@ -13,7 +14,7 @@ import { useAccessibilityFocus } from '#views/hooks/use-accessibility-focus.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
 import { PickerSheet } from '#views/sheets/picker-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
-import { joinParts } from '#views/text/labels.js'
+import { getFilterValueLabel, joinParts } from '#views/text/labels.js'
 
 const MAX_DISPLAY_TITLE_LENGTH = 70
 const FILTER_HINT = 'Shows the matching records in your collection'
@@ -31,17 +32,18 @@ export function ReleaseHeading ({ release }) {
   const { openFilteredCollection } = useAppNavigation()
   const { openSheet } = useSheet()
   const titleRef = useAccessibilityFocus()
-  const artists = [...new Set(release.artists)]
-  const labelNames = [...new Set(release.labels.map(label => label.name))]
+  const artistValues = [...new Set(listArtists(release).map(createEntityFilterValue))]
+  const labelValues = [...new Set(release.labels.map(createEntityFilterValue))]
   const origin = joinParts([release.year, release.country])
   const titleVariant = release.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'bodyBold' : 'title'
 
   function openArtist () {
     const filterByArtist = artist => openFilteredCollection({ artist })
-    if (artists.length === 1) return filterByArtist(artists[0])
-    const options = artists.map(value => ({ value, label: value }))
+    if (artistValues.length === 1) return filterByArtist(artistValues[0])
+    const options = artistValues.map(value => ({ value, label: getFilterValueLabel({ filterName: 'artist', value }) }))
     openSheet(<PickerSheet title='Show your records by' options={options} onChange={filterByArtist} />)
   }
+  const filterByLabel = label => openFilteredCollection({ label })
   const renderTags = (filterName, values) => values.map(value => {
     const filterByTag = () => openFilteredCollection({ [filterName]: value })
     return <Chip key={value} label={value} accessibilityHint={FILTER_HINT} onPress={filterByTag} />
@@ -49,7 +51,7 @@ export function ReleaseHeading ({ release }) {
 
   return (
     <View style={styles.heading}>
-      {artists.length > 0 && (
+      {artistValues.length > 0 && (
         <FilterLink variant='bodyBold' color='accent' onPress={openArtist}>{release.artistCredit}</FilterLink>
       )}
       <Text ref={titleRef} selectable role='heading' variant={titleVariant}>{release.title}</Text>
@@ -63,9 +65,9 @@ export function ReleaseHeading ({ release }) {
         ))}
         <OwnershipBadges release={release} />
       </View>
-      {labelNames.map(name => (
-        <FilterLink key={name} variant='secondary' color='text' onPress={() => openFilteredCollection({ label: name })}>
-          {formatLabels(release.labels.filter(label => label.name === name))}
+      {labelValues.map(value => (
+        <FilterLink key={value} variant='secondary' color='text' onPress={() => filterByLabel(value)}>
+          {formatLabels(release.labels.filter(label => createEntityFilterValue(label) === value))}
         </FilterLink>
       ))}
       <ChipGroup>
