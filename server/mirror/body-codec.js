@@ -54,8 +54,11 @@ const TEMPLATE_BODY = {
 
 export const IMPORT_DICTIONARY = Buffer.from(JSON.stringify(TEMPLATE_BODY))
 
+// Each call allocates its window, tables and output buffer, so all are sized for a body of a few kilobytes.
+const DEFLATE_OPTIONS = { dictionary: IMPORT_DICTIONARY, level: 3, windowBits: 13, memLevel: 5, chunkSize: 2048 }
+
 export function encodeBody (body) {
-  return deflateRawSync(JSON.stringify(body), { dictionary: IMPORT_DICTIONARY })
+  return deflateRawSync(JSON.stringify(body), DEFLATE_OPTIONS)
 }
 
 export function decodeBody ({ encodedBody, dictionary }) {

@@ -38,23 +38,24 @@ function throwSyntaxError (error) {
   throw new MalformedRecordError(`invalid XML: ${error.message}`)
 }
 
+// One parser serves every record. With a parser for each, the trees survive V8's young-generation collections.
+const parser = new Parser()
+let openElements = []
+parser.on('openTag', (name, getAttributes) => {
+  const element = { name, attributes: getAttributes(), children: [], text: '' }
+  openElements.at(-1).children.push(element)
+  openElements.push(element)
+})
+parser.on('closeTag', () => openElements.pop())
+parser.on('text', text => { openElements.at(-1).text += text })
+parser.on('cdata', text => { openElements.at(-1).text += text.replaceAll('&', '&amp;') })
+parser.on('error', throwSyntaxError)
+parser.on('warn', throwSyntaxError)
+
 /** Returns the XmlElement. Throws a MalformedRecordError unless `xml` is exactly one well-formed element. */
 export function parseElement (xml) {
-  const document = { children: [] }
-  const ancestors = []
-  let openElement = document
-  const parser = new Parser()
-  parser.on('openTag', (name, getAttributes) => {
-    const element = { name, attributes: getAttributes(), children: [], text: '' }
-    openElement.children.push(element)
-    ancestors.push(openElement)
-    openElement = element
-  })
-  parser.on('closeTag', () => { openElement = ancestors.pop() })
-  parser.on('text', text => { openElement.text += text })
-  parser.on('cdata', text => { openElement.text += text.replaceAll('&', '&amp;') })
-  parser.on('error', throwSyntaxError)
-  parser.on('warn', throwSyntaxError)
+  const document = { children: [], text: '' }
+  openElements = [document]
   parser.parse(removeForbiddenCharacters(xml))
   if (document.children.length !== 1) throw new MalformedRecordError('not exactly one XML element')
   return document.children[0]
