@@ -49,6 +49,6 @@ try {
   })
   console.log(formatSummary(summary))
 } catch (error) {
-  console.error(`The import failed. ${error instanceof ImportError ? error.message : error.stack}`)
+  console.error(error instanceof ImportError ? `Error: ${error.message}` : error.stack)
   process.exitCode = 1
 }

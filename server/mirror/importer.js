@@ -6,7 +6,7 @@ import { IMPORT_DICTIONARY } from './body-codec.js'
 import { inspectDumpFile, verifyChecksum } from './dump-file.js'
 import { ImportError } from './import-error.js'
 import { formatCount, formatSkippedRecords } from './import-report.js'
-import { dropStagingTables, LOCK_NOT_AVAILABLE, runImportSession } from './import-session.js'
+import { dropStagingTables, isLockTimeout, runImportSession } from './import-session.js'
 import { loadRecords } from './loader.js'
 import {
   CREATE_STAGING_SQL, INDEXING_STATEMENTS, INSERT_METADATA_SQL, READ_STAGING_SIZE_SQL, readMetadata, SWAP_SQL
@@ -15,7 +15,6 @@ import {
 const MAX_SKIPPED_FRACTION = 0.001
 const MIN_SIZE_FRACTION = 0.9
 const SWAP_RETRY_DELAY_MS = 250
-const DISK_FULL = '53100'
 const FORCE_HINT = 'Pass --force to import it anyway.'
 
 /**
@@ -65,17 +64,10 @@ async function swapTables ({ session, onProgress }) {
     try {
       return await session.query(SWAP_SQL)
     } catch (error) {
-      if (error.code !== LOCK_NOT_AVAILABLE) throw error
+      if (!isLockTimeout(error)) throw error
     }
     await setTimeout(SWAP_RETRY_DELAY_MS)
   }
-}
-
-function convertError ({ error, signal }) {
-  if (signal?.aborted) return new ImportError('The import was interrupted.', { cause: error })
-  if (error.code !== DISK_FULL) return error
-  const message = `PostgreSQL's disk is full (${error.message}). An import needs space for a whole new mirror.`
-  return new ImportError(message, { cause: error })
 }
 
 /**
@@ -119,6 +111,6 @@ export async function importDump ({ databaseUrl, filePath, isForced = false, onP
     return { ...result, dumpDate, isChecksumVerified, durationMs: performance.now() - startMs }
   } catch (error) {
     if (hasStagingTables) await dropStagingTables(databaseUrl)
-    throw convertError({ error, signal })
+    throw signal?.aborted ? new ImportError('The import was interrupted.', { cause: error }) : error
   }
 }

@@ -54,7 +54,7 @@ export function createLookups ({ clock, details, mirror }) {
     ])
     const cachedReleasesById = new Map(cacheResults
       .filter(({ releaseId, entry }) => isEntryPreferred({ entry, isInMirror: decodersById.has(releaseId) }))
-      .map(({ releaseId, record }) => [releaseId, record]))
+      .map(({ releaseId, record }) => [releaseId, { ...record, isFromMirror: false }]))
 
     function buildItem (id) {
       if (cachedReleasesById.has(id)) return cachedReleasesById.get(id)
