@@ -10,7 +10,10 @@ const ANNOTATION_SOURCES = [REMARK_PATTERN, CAPTION_PATTERN, JAPANESE_PREFIX_PAT
 const ANNOTATION_PATTERN = new RegExp(ANNOTATION_SOURCES.join('|'), 'gi')
 const SEPARATED_ADD_ON_PATTERN = /\D\d\d\D*$/
 const DIGITS_PATTERN = /^\d*$/
+const DIGITS = [...'0123456789']
 const COMPLETE_LENGTHS = [8, 12, 13]
+const PARTIAL_BARCODE_PATTERN = /^\d{10,12}$/
+const EAN_8_PADDING = '00000'
 const ADD_ON_LENGTH_BY_TOTAL_LENGTH = { 14: 2, 15: 2, 17: 5, 18: 5 }
 
 export function computeCheckDigit (payloadDigits) {
@@ -25,7 +28,7 @@ function hasValidCheckDigit (digits) {
   return computeCheckDigit(digits.slice(0, -1)) === digits.slice(-1)
 }
 
-function removeSeparators (text) {
+export function removeSeparators (text) {
   return text.normalize('NFKC').replace(SEPARATOR_PATTERN, '')
 }
 
@@ -68,6 +71,38 @@ export function convertToUpcA (barcode) {
   return barcode[0] === '0' ? barcode.slice(1) : null
 }
 
+/** Returns the 8-digit EAN-8 form of a normalized barcode, or null when it has none. */
+export function convertToEan8 (barcode) {
+  return barcode.startsWith(EAN_8_PADDING) ? barcode.slice(EAN_8_PADDING.length) : null
+}
+
+/** Returns the 8-digit UPC-E form of a normalized barcode, or null when it has none. */
+export function convertToUpcE (barcode) {
+  const upcA = barcode.slice(1)
+  // The inverse of each branch of expandUpcE.
+  const payloads = [
+    `${upcA.slice(0, 3)}${upcA.slice(8, 11)}${upcA[3]}`,
+    `${upcA.slice(0, 4)}${upcA.slice(9, 11)}3`,
+    `${upcA.slice(0, 5)}${upcA[10]}4`,
+    `${upcA.slice(0, 6)}${upcA[10]}`
+  ]
+  return payloads.map(payload => payload + upcA[11]).find(digits => convertToEan13(digits) === barcode) ?? null
+}
+
+/**
+ * Returns the normalized barcodes of which `text` can be a partial form: one without its first digit or its check
+ * digit, or a UPC without both. A complete barcode and any other text have none.
+ */
+export function completeBarcode (text) {
+  const digits = removeSeparators(text)
+  if (!PARTIAL_BARCODE_PATTERN.test(digits) || parseBarcode(digits).barcode) return []
+  const appendCheckDigit = payload => payload + computeCheckDigit(payload)
+  const prefixedCodes = DIGITS.map(firstDigit => firstDigit + digits)
+  const lacksBoth = digits.length === 10
+  const codes = lacksBoth ? prefixedCodes.map(appendCheckDigit) : [appendCheckDigit(digits), ...prefixedCodes]
+  return codes.flatMap(code => parseBarcode(code).barcode ?? [])
+}
+
 /** Removes remarks such as "UPC" or "(scanned)" from a barcode as a catalogue contributor typed it. */
 export function removeBarcodeAnnotations (text) {
   return text.replace(ANNOTATION_PATTERN, '')
@@ -91,7 +126,10 @@ export function getStoredBarcodeKey (text) {
 export function getBarcodeLookupKeys (barcode) {
   const upcA = convertToUpcA(barcode)
   const upcKeys = upcA ? [upcA, upcA.slice(0, -1), upcA.slice(1), upcA.slice(1, -1)] : []
-  return [barcode, barcode.slice(0, -1), ...upcKeys]
+  const eanPayload = barcode.slice(0, -1)
+  // Twelve digits with a valid check digit are the complete UPC of another product.
+  const eanKeys = hasValidCheckDigit(eanPayload) ? [barcode] : [barcode, eanPayload]
+  return [...eanKeys, ...upcKeys]
 }
 
 export function includesBarcode ({ storedBarcodes, barcode }) {

@@ -1,22 +1,56 @@
-// The catalogue's search. Its barcode search is fuzzy, so only rows that carry the code are kept.
+// The catalogue's search. Its barcode search is fuzzy, so only rows that carry the code are kept, and the mirror's
+// matches are merged with them.
 
-import { convertToUpcA, includesBarcode } from '@sleevecase/common/barcodes.js'
+import { once } from 'node:events'
+import {
+  completeBarcode, convertToEan8, convertToUpcA, convertToUpcE, getBarcodeLookupKeys, getStoredBarcodeKey,
+  includesBarcode, removeSeparators
+} from '@sleevecase/common/barcodes.js'
+import { includesCatalogueNumber } from '@sleevecase/common/catalogue-numbers.js'
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+import { ApiError } from '../shared/errors.js'
 import { checkSearchPage } from './body-checks.js'
 import { mapPage } from './map-lists.js'
-import { mapSearchRow } from './map-release.js'
+import { mapRelease, mapSearchRow } from './map-release.js'
 
-const SEARCH_PAGE_SIZE = 50
-const BARCODE_PAGE_SIZE = 100
-const EAN_8_PADDING = '00000'
+const TEXT_PAGE_SIZE = 50
+const CODE_PAGE_SIZE = 100
+const OPTIONAL_SEARCH_TIMEOUT_MS = 2000
 
-/** Returns the printed form (EAN-8 or UPC-A) where there is one, and the 13-digit form. Each finds different rows. */
+/** Returns at most two spellings, which find different rows. A UPC-A also finds the code with a leading zero. */
 function getBarcodeQueries (barcode) {
-  const isEan8 = barcode.startsWith(EAN_8_PADDING)
-  const printedForm = isEan8 ? barcode.slice(EAN_8_PADDING.length) : convertToUpcA(barcode)
-  return printedForm ? [printedForm, barcode] : [barcode]
+  const upcA = convertToUpcA(barcode)
+  const ean8 = convertToEan8(barcode)
+  if (ean8) return [ean8, barcode]
+  return upcA ? [upcA, convertToUpcE(barcode) ?? barcode] : [barcode]
 }
 
-export function createSearchApi ({ client }) {
+/** Returns the spelling that finds `mirrorRows`. */
+function chooseBarcodeQuery ({ barcode, mirrorRows }) {
+  const queries = getBarcodeQueries(barcode)
+  const storedCodes = mirrorRows.flatMap(row => row.barcodes).map(removeSeparators)
+  return queries.find(query => storedCodes.some(code => code.includes(query))) ?? queries[0]
+}
+
+/** The response schema removes the fields that a SearchRow does not have. */
+function mapMirrorRow (body) {
+  const release = mapRelease(body)
+  return { ...release, barcodes: release.barcodes.filter(text => getStoredBarcodeKey(text) !== null), thumbnailUrl: '' }
+}
+
+/** Keeps the first row of each release. */
+function createSinglePage (rows) {
+  const items = rows.filter(row => row === rows.find(({ id }) => id === row.id))
+  return { page: 1, pageCount: 1, itemCount: items.length, items }
+}
+
+// A 401 has revoked the account's credentials, which the app must learn.
+function ignoreCatalogueFailure (error) {
+  if (!(error instanceof ApiError) || error.code === ERROR_CODES.unauthorized) throw error
+  return []
+}
+
+export function createSearchApi ({ client, mirror, clock }) {
   async function fetchSearchPage ({ context, query }) {
     const body = await client.fetchJson({ context, path: '/database/search', query: { ...query, type: 'release' } })
     const { pagination, results } = checkSearchPage(body)
@@ -24,21 +58,56 @@ export function createSearchApi ({ client }) {
   }
 
   function searchReleases ({ context, text, page }) {
-    return fetchSearchPage({ context, query: { q: text, page, per_page: SEARCH_PAGE_SIZE } })
+    return fetchSearchPage({ context, query: { q: text, page, per_page: TEXT_PAGE_SIZE } })
   }
 
-  /** `barcode` is normalized. Fails when either query fails, because a partial result could read as "no match". */
-  async function searchBarcode ({ context, barcode }) {
-    const rowsById = new Map()
-    for (const barcodeQuery of getBarcodeQueries(barcode)) {
-      const query = { barcode: barcodeQuery, per_page: BARCODE_PAGE_SIZE }
-      const { items } = await fetchSearchPage({ context, query })
-      for (const row of items) {
-        if (includesBarcode({ storedBarcodes: row.barcodes, barcode })) rowsById.set(row.id, row)
-      }
+  /** The catalogue also finds longer numbers, and can rank them above the equal ones. */
+  async function searchCatalogueNumber ({ context, catalogueNumber, page }) {
+    const result = await fetchSearchPage({ context, query: { catno: catalogueNumber, page, per_page: CODE_PAGE_SIZE } })
+    const isEqual = ({ labels }) => includesCatalogueNumber({ labels, catalogueNumber })
+    return { ...result, items: result.items.toSorted((first, second) => isEqual(second) - isEqual(first)) }
+  }
+
+  /** Resolves to the rows that carry one of the normalized `barcodes`. */
+  async function fetchBarcodeRows ({ context, digits, barcodes }) {
+    const { items } = await fetchSearchPage({ context, query: { barcode: digits, per_page: CODE_PAGE_SIZE } })
+    return items.filter(row => barcodes.some(barcode => includesBarcode({ storedBarcodes: row.barcodes, barcode })))
+  }
+
+  /** Resolves to [] when the search fails or is slow. One that still waits for a token by then is never sent. */
+  async function fetchOptionalBarcodeRows ({ context, ...search }) {
+    const controller = new AbortController()
+    const signal = AbortSignal.any([context.signal, controller.signal])
+    const timer = clock.setTimeout(() => controller.abort(), OPTIONAL_SEARCH_TIMEOUT_MS)
+    const request = fetchBarcodeRows({ context: { ...context, signal }, ...search }).catch(ignoreCatalogueFailure)
+    try {
+      return await Promise.race([request, once(controller.signal, 'abort').then(() => [])])
+    } finally {
+      clock.clearTimeout(timer)
     }
-    return { page: 1, pageCount: 1, itemCount: rowsById.size, items: [...rowsById.values()] }
   }
 
-  return { searchReleases, searchBarcode }
+  /**
+   * `barcode` is normalized. The search adds thumbnails and the newest releases to the mirror's matches.
+   * Without such a match, any failed query fails the lookup, because a partial result could read as "no match".
+   */
+  async function searchBarcode ({ context, barcode }) {
+    const bodies = await mirror.findReleasesByBarcodeKeys(getBarcodeLookupKeys(barcode))
+    const mirrorRows = bodies.map(mapMirrorRow)
+    const search = { context, barcodes: [barcode] }
+    if (mirrorRows.length > 0) {
+      const digits = chooseBarcodeQuery({ barcode, mirrorRows })
+      return createSinglePage([...await fetchOptionalBarcodeRows({ ...search, digits }), ...mirrorRows])
+    }
+    const rows = []
+    for (const digits of getBarcodeQueries(barcode)) rows.push(...await fetchBarcodeRows({ ...search, digits }))
+    return createSinglePage(rows)
+  }
+
+  async function searchPartialBarcode ({ context, partialBarcode }) {
+    const digits = removeSeparators(partialBarcode)
+    return createSinglePage(await fetchBarcodeRows({ context, digits, barcodes: completeBarcode(partialBarcode) }))
+  }
+
+  return { searchReleases, searchCatalogueNumber, searchBarcode, searchPartialBarcode }
 }

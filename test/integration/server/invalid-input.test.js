@@ -145,6 +145,7 @@ test('a refusal past a limit names the limit', async () => {
   const oversizedBatch = { listType: 'wantlist', resourceType: 'price', releaseIds: createRange(1, 1001) }
   for (const [response, expectedPattern] of [
     [await sendRequest('GET', `/search?q=${'x'.repeat(201)}`), /200 characters/],
+    [await sendRequest('GET', `/search?catno=${'x'.repeat(201)}`), /200 characters/],
     [await sendRequest('POST', '/prefetch', { body: oversizedBatch }), /1000 items/]
   ]) {
     assertError(response, 422, 'limit_exceeded')

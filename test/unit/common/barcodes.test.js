@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import {
-  computeCheckDigit, convertToUpcA, getStoredBarcodeKey, includesBarcode, parseBarcode
+  completeBarcode, computeCheckDigit, convertToUpcA, convertToUpcE, getStoredBarcodeKey, includesBarcode, parseBarcode
 } from '@sleevecase/common/barcodes.js'
 import fc from 'fast-check'
 
@@ -122,4 +122,31 @@ test('a normalized barcode parses to itself', () => {
     assert.match(barcode, /^\d{13}$/)
     assert.deepEqual(parseBarcode(barcode), { barcode })
   }), PROPERTY_OPTIONS)
+})
+
+test('a complete barcode matches no different complete barcode that is a part of it', () => {
+  assert.equal(matchesScan({ stored: '656605214320', scanned: '6566052143200' }), false)
+  fc.assert(fc.property(createCodeArbitrary(12), upc => {
+    const ean = upc + computeCheckDigit(upc)
+    fc.pre(ean !== `0${upc}`)
+    assert.equal(matchesScan({ stored: upc, scanned: ean }), false)
+    assert.equal(matchesScan({ stored: ean, scanned: upc }), false)
+  }), PROPERTY_OPTIONS)
+})
+
+test('convertToUpcE inverts the expansion of a UPC-E, and returns null for other codes', () => {
+  for (const upcE of ['04252614', '01234531', '01234543', '01234565']) {
+    assert.equal(convertToUpcE(parseBarcode(upcE).barcode), upcE)
+  }
+  assert.deepEqual(['0012345678905', '5012093551029', '0000096385074'].map(convertToUpcE), [null, null, null])
+})
+
+test('completeBarcode restores an omitted first digit, check digit or both', () => {
+  const truncations = [code => code.slice(0, -1), code => code.slice(1), code => code.slice(1, -1)]
+  fc.assert(fc.property(createCodeArbitrary(12), fc.constantFrom(...truncations), (upc, truncateCode) => {
+    assert.ok(completeBarcode(truncateCode(upc)).includes(`0${upc}`))
+  }), PROPERTY_OPTIONS)
+  assert.equal(completeBarcode('0 7464-45400-2')[0], '0074644540024')
+  for (const text of ['5 012093 55102', '012093 551029']) assert.ok(completeBarcode(text).includes('5012093551029'))
+  assert.deepEqual(['012345678905', '984 730-2', 'shvl804', ''].flatMap(completeBarcode), [])
 })
