@@ -29,6 +29,8 @@ export const api = {
   lookUpReleases: releaseIds => ({ method: 'POST', url: '/releases/lookup', data: { releaseIds } }),
   lookUpMasters: masterIds => ({ method: 'POST', url: '/masters/lookup', data: { masterIds } }),
   searchCatalogue: ({ query, page }) => ({ url: '/search', params: { q: query, page } }),
+  searchCatalogueNumber: ({ text }) => ({ url: '/search', params: { catno: text } }),
+  searchPartialBarcode: ({ text }) => ({ url: '/search', params: { partialBarcode: text } }),
   lookUpBarcode: ({ barcode }) => ({ url: `/barcode/${encodeURIComponent(barcode)}` }),
 
   addCopy: ({ idempotencyKey, releaseId, folderId }) => ({

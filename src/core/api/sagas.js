@@ -28,6 +28,8 @@ function * pollHealth () {
   for (let retryIndex = 0; ; retryIndex++) {
     yield call(sleep, getBackoffDelayMs({ ...HEALTH_CHECK_BACKOFF, retryIndex }))
     yield call(runOptionalTask, sendRequest, api.getHealth(), { maxRetryCount: 0 })
+    // A success has cancelled this saga by now.
+    yield put(connectionActions.reportFailedHealthCheck())
   }
 }
 

@@ -24,6 +24,7 @@ export const { actions: connectionActions, reducer: connectionReducer } = create
     endBusyPeriod (state) {
       state.busyUntilMs = null
     },
+    reportFailedHealthCheck () {},
     /** The backend answered 401 to the current session token. */
     reportSessionExpiry () {}
   }

@@ -1,22 +1,26 @@
-// Repeats a search or scan that failed for lack of a connection.
+// Repeats a failed search, scan or price request when the connection returns.
 
-import { call, put, select } from 'redux-saga/effects'
+import { call, put, select, takeEvery } from 'redux-saga/effects'
 
 import { selectCanWrite } from '#core/account/selectors.js'
+import { connectionActions } from '#core/api/slice.js'
 import { waitForTransition } from '#core/runtime/effects.js'
-import { APP_ERROR_CODES } from '#core/runtime/errors.js'
+
+const OUTAGE_ACTIONS = [connectionActions.setNetworkState, connectionActions.reportFailedHealthCheck]
 
 /**
- * `selectLookup` returns null or an object with `errorCode`, and `getInput` returns its query or barcode.
- * An unreachable backend causes one retry per input: a route can keep failing while the health check succeeds.
+ * `selectRetries` returns `{ key, action }` for each failed request. A route can keep failing while the health check
+ * succeeds, so a key is retried again only after `successAction`, a network change or a failed health check.
  */
-export function * retryOnReconnect ({ selectLookup, getInput, createRetryAction }) {
-  let retriedInput = null
+export function * retryOnReconnect ({ selectRetries, successAction }) {
+  const retriedKeys = new Set()
+  yield takeEvery([successAction, ...OUTAGE_ACTIONS], () => retriedKeys.clear())
   while (true) {
     yield call(waitForTransition, selectCanWrite)
-    const lookup = yield select(selectLookup)
-    const isFirstUnreachable = lookup?.errorCode === APP_ERROR_CODES.unreachable && getInput(lookup) !== retriedInput
-    if (isFirstUnreachable) retriedInput = getInput(lookup)
-    if (isFirstUnreachable || lookup?.errorCode === APP_ERROR_CODES.offline) yield put(createRetryAction(lookup))
+    const retries = yield select(selectRetries)
+    for (const { key, action } of retries.filter(retry => !retriedKeys.has(retry.key))) {
+      retriedKeys.add(key)
+      yield put(action)
+    }
   }
 }

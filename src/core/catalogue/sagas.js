@@ -74,13 +74,14 @@ function * requestAwaitedPages () {
   }
 }
 
+function selectRetries (state) {
+  const { status, normalizedQuery } = selectCatalogueSearch(state)
+  return status === 'failed' ? [{ key: normalizedQuery, action: catalogueActions.retrySearch() }] : []
+}
+
 export function * watchCatalogueSearch () {
   yield all([
     call(requestAwaitedPages),
-    call(retryOnReconnect, {
-      selectLookup: selectCatalogueSearch,
-      getInput: ({ query }) => query,
-      createRetryAction: () => catalogueActions.retrySearch()
-    })
+    call(retryOnReconnect, { selectRetries, successAction: catalogueActions.receivePage })
   ])
 }

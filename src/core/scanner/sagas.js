@@ -1,34 +1,33 @@
-// Looks a barcode up in the catalogue, and keeps the codes that got no answer in a short stored list.
+// Runs a lookup with its first prices, and keeps the codes that got no answer in a short stored list.
 
 import { all, call, getContext, put, race, select, takeEvery } from 'redux-saga/effects'
 
-import { api } from '#core/api/api.js'
-import { sendRequest } from '#core/api/request.js'
+import { getBackendNowMs } from '#core/api/request.js'
 import { retryOnReconnect } from '#core/catalogue/reconnect-retry.js'
 import { createResponseCache } from '#core/catalogue/response-cache.js'
-import { selectSummaries } from '#core/entities/list-selectors.js'
-import { selectAreDeferredTablesLoaded } from '#core/entities/selectors.js'
 import { preferenceActions } from '#core/preferences/slice.js'
 import { priceActions } from '#core/releases/price-slice.js'
-import { selectReleaseSummary } from '#core/releases/selectors.js'
+import { selectPriceStatus } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
-import { loadRecords } from '#core/repository/sagas.js'
 import { getTimestamp, waitForState } from '#core/runtime/effects.js'
-import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
+import { reportError } from '#core/runtime/supervision.js'
 import { updateOnReleaseChanges } from '#core/search/sagas.js'
+import { fetchCatalogueMatches } from './catalogue-matches.js'
+import { getCodeKey } from './codes.js'
 import {
-  DEFERRED_BARCODES_KEY, selectBarcodeIndex, selectDeferredBarcodes, selectLookup, selectSavedReleaseIds, selectScan
+  DEFERRED_BARCODES_KEY, selectBarcodeIndex, selectDeferredBarcodes, selectLookup, selectScan
 } from './selectors.js'
 import { scannerActions } from './slice.js'
+import { watchStoredMatches } from './stored-matches.js'
 
 const MAX_DEFERRED_BARCODE_COUNT = 20
 
-/** Removes `barcode` from the list. With `scannedAt`, it is inserted again at the start. */
-function * updateDeferredBarcodes ({ barcode, scannedAt }) {
+/** Removes `code` from the list. With `scannedAt`, it is inserted again at the start. */
+function * updateDeferredBarcodes ({ code, scannedAt }) {
   const deferredBarcodes = yield select(selectDeferredBarcodes)
-  const otherBarcodes = deferredBarcodes.filter(deferred => deferred.barcode !== barcode)
+  const otherBarcodes = deferredBarcodes.filter(deferred => getCodeKey(deferred) !== getCodeKey(code))
   if (!scannedAt && otherBarcodes.length === deferredBarcodes.length) return
-  const updatedBarcodes = scannedAt ? [{ barcode, scannedAt }, ...otherBarcodes] : otherBarcodes
+  const updatedBarcodes = scannedAt ? [{ ...code, scannedAt }, ...otherBarcodes] : otherBarcodes
   const value = updatedBarcodes.slice(0, MAX_DEFERRED_BARCODE_COUNT)
   yield put(preferenceActions.setPreference({ key: DEFERRED_BARCODES_KEY, value }))
 }
@@ -37,61 +36,53 @@ function * loadFirstPrice ([firstMatch]) {
   if (firstMatch) yield put(priceActions.loadPrice({ releaseId: firstMatch.id }))
 }
 
-// A release that was opened but is on neither list has a stored detail and no summary.
-function * loadSavedMatches (barcode) {
-  const savedIds = yield select(selectSavedReleaseIds, barcode)
-  const unloadedIds = yield select(state => savedIds.filter(releaseId => !selectReleaseSummary(state, releaseId)))
-  if (unloadedIds.length > 0) {
-    const details = yield call(loadRecords, 'details', unloadedIds)
-    yield put(releaseActions.receiveCatalogueSummaries(details))
-  }
-  yield call(loadFirstPrice, (yield select(selectScan)).savedReleases)
+/** Returns the result of `effect`, or undefined as soon as `code` is no longer being looked up. */
+function * runWhileCurrent (code, effect) {
+  const selectIsAbandoned = state => selectLookup(state)?.code !== code
+  if (yield select(selectIsAbandoned)) return
+  const [result] = yield race([effect, call(waitForState, selectIsAbandoned)])
+  return result
 }
 
-/** Returns `{ searchRows }` or `{ errorCode }`. */
-function * findMatches ({ barcode, responseCache }) {
-  yield call(waitForState, selectAreDeferredTablesLoaded)
-  yield call(runOptionalTask, loadSavedMatches, barcode)
-  const cachedResponse = responseCache.get(barcode)
-  if (cachedResponse) return { searchRows: cachedResponse.items }
+function * waitForStoredScan (code) {
+  const isRead = lookup => lookup?.code === code && lookup.storageStatus !== 'loading'
+  yield call(waitForState, state => isRead(selectLookup(state)))
+  const scan = yield select(selectScan)
+  yield call(loadFirstPrice, scan.savedReleases)
+  return scan
+}
+
+/** Returns `{ matches }` or `{ errorCode }`. */
+function * requestMatches ({ code, responseCache }) {
   try {
-    const response = yield call(sendRequest, api.lookUpBarcode({ barcode }))
-    responseCache.set(barcode, response)
-    return { searchRows: response.items }
+    return { matches: yield call(fetchCatalogueMatches, { code, responseCache }) }
   } catch (error) {
     return { errorCode: yield call(reportError, error) }
   }
 }
 
-function selectHasListedMatch (state, barcode) {
-  const summaries = selectSummaries(state)
-  return selectSavedReleaseIds(state, barcode).some(releaseId => summaries.has(releaseId))
-}
-
 // A lookup that the user abandons on a slow connection is deferred like one that failed.
-function * lookUpBarcode ({ barcode, responseCache }) {
-  const [outcome] = yield race([
-    call(findMatches, { barcode, responseCache }),
-    call(waitForState, state => selectLookup(state)?.barcode !== barcode)
-  ])
-  if (outcome?.searchRows) {
-    yield put(releaseActions.receiveCatalogueSummaries(outcome.searchRows))
-    yield put(scannerActions.receiveMatches({ releases: outcome.searchRows }))
+function * lookUpCode ({ code, responseCache }) {
+  const storedScan = yield call(runWhileCurrent, code, call(waitForStoredScan, code))
+  const outcome = yield call(runWhileCurrent, code, call(requestMatches, { code, responseCache }))
+  if (outcome?.matches) {
+    const { releases, similarReleases } = outcome.matches
+    yield put(releaseActions.receiveCatalogueSummaries([...releases, ...similarReleases]))
+    yield put(scannerActions.receiveMatches({ releases, similarReleases, answeredAtMs: yield call(getBackendNowMs) }))
     yield call(loadFirstPrice, (yield select(selectScan)).catalogueReleases)
   } else if (outcome) {
     yield put(scannerActions.failLookup(outcome))
   }
-  const hasListedMatch = yield select(selectHasListedMatch, barcode)
-  const isAnswered = Boolean(outcome?.searchRows) || hasListedMatch
-  yield call(updateDeferredBarcodes, { barcode, scannedAt: isAnswered ? null : yield call(getTimestamp) })
+  const isAnswered = Boolean(outcome?.matches || storedScan?.verdict)
+  yield call(updateDeferredBarcodes, { code, scannedAt: isAnswered ? null : yield call(getTimestamp) })
 }
 
 function * watchLookups () {
   const responseCache = createResponseCache({ clock: yield getContext('clock') })
   while (true) {
     yield call(waitForState, state => selectLookup(state)?.status === 'loading')
-    const { barcode } = yield select(selectLookup)
-    yield call(lookUpBarcode, { barcode, responseCache })
+    const { code } = yield select(selectLookup)
+    yield call(lookUpCode, { code, responseCache })
   }
 }
 
@@ -99,15 +90,26 @@ function * updateBarcodeIndex () {
   yield select(selectBarcodeIndex)
 }
 
+function selectLookupRetries (state) {
+  const { status, code } = selectLookup(state) ?? {}
+  return status === 'failed' ? [{ key: code, action: scannerActions.lookUpBarcode(code) }] : []
+}
+
+// The prices of earlier scans are no longer on screen, so they are not worth a request.
+function selectPriceRetries (state) {
+  const { savedReleases = [], catalogueReleases = [] } = selectScan(state) ?? {}
+  return [...savedReleases, ...catalogueReleases]
+    .filter(({ id }) => selectPriceStatus(state, id) === 'failed')
+    .map(({ id }) => ({ key: id, action: priceActions.loadPrice({ releaseId: id }) }))
+}
+
 export function * watchScanner () {
   yield all([
+    call(watchStoredMatches),
     call(watchLookups),
     call(updateOnReleaseChanges, updateBarcodeIndex),
-    call(retryOnReconnect, {
-      selectLookup,
-      getInput: ({ barcode }) => barcode,
-      createRetryAction: ({ barcode }) => scannerActions.lookUpBarcode({ barcode })
-    }),
-    takeEvery(scannerActions.dismissDeferredBarcode, ({ payload: { barcode } }) => updateDeferredBarcodes({ barcode }))
+    call(retryOnReconnect, { selectRetries: selectLookupRetries, successAction: scannerActions.receiveMatches }),
+    call(retryOnReconnect, { selectRetries: selectPriceRetries, successAction: priceActions.finishPriceRequest }),
+    takeEvery(scannerActions.dismissDeferredBarcode, ({ payload: code }) => updateDeferredBarcodes({ code }))
   ])
 }

@@ -2,24 +2,48 @@
 // Saved matches and ownership are read from the current lists, so they follow writes and arriving details.
 
 import { lruMemoize } from '@reduxjs/toolkit'
-import { getBarcodeLookupKeys } from '@sleevecase/common/barcodes.js'
+import { getBarcodeLookupKeys, parseBarcode } from '@sleevecase/common/barcodes.js'
 
 import { selectSummaries } from '#core/entities/list-selectors.js'
-import { sortByOwnership } from '#core/entities/ownership.js'
+import { listRelations, selectOwnership, sortByOwnership } from '#core/entities/ownership.js'
 import { selectDetailStats } from '#core/entities/selectors.js'
 import { selectPreference } from '#core/preferences/selectors.js'
-import { selectScannableCount } from '#core/prefetch/selectors.js'
+import { selectPressingsDate, selectScannableCount } from '#core/prefetch/selectors.js'
 import { selectReleaseSummary } from '#core/releases/selectors.js'
 import { addToGroup, areArraysEqual } from '#core/runtime/arrays.js'
 import { createAccountSelector, scopeToAccount } from '#core/runtime/memoization.js'
+import { searchRevision, selectReleaseIndex } from '#core/search/selectors.js'
+import { carriesCode, getCodeKey, listBarcodes } from './codes.js'
+
+/**
+ * @typedef {object} Scan Also has `code`, `status`, `errorCode` and `storageStatus` of the lookup.
+ * @property {ReleaseSummary[]} savedReleases The matches that the phone holds.
+ * @property {SearchRow[]} catalogueReleases The catalogue's further matches.
+ * @property {Pressing[]} storedPressings Further matches that only the stored data of a listed master knows.
+ * @property {?string} verdict The closest relation of any match to the lists, as listRelations names it.
+ * @property {?(ReleaseSummary | Pressing)} closestMatch
+ * @property {?ReleaseSummary} album The listed release on which the verdict rests.
+ * @property {number} matchCount
+ * @property {boolean} isPressingIdentified Whether `closestMatch` is known to be the only release with the code.
+ * @property {ReleaseSummary[]} ownedPressings Owned pressings of the matches' masters that are no match themselves.
+ * @property {ReleaseSummary[]} wantedPressings
+ * @property {ReleaseSummary[]} similarReleases What Search or the catalogue finds for typed text that is no match.
+ * @property {number} uncheckedCount The listed releases whose barcodes are unknown.
+ * @property {?string} pressingsDate Null unless the barcodes of all other pressings are stored.
+ */
 
 export const DEFERRED_BARCODES_KEY = 'deferredBarcodes'
 
-const NO_DEFERRED_BARCODES = []
+const EMPTY_ARRAY = []
+const MAX_SIMILAR_SUMMARY_COUNT = 20
 
 export const selectLookup = state => state.scanner.lookup
 
-export const selectDeferredBarcodes = state => selectPreference(state, DEFERRED_BARCODES_KEY) ?? NO_DEFERRED_BARCODES
+export const selectDeferredBarcodes = state => selectPreference(state, DEFERRED_BARCODES_KEY) ?? EMPTY_ARRAY
+
+export function selectIsDeferred (state, code) {
+  return selectDeferredBarcodes(state).some(deferred => getCodeKey(deferred) === getCodeKey(code))
+}
 
 export const selectBarcodeIndex = createAccountSelector([selectDetailStats], detailStats => {
   const releaseIdsByKey = new Map()
@@ -35,30 +59,89 @@ export function selectSavedReleaseIds (state, barcode) {
   return [...new Set(getBarcodeLookupKeys(barcode).flatMap(key => releaseIdsByKey.get(key) ?? []))]
 }
 
-function selectSavedSummaries (state, barcode) {
-  const summaries = selectSavedReleaseIds(state, barcode).map(releaseId => selectReleaseSummary(state, releaseId))
-  return sortByOwnership(state, summaries.filter(Boolean))
+export function selectBarcodeMatchIds (state, code) {
+  return listBarcodes(code).flatMap(barcode => selectSavedReleaseIds(state, barcode))
 }
 
-function selectUnsavedSearchRows (state, savedSummaries) {
-  const isUnsaved = searchRow => !savedSummaries.some(summary => summary.id === searchRow.id)
-  return sortByOwnership(state, selectLookup(state).releases.filter(isUnsaved))
-}
-
-function createScan ({ barcode, status, errorCode }, savedSummaries, searchRows, uncheckedCount) {
-  return { barcode, status, errorCode, savedReleases: savedSummaries, catalogueReleases: searchRows, uncheckedCount }
-}
-
-export const selectScan = scopeToAccount(() => {
-  const selectStableSummaries = lruMemoize(selectSavedSummaries, { resultEqualityCheck: areArraysEqual })
-  const selectStableSearchRows = lruMemoize(selectUnsavedSearchRows, { resultEqualityCheck: areArraysEqual })
-  const getScan = lruMemoize(createScan)
-  return state => {
-    const lookup = selectLookup(state)
-    if (lookup === null) return null
-    const savedSummaries = selectStableSummaries(state, lookup.barcode)
-    const searchRows = selectStableSearchRows(state, savedSummaries)
-    const uncheckedCount = selectSummaries(state).size - selectScannableCount(state)
-    return getScan(lookup, savedSummaries, searchRows, uncheckedCount)
+function findTypedMatches (revision, summaries, code) {
+  const { documentIds, releaseIds } = revision ? searchRevision(revision, code.text) : { documentIds: [] }
+  const foundSummaries = documentIds.flatMap(documentId => summaries.get(releaseIds[documentId]) ?? [])
+  return {
+    equalSummaries: foundSummaries.filter(release => carriesCode({ release, code })),
+    similarSummaries: foundSummaries.slice(0, MAX_SIMILAR_SUMMARY_COUNT)
   }
+}
+
+/** (state, code) → the listed releases that Search finds for typed text, and those with an equal catalogue number. */
+const selectTypedMatches = createAccountSelector(
+  [(state, code) => code.isTyped && selectReleaseIndex(state), state => selectSummaries(state), (state, code) => code],
+  findTypedMatches,
+  { memoize: lruMemoize, argsMemoize: lruMemoize }
+)
+
+/** Typed digits with a wrong check digit can still be a catalogue number, or a barcode as Discogs lists it. */
+export function selectIsLikelyTypo (state, code) {
+  if (parseBarcode(code.text).errorCode !== 'invalidCheckDigit') return false
+  return selectTypedMatches(state, code).similarSummaries.length + selectBarcodeMatchIds(state, code).length === 0
+}
+
+/** Returns a filter that accepts each release id once, over all its calls. */
+function createDistinctFilter () {
+  const seenIds = new Set()
+  return ({ id }) => !seenIds.has(id) && seenIds.add(id)
+}
+
+function selectListedAlbum (state, match) {
+  const { ownedPressings, wantedPressings } = selectOwnership(state, match)
+  return selectSummaries(state).get(match.id) ?? ownedPressings[0] ?? wantedPressings[0] ?? null
+}
+
+function selectMatches (state, { code, status, pressings, releases, similarReleases }) {
+  const { equalSummaries, similarSummaries } = selectTypedMatches(state, code)
+  const getRelation = release => listRelations(selectOwnership(state, release))[0] ?? null
+  const isDistinct = createDistinctFilter()
+  const sortDistinct = matches => sortByOwnership(state, matches.filter(Boolean).filter(isDistinct))
+
+  const savedReleases = sortDistinct([
+    ...selectBarcodeMatchIds(state, code).map(releaseId => selectReleaseSummary(state, releaseId)),
+    ...pressings.map(pressing => selectSummaries(state).get(pressing.id)),
+    ...equalSummaries
+  ])
+  const catalogueReleases = sortDistinct(releases)
+  const storedPressings = sortDistinct(pressings.filter(getRelation))
+  const matches = sortByOwnership(state, [...savedReleases, ...catalogueReleases, ...storedPressings])
+  const ownerships = matches.map(match => selectOwnership(state, match))
+  const isEveryMatchKnown = status === 'ready' || pressings.some(getRelation)
+  return {
+    savedReleases,
+    catalogueReleases,
+    storedPressings,
+    verdict: matches.length > 0 ? getRelation(matches[0]) : null,
+    closestMatch: matches[0] ?? null,
+    album: matches.length > 0 ? selectListedAlbum(state, matches[0]) : null,
+    matchCount: matches.length,
+    isPressingIdentified: matches.length === 1 && isEveryMatchKnown,
+    ownedPressings: ownerships.flatMap(ownership => ownership.ownedPressings).filter(isDistinct),
+    wantedPressings: ownerships.flatMap(ownership => ownership.wantedPressings).filter(isDistinct),
+    similarReleases: sortDistinct([...similarSummaries, ...similarReleases])
+  }
+}
+
+function computeScan (state) {
+  const lookup = selectLookup(state)
+  const { code, status, errorCode, storageStatus } = lookup
+  const uncheckedCount = selectSummaries(state).size - selectScannableCount(state)
+  const pressingsDate = selectPressingsDate(state)
+  return { code, status, errorCode, storageStatus, ...selectMatches(state, lookup), uncheckedCount, pressingsDate }
+}
+
+function areScansEqual (firstScan, secondScan) {
+  return Object.entries(firstScan).every(([name, value]) =>
+    Array.isArray(value) ? areArraysEqual(value, secondScan[name]) : value === secondScan[name])
+}
+
+/** Returns a Scan, or null without a lookup. */
+export const selectScan = scopeToAccount(() => {
+  const selectStableScan = lruMemoize(computeScan, { resultEqualityCheck: areScansEqual })
+  return state => selectLookup(state) && selectStableScan(state)
 })

@@ -1,20 +1,52 @@
-// The barcode being looked up. Matches among listed releases are derived by selectScan, so they need no state.
+// The code being looked up, with what the disk and the catalogue answered.
+// Matches among listed releases are derived by selectScan, so they need no state.
 
 import { createAction, createSlice } from '@reduxjs/toolkit'
+
+import { createCode, getCodeKey } from './codes.js'
+
+const NEW_LOOKUP = {
+  /** Of the catalogue request: 'loading', 'ready' or 'failed'. */
+  status: 'loading',
+  errorCode: null,
+  /** On the backend's clock, which also dates prices. */
+  answeredAtMs: null,
+  /** The search rows that carry the code. */
+  releases: [],
+  /** The search rows whose catalogue number only resembles it. */
+  similarReleases: [],
+  /** Of the disk read, with the values of `status`. */
+  storageStatus: 'loading',
+  /** Each stored Pressing that carries the code, with its `masterId`. The master may no longer be listed. */
+  pressings: []
+}
 
 const scannerSlice = createSlice({
   name: 'scanner',
   initialState: { lookup: null },
   reducers: {
-    lookUpBarcode (state, { payload: { barcode } }) {
-      if (state.lookup?.barcode === barcode && state.lookup.status !== 'failed') return
-      state.lookup = { barcode, status: 'loading', errorCode: null, releases: [] }
+    /** The payload is a Code, or `{ barcode }`. For the current code, it repeats the disk read and a failed request. */
+    lookUpBarcode (state, { payload }) {
+      const code = createCode(payload)
+      const isCurrentCode = state.lookup !== null && getCodeKey(state.lookup.code) === getCodeKey(code)
+      if (!isCurrentCode) state.lookup = { ...NEW_LOOKUP, code }
+      else if (state.lookup.status === 'failed') Object.assign(state.lookup, { status: 'loading', errorCode: null })
+      state.lookup.storageStatus = 'loading'
     },
-    receiveMatches ({ lookup }, { payload: { releases } }) {
-      Object.assign(lookup, { status: 'ready', releases })
+    receiveMatches ({ lookup }, { payload: { releases, similarReleases = [], answeredAtMs = null } }) {
+      Object.assign(lookup, { status: 'ready', releases, similarReleases, answeredAtMs })
     },
     failLookup ({ lookup }, { payload: { errorCode } }) {
       Object.assign(lookup, { status: 'failed', errorCode })
+    },
+    startStorageRead ({ lookup }) {
+      lookup.storageStatus = 'loading'
+    },
+    receivePressings ({ lookup }, { payload: { pressings } }) {
+      Object.assign(lookup, { storageStatus: 'ready', pressings })
+    },
+    failStorageRead ({ lookup }) {
+      lookup.storageStatus = 'failed'
     },
     clearScan (state) {
       state.lookup = null

@@ -1,20 +1,25 @@
-// Barcodes and their validation errors as users read them.
+// Codes and their validation errors as users read them.
 
-import { convertToUpcA } from '@sleevecase/common/barcodes.js'
+import { convertToEan8, convertToUpcA, removeSeparators } from '@sleevecase/common/barcodes.js'
 
-const ERROR_MESSAGES = {
-  invalidCharacters: 'A barcode has only digits. For a catalogue number or a runout, use Search.',
-  invalidCheckDigit: 'The check digit (the last one) doesn’t match the others. Look for a typing mistake.'
+export const BLANK_CODE_MESSAGE = 'Type the digits that are printed under the barcode, or the catalogue number.'
+export const CHECK_DIGIT_MESSAGE = 'The check digit (the last one) doesn’t match the others. Look for a typing mistake.'
+
+/** Groups a normalized barcode's digits as the sleeve prints them. `text` is the form that was scanned or typed. */
+export function formatBarcode (barcode, text = barcode) {
+  const readDigits = removeSeparators(text)
+  const ean8 = convertToEan8(barcode)
+  // iOS reports a UPC-A with a leading zero.
+  const digits = readDigits === barcode ? ean8 ?? convertToUpcA(barcode) ?? barcode : readDigits
+  if (digits === ean8) return digits.replace(/^(\d{4})/, '$1 ')
+  if (digits.length === 12) return digits.replace(/^(\d)(\d{5})(\d{5})/, '$1 $2 $3 ')
+  return digits.replace(/^(\d)(\d{6})/, '$1 $2 ')
 }
 
-/** Groups a normalized barcode's digits as sleeves print them. */
-export function formatBarcode (barcode) {
-  const groupedUpcA = convertToUpcA(barcode)?.replace(/^(\d)(\d{5})(\d{5})/, '$1 $2 $3 ')
-  return groupedUpcA ?? barcode.replace(/^(\d)(\d{6})/, '$1 $2 ')
+export function formatCode ({ barcode, text }) {
+  return barcode ? formatBarcode(barcode, text) : text
 }
 
-export function getBarcodeErrorMessage ({ errorCode, digitCount }) {
-  if (errorCode in ERROR_MESSAGES) return ERROR_MESSAGES[errorCode]
-  if (digitCount === 0) return 'Type the digits that are printed under the barcode.'
-  return `A barcode has 8, 12 or 13 digits, and this has ${digitCount}. Include the small digits at both ends.`
+export function getCodeNoun ({ barcode }) {
+  return barcode ? 'barcode' : 'number'
 }

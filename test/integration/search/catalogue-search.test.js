@@ -134,10 +134,12 @@ test('a failed page keeps the earlier rows, and a retry requests only that page'
   assert.deepEqual(getSentQueries(), ['zymurgy (page 1)', 'zymurgy (page 2)', 'zymurgy (page 2)'])
 })
 
-test('a search without a response fails with timeout', async () => {
+test('a search without a response fails with timeout, and runs again when the backend answers', async () => {
   app.network.interceptRequest = request => request.url === '/search' ? new Promise(() => {}) : undefined
   typeQuery('zymurgy')
   assert.equal((await waitForStatus('failed')).errorCode, 'timeout')
+  app.network.interceptRequest = null
+  assert.equal((await waitForStatus('ready')).releases.length, 50)
 })
 
 test('a search that failed offline runs when the connection returns', async () => {

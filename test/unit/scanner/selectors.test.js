@@ -3,7 +3,10 @@ import { test } from 'node:test'
 
 import { parseBarcode } from '@sleevecase/common/barcodes.js'
 
+import { connectionActions } from '#core/api/slice.js'
 import { rootReducer } from '#core/reducers.js'
+import { priceActions } from '#core/releases/price-slice.js'
+import { selectMatchPriceStatus } from '#core/scanner/price-selectors.js'
 import { selectScan } from '#core/scanner/selectors.js'
 import { scannerActions } from '#core/scanner/slice.js'
 import { addDetails, addPrices, createState, createSummary } from '#test/support/store-state.js'
@@ -45,4 +48,19 @@ test('catalogue matches omit saved ones and list owned, wanted and other pressin
   ].map(createSummary)
   const state = rootReducer(startScan('012345678905'), scannerActions.receiveMatches({ releases: searchRows }))
   assert.deepEqual(getIds(selectScan(state).catalogueReleases), [3, 4, 6, 7, 9, 8])
+})
+
+test('selectMatchPriceStatus measures the age of a price at the time of the answer', () => {
+  const fetchedAt = '2020-06-15T12:00:00.000Z'
+  const prices = [{ releaseId: 1, fetchedAt }, { releaseId: 2, fetchedAt: '2020-01-01T00:00:00.000Z' }]
+  const answer = scannerActions.receiveMatches({ releases: [], answeredAtMs: Date.parse(fetchedAt) })
+  function getStatuses (actions) {
+    const state = [answer, ...actions].reduce(rootReducer, addPrices(startScan('012345678905'), prices))
+    return [1, 2, 3].map(releaseId => selectMatchPriceStatus(state, releaseId))
+  }
+  const failures = [2, 3].map(releaseId => priceActions.failPriceRequest({ releaseId }))
+  const disconnection = connectionActions.setNetworkState({ isConnected: false })
+  assert.deepEqual(getStatuses([]), ['ready', 'stale', 'idle'])
+  assert.deepEqual(getStatuses(failures), ['ready', 'failedUpdate', 'failed'])
+  assert.deepEqual(getStatuses([...failures, disconnection]), ['ready', 'ready', 'offline'])
 })

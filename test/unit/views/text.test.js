@@ -10,7 +10,11 @@ import { formatDate } from '#views/text/dates.js'
 import { getErrorMessage } from '#views/text/error-messages.js'
 import { getPriceBasisLabel } from '#views/text/labels.js'
 
-test('formatBarcode groups UPC-A and EAN-13 digits as sleeves print them', () => {
+test('formatBarcode groups the digits as the scanned sleeve prints them', () => {
+  assert.equal(formatBarcode('0000096385074', '96385074'), '9638 5074')
+  assert.equal(formatBarcode('0000096385074'), '9638 5074')
+  assert.equal(formatBarcode('0042100005264', '04252614'), '0 425261 4')
+  assert.equal(formatBarcode('0000000000017', '000000000017'), '0 00000 00001 7')
   assert.equal(formatBarcode('0012345678905'), '0 12345 67890 5')
   assert.equal(formatBarcode('5012093551029'), '5 012093 551029')
 })

@@ -1,81 +1,79 @@
-// The result of one barcode: the headline, the saved matches at once, then the catalogue's matches.
+// The result of one code: the headline, what the phone holds at once, then the catalogue's matches.
 
 import { FlashList } from '@shopify/flash-list'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectIsConnected } from '#core/api/selectors.js'
+import { selectSummaries } from '#core/entities/list-selectors.js'
+import { selectIsDeferred } from '#core/scanner/selectors.js'
 import { spacing } from '#styles/metrics.js'
-import { Button } from '#views/components/button.jsx'
 import { DataCredit } from '#views/components/data-credit.jsx'
 import { COMMON_LIST_PROPS } from '#views/components/list/common-list-props.js'
-import { ListHeading } from '#views/components/list-heading.jsx'
 import { Notice } from '#views/components/notice.jsx'
-import { ResultRow } from '#views/components/result-row.jsx'
+import { Note } from '#views/components/section.jsx'
 import { RowSkeleton } from '#views/components/skeleton.jsx'
-import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
+import { getCodeNoun } from '#views/text/barcodes.js'
 import { getErrorMessage } from '#views/text/error-messages.js'
+import { joinParts } from '#views/text/labels.js'
 
 import { ScanHeadline } from './scan-headline.jsx'
+import { createScanRows, renderScanRow } from './scan-rows.jsx'
+import { ScannedAlbum } from './scanned-album.jsx'
+import { TitleSearchButton } from './title-search-button.jsx'
 
-function renderRow ({ item: row }) {
-  if (row.isHeader) return <ListHeading title={row.key} count={row.count} />
-  return <ResultRow hasQuickAdd isScanMatch release={row.release} />
-}
+const STORAGE_FAILURE = { title: 'Saved pressings were not checked', message: 'This phone’s storage couldn’t be read.' }
 
-function createRows ({ savedReleases, catalogueReleases }) {
-  const title = savedReleases.length > 0 ? 'Same barcode' : 'With this barcode'
-  const heading = { key: title, isHeader: true, count: catalogueReleases.length }
-  return [
-    ...savedReleases.map(release => ({ key: String(release.id), release, showsPrice: true })),
-    ...(catalogueReleases.length > 0 ? [heading] : []),
-    ...catalogueReleases.map((release, index) => ({ key: String(release.id), release, showsPrice: index === 0 }))
-  ]
-}
-
-function LookupStatus ({ scan: { barcode, status, errorCode, savedReleases }, onRetry }) {
+// The screen's banner says when the phone is offline, so that cause is not repeated.
+function CatalogueFailure ({ scan: { code, errorCode }, onRetry }) {
   const isConnected = useSelector(selectIsConnected)
-  if (status === 'loading') return <RowSkeleton label='Checking Discogs' rowCount={2} />
-  const deferralNote = savedReleases.length === 0 ? ' The barcode is kept so that you can check it later.' : ''
-  const message = `${getErrorMessage(errorCode)}${deferralNote}`
+  const isDeferred = useSelector(state => selectIsDeferred(state, code))
+  const deferralNote = `The ${getCodeNoun(code)} is kept so that you can check it later.`
+  const message = joinParts([isConnected && getErrorMessage(errorCode), isDeferred && deferralNote], ' ')
+  if (message === '') return null
+  return <Notice color='warning' title='Discogs was not checked' message={message} onRetry={isConnected && onRetry} />
+}
+
+function ScanFooter ({ scan, onRetry, children }) {
+  const { code, status, storageStatus, verdict } = scan
   return (
-    <View style={styles.block}>
-      {status === 'failed' && (
-        <Notice
-          color='warning'
-          title='Discogs was not checked'
-          message={message}
-          onRetry={isConnected ? onRetry : undefined}
-        />
-      )}
-      <DataCredit pageType='search' query={barcode} />
-    </View>
+    <>
+      {status === 'loading' && verdict && <View style={styles.progress}><Note>Checking Discogs…</Note></View>}
+      {status === 'loading' && <RowSkeleton label='Checking Discogs' rowCount={verdict ? 1 : 2} />}
+      <View style={styles.block}>
+        {storageStatus === 'failed' && <Notice {...STORAGE_FAILURE} onRetry={onRetry} />}
+        {status === 'failed' && <CatalogueFailure scan={scan} onRetry={onRetry} />}
+        {children}
+        <DataCredit pageType='search' query={code.text} />
+      </View>
+    </>
   )
 }
 
 export function ScanResult ({ scan, onRetry }) {
-  const { openSearch } = useAppNavigation()
-  const releases = [...scan.savedReleases, ...scan.catalogueReleases]
-  const searchByTitle = () => openSearch({ scope: scan.status === 'ready' ? 'catalogue' : 'local' })
+  const summaries = useSelector(selectSummaries)
+  const hasMatch = scan.matchCount > 0
+  const searchButton = <TitleSearchButton scope={scan.status === 'ready' && !hasMatch ? 'catalogue' : 'local'} />
   const header = (
     <View style={styles.block}>
-      <ScanHeadline scan={scan} releases={releases} />
-      {releases.length === 0 && <Button label='Search by title' onPress={searchByTitle} />}
+      <ScanHeadline scan={scan} />
+      <ScannedAlbum scan={scan} />
+      {!hasMatch && searchButton}
     </View>
   )
   return (
     <FlashList
       {...COMMON_LIST_PROPS}
-      data={createRows(scan)}
-      renderItem={renderRow}
+      testID='scan-result'
+      data={createScanRows({ scan, summaries })}
+      renderItem={renderScanRow}
       ListHeaderComponent={header}
-      ListFooterComponent={<LookupStatus scan={scan} onRetry={onRetry} />}
+      ListFooterComponent={<ScanFooter scan={scan} onRetry={onRetry}>{hasMatch && searchButton}</ScanFooter>}
     />
   )
 }
 
 const styles = StyleSheet.create({
   block: { gap: spacing.sm, padding: spacing.md },
-  price: { flexShrink: 1 },
-  prices: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs, marginTop: spacing.sm }
+  progress: { paddingHorizontal: spacing.md, paddingTop: spacing.md }
 })

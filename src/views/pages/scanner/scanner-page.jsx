@@ -1,4 +1,4 @@
-// Scanner: looks up a barcode that the camera reads or the user types.
+// Scanner: looks up a code that the camera reads or the user types.
 // A read stops the camera until "Scan next", so the result on screen always belongs to the last record held up.
 
 import { useEffect, useRef, useState } from 'react'
@@ -20,6 +20,7 @@ import { BarcodeForm } from './barcode-form.jsx'
 import { DeferredBarcodes } from './deferred-barcodes.jsx'
 import { PermissionNotice } from './permission-notice.jsx'
 import { ScanResult } from './scan-result.jsx'
+import { TitleSearchButton } from './title-search-button.jsx'
 import { useCameraPermission } from './use-camera-permission.js'
 import { Viewfinder } from './viewfinder.jsx'
 
@@ -41,7 +42,7 @@ export function ScannerPage () {
 
   useEffect(() => () => { dispatch(scannerActions.clearScan()) }, [dispatch])
 
-  const lookUpBarcode = barcode => dispatch(scannerActions.lookUpBarcode({ barcode }))
+  const lookUpCode = code => dispatch(scannerActions.lookUpBarcode(code))
 
   // The camera can report a code several times before React renders, so this reads the store directly.
   function handleRead (text) {
@@ -49,10 +50,10 @@ export function ScannerPage () {
     const isRepeat = barcode === previousReadRef.current.barcode && Date.now() < previousReadRef.current.ignoredUntilMs
     if (!barcode || isRepeat || selectScan(store.getState())) return
     Vibration.vibrate(VIBRATION_DURATION_MS)
-    lookUpBarcode(barcode)
+    lookUpCode({ barcode, text })
   }
   function startNextLookup ({ isTyped }) {
-    previousReadRef.current = { barcode: scan?.barcode, ignoredUntilMs: Date.now() + REPEAT_READ_DELAY_MS }
+    previousReadRef.current = { barcode: scan?.code.barcode, ignoredUntilMs: Date.now() + REPEAT_READ_DELAY_MS }
     setIsTyping(isTyped)
     dispatch(scannerActions.clearScan())
   }
@@ -73,22 +74,23 @@ export function ScannerPage () {
       <Viewfinder
         isExpanded={isScanning}
         hasPermission={permissionStatus === 'granted'}
-        barcode={scan?.barcode}
+        code={scan?.code}
         onRead={handleRead}
       />
       <ConnectivityNotice />
       {scan
-        ? <ScanResult scan={scan} onRetry={() => lookUpBarcode(scan.barcode)} />
+        ? <ScanResult scan={scan} onRetry={() => lookUpCode(scan.code)} />
         : (
           <ScrollContent reachesBottomEdge={!hasButtons} style={styles.content}>
             {isDenied && <PermissionNotice />}
-            {showsForm && <BarcodeForm autoFocus={isTyping} onSubmit={lookUpBarcode} />}
+            {showsForm && <BarcodeForm autoFocus={isTyping} onSubmit={lookUpCode} />}
             {isScanning && (
               <Text variant='secondary' color='textSecondary'>
                 Hold the barcode inside the frame. Your saved records are checked first, with or without a signal.
               </Text>
             )}
-            <DeferredBarcodes onSelect={lookUpBarcode} />
+            <TitleSearchButton scope='local' />
+            <DeferredBarcodes onSelect={lookUpCode} />
           </ScrollContent>
           )}
       {hasButtons && <BottomBar><ButtonRow buttons={buttons} /></BottomBar>}

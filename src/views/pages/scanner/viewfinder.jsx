@@ -14,9 +14,9 @@ import { useServices } from '#views/hooks/use-services.js'
 import { ThemeContext } from '#views/hooks/use-theme.js'
 import { ScreenHeader } from '#views/layouts/screen-header.jsx'
 import { useAppNavigation, useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
-import { formatBarcode } from '#views/text/barcodes.js'
+import { formatCode } from '#views/text/barcodes.js'
 
-export function Viewfinder ({ isExpanded, hasPermission, barcode, onRead }) {
+export function Viewfinder ({ isExpanded, hasPermission, code, onRead }) {
   const { BarcodeCamera } = useServices()
   const { goBack } = useAppNavigation()
   const isFocused = useIsScreenFocused()
@@ -30,7 +30,7 @@ export function Viewfinder ({ isExpanded, hasPermission, barcode, onRead }) {
   return (
     <ThemeContext value={darkTheme}>
       <View style={[styles.viewfinder, isExpanded && styles.expanded, { paddingTop }]}>
-        <ScreenHeader title='Scan' subtitle={barcode && formatBarcode(barcode)} leadingButton={closeButton}>
+        <ScreenHeader title='Scan' subtitle={code && formatCode(code)} leadingButton={closeButton}>
           {hasCamera && (
             <IconButton
               role='switch'

@@ -14,6 +14,7 @@ import { ListHeading } from '#views/components/list-heading.jsx'
 import { Notice } from '#views/components/notice.jsx'
 import { ResultRow } from '#views/components/result-row.jsx'
 import { RowSkeleton } from '#views/components/skeleton.jsx'
+import { Text } from '#views/components/text.jsx'
 import { getErrorMessage } from '#views/text/error-messages.js'
 
 import { ResultList } from './result-list.jsx'
@@ -44,7 +45,14 @@ function NoResults ({ search: { query, status, errorCode }, onRetry, onSearchLoc
     const button = { label: 'Retry', variant: 'primary', onPress: onRetry }
     return <EmptyState title={FAILURE_TITLE} message={getErrorMessage(errorCode)} buttons={[button]} />
   }
-  return <RowSkeleton label='Searching' rowCount={SKELETON_ROW_COUNT} />
+  return (
+    <>
+      <Text role='heading' aria-level={2} variant='label' color='textSecondary' style={styles.progressHeading}>
+        Searching Discogs…
+      </Text>
+      <RowSkeleton label='Searching' rowCount={SKELETON_ROW_COUNT} />
+    </>
+  )
 }
 
 function ResultFooter ({ search: { query, status, errorCode, hasNextPage }, onRetry }) {
@@ -86,5 +94,6 @@ export function CatalogueResults ({ query, onSearchLocally }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: spacing.md }
+  notice: { padding: spacing.md },
+  progressHeading: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm }
 })

@@ -1,0 +1,40 @@
+// Asks the catalogue for a code: as a barcode where it can be one, then as a catalogue number if nothing carries it.
+
+import { removeSeparators } from '@sleevecase/common/barcodes.js'
+import { call } from 'redux-saga/effects'
+
+import { api } from '#core/api/api.js'
+import { sendRequest } from '#core/api/request.js'
+import { carriesCode, listBarcodes } from './codes.js'
+
+const SHORT_BARCODE_LENGTH = 8
+
+function createBarcodeRequest (code) {
+  if (code.barcode) return api.lookUpBarcode(code)
+  return listBarcodes(code).length > 0 ? api.searchPartialBarcode(code) : null
+}
+
+// One in ten catalogue numbers of eight digits happens to end in a valid check digit.
+function canBeCatalogueNumber ({ barcode, text, isTyped }) {
+  return isTyped && (barcode === null || removeSeparators(text).length === SHORT_BARCODE_LENGTH)
+}
+
+function * fetchSearchRows ({ request, responseCache }) {
+  const cacheKey = JSON.stringify(request).toLowerCase()
+  const cachedResponse = responseCache.get(cacheKey)
+  if (cachedResponse) return cachedResponse.items
+  const response = yield call(sendRequest, request)
+  responseCache.set(cacheKey, response)
+  return response.items
+}
+
+/** Returns `{ releases, similarReleases }`, each an array of search rows. */
+export function * fetchCatalogueMatches ({ code, responseCache }) {
+  const request = createBarcodeRequest(code)
+  const barcodeRows = request ? yield call(fetchSearchRows, { request, responseCache }) : []
+  if (barcodeRows.length > 0 || !canBeCatalogueNumber(code)) return { releases: barcodeRows, similarReleases: [] }
+
+  const searchRows = yield call(fetchSearchRows, { request: api.searchCatalogueNumber(code), responseCache })
+  const releases = searchRows.filter(release => carriesCode({ release, code }))
+  return { releases, similarReleases: searchRows.filter(searchRow => !releases.includes(searchRow)) }
+}

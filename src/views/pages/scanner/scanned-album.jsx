@@ -1,0 +1,47 @@
+// The listed album of which the user holds another pressing, and that pressing if the code identifies it.
+
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+
+import { formatFormats, formatVariant } from '#core/text/release-text.js'
+import { spacing } from '#styles/metrics.js'
+import { Cover } from '#views/components/cover.jsx'
+import { Text } from '#views/components/text.jsx'
+import { getCodeNoun } from '#views/text/barcodes.js'
+import { formatCount } from '#views/text/counts.js'
+import { joinParts } from '#views/text/labels.js'
+import { describeOrigin } from '#views/text/pressings.js'
+
+const MAX_COVER_SIZE = 168
+const COVER_WIDTH_FRACTION = 0.4
+
+function describePressingInHand ({ code, closestMatch, matchCount, isPressingIdentified }) {
+  const { formats } = closestMatch
+  const lines = [describeOrigin(closestMatch), formatFormats(formats), formatVariant(formats)]
+  if (isPressingIdentified) return joinParts(lines, '\n')
+  const subject = matchCount > 1 ? `One of the ${formatCount(matchCount)} pressings` : 'The pressing below, or another'
+  return `${subject} with this ${getCodeNoun(code)}`
+}
+
+/** Renders nothing when the closest match is itself listed, or when no pressing of its album is. */
+export function ScannedAlbum ({ scan }) {
+  const { album, closestMatch } = scan
+  const { width, fontScale } = useWindowDimensions()
+  if (!album || album.id === closestMatch.id) return null
+  return (
+    <View testID='scanned-album' style={styles.album}>
+      <Cover url={album.coverUrl} size={Math.min(MAX_COVER_SIZE, width * COVER_WIDTH_FRACTION / fontScale)} />
+      <View style={styles.lines}>
+        <Text variant='bodyBold' numberOfLines={3}>{album.title}</Text>
+        <Text variant='secondary' color='textSecondary' numberOfLines={2}>{album.artistCredit}</Text>
+        <Text variant='label' color='textTertiary' style={styles.label}>In your hand</Text>
+        <Text>{describePressingInHand(scan)}</Text>
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  album: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  lines: { flex: 1, gap: 2 },
+  label: { marginTop: 12 }
+})
