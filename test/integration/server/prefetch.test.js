@@ -130,6 +130,16 @@ test('a batch that exceeds the job limit is refused whole', async () => {
   assert.equal(await countRows('prefetch_jobs'), 0)
 })
 
+test('a batch with invalid positions or an invalid class is refused whole', async () => {
+  const { sendRequest } = await addUser()
+  const invalidPositions = [[], [0], [0, 1, 2], [0, -1], [0, 0.5], [0, 2 ** 31], [0, null]]
+  for (const invalidFields of [...invalidPositions.map(positions => ({ positions })), { isRefresh: 'yes' }]) {
+    const body = { listType: 'wantlist', resourceType: 'price', releaseIds: [1, 2], ...invalidFields }
+    assertError(await sendRequest('POST', '/prefetch', { body }), 400, 'invalid_request')
+  }
+  assert.equal(await countRows('prefetch_jobs'), 0)
+})
+
 test('pruning deletes results, then prices, then details, then the idle account', async () => {
   const { sendRequest } = await addUser({ hasSellerSettings: true, collection: [1] })
   await prefetchReleases({ sendRequest, releaseIds: [1] })

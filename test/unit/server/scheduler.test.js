@@ -5,6 +5,7 @@ import { parseRateLimitHeaders } from '#server/catalogue/responses.js'
 import { createBucketState } from '#server/rate-limit/bucket-state.js'
 import { createPolicy, getPauseDurations } from '#server/rate-limit/policy.js'
 import { scheduleWaiters } from '#server/rate-limit/scheduler.js'
+import { addUsage, createUsage, getPrefetchTokensPerMs } from '#server/rate-limit/usage.js'
 
 const START_MS = 10_000_000
 
@@ -134,6 +135,25 @@ test('a sign-in every 5 minutes costs refreshes less than 5% of their tokens', (
     tokenCount += runSaturated([createWaiter({ priority: 'refresh' })], startMs + intervalMs, startMs).length
   }
   assert.ok(tokenCount > 0.95 * 52 * durationMs / 60_750, `tokenCount=${tokenCount}`)
+})
+
+test('getPrefetchTokensPerMs subtracts the recent calls of users, down to the minimum share', () => {
+  const policy = createPolicy({ requestsPerMinute: 60 })
+  const durationMs = 180 * 60_000
+  for (const [priority, callsPerMinute, idleMs, expectedTokensPerMinute] of [
+    ['list', 20, 0, 31],
+    ['interactive', 50, 0, 6],
+    ['refresh', 20, 0, 51],
+    ['list', 20, durationMs, 51]
+  ]) {
+    let usage = createUsage()
+    for (let spentAtMs = 0; spentAtMs < durationMs; spentAtMs += 60_000 / callsPerMinute) {
+      usage = addUsage({ usage, token: { callerId: 1, priority, spentAtMs }, count: 1 })
+    }
+    const tokensPerMs = getPrefetchTokensPerMs({ usage, policy, nowMs: durationMs + idleMs })
+    assert.equal(Math.round(tokensPerMs * 60_000), expectedTokensPerMinute)
+    assert.ok(usage.pageEntries.length <= 11)
+  }
 })
 
 test("one account's requests cannot take the reserve of the others", () => {

@@ -7,7 +7,7 @@ import FakeTimers from '@sinonjs/fake-timers'
 import { startFakeCatalogue } from '#dev/catalogue/server.js'
 import { buildApp } from '#server/app.js'
 import { loadConfig } from '#server/config.js'
-import { createPool } from '#server/database/database.js'
+import { createDatabase, createPool } from '#server/database/database.js'
 import { applyMigrations } from '#server/database/migrate.js'
 import { sleep } from '#server/shared/clock.js'
 import { createTestEnvironment, fetchSessionToken } from '#test/support/backend.js'
@@ -30,8 +30,11 @@ export function getPeakWindowCount (requests) {
   return Math.max(...timesMs.map(countInWindow))
 }
 
-/** Runs `runScenario(simulation)` while the clock advances, and returns its result. The backends take turns. */
-export async function runSimulation ({ backendCount = 3 }, runScenario) {
+/**
+ * Runs `runScenario(simulation)` while the clock advances, and returns its result. The backends take turns.
+ * `fetch` answers in place of the fake catalogue. `logStream` receives the log from the level `info`.
+ */
+export async function runSimulation ({ backendCount = 3, fetch = globalThis.fetch, logStream }, runScenario) {
   const timers = FakeTimers.createClock(Date.UTC(2027, 0, 1))
   const clock = { now: () => timers.now, setTimeout: timers.setTimeout, clearTimeout: timers.clearTimeout }
   const advanceTime = durationMs => sleep({ clock, durationMs })
@@ -40,7 +43,8 @@ export async function runSimulation ({ backendCount = 3 }, runScenario) {
   const config = loadConfig({
     ...createTestEnvironment({ databaseUrl, catalogue }),
     CATALOGUE_REQUESTS_PER_MINUTE: REQUESTS_PER_MINUTE,
-    DATABASE_POOL_SIZE: 1
+    DATABASE_POOL_SIZE: 1,
+    ...logStream && { LOG_LEVEL: 'info' }
   })
   const activity = new EventEmitter()
   let activeFetchCount = 0
@@ -64,7 +68,7 @@ export async function runSimulation ({ backendCount = 3 }, runScenario) {
   const hostClockOffsetsMs = pools.map(() => 0)
   const apps = pools.map((pool, index) => {
     const hostClock = { ...clock, now: () => clock.now() + hostClockOffsetsMs[index] }
-    return buildApp({ config, pool, clock: hostClock, fetch: fetchWithLatency })
+    return buildApp({ config, pool, clock: hostClock, fetch: fetchWithLatency, logStream })
   })
   await applyMigrations({ databaseUrl, logger: apps[0].log })
   await Promise.all(apps.map(app => app.ready()))
@@ -79,11 +83,15 @@ export async function runSimulation ({ backendCount = 3 }, runScenario) {
     }
   }
 
+  function createRequestFunction (sessionToken) {
+    return createInjectFunction({ authorization: `Bearer ${sessionToken}` })
+  }
+
   async function addUser (account) {
     catalogue.addAccount(account)
     const { username } = account
     const sessionToken = await fetchSessionToken({ sendRequest: createInjectFunction(), catalogue, username })
-    const sendRequest = createInjectFunction({ authorization: `Bearer ${sessionToken}` })
+    const sendRequest = createRequestFunction(sessionToken)
     await sendRequest('GET', '/me')
     return { ...account, sendRequest }
   }
@@ -92,6 +100,9 @@ export async function runSimulation ({ backendCount = 3 }, runScenario) {
   const simulation = {
     catalogue,
     clock,
+    config,
+    query: createDatabase({ pool: pools[0] }).query,
+    createRequestFunction,
     hostClockOffsetsMs,
     advanceTime,
     setTime: timers.setSystemTime,
