@@ -2,7 +2,7 @@
 
 import { finished } from 'node:stream/promises'
 import pg from 'pg'
-import { from as createCopyStream } from 'pg-copy-streams'
+import copyStreams from 'pg-copy-streams'
 import { ImportError } from './import-error.js'
 import { DROP_STAGING_SQL } from './tables.js'
 
@@ -65,7 +65,7 @@ export async function runImportSession ({ databaseUrl, signal, lockTimeoutMs = S
 
   /** `rowText` is in COPY's text format. */
   function copyRows ({ table, rowText }) {
-    const copyStream = client.query(createCopyStream(`COPY mirror_import.${table} FROM STDIN`))
+    const copyStream = client.query(copyStreams.from(`COPY mirror_import.${table} FROM STDIN`))
     return finished(copyStream.end(rowText)).catch(throwQueryError)
   }
 
