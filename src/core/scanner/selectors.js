@@ -96,7 +96,14 @@ function selectListedAlbum (state, match) {
   return selectSummaries(state).get(match.id) ?? ownedPressings[0] ?? wantedPressings[0] ?? null
 }
 
+/** A hundred pressings can share a barcode. Those that are not listed relate to the lists as their master does. */
+function pickOnePerMaster (pressings) {
+  const masterIds = [...new Set(pressings.map(pressing => pressing.masterId))]
+  return masterIds.map(masterId => pressings.find(pressing => pressing.masterId === masterId))
+}
+
 function selectMatches (state, { code, status, pressings, releases, similarReleases }) {
+  const summaries = selectSummaries(state)
   const { equalSummaries, similarSummaries } = selectTypedMatches(state, code)
   const getRelation = release => listRelations(selectOwnership(state, release))[0] ?? null
   const isDistinct = createDistinctFilter()
@@ -104,23 +111,25 @@ function selectMatches (state, { code, status, pressings, releases, similarRelea
 
   const savedReleases = sortDistinct([
     ...selectBarcodeMatchIds(state, code).map(releaseId => selectReleaseSummary(state, releaseId)),
-    ...pressings.map(pressing => selectSummaries(state).get(pressing.id)),
+    ...pressings.map(pressing => summaries.get(pressing.id)),
     ...equalSummaries
   ])
   const catalogueReleases = sortDistinct(releases)
-  const storedPressings = sortDistinct(pressings.filter(getRelation))
-  const matches = sortByOwnership(state, [...savedReleases, ...catalogueReleases, ...storedPressings])
-  const ownerships = matches.map(match => selectOwnership(state, match))
-  const isEveryMatchKnown = status === 'ready' || pressings.some(getRelation)
+  const listedMasterIds = pickOnePerMaster(pressings).filter(getRelation).map(pressing => pressing.masterId)
+  const storedPressings = pressings.filter(pressing => listedMasterIds.includes(pressing.masterId)).filter(isDistinct)
+  const candidates = [...savedReleases, ...catalogueReleases, ...pickOnePerMaster(storedPressings)]
+  const [closestMatch = null] = sortByOwnership(state, candidates)
+  const ownerships = candidates.map(candidate => selectOwnership(state, candidate))
+  const matchCount = savedReleases.length + catalogueReleases.length + storedPressings.length
   return {
     savedReleases,
     catalogueReleases,
     storedPressings,
-    verdict: matches.length > 0 ? getRelation(matches[0]) : null,
-    closestMatch: matches[0] ?? null,
-    album: matches.length > 0 ? selectListedAlbum(state, matches[0]) : null,
-    matchCount: matches.length,
-    isPressingIdentified: matches.length === 1 && isEveryMatchKnown,
+    verdict: closestMatch && getRelation(closestMatch),
+    closestMatch,
+    album: closestMatch && selectListedAlbum(state, closestMatch),
+    matchCount,
+    isPressingIdentified: matchCount === 1 && (status === 'ready' || listedMasterIds.length > 0),
     ownedPressings: ownerships.flatMap(ownership => ownership.ownedPressings).filter(isDistinct),
     wantedPressings: ownerships.flatMap(ownership => ownership.wantedPressings).filter(isDistinct),
     similarReleases: sortDistinct([...similarSummaries, ...similarReleases])
