@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { createMasterChanges } from '#core/entities/masters.js'
 import { repositoryActions } from '#core/repository/actions.js'
 import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
 import { selectScan } from '#core/scanner/selectors.js'
@@ -112,13 +111,13 @@ test('a stored master that is no longer listed is no match', async () => {
   assert.equal((await scanBarcode(WANTED_ALBUM_BARCODE)).verdict, 'otherPressingWanted')
   await scanBarcode(OWNED_BARCODE)
   app.setConnected(true)
-  const [{ barcodes }] = await app.services.repository.loadRecords('masterBarcodes', [20])
+  const masterBarcodes = await app.services.repository.loadRecords('masterBarcodes', [20])
   app.dispatch(writeActions.removeWant({ releaseId: 7 }))
   await app.waitForIdle()
   await app.waitForWrites()
   app.setConnected(false)
-  const masters = [{ id: 20, barcodes }]
-  await app.services.repository.saveChanges(createMasterChanges({ masterIds: [20], masters, mirrorDate: '2027-01-01' }))
+  // A lookup may have pruned the record by now.
+  await app.services.repository.saveChanges({ upsert: { masterBarcodes } })
   const { verdict, matchCount, storedPressings } = await scanBarcode(WANTED_ALBUM_BARCODE)
   assert.deepEqual([verdict, matchCount, storedPressings], [null, 0, []])
 })
