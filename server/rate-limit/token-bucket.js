@@ -9,6 +9,9 @@ import { WINDOW_MARGIN_MS, WINDOW_MS } from './policy.js'
 import { scheduleWaiters } from './scheduler.js'
 import { getPrefetchTokensPerMs } from './usage.js'
 
+// The condition lets the index skip the row's dead versions.
+const READ_STATE_SQL = 'SELECT version, state FROM token_bucket WHERE is_singleton'
+
 const SWAP_STATE_SQL = `
   INSERT INTO token_bucket (version, state) VALUES ($1::bigint + 1, $2)
   ON CONFLICT (is_singleton) DO UPDATE SET version = excluded.version, state = excluded.state
@@ -38,7 +41,7 @@ export function createTokenBucket ({ database, clock, policy }) {
 
   /** The state of format 1 lacks some properties, which keep their initial values. */
   async function readState () {
-    const [row] = await database.query('SELECT version, state FROM token_bucket')
+    const [row] = await database.query(READ_STATE_SQL)
     return { version: row?.version ?? 0, state: { ...createBucketState(), ...row?.state } }
   }
 
