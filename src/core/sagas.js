@@ -8,6 +8,7 @@ import { watchConnection } from '#core/api/sagas.js'
 import { watchCatalogueSearch } from '#core/catalogue/sagas.js'
 import { watchExport } from '#core/export/sagas.js'
 import { watchImages } from '#core/images/sagas.js'
+import { watchLocalSearches } from '#core/lists/search-sagas.js'
 import { watchPreferences } from '#core/preferences/sagas.js'
 import { watchPrefetch } from '#core/prefetch/sagas.js'
 import { watchPurchases } from '#core/purchases/sagas.js'
@@ -15,7 +16,7 @@ import { watchPrices } from '#core/releases/price-sagas.js'
 import { watchReleases } from '#core/releases/sagas.js'
 import { superviseSaga } from '#core/runtime/supervision.js'
 import { watchScanner } from '#core/scanner/sagas.js'
-import { watchSearchIndexes } from '#core/search/sagas.js'
+import { watchReleaseIndex } from '#core/search/sagas.js'
 import { startDiagnostics, watchDiagnostics, watchStorage, watchStorageFailures } from '#core/settings/sagas.js'
 import { watchCollectionValue } from '#core/sync/collection-value.js'
 import { watchSync } from '#core/sync/sagas.js'
@@ -32,7 +33,8 @@ const ACCOUNT_SAGAS = [
   watchReleases,
   watchPrices,
   watchStorage,
-  watchSearchIndexes,
+  watchReleaseIndex,
+  watchLocalSearches,
   watchCatalogueSearch,
   watchScanner,
   watchExport,

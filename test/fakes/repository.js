@@ -5,6 +5,12 @@ import { TABLES, applyChanges, findTableNames } from '#core/entities/tables.js'
 const createEmptyTables = criteria => Object.fromEntries(findTableNames(criteria).map(name => [name, new Map()]))
 const copyAsJson = value => JSON.parse(JSON.stringify(value))
 
+function hasPatternWords (text, pattern) {
+  if (Array.isArray(pattern)) return pattern.every(element => hasPatternWords(text, element))
+  const words = pattern.split(' ').slice(1)
+  return words.every((word, index) => text.includes(index < words.length - 1 ? ` ${word} ` : ` ${word}`))
+}
+
 export function createFakeRepository () {
   let tables = createEmptyTables({})
 
@@ -13,16 +19,23 @@ export function createFakeRepository () {
   }
 
   async function findIds (tableName, terms) {
-    const { keyProperty, indexedProperty } = TABLES[tableName]
-    const matchesTerms = text => terms.every(patterns => patterns.some(pattern => text.includes(pattern)))
+    const { keyProperty, getIndexedText } = TABLES[tableName]
+    const matchesTerms = text => terms.every(patterns => patterns.some(pattern => hasPatternWords(text, pattern)))
     const records = [...tables[tableName].values()]
-    return records.filter(record => matchesTerms(record[indexedProperty])).map(record => record[keyProperty])
+    return records.filter(record => matchesTerms(getIndexedText(record))).map(record => record[keyProperty])
+  }
+
+  async function findWords (tableName, { minLength, maxLength, fragments }) {
+    return TABLES[tableName].listVocabulary([...tables[tableName].values()])
+      .filter(word => word.length >= minLength && word.length <= maxLength)
+      .filter(word => fragments.some(fragment => ` ${word} `.includes(fragment)))
   }
 
   return {
     async open () {},
     loadRecords,
     findIds,
+    readConcurrently: read => read({ loadRecords, findIds, findWords }),
     async saveChanges (changes) {
       tables = applyChanges(tables, copyAsJson(changes))
     },

@@ -9,8 +9,6 @@ import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { preferenceActions } from '#core/preferences/slice.js'
 import { rootReducer } from '#core/reducers.js'
 import { repositoryActions } from '#core/repository/actions.js'
-import { selectTextLines } from '#core/search/selectors.js'
-import { searchActions } from '#core/search/slice.js'
 
 const TIMESTAMP = '2026-06-15T12:00:00.000Z'
 const GRADES = ['Mint (M)', 'Very Good Plus (VG+)', 'Good (G)']
@@ -52,12 +50,10 @@ export function createDetail (overrides) {
   return { ...defaults, recordVersion: RELEASE_RECORD_VERSION, detailCachedAt: TIMESTAMP, ...overrides }
 }
 
-/** Stores partial Release objects and loads their track titles and runouts. */
+/** Stores the stats of partial Release objects. */
 export function addDetails (state, details) {
-  const records = details.map(createDetail).map(createDetailRecords)
-  const lineEntries = records.map(({ textLines }) => [textLines.releaseId, { lineGroups: textLines.lines }])
-  const nextState = applyTableChanges(state, { upsert: { detailStats: records.map(record => record.detailStats) } })
-  return rootReducer(nextState, searchActions.setTextLines(new Map([...selectTextLines(state), ...lineEntries])))
+  const detailStats = details.map(detail => createDetailRecords(createDetail(detail)).detailStats)
+  return applyTableChanges(state, { upsert: { detailStats } })
 }
 
 function createCopies ({ id, want, copies = want ? [] : [{}] }) {

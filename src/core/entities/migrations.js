@@ -1,7 +1,8 @@
 // The migrations of both database files, in the form that repository/sql-migrations.js describes.
 // A released migration is never edited.
 
-import { createDetailKeys } from './stored-keys.js'
+import { addSummaryKeys, createDetailKeys } from './stored-keys.js'
+import { getTextLines } from './text-lines.js'
 
 const CREATE_TABLES = [
   `CREATE TABLE collectionItems (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
@@ -21,19 +22,41 @@ const CREATE_TABLES = [
 ]
 
 /** Stats whose detail is not readable are removed, so that the detail is fetched again. */
-async function recomputeDetailStats ({ records, loadRecords }) {
+async function recomputeDetailKeys ({ records, loadRecords }) {
   const details = await loadRecords('details', records.map(stats => stats.releaseId))
   const detailsById = new Map(details.map(detail => [detail.id, detail]))
   const isIntact = stats => stats.isNotFound || detailsById.has(stats.releaseId)
   const addKeys = stats => ({ ...stats, ...createDetailKeys(detailsById.get(stats.releaseId) ?? stats) })
+  const textLines = details.map(detail => ({ releaseId: detail.id, lines: getTextLines(detail) }))
   return {
     remove: { detailStats: records.filter(stats => !isIntact(stats)).map(stats => stats.releaseId) },
-    upsert: { detailStats: records.filter(isIntact).map(addKeys) }
+    upsert: { detailStats: records.filter(isIntact).map(addKeys), textLines }
   }
 }
 
+function createUpdateStep (tableName, updateRecord) {
+  return { tableName, createChanges: ({ records }) => ({ upsert: { [tableName]: records.map(updateRecord) } }) }
+}
+
+function recomputePageKeys (page) {
+  const changedEntries = page.changedEntries.map(entry => ({ ...entry, summary: addSummaryKeys(entry.summary) }))
+  return { ...page, changedEntries }
+}
+
+const INDEX_DEFINITION = "fts5(words, content='', contentless_delete=1, detail=none, tokenize=ascii)"
+
+const RECOMPUTE_STORED_KEYS = [
+  `DELETE FROM textLines;
+   CREATE VIRTUAL TABLE textLinesIndex USING ${INDEX_DEFINITION};
+   CREATE TABLE textLinesWords (length INTEGER, word TEXT, PRIMARY KEY (length, word)) STRICT, WITHOUT ROWID;`,
+  { tableName: 'detailStats', createChanges: recomputeDetailKeys },
+  createUpdateStep('summaries', addSummaryKeys),
+  createUpdateStep('collectionPages', recomputePageKeys),
+  createUpdateStep('wantlistPages', recomputePageKeys),
+  createUpdateStep('pendingActions', action => ({ ...action, release: addSummaryKeys(action.release) }))
+]
+
 const MOVE_LOCAL_TABLES = [
-  { tableName: 'detailStats', createChanges: recomputeDetailStats },
   // The repository copies the outbox to the local file. Format 1 did not record whether a failed action was applied,
   // so each gets an attempt.
   `CREATE TABLE localChanges (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
@@ -41,7 +64,7 @@ const MOVE_LOCAL_TABLES = [
    CREATE TABLE failedJobs (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE TABLE masters (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE TABLE masterBarcodes (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
-   CREATE VIRTUAL TABLE masterBarcodesIndex USING fts5(words, content='', contentless_delete=1, detail=none);
+   CREATE VIRTUAL TABLE masterBarcodesIndex USING ${INDEX_DEFINITION};
    CREATE TABLE masterCoverage (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
    INSERT INTO localChanges
      SELECT 1, json_object('id', 1, 'upsert', json_object(
@@ -62,6 +85,6 @@ const CREATE_LOCAL_TABLES = [
 ]
 
 export const MIGRATIONS = {
-  synced: [CREATE_TABLES, MOVE_LOCAL_TABLES],
+  synced: [CREATE_TABLES, [...RECOMPUTE_STORED_KEYS, ...MOVE_LOCAL_TABLES]],
   local: [CREATE_LOCAL_TABLES]
 }

@@ -9,8 +9,10 @@ import { getSymbolWord, joinSegments, tokenizeText } from '#core/text/tokenizer.
 const AMPERSAND_PATTERN = /[&＆]| \+ /
 const NAMESAKE_SUFFIX_PATTERN = / \(\d+\)$/
 const LETTER_PATTERN = /\p{L}/u
+// Most names need no folding beyond case, and a release can have thousands.
+const PLAIN_NAME_PATTERN = /^[A-Za-z]+(?: [A-Za-z]+)*$/
 
-function joinWords (words) {
+export function joinWords (words) {
   return words.length === 0 ? '' : ` ${words.join(' ')} `
 }
 
@@ -21,6 +23,7 @@ function joinSegmentSuffixes (segments) {
 }
 
 export function createNameSearchText (name) {
+  if (PLAIN_NAME_PATTERN.test(name)) return ` ${name.toLowerCase()} `
   const words = tokenizeText(name).map(joinSegmentSuffixes)
   if (words.length === 0) return joinWords([getSymbolWord(name)].filter(Boolean))
   return joinWords(AMPERSAND_PATTERN.test(name) ? [...words, 'and'] : words)

@@ -3,6 +3,7 @@
 import { RELEASE_RECORD_VERSION } from '@sleevecase/common/record-versions.js'
 
 import { applyTableChanges } from '#core/repository/changes.js'
+import { getIndexedLineText, listLineVocabulary } from './text-lines.js'
 
 /**
  * @typedef {{ fieldId: number, value: string }} FieldValue
@@ -22,8 +23,8 @@ import { applyTableChanges } from '#core/repository/changes.js'
  * @typedef {{ releaseId: number, have: ?number, want: ?number, country: ?string, barcodes: string[],
  *   detailCachedAt: string, isNotFound: boolean, isFromMirror?: boolean, barcodeText: string, barcodeKeys: string[],
  *   genreKey: string, styleKey: string }} DetailStats
- * @typedef {{ releaseId: number, lines: { lineType: 'track' | 'runout', text: string, searchText: string }[] }}
- *   TextLines
+ * @typedef {{ lineType: 'track' | 'credit' | 'runout', text: string, searchText: string }} LineGroup
+ * @typedef {{ releaseId: number, lines: LineGroup[] }} TextLines
  * @typedef {{ releaseId: number, lowest: ?number, previousLowest: ?number, currency: string, numForSale: number,
  *   suggested: ?number, suggestionsByCondition: Object<string, number>, suggestionCurrency: ?string,
  *   hasSellerSettings: boolean, areSuggestionsDue?: boolean, fetchedAt: string, maxAmount: number }} PriceRecord
@@ -54,7 +55,8 @@ import { applyTableChanges } from '#core/repository/changes.js'
  *   and a deferred one shortly after.
  * @property {'synced' | 'local'} durability Selects the database file. Only synced records can be fetched again.
  * @property {'lists' | 'checkpoint' | 'write' | 'detail' | 'master' | 'price' | 'cover' | 'job' | 'user'} source
- * @property {string} [indexedProperty] The search text by which `findIds` finds a record.
+ * @property {function(object): string} [getIndexedText] Returns the search text by which `findIds` finds a record.
+ * @property {function(object[]): string[]} [listVocabulary] Returns the words of some records, for `findWords`.
  * @property {boolean} isCache Whether "Clear cache" empties the table.
  * @property {number} recordVersion A record with a lower version stays readable and is fetched again.
  */
@@ -67,6 +69,8 @@ const CHECKPOINT = { ...SYNCED, source: 'checkpoint' }
 const CACHE = { ...SYNCED, isCache: true }
 const DETAIL = { ...CACHE, source: 'detail', recordVersion: RELEASE_RECORD_VERSION }
 const MASTER = { ...CACHE, source: 'master' }
+const LINE_INDEX = { getIndexedText: getIndexedLineText, listVocabulary: listLineVocabulary }
+const BARCODE_INDEX = { getIndexedText: record => record.searchText }
 const LOCAL = { ...SYNCED, durability: 'local', source: 'user', loadStage: 'launch' }
 
 /** @type {Object<string, TableDefinition>} Each comment names the table's record type. */
@@ -81,9 +85,9 @@ export const TABLES = Object.freeze({
   recentWrites: { ...SYNCED, keyProperty: 'id', source: 'write', loadStage: 'launch' }, // RecentWrite
   details: { ...DETAIL, keyProperty: 'id' }, // Release
   detailStats: { ...DETAIL, keyProperty: 'releaseId', loadStage: 'deferred' }, // DetailStats
-  textLines: { ...DETAIL, keyProperty: 'releaseId' }, // TextLines
+  textLines: { ...DETAIL, ...LINE_INDEX, keyProperty: 'releaseId' }, // TextLines
   masters: { ...MASTER, keyProperty: 'id' }, // MasterRecord
-  masterBarcodes: { ...MASTER, keyProperty: 'masterId', indexedProperty: 'searchText' }, // MasterBarcodes
+  masterBarcodes: { ...MASTER, ...BARCODE_INDEX, keyProperty: 'masterId' }, // MasterBarcodes
   masterCoverage: { ...MASTER, keyProperty: 'checksum', loadStage: 'deferred' }, // MasterCoverage
   prices: { ...CACHE, keyProperty: 'releaseId', source: 'price', loadStage: 'deferred' }, // PriceRecord
   palettes: { ...CACHE, keyProperty: 'releaseId', source: 'cover' }, // PaletteRecord

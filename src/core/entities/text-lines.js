@@ -1,22 +1,98 @@
-// The track titles and runouts of a release, in the form that the repository stores for the second search index.
+// The tracks, credits and runouts of a release as searchable lines, and the text by which FTS5 indexes them.
 
-import { createCodeSearchText, createNameSearchText } from './search-text.js'
+import { joinDistinct } from '#core/text/release-text.js'
+import { hasUnspacedScript, joinSegments, tokenizeText } from '#core/text/tokenizer.js'
+import { listVocabularyWords } from '#core/text/vocabulary.js'
+import { createNameSearchText, joinWords } from './search-text.js'
+
+export const LINE_SEPARATOR = '\n'
+/** In the search text of a credit, it separates the names from the roles. */
+export const ROLE_SEPARATOR = '\t'
+/** In the index, it precedes each word of a role. No other word of letters starts with a symbol. */
+export const ROLE_PREFIX = '§'
+/** The index has this many characters from each segment of a runout on, so a longer prefix must be cut to it. */
+export const MAX_INDEXED_SEQUENCE_LENGTH = 10
 
 const RUNOUT_IDENTIFIER_TYPE = 'Matrix / Runout'
-export const LINE_SEPARATOR = '\n'
+const PART_SEPARATOR = ' – '
+const ROLES_PATTERN = new RegExp(`${ROLE_SEPARATOR}[^${LINE_SEPARATOR}]*`, 'g')
 
-// One string per group instead of one object per line keeps 20,000 tracklists small and quick to parse.
-function createLineGroup ({ lineType, texts, createSearchText }) {
-  const lines = [...new Set(texts.map(text => text.replace(/\s+/g, ' ').trim()))].filter(Boolean)
-  return { lineType, text: lines.join(LINE_SEPARATOR), searchText: lines.map(createSearchText).join(LINE_SEPARATOR) }
+function createNamesSearchText (names) {
+  return [...new Set(names)].filter(Boolean).map(createNameSearchText).join('')
 }
 
-/** Returns up to two groups `{ lineType, text, searchText }`. Line N of `searchText` belongs to line N of `text`. */
-export function getTextLines ({ tracklist, identifiers }) {
-  const trackTitles = tracklist.map(track => track.title)
-  const runouts = identifiers.filter(({ type }) => type === RUNOUT_IDENTIFIER_TYPE).map(({ value }) => value)
+function createTrackLine ({ title, artistCredit, artists = [] }) {
+  if (!artistCredit) return [title, createNameSearchText(title)]
+  return [artistCredit + PART_SEPARATOR + title, createNamesSearchText([artistCredit, ...artists, title])]
+}
+
+// One line per person, with every role and every name under which the release credits them.
+function createCreditLines (credits) {
+  const creditsByName = new Map()
+  for (const { name, creditedName, role } of credits) {
+    if (!creditsByName.has(name)) creditsByName.set(name, { creditedNames: [], roles: [] })
+    const { creditedNames, roles } = creditsByName.get(name)
+    if (creditedName) creditedNames.push(creditedName)
+    roles.push(role)
+  }
+
+  const searchTextsByRoles = new Map()
+  return Array.from(creditsByName, ([name, { creditedNames, roles }]) => {
+    const nameText = creditedNames.length > 0 ? `${name} (as ${joinDistinct(creditedNames, ', ')})` : name
+    const roleText = joinDistinct(roles, ', ')
+    if (!searchTextsByRoles.has(roleText)) searchTextsByRoles.set(roleText, createNameSearchText(roleText))
+    return [
+      roleText ? nameText + PART_SEPARATOR + roleText : nameText,
+      createNamesSearchText([name, ...creditedNames]) + ROLE_SEPARATOR + searchTextsByRoles.get(roleText)
+    ]
+  })
+}
+
+function createRunoutLine ({ value }) {
+  return [value, joinWords(tokenizeText(value).flat())]
+}
+
+// One string per group instead of one object per line keeps a record small and quick to parse.
+function createLineGroup (lineType, lines) {
+  const searchTextsByText = new Map(lines.filter(([, searchText]) => searchText !== ''))
+  const texts = Array.from(searchTextsByText.keys(), text => text.replaceAll(LINE_SEPARATOR, ' ').trim())
+  const searchTexts = [...searchTextsByText.values()]
+  return { lineType, text: texts.join(LINE_SEPARATOR), searchText: searchTexts.join(LINE_SEPARATOR) }
+}
+
+/** Returns up to three groups `{ lineType, text, searchText }`. Line N of `searchText` belongs to line N of `text`. */
+export function getTextLines ({ tracklist, credits = [], identifiers }) {
+  const runouts = identifiers.filter(({ type }) => type === RUNOUT_IDENTIFIER_TYPE)
   return [
-    createLineGroup({ lineType: 'track', texts: trackTitles, createSearchText: createNameSearchText }),
-    createLineGroup({ lineType: 'runout', texts: runouts, createSearchText: createCodeSearchText })
-  ].filter(group => group.text !== '')
+    createLineGroup('track', tracklist.map(createTrackLine)),
+    createLineGroup('credit', createCreditLines(credits)),
+    createLineGroup('runout', runouts.map(createRunoutLine))
+  ].filter(group => group.searchText !== '')
+}
+
+// A runout is typed in any spacing, so it is indexed without spaces from each of its segments on.
+function getIndexedRunoutText (searchText) {
+  const segments = searchText.trim().split(' ')
+  const sequences = segments.map((_, index) => joinSegments(segments, index).slice(0, MAX_INDEXED_SEQUENCE_LENGTH))
+  // A query has each character of such a script as a word.
+  return joinWords(hasUnspacedScript(searchText) ? sequences.concat(segments) : sequences)
+}
+
+function getIndexedRoleText (searchText) {
+  return `${searchText.trimEnd().replaceAll(' ', ` ${ROLE_PREFIX}`)} `
+}
+
+const INDEXED_TEXT_GETTERS = {
+  track: searchText => searchText,
+  credit: searchText => searchText.replace(ROLES_PATTERN, getIndexedRoleText),
+  runout: searchText => searchText.split(LINE_SEPARATOR).map(getIndexedRunoutText).join('')
+}
+
+export function getIndexedLineText ({ lines }) {
+  return lines.map(({ lineType, searchText }) => INDEXED_TEXT_GETTERS[lineType](searchText)).join('')
+}
+
+export function listLineVocabulary (records) {
+  const wordGroups = records.flatMap(record => record.lines).filter(group => group.lineType !== 'runout')
+  return listVocabularyWords(wordGroups.map(group => group.searchText).join(''))
 }

@@ -1,12 +1,14 @@
-// One SQLite file. It opens and migrates on first use, also after close() or destroy(). Callers serialize access.
+// One SQLite file. It opens and migrates on first use, also after close() or destroy(). Callers serialize access,
+// except for readConcurrently while the file is open.
 
 import { migrateDatabase } from './sql-migrations.js'
 import { readRecords, runTransaction, writeChanges } from './sql-statements.js'
 import { convertToStorageError } from './storage-errors.js'
-import { findIndexedIds } from './text-index.js'
+import { findIndexedIds, findVocabularyWords } from './text-index.js'
 
 /** Each error that a method throws carries `durability`, which identifies the file. */
 export function createDatabaseFile ({ sqlDriver, tables, migrations, durability }) {
+  const concurrentReads = new Set()
   let connection = null
 
   async function openConnection () {
@@ -32,18 +34,29 @@ export function createDatabaseFile ({ sqlDriver, tables, migrations, durability 
   async function closeConnection () {
     const closingConnection = connection
     connection = null
+    await Promise.allSettled(concurrentReads)
     await closingConnection?.close()
   }
 
+  function loadRecords (tableName, ids, onDamage) {
+    const table = { tableName, ...tables[tableName], onDamage }
+    return runQuery(() => readRecords({ connection, table, ids }))
+  }
+
+  const findIds = (tableName, terms) => runQuery(() => findIndexedIds({ connection, tableName, terms }))
+  const findWords = (tableName, criteria) => runQuery(() => findVocabularyWords({ connection, tableName, criteria }))
+
   return {
     open: () => runQuery(() => {}),
+    isOpen: () => connection !== null,
+    loadRecords,
+    findIds,
 
-    loadRecords (tableName, ids, onDamage) {
-      const table = { tableName, ...tables[tableName], onDamage }
-      return runQuery(() => readRecords({ connection, table, ids }))
+    readConcurrently (read) {
+      const resultPromise = read({ loadRecords, findIds, findWords })
+      concurrentReads.add(resultPromise)
+      return resultPromise.finally(() => concurrentReads.delete(resultPromise))
     },
-
-    findIds: (tableName, terms) => runQuery(() => findIndexedIds({ connection, tableName, terms })),
 
     saveChanges (changes) {
       return runQuery(() => runTransaction(connection, () => writeChanges({ connection, tables, changes })))

@@ -14,31 +14,40 @@ export function createPersistence ({ repository, store }) {
     if (!isClosed) store.dispatch(action)
   }
 
-  function enqueueOperation (operation) {
-    return runExclusively(async () => {
-      if (isClosed) return
-      try {
-        return await operation()
-      } catch (error) {
-        const isCorrupt = error.code === APP_ERROR_CODES.storageCorrupt
-        if (isCorrupt) dispatchIfOpen(repositoryActions.reportCorruption({ durability: error.durability }))
-        throw error
-      }
-    })
+  async function runIfOpen (operation) {
+    if (isClosed) return
+    try {
+      return await operation()
+    } catch (error) {
+      const isCorrupt = error.code === APP_ERROR_CODES.storageCorrupt
+      if (isCorrupt) dispatchIfOpen(repositoryActions.reportCorruption({ durability: error.durability }))
+      throw error
+    }
   }
+
+  const enqueueOperation = operation => runExclusively(runIfOpen, operation)
 
   async function loadIfOpen (tableName, ids, onDamage) {
     return isClosed ? [] : repository.loadRecords(tableName, ids, onDamage)
   }
 
-  function loadAndReportDamage (tableName, ids) {
-    return loadIfOpen(tableName, ids, ids => dispatchIfOpen(repositoryActions.reportDamagedRecords({ tableName, ids })))
-  }
+  const createDamageReporter = tableName => ids =>
+    dispatchIfOpen(repositoryActions.reportDamagedRecords({ tableName, ids }))
+  const loadAndReportDamage = (tableName, ids) => loadIfOpen(tableName, ids, createDamageReporter(tableName))
+  const readConcurrently = read => runIfOpen(() => repository.readConcurrently(read))
 
   return {
     loadRecords: (tableName, ids) => enqueueOperation(() => loadAndReportDamage(tableName, ids)),
 
     findIds: (tableName, terms) => enqueueOperation(() => repository.findIds(tableName, terms)),
+
+    /** Reads that wait for no commit, and can see part of one. */
+    concurrentReader: {
+      findIds: (tableName, terms) => readConcurrently(reader => reader.findIds(tableName, terms)),
+      findWords: (tableName, criteria) => readConcurrently(reader => reader.findWords(tableName, criteria)),
+      loadRecords: (tableName, ids) =>
+        readConcurrently(reader => reader.loadRecords(tableName, ids, createDamageReporter(tableName)))
+    },
 
     /** Loads whole tables into the store with one dispatch. */
     loadTables: tableNames => enqueueOperation(async () => {

@@ -13,7 +13,7 @@ const OUTBOX_TABLE_NAME = 'localChanges'
 
 /**
  * `tables` gives each table's `keyProperty` and `durability`. `sqlDrivers` and `migrations` are keyed by durability.
- * Operations run one at a time, in call order.
+ * Operations run one at a time, in call order, except for readConcurrently.
  */
 export function createSqlRepository ({ sqlDrivers, tables, migrations }) {
   const runExclusively = pLimit(1)
@@ -83,6 +83,15 @@ export function createSqlRepository ({ sqlDrivers, tables, migrations }) {
 
     /** `(tableName, terms)`: returns the ids whose indexed text matches every term, as text-index.js describes. */
     findIds: serializeCalls((tableName, terms) => files[tables[tableName].durability].findIds(tableName, terms)),
+
+    /**
+     * Calls `read({ loadRecords, findIds, findWords })` on the synced file without waiting for other operations,
+     * so it can see part of a change set that is being saved. `read` makes one call and returns its promise.
+     */
+    readConcurrently (read) {
+      const { isOpen, readConcurrently } = files.synced
+      return isOpen() ? readConcurrently(read) : serializeCalls(readConcurrently)(read)
+    },
 
     /** Applies a change set atomically. */
     saveChanges: serializeCalls(saveChanges),

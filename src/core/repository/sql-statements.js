@@ -9,6 +9,7 @@ export const FIRST_ROW_KEY = Number.MIN_SAFE_INTEGER
 
 const READ_CHUNK_SIZE = 4000
 const WRITE_CHUNK_SIZE = 250
+const INDEX_CHUNK_SIZE = 100
 const ID_FILTER = 'id IN (SELECT value FROM json_each(?))'
 
 // SQLite has no checksums, so damage inside a record shows only when its JSON is parsed.
@@ -73,23 +74,23 @@ export async function readRecords ({ connection, table, ids }) {
   return getRecords()
 }
 
-async function clearTable ({ connection, tableName, indexedProperty }) {
-  await connection.execute(`DELETE FROM ${tableName}`)
-  if (indexedProperty) await clearIndex({ connection, tableName })
+async function clearTable (target) {
+  await target.connection.execute(`DELETE FROM ${target.tableName}`)
+  if (target.getIndexedText) await clearIndex(target)
 }
 
-async function removeRecords ({ connection, tableName, indexedProperty }, ids) {
-  await connection.run(`DELETE FROM ${tableName} WHERE ${ID_FILTER}`, [JSON.stringify(ids)])
-  if (indexedProperty) await removeFromIndex({ connection, tableName, ids })
+async function removeRecords (target, ids) {
+  await target.connection.run(`DELETE FROM ${target.tableName} WHERE ${ID_FILTER}`, [JSON.stringify(ids)])
+  if (target.getIndexedText) await removeFromIndex(target, ids)
 }
 
-async function upsertRecords ({ connection, tableName, keyProperty, indexedProperty }, records) {
-  const rowsSql = `SELECT value ->> '${keyProperty}', value FROM json_each(?)`
-  const sql = `INSERT OR REPLACE INTO ${tableName} (id, body) ${rowsSql}`
-  for (const chunk of splitIntoChunks(records, WRITE_CHUNK_SIZE)) {
-    await connection.run(sql, [JSON.stringify(chunk)])
-    if (!indexedProperty) continue
-    await addToIndex({ connection, tableName, indexedProperty, ids: chunk.map(record => record[keyProperty]) })
+async function upsertRecords (target, records) {
+  const rowsSql = `SELECT value ->> '${target.keyProperty}', value FROM json_each(?) WHERE true`
+  // Unlike REPLACE, an update keeps the rowid, by which a migration tracks its position.
+  const sql = `INSERT INTO ${target.tableName} (id, body) ${rowsSql} ON CONFLICT DO UPDATE SET body = excluded.body`
+  for (const chunk of splitIntoChunks(records, target.getIndexedText ? INDEX_CHUNK_SIZE : WRITE_CHUNK_SIZE)) {
+    await target.connection.run(sql, [JSON.stringify(chunk)])
+    if (target.getIndexedText) await addToIndex(target, chunk)
   }
 }
 

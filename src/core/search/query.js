@@ -5,7 +5,7 @@ import { MAX_QUERY_LENGTH } from '@sleevecase/common/limits.js'
 
 import { getSymbolWord, joinSegments, tokenizeText } from '#core/text/tokenizer.js'
 
-const DIGIT_PATTERN = /\d/
+export const DIGIT_PATTERN = /\d/
 
 // A leading one-character segment must be a whole word.
 // Otherwise "u2" would match any release with a u-word and a 2-word.
@@ -13,12 +13,26 @@ function createSegmentPrefix (segment, index, segments) {
   return segment.length === 1 && index < segments.length - 1 ? ` ${segment} ` : ` ${segment}`
 }
 
-// A token of several segments matches with them joined ("shvl804") or as separate words ("shvl 804").
-function createTerm (segments) {
+/**
+ * Returns the other forms of a token of several segments, each an array of prefixes that must all match.
+ * Its segments may be separate words, but those from the first number on stay in sequence.
+ * Otherwise "LN-4012-Q" would match the catalogue number LN 4012 of any quartet.
+ */
+function listSplitForms (segments) {
+  if (segments.length === 1) return []
+  const prefixes = segments.map(createSegmentPrefix)
+  const numberIndex = segments.findIndex(segment => DIGIT_PATTERN.test(segment))
+  if (numberIndex === -1 || numberIndex === segments.length - 1) return [prefixes]
+  const sequences = [joinSegments(segments, numberIndex), segments.slice(numberIndex).join(' ')]
+  return sequences.map(sequence => [...prefixes.slice(0, numberIndex), ` ${sequence}`])
+}
+
+/** A token matches with its segments joined ("shvl804") or in a split form ("shvl 804"). */
+export function createTerm (segments) {
   return {
     firstPrefix: ` ${segments[0]}`,
     joinedPrefix: ` ${joinSegments(segments, 0)}`,
-    segmentPrefixes: segments.length > 1 ? segments.map(createSegmentPrefix) : null
+    splitForms: listSplitForms(segments)
   }
 }
 
@@ -31,20 +45,32 @@ function getCodeSpellings (tokens) {
   return tokens.length > 1 ? [code, ...barcodeWords] : barcodeWords
 }
 
-/** Returns alternative clauses, each an array of terms that must all match. A blank query has no clause. */
-export function parseQuery (query) {
+/** A query of only symbols is one token. */
+export function tokenizeQuery (query) {
   const text = query.slice(0, MAX_QUERY_LENGTH)
   const tokens = tokenizeText(text)
-  const alternativeWords = tokens.length > 0 ? getCodeSpellings(tokens) : [getSymbolWord(text)].filter(Boolean)
-  const alternativeClauses = alternativeWords.map(word => [createTerm([word])])
-  return [tokens.map(createTerm), ...alternativeClauses].filter(terms => terms.length > 0)
+  return tokens.length > 0 ? tokens : [getSymbolWord(text)].filter(Boolean).map(word => [word])
 }
 
-export function matchesTerm (searchText, term) {
-  if (searchText.includes(term.joinedPrefix)) return true
-  return term.segmentPrefixes !== null && includesAll(searchText, term.segmentPrefixes)
+/** Returns alternative clauses, each an array of terms that must all match. A blank query has no clause. */
+export function parseQuery (query) {
+  const tokens = tokenizeQuery(query)
+  const codeClauses = getCodeSpellings(tokens).map(word => [createTerm([word])])
+  return [tokens.map(createTerm), ...codeClauses].filter(terms => terms.length > 0)
 }
 
-function includesAll (searchText, wordPrefixes) {
-  return wordPrefixes.every(wordPrefix => searchText.includes(wordPrefix))
+export function includesAll (searchText, patterns) {
+  for (let index = 0; index < patterns.length; index++) {
+    if (!searchText.includes(patterns[index])) return false
+  }
+  return true
+}
+
+export function matchesTerm (searchText, { joinedPrefix, splitForms }) {
+  if (searchText.includes(joinedPrefix)) return true
+  return splitForms.length > 0 && matchesAnyForm(searchText, splitForms)
+}
+
+function matchesAnyForm (searchText, forms) {
+  return forms.some(prefixes => includesAll(searchText, prefixes))
 }

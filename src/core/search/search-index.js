@@ -7,7 +7,9 @@ import { createMask, mergeIndexes } from '#core/runtime/arrays.js'
 import {
   MAX_INDEXED_PREFIX_LENGTH, createPrefixTree, findCandidateDocumentIds, insertSearchText
 } from './prefix-tree.js'
-import { matchesTerm, parseQuery } from './query.js'
+import { includesAll, matchesTerm, parseQuery } from './query.js'
+
+const WORD_START_PATTERN = / [^ ]+/g
 
 /** `releases` are Release objects. A stored `searchText` key is used when present. */
 export function createSearchIndex (releases) {
@@ -73,7 +75,7 @@ function filterByText ({ documentIds, texts, terms }) {
 }
 
 function requiresTextScan (term) {
-  return term.segmentPrefixes !== null || term.firstPrefix.length > MAX_INDEXED_PREFIX_LENGTH
+  return term.splitForms.length > 0 || term.firstPrefix.length > MAX_INDEXED_PREFIX_LENGTH
 }
 
 // Intersects the candidates of all terms, then reads text only for the terms that the trie cannot decide.
@@ -99,6 +101,21 @@ export function findMatchingDocumentIds (searchIndex, query) {
     return [indexedMatchIds, pendingMatchIds]
   })
   return mergeIndexes({ indexLists, length: texts.length })
+}
+
+/** Returns the ids of the documents whose text contains all of `patterns`. An id can occur twice. */
+export function findDocumentIdsByPatterns ({ prefixTree, texts, pendingDocumentIds }, patterns) {
+  const candidateIds = patterns
+    .flatMap(pattern => [pattern, ...pattern.match(WORD_START_PATTERN).slice(1)])
+    .map(wordPrefix => findCandidateDocumentIds(prefixTree, wordPrefix))
+    .reduce((shortestIds, documentIds) => documentIds.length < shortestIds.length ? documentIds : shortestIds)
+  const [firstPattern] = patterns
+  const hasPatterns = patterns.length === 1
+    ? documentId => texts[documentId].includes(firstPattern)
+    : documentId => includesAll(texts[documentId], patterns)
+  const isTrieExact = patterns.length === 1 && firstPattern.length <= MAX_INDEXED_PREFIX_LENGTH
+  const indexedIds = isTrieExact ? candidateIds : candidateIds.filter(hasPatterns)
+  return indexedIds.concat([...pendingDocumentIds].filter(hasPatterns))
 }
 
 /** Returns the release ids of the documents that findMatchingDocumentIds finds. */

@@ -1,5 +1,4 @@
-// Keeps the two search indexes in step with the store: one over release fields and barcodes, and one over track titles
-// and runouts.
+// Keeps the index of release fields and barcodes in step with the store.
 
 import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit'
 
@@ -12,49 +11,30 @@ import { createSearchIndex, findMatchingDocumentIds, setSearchText } from './sea
 const CACHED_QUERY_COUNT = 8
 
 function createEmptyRevision () {
-  return { searchIndex: createSearchIndex([]), summaries: new Map(), detailRecords: new Map() }
+  return { searchIndex: createSearchIndex([]), summaries: new Map(), detailStats: new Map() }
 }
 
-/**
- * The index is mutable, so the selector returns a revision: a wrapper whose identity changes with each update.
- * `selectDetailRecords` returns a Map from releaseId to the part of a detail that `getSearchText` reads.
- */
-function createIndexSelector ({ selectDetailRecords, getSearchText }) {
+/** The index is mutable, so the selector returns a revision: a wrapper whose identity changes with each update. */
+export const selectReleaseIndex = scopeToAccount(() => {
   let revision = createEmptyRevision()
   return state => {
     const summaries = selectSummaries(state)
-    const detailRecords = selectDetailRecords(state)
-    if (summaries === revision.summaries && detailRecords === revision.detailRecords) return revision
+    const detailStats = selectDetailStats(state)
+    if (summaries === revision.summaries && detailStats === revision.detailStats) return revision
     // Callers ignore releases that are no longer listed, so those stay indexed until they are the majority.
     const previous = summaries.size < revision.searchIndex.texts.length / 2 ? createEmptyRevision() : revision
     const hasSameSummaries = summaries === previous.summaries
     summaries.forEach((summary, releaseId) => {
-      const detailRecord = detailRecords.get(releaseId)
-      const hasSameDetailRecord = detailRecord === previous.detailRecords.get(releaseId)
-      if (hasSameDetailRecord && (hasSameSummaries || summary === previous.summaries.get(releaseId))) return
-      setSearchText(previous.searchIndex, releaseId, getSearchText(summary, detailRecord))
+      const stats = detailStats.get(releaseId)
+      const hasSameStats = stats === previous.detailStats.get(releaseId)
+      if (hasSameStats && (hasSameSummaries || summary === previous.summaries.get(releaseId))) return
+      const searchText = stats ? summary.searchText + stats.barcodeText : summary.searchText
+      setSearchText(previous.searchIndex, releaseId, searchText)
     })
-    revision = { searchIndex: previous.searchIndex, summaries, detailRecords }
+    revision = { searchIndex: previous.searchIndex, summaries, detailStats }
     return revision
   }
-}
-
-function joinBarcodeText (summary, detailStats) {
-  return detailStats ? summary.searchText + detailStats.barcodeText : summary.searchText
-}
-
-function joinLineTexts (summary, lines) {
-  return lines ? summary.searchText + lines.lineGroups.map(group => group.searchText).join('') : ''
-}
-
-export const selectIsTextIndexRequested = state => state.search.isRequested
-export const selectTextLines = state => state.search.textLines
-
-export const selectReleaseIndex = scopeToAccount(() =>
-  createIndexSelector({ selectDetailRecords: selectDetailStats, getSearchText: joinBarcodeText }))
-
-export const selectTextIndex = scopeToAccount(() =>
-  createIndexSelector({ selectDetailRecords: selectTextLines, getSearchText: joinLineTexts }))
+})
 
 const getCachedSearch = weakMapMemoize(({ searchIndex }) => {
   const { releaseIds } = searchIndex
@@ -66,3 +46,6 @@ const getCachedSearch = weakMapMemoize(({ searchIndex }) => {
 export function searchRevision (revision, query) {
   return getCachedSearch(revision)(query.trim())
 }
+
+/** Returns the latest result of `searchId`, or null. It answers the `views` that it holds, which may be older ones. */
+export const selectFurtherMatches = (state, searchId) => state.search[searchId] ?? null

@@ -29,9 +29,13 @@ const convertJamoToKeystrokes = createCharacterReplacer({
   replacements: `${FINAL_CONSONANT_KEYSTROKES} ${COMPOUND_VOWEL_KEYSTROKES}`.normalize('NFKD').split(' ')
 })
 
+export function hasUnspacedScript (text) {
+  return UNSPACED_CHARACTER_PATTERN.test(text)
+}
+
 // Each character of a script without spaces becomes a word, so a word prefix match finds any substring.
 function splitToken (token) {
-  return UNSPACED_CHARACTER_PATTERN.test(token) ? [[...token].join(' ')] : token.match(SEGMENT_PATTERN)
+  return hasUnspacedScript(token) ? [[...token].join(' ')] : token.match(SEGMENT_PATTERN)
 }
 
 /**

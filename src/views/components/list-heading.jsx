@@ -1,4 +1,4 @@
-// The band above a group of rows, with the group's size.
+// The band above a group of rows, with the group's size. With `isPartial`, the size is a lower bound.
 
 import { StyleSheet, View } from 'react-native'
 
@@ -8,12 +8,12 @@ import { formatCount } from '#views/text/counts.js'
 
 import { Text } from './text.jsx'
 
-export function ListHeading ({ title, count, style }) {
+export function ListHeading ({ title, count, isPartial = false, style }) {
   const theme = useTheme()
   return (
     <View style={[styles.band, { backgroundColor: theme.surfaceSecondary }, style]}>
       <Text role='heading' aria-level={2} variant='label' color='textSecondary' style={styles.title}>{title}</Text>
-      <Text variant='caption' color='textSecondary'>{formatCount(count)}</Text>
+      <Text variant='caption' color='textSecondary'>{formatCount(count) + (isPartial ? '+' : '')}</Text>
     </View>
   )
 }

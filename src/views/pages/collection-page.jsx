@@ -18,8 +18,9 @@ import { Screen } from '#views/layouts/screen.jsx'
 const SORT_FIELDS = ['artist', 'title', 'year', 'label', 'dateAdded', 'folder', 'value']
 const DEFAULT_OPTIONS = { layout: 'grid', sortField: 'artist', sortDirection: 'asc' }
 
-const CollectionEntry = memo(function CollectionEntry ({ entry, Cell, sortField }) {
-  return <Cell release={entry.release} price={sortField === 'value' && <CopyValueLabel item={entry.item} />} />
+const CollectionEntry = memo(function CollectionEntry ({ entry, Cell, sortField, children }) {
+  const price = sortField === 'value' && <CopyValueLabel item={entry.item} />
+  return <Cell release={entry.release} price={price}>{children}</Cell>
 })
 
 function renderEntry (entryProps) {

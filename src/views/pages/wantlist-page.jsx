@@ -54,7 +54,7 @@ function RemoveBackground () {
 
 const renderRemoveBackground = () => <RemoveBackground />
 
-const WantEntry = memo(function WantEntry ({ entry: { item, release }, Cell, isEditing }) {
+const WantEntry = memo(function WantEntry ({ entry: { item, release }, Cell, isEditing, children }) {
   const dispatch = useDispatch()
   const swipeableRef = useRef(null)
   const canWrite = useSelector(selectCanWrite)
@@ -79,6 +79,7 @@ const WantEntry = memo(function WantEntry ({ entry: { item, release }, Cell, isE
         price={<WantPrice releaseId={release.id} />}
         actions={isEditing && <RemoveButton title={release.title} isDisabled={!canWrite} onPress={removeWant} />}
       >
+        {children}
         {Boolean(item.notes) && (
           <Text variant='caption' color='textSecondary' numberOfLines={3} style={styles.notes}>
             {`“${item.notes}”`}

@@ -13,7 +13,7 @@ import {
 } from '#core/entities/selectors.js'
 import { selectValueHistory } from '#core/entities/value-selectors.js'
 import { selectInsights } from '#core/insights/selectors.js'
-import { selectLocalMatches, selectTextMatches } from '#core/lists/search-results.js'
+import { selectLocalMatches } from '#core/lists/search-results.js'
 import { createListSelector } from '#core/lists/selectors.js'
 import { selectPreference } from '#core/preferences/selectors.js'
 import { selectPalette, selectRelease } from '#core/releases/selectors.js'
@@ -21,11 +21,12 @@ import { releaseActions } from '#core/releases/slice.js'
 import { isRecordStored } from '#core/repository/changes.js'
 import { selectDeferredBarcodes, selectScan } from '#core/scanner/selectors.js'
 import { scannerActions } from '#core/scanner/slice.js'
-import { searchActions } from '#core/search/slice.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { selectUnsettledActions } from '#core/writes/selectors.js'
+import { createWasmRepository } from '#test/fakes/sql-driver.js'
 import { startTestApp } from '#test/support/app.js'
 import { restorePhoneFormat1 } from '#test/support/format-1.js'
+import { describeMatches, searchInApp } from '#test/support/local-search.js'
 import { createView } from '#test/support/store-state.js'
 
 // The fixture was written in this time zone, which decides the day of a value point.
@@ -39,15 +40,20 @@ async function startUpgradedApp (testContext, options) {
   return { app, recordsByTable }
 }
 
+// The upgrade recomputes the search text of lines.
+function omitLineSearchText (record) {
+  return record.lines ? { ...record, lines: record.lines.map(({ searchText, ...group }) => group) } : record
+}
+
 const listIds = summaries => summaries.map(summary => summary.id)
 
 test('every stored value of format 1 is present after the upgrade and a restart', async t => {
   const { app, recordsByTable } = await startUpgradedApp(t)
   await app.restart()
   for (const [tableName, expectedRecords] of Object.entries(recordsByTable)) {
-    const records = await app.services.repository.loadRecords(tableName)
+    const records = (await app.services.repository.loadRecords(tableName)).map(omitLineSearchText)
     assert.equal(records.length, expectedRecords.length, tableName)
-    const missingRecords = expectedRecords.filter(record =>
+    const missingRecords = expectedRecords.map(omitLineSearchText).filter(record =>
       !records.some(storedRecord => isRecordStored({ record, storedRecord })))
     assert.deepEqual(missingRecords, [])
   }
@@ -74,9 +80,8 @@ test('format 1 shows its account, lists, prices, value history and failed action
 test('format 1 answers searches and scans, and opens a release with its palette and cover', async t => {
   const { app } = await startUpgradedApp(t)
   assert.deepEqual(listIds(app.select(selectLocalMatches, 'coeur elec').owned), [2])
-  app.dispatch(searchActions.loadTextIndex())
-  const trackMatch = await app.waitForState(state => selectTextMatches(state, 'sherford')[0])
-  assert.equal(trackMatch.line, 'Sherford Station')
+  assert.deepEqual(describeMatches(await searchInApp(app, 'sherford')), ['track 1 Track: Sherford Station'])
+  assert.deepEqual(describeMatches(await searchInApp(app, 'shreford')), ['close 1 Track: Sherford Station'])
 
   assert.deepEqual(app.select(selectDeferredBarcodes).map(({ barcode }) => barcode), ['4006381333931'])
   app.dispatch(scannerActions.lookUpBarcode({ barcode: '0012345678905' }))
@@ -93,6 +98,27 @@ test('the upgrade gives a summary without genres those of its stored detail', as
   const extraSql = "UPDATE summaries SET body = json_set(body, '$.genres', json('[]'), '$.genreKey', '')"
   const { app } = await startUpgradedApp(t, { extraSql })
   assert.deepEqual(app.select(selectInsights).genres, [{ value: 'Rock', count: 3 }, { value: 'unknown', count: 2 }])
+})
+
+test('the upgrade recomputes the keys of every stored summary', async t => {
+  const extraSql = `UPDATE summaries SET body = json_remove(body, '$.searchText');
+    UPDATE collectionPages SET body = json_remove(body, '$.changedEntries[0].summary.searchText');
+    INSERT INTO wantlistPages SELECT 9, json_set(body, '$.page', 9) FROM collectionPages;
+    WITH RECURSIVE ids (id) AS (SELECT 1 UNION ALL SELECT id + 1 FROM ids LIMIT 500)
+      INSERT INTO pendingActions SELECT 'a' || ids.id, json_set(body, '$.id', 'a' || ids.id)
+      FROM ids, (SELECT body FROM pendingActions LIMIT 1);
+    UPDATE pendingActions SET body = json_remove(body, '$.release.searchText')`
+  const repository = createWasmRepository(await restorePhoneFormat1({ extraSql }))
+  const getFirstSummary = page => page.changedEntries[0].summary
+  for (const [tableName, ids, getSummary] of [
+    ['summaries', undefined, summary => summary],
+    ['collectionPages', [1], getFirstSummary],
+    ['wantlistPages', [9], getFirstSummary],
+    ['pendingActions', undefined, action => action.release]
+  ]) {
+    const records = await repository.loadRecords(tableName, ids)
+    assert.ok(records.length > 0 && records.every(record => getSummary(record).searchText), tableName)
+  }
 })
 
 test('damaged records of format 1 cost only themselves', async t => {

@@ -17,18 +17,18 @@ import { selectCoverProgress } from '#core/images/selectors.js'
 import { selectInsights } from '#core/insights/selectors.js'
 import { selectFacetGroups } from '#core/lists/facets.js'
 import { LIST_TABLES } from '#core/lists/list-tables.js'
-import { selectLocalMatches, selectTextMatches } from '#core/lists/search-results.js'
+import { selectLocalMatches } from '#core/lists/search-results.js'
 import { createFacetSelector, createListSelector } from '#core/lists/selectors.js'
 import { selectSortOrder } from '#core/lists/sort-orders.js'
 import { selectReleaseDetail } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { selectBarcodeIndex, selectScan } from '#core/scanner/selectors.js'
 import { scannerActions } from '#core/scanner/slice.js'
-import { selectReleaseIndex, selectTextIndex } from '#core/search/selectors.js'
-import { searchActions } from '#core/search/slice.js'
+import { selectFurtherMatches, selectReleaseIndex } from '#core/search/selectors.js'
 import { writeActions } from '#core/writes/actions.js'
 import { createFakeFileSystem } from '#test/fakes/file-system.js'
 import { createAppFixture } from '#test/support/app-fixture.js'
+import { SEARCH_ID, searchInApp } from '#test/support/local-search.js'
 import { createView } from '#test/support/store-state.js'
 
 const PLACEHOLDER = 'zymurgyquartz'
@@ -73,8 +73,7 @@ async function insertMarker ({ params }, forwardRequest) {
 }
 
 async function runWorkflows (app) {
-  app.dispatch(searchActions.loadTextIndex())
-  await app.waitForState(state => selectTextMatches(state, 'overture').length === 3)
+  assert.equal((await searchInApp(app, `overture ${getMarker()}`)).matchCount, 3)
   app.dispatch(catalogueActions.searchCatalogue({ query: getMarker() }))
   await app.waitForState(state => selectCatalogueSearch(state).releases.length === 4)
   app.dispatch(scannerActions.lookUpBarcode({ barcode: BARCODE }))
@@ -105,9 +104,9 @@ function selectListResults (state, listType) {
 function selectAccountResults (state) {
   return {
     records: Object.values(selectStoredTables(state)).flatMap(table => [...table.values()]),
-    searchIndexes: [selectReleaseIndex(state).searchIndex, selectTextIndex(state).searchIndex],
+    searchIndex: selectReleaseIndex(state).searchIndex,
     localMatches: selectLocalMatches(state, getMarker()),
-    textMatches: selectTextMatches(state, `overture ${getMarker()}`),
+    furtherMatches: selectFurtherMatches(state, SEARCH_ID),
     insights: selectInsights(state),
     ownership: selectOwnership(state, selectSummaries(state).get(1)),
     barcodeIndex: selectBarcodeIndex(state),

@@ -11,7 +11,6 @@ import Papa from 'papaparse'
 import { selectSummaries } from '#core/entities/list-selectors.js'
 import { generateCsvChunks } from '#core/export/csv.js'
 import { selectInsights } from '#core/insights/selectors.js'
-import { selectLocalMatches, selectTextMatches } from '#core/lists/search-results.js'
 import { createListSelector } from '#core/lists/selectors.js'
 import { selectSavedReleaseIds } from '#core/scanner/selectors.js'
 import { createSearchIndex, searchReleases } from '#core/search/search-index.js'
@@ -20,6 +19,7 @@ import { loadRecordedAccount } from '#dev/catalogue/accounts/recorded-account.js
 import { mapRelease } from '#server/catalogue/map-release.js'
 import { startTestApp } from '#test/support/app.js'
 import { startTestBackend } from '#test/support/backend.js'
+import { createLocalSearch } from '#test/support/local-search.js'
 import { addDetails, addPrices, createState, createView } from '#test/support/store-state.js'
 
 const directory = process.env.RECORDED_RESPONSES_DIRECTORY
@@ -114,9 +114,10 @@ test('the export has 3,104 rows that parse back to the same values', () => {
   assert.deepEqual(actualRows.sort(), expectedRows.sort())
 })
 
-test('every recorded barcode, track title and runout finds its release', () => {
+test('every recorded barcode, track title and runout finds its release', async () => {
   const details = readBodies('recorded/releases').map(mapRelease)
   const detailedState = addDetails(createState(details.map(({ want, ...summary }) => summary)), details)
+  const search = await createLocalSearch({ state: detailedState, details })
   let barcodeCount = 0
   for (const { id, barcodes, tracklist, identifiers } of details) {
     for (const digits of barcodes.filter(text => !/[a-z]/i.test(text)).map(text => text.replace(/\D/g, ''))) {
@@ -127,9 +128,7 @@ test('every recorded barcode, track title and runout finds its release', () => {
     const runouts = identifiers.filter(({ type }) => type === 'Matrix / Runout').map(({ value }) => value)
     const lines = [...tracklist.map(track => track.title), ...runouts]
     for (const query of lines.filter(line => /\w\w/.test(line))) {
-      const textMatchSummaries = selectTextMatches(detailedState, query).map(match => match.release)
-      const summaries = [...selectLocalMatches(detailedState, query).owned, ...textMatchSummaries]
-      assert.ok(summaries.some(summary => summary.id === id), `query=${query}`)
+      assert.ok((await search(query)).allIds.includes(id), `query=${query}`)
     }
   }
   assert.equal(barcodeCount, 31)

@@ -52,9 +52,10 @@ test('a merged detail keeps the date of its content', () => {
 test('a richer detail is stored although its timestamp is not newer', async () => {
   const loadRecords = async () => [createApiDetail({ recordVersion: 1, detailCachedAt: FEBRUARY })]
   for (const detailCachedAt of [JANUARY, FEBRUARY]) {
-    const results = [{ releaseId: 1, detail: createApiDetail({ recordVersion: 2, credits: ['Bass'], detailCachedAt }) }]
+    const credits = [{ name: 'Wendell Pike', role: 'Bass' }]
+    const results = [{ releaseId: 1, detail: createApiDetail({ recordVersion: 2, credits, detailCachedAt }) }]
     const { upsert: { details, detailStats } } = await createDetailChanges({ results, loadRecords })
-    assert.deepEqual([details[0].credits, details[0].detailCachedAt], [['Bass'], FEBRUARY])
+    assert.deepEqual([details[0].credits, details[0].detailCachedAt], [credits, FEBRUARY])
     assert.equal(detailStats[0].recordVersion, 2)
   }
 })

@@ -9,6 +9,7 @@ import { TABLES } from '#core/entities/tables.js'
 import { createFakeRepository } from '#test/fakes/repository.js'
 import { createWasmRepository } from '#test/fakes/sql-driver.js'
 
+const createTextLines = (releaseId, searchText) => ({ releaseId, lines: [{ lineType: 'track', searchText }] })
 const sortById = records => records.sort((first, second) => first.id - second.id)
 
 for (const [name, createRepository] of Object.entries({
@@ -20,9 +21,10 @@ for (const [name, createRepository] of Object.entries({
       const repository = createRepository()
       for (const [tableName, { keyProperty }] of Object.entries(TABLES)) {
         assert.deepEqual(await repository.loadRecords(tableName), [])
-        await repository.saveChanges({ upsert: { [tableName]: [{ [keyProperty]: 7 }] } })
+        const record = { [keyProperty]: 7, searchText: '', lines: [] }
+        await repository.saveChanges({ upsert: { [tableName]: [record] } })
         await repository.close()
-        assert.deepEqual(await repository.loadRecords(tableName), [{ [keyProperty]: 7 }])
+        assert.deepEqual(await repository.loadRecords(tableName), [record])
       }
       await repository.destroy()
       for (const tableName of Object.keys(TABLES)) assert.deepEqual(await repository.loadRecords(tableName), [])
@@ -62,7 +64,7 @@ for (const [name, createRepository] of Object.entries({
 
     test('loadRecords returns all records, or the existing ones among the given ids', async () => {
       const repository = createRepository()
-      const textLines = [{ releaseId: 1, lines: ['So What'] }, { releaseId: 2, lines: [] }]
+      const textLines = [createTextLines(1, ' so what '), { releaseId: 2, lines: [] }]
       await repository.saveChanges({ upsert: { textLines } })
       assert.deepEqual(await repository.loadRecords('textLines'), textLines)
       assert.deepEqual(await repository.loadRecords('textLines', [2, 2, 3]), [textLines[1]])
@@ -85,6 +87,21 @@ for (const [name, createRepository] of Object.entries({
       assert.deepEqual([await findIds([' 123']), await findIds([' 789']), await findIds([' 456'])], [[], [1], [3]])
       await repository.saveChanges({ clear: ['masterBarcodes'] })
       assert.deepEqual(await findIds([' 456', ' 789']), [])
+    })
+
+    test('a concurrent read finds ids by several words, and words by their length and a fragment', async () => {
+      const repository = createRepository()
+      const textLines = [createTextLines(1, ' miles smiles \n "*" '), createTextLines(2, ' mile stones 12345 ')]
+      await repository.saveChanges({ upsert: { textLines } })
+      const findIds = pattern => repository.readConcurrently(reader => reader.findIds('textLines', [[pattern]]))
+      const findWords = (...fragments) => repository
+        .readConcurrently(reader => reader.findWords('textLines', { minLength: 5, maxLength: 6, fragments }))
+        .then(words => words.sort())
+      const idLists = await Promise.all([' mile s', ' mil', ' "*', ' miles stones '].map(findIds))
+      assert.deepEqual(idLists, [[2], [1, 2], [1], []])
+      assert.deepEqual([await findWords(' mi', '123'), await findWords('les ')], [['miles'], ['miles', 'smiles']])
+      await repository.saveChanges({ clear: ['textLines'] })
+      assert.deepEqual([await findIds(' mil'), await findWords('s')], [[], []])
     })
 
     test('tables larger than one chunk load completely, and getByteCount follows their size', async () => {

@@ -100,7 +100,8 @@ for (const [description, expectedArtists, queries] of [
   ['Thai as a substring', ['คาราบาว'], ['ไทย', 'บาว']],
   ['Arabic without vowel points', ['فَيْرُوز'], ['فيروز']],
   ['Vietnamese', ['Sơn Đặng'], ['son dang mua']],
-  ['no release', [], ['avis', 'none', 'miles floyd', 'nirvana 2', '2038are', '龍二', '一音', '345678']]
+  ['no release', [], ['avis', 'none', 'miles floyd', 'nirvana 2', '2038are', '龍二', '一音', '345678']],
+  ['no code whose last part is another word', [], ['SHVL-804-P', 'shvl804dark']]
 ]) {
   test(`searchReleases matches ${description}`, () => {
     for (const query of queries) assert.deepEqual(findArtists(query), expectedArtists, `query=${query}`)

@@ -12,7 +12,7 @@ export const COMMON_LIST_PROPS = {
   CellRendererComponent: ListCell,
   renderScrollComponent: ScreenScrollView,
   keyExtractor: row => String(row.key),
-  getItemType: row => row.isHeader ? 'header' : 'entry',
+  getItemType: row => row.isHeader ? 'header' : row.rowType ?? 'entry',
   keyboardShouldPersistTaps: 'handled',
   onScrollBeginDrag: () => Keyboard.dismiss(),
   // The default follows the first visible row to its new index after a sort or a search.

@@ -1,6 +1,6 @@
 // The screen that Collection and Wantlist share: header, search field, controls and the list itself.
 
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
@@ -10,14 +10,17 @@ import { selectHasSynced } from '#core/entities/selectors.js'
 import { createListSelector } from '#core/lists/selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { IconButton } from '#views/components/button.jsx'
-import { EmptyState } from '#views/components/empty-state.jsx'
 import { SearchField } from '#views/components/text-field.jsx'
 import { ScreenHeader, TabHeader } from '#views/layouts/screen-header.jsx'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
 import { formatCount, formatProgress } from '#views/text/counts.js'
 
+import { FindMoreButton, MoreMatchesButton, NoMatchState, SearchFailureNotice } from './further-matches.jsx'
 import { ReleaseList } from './release-list.jsx'
+import { useFurtherMatches } from './use-further-matches.js'
 import { useListView } from './use-list-view.js'
+
+const NO_ROWS = []
 
 /**
  * `renderControls` receives `{ view, rows, updateView }`.
@@ -30,11 +33,16 @@ export function ListScreen ({
   const { view, layout, setQuery, updateView } = useListView({ listType, defaultOptions, isStacked })
   const [selectList] = useState(createListSelector)
   const list = useSelector(state => selectList(state, view))
+  const search = useFurtherMatches(useMemo(() => [view], [view]))
+  const [expandedQuery, setExpandedQuery] = useState(null)
+  const showsFurtherMatches = list.entryCount === 0 || expandedQuery === view.query
+  const count = list.entryCount + (showsFurtherMatches ? search.result?.matchCount ?? 0 : 0)
   const otherLayout = layout === 'grid' ? 'list' : 'grid'
   const Header = isStacked ? ScreenHeader : TabHeader
-  const isFiltered = list.entryCount !== totalCount
+  const isUnanswered = count === 0 && (search.status === 'loading' || search.status === 'failed')
+  const isFiltered = count !== totalCount && !isUnanswered
   const isCountKnown = useSelector(selectHasSynced) || totalCount > 0
-  const countText = isFiltered ? formatProgress({ count: list.entryCount, totalCount }) : formatCount(totalCount)
+  const countText = isFiltered ? formatProgress({ count, totalCount }) : formatCount(totalCount)
 
   function showAllEntries () {
     setQuery('')
@@ -47,11 +55,20 @@ export function ListScreen ({
     view.query.trim() !== '' && { label: 'Search everywhere', onPress: searchAllLists }
   ]
   const noMatchState = (
-    <EmptyState
+    <NoMatchState
+      search={search}
       title='No records match'
       message='Nothing here fits the current search, folder or filters.'
       buttons={noMatchButtons}
     />
+  )
+  const searchFooter = search.result && (
+    <>
+      {showsFurtherMatches
+        ? <FindMoreButton search={search} />
+        : <MoreMatchesButton search={search} onPress={() => setExpandedQuery(view.query)} />}
+      <SearchFailureNotice search={search} />
+    </>
   )
 
   return (
@@ -78,10 +95,12 @@ export function ListScreen ({
       )}
       <ReleaseList
         list={list}
+        furtherRows={showsFurtherMatches ? search.rows : NO_ROWS}
         view={view}
         layout={layout}
         renderEntry={renderEntry}
         emptyContent={list.entryCount > 0 ? null : totalCount === 0 ? emptyState : noMatchState}
+        footer={searchFooter}
       />
     </View>
   )

@@ -11,12 +11,14 @@ import { syncActions } from '#core/sync/slice.js'
 import { spacing } from '#styles/metrics.js'
 import { DataCredit } from '#views/components/data-credit.jsx'
 import { ListHeading } from '#views/components/list-heading.jsx'
+import { MatchingLine } from '#views/components/matching-line.jsx'
 import { ReleaseRow } from '#views/components/release-row.jsx'
 import { ReleaseTile, TILE_PADDING } from '#views/components/release-tile.jsx'
 import { useTheme } from '#views/hooks/use-theme.js'
 import { UNKNOWN_FOLDER_NAME } from '#views/text/labels.js'
 
 import { COMMON_LIST_PROPS } from './common-list-props.js'
+import { ExpandSectionRow, MatchRow } from './further-matches.jsx'
 import { SCROLL_INDEX_WIDTH, ScrollIndex } from './scroll-index.jsx'
 
 const MIN_TILE_WIDTH = 180
@@ -25,7 +27,7 @@ const MIN_INDEXED_ENTRY_COUNT = 60
 const GRID_PADDING = spacing.md - TILE_PADDING
 
 function setRowSpan (cellLayout, row, index, columnCount) {
-  cellLayout.span = row.isHeader ? columnCount : 1
+  cellLayout.span = row.isHeader || row.rowType ? columnCount : 1
 }
 
 function selectIsRefreshing (state) {
@@ -33,9 +35,15 @@ function selectIsRefreshing (state) {
   return syncState === 'syncing' && isUserRequested
 }
 
-/** `renderEntry` receives `{ entry, Cell, sortField }`, where Cell is ReleaseTile or ReleaseRow. */
-export const ReleaseList = memo(function ReleaseList ({ list, view, layout, renderEntry, emptyContent }) {
+/**
+ * `renderEntry` receives `{ entry, Cell, sortField, children }`, where Cell is ReleaseTile or ReleaseRow.
+ * `furtherRows` follow those of `list`. They are rows in a grid too, because each shows the line that matched.
+ */
+export const ReleaseList = memo(function ReleaseList ({
+  list, furtherRows, view, layout, renderEntry, emptyContent, footer
+}) {
   const { rows, entryCount, headerIndexes } = list
+  const allRows = useMemo(() => furtherRows.length > 0 ? rows.concat(furtherRows) : rows, [rows, furtherRows])
   const theme = useTheme()
   const dispatch = useDispatch()
   const listRef = useRef(null)
@@ -57,12 +65,25 @@ export const ReleaseList = memo(function ReleaseList ({ list, view, layout, rend
     listRef.current.scrollToOffset({ offset: 0, animated: false })
   }, [view])
 
-  const renderItem = useCallback(({ item: row, target }) => {
-    if (!row.isHeader) return renderEntry({ entry: row, Cell: isGrid ? ReleaseTile : ReleaseRow, sortField })
-    const headingStyle = isGrid && target !== 'StickyHeader' && styles.gridHeading
-    return <ListHeading title={row.title ?? UNKNOWN_FOLDER_NAME} count={row.count} style={headingStyle} />
-  }, [isGrid, renderEntry, sortField])
+  const renderMatch = useCallback(({ entry, matchingLine }) => {
+    return renderEntry({ entry, Cell: ReleaseRow, sortField, children: <MatchingLine text={matchingLine} /> })
+  }, [renderEntry, sortField])
 
+  const renderItem = useCallback(({ item: row, target }) => {
+    const style = isGrid && target !== 'StickyHeader' && styles.fullGridWidth
+    if (row.rowType === 'match') return <View style={style}><MatchRow row={row} renderMatch={renderMatch} /></View>
+    if (row.rowType === 'button') return <View style={style}><ExpandSectionRow row={row} /></View>
+    if (!row.isHeader) return renderEntry({ entry: row, Cell: isGrid ? ReleaseTile : ReleaseRow, sortField })
+    const { title, count, isPartial } = row
+    return <ListHeading title={title ?? UNKNOWN_FOLDER_NAME} count={count} isPartial={isPartial} style={style} />
+  }, [isGrid, renderEntry, renderMatch, sortField])
+
+  const listFooter = (
+    <>
+      <View style={isGrid && styles.fullGridWidth}>{footer}</View>
+      {allRows.length > 0 && <DataCredit pageType={view.listType} />}
+    </>
+  )
   const refreshControl = (
     <RefreshControl
       refreshing={isRefreshing}
@@ -80,7 +101,7 @@ export const ReleaseList = memo(function ReleaseList ({ list, view, layout, rend
         {...COMMON_LIST_PROPS}
         ref={listRef}
         testID='release-list'
-        data={rows}
+        data={allRows}
         numColumns={columnCount}
         renderItem={renderItem}
         overrideItemLayout={setRowSpan}
@@ -89,7 +110,7 @@ export const ReleaseList = memo(function ReleaseList ({ list, view, layout, rend
         contentContainerStyle={isGrid ? styles.gridContent : undefined}
         refreshControl={refreshControl}
         ListEmptyComponent={emptyContent}
-        ListFooterComponent={entryCount > 0 ? <DataCredit pageType={view.listType} /> : null}
+        ListFooterComponent={listFooter}
       />
       {hasIndex && <ScrollIndex entries={indexEntries} onSelect={scrollToRow} />}
     </View>
@@ -99,5 +120,5 @@ export const ReleaseList = memo(function ReleaseList ({ list, view, layout, rend
 const styles = StyleSheet.create({
   container: { flex: 1, overflow: 'hidden' },
   gridContent: { paddingHorizontal: GRID_PADDING },
-  gridHeading: { marginHorizontal: -GRID_PADDING }
+  fullGridWidth: { marginHorizontal: -GRID_PADDING }
 })

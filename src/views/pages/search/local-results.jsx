@@ -1,76 +1,77 @@
-// Matches among the saved releases: owned, wanted, then those found by a track title or a runout.
+// Matches among the saved releases: the exact ones that are owned, those that are wanted, then the further matches.
 
-import { memo, useEffect, useMemo } from 'react'
-import { useDispatch, useSelector } from 'react-redux'
+import { useMemo } from 'react'
+import { useSelector } from 'react-redux'
 
-import { selectHasSynced } from '#core/entities/selectors.js'
-import { selectLocalMatches, selectTextMatches } from '#core/lists/search-results.js'
-import { searchActions } from '#core/search/slice.js'
+import { selectIsConnected, selectIsReachable } from '#core/api/selectors.js'
+import { createSearchViews, selectLocalMatches } from '#core/lists/search-results.js'
 import { DataCredit } from '#views/components/data-credit.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { ListHeading } from '#views/components/list-heading.jsx'
-import { OwnershipBadges } from '#views/components/ownership-badges.jsx'
-import { ReleaseRow } from '#views/components/release-row.jsx'
-import { Text } from '#views/components/text.jsx'
-import { UNSYNCED_LISTS_NOTE, joinParts } from '#views/text/labels.js'
+import {
+  ExpandSectionRow, FindMoreButton, MatchRow, NoMatchState, SearchFailureNotice
+} from '#views/components/list/further-matches.jsx'
+import { useFurtherMatches } from '#views/components/list/use-further-matches.js'
+import { ResultRow } from '#views/components/result-row.jsx'
 
 import { ResultList } from './result-list.jsx'
 
-const LINE_TYPE_LABELS = { track: 'Track', runout: 'Runout' }
+const INTRODUCTION = 'Search by artist, title, label, catalogue number, barcode, track, credit, runout or your ' +
+  'notes. Add a year, format or style to narrow it. It works with no signal.'
 
-const MatchRow = memo(function MatchRow ({ release, line, lineType }) {
-  return (
-    <ReleaseRow release={release}>
-      {line !== undefined && <Text variant='caption' color='accent'>{`${LINE_TYPE_LABELS[lineType]}: ${line}`}</Text>}
-      <OwnershipBadges release={release} />
-    </ReleaseRow>
-  )
-})
+function renderMatch ({ entry, matchingLine }) {
+  return <ResultRow release={entry.release} matchingLine={matchingLine} />
+}
 
 function renderRow ({ item: row }) {
-  if (row.isHeader) return <ListHeading title={row.key} count={row.count} />
-  return <MatchRow release={row.release} line={row.line} lineType={row.lineType} />
+  if (row.isHeader) return <ListHeading title={row.title} count={row.count} isPartial={row.isPartial} />
+  if (row.rowType === 'button') return <ExpandSectionRow row={row} />
+  if (row.rowType === 'match') return <MatchRow row={row} renderMatch={renderMatch} />
+  return <ResultRow release={row.release} />
 }
 
-function prependHeading (title, rows) {
-  return rows.length === 0 ? rows : [{ key: title, isHeader: true, count: rows.length }].concat(rows)
+function createExactRows (title, summaries) {
+  if (summaries.length === 0) return []
+  const heading = { key: title, isHeader: true, title, count: summaries.length }
+  return [heading].concat(summaries.map(release => ({ key: `${title}:${release.id}`, release })))
 }
 
-function NoMatches ({ query, onSearchCatalogue }) {
-  const hasSynced = useSelector(selectHasSynced)
-  if (query === '') {
-    const message = 'Search by artist, title, label, catalogue number, barcode, track or runout. ' +
-      'It works with no signal.'
-    return <EmptyState title='Do I own this?' message={message} />
-  }
-  const message = joinParts([`Nothing saved on this phone fits “${query}”.`, !hasSynced && UNSYNCED_LISTS_NOTE], ' ')
-  const button = { label: 'Search the catalogue', onPress: onSearchCatalogue }
-  return <EmptyState title='No saved record matches' message={message} buttons={[button]} />
+function NoMatches ({ query, search, onSearchCatalogue }) {
+  const isOnline = useSelector(state => selectIsConnected(state) && selectIsReachable(state))
+  if (query === '') return <EmptyState title='Do I own this?' message={INTRODUCTION} />
+  return (
+    <NoMatchState
+      search={search}
+      title='No saved record matches'
+      message={`Nothing saved on this phone fits “${search.result?.views[0].query.trim()}”.`}
+      buttons={isOnline && [{ label: 'Search the catalogue', onPress: onSearchCatalogue }]}
+    />
+  )
 }
 
 export function LocalResults ({ query, onSearchCatalogue }) {
-  const dispatch = useDispatch()
   const { owned, wanted } = useSelector(state => selectLocalMatches(state, query))
-  const textMatches = useSelector(state => selectTextMatches(state, query))
-  const hasQuery = query.trim() !== ''
-
-  useEffect(() => {
-    if (hasQuery) dispatch(searchActions.loadTextIndex())
-  }, [dispatch, hasQuery])
-
-  const rows = useMemo(() => [].concat(
-    prependHeading('In your collection', owned.map(release => ({ key: `owned:${release.id}`, release }))),
-    prependHeading('On your wantlist', wanted.map(release => ({ key: `wanted:${release.id}`, release }))),
-    prependHeading('Tracks and runouts', textMatches.map(match => ({ key: `text:${match.release.id}`, ...match })))
-  ), [owned, wanted, textMatches])
+  const search = useFurtherMatches(useMemo(() => createSearchViews(query), [query]))
+  const exactRows = useMemo(
+    () => createExactRows('In your collection', owned).concat(createExactRows('On your wantlist', wanted)),
+    [owned, wanted]
+  )
+  const rows = useMemo(() => exactRows.concat(search.rows), [exactRows, search.rows])
+  const footer = (
+    <>
+      <SearchFailureNotice search={search} />
+      <FindMoreButton search={search} />
+      {rows.length > 0 && <DataCredit pageType='collection' />}
+    </>
+  )
 
   return (
     <ResultList
       query={query}
       data={rows}
       renderItem={renderRow}
-      ListEmptyComponent={<NoMatches query={query.trim()} onSearchCatalogue={onSearchCatalogue} />}
-      ListFooterComponent={rows.length > 0 ? <DataCredit pageType='collection' /> : null}
+      ListEmptyComponent={<NoMatches query={query.trim()} search={search} onSearchCatalogue={onSearchCatalogue} />}
+      ListFooterComponent={footer}
     />
   )
 }

@@ -1,0 +1,100 @@
+// The searchable values of a list entry beside its names: the attributes of its release, and the user's notes.
+// A value is `{ lineType, text }`, and that of a custom field also has `fieldName`.
+
+import { hasDetailContent } from '#core/entities/details.js'
+import { selectFields } from '#core/entities/list-selectors.js'
+import { mergeTags } from '#core/entities/release-shapes.js'
+import { selectDetailStats } from '#core/entities/selectors.js'
+import { isRecordCurrent } from '#core/entities/tables.js'
+import { createAccountSelector } from '#core/runtime/memoization.js'
+import { shareSteps } from '#core/runtime/steps.js'
+import { buildVocabulary } from '#core/search/spellings.js'
+import { buildValueIndex } from '#core/search/value-index.js'
+import { LIST_TABLES } from './list-tables.js'
+
+// A shorter prefix, such as "vi" or "196", would match most of a collection.
+const MIN_SHARED_VALUE_PREFIX_LENGTH = 4
+
+const hasText = value => Boolean(value.text)
+
+function listSummaryValues ({ year, formats }) {
+  const values = [{ lineType: 'year', text: year && String(year) }]
+  for (const { name, descriptions, text } of formats) {
+    values.push({ lineType: 'format', text: [name, ...descriptions].join(', ') }, { lineType: 'variant', text })
+  }
+  return values.filter(hasText)
+}
+
+function listDetailValues (summary, detailStats) {
+  const stats = detailStats.get(summary.id)
+  return [
+    { lineType: 'country', text: stats?.country },
+    { lineType: 'genre', text: mergeTags(summary.genreKey, stats?.genreKey) },
+    { lineType: 'style', text: mergeTags(summary.styleKey, stats?.styleKey) }
+  ].filter(hasText)
+}
+
+function listFieldValues ({ fieldValues = [] }, fields, fieldType) {
+  const values = []
+  for (const { fieldId, value } of fieldValues) {
+    const field = fields.find(({ id }) => id === fieldId)
+    if (field?.type === fieldType) values.push({ lineType: 'field', fieldName: field.name, text: value })
+  }
+  return values
+}
+
+function listNoteValues ({ item }, fields) {
+  return item.notes ? [{ lineType: 'wantNote', text: item.notes }] : listFieldValues(item, fields, 'textarea')
+}
+
+function requireWholeShortWords ({ termMask, patterns }) {
+  const isShortPrefix = pattern => pattern.length <= MIN_SHARED_VALUE_PREFIX_LENGTH && !pattern.endsWith(' ')
+  return { termMask, patterns: patterns.map(pattern => isShortPrefix(pattern) ? `${pattern} ` : pattern) }
+}
+
+/** Returns `(state, listType) → value`, where `createSelector(table)` returns the selector for one list. */
+function createSelectorPerList (createSelector) {
+  const selectors = new Map(Object.entries(LIST_TABLES).map(([listType, table]) => [listType, createSelector(table)]))
+  return (state, listType) => selectors.get(listType)(state)
+}
+
+/**
+ * Each source has its own index, so an arriving detail or an edited note rebuilds only one.
+ * `listValues` receives a summary or, with `isPerItem`, an entry, and the result of `selectContext`.
+ */
+function createValueSource ({ textKind, isPerItem, isFreeText, selectContext = () => null, listValues }) {
+  return {
+    textKind,
+    selectContext,
+    adaptVariant: isFreeText ? variant => variant : requireWholeShortWords,
+    listEntryValues: (entry, context) => listValues(isPerItem ? entry : entry.release, context),
+    selectIndexBuilder: createSelectorPerList(table => createAccountSelector(
+      [isPerItem ? table.selectEntries : table.selectEntrySummaries, selectContext],
+      (elements, context) => shareSteps(buildValueIndex(elements, element => listValues(element, context)))
+    ))
+  }
+}
+
+const NOTE_SOURCE = { textKind: 'note', isPerItem: true, selectContext: selectFields }
+
+export const VALUE_SOURCES = [
+  { textKind: 'attribute', listValues: listSummaryValues },
+  { textKind: 'attribute', selectContext: selectDetailStats, listValues: listDetailValues },
+  { ...NOTE_SOURCE, isFreeText: true, listValues: listNoteValues },
+  { ...NOTE_SOURCE, listValues: ({ item }, fields) => listFieldValues(item, fields, 'dropdown') }
+].map(createValueSource)
+
+export const selectNameVocabularyBuilder = createSelectorPerList(table => createAccountSelector(
+  [table.selectEntrySummaries],
+  summaries => shareSteps(buildVocabulary(summaries.map(summary => summary.searchText)))
+))
+
+// A detail of an earlier recordVersion has no credits.
+function findUnsearchableIndexes (summaries, detailStats) {
+  const isSearchable = stats => stats !== undefined && hasDetailContent(stats) && isRecordCurrent('detailStats', stats)
+  return [...summaries.keys()].filter(index => !isSearchable(detailStats.get(summaries[index].id)))
+}
+
+/** The indexes of the entries whose detail is missing or incomplete. */
+export const selectUnsearchableIndexes = createSelectorPerList(table =>
+  createAccountSelector([table.selectEntrySummaries, selectDetailStats], findUnsearchableIndexes))
