@@ -7,9 +7,13 @@ import { join } from 'node:path'
 import { format, subMonths } from 'date-fns'
 import { runStatement } from './database.js'
 import { PROJECT_DIRECTORY } from './expo-cli.js'
+import { SetupError } from './setup-error.js'
 
 const SOURCE_DIRECTORIES = ['common', 'dev/catalogue', 'server/mirror']
-const READ_FINGERPRINT_SQL = "SELECT obj_description(to_regclass('mirror.releases'), 'pg_class') AS fingerprint"
+const READ_FINGERPRINT_SQL = `
+  SELECT obj_description(oid, 'pg_class') AS fingerprint FROM pg_class WHERE oid = to_regclass('mirror.releases')`
+const FOREIGN_MIRROR_MESSAGE = 'The database has a mirror that is not demo data, which "npm run dev" would replace.\n' +
+  'Set DATABASE_URL to another database, or run "DROP SCHEMA mirror CASCADE" in this one.'
 
 function getDumpDate (ageInMonths) {
   return format(subMonths(Date.now(), ageInMonths), 'yyyy-MM-01')
@@ -35,11 +39,13 @@ async function computeFingerprint (accounts) {
 export async function prepareDemoMirror ({ databaseUrl, accounts, importMirror }) {
   const fingerprint = await computeFingerprint(accounts)
   const [storedMirror] = await runStatement({ databaseUrl, sql: READ_FINGERPRINT_SQL })
-  if (storedMirror.fingerprint === fingerprint) return null
-  await importMirror({ dumpDate: getDumpDate(1), hasGeneratedReleases: false })
+  if (storedMirror?.fingerprint === null) throw new SetupError(FOREIGN_MIRROR_MESSAGE)
+  if (storedMirror?.fingerprint === fingerprint) return null
 
-  return async function completeMirror () {
-    await importMirror({ dumpDate: getDumpDate(0) })
-    await runStatement({ databaseUrl, sql: `COMMENT ON TABLE mirror.releases IS '${fingerprint}'` })
+  async function importWithFingerprint (storedFingerprint, importOptions) {
+    await importMirror(importOptions)
+    await runStatement({ databaseUrl, sql: `COMMENT ON TABLE mirror.releases IS '${storedFingerprint}'` })
   }
+  await importWithFingerprint('incomplete', { dumpDate: getDumpDate(1), hasGeneratedReleases: false })
+  return () => importWithFingerprint(fingerprint, { dumpDate: getDumpDate(0) })
 }

@@ -71,3 +71,8 @@ test('prepareDemoMirror keeps only a completed mirror of the same data', async t
   await prepareMirror(createAccount({ releases: [{ id: 7, title: 'Edited' }] }))
   assert.deepEqual(await readTitles(), ['Edited'])
 })
+
+test('prepareDemoMirror refuses to replace a mirror that another command imported', async () => {
+  await assert.rejects(prepareDemoMirror({ ...backend, accounts }), /not demo data/)
+  assert.equal((await sendRequest('GET', '/health')).body.mirrorDate, '2026-02-01')
+})
