@@ -1,6 +1,6 @@
 // Asks the catalogue for a code: as a barcode where it can be one, then as a catalogue number if nothing carries it.
 
-import { removeSeparators } from '@sleevecase/common/barcodes.js'
+import { completeBarcode, parseBarcode, removeSeparators } from '@sleevecase/common/barcodes.js'
 import { call } from 'redux-saga/effects'
 
 import { api } from '#core/api/api.js'
@@ -10,8 +10,9 @@ import { carriesCode, listBarcodes } from './codes.js'
 const SHORT_BARCODE_LENGTH = 8
 
 function createBarcodeRequest (code) {
-  if (code.barcode) return api.lookUpBarcode(code)
-  return listBarcodes(code).length > 0 ? api.searchPartialBarcode(code) : null
+  if (completeBarcode(code.text).length > 0) return api.searchPartialBarcode(code)
+  const barcode = listBarcodes(code).find(digits => parseBarcode(digits).barcode)
+  return barcode ? api.lookUpBarcode({ barcode }) : null
 }
 
 // One in ten catalogue numbers of eight digits happens to end in a valid check digit.

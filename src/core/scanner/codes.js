@@ -1,6 +1,8 @@
 // What the user looks up. A scanned code is a barcode; a typed one can also be a part of one or a catalogue number.
 
-import { completeBarcode, getBarcodeLookupKeys, includesBarcode } from '@sleevecase/common/barcodes.js'
+import {
+  completeBarcode, getBarcodeLookupKeys, getStoredBarcodeKey, includesBarcode
+} from '@sleevecase/common/barcodes.js'
 import { getCatalogueNumberKey, includesCatalogueNumber } from '@sleevecase/common/catalogue-numbers.js'
 
 /**
@@ -22,7 +24,11 @@ export function getCodeKey ({ barcode, text }) {
 
 /** Returns the normalized barcodes that a code can denote. */
 export function listBarcodes ({ barcode, text }) {
-  return barcode ? [barcode] : completeBarcode(text)
+  if (barcode) return [barcode]
+  // A sleeve can print an add-on or a wrong check digit, and the catalogue then lists the same.
+  const storedKey = getStoredBarcodeKey(text) ?? ''
+  const printedBarcodes = storedKey.length >= 12 ? [storedKey.padStart(13, '0')] : []
+  return [...printedBarcodes, ...completeBarcode(text)]
 }
 
 export function listBarcodeKeys (code) {

@@ -20,7 +20,12 @@ const createLabels = catno => [{ name: 'Harvest', catno }]
 const account = createAccount({
   collection: [1],
   releases: [
-    { id: 1, masterId: 9, barcodes: ['0 12345-67890 5'], labels: ['SHVL 804', '6007 1235'].flatMap(createLabels) },
+    {
+      id: 1,
+      masterId: 9,
+      barcodes: ['0 12345-67890 5', '5099900000001'],
+      labels: ['SHVL 804', '6007 1235'].flatMap(createLabels)
+    },
     { id: 2, masterId: 9, barcodes: [OWNED_BARCODE], labels: createLabels('SHVL-804') },
     { id: 3, barcodes: [UNLISTED_BARCODE], labels: createLabels('SHVL 8040') },
     { id: 4, barcodes: ['074644540024'], labels: createLabels('9638 5074') },
@@ -154,6 +159,8 @@ test('typed digits are searched as a barcode, and as a catalogue number only whe
     ['0 7464-45400-2', [4, 5], ['barcode']],
     ['7822-18405-2', [5], ['barcode', 'catno']],
     ['9638 5074', [4], ['barcode', 'barcode', 'catno']],
+    ['5012093551029 01', [3], ['barcode']],
+    ['5012093551020', [], ['catno']],
     ['4006381333931', [], ['barcode']]
   ]) {
     catalogue.clearRequests()
@@ -164,7 +171,7 @@ test('typed digits are searched as a barcode, and as a catalogue number only whe
 
 test('offline, typed text finds what Search finds, and only an equal code gives a verdict', async () => {
   app.setConnected(false)
-  for (const text of ['shvl804', '0 12345-67890', '12345-67890', '60071235']) {
+  for (const text of ['shvl804', '0 12345-67890', '12345-67890', '60071235', '5099900000001', '012345678905 01']) {
     assert.equal((await typeCode(text)).verdict, 'owned', text)
   }
   const { verdict, similarReleases } = await typeCode('shvl 80')
