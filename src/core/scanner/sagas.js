@@ -5,11 +5,13 @@ import { all, call, getContext, put, race, select, takeEvery } from 'redux-saga/
 import { getBackendNowMs } from '#core/api/request.js'
 import { retryOnReconnect } from '#core/catalogue/reconnect-retry.js'
 import { createResponseCache } from '#core/catalogue/response-cache.js'
+import { selectOwnership } from '#core/entities/ownership.js'
 import { preferenceActions } from '#core/preferences/slice.js'
+import { selectPressingsDate, selectScannableCount } from '#core/prefetch/selectors.js'
 import { priceActions } from '#core/releases/price-slice.js'
 import { selectPriceStatus } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
-import { getTimestamp, waitForState } from '#core/runtime/effects.js'
+import { getTimestamp, sleep, waitForState } from '#core/runtime/effects.js'
 import { reportError } from '#core/runtime/supervision.js'
 import { updateOnReleaseChanges } from '#core/search/sagas.js'
 import { fetchCatalogueMatches } from './catalogue-matches.js'
@@ -86,8 +88,13 @@ function * watchLookups () {
   }
 }
 
-function * updateBarcodeIndex () {
-  yield select(selectBarcodeIndex)
+/** Computes what a scan derives from whole lists, so that the first scan is as quick as the next. */
+function * prepareSelectors () {
+  const selectAnyOwnership = state => selectOwnership(state, { masterId: 1 })
+  for (const selector of [selectBarcodeIndex, selectAnyOwnership, selectScannableCount, selectPressingsDate]) {
+    yield select(selector)
+    yield call(sleep, 0)
+  }
 }
 
 function selectLookupRetries (state) {
@@ -107,7 +114,7 @@ export function * watchScanner () {
   yield all([
     call(watchStoredMatches),
     call(watchLookups),
-    call(updateOnReleaseChanges, updateBarcodeIndex),
+    call(updateOnReleaseChanges, prepareSelectors),
     call(retryOnReconnect, { selectRetries: selectLookupRetries, successAction: scannerActions.receiveMatches }),
     call(retryOnReconnect, { selectRetries: selectPriceRetries, successAction: priceActions.finishPriceRequest }),
     takeEvery(scannerActions.dismissDeferredBarcode, ({ payload: code }) => updateDeferredBarcodes({ code }))

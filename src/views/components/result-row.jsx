@@ -8,9 +8,9 @@ import { useReleaseActions } from '#views/hooks/use-release-actions.jsx'
 import { describeEdition } from '#views/text/pressings.js'
 
 import { IconButton } from './button.jsx'
+import { MatchingLine } from './matching-line.jsx'
 import { ReleaseRow } from './release-row.jsx'
 import { OwnershipFacts, PriceFacts, useCountry } from './result-facts.jsx'
-import { Text } from './text.jsx'
 
 function QuickAddButtons ({ release }) {
   const { addCopy, toggleWant, isDisabled } = useReleaseActions(release)
@@ -40,7 +40,7 @@ export const ResultRow = memo(function ResultRow ({
       actions={hasQuickAdd && <QuickAddButtons release={release} />}
       footer={footer}
     >
-      {Boolean(matchingLine) && <Text variant='caption' color='accent' numberOfLines={4}>{matchingLine}</Text>}
+      {Boolean(matchingLine) && <MatchingLine text={matchingLine} />}
       <OwnershipFacts release={release} showsOtherPressings={!isScanMatch} />
       <PriceFacts release={release} showsBoth={isScanMatch} />
     </ReleaseRow>
