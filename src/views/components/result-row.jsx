@@ -40,7 +40,7 @@ export const ResultRow = memo(function ResultRow ({
       actions={hasQuickAdd && <QuickAddButtons release={release} />}
       footer={footer}
     >
-      {Boolean(matchingLine) && <MatchingLine text={matchingLine} />}
+      <MatchingLine text={matchingLine} />
       <OwnershipFacts release={release} showsOtherPressings={!isScanMatch} />
       <PriceFacts release={release} showsBoth={isScanMatch} />
     </ReleaseRow>
