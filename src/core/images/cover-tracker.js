@@ -1,45 +1,52 @@
 // Tracks which covers of the collection and the wantlist are not on disk yet, so that progress needs no scan.
+// A new list is staged in steps, while the current one stays in use.
+
+const createEmptyList = () => ({ urlsByFileName: new Map(), missingUrls: new Set(), isKnown: false })
 
 export function createCoverTracker ({ getFileName, isCached }) {
-  const urlsByFileName = new Map()
-  const missingUrls = new Set()
-  let isListKnown = false
+  let currentList = createEmptyList()
+  let stagedList = createEmptyList()
 
-  function classifyUrl (url) {
+  function classifyUrl ({ missingUrls }, url) {
     missingUrls.delete(url)
     if (!isCached(url)) missingUrls.add(url)
   }
 
-  function clearUrls () {
-    urlsByFileName.clear()
-    missingUrls.clear()
-    isListKnown = false
-  }
-
   return {
     /** In download order. */
-    missingUrls,
-    clearUrls,
+    getMissingUrls: () => currentList.missingUrls,
 
-    setUrls (urls) {
-      clearUrls()
-      for (const url of new Set(urls)) {
-        urlsByFileName.set(getFileName(url), url)
-        classifyUrl(url)
+    clearUrls () {
+      currentList = createEmptyList()
+      stagedList = createEmptyList()
+    },
+
+    stageUrls (urls) {
+      for (const url of urls) {
+        stagedList.urlsByFileName.set(getFileName(url), url)
+        if (!isCached(url)) stagedList.missingUrls.add(url)
       }
-      isListKnown = true
+    },
+
+    activateStagedUrls () {
+      currentList = { ...stagedList, isKnown: true }
+      stagedList = createEmptyList()
     },
 
     /** A cover that is still missing moves to the end of the order. */
     refreshFile (fileName) {
-      if (urlsByFileName.has(fileName)) classifyUrl(urlsByFileName.get(fileName))
+      for (const list of [currentList, stagedList]) {
+        if (list.urlsByFileName.has(fileName)) classifyUrl(list, list.urlsByFileName.get(fileName))
+      }
     },
 
-    refreshAllUrls: () => urlsByFileName.forEach(classifyUrl),
+    refreshAllUrls () {
+      for (const list of [currentList, stagedList]) list.urlsByFileName.forEach(url => classifyUrl(list, url))
+    },
 
-    getCounts: () => ({
-      savedCount: urlsByFileName.size - missingUrls.size,
-      totalCount: isListKnown ? urlsByFileName.size : null
-    })
+    getCounts () {
+      const { urlsByFileName, missingUrls, isKnown } = currentList
+      return { savedCount: urlsByFileName.size - missingUrls.size, totalCount: isKnown ? urlsByFileName.size : null }
+    }
   }
 }

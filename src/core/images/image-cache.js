@@ -37,7 +37,7 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
     clock,
     hostLimiter,
     getVisibleUrls: () => canDownload() ? getUncachedVisibleUrls() : [],
-    getPrefetchUrls: () => canPrefetch() ? coverTracker.missingUrls : [],
+    getPrefetchUrls: () => canPrefetch() ? coverTracker.getMissingUrls() : [],
     downloadImage: ({ url, signal }) => fileStore.downloadImage({ url, fileName: getFileName(url), signal }),
     onSettle (url) {
       coverTracker.refreshFile(getFileName(url))
@@ -73,7 +73,7 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
   }
 
   function getCoverProgress () {
-    const { missingUrls } = coverTracker
+    const missingUrls = coverTracker.getMissingUrls()
     const hasMissingUrls = missingUrls.size > 0
     const pauseReason = hasMissingUrls ? getBlockingReason() ?? queue.getBackoffReason(missingUrls) : null
     const isDownloading = hasMissingUrls && canPrefetch() && pauseReason === null
@@ -158,15 +158,17 @@ export function createImageCache ({ fileSystem, clock = systemClock, maxByteCoun
     waitUntilReady: fileStore.waitUntilReady,
     flushJournal: fileStore.flush,
     reconcileFiles: () => fileStore.reconcileFiles().then(publishChanges),
-    hashUrls: urls => urls.forEach(getFileName),
+    stageCoverUrls: coverTracker.stageUrls,
     getCoverProgress,
     retryFailedImages,
     getHostLimit: hostLimiter.getRequestsPerMinute,
     setHostLimit: hostLimiter.setRequestsPerMinute,
     setStatusListener (listener) { onStatusChange = listener },
 
-    setCoverUrls (urls) {
-      coverTracker.setUrls(urls)
+    /** Replaces the covers to prefetch with the staged ones, followed by `urls`. */
+    setCoverUrls (urls = []) {
+      coverTracker.stageUrls(urls)
+      coverTracker.activateStagedUrls()
       publishChanges()
     },
 

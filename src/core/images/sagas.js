@@ -26,7 +26,7 @@ const HOST_LIMIT_KEY = 'imageHostLimit'
 const COVER_LIST_DELAY_MS = 1000
 const RECONCILIATION_DELAY_MS = 10_000
 const STATUS_INTERVAL_MS = 500
-const HASH_CHUNK_SIZE = 500
+const STAGING_CHUNK_SIZE = 500
 const MIN_FREE_BYTE_COUNT = 200e6
 const COVERS_PER_DISK_CHECK = 200
 
@@ -69,12 +69,12 @@ function * updateCoverUrls (imageCache) {
   yield call(waitForState, selectHasFirstSyncEnded)
   yield call(sleep, COVER_LIST_DELAY_MS)
   const urls = yield select(selectCoverUrls)
-  for (const chunk of splitIntoChunks(urls, HASH_CHUNK_SIZE)) {
-    yield call(imageCache.hashUrls, chunk)
+  yield call(imageCache.waitUntilReady)
+  for (const chunk of splitIntoChunks(urls, STAGING_CHUNK_SIZE)) {
+    yield call(imageCache.stageCoverUrls, chunk)
     yield call(sleep, 0)
   }
-  yield call(imageCache.waitUntilReady)
-  yield call(imageCache.setCoverUrls, urls)
+  yield call(imageCache.setCoverUrls)
 }
 
 function * reconcileFiles (imageCache) {
