@@ -6,11 +6,18 @@ import { deletePath } from './delete-path.js'
 // The main file goes first: SQLite discards the journal of a missing file, but a file without its journal is damaged.
 const FILE_SUFFIXES = ['', '-journal', '-wal', '-shm']
 
+const OPEN_OPTIONS = {
+  // A connection from expo-sqlite's cache could still refer to a deleted file.
+  useNewConnection: true,
+  // The default also finalizes the statements that FTS5 owns, and closing then crashes the app.
+  // https://github.com/expo/expo/issues/38168
+  finalizeUnusedStatementsBeforeClosing: false
+}
+
 export function createSqlDriver (fileName) {
   return {
     async openDatabase () {
-      // A connection from expo-sqlite's cache could still refer to a deleted file.
-      const database = await openDatabaseAsync(fileName, { useNewConnection: true })
+      const database = await openDatabaseAsync(fileName, OPEN_OPTIONS)
       return {
         execute: sql => database.execAsync(sql),
         run: (sql, parameters = []) => database.runAsync(sql, parameters),

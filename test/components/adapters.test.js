@@ -41,6 +41,12 @@ test('sqlDriver returns row objects and keeps the SQLite error message', async (
   await connection.close()
 })
 
+test('sqlDriver closes a database that has an FTS5 table', async () => {
+  const connection = await createSqlDriver('items.db').openDatabase()
+  await connection.execute('CREATE VIRTUAL TABLE itemsIndex USING fts5(words)')
+  await expect(connection.close()).resolves.toBeUndefined()
+})
+
 test('sqlDriver.deleteDatabase keeps the other database', async () => {
   for (const fileName of ['items.db', 'items-local.db']) await (await createSqlDriver(fileName).openDatabase()).close()
   await createSqlDriver('items.db').deleteDatabase()

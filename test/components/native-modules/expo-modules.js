@@ -30,7 +30,8 @@ class NativeStatement {
 }
 
 class NativeDatabase {
-  constructor (path) {
+  constructor (path, { finalizeUnusedStatementsBeforeClosing = true }) {
+    this.finalizesAllStatements = finalizeUnusedStatementsBeforeClosing
     if (!device.files.has(path)) {
       device.files.set(path, Buffer.from('SQLite format 3'))
       databasesByFile.set(device.files.get(path), new globalThis.sqlite3.oo1.DB())
@@ -49,6 +50,8 @@ class NativeDatabase {
   }
 
   async closeAsync () {
+    const hasTextIndex = this.database.selectValue("SELECT 1 FROM sqlite_schema WHERE sql LIKE '%USING fts5%'")
+    if (hasTextIndex && this.finalizesAllStatements) throw new Error('The statements of FTS5 were finalized twice')
     this.database = null
   }
 }

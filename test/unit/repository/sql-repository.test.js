@@ -120,3 +120,12 @@ test('an error that a native module has wrapped keeps its classification', async
     await assert.rejects(createWasmRepository({ sqlDriver: { openDatabase } }).open(), { code })
   }
 })
+
+test('close waits for a concurrent read', async () => {
+  const repository = createWasmRepository({})
+  await repository.open()
+  const events = []
+  const readSlowly = () => new Promise(resolve => setImmediate(resolve)).then(() => events.push('read'))
+  await Promise.all([repository.readConcurrently(readSlowly), repository.close().then(() => events.push('close'))])
+  assert.deepEqual(events, ['read', 'close'])
+})
