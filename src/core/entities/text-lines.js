@@ -17,13 +17,23 @@ const RUNOUT_IDENTIFIER_TYPE = 'Matrix / Runout'
 const PART_SEPARATOR = ' – '
 const ROLES_PATTERN = new RegExp(`${ROLE_SEPARATOR}[^${LINE_SEPARATOR}]*`, 'g')
 
-function createNamesSearchText (names) {
-  return [...new Set(names)].filter(Boolean).map(createNameSearchText).join('')
+/** Returns a function from names to their search text. Artists and roles repeat, so it folds each name once. */
+function createNameTokenizer () {
+  const searchTextsByName = new Map()
+  function getSearchText (name) {
+    if (!searchTextsByName.has(name)) searchTextsByName.set(name, createNameSearchText(name))
+    return searchTextsByName.get(name)
+  }
+  return names => [...new Set(names)].map(getSearchText).join('')
 }
 
-function createTrackLine ({ title, artistCredit, artists = [] }) {
-  if (!artistCredit) return [title, createNameSearchText(title)]
-  return [artistCredit + PART_SEPARATOR + title, createNamesSearchText([artistCredit, ...artists, title])]
+function createTrackLines (tracklist) {
+  const tokenizeNames = createNameTokenizer()
+  return tracklist.map(({ title, artistCredit, artists = [] }) => {
+    const titleText = createNameSearchText(title)
+    if (!artistCredit) return [title, titleText]
+    return [artistCredit + PART_SEPARATOR + title, tokenizeNames([artistCredit, ...artists]) + titleText]
+  })
 }
 
 // One line per person, with every role and every name under which the release credits them.
@@ -36,14 +46,13 @@ function createCreditLines (credits) {
     roles.push(role)
   }
 
-  const searchTextsByRoles = new Map()
+  const tokenizeNames = createNameTokenizer()
   return Array.from(creditsByName, ([name, { creditedNames, roles }]) => {
     const nameText = creditedNames.length > 0 ? `${name} (as ${joinDistinct(creditedNames, ', ')})` : name
     const roleText = joinDistinct(roles, ', ')
-    if (!searchTextsByRoles.has(roleText)) searchTextsByRoles.set(roleText, createNameSearchText(roleText))
     return [
       roleText ? nameText + PART_SEPARATOR + roleText : nameText,
-      createNamesSearchText([name, ...creditedNames]) + ROLE_SEPARATOR + searchTextsByRoles.get(roleText)
+      tokenizeNames([name, ...creditedNames]) + ROLE_SEPARATOR + tokenizeNames([roleText])
     ]
   })
 }
@@ -64,7 +73,7 @@ function createLineGroup (lineType, lines) {
 export function getTextLines ({ tracklist, credits = [], identifiers }) {
   const runouts = identifiers.filter(({ type }) => type === RUNOUT_IDENTIFIER_TYPE)
   return [
-    createLineGroup('track', tracklist.map(createTrackLine)),
+    createLineGroup('track', createTrackLines(tracklist)),
     createLineGroup('credit', createCreditLines(credits)),
     createLineGroup('runout', runouts.map(createRunoutLine))
   ].filter(group => group.searchText !== '')

@@ -14,6 +14,7 @@ import { LIST_TABLES } from './list-tables.js'
 
 // A shorter prefix, such as "vi" or "196", would match most of a collection.
 const MIN_SHARED_VALUE_PREFIX_LENGTH = 4
+const STEP_ENTRY_COUNT = 1000
 
 const hasText = value => Boolean(value.text)
 
@@ -89,12 +90,20 @@ export const selectNameVocabularyBuilder = createSelectorPerList(table => create
   summaries => shareSteps(buildVocabulary(summaries.map(summary => summary.searchText)))
 ))
 
-// A detail of an earlier recordVersion has no credits.
-function findUnsearchableIndexes (summaries, detailStats) {
-  const isSearchable = stats => stats !== undefined && hasDetailContent(stats) && isRecordCurrent('detailStats', stats)
-  return [...summaries.keys()].filter(index => !isSearchable(detailStats.get(summaries[index].id)))
+function * findUnsearchableIndexes (summaries, detailStats) {
+  const indexes = []
+  for (let index = 0; index < summaries.length; index++) {
+    const stats = detailStats.get(summaries[index].id)
+    // A detail of an earlier recordVersion has no credits.
+    const isSearchable = stats !== undefined && hasDetailContent(stats) && isRecordCurrent('detailStats', stats)
+    if (!isSearchable) indexes.push(index)
+    if (index % STEP_ENTRY_COUNT === 0) yield
+  }
+  return indexes
 }
 
-/** The indexes of the entries whose detail is missing or incomplete. */
-export const selectUnsearchableIndexes = createSelectorPerList(table =>
-  createAccountSelector([table.selectEntrySummaries, selectDetailStats], findUnsearchableIndexes))
+/** Builds the indexes of the entries whose detail is missing or incomplete. */
+export const selectUnsearchableIndexBuilder = createSelectorPerList(table => createAccountSelector(
+  [table.selectEntrySummaries, selectDetailStats],
+  (summaries, detailStats) => shareSteps(findUnsearchableIndexes(summaries, detailStats))
+))

@@ -5,7 +5,7 @@ import { addToGroup, createMask, splitIntoChunks } from '#core/runtime/arrays.js
 import { addSpellings, expandQuery, isShortText } from '#core/search/query-variants.js'
 import { selectReleaseIndex } from '#core/search/selectors.js'
 import { findSpellings } from '#core/search/spellings.js'
-import { VALUE_SOURCES, selectNameVocabularyBuilder, selectUnsearchableIndexes } from './entry-values.js'
+import { VALUE_SOURCES, selectNameVocabularyBuilder, selectUnsearchableIndexBuilder } from './entry-values.js'
 import { applyFilters, selectActiveFilters, selectQuerySelection } from './filtering.js'
 import { LIST_TABLES } from './list-tables.js'
 import { findMatches, findRespelledMatches } from './match-finder.js'
@@ -21,14 +21,9 @@ const MIN_RESPELLED_MATCHING_WORD_LENGTH = 7
 const STEP_MATCH_COUNT = 2000
 const NO_MATCHES = { matches: [], isPartial: false }
 
-function filterSelection (state, view, selection) {
-  const entryCount = LIST_TABLES[view.listType].selectEntries(state).length
-  return applyFilters({ selection, activeFilters: selectActiveFilters(state, view), entryCount })
-}
-
 /** Flags the entries that pass the folder and filters of `view` and are not exact matches. */
 function createOpenMask (state, view, length) {
-  const indexes = filterSelection(state, view, null)
+  const indexes = applyFilters({ selection: null, activeFilters: selectActiveFilters(state, view), entryCount: length })
   const openMask = indexes ? createMask({ indexes, length }) : new Uint8Array(length).fill(1)
   for (const index of selectQuerySelection(state, view) ?? []) openMask[index] = 0
   return openMask
@@ -44,10 +39,10 @@ async function prepareList ({ state, view, pause }) {
     sortOrder: selectSortOrder(state, view),
     searchIndex: selectReleaseIndex(state).searchIndex,
     masks: createTermMasks(entries.length),
-    openMask: createOpenMask(state, view, entries.length),
-    unsearchableIndexes: filterSelection(state, view, selectUnsearchableIndexes(state, view.listType))
+    openMask: createOpenMask(state, view, entries.length)
   }
   const buildNameVocabulary = selectNameVocabularyBuilder(state, view.listType)
+  const buildUnsearchableIndexes = selectUnsearchableIndexBuilder(state, view.listType)
   const indexBuilders = VALUE_SOURCES.map(source => source.selectIndexBuilder(state, view.listType))
 
   await pause()
@@ -56,7 +51,8 @@ async function prepareList ({ state, view, pause }) {
     valueIndexes.push({ source, valueIndex: await indexBuilders[index](pause) })
   }
   const valueVocabularies = valueIndexes.map(({ valueIndex }) => valueIndex.vocabulary)
-  return { ...list, valueIndexes, vocabularies: [await buildNameVocabulary(pause), ...valueVocabularies] }
+  const vocabularies = [await buildNameVocabulary(pause), ...valueVocabularies]
+  return { ...list, valueIndexes, vocabularies, unsearchableIndexes: await buildUnsearchableIndexes(pause) }
 }
 
 async function findCloseMatches ({ expandedQuery, hasMatches, ...search }) {
@@ -90,8 +86,10 @@ async function groupMatches ({ matches, getKey, pause }) {
   return { matchesByType, matchCount: listedKeys.size }
 }
 
+// Without any match, `openMask` still flags every entry that passes the folder and filters.
 function countUnsearchable (lists, getKey) {
-  const listKeys = ({ entries, unsearchableIndexes }) => unsearchableIndexes.map(index => getKey(entries[index]))
+  const listKeys = ({ entries, openMask, unsearchableIndexes }) =>
+    unsearchableIndexes.filter(index => openMask[index] === 1).map(index => getKey(entries[index]))
   return new Set([].concat(...lists.map(listKeys))).size
 }
 

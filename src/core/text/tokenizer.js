@@ -15,6 +15,8 @@ const UNSPACED_RUN_PATTERN = new RegExp(`${UNSPACED_CHARACTER}+`, 'gu')
 const CONTRACTION_PATTERN = /\b['`](?=(?:[stdm]|ll|re|ve)\b)/g
 const STYLIZED_S_PATTERN = /\$(?=[a-z])|(?<=[a-z])\$/g
 const TOKEN_PATTERN = /\S+/g
+// Most tokens match it, which is much quicker than the Unicode classes.
+const PLAIN_WORD_PATTERN = /^[a-z]+$/
 const SEGMENT_PATTERN = /[\p{L}\p{M}]+|\p{N}+/gu
 // Keeps the search text of a long runout linear in its length.
 const MAX_JOINED_SEGMENT_COUNT = 8
@@ -35,6 +37,7 @@ export function hasUnspacedScript (text) {
 
 // Each character of a script without spaces becomes a word, so a word prefix match finds any substring.
 function splitToken (token) {
+  if (PLAIN_WORD_PATTERN.test(token)) return [token]
   return hasUnspacedScript(token) ? [[...token].join(' ')] : token.match(SEGMENT_PATTERN)
 }
 
