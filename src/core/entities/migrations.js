@@ -43,11 +43,11 @@ function recomputePageKeys (page) {
   return { ...page, changedEntries }
 }
 
-const INDEX_DEFINITION = "fts5(words, content='', contentless_delete=1, detail=none, tokenize=ascii)"
+const INDEX_OPTIONS = "content='', contentless_delete=1, detail=none, tokenize=ascii"
 
 const RECOMPUTE_STORED_KEYS = [
   `DELETE FROM textLines;
-   CREATE VIRTUAL TABLE textLinesIndex USING ${INDEX_DEFINITION};
+   CREATE VIRTUAL TABLE textLinesIndex USING fts5(words, ${INDEX_OPTIONS}, prefix=2);
    CREATE TABLE textLinesWords (length INTEGER, word TEXT, PRIMARY KEY (length, word)) STRICT, WITHOUT ROWID;`,
   { tableName: 'detailStats', createChanges: recomputeDetailKeys },
   createUpdateStep('summaries', addSummaryKeys),
@@ -64,7 +64,7 @@ const MOVE_LOCAL_TABLES = [
    CREATE TABLE failedJobs (id TEXT PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE TABLE masters (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE TABLE masterBarcodes (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
-   CREATE VIRTUAL TABLE masterBarcodesIndex USING ${INDEX_DEFINITION};
+   CREATE VIRTUAL TABLE masterBarcodesIndex USING fts5(words, ${INDEX_OPTIONS});
    CREATE TABLE masterCoverage (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
    INSERT INTO localChanges
      SELECT 1, json_object('id', 1, 'upsert', json_object(

@@ -29,30 +29,31 @@ function createOpenMask (state, view, length) {
   return openMask
 }
 
-async function prepareList ({ state, view, pause }) {
-  const table = LIST_TABLES[view.listType]
+function selectList (state, view) {
+  const { listType } = view
+  const table = LIST_TABLES[listType]
   const entries = table.selectEntries(state)
-  // Some selectors remember only their latest state, so all are read before the first pause.
-  const list = {
+  return {
     entries,
     copyLinks: table.selectCopyLinks(state),
     sortOrder: selectSortOrder(state, view),
     searchIndex: selectReleaseIndex(state).searchIndex,
     masks: createTermMasks(entries.length),
-    openMask: createOpenMask(state, view, entries.length)
+    openMask: createOpenMask(state, view, entries.length),
+    indexBuilders: VALUE_SOURCES.map(source => source.selectIndexBuilder(state, listType)),
+    buildNameVocabulary: selectNameVocabularyBuilder(state, listType),
+    buildUnsearchableIndexes: selectUnsearchableIndexBuilder(state, listType)
   }
-  const buildNameVocabulary = selectNameVocabularyBuilder(state, view.listType)
-  const buildUnsearchableIndexes = selectUnsearchableIndexBuilder(state, view.listType)
-  const indexBuilders = VALUE_SOURCES.map(source => source.selectIndexBuilder(state, view.listType))
+}
 
-  await pause()
+async function buildListIndexes ({ indexBuilders, buildNameVocabulary, buildUnsearchableIndexes }, pause) {
   const valueIndexes = []
   for (const [index, source] of VALUE_SOURCES.entries()) {
     valueIndexes.push({ source, valueIndex: await indexBuilders[index](pause) })
   }
   const valueVocabularies = valueIndexes.map(({ valueIndex }) => valueIndex.vocabulary)
   const vocabularies = [await buildNameVocabulary(pause), ...valueVocabularies]
-  return { ...list, valueIndexes, vocabularies, unsearchableIndexes: await buildUnsearchableIndexes(pause) }
+  return { valueIndexes, vocabularies, unsearchableIndexes: await buildUnsearchableIndexes(pause) }
 }
 
 async function findCloseMatches ({ expandedQuery, hasMatches, ...search }) {
@@ -104,7 +105,10 @@ function countUnsearchable (lists, getKey) {
 export async function findFurtherMatches ({ state, views, pageCount = 1, reader, pause }) {
   const hasExactMatches = views.some(view => selectQuerySelection(state, view)?.length > 0)
   const valueContexts = VALUE_SOURCES.map(source => source.selectContext(state))
-  const lists = await Promise.all(views.map(view => prepareList({ state, view, pause })))
+  // Some selectors remember only their latest state, so all are read before the first pause.
+  const lists = views.map(view => selectList(state, view))
+  for (const list of lists) Object.assign(list, await buildListIndexes(list, pause))
+
   const expandedQuery = expandQuery(views[0].query)
   const maxMatchCount = FIRST_PAGE_LINE_MATCH_COUNT * PAGE_GROWTH_FACTOR ** (pageCount - 1)
   const search = { lists, expandedQuery, maxMatchCount, reader, pause }

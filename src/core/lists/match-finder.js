@@ -54,17 +54,16 @@ function verifyChunk ({ chunk, records, expandedQuery, maxMatchCount, matches })
 
 async function verifyCandidates ({ candidates, expandedQuery, maxMatchCount, reader, pause }) {
   const getChunk = start => candidates.slice(start, start + READ_CHUNK_SIZE)
-  const readLines = chunk => chunk.length > 0 ? reader.loadRecords('textLines', chunk.map(getReleaseId)) : []
+  const readLines = async chunk => chunk.length > 0 ? reader.loadRecords('textLines', chunk.map(getReleaseId)) : []
   const matches = []
-  let records = await readLines(getChunk(0))
+  let nextRead = readLines(getChunk(0))
   for (let start = 0; start < candidates.length; start += READ_CHUNK_SIZE) {
-    // SQLite reads the next chunk while this one is verified.
-    const [nextRecords, isChunkComplete] = await Promise.all([
-      readLines(getChunk(start + READ_CHUNK_SIZE)),
-      verifyChunk({ chunk: getChunk(start), records, expandedQuery, maxMatchCount, matches })
-    ])
-    if (!isChunkComplete) return { matches, isPartial: true }
-    records = nextRecords
+    const records = await nextRead
+    // SQLite reads the next chunk while this one is verified. If that chunk is not needed, neither is its error.
+    nextRead = readLines(getChunk(start + READ_CHUNK_SIZE))
+    nextRead.catch(() => {})
+    const isComplete = verifyChunk({ chunk: getChunk(start), records, expandedQuery, maxMatchCount, matches })
+    if (!isComplete) return { matches, isPartial: true }
     await pause()
   }
   return { matches, isPartial: false }

@@ -1,6 +1,6 @@
 // Runs long computations in slices. They call `await pause()` between their steps.
 
-const SLICE_DURATION_MS = 3
+const SLICE_DURATION_MS = 2
 
 /** After `cancel`, the promises of `pause` and `waitFor` never resolve, which ends the computation. */
 export function createTimeSlicer (clock) {

@@ -5,6 +5,7 @@ import { MAX_INDEXED_SEQUENCE_LENGTH, ROLE_PREFIX } from '#core/entities/text-li
 import { isShortText } from './query-variants.js'
 
 const MAX_LOOKUP_WORD_COUNT = 4
+const ONE_CHARACTER_PREFIX_PATTERN = / [a-z0-9]$/
 
 /** Returns the bits of the words to look up. The longest is first, because it selects the fewest releases. */
 export function chooseLookupBits ({ words, requiredMask }) {
@@ -16,15 +17,18 @@ export function chooseLookupBits ({ words, requiredMask }) {
     .map(({ bit }) => bit)
 }
 
-function cutToIndexedLength (pattern) {
-  return pattern.includes(' ', 1) ? pattern : pattern.slice(0, 1 + MAX_INDEXED_SEQUENCE_LENGTH)
+function createIndexPattern (pattern, index, patterns) {
+  const isPhrase = pattern.includes(' ', 1)
+  // A prefix of one character reads a large part of the index, so the "b" of "4012-b" is looked up as a word.
+  if ((isPhrase || patterns.length > 1) && ONE_CHARACTER_PREFIX_PATTERN.test(pattern)) return `${pattern} `
+  return isPhrase ? pattern : pattern.slice(0, 1 + MAX_INDEXED_SEQUENCE_LENGTH)
 }
 
 /** Returns `{ textKind, termMask, alternatives }` for each of `termMasks`. */
 export function createLineLookups ({ variants, termMasks }) {
   return termMasks.map(termMask => {
     const termVariants = variants.filter(variant => (variant.termMask & termMask) === termMask)
-    const alternatives = termVariants.map(({ patterns }) => patterns.map(cutToIndexedLength))
+    const alternatives = termVariants.map(({ patterns }) => patterns.map(createIndexPattern))
     return { textKind: 'line', termMask, alternatives }
   })
 }
