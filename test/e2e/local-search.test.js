@@ -7,14 +7,14 @@ import { waitForAssertions, waitUntil } from '#test/support/wait-until.js'
 
 import { createExampleAccount, startSession } from './flows/session.js'
 
-const ADDED_RELEASE_COUNT = 52
+const ADDED_RELEASE_COUNT = 200
 
 /** Adds owned releases that all have the track Zanzibar, and a want with a note. */
 function createSearchAccount () {
   const account = createExampleAccount()
   const ids = createIdRange(9_000_001, ADDED_RELEASE_COUNT)
   const tracklist = [{ position: 'A', title: 'Zanzibar', duration: '', type_: 'track' }]
-  const createRelease = id => ({ id, artists: ['Studio Band'], title: `Session ${id}`, tracklist, credits: [] })
+  const createRelease = id => ({ id, artists: ['Studio Band'], title: `Take ${id}`, tracklist, imageCount: 0 })
   const createCopy = id => ({ ...account.collection[0], instanceId: id, releaseId: id, folderId: 1, fieldValues: [] })
   const addNote = want => want.releaseId === EXAMPLE_RELEASES.wanted.id ? { ...want, notes: 'Seen in Zanzibur' } : want
   return {

@@ -9,6 +9,8 @@ import { addTermMasks } from './term-masks.js'
 
 const STEP_ENTRY_COUNT = 1000
 const READ_CHUNK_SIZE = 64
+// A precise query, such as a full name, has few candidates and gets a complete answer whatever the limit.
+const MAX_UNLIMITED_CANDIDATE_COUNT = 3 * READ_CHUNK_SIZE
 
 /**
  * Adds each of `entryIndexes` to `matches`, or as `{ list, index, missingMask }` to the candidates whose lines may
@@ -83,7 +85,8 @@ async function runPass ({ search, variants, lookups, pivotBit, lookupMask }) {
 
   // The track "Rock Me" must be found before the limit is spent on rock records with "me" in a track.
   const candidates = output.direct.concat(output.narrowed)
-  const { matches, isPartial } = await verifyCandidates({ ...search, candidates })
+  const maxMatchCount = candidates.length > MAX_UNLIMITED_CANDIDATE_COUNT ? search.maxMatchCount : Infinity
+  const { matches, isPartial } = await verifyCandidates({ ...search, candidates, maxMatchCount })
   matches.sort((first, second) => second.line.score - first.line.score)
   return { matches: output.matches.concat(matches), isPartial }
 }

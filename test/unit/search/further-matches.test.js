@@ -163,13 +163,21 @@ test('a detail from before credits were stored counts as not fully searchable', 
   assert.equal((await searchOldDetails('zzz')).unsearchableCount, 1)
 })
 
-test('lines are first read to 50 matches, and a whole title precedes tracks that a genre completes', async () => {
+test('many candidates are read to 50 matches, and a whole title precedes tracks that a genre completes', async () => {
   const createRelease = id => ({ id, genres: ['Rock'], tracklist: createTracks(id === 999 ? 'Rock Me' : 'Help Me') })
-  const details = Array.from({ length: 120 }, (_, index) => createRelease(880 + index))
+  const details = Array.from({ length: 200 }, (_, index) => createRelease(800 + index))
   const searchMany = await createLocalSearch({ state: createState(details), details })
   const results = [await searchMany('h'), await searchMany('rock me'), await searchMany('rock me', { pageCount: 2 })]
   const sizes = results.map(({ matchCount, isPartial }) => [matchCount, isPartial])
-  assert.deepEqual(sizes, [[0, false], [50, true], [120, false]])
+  assert.deepEqual(sizes, [[0, false], [50, true], [200, false]])
   assert.equal(describeMatches(results[1])[0], 'track 999 Track: Rock Me')
-  assert.equal((await searchMany('rock')).matchCount, 120)
+  assert.equal((await searchMany('rock')).matchCount, 200)
+})
+
+test('a query with few candidates gets every match', async () => {
+  const credits = [createCredit('Ron Carter', 'Bass')]
+  const details = Array.from({ length: 192 }, (_, index) => ({ id: index + 1, credits }))
+  const searchCredits = await createLocalSearch({ state: createState(details), details })
+  const { matchCount, isPartial } = await searchCredits('ron carter')
+  assert.deepEqual([matchCount, isPartial], [192, false])
 })
