@@ -1,6 +1,7 @@
 // Builds the stored records of a master: its year and version count, and the barcodes of its pressings.
 
 import { createAccountSelector } from '#core/runtime/memoization.js'
+import { createBarcodeRecord } from './master-barcodes.js'
 import { selectStoredTables } from './selectors.js'
 
 export function listMasterIds (summaries) {
@@ -15,10 +16,6 @@ export const selectMasterChecksum = createAccountSelector(
   [state => selectStoredTables(state).summaries],
   summaries => [...listMasterIds(summaries)].reduce((sum, masterId) => sum + masterId, 0)
 )
-
-function createBarcodeRecord ({ id, barcodes }) {
-  return { masterId: id, barcodes, searchText: ` ${barcodes.map(barcode => barcode.key).join(' ')} ` }
-}
 
 /** Returns the change set for the answered `masterIds`. Those that are not among `masters` are stored as empty. */
 export function createMasterChanges ({ masterIds, masters, mirrorDate }) {

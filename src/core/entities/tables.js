@@ -31,8 +31,6 @@ import { getIndexedLineText, listLineVocabulary } from './text-lines.js'
  * @typedef {{ id: number, originalYear: ?number, versionCount: number, mirrorDate: string }} MasterRecord
  *   `versionCount` is 0 for a master that the mirror of `mirrorDate` lacks.
  * @typedef {{ id: number, year: ?number, country: ?string, formats: ReleaseSummary['formats'] }} Pressing
- * @typedef {{ masterId: number, barcodes: { key: string, pressings: Pressing[] }[], searchText: string }}
- *   MasterBarcodes
  * @typedef {{ checksum: number, mirrorDate: string }} MasterCoverage The last set of listed masters that was looked
  *   up completely.
  * @typedef {{ releaseId: number, coverUrl: string, palette: { bg: string, accent: string } }} PaletteRecord

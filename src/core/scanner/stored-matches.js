@@ -2,6 +2,7 @@
 
 import { call, put, select, takeLatest } from 'redux-saga/effects'
 
+import { findPressings } from '#core/entities/master-barcodes.js'
 import { selectAreDeferredTablesLoaded } from '#core/entities/selectors.js'
 import { selectReleaseSummary } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
@@ -17,14 +18,11 @@ import { scannerActions } from './slice.js'
 const TABLE_NAME = 'masterBarcodes'
 
 function * loadPressings (code) {
-  const keys = new Set(listBarcodeKeys(code))
-  if (keys.size === 0) return []
-  const masterIds = yield call(findIds, TABLE_NAME, [Array.from(keys, key => ` ${key} `)])
+  const keys = listBarcodeKeys(code)
+  if (keys.length === 0) return []
+  const masterIds = yield call(findIds, TABLE_NAME, [keys.map(key => ` ${key} `)])
   const records = masterIds.length > 0 ? yield call(loadRecords, TABLE_NAME, masterIds) : []
-  return records.flatMap(({ masterId, barcodes }) => {
-    const pressings = barcodes.filter(({ key }) => keys.has(key)).flatMap(barcode => barcode.pressings)
-    return pressings.map(pressing => ({ ...pressing, masterId }))
-  })
+  return records.flatMap(record => findPressings(record, keys))
 }
 
 // A release that was opened but is on neither list has a stored detail and no summary.
