@@ -3,6 +3,7 @@
 import { selectDetailStats } from '#core/entities/selectors.js'
 import { addToGroup, createMask, splitIntoChunks } from '#core/runtime/arrays.js'
 import { addSpellings, expandQuery, isShortText } from '#core/search/query-variants.js'
+import { indexPendingTexts } from '#core/search/search-index.js'
 import { selectReleaseIndex } from '#core/search/selectors.js'
 import { findSpellings } from '#core/search/spellings.js'
 import { VALUE_SOURCES, selectNameVocabularyBuilder, selectUnsearchableIndexBuilder } from './entry-values.js'
@@ -19,6 +20,7 @@ const PAGE_GROWTH_FACTOR = 4
 // A shorter word that has matches is one edit away from too many unrelated words: miles, mills, moles.
 const MIN_RESPELLED_MATCHING_WORD_LENGTH = 7
 const STEP_MATCH_COUNT = 2000
+const STEP_CHARACTER_COUNT = 10_000
 const NO_MATCHES = { matches: [], isPartial: false }
 
 /** Flags the entries that pass the folder and filters of `view` and are not exact matches. */
@@ -46,7 +48,9 @@ function selectList (state, view) {
   }
 }
 
-async function buildListIndexes ({ indexBuilders, buildNameVocabulary, buildUnsearchableIndexes }, pause) {
+async function buildListIndexes ({ searchIndex, indexBuilders, buildNameVocabulary, buildUnsearchableIndexes }, pause) {
+  // Otherwise each variant of the query would scan the pending texts.
+  while (indexPendingTexts(searchIndex, STEP_CHARACTER_COUNT)) await pause()
   const valueIndexes = []
   for (const [index, source] of VALUE_SOURCES.entries()) {
     valueIndexes.push({ source, valueIndex: await indexBuilders[index](pause) })
