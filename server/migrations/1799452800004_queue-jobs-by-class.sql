@@ -38,25 +38,28 @@ FROM prefetch_queues CROSS JOIN unnest(enum_range(NULL::prefetch_job_class)) AS 
 LEFT JOIN (SELECT * FROM prefetch_jobs WHERE status = 'pending') job USING (account_id, job_class)
 GROUP BY account_id, job_class;
 
-CREATE FUNCTION adjust_backlog (account_id bigint, job_class prefetch_job_class, resource_type text, delta bigint)
+-- A statement calls this once per backlog. A second update of a row would check its foreign key, and so wait for a
+-- sign-out that is itself waiting for the jobs.
+CREATE FUNCTION adjust_backlog (account_id bigint, job_class prefetch_job_class, job_delta bigint, price_delta bigint)
 RETURNS void LANGUAGE sql AS $$
-  UPDATE prefetch_backlogs backlog
-  SET job_count = job_count + delta, price_count = price_count + CASE resource_type WHEN 'price' THEN delta ELSE 0 END
+  UPDATE prefetch_backlogs backlog SET job_count = job_count + job_delta, price_count = price_count + price_delta
   WHERE backlog.account_id = adjust_backlog.account_id AND backlog.job_class = adjust_backlog.job_class
 $$;
 
 CREATE FUNCTION count_pending_jobs () RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   IF TG_OP = 'INSERT' THEN
-    PERFORM adjust_backlog(account_id, job_class, resource_type, count(*))
-    FROM new_jobs WHERE status = 'pending' GROUP BY account_id, job_class, resource_type;
+    PERFORM adjust_backlog(account_id, job_class, count(*), count(*) FILTER (WHERE resource_type = 'price'))
+    FROM new_jobs WHERE status = 'pending' GROUP BY account_id, job_class;
   ELSIF TG_OP = 'DELETE' THEN
-    PERFORM adjust_backlog(account_id, job_class, resource_type, -count(*))
-    FROM old_jobs WHERE status = 'pending' GROUP BY account_id, job_class, resource_type;
+    PERFORM adjust_backlog(account_id, job_class, -count(*), -count(*) FILTER (WHERE resource_type = 'price'))
+    FROM old_jobs WHERE status = 'pending' GROUP BY account_id, job_class;
   ELSE
-    PERFORM adjust_backlog(account_id, job_class, resource_type, sum(delta))
-    FROM (SELECT *, 1 AS delta FROM new_jobs UNION ALL SELECT *, -1 FROM old_jobs) job
-    WHERE status = 'pending' GROUP BY account_id, job_class, resource_type HAVING sum(delta) <> 0;
+    PERFORM adjust_backlog(account_id, job_class, job_delta, price_delta) FROM (
+      SELECT account_id, job_class, sum(delta) AS job_delta, sum(delta * (resource_type = 'price')::int) AS price_delta
+      FROM (SELECT *, 1 AS delta FROM new_jobs UNION ALL SELECT *, -1 FROM old_jobs) job
+      WHERE status = 'pending' GROUP BY account_id, job_class
+    ) change WHERE job_delta <> 0 OR price_delta <> 0;
   END IF;
   RETURN NULL;
 END

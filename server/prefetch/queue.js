@@ -3,12 +3,12 @@
 // The cache is read before the transaction, because waiting for a second connection inside it could exhaust the pool.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { PREFETCH_GROUPS } from '@sleevecase/common/prefetch-groups.js'
 import { assertAccountAuthorized } from '../auth/accounts.js'
 import { JOB_CLASSES, PRIORITIES } from '../rate-limit/policy.js'
 import { getDate } from '../shared/clock.js'
 import { ApiError } from '../shared/errors.js'
 import { getQueueCounts, READ_ACCOUNT_BACKLOGS_SQL, summarizeBacklogs } from './backlogs.js'
+import { PREFETCH_GROUPS } from './groups.js'
 import { END_POSITION_SQL } from './jobs.js'
 
 const PRICE_GROUPS = PREFETCH_GROUPS.filter(group => group.resourceType === 'price')

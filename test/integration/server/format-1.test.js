@@ -50,6 +50,13 @@ test('pending jobs call the catalogue with the stored credentials', async t => {
   }
 })
 
+test('a pending job is a refresh until the app queues it as missing', async t => {
+  const { seller: { sendRequest, pendingCount } } = await openFormat1Database(t)
+  assertFormat1Fields((await sendRequest('GET', '/prefetch/results')).body, { pendingCount, missingCount: 0 })
+  const body = { listType: 'collection', resourceType: 'detail', releaseIds: [106] }
+  assert.deepEqual((await sendRequest('POST', '/prefetch', { body })).body, { pendingCount, missingCount: 1 })
+})
+
 test('the token bucket keeps its pause', async t => {
   const { seller, catalogueRequests } = await openFormat1Database(t)
   const response = await seller.sendRequest('GET', '/folders')

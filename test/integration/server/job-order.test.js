@@ -147,3 +147,14 @@ test('the stored counts equal the pending jobs after any sequence of changes', a
     assert.deepEqual(await database.query(READ_BACKLOGS_SQL), await database.query(COUNT_JOBS_SQL))
   }), { seed: 1, numRuns: 60, endOnFailure: true })
 })
+
+test("deleting an account's jobs does not wait for its queue, which a sign-out locks first", async t => {
+  for (const resourceType of ['detail', 'price']) await enqueueJobs({ resourceType, releaseIds: [1] })
+  const otherPool = createPool({ databaseUrl, databasePoolSize: 1 })
+  t.after(() => otherPool.end())
+  await createDatabase({ pool: otherPool }).runTransaction(async ({ query }) => {
+    await query('SELECT FROM prefetch_queues FOR UPDATE')
+    await database.query('DELETE FROM prefetch_jobs')
+  })
+  assert.deepEqual(await database.query(READ_BACKLOGS_SQL), [])
+})

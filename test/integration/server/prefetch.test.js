@@ -82,6 +82,16 @@ test('an owned price is refreshed after a week and a wanted price after a day', 
   }
 })
 
+test('a refresh that finished while the phone was away is delivered after it has expired, at no request', async () => {
+  const { sendRequest } = await addUser({ wantlist: [1] })
+  await enqueueJobs({ sendRequest, listType: 'wantlist', resourceType: 'price', releaseIds: [1], isRefresh: true })
+  await waitUntil(async () => await countRows("prefetch_jobs WHERE status = 'fetched'") === 1)
+  advanceClock(10 * DAY_MS)
+  catalogue.clearRequests()
+  const { items } = await collectResults({ sendRequest })
+  assert.deepEqual([items.map(item => item.status), catalogue.getRequests()], [['ready'], []])
+})
+
 test('a job fails after 5 attempts, 429s not counted, and runs again when it is queued again', async () => {
   const { sendRequest } = await addUser({ collection: [1] })
   catalogue.addFault({ type: 'rateLimit', count: 6 })
