@@ -25,20 +25,26 @@ function buildMaster ({ pressings: pressingBodies, ...master }) {
   return { ...master, barcodes: [...barcodesByKey.values()] }
 }
 
-/** `buildItem(id)` returns null for an item that was not read because of the limit. */
-function buildBoundedResponse ({ knownIds, buildItem, mirrorDate }) {
-  const items = []
+/**
+ * Returns the JSON text of `{ items, remainingIds, mirrorDate }`. Measuring an item serializes it, so its text is kept.
+ * `buildItem(id)` returns null for an item that was not read because of the limit.
+ */
+function serializeBoundedResponse ({ knownIds, buildItem, mirrorDate }) {
+  const itemTexts = []
   let byteCount = 0
   for (const id of knownIds) {
     const item = buildItem(id)
     if (!item) break
-    byteCount += Buffer.byteLength(JSON.stringify(item))
-    if (byteCount > MAX_ITEMS_BYTE_COUNT && items.length > 0) break
-    items.push(item)
+    const itemText = JSON.stringify(item)
+    byteCount += Buffer.byteLength(itemText)
+    if (byteCount > MAX_ITEMS_BYTE_COUNT && itemTexts.length > 0) break
+    itemTexts.push(itemText)
   }
-  return { items, remainingIds: knownIds.slice(items.length), mirrorDate }
+  const remainingIds = knownIds.slice(itemTexts.length)
+  return `{"items":[${itemTexts}],"remainingIds":[${remainingIds}],"mirrorDate":${JSON.stringify(mirrorDate)}}`
 }
 
+/** Both lookups resolve to the JSON text of their response. */
 export function createLookups ({ clock, details, mirror }) {
   /** A converted body has fewer fields than the mirror's, so it answers only for a release that the mirror lacks. */
   function isEntryPreferred ({ entry, isInMirror }) {
@@ -63,7 +69,7 @@ export function createLookups ({ clock, details, mirror }) {
     }
 
     const knownIds = releaseIds.filter(id => cachedReleasesById.has(id) || decodersById.has(id))
-    return buildBoundedResponse({ knownIds, buildItem, mirrorDate })
+    return serializeBoundedResponse({ knownIds, buildItem, mirrorDate })
   }
 
   async function lookUpMasters (requestedIds) {
@@ -75,7 +81,7 @@ export function createLookups ({ clock, details, mirror }) {
       return decodeMaster && buildMaster(decodeMaster())
     }
 
-    return buildBoundedResponse({ knownIds: [...decodersById.keys()], buildItem, mirrorDate })
+    return serializeBoundedResponse({ knownIds: [...decodersById.keys()], buildItem, mirrorDate })
   }
 
   return { lookUpReleases, lookUpMasters }

@@ -9,6 +9,9 @@ export const MIRROR_DATE = {
   description: 'The date of the imported dump as YYYY-MM-DD, or null without a mirror'
 }
 
+const JSON_TYPE = 'application/json'
+// The default level takes 2.5 times as long for 11% fewer bytes, and each chunk costs a round trip to the thread pool.
+const COMPRESSION_OPTIONS = { zlibOptions: { level: 3, chunkSize: 256 * 1024 } }
 const LOOKUP_IDS = { ...createArraySchema(ID), maxItems: MAX_LOOKUP_ID_COUNT }
 const { id, year, country, formats } = MODEL_SCHEMAS.Release.properties
 const PRESSING = createObjectSchema({ id, year, country, formats })
@@ -33,20 +36,22 @@ function createLookupSchema (itemSchema) {
 
 export function registerLookupRoutes (app, { lookups }) {
   app.post('/releases/lookup', {
+    compress: COMPRESSION_OPTIONS,
     schema: {
       operationId: 'lookUpReleases',
       summary: 'Read the details of releases from the cache, or else from the mirror',
       body: createObjectSchema({ releaseIds: LOOKUP_IDS }),
       response: { 200: createLookupSchema(getModelReference('Release')) }
     }
-  }, request => lookups.lookUpReleases(request.body.releaseIds))
+  }, async ({ body }, reply) => reply.type(JSON_TYPE).send(await lookups.lookUpReleases(body.releaseIds)))
 
   app.post('/masters/lookup', {
+    compress: COMPRESSION_OPTIONS,
     schema: {
       operationId: 'lookUpMasters',
       summary: 'Read masters from the mirror, with the barcodes of their pressings',
       body: createObjectSchema({ masterIds: LOOKUP_IDS }),
       response: { 200: createLookupSchema(MASTER) }
     }
-  }, request => lookups.lookUpMasters(request.body.masterIds))
+  }, async ({ body }, reply) => reply.type(JSON_TYPE).send(await lookups.lookUpMasters(body.masterIds)))
 }

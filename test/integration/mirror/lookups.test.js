@@ -26,8 +26,12 @@ function importRecords (records, dumpDate) {
 }
 
 /** `itemType` is 'release' or 'master'. */
+function sendLookup ({ sendRequest }, itemType, ids) {
+  return sendRequest('POST', `/${itemType}s/lookup`, { body: { [`${itemType}Ids`]: ids } })
+}
+
 async function lookUpItems (itemType, ids) {
-  const { status, body } = await user.sendRequest('POST', `/${itemType}s/lookup`, { body: { [`${itemType}Ids`]: ids } })
+  const { status, body } = await sendLookup(user, itemType, ids)
   assert.equal(status, 200)
   return body
 }
@@ -138,14 +142,14 @@ test('a lookup of masters with 1,500 versions stays within its size bound and re
   assert.deepEqual([master.versionCount, master.barcodes.length], [1500, 1500])
 })
 
-test('a lookup takes 0 to 200 ids, and needs a session', async () => {
+test('a lookup takes 0 to 200 ids, needs a session, and is compressed', async () => {
   await importRecords(createRange(1, 201).map(id => createRecordXml({ id, masterId: id, barcodes: [UPC] })))
   for (const itemType of ['release', 'master']) {
     assert.deepEqual(await lookUpItems(itemType, []), { items: [], remainingIds: [], mirrorDate: '2026-08-01' })
-    assert.equal((await lookUpItems(itemType, createRange(1, 200))).items.length, 200)
-    const request = ['POST', `/${itemType}s/lookup`, { body: { [`${itemType}Ids`]: createRange(1, 201) } }]
-    assertError(await user.sendRequest(...request), 422, 'limit_exceeded')
-    assertError(await backend.sendRequest(...request), 401, 'unauthorized')
+    const { body, headers } = await sendLookup(user, itemType, createRange(1, 200))
+    assert.deepEqual([body.items.length, headers['content-encoding']], [200, 'gzip'])
+    assertError(await sendLookup(user, itemType, createRange(1, 201)), 422, 'limit_exceeded')
+    assertError(await sendLookup(backend, itemType, [1]), 401, 'unauthorized')
   }
   assert.equal((await mirror.findReleasesByBarcodeKeys([UPC])).length, 200)
 })
