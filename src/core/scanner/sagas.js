@@ -38,22 +38,6 @@ function * loadFirstPrice ([firstMatch]) {
   if (firstMatch) yield put(priceActions.loadPrice({ releaseId: firstMatch.id }))
 }
 
-/** Returns the result of `effect`, or undefined as soon as `code` is no longer being looked up. */
-function * runWhileCurrent (code, effect) {
-  const selectIsAbandoned = state => selectLookup(state)?.code !== code
-  if (yield select(selectIsAbandoned)) return
-  const [result] = yield race([effect, call(waitForState, selectIsAbandoned)])
-  return result
-}
-
-function * waitForStoredScan (code) {
-  const isRead = lookup => lookup?.code === code && lookup.storageStatus !== 'loading'
-  yield call(waitForState, state => isRead(selectLookup(state)))
-  const scan = yield select(selectScan)
-  yield call(loadFirstPrice, scan.savedReleases)
-  return scan
-}
-
 /** Returns `{ matches }` or `{ errorCode }`. */
 function * requestMatches ({ code, responseCache }) {
   try {
@@ -65,8 +49,12 @@ function * requestMatches ({ code, responseCache }) {
 
 // A lookup that the user abandons on a slow connection is deferred like one that failed.
 function * lookUpCode ({ code, responseCache }) {
-  const storedScan = yield call(runWhileCurrent, code, call(waitForStoredScan, code))
-  const outcome = yield call(runWhileCurrent, code, call(requestMatches, { code, responseCache }))
+  const storedScan = yield select(selectScan)
+  yield call(loadFirstPrice, storedScan.savedReleases)
+  const [outcome] = yield race([
+    call(requestMatches, { code, responseCache }),
+    call(waitForState, state => selectLookup(state)?.code !== code)
+  ])
   if (outcome?.matches) {
     const { releases, similarReleases } = outcome.matches
     yield put(releaseActions.receiveCatalogueSummaries([...releases, ...similarReleases]))
@@ -75,14 +63,19 @@ function * lookUpCode ({ code, responseCache }) {
   } else if (outcome) {
     yield put(scannerActions.failLookup(outcome))
   }
-  const isAnswered = Boolean(outcome?.matches || storedScan?.verdict)
+  const isAnswered = Boolean(outcome?.matches || storedScan.verdict)
   yield call(updateDeferredBarcodes, { code, scannedAt: isAnswered ? null : yield call(getTimestamp) })
+}
+
+function selectIsRequestDue (state) {
+  const lookup = selectLookup(state)
+  return lookup?.status === 'loading' && lookup.storageStatus !== 'loading'
 }
 
 function * watchLookups () {
   const responseCache = createResponseCache({ clock: yield getContext('clock') })
   while (true) {
-    yield call(waitForState, state => selectLookup(state)?.status === 'loading')
+    yield call(waitForState, selectIsRequestDue)
     const { code } = yield select(selectLookup)
     yield call(lookUpCode, { code, responseCache })
   }
