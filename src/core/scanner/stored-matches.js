@@ -1,6 +1,6 @@
 // Reads a code's matches that are on disk only: other pressings of listed albums, and releases that were opened once.
 
-import { call, getContext, put, select, takeLatest } from 'redux-saga/effects'
+import { call, put, select, takeLatest } from 'redux-saga/effects'
 
 import { findPressings } from '#core/entities/master-barcodes.js'
 import { selectAreDeferredTablesLoaded } from '#core/entities/selectors.js'
@@ -8,7 +8,7 @@ import { selectReleaseSummary } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { repositoryActions } from '#core/repository/actions.js'
 import { filterChanges } from '#core/repository/changes.js'
-import { loadRecords } from '#core/repository/sagas.js'
+import { findIds, loadRecords } from '#core/repository/sagas.js'
 import { waitForState } from '#core/runtime/effects.js'
 import { reportError } from '#core/runtime/supervision.js'
 import { listBarcodeKeys } from './codes.js'
@@ -17,11 +17,11 @@ import { scannerActions } from './slice.js'
 
 const TABLE_NAME = 'masterBarcodes'
 
-async function loadPressings ({ persistence, code }) {
+function * loadPressings (code) {
   const keys = listBarcodeKeys(code)
   if (keys.length === 0) return []
-  const masterIds = await persistence.findIds(TABLE_NAME, [keys.map(key => ` ${key} `)])
-  const records = masterIds.length > 0 ? await persistence.loadRecords(TABLE_NAME, masterIds) : []
+  const masterIds = yield call(findIds, TABLE_NAME, [keys.map(key => ` ${key} `)])
+  const records = masterIds.length > 0 ? yield call(loadRecords, TABLE_NAME, masterIds) : []
   return records.flatMap(record => findPressings(record, keys))
 }
 
@@ -41,7 +41,7 @@ function * readStoredMatches () {
   try {
     yield call(waitForState, selectAreDeferredTablesLoaded)
     yield call(loadUnlistedSummaries, lookup.code)
-    const pressings = yield call(loadPressings, { persistence: yield getContext('persistence'), code: lookup.code })
+    const pressings = yield call(loadPressings, lookup.code)
     // Immer does not traverse a frozen value.
     yield put(scannerActions.receivePressings({ pressings: Object.freeze(pressings) }))
   } catch (error) {
