@@ -29,3 +29,6 @@ export const { actions: connectionActions, reducer: connectionReducer } = create
     reportSessionExpiry () {}
   }
 })
+
+/** After one of these, the connection explains a failed request, which is therefore worth repeating. */
+export const OUTAGE_ACTIONS = [connectionActions.setNetworkState, connectionActions.reportFailedHealthCheck]

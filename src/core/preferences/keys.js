@@ -6,5 +6,7 @@ export const PREFERENCE_KEYS = Object.freeze({
   lastSyncAt: 'lastSyncAt',
   /** Until a sync has read all pages after this time, each one tries to. */
   fullSyncRequestedAt: 'fullSyncRequestedAt',
+  /** Whether the backend had a mirror at the last lookup. */
+  hasMirror: 'hasMirror',
   prefetchCursor: 'prefetchCursor'
 })

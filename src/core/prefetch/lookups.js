@@ -1,7 +1,6 @@
 // Reads the listed releases and their masters from the backend's cache and mirror, which costs no catalogue request.
 // Each response is stored at once, and what is due follows from what is stored, so an interrupted run resumes.
 
-import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { MAX_LOOKUP_ID_COUNT } from '@sleevecase/common/limits.js'
 import { all, call, put, select } from 'redux-saga/effects'
 
@@ -11,10 +10,12 @@ import { sendRequest } from '#core/api/request.js'
 import { createDetailChanges, isDetailCurrent } from '#core/entities/details.js'
 import { createMasterChanges, listMasterIds, selectMasterChecksum } from '#core/entities/masters.js'
 import { selectDetailStats, selectStoredTables } from '#core/entities/selectors.js'
+import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
+import { storePreference } from '#core/preferences/sagas.js'
 import { commitChanges, loadRecords } from '#core/repository/sagas.js'
 import { waitForState } from '#core/runtime/effects.js'
-import { ignoreErrorCode } from '#core/runtime/supervision.js'
-import { selectPressingsDate } from './selectors.js'
+import { catchTaskError } from '#core/runtime/supervision.js'
+import { selectHasMirror, selectPressingsDate } from './selectors.js'
 import { prefetchActions } from './slice.js'
 
 function * lookUpInBatches ({ resourceType, ids, createRequest, createChanges }) {
@@ -55,37 +56,49 @@ function * lookUpReleases ({ releaseIds, mirrorDate }) {
   })
 }
 
-function * lookUpMasters (mirrorDate) {
-  const listedIds = listMasterIds((yield select(selectStoredTables)).summaries)
-  const checksum = yield select(selectMasterChecksum)
-  const storedMasters = yield call(loadRecords, 'masters')
+function compareMasters ({ summaries, storedMasters, mirrorDate }) {
+  const listedIds = listMasterIds(summaries)
   const currentIds = new Set(storedMasters.filter(master => master.mirrorDate === mirrorDate).map(master => master.id))
+  return {
+    dueIds: [...listedIds].filter(masterId => !currentIds.has(masterId)),
+    unlistedIds: storedMasters.map(master => master.id).filter(masterId => !listedIds.has(masterId))
+  }
+}
+
+// Compares again, because a sync, a write or "Clear cache" can come between two batches.
+async function createCoverageChanges ({ state, loadRecords, mirrorDate }) {
+  const { summaries } = selectStoredTables(state)
+  const { dueIds, unlistedIds } = compareMasters({ summaries, storedMasters: await loadRecords('masters'), mirrorDate })
+  return {
+    clear: ['masterCoverage'],
+    remove: { masters: unlistedIds, masterBarcodes: unlistedIds },
+    upsert: { masterCoverage: dueIds.length === 0 ? [{ checksum: selectMasterChecksum(state), mirrorDate }] : [] }
+  }
+}
+
+function * lookUpMasters (mirrorDate) {
+  const storedMasters = yield call(loadRecords, 'masters')
+  const { summaries } = yield select(selectStoredTables)
   yield call(lookUpInBatches, {
     resourceType: 'master',
-    ids: [...listedIds].filter(masterId => !currentIds.has(masterId)),
+    ids: compareMasters({ summaries, storedMasters, mirrorDate }).dueIds,
     createRequest: api.lookUpMasters,
     createChanges: ({ items: masters, answeredIds: masterIds }) =>
       createMasterChanges({ masterIds, masters, mirrorDate })
   })
-  const unlistedIds = storedMasters.map(master => master.id).filter(masterId => !listedIds.has(masterId))
-  yield call(commitChanges, () => ({
-    clear: ['masterCoverage'],
-    remove: { masters: unlistedIds, masterBarcodes: unlistedIds },
-    upsert: { masterCoverage: [{ checksum, mirrorDate }] }
-  }))
+  yield call(commitChanges, (state, loadRecords) => createCoverageChanges({ state, loadRecords, mirrorDate }))
 }
-
-// A fault in the mirror must not stop the prefetch, which can fetch every detail. The next sync tries again.
-const ignoreBackendFault = effect => call(ignoreErrorCode, ERROR_CODES.internalError, effect)
 
 /** Looks up the due ones among `releaseIds`, and every listed master that the current mirror has not answered. */
 export function * lookUpListedRecords (releaseIds) {
-  const emptyLookup = yield ignoreBackendFault(call(sendRequest, api.lookUpMasters([])))
-  if (!emptyLookup) return
-  const { mirrorDate } = emptyLookup
-  const areMastersDue = mirrorDate !== null && mirrorDate !== (yield select(selectPressingsDate))
-  yield all([
-    ignoreBackendFault(call(lookUpReleases, { releaseIds, mirrorDate })),
-    areMastersDue && ignoreBackendFault(call(lookUpMasters, mirrorDate))
+  const { mirrorDate } = yield call(sendRequest, api.lookUpMasters([]))
+  const hasMirror = mirrorDate !== null
+  if (hasMirror !== (yield select(selectHasMirror))) yield call(storePreference, PREFERENCE_KEYS.hasMirror, hasMirror)
+  const areMastersDue = hasMirror && mirrorDate !== (yield select(selectPressingsDate))
+  // The failure of one must not cancel the other.
+  const [releaseError, masterError] = yield all([
+    call(catchTaskError, lookUpReleases, { releaseIds, mirrorDate }),
+    areMastersDue && call(catchTaskError, lookUpMasters, mirrorDate)
   ])
+  if (releaseError || masterError) throw releaseError || masterError
 }

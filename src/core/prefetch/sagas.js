@@ -7,6 +7,7 @@ import { call, put, race, select, take } from 'redux-saga/effects'
 import { selectCanRunBackgroundRequests } from '#core/account/selectors.js'
 import { api } from '#core/api/api.js'
 import { getBackendNowMs, sendRequest } from '#core/api/request.js'
+import { OUTAGE_ACTIONS, connectionActions } from '#core/api/slice.js'
 import { selectSummaries } from '#core/entities/list-selectors.js'
 import {
   selectAreDeferredTablesLoaded, selectCurrency, selectHasSynced, selectStoredTables
@@ -15,9 +16,9 @@ import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { storePreference } from '#core/preferences/sagas.js'
 import { selectPreference } from '#core/preferences/selectors.js'
 import { commitChanges } from '#core/repository/sagas.js'
-import { getBackoffDelayMs, sleep, waitForState, waitForTransition } from '#core/runtime/effects.js'
+import { getBackoffDelayMs, sleep, waitForState } from '#core/runtime/effects.js'
 import { isStorageErrorCode } from '#core/runtime/errors.js'
-import { ignoreErrorCode, reportError } from '#core/runtime/supervision.js'
+import { catchTaskError, reportError } from '#core/runtime/supervision.js'
 import { selectIsSyncing } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { createQueueRequests } from './job-order.js'
@@ -30,6 +31,8 @@ import { prefetchActions } from './slice.js'
 const POLL_INTERVAL_MS = 2000
 const REFRESH_POLL_INTERVAL_MS = 30_000
 const RETRY_BACKOFF = { baseDelayMs: POLL_INTERVAL_MS, maxDelayMs: 60_000 }
+// A successful health check is not among these, because a route can keep failing while it succeeds.
+const RETRY_ACTIONS = [...OUTAGE_ACTIONS, connectionActions.setAppState, syncActions.finishSync]
 // Each commit copies two tables, so a backlog is stored in a fixed number of batches rather than once per page.
 const BATCH_FRACTION = 0.05
 
@@ -50,17 +53,23 @@ function * queueJobs (releaseIds) {
   const tables = yield select(selectStoredTables)
   const currency = yield select(selectCurrency)
   const jobs = findDueJobs({ tables, releaseIds, currency, nowMs: yield call(getBackendNowMs) })
-  for (const request of createQueueRequests(jobs)) {
-    yield put(prefetchActions.receiveQueueStatus(yield call(sendRequest, api.queuePrefetch(request))))
+  try {
+    for (const request of createQueueRequests(jobs)) {
+      yield put(prefetchActions.receiveQueueStatus(yield call(sendRequest, api.queuePrefetch(request))))
+    }
+  } catch (error) {
+    // The account's queue is full. The next sync queues the remainder.
+    if (error.code !== ERROR_CODES.limitExceeded) throw error
   }
 }
 
+// A failing lookup must not stop the prefetch. The checks stay due, so its retry queues the jobs in the right order.
 function * runDueChecks () {
   const { length: count } = yield select(selectDueChecks)
   const releaseIds = yield select(selectDueReleaseIds)
-  yield call(lookUpListedRecords, releaseIds)
-  // The next sync queues what a full queue refused.
-  yield call(ignoreErrorCode, ERROR_CODES.limitExceeded, call(queueJobs, releaseIds))
+  const lookupError = yield call(catchTaskError, lookUpListedRecords, releaseIds)
+  yield call(queueJobs, releaseIds)
+  if (lookupError) throw lookupError
   yield put(prefetchActions.finishChecks({ count }))
 }
 
@@ -111,7 +120,7 @@ export function * watchPrefetch () {
         yield take(syncActions.finishSync)
       } else {
         const delayMs = getBackoffDelayMs({ ...RETRY_BACKOFF, retryIndex: retryIndex++ })
-        yield race([call(sleep, delayMs), call(waitForTransition, selectCanPrefetch)])
+        yield race([call(sleep, delayMs), take(RETRY_ACTIONS)])
       }
     }
   }

@@ -9,6 +9,8 @@ import { isPriceComplete } from '#core/entities/prices.js'
 import {
   selectCurrency, selectDetailStats, selectHasSynced, selectPrices, selectStoredTables
 } from '#core/entities/selectors.js'
+import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
+import { selectPreference } from '#core/preferences/selectors.js'
 import { createAccountSelector } from '#core/runtime/memoization.js'
 
 const selectDetailCounts = createAccountSelector([selectSummaries, selectDetailStats], (summaries, detailStats) => {
@@ -66,6 +68,8 @@ const selectFailedJobs = createAccountSelector(
   }
 )
 
+export const selectHasMirror = state => selectPreference(state, PREFERENCE_KEYS.hasMirror) ?? false
+
 /** The date of the mirror in which every listed master has been looked up, or null. */
 export function selectPressingsDate (state) {
   const { masterCoverage } = selectStoredTables(state)
@@ -82,7 +86,7 @@ export function selectAwaitedData (state) {
   const failedDetailJobs = findFailedJobs('detail')
   const absentDetailCount = failedDetailJobs.filter(job => !selectDetailStats(state).has(job.releaseId)).length
   if (!selectHasSynced(state) || detailCount + absentDetailCount < releaseCount) return 'details'
-  if (state.prefetch.runningLookups.master && selectPressingsDate(state) === null) return 'pressings'
+  if (selectHasMirror(state) && selectPressingsDate(state) === null) return 'pressings'
   if (priceCount + findFailedJobs('price').length < releaseCount) return 'prices'
   return communityCount + failedDetailJobs.length < releaseCount ? 'community' : null
 }

@@ -32,12 +32,12 @@ export function * runOptionalTask (task, ...parameters) {
   }
 }
 
-/** Runs `effect`, and returns undefined when it throws an error with `errorCode`. */
-export function * ignoreErrorCode (errorCode, effect) {
+/** Returns the error that `task` throws, or undefined. */
+export function * catchTaskError (task, ...parameters) {
   try {
-    return yield effect
+    yield call(task, ...parameters)
   } catch (error) {
-    if (error.code !== errorCode) throw error
+    return error
   }
 }
 

@@ -4,6 +4,7 @@ import { after, before, test } from 'node:test'
 import { selectSummaries } from '#core/entities/list-selectors.js'
 import { listMasterIds } from '#core/entities/masters.js'
 import { selectDetailStats } from '#core/entities/selectors.js'
+import { selectCurrentNotification } from '#core/notifications/selectors.js'
 import {
   selectAwaitedData, selectCacheProgress, selectCanAnswerOffline, selectDueChecks, selectPressingsDate,
   selectScannableCount
@@ -15,7 +16,8 @@ import { writeActions } from '#core/writes/actions.js'
 import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
 import { createFakeClock } from '#test/fakes/clock.js'
 import { createIdRange, startBackendOnClock } from '#test/support/app-fixture.js'
-import { startTestApp } from '#test/support/app.js'
+import { hasPendingJobs, startTestApp } from '#test/support/app.js'
+import { waitUntil } from '#test/support/wait-until.js'
 
 const DUMP_DATE = '2026-11-01'
 const NEWER_DUMP_DATE = '2026-12-01'
@@ -161,12 +163,46 @@ test('ids that did not fit a response are requested again', async t => {
   assert.deepEqual([app.select(selectScannableCount), masters.filter(master => master.versionCount > 0).length], [3, 3])
 })
 
-test('a lookup that fails on the backend does not stop the prefetch', async t => {
-  const app = await startApp(t, 'small')
-  const failure = { status: 500, data: JSON.stringify({ code: 'internal_error', message: 'Internal error' }) }
-  app.network.interceptRequest = ({ url }) => url === '/releases/lookup' ? failure : undefined
+for (const [cause, failure] of Object.entries({
+  'an internal error': { status: 500, data: JSON.stringify({ code: 'internal_error', message: 'Internal error' }) },
+  "a proxy's 504": { status: 504, data: '<html></html>' }
+})) {
+  test(`a master lookup that keeps failing with ${cause} backs off, stops no prefetch and is not "ready"`, async t => {
+    const app = await startApp(t, 'small')
+    const isMasterLookup = ({ body }) => body?.masterIds?.length > 0
+    app.network.interceptRequest = request => isMasterLookup(request) ? failure : undefined
+    app.setForeground(true)
+    const isBackendBusy = () => hasPendingJobs(backend)
+    await app.waitForState(state => selectCacheProgress(state).priceCount === 3, { isBackendBusy })
+    await app.passTime(3 * 60_000)
+    assert.ok(app.network.requests.filter(isMasterLookup).length <= 12)
+    assert.deepEqual([app.select(selectAwaitedData), app.select(selectCanAnswerOffline)], ['pressings', false])
+
+    app.network.interceptRequest = null
+    await app.waitForPrefetch()
+    assert.deepEqual([app.select(selectAwaitedData), app.select(selectPressingsDate)], [null, DUMP_DATE])
+  })
+}
+
+test('"Clear cache" between two batches leaves no claim of pressings, and the next sync completes them', async t => {
+  const app = await startApp(t, 'large')
+  let batchCount = 0
+  async function clearCacheFirst (forwardRequest) {
+    app.dispatch(settingsActions.clearCache())
+    await waitUntil(() => app.select(selectCurrentNotification)?.type === 'cacheCleared')
+    return forwardRequest()
+  }
+  app.network.interceptRequest = (request, forwardRequest) => {
+    const isSecondBatch = request.body?.masterIds?.length > 0 && ++batchCount === 2
+    return isSecondBatch ? clearCacheFirst(forwardRequest) : refuseQueuing(request)
+  }
+  app.setForeground(true)
+  await app.waitForState(state => selectDueChecks(state).length === 0, { isTimeFrozen: true })
+  assert.equal(app.select(selectPressingsDate), null)
+
   await runLookups(app)
-  assert.deepEqual([app.select(selectAwaitedData), app.select(selectPressingsDate)], [null, DUMP_DATE])
+  const masters = await app.services.repository.loadRecords('masters')
+  assert.deepEqual([masters.length, app.select(selectPressingsDate)], [450, DUMP_DATE])
 })
 
 test('the stored masters follow a write, and "Clear cache" withdraws the claim', async t => {
