@@ -72,7 +72,8 @@ async function writeAllImages (environment) {
 }
 
 const { values } = parseArgs({ options: { all: { type: 'boolean' } } })
-const environment = await startEnvironment({ accounts: [createMainAccount()], requestsPerMinute: 60_000 })
+const accounts = [createMainAccount()]
+const environment = await startEnvironment({ accounts, hasMirror: true, requestsPerMinute: 60_000 })
 try {
   await (values.all ? writeAllImages : writeReadmeImages)(environment)
 } finally {

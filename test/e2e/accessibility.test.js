@@ -9,6 +9,7 @@ import { visitScreens } from './flows/visit-screens.js'
 
 const { user, catalogue } = await startSession({
   accounts: [createExampleAccount({ extraItemCount: 45 })],
+  hasMirror: true,
   settings: { isPurchaseLocked: true }
 })
 

@@ -88,7 +88,7 @@ test('a failed first sync names the cause, and Retry completes it', async () => 
   await user.waitForText('Discogs isn’t answering properly.')
   fault.remove()
   await user.pressButton('Retry')
-  await user.waitForText(/^Your lists are on this phone/)
+  await user.waitForStoredLists()
 })
 
 test('First Sync keeps its full counts through a later sync', async () => {

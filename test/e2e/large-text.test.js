@@ -8,6 +8,7 @@ import { visitScreens } from './flows/visit-screens.js'
 const { user, catalogue } = await startSession({
   width: 320,
   colorScheme: 'dark',
+  hasMirror: true,
   settings: { isPurchaseLocked: true }
 })
 

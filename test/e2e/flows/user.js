@@ -50,6 +50,8 @@ export function createUser (app) {
     waitForSheetToClose,
     waitForText,
     openTab: name => getControl('tab', name).click(),
+    // The first message gives way to the second as soon as the details are stored.
+    waitForStoredLists: () => waitForText(/^(Your lists are on this phone|Ready for the shop:)/),
     goBack: () => pressButton('Back'),
     waitForCount: text => getElement('screen-subtitle').filter({ hasText: new RegExp(`^${text}$`) }).waitFor(),
     scrollTo: (testId, offset) => getElement(testId).evaluate((element, top) => { element.scrollTop = top }, offset),

@@ -1,4 +1,5 @@
-// Visits every screen and its main states with the main demo account, and calls `onScreen(name)` on each.
+// Visits every screen and its main states with the main demo account and a mirror.
+// It calls `onScreen(name)` on each.
 
 import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
 import { MOVE_DURATION_MS } from '#styles/metrics.js'
@@ -17,7 +18,7 @@ async function visitSignIn ({ user, inspectScreen }) {
   await inspectScreen('welcome-failed')
   await user.pressButton('Try again')
   await user.authorize()
-  await user.waitForText(/^Your lists are on this phone/)
+  await user.waitForStoredLists()
   await inspectScreen('first-sync')
   await user.pressButton('Browse collection')
   await user.waitForCompleteCache()
@@ -33,7 +34,11 @@ async function visitCollection ({ user, inspectScreen }) {
   await user.pressButton('Show as list')
   await user.sortBy('Folder')
   await inspectScreen('collection-list')
-  await user.typeQuery('no such record')
+  await user.typeQuery('okonwko')
+  await user.getControl('heading', 'Close matches').waitFor()
+  await inspectScreen('collection-close-matches')
+  await user.typeQuery('qqqzzz')
+  await user.waitForText(/^No records match/)
   await inspectScreen('collection-no-match')
 }
 
@@ -78,6 +83,9 @@ async function visitTabs ({ user, inspectScreen }) {
   await inspectScreen('search-idle')
   await user.typeQuery('blue')
   await inspectScreen('search-local')
+  await user.typeQuery('dex lamont')
+  await user.getControl('heading', 'Credits').waitFor()
+  await inspectScreen('search-credits')
   await user.typeQuery(EXAMPLE_RELEASES.ownedPressing.title)
   await user.getControl('radio', 'Catalogue').click()
   await user.waitForText('On Discogs')
@@ -92,6 +100,12 @@ async function visitScanner ({ user, inspectScreen }) {
   await inspectScreen('scanner-owned')
   await user.pressButton('Scan next')
   await user.goOffline()
+  for (const name of ['unlistedPressing', 'sharedReissue']) {
+    await user.scanBarcode(EXAMPLE_RELEASES[name].barcode)
+    await user.getControl('heading', 'You own another pressing').waitFor()
+    await inspectScreen(`scanner-${name}`)
+    await user.pressButton('Scan next')
+  }
   await user.scanBarcode(UNKNOWN_BARCODE)
   await inspectScreen('scanner-offline')
   await user.pressButton('Close scanner')
