@@ -34,7 +34,7 @@ export function createFakeRepository () {
   return {
     async open () {},
     loadRecords,
-    findIds,
+    findRecords: async (tableName, terms) => loadRecords(tableName, await findIds(tableName, terms)),
     readConcurrently: read => read({ loadRecords, findIds, findWords }),
     async saveChanges (changes) {
       tables = applyChanges(tables, copyAsJson(changes))

@@ -5,12 +5,12 @@ import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { MAX_QUERY_LENGTH } from '@sleevecase/common/limits.js'
 import { all, call, cancel, fork, getContext, put, race, select, take } from 'redux-saga/effects'
 
+import { retryOnReconnect } from '#core/account/reconnect-retry.js'
 import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { sleep, waitForState } from '#core/runtime/effects.js'
 import { reportError } from '#core/runtime/supervision.js'
-import { retryOnReconnect } from './reconnect-retry.js'
 import { createResponseCache } from './response-cache.js'
 import { selectCatalogueSearch } from './selectors.js'
 import { catalogueActions } from './slice.js'
@@ -82,6 +82,6 @@ function selectRetries (state) {
 export function * watchCatalogueSearch () {
   yield all([
     call(requestAwaitedPages),
-    call(retryOnReconnect, { selectRetries, successAction: catalogueActions.receivePage })
+    call(retryOnReconnect, { selectRetries, resetAction: catalogueActions.receivePage })
   ])
 }

@@ -3,13 +3,13 @@
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { all, call, getContext, put, select, takeEvery } from 'redux-saga/effects'
 
-import { selectCanRunBackgroundRequests } from '#core/account/selectors.js'
+import { retryOnReconnect } from '#core/account/reconnect-retry.js'
 import { api } from '#core/api/api.js'
 import { getBackendNowMs, sendRequest } from '#core/api/request.js'
 import { createDetailChanges, isDetailFresh } from '#core/entities/details.js'
 import { selectAreDeferredTablesLoaded, selectDetailStats } from '#core/entities/selectors.js'
 import { commitChanges, loadRecords } from '#core/repository/sagas.js'
-import { takeLeadingPerRelease, waitForState, waitForTransition } from '#core/runtime/effects.js'
+import { takeLeadingPerRelease, waitForState } from '#core/runtime/effects.js'
 import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
 import {
   selectDetailStatus, selectHasReadStoredDetail, selectOpenReleaseIds, selectReleaseDetail, selectReleaseSummary
@@ -90,11 +90,9 @@ function * computePalette (releaseId) {
   yield call(commitChanges, () => ({ upsert: { palettes: [{ releaseId, coverUrl, palette }] } }))
 }
 
-function * reloadOnReconnect () {
-  while (true) {
-    yield call(waitForTransition, selectCanRunBackgroundRequests)
-    for (const releaseId of yield select(selectOpenReleaseIds)) yield put(releaseActions.reloadRelease({ releaseId }))
-  }
+function selectReloads (state) {
+  const createReload = releaseId => ({ key: releaseId, action: releaseActions.reloadRelease({ releaseId }) })
+  return selectOpenReleaseIds(state).map(createReload)
 }
 
 export function * watchReleases () {
@@ -102,6 +100,6 @@ export function * watchReleases () {
     takeEvery(LOAD_ACTIONS, showStoredRelease),
     takeLeadingPerRelease(LOAD_ACTIONS, refreshDetail),
     takeLeadingPerRelease(LOAD_ACTIONS, releaseId => runOptionalTask(computePalette, releaseId)),
-    call(reloadOnReconnect)
+    call(retryOnReconnect, { selectRetries: selectReloads, resetAction: releaseActions.openRelease })
   ])
 }

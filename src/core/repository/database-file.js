@@ -2,7 +2,7 @@
 // except for readConcurrently while the file is open.
 
 import { migrateDatabase } from './sql-migrations.js'
-import { readRecords, runTransaction, writeChanges } from './sql-statements.js'
+import { readMatchingRecords, readRecords, runTransaction, writeChanges } from './sql-statements.js'
 import { convertToStorageError } from './storage-errors.js'
 import { findIndexedIds, findVocabularyWords } from './text-index.js'
 
@@ -38,9 +38,14 @@ export function createDatabaseFile ({ sqlDriver, tables, migrations, durability 
     await closingConnection?.close()
   }
 
+  const getTable = (tableName, onDamage) => ({ tableName, ...tables[tableName], onDamage })
+
   function loadRecords (tableName, ids, onDamage) {
-    const table = { tableName, ...tables[tableName], onDamage }
-    return runQuery(() => readRecords({ connection, table, ids }))
+    return runQuery(() => readRecords({ connection, table: getTable(tableName, onDamage), ids }))
+  }
+
+  function findRecords (tableName, terms, onDamage) {
+    return runQuery(() => readMatchingRecords({ connection, table: getTable(tableName, onDamage), terms }))
   }
 
   const findIds = (tableName, terms) => runQuery(() => findIndexedIds({ connection, tableName, terms }))
@@ -50,7 +55,7 @@ export function createDatabaseFile ({ sqlDriver, tables, migrations, durability 
     open: () => runQuery(() => {}),
     isOpen: () => connection !== null,
     loadRecords,
-    findIds,
+    findRecords,
 
     readConcurrently (read) {
       const resultPromise = read({ loadRecords, findIds, findWords })

@@ -39,7 +39,8 @@ export function createPersistence ({ repository, store }) {
   return {
     loadRecords: (tableName, ids) => enqueueOperation(() => loadAndReportDamage(tableName, ids)),
 
-    findIds: (tableName, terms) => enqueueOperation(() => repository.findIds(tableName, terms)),
+    findRecords: (tableName, terms) =>
+      enqueueOperation(() => repository.findRecords(tableName, terms, createDamageReporter(tableName))),
 
     /** Reads that wait for no commit, and can see part of one. */
     concurrentReader: {

@@ -16,7 +16,7 @@ export function * loadRecords (tableName, ids) {
   return yield call(persistence.loadRecords, tableName, ids)
 }
 
-export function * findIds (tableName, terms) {
+export function * findRecords (tableName, terms) {
   const persistence = yield getContext('persistence')
-  return yield call(persistence.findIds, tableName, terms)
+  return yield call(persistence.findRecords, tableName, terms)
 }

@@ -81,8 +81,8 @@ export function createSqlRepository ({ sqlDrivers, tables, migrations }) {
      */
     loadRecords: serializeCalls(loadRecords),
 
-    /** `(tableName, terms)`: returns the ids whose indexed text matches every term, as text-index.js describes. */
-    findIds: serializeCalls((tableName, terms) => files[tables[tableName].durability].findIds(tableName, terms)),
+    /** `(tableName, terms, onDamage)`: returns a synced table's records whose indexed text matches every term. */
+    findRecords: serializeCalls(files.synced.findRecords),
 
     /**
      * Calls `read({ loadRecords, findIds, findWords })` on the synced file without waiting for other operations,

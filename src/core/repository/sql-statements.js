@@ -3,7 +3,7 @@
 // that are not readable records, which are left out of the result.
 
 import { splitIntoChunks } from '#core/runtime/arrays.js'
-import { addToIndex, clearIndex, removeFromIndex } from './text-index.js'
+import { addToIndex, clearIndex, formatTerms, removeFromIndex } from './text-index.js'
 
 export const FIRST_ROW_KEY = Number.MIN_SAFE_INTEGER
 
@@ -71,6 +71,13 @@ async function readTable ({ connection, table }) {
 export async function readRecords ({ connection, table, ids }) {
   if (!ids) return readTable({ connection, table })
   const { getRecords } = await readRows({ connection, table, condition: ID_FILTER, parameters: [JSON.stringify(ids)] })
+  return getRecords()
+}
+
+/** Returns the records whose indexed text matches `terms`, as formatTerms describes them. */
+export async function readMatchingRecords ({ connection, table, terms }) {
+  const condition = `id IN (SELECT rowid FROM ${table.tableName}Index(?))`
+  const { getRecords } = await readRows({ connection, table, condition, parameters: [formatTerms(terms)] })
   return getRecords()
 }
 

@@ -43,10 +43,13 @@ const formatAlternative = alternative => [alternative].flat().map(formatPattern)
  * Each of `terms` is an array of alternatives, and an alternative is a pattern or an array of patterns that must all
  * match. The pattern ' word' is a prefix, and ' word ' a whole word.
  */
+export function formatTerms (terms) {
+  return terms.map(alternatives => `(${alternatives.map(formatAlternative).join(' OR ')})`).join(' AND ')
+}
+
 export async function findIndexedIds ({ connection, tableName, terms }) {
-  const expression = terms.map(alternatives => `(${alternatives.map(formatAlternative).join(' OR ')})`).join(' AND ')
   const sql = `SELECT json_group_array(rowid) AS ids FROM ${tableName}Index(?)`
-  const [{ ids }] = await connection.getAll(sql, [expression])
+  const [{ ids }] = await connection.getAll(sql, [formatTerms(terms)])
   return JSON.parse(ids)
 }
 

@@ -2,8 +2,8 @@
 
 import { all, call, getContext, put, race, select, takeEvery } from 'redux-saga/effects'
 
+import { retryOnReconnect } from '#core/account/reconnect-retry.js'
 import { getBackendNowMs } from '#core/api/request.js'
-import { retryOnReconnect } from '#core/catalogue/reconnect-retry.js'
 import { createResponseCache } from '#core/catalogue/response-cache.js'
 import { selectOwnership } from '#core/entities/ownership.js'
 import { preferenceActions } from '#core/preferences/slice.js'
@@ -92,7 +92,7 @@ function * prepareSelectors () {
 
 function selectLookupRetries (state) {
   const { status, code } = selectLookup(state) ?? {}
-  return status === 'failed' ? [{ key: code, action: scannerActions.lookUpBarcode(code) }] : []
+  return status === 'failed' ? [{ key: code, action: scannerActions.lookUpCode(code) }] : []
 }
 
 // The prices of earlier scans are no longer on screen, so they are not worth a request.
@@ -108,8 +108,8 @@ export function * watchScanner () {
     call(watchStoredMatches),
     call(watchLookups),
     call(updateOnReleaseChanges, prepareSelectors),
-    call(retryOnReconnect, { selectRetries: selectLookupRetries, successAction: scannerActions.receiveMatches }),
-    call(retryOnReconnect, { selectRetries: selectPriceRetries, successAction: priceActions.finishPriceRequest }),
+    call(retryOnReconnect, { selectRetries: selectLookupRetries, resetAction: scannerActions.receiveMatches }),
+    call(retryOnReconnect, { selectRetries: selectPriceRetries, resetAction: priceActions.finishPriceRequest }),
     takeEvery(scannerActions.dismissDeferredBarcode, ({ payload: code }) => updateDeferredBarcodes({ code }))
   ])
 }

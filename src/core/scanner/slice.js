@@ -26,7 +26,7 @@ const scannerSlice = createSlice({
   initialState: { lookup: null },
   reducers: {
     /** The payload is a Code, or `{ barcode }`. For the current code, it repeats the disk read and a failed request. */
-    lookUpBarcode (state, { payload }) {
+    lookUpCode (state, { payload }) {
       const code = createCode(payload)
       const isCurrentCode = state.lookup !== null && getCodeKey(state.lookup.code) === getCodeKey(code)
       if (!isCurrentCode) state.lookup = { ...NEW_LOOKUP, code }

@@ -8,7 +8,7 @@ import { selectReleaseSummary } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { repositoryActions } from '#core/repository/actions.js'
 import { filterChanges } from '#core/repository/changes.js'
-import { findIds, loadRecords } from '#core/repository/sagas.js'
+import { findRecords, loadRecords } from '#core/repository/sagas.js'
 import { waitForState } from '#core/runtime/effects.js'
 import { reportError } from '#core/runtime/supervision.js'
 import { listBarcodeKeys } from './codes.js'
@@ -20,8 +20,7 @@ const TABLE_NAME = 'masterBarcodes'
 function * loadPressings (code) {
   const keys = listBarcodeKeys(code)
   if (keys.length === 0) return []
-  const masterIds = yield call(findIds, TABLE_NAME, [keys.map(key => ` ${key} `)])
-  const records = masterIds.length > 0 ? yield call(loadRecords, TABLE_NAME, masterIds) : []
+  const records = yield call(findRecords, TABLE_NAME, [keys.map(key => ` ${key} `)])
   return records.flatMap(record => findPressings(record, keys))
 }
 
@@ -56,8 +55,8 @@ function changesPressings (action) {
 }
 
 export function * watchStoredMatches () {
-  yield takeLatest([scannerActions.lookUpBarcode, scannerActions.clearScan, changesPressings], readStoredMatches)
+  yield takeLatest([scannerActions.lookUpCode, scannerActions.clearScan, changesPressings], readStoredMatches)
   // A lookup outlives a restart of the sagas.
   const lookup = yield select(selectLookup)
-  if (lookup?.storageStatus === 'loading') yield put(scannerActions.lookUpBarcode(lookup.code))
+  if (lookup?.storageStatus === 'loading') yield put(scannerActions.lookUpCode(lookup.code))
 }

@@ -84,7 +84,7 @@ test('format 1 answers searches and scans, and opens a release with its palette 
   assert.deepEqual(describeMatches(await searchInApp(app, 'shreford')), ['close 1 Track: Sherford Station'])
 
   assert.deepEqual(app.select(selectDeferredBarcodes).map(({ barcode }) => barcode), ['4006381333931'])
-  app.dispatch(scannerActions.lookUpBarcode({ barcode: '0012345678905' }))
+  app.dispatch(scannerActions.lookUpCode({ barcode: '0012345678905' }))
   assert.deepEqual(listIds(app.select(selectScan).savedReleases), [1])
 
   app.dispatch(releaseActions.openRelease({ releaseId: 1 }))

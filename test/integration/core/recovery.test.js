@@ -166,7 +166,7 @@ test('a release that is not found counts as not checked by a scan, and is reques
   website.removeRelease({ releaseId: 41 })
   app.setForeground(true)
   await app.waitForPrefetch()
-  app.dispatch(scannerActions.lookUpBarcode({ barcode: '0000000000017' }))
+  app.dispatch(scannerActions.lookUpCode({ barcode: '0000000000017' }))
   assert.deepEqual([app.select(selectScan).uncheckedCount, app.select(selectUnloadableCount)], [1, 1])
 
   website.updateRelease({ releaseId: 41, isRemoved: false, lowestPrice: 9 })

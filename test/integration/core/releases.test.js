@@ -68,6 +68,14 @@ test('opening a release requests its price after 24 hours and its detail after 3
   }
 })
 
+test('a release whose routes keep failing while the health check succeeds is requested only once more', async t => {
+  const { app } = await startApp(t, { isForeground: true, collection: [1], releases: [3] })
+  app.network.interceptRequest = ({ url }) => url.startsWith('/releases/3') ? { status: 504, data: '' } : undefined
+  await openRelease(app, 3)
+  await app.passTime(60_000)
+  assert.equal(listRequestedUrls(app).filter(url => url === '/releases/3').length, 2)
+})
+
 test('stale data stays visible when its refresh fails', async t => {
   const { app, catalogue } = await startApp(t, { collection: [2] })
   await openRelease(app, 2)

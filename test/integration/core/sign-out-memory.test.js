@@ -76,7 +76,7 @@ async function runWorkflows (app) {
   assert.equal((await searchInApp(app, `overture ${getMarker()}`)).matchCount, 3)
   app.dispatch(catalogueActions.searchCatalogue({ query: getMarker() }))
   await app.waitForState(state => selectCatalogueSearch(state).releases.length === 4)
-  app.dispatch(scannerActions.lookUpBarcode({ barcode: BARCODE }))
+  app.dispatch(scannerActions.lookUpCode({ barcode: BARCODE }))
   await app.waitForState(state => selectScan(state).catalogueReleases.length === 1)
   app.dispatch(releaseActions.openRelease({ releaseId: 1 }))
   await app.waitForState(state => selectReleaseDetail(state, 1) !== null)

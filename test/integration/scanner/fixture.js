@@ -32,7 +32,7 @@ export async function startScannerFixture ({ account, hasMirror = false, onAppSt
   after(() => backend.stop())
 
   function startLookup (text, options) {
-    app.dispatch(scannerActions.lookUpBarcode({ ...parseBarcode(text), text, ...options }))
+    app.dispatch(scannerActions.lookUpCode({ ...parseBarcode(text), text, ...options }))
   }
 
   async function waitForScan (predicate, options) {

@@ -98,7 +98,7 @@ test('an open scan follows the stored pressings as they are cleared and arrive a
 test('a pending or failed disk read is not a finished one, and a retry repeats it', async t => {
   app.setConnected(false)
   const error = new AppError('SQLITE_IOERR', { code: APP_ERROR_CODES.storageFailed })
-  t.mock.method(app.services.repository, 'findIds', () => Promise.reject(error), { times: 1 })
+  t.mock.method(app.services.repository, 'findRecords', () => Promise.reject(error), { times: 1 })
   startLookup(REISSUE_BARCODE)
   assert.equal(app.select(selectScan).storageStatus, 'loading')
   assert.equal((await waitForScan(scan => scan.status === 'failed')).storageStatus, 'failed')

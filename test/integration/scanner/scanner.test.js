@@ -42,7 +42,7 @@ const waitForPriceStatus = (releaseId, status) =>
   app.waitForState(state => selectPriceStatus(state, releaseId) === status)
 
 test('the saved match shows at once, and online matches follow with the first price', async () => {
-  app.dispatch(scannerActions.lookUpBarcode({ barcode: OWNED_BARCODE }))
+  app.dispatch(scannerActions.lookUpCode({ barcode: OWNED_BARCODE }))
   const { status, savedReleases } = app.select(selectScan)
   assert.deepEqual([status, getIds(savedReleases)], ['loading', [1]])
   const { catalogueReleases } = await scanBarcode(OWNED_BARCODE)
@@ -96,7 +96,7 @@ test('the 20 newest deferred codes survive a restart until they are dismissed', 
 
 test('a lookup abandoned for another code is deferred', async () => {
   const hold = catalogue.holdReply(SEARCH_MATCHER)
-  app.dispatch(scannerActions.lookUpBarcode({ barcode: UNLISTED_BARCODE }))
+  app.dispatch(scannerActions.lookUpCode({ barcode: UNLISTED_BARCODE }))
   await hold.received
   const { catalogueReleases } = await scanBarcode(OWNED_BARCODE)
   hold.release()

@@ -71,12 +71,13 @@ for (const [name, createRepository] of Object.entries({
       assert.deepEqual(await repository.loadRecords('textLines', []), [])
     })
 
-    test('findIds needs one pattern of every term, and follows upserts, removals and a clear', async () => {
+    test('findRecords needs one pattern of every term, and follows upserts, removals and a clear', async () => {
       const repository = createRepository()
       const saveTexts = textsById => repository.saveChanges({
         upsert: { masterBarcodes: Object.entries(textsById).map(([id, searchText]) => ({ masterId: +id, searchText })) }
       })
-      const findIds = async (...terms) => (await repository.findIds('masterBarcodes', terms)).sort()
+      const findIds = async (...terms) =>
+        (await repository.findRecords('masterBarcodes', terms)).map(record => record.masterId).sort()
       await saveTexts({ 1: ' 123 456 ', 2: ' 1234 789 ', 3: ' 456 ' })
       assert.deepEqual(await findIds([' 123']), [1, 2])
       assert.deepEqual(await findIds([' 123 ']), [1])

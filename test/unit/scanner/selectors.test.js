@@ -25,7 +25,7 @@ const initialState = addDetails(listedState, [
 ])
 
 const getIds = matches => matches.map(match => match.id)
-const startScan = text => rootReducer(initialState, scannerActions.lookUpBarcode(parseBarcode(text)))
+const startScan = text => rootReducer(initialState, scannerActions.lookUpCode(parseBarcode(text)))
 
 test('saved matches are available before any response, owned first', () => {
   assert.equal(selectScan(initialState), null)

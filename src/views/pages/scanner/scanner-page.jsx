@@ -42,7 +42,7 @@ export function ScannerPage () {
 
   useEffect(() => () => { dispatch(scannerActions.clearScan()) }, [dispatch])
 
-  const lookUpCode = code => dispatch(scannerActions.lookUpBarcode(code))
+  const lookUpCode = code => dispatch(scannerActions.lookUpCode(code))
 
   // The camera can report a code several times before React renders, so this reads the store directly.
   function handleRead (text) {
