@@ -105,9 +105,9 @@ export function mapRelease (body) {
   const identifiers = normalizeList(body.identifiers).map(({ type, value, description }) => (
     { type: normalizeText(type), value: String(value ?? ''), description: convertMarkupToText(description) || null }
   ))
-  return {
-    ...mapSummary({ ...body, cover_image: images[0]?.uri }),
-    ...mapCatalogueFacts(body),
+  // Object.assign, because a literal that starts with a spread is several times slower.
+  return Object.assign(mapSummary(body), mapCatalogueFacts(body), {
+    coverUrl: mapImageUrl(images[0]?.uri ?? body.thumb),
     released: normalizeText(body.released) || null,
     barcodes: identifiers.filter(identifier => identifier.type === 'Barcode').map(identifier => identifier.value),
     identifiers,
@@ -116,7 +116,7 @@ export function mapRelease (body) {
     tracklist: mapTracks(body.tracklist, 'track'),
     credits: mapCredits(body),
     companies: normalizeList(body.companies).map(mapCompany)
-  }
+  })
 }
 
 /** `body` is null for a release that does not exist. `currency` is null when nothing is for sale. */
