@@ -1,13 +1,15 @@
 // A dump on disk: the date in its name, the checksum file beside it, and its decompressed bytes.
 
 import { createHash } from 'node:crypto'
-import { createReadStream, existsSync } from 'node:fs'
-import { access, constants, readFile, stat } from 'node:fs/promises'
+import { createReadStream } from 'node:fs'
+import { access, constants, readdir, readFile, stat } from 'node:fs/promises'
 import { basename, dirname, join } from 'node:path'
 import { createGunzip } from 'node:zlib'
+import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 import { ImportError } from './import-error.js'
 
 const CHUNK_BYTE_COUNT = 1024 * 1024
+const CHECKSUM_FILE_PATTERN = /CHECKSUM.*\.txt$/i
 // sha256sum marks binary mode with an asterisk before the name.
 const CHECKSUM_LINE_PATTERN = /([0-9a-f]{64})[ \t]+\*?(.*\S)/gi
 
@@ -23,19 +25,25 @@ function parseDumpDate (fileName) {
   const dumpDate = /(\d{4})(\d\d)(\d\d)/.exec(fileName)?.slice(1).join('-')
   const date = new Date(dumpDate)
   const isCalendarDate = date.getTime() >= 0 && date.toISOString().startsWith(dumpDate)
-  if (isCalendarDate) return dumpDate
-  throw new ImportError(`The file name "${fileName}" holds no date. Expected discogs_YYYYMMDD_releases.xml.gz.`)
+  if (!isCalendarDate) {
+    throw new ImportError(`The file name "${fileName}" holds no date. Expected discogs_YYYYMMDD_releases.xml.gz.`)
+  }
+  if (date > Date.now() + DAY_MS) throw new ImportError(`The file name's date, ${dumpDate}, is in the future.`)
+  return dumpDate
 }
 
-/** A renamed dump is compared with the line of the name under which Discogs publishes it. */
+/** A download tool can rename both files, so the dump also matches the line with its published name. */
 async function readExpectedChecksum ({ filePath, dumpDate }) {
-  const namePrefix = `discogs_${dumpDate.replaceAll('-', '')}`
-  const checksumPath = join(dirname(filePath), `${namePrefix}_CHECKSUM.txt`)
-  if (!existsSync(checksumPath)) return null
-  const lines = [...(await readFile(checksumPath, 'utf8')).matchAll(CHECKSUM_LINE_PATTERN)]
+  const dateDigits = dumpDate.replaceAll('-', '')
+  const directory = dirname(filePath)
+  const fileNames = (await readdir(directory)).filter(name => CHECKSUM_FILE_PATTERN.test(name))
+  const texts = await Promise.all(fileNames.map(name => readFile(join(directory, name), 'utf8')))
+  const lines = [...texts.join('\n').matchAll(CHECKSUM_LINE_PATTERN)]
   const checksumsByName = new Map(lines.map(([, checksum, name]) => [basename(name), checksum.toLowerCase()]))
-  const checksum = checksumsByName.get(basename(filePath)) ?? checksumsByName.get(`${namePrefix}_releases.xml.gz`)
-  if (!checksum) throw new ImportError(`${checksumPath} lists no checksum for ${basename(filePath)}.`)
+  const publishedName = `discogs_${dateDigits}_releases.xml.gz`
+  const checksum = checksumsByName.get(basename(filePath)) ?? checksumsByName.get(publishedName) ?? null
+  const datedName = fileNames.find(name => name.includes(dateDigits))
+  if (datedName && !checksum) throw new ImportError(`${datedName} lists no checksum for ${basename(filePath)}.`)
   return checksum
 }
 

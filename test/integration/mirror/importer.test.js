@@ -78,9 +78,14 @@ const REFUSED_DUMPS = {
     { bytes, fileName: '20260801.gz', checksumText: `${computeChecksum(truncatedBytes)} ${DUMP_NAME}` },
     /Wrong checksum/
   ],
+  'a wrong checksum in a renamed file': [
+    { bytes, checksumFileName: 'CHECKSUM.txt', checksumText: `${computeChecksum(truncatedBytes)} ${DUMP_NAME}` },
+    /Wrong checksum/
+  ],
   'a checksum file that does not list the dump': [{ bytes, checksumText: '' }, /lists no checksum/],
   'a name without a date': [{ bytes, fileName: 'releases.xml.gz' }, /holds no date/],
   'a name with an impossible date': [{ bytes, dumpDate: '2026-02-30' }, /holds no date/],
+  'a name with a future date': [{ bytes, dumpDate: '2962-08-01' }, /is in the future/],
   'over 0.1% malformed records': [
     { records: [...createRecords(998), '<release id="999"></release>'] },
     /Over 0.1% of the records are malformed: 1 of 999.\n {2}id=999: no title$/

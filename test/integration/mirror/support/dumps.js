@@ -37,8 +37,9 @@ export function computeChecksum (bytes) {
 export function writeDump ({ records, bytes = createDumpBytes(records), dumpDate = '2026-08-01', ...options }) {
   const namePrefix = `discogs_${dumpDate.replaceAll('-', '')}`
   const { fileName = `${namePrefix}_releases.xml.gz`, checksumText } = options
+  const { checksumFileName = `${namePrefix}_CHECKSUM.txt` } = options
   const directory = mkdtempSync(join(rootDirectory, 'dump-'))
   writeFileSync(join(directory, fileName), bytes)
-  if (checksumText !== undefined) writeFileSync(join(directory, `${namePrefix}_CHECKSUM.txt`), checksumText)
+  if (checksumText !== undefined) writeFileSync(join(directory, checksumFileName), checksumText)
   return join(directory, fileName)
 }
