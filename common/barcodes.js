@@ -119,6 +119,11 @@ export function getStoredBarcodeKey (text) {
   return SEPARATED_ADD_ON_PATTERN.test(text) ? removeAddOn(digits) ?? paddedEan : paddedEan ?? removeAddOn(digits)
 }
 
+/** Returns the distinct match keys of those `texts` that are barcodes. */
+export function listStoredBarcodeKeys (texts) {
+  return [...new Set(texts.map(getStoredBarcodeKey))].filter(Boolean)
+}
+
 /**
  * Returns every stored key that denotes a normalized barcode.
  * Sleeves often omit the first digit, the check digit or both.

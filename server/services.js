@@ -80,7 +80,7 @@ export function createServices ({ config, pool, clock, fetch, logger }) {
     wantlistApi: createWantlistApi({ client }),
     searchApi: createSearchApi({ client, mirror, clock }),
     mirror,
-    lookups: createLookups({ clock, details, mirror }),
+    lookups: createLookups({ details, mirror }),
     details,
     prices,
     prefetch,

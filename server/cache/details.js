@@ -12,7 +12,7 @@ function getDetailKey (releaseId) {
 }
 
 /** Returns the Release of a cache entry, or null when it has no body. */
-function buildRelease ({ body, fetchedAt, convertedRecordVersion }) {
+export function buildRelease ({ body, fetchedAt, convertedRecordVersion }) {
   if (!body) return null
   // The catalogue's own body satisfies whichever version the mapper has now. A converted one never gains a field.
   const recordVersion = convertedRecordVersion ?? RELEASE_RECORD_VERSION
@@ -31,8 +31,10 @@ export function createDetails ({ clock, cache, cacheEntries, releaseApi }) {
     return buildRelease(await cache.getEntry({ context, key: getDetailKey(releaseId), maxAgeMs, loadEntry }))
   }
 
+  const readEntry = releaseId => cacheEntries.readEntry(getDetailKey(releaseId))
+
   async function readCachedRecord ({ releaseId }) {
-    const entry = await cacheEntries.readEntry(getDetailKey(releaseId))
+    const entry = await readEntry(releaseId)
     return { entry, isCached: entry.fetchedAt !== null, record: buildRelease(entry) }
   }
 
@@ -55,5 +57,5 @@ export function createDetails ({ clock, cache, cacheEntries, releaseApi }) {
     }
   }
 
-  return { getFreshRecord, readCachedRecord, hasFreshRecord, getRelease }
+  return { getFreshRecord, readCachedRecord, hasFreshRecord, getRelease, readEntry }
 }

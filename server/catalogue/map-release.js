@@ -79,6 +79,8 @@ export function mapSummary (body) {
   }
 }
 
+const isBarcode = text => getStoredBarcodeKey(text) !== null
+
 export function mapSearchRow (row) {
   const { artistCredit, title } = splitSearchTitle(row.title)
   const [formatName, ...descriptions] = normalizeList(row.format)
@@ -93,7 +95,7 @@ export function mapSearchRow (row) {
     styles: row.style
   })
   // `barcode` holds every identifier, matrix numbers included.
-  const barcodes = normalizeList(row.barcode).map(String).filter(text => getStoredBarcodeKey(text) !== null)
+  const barcodes = normalizeList(row.barcode).map(String).filter(isBarcode)
   return { ...summary, ...mapCatalogueFacts(row), barcodes, thumbnailUrl: mapImageUrl(row.thumb) }
 }
 
@@ -117,6 +119,12 @@ export function mapRelease (body) {
     credits: mapCredits(body),
     companies: normalizeList(body.companies).map(mapCompany)
   })
+}
+
+/** Maps a release body to a SearchRow, with further fields that the response schema removes. */
+export function mapMirrorRow (body) {
+  const release = mapRelease(body)
+  return Object.assign(release, { barcodes: release.barcodes.filter(isBarcode), thumbnailUrl: '' })
 }
 
 /** `body` is null for a release that does not exist. `currency` is null when nothing is for sale. */

@@ -3,15 +3,14 @@
 
 import { once } from 'node:events'
 import {
-  completeBarcode, convertToEan8, convertToUpcA, convertToUpcE, getBarcodeLookupKeys, getStoredBarcodeKey,
-  includesBarcode, removeSeparators
+  completeBarcode, convertToEan8, convertToUpcA, convertToUpcE, getBarcodeLookupKeys, includesBarcode, removeSeparators
 } from '@sleevecase/common/barcodes.js'
 import { includesCatalogueNumber } from '@sleevecase/common/catalogue-numbers.js'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { ApiError } from '../shared/errors.js'
 import { checkSearchPage } from './body-checks.js'
 import { mapPage } from './map-lists.js'
-import { mapRelease, mapSearchRow } from './map-release.js'
+import { mapMirrorRow, mapSearchRow } from './map-release.js'
 
 const TEXT_PAGE_SIZE = 50
 const CODE_PAGE_SIZE = 100
@@ -30,12 +29,6 @@ function chooseBarcodeQuery ({ barcode, mirrorRows }) {
   const queries = getBarcodeQueries(barcode)
   const storedCodes = mirrorRows.flatMap(row => row.barcodes).map(removeSeparators)
   return queries.find(query => storedCodes.some(code => code.includes(query))) ?? queries[0]
-}
-
-/** The response schema removes the fields that a SearchRow does not have. */
-function mapMirrorRow (body) {
-  const release = mapRelease(body)
-  return { ...release, barcodes: release.barcodes.filter(text => getStoredBarcodeKey(text) !== null), thumbnailUrl: '' }
 }
 
 /** Keeps the first row of each release. */

@@ -9,7 +9,7 @@ import { formatCount, formatSkippedRecords } from './import-report.js'
 import { dropStagingTables, isLockTimeout, runImportSession } from './import-session.js'
 import { loadRecords } from './loader.js'
 import {
-  CREATE_STAGING_SQL, INDEXING_STATEMENTS, INSERT_METADATA_SQL, READ_STAGING_SIZE_SQL, readMetadata, SWAP_SQL
+  CREATE_STAGING_SQL, INDEXING_STATEMENTS, INSERT_METADATA_SQL, READ_STAGING_SIZE_SQL, readMirrorMetadata, SWAP_SQL
 } from './tables.js'
 
 const MAX_SKIPPED_FRACTION = 0.001
@@ -87,7 +87,7 @@ export async function importDump ({ databaseUrl, filePath, isForced = false, onP
   }
 
   async function replaceMirror (session) {
-    const servedMirror = await readMetadata(session)
+    const servedMirror = await readMirrorMetadata(session)
     const isCompared = servedMirror !== null && !isForced
     if (isCompared) assertNotOlder({ dumpDate, servedMirror })
     if (isChecksumVerified) await verifyChecksum({ dumpFile, onProgress: createReporter('checksum') })

@@ -1,8 +1,7 @@
 // Answers batch lookups of releases and masters from the cache and the mirror. It never calls the catalogue.
 
-import { DETAIL_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
 import { RELEASE_RECORD_VERSION } from '@sleevecase/common/record-versions.js'
-import { isEntryFresh, isFallbackEntry } from '../cache/freshness.js'
+import { buildRelease } from '../cache/details.js'
 import { mapRelease } from '../catalogue/map-release.js'
 
 /** The limit on the JSON of a response's items, which the phone parses in one task. A first item may exceed it. */
@@ -45,30 +44,24 @@ function serializeBoundedResponse ({ knownIds, buildItem, mirrorDate }) {
 }
 
 /** Both lookups resolve to the JSON text of their response. */
-export function createLookups ({ clock, details, mirror }) {
-  /** A converted body has fewer fields than the mirror's, so it answers only for a release that the mirror lacks. */
-  function isEntryPreferred ({ entry, isInMirror }) {
-    const freshnessQuery = { entry, maxAgeMs: DETAIL_MAX_AGE_MS, nowMs: clock.now() }
-    return entry.hasBody && (isEntryFresh(freshnessQuery) || (!isInMirror && isFallbackEntry(freshnessQuery)))
-  }
-
+export function createLookups ({ details, mirror }) {
   async function lookUpReleases (requestedIds) {
     const releaseIds = [...new Set(requestedIds)]
-    const [{ mirrorDate, decodersById }, cacheResults] = await Promise.all([
+    const [{ mirrorDate, decodersById }, entries] = await Promise.all([
       mirror.findReleases({ releaseIds, maxByteCount: MAX_ITEMS_BYTE_COUNT }),
-      Promise.all(releaseIds.map(async releaseId => ({ releaseId, ...await details.readCachedRecord({ releaseId }) })))
+      Promise.all(releaseIds.map(details.readEntry))
     ])
-    const cachedReleasesById = new Map(cacheResults
-      .filter(({ releaseId, entry }) => isEntryPreferred({ entry, isInMirror: decodersById.has(releaseId) }))
-      .map(({ releaseId, record }) => [releaseId, { ...record, isFromMirror: false }]))
+    // A converted body has fewer fields than the mirror's, so it answers only for a release that the mirror lacks.
+    const isPreferred = ([id, entry]) => entry.hasBody && !(entry.convertedRecordVersion && decodersById.has(id))
+    const entriesById = new Map(releaseIds.map((id, index) => [id, entries[index]]).filter(isPreferred))
 
     function buildItem (id) {
-      if (cachedReleasesById.has(id)) return cachedReleasesById.get(id)
+      if (entriesById.has(id)) return Object.assign(buildRelease(entriesById.get(id)), { isFromMirror: false })
       const decodeRelease = decodersById.get(id)
       return decodeRelease && buildMirrorRelease({ body: decodeRelease(), mirrorDate })
     }
 
-    const knownIds = releaseIds.filter(id => cachedReleasesById.has(id) || decodersById.has(id))
+    const knownIds = releaseIds.filter(id => entriesById.has(id) || decodersById.has(id))
     return serializeBoundedResponse({ knownIds, buildItem, mirrorDate })
   }
 

@@ -1,7 +1,7 @@
 // Reads the mirror. Nothing is kept between calls, so every process serves a new import from the moment of its swap.
 
 import { decodeBody } from './body-codec.js'
-import { readMetadata } from './tables.js'
+import { readMirrorMetadata } from './tables.js'
 
 // A placeholder barcode can be on thousands of releases.
 const MAX_BARCODE_MATCH_COUNT = 200
@@ -41,7 +41,7 @@ export function createMirror ({ database }) {
   /** The transaction's lock on `metadata` excludes a swap, so the date, dictionary and rows are of one import. */
   function readRows (sql, parameters) {
     return database.runTransaction(async ({ query }) => {
-      const metadata = await readMetadata({ query })
+      const metadata = await readMirrorMetadata({ query })
       if (!metadata) return { mirrorDate: null, rows: [] }
       return { mirrorDate: metadata.dumpDate, dictionary: metadata.dictionary, rows: await query(sql, parameters) }
     })
@@ -49,7 +49,7 @@ export function createMirror ({ database }) {
 
   /** Returns the dump's date as YYYY-MM-DD, or null without a mirror. */
   async function readDate () {
-    const metadata = await readMetadata(database)
+    const metadata = await readMirrorMetadata(database)
     return metadata?.dumpDate ?? null
   }
 

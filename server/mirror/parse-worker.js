@@ -1,6 +1,6 @@
 // The task of the import's worker threads: converts a batch of records to rows in COPY's text format.
 
-import { getStoredBarcodeKey } from '@sleevecase/common/barcodes.js'
+import { listStoredBarcodeKeys } from '@sleevecase/common/barcodes.js'
 import { encodeBody } from './body-codec.js'
 import { splitRecords } from './record-splitter.js'
 import { parseReleaseRecord } from './release-record.js'
@@ -20,7 +20,7 @@ function formatJson (value) {
 
 export function getBarcodeKeys ({ identifiers = [] }) {
   const barcodes = identifiers.filter(({ type, value }) => type === 'Barcode' && value)
-  return [...new Set(barcodes.map(({ value }) => getStoredBarcodeKey(value)))].filter(Boolean)
+  return listStoredBarcodeKeys(barcodes.map(({ value }) => value))
 }
 
 /** The columns are in the order of tables.js. */

@@ -70,7 +70,7 @@ const READ_METADATA_SQL = `
   FROM mirror.metadata`
 
 /** Returns the served mirror's `{ dumpDate, releaseCount, dictionary }`, or null when none has been imported. */
-export async function readMetadata ({ query }) {
+export async function readMirrorMetadata ({ query }) {
   const [{ isPresent }] = await query('SELECT to_regclass($1) IS NOT NULL AS "isPresent"', ['mirror.metadata'])
   if (!isPresent) return null
   const [metadata] = await query(READ_METADATA_SQL)

@@ -1,7 +1,7 @@
 // Search text, sort keys and facet keys, computed once when a record is stored instead of at every launch.
 // A change to their values needs a migration that recomputes them.
 
-import { getStoredBarcodeKey } from '@sleevecase/common/barcodes.js'
+import { listStoredBarcodeKeys } from '@sleevecase/common/barcodes.js'
 
 import { createSortKey } from '#core/text/sort-key.js'
 import { createFacetKey, createFormatKey } from './facet-keys.js'
@@ -27,7 +27,7 @@ export function addSummaryKeys (summary) {
 export function createDetailKeys ({ barcodes, genres = [], styles = [] }) {
   return {
     barcodeText: createBarcodeSearchText(barcodes),
-    barcodeKeys: [...new Set(barcodes.map(getStoredBarcodeKey))].filter(Boolean),
+    barcodeKeys: listStoredBarcodeKeys(barcodes),
     genreKey: createFacetKey(genres),
     styleKey: createFacetKey(styles)
   }

@@ -84,7 +84,7 @@ test("a mirror release has the dump's date as its age and no API-only data, and 
   assert.deepEqual(catalogue.getRequests(), [])
 })
 
-test('a fresh cached body precedes the mirror, and a converted one follows it', async () => {
+test('a cached body of any age precedes the mirror, and a converted one follows it', async () => {
   await importRecords(createRecords(4, { title: 'Mirrored' }))
   const entries = [{}, { convertedRecordVersion: 1 }, { body: null }, { ageMs: DETAIL_MAX_AGE_MS }]
   for (const [index, entry] of [...entries, ...entries].entries()) await writeCacheEntry({ id: index + 1, ...entry })
@@ -93,9 +93,10 @@ test('a fresh cached body precedes the mirror, and a converted one follows it', 
     [1, 'Cached', false, RELEASE_RECORD_VERSION],
     [2, 'Mirrored', true, RELEASE_RECORD_VERSION],
     [3, 'Mirrored', true, RELEASE_RECORD_VERSION],
-    [4, 'Mirrored', true, RELEASE_RECORD_VERSION],
+    [4, 'Cached', false, RELEASE_RECORD_VERSION],
     [5, 'Cached', false, RELEASE_RECORD_VERSION],
-    [6, 'Cached', false, 1]
+    [6, 'Cached', false, 1],
+    [8, 'Cached', false, RELEASE_RECORD_VERSION]
   ])
 })
 
