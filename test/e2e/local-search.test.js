@@ -64,6 +64,7 @@ test('each kind of further match has its heading and the line that matched', asy
     ['sextant', 'Tracks', 'Track: Sextant Blues'],
     ['dex lamont', 'Credits', 'Credit: Dexter Amory (as Dex Lamont) – Tenor Saxophone'],
     ['LN-4012-B RKM', 'Runouts', 'Runout: LN-4012-B RKM'],
+    ['lamont sextant', 'Words found separately', /Credit: Dexter Amory.*Track: Sextant Blues/],
     ['okonwko', 'Close matches', 'Artist: Ada Okonkwo Quartet']
   ]) {
     await user.typeQuery(query)

@@ -14,14 +14,17 @@ export function createFakeClock () {
     return true
   }
 
+  function addTimer (callback, delayMs) {
+    const timer = { callback, dueOffsetMs: offsetMs + delayMs }
+    timers.add(timer)
+    return timer
+  }
+
   return {
     getNowMs: () => Date.now() + offsetMs,
-    setTimeout (callback, delayMs) {
-      const timer = { callback, dueOffsetMs: offsetMs + delayMs }
-      timers.add(timer)
-      return timer
-    },
+    setTimeout: addTimer,
     clearTimeout: timer => timers.delete(timer),
+    scheduleTask: callback => addTimer(callback, 0),
 
     /** The total time skipped so far. */
     getOffsetMs: () => offsetMs,

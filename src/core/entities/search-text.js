@@ -29,13 +29,30 @@ export function createNameSearchText (name) {
   return joinWords(AMPERSAND_PATTERN.test(name) ? [...words, 'and'] : words)
 }
 
+function joinCodeSegments (segments) {
+  return joinWords([joinSegmentSuffixes(segments)].filter(Boolean))
+}
+
 /** Spaces in a catalogue number, barcode or runout are optional, like punctuation. */
 export function createCodeSearchText (code) {
-  return joinWords([joinSegmentSuffixes(tokenizeText(code).flat())].filter(Boolean))
+  return joinCodeSegments(tokenizeText(code).flat())
 }
 
 function appendIfAbsent (searchText, fieldText) {
   return searchText.includes(fieldText) ? searchText : searchText + fieldText
+}
+
+/**
+ * Also has words that end at each inner number: '008' and 'wap008' for WAP 008 CD. A query's "8" matches those, and
+ * not the '0081' of WAP 0081. They are prefixes of the code's other words, so they add no exact match.
+ */
+export function createCatalogueNumberSearchText (catalogueNumber) {
+  const segments = tokenizeText(catalogueNumber).flat()
+  const listWordsEndingAt = index => [index, Math.max(0, index - 1), 0]
+    .map(startIndex => joinWords([joinSegments(segments.slice(0, index + 1), startIndex)]))
+  return segments.slice(0, -1)
+    .flatMap((segment, index) => LETTER_PATTERN.test(segment) ? [] : listWordsEndingAt(index))
+    .reduce(appendIfAbsent, joinCodeSegments(segments))
 }
 
 /** Covers the artists, title, labels and catalogue numbers of a summary. */
@@ -43,7 +60,7 @@ export function createReleaseSearchText ({ artists = [], artistCredit = '', titl
   const names = [...artists, ...labels.map(label => label.name)]
   const canonicalNames = names.map(name => name.replace(NAMESAKE_SUFFIX_PATTERN, ''))
   const nameTexts = [...new Set([artistCredit, title, ...canonicalNames])].map(createNameSearchText)
-  const fieldTexts = [...nameTexts, ...labels.map(getCatalogueNumber).map(createCodeSearchText)]
+  const fieldTexts = [...nameTexts, ...labels.map(getCatalogueNumber).map(createCatalogueNumberSearchText)]
   return fieldTexts.reduce(appendIfAbsent, '')
 }
 

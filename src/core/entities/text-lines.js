@@ -97,6 +97,8 @@ const INDEXED_TEXT_GETTERS = {
   runout: searchText => searchText.split(LINE_SEPARATOR).map(getIndexedRunoutText).join('')
 }
 
+export const LINE_TYPES = Object.keys(INDEXED_TEXT_GETTERS)
+
 export function getIndexedLineText ({ lines }) {
   return lines.map(({ lineType, searchText }) => INDEXED_TEXT_GETTERS[lineType](searchText)).join('')
 }

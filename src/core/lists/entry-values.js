@@ -3,7 +3,6 @@
 
 import { hasDetailContent } from '#core/entities/details.js'
 import { selectFields } from '#core/entities/list-selectors.js'
-import { mergeTags } from '#core/entities/release-shapes.js'
 import { selectDetailStats } from '#core/entities/selectors.js'
 import { isRecordCurrent } from '#core/entities/tables.js'
 import { createAccountSelector } from '#core/runtime/memoization.js'
@@ -24,15 +23,6 @@ function listSummaryValues ({ year, formats }) {
     values.push({ lineType: 'format', text: [name, ...descriptions].join(', ') }, { lineType: 'variant', text })
   }
   return values.filter(hasText)
-}
-
-function listDetailValues (summary, detailStats) {
-  const stats = detailStats.get(summary.id)
-  return [
-    { lineType: 'country', text: stats?.country },
-    { lineType: 'genre', text: mergeTags(summary.genreKey, stats?.genreKey) },
-    { lineType: 'style', text: mergeTags(summary.styleKey, stats?.styleKey) }
-  ].filter(hasText)
 }
 
 function listFieldValues ({ fieldValues = [] }, fields, fieldType) {
@@ -60,30 +50,34 @@ function createSelectorPerList (createSelector) {
 }
 
 /**
- * Each source has its own index, so an arriving detail or an edited note rebuilds only one.
- * `listValues` receives a summary or, with `isPerItem`, an entry, and the result of `selectContext`.
+ * `columnSelectorName` names a column of LIST_TABLES. `listValues` receives one of its elements and the result of
+ * `selectContext`. The index is rebuilt only when the column or the context changes.
  */
-function createValueSource ({ textKind, isPerItem, isFreeText, selectContext = () => null, listValues }) {
-  return {
+function createValueColumnSelector ({ textKind, columnSelectorName, isFreeText, selectContext, listValues }) {
+  const createValueColumn = (elements, context) => ({
     textKind,
-    selectContext,
     adaptVariant: isFreeText ? variant => variant : requireWholeShortWords,
-    listEntryValues: (entry, context) => listValues(isPerItem ? entry : entry.release, context),
-    selectIndexBuilder: createSelectorPerList(table => createAccountSelector(
-      [isPerItem ? table.selectEntries : table.selectEntrySummaries, selectContext],
-      (elements, context) => shareSteps(buildValueIndex(elements, element => listValues(element, context)))
-    ))
-  }
+    listEntryValues: index => listValues(elements[index], context),
+    buildIndex: shareSteps(buildValueIndex(elements, element => listValues(element, context)))
+  })
+  return createSelectorPerList(table =>
+    createAccountSelector([table[columnSelectorName], selectContext], createValueColumn))
 }
 
-const NOTE_SOURCE = { textKind: 'note', isPerItem: true, selectContext: selectFields }
+const createTextLister = lineType => text => text ? [{ lineType, text }] : []
 
-export const VALUE_SOURCES = [
-  { textKind: 'attribute', listValues: listSummaryValues },
-  { textKind: 'attribute', selectContext: selectDetailStats, listValues: listDetailValues },
+const ATTRIBUTE_SOURCE = { textKind: 'attribute', selectContext: () => null }
+const NOTE_SOURCE = { textKind: 'note', columnSelectorName: 'selectEntries', selectContext: selectFields }
+
+/** Each is `(state, listType) → { textKind, adaptVariant, listEntryValues, buildIndex }`. */
+export const VALUE_COLUMN_SELECTORS = [
+  { ...ATTRIBUTE_SOURCE, columnSelectorName: 'selectEntrySummaries', listValues: listSummaryValues },
+  { ...ATTRIBUTE_SOURCE, columnSelectorName: 'selectCountries', listValues: createTextLister('country') },
+  { ...ATTRIBUTE_SOURCE, columnSelectorName: 'selectGenreKeys', listValues: createTextLister('genre') },
+  { ...ATTRIBUTE_SOURCE, columnSelectorName: 'selectStyleKeys', listValues: createTextLister('style') },
   { ...NOTE_SOURCE, isFreeText: true, listValues: listNoteValues },
   { ...NOTE_SOURCE, listValues: ({ item }, fields) => listFieldValues(item, fields, 'dropdown') }
-].map(createValueSource)
+].map(createValueColumnSelector)
 
 export const selectNameVocabularyBuilder = createSelectorPerList(table => createAccountSelector(
   [table.selectEntrySummaries],

@@ -1,4 +1,4 @@
-// Extends the columns of each list with prices, amounts, tags, rarity bands, the artist order and the copy links.
+// Extends the columns of each list with prices, amounts, tags, countries, rarity bands, artist order and copy links.
 // A column keeps its identity until one of its values changes, so a batch invalidates only what depends on it.
 
 import { getRarityBand } from '@sleevecase/common/rarity.js'
@@ -63,6 +63,10 @@ function listRarityBands (releaseIds, detailStats) {
   return releaseIds.map(releaseId => getRarityBand(detailStats.get(releaseId)?.have))
 }
 
+function listCountries (releaseIds, detailStats) {
+  return releaseIds.map(releaseId => detailStats.get(releaseId)?.country ?? null)
+}
+
 function createTagKeysSelector ({ selectEntrySummaries, keyName }) {
   const selectSummaryKeys = createAccountSelector(
     [selectEntrySummaries],
@@ -99,6 +103,7 @@ function createListTable ({ columns, selectValuation }) {
     ),
     selectGenreKeys: createTagKeysSelector({ selectEntrySummaries, keyName: 'genreKey' }),
     selectStyleKeys: createTagKeysSelector({ selectEntrySummaries, keyName: 'styleKey' }),
+    selectCountries: createAccountSelector([selectReleaseIds, selectDetailStats], listCountries, STABLE_ARRAY_OPTIONS),
     selectCopyLinks: createAccountSelector([selectReleaseIds], linkCopies),
     selectAmounts: createAccountSelector(
       [selectEntries, selectEntryPrices, selectValuation],

@@ -1,10 +1,11 @@
 // Finds the lines that show why an entry is a further match. It runs for each rendered row, not for each match.
 
 import { splitFacetKey } from '#core/entities/facet-keys.js'
-import { createCodeSearchText, createNameSearchText } from '#core/entities/search-text.js'
-import { countTerms, matchVariants } from '#core/search/query-variants.js'
+import {
+  createCatalogueNumberSearchText, createCodeSearchText, createNameSearchText
+} from '#core/entities/search-text.js'
+import { matchVariants, mergeTermMasks, pickLines } from '#core/search/query-variants.js'
 import { getCatalogueNumber } from '#core/text/release-text.js'
-import { VALUE_SOURCES } from './entry-values.js'
 
 const TAG_LINE_TYPES = ['genre', 'style']
 const LEADING_WORD_COUNT = 3
@@ -14,7 +15,7 @@ function listNameLines ({ release: { artistCredit, artists, title, labels }, bar
     ({ lineType, text, termMask: matchVariants(searchText, variants) })
   function createLabelLine (label) {
     const catalogueNumber = getCatalogueNumber(label)
-    const searchText = createNameSearchText(label.name) + createCodeSearchText(catalogueNumber)
+    const searchText = createNameSearchText(label.name) + createCatalogueNumberSearchText(catalogueNumber)
     return createLine('label', `${label.name} ${catalogueNumber}`.trim(), searchText)
   }
   return [
@@ -38,33 +39,24 @@ function createExcerpt (text, matchText) {
   return startIndex > LEADING_WORD_COUNT ? `…${words.slice(startIndex).join(' ')}` : text
 }
 
-function listValueLines ({ entry, valueContexts, variants, inexactMask }) {
-  return VALUE_SOURCES.flatMap((source, index) => {
-    const sourceVariants = variants.map(source.adaptVariant)
-    const matchText = text => matchVariants(createNameSearchText(text), sourceVariants) & inexactMask
+function listValueLines ({ index, valueColumns, variants, inexactMask }) {
+  return valueColumns.flatMap(({ adaptVariant, listEntryValues }) => {
+    const columnVariants = variants.map(adaptVariant)
+    const matchText = text => matchVariants(createNameSearchText(text), columnVariants) & inexactMask
     const createLine = ({ text, ...value }) =>
       ({ ...value, text: createExcerpt(text, matchText), termMask: matchText(text) })
-    return source.listEntryValues(entry, valueContexts[index]).flatMap(splitValue).map(createLine)
+    return listEntryValues(index).flatMap(splitValue).map(createLine)
   })
 }
 
-/** Picks the line with the most words of `termMask`, until no line has one of the remaining words. */
-function pickLines (lines, termMask) {
-  const counts = lines.map(line => countTerms(line.termMask & termMask))
-  const maxCount = Math.max(...counts)
-  if (maxCount === 0) return []
-  const bestLine = lines[counts.indexOf(maxCount)]
-  return [bestLine, ...pickLines(lines, termMask & ~bestLine.termMask)]
-}
-
 /** Returns `{ lineType, text, fieldName }` objects that account for the words which the names do not have as typed. */
-export function listMatchingLines ({ section, match: { entry, line } }) {
-  const { expandedQuery: { requiredMask, literalVariants, variants }, valueContexts, detailStats } = section
+export function listMatchingLines ({ section, match: { entry, index, valueColumns, lines } }) {
+  const { expandedQuery: { requiredMask, literalVariants, variants }, detailStats } = section
   const { release } = entry
   const { barcodes = [], barcodeText = '' } = detailStats.get(release.id) ?? {}
   const inexactMask = requiredMask & ~matchVariants(release.searchText + barcodeText, literalVariants)
   const nameLines = listNameLines({ release, barcodes, variants })
-  const lines = nameLines.concat(listValueLines({ entry, valueContexts, variants, inexactMask }))
-  if (line) return [line, ...pickLines(lines, inexactMask & ~line.termMask)]
-  return pickLines(lines, inexactMask || requiredMask)
+  const otherLines = nameLines.concat(listValueLines({ index, valueColumns, variants, inexactMask }))
+  if (lines.length === 0) return pickLines(otherLines, inexactMask || requiredMask)
+  return lines.concat(pickLines(otherLines, inexactMask & ~mergeTermMasks(lines)))
 }

@@ -28,15 +28,15 @@ function createMaskWriter ({ list: { masks, sortOrder: { indexes, ranks } }, piv
   }
 }
 
-async function matchVariant ({ list: { searchIndex, copyLinks, valueIndexes }, writer, variant, pause }) {
+async function matchVariant ({ list: { searchIndex, copyLinks, valueColumns }, writer, variant, pause }) {
   const { termMask, patterns } = variant
   const { releaseIds } = searchIndex
   const documentIds = findDocumentIdsByPatterns(searchIndex, patterns)
   await pause()
   writer.addTermMask({ textKind: 'name', termMask }, findEntryIndexes({ documentIds, releaseIds }, copyLinks))
-  for (const { source, valueIndex } of valueIndexes) {
-    const indexLists = findValueEntryIndexes(valueIndex, source.adaptVariant(variant).patterns)
-    for (const entryIndexes of indexLists) writer.addTermMask({ textKind: source.textKind, termMask }, entryIndexes)
+  for (const { textKind, adaptVariant, valueIndex } of valueColumns) {
+    const indexLists = findValueEntryIndexes(valueIndex, adaptVariant(variant).patterns)
+    for (const entryIndexes of indexLists) writer.addTermMask({ textKind, termMask }, entryIndexes)
   }
   await pause()
 }

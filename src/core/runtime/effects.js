@@ -19,6 +19,12 @@ export function * sleep (delayMs) {
   })
 }
 
+/** Lets input and rendering run, without waiting for a frame. */
+export function * yieldToEventLoop () {
+  const clock = yield getContext('clock')
+  yield cps(resume => clock.scheduleTask(() => resume(null)))
+}
+
 export function getBackoffDelayMs ({ baseDelayMs, retryIndex, maxDelayMs = Infinity }) {
   return Math.min(baseDelayMs * 2 ** retryIndex, maxDelayMs)
 }

@@ -19,7 +19,7 @@ export function createTimeSlicer (clock) {
     /** Returns to the event loop when the slice has ended. */
     pause () {
       const hasSliceEnded = clock.getNowMs() - sliceStartMs >= SLICE_DURATION_MS
-      return hasSliceEnded ? waitFor(new Promise(resolve => clock.setTimeout(resolve, 0))) : undefined
+      return hasSliceEnded ? waitFor(new Promise(resolve => clock.scheduleTask(resolve))) : undefined
     },
     cancel () {
       isCancelled = true

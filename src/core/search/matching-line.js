@@ -3,7 +3,7 @@
 
 import { LINE_SEPARATOR, ROLE_SEPARATOR } from '#core/entities/text-lines.js'
 import { includesAll } from './query.js'
-import { SPELLING_BIT, countTerms, matchVariants } from './query-variants.js'
+import { SPELLING_BIT, countTerms, matchVariants, mergeTermMasks } from './query-variants.js'
 
 const WHOLE_WORD_SCORE = 0.5
 
@@ -12,8 +12,7 @@ const removeSpaces = text => text.replaceAll(' ', '')
 /** Returns a function that scores one line of the group, or null when no line of `groupText` can match. */
 function createWordScorer (groupText, { words, variants }, missingMask) {
   const groupVariants = variants.filter(variant => includesAll(groupText, variant.patterns))
-  const groupMask = groupVariants.reduce((termMask, variant) => termMask | variant.termMask, 0)
-  if ((missingMask & ~groupMask) !== 0) return null
+  if ((missingMask & ~mergeTermMasks(groupVariants)) !== 0) return null
 
   return searchText => {
     const termMask = matchVariants(searchText, groupVariants)
@@ -67,7 +66,7 @@ function findBestLine (groupText, scoreLine) {
   return best
 }
 
-/** Returns the best `{ lineType, text, score, termMask }` with every word of `missingMask`, or null. */
+/** Returns the best `{ lineType, text, score, termMask, endsAtWordEnd }` with every word of `missingMask`, or null. */
 export function findMatchingLine ({ lineGroups, expandedQuery, missingMask }) {
   let bestLine = null
   for (const group of lineGroups) {
@@ -77,7 +76,8 @@ export function findMatchingLine ({ lineGroups, expandedQuery, missingMask }) {
     const { score, searchText, index } = findBestLine(group.searchText, scoreLine)
     if (score <= (bestLine?.score ?? 0)) continue
     const termMask = missingMask | matchVariants(searchText, expandedQuery.variants)
-    bestLine = { lineType: group.lineType, text: group.text.split(LINE_SEPARATOR)[index], score, termMask }
+    const text = group.text.split(LINE_SEPARATOR)[index]
+    bestLine = { lineType: group.lineType, text, score, termMask, endsAtWordEnd: !Number.isInteger(score) }
   }
   return bestLine
 }

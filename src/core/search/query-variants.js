@@ -2,6 +2,7 @@
 // Each word has one bit in a term mask. A variant `{ termMask, patterns }` stands for the words of its mask in any
 // search text that contains all its patterns: ' word' is a prefix, and ' word ' a whole word.
 
+import { areArraysEqual } from '#core/runtime/arrays.js'
 import { hasOnlyLetters } from '#core/text/vocabulary.js'
 import { DIGIT_PATTERN, createTerm, includesAll, tokenizeQuery } from './query.js'
 
@@ -9,15 +10,18 @@ const MAX_TERM_COUNT = 24
 /** Set by a variant with another spelling. It lies above the bit of every word. */
 export const SPELLING_BIT = 1 << MAX_TERM_COUNT
 
-const OPTIONAL_WORDS = ['the', 'and', 'n']
+export const OPTIONAL_WORDS = ['the', 'and', 'n']
 const LABEL_SUFFIXES = ['records', 'recordings']
+// Most copies have these words in a grade, and most tracklists in a title.
+const COMMON_WORD_PATTERN = /^(?:[a-z]{1,2}|\d|very|good|near|plus|for|from|with|you)$/
 const MIN_LABEL_SUFFIX_LENGTH = 3
 const MAX_SPLIT_WORD_LENGTH = 30
 const MAX_INITIAL_COUNT = 4
 const MAX_JOINED_WORD_COUNT = 3
 const MAX_JOINED_CODE_PART_COUNT = 6
 const ZERO_PADDINGS = ['', '0', '00', '000']
-const NUMBER_PATTERN = /^0*(\d+)$/
+const MAX_PADDED_NUMBER_COUNT = 3
+const LEADING_ZEROS_PATTERN = /^0*(?=\d)/
 const SHORT_TEXT_PATTERN = /^[!-~]?$/
 
 /** One Latin letter or digit starts a word in almost every tracklist. */
@@ -30,24 +34,31 @@ function listLiteralForms (segments) {
   return [[joinedPrefix], ...splitForms]
 }
 
-// "subpop" for Sub Pop, and "rdb" for R. D. B.
+// "subpop" for Sub Pop, "rdb" for R. D. B., and "bbking" for B. B. King.
 function listSpacedForms (word) {
   if (word.length > MAX_SPLIT_WORD_LENGTH || !hasOnlyLetters(word)) return []
   const letters = [...word]
   const insertSpace = index => `${letters.slice(0, index).join('')} ${letters.slice(index).join('')}`
   const phrases = letters.slice(1).map((_, index) => insertSpace(index + 1))
   if (letters.length > 2 && letters.length <= MAX_INITIAL_COUNT) phrases.push(letters.join(' '))
+  if (letters.length > MAX_INITIAL_COUNT) phrases.push(`${letters[0]} ${letters[1]} ${letters.slice(2).join('')}`)
   return phrases.map(phrase => [` ${phrase} `])
 }
 
-// "56" for 056, and "ankst056" for ANKST 56.
+// "56" for 056, "ankst056" for ANKST 56, and "47cd" for 047CD. It pads one number, or all of them equally.
 function listPaddedForms (segments) {
-  const [typedNumber, digits] = NUMBER_PATTERN.exec(segments.at(-1)) ?? []
-  if (!digits) return []
-  return ZERO_PADDINGS
-    .map(padding => padding + digits)
-    .filter(number => number !== typedNumber)
-    .flatMap(number => listLiteralForms([...segments.slice(0, -1), `${number} `]))
+  const numberIndexes = [...segments.keys()]
+    .filter(index => DIGIT_PATTERN.test(segments[index]))
+    .slice(-MAX_PADDED_NUMBER_COUNT)
+  const padNumbers = (indexes, padding) => segments
+    .map((segment, index) => indexes.includes(index) ? segment.replace(LEADING_ZEROS_PATTERN, padding) : segment)
+  const indexLists = numberIndexes.map(index => [index]).concat(numberIndexes.length > 1 ? [numberIndexes] : [])
+  // A final number is a whole word. Otherwise "1" would match every barcode that starts with 01.
+  const ending = DIGIT_PATTERN.test(segments.at(-1)) ? ' ' : ''
+  return indexLists
+    .flatMap(indexes => ZERO_PADDINGS.map(padding => padNumbers(indexes, padding)))
+    .filter(paddedSegments => !areArraysEqual(paddedSegments, segments))
+    .flatMap(paddedSegments => listLiteralForms([...paddedSegments.slice(0, -1), paddedSegments.at(-1) + ending]))
 }
 
 // "radio head" for Radiohead, and "984 730-2" for 9847302.
@@ -79,7 +90,14 @@ function createRequiredMask (words) {
   return createTermMask(words, (word, index) => isShortText(requiredText) || !isOptionalWord(word, index))
 }
 
-/** Returns `{ words, requiredMask, literalVariants, variants }`. `variants` include the literal ones. */
+function requireWholeWords ({ termMask, patterns }) {
+  return { termMask, patterns: patterns.map(pattern => `${pattern.trimEnd()} `) }
+}
+
+/**
+ * Returns `{ words, requiredMask, distinctiveMask, literalVariants, variants, wholeWordVariants }`.
+ * `variants` include the literal ones. `distinctiveMask` has the required words that are neither short nor common.
+ */
 export function expandQuery (query) {
   const tokens = tokenizeQuery(query).slice(0, MAX_TERM_COUNT)
   const words = tokens.map(segments => segments.join(''))
@@ -90,15 +108,27 @@ export function expandQuery (query) {
     tokens.map(listPaddedForms).flatMap(createVariants),
     words.flatMap((_, index) => listJoinedVariants(words, index))
   )
-  return { words, requiredMask: createRequiredMask(words), literalVariants, variants }
+  const requiredMask = createRequiredMask(words)
+  const distinctiveMask = requiredMask & createTermMask(words, word => !COMMON_WORD_PATTERN.test(word))
+  const wholeWordVariants = variants.map(requireWholeWords)
+  return { words, requiredMask, distinctiveMask, literalVariants, variants, wholeWordVariants }
+}
+
+/** `phraseLists` has for each word an array of phrases that can stand for it. A match of one also sets `extraMask`. */
+export function addPhrases (expandedQuery, phraseLists, extraMask = 0) {
+  const addedVariants = phraseLists.flatMap((phrases, index) =>
+    phrases.map(phrase => ({ termMask: 1 << index | extraMask, patterns: [` ${phrase} `] })))
+  return {
+    ...expandedQuery,
+    requiredMask: expandedQuery.requiredMask | extraMask,
+    variants: expandedQuery.variants.concat(addedVariants),
+    wholeWordVariants: expandedQuery.wholeWordVariants.concat(addedVariants)
+  }
 }
 
 /** Returns a query that matches only with one of the spellings. `spellingLists` has an array for each word. */
 export function addSpellings (expandedQuery, spellingLists) {
-  const spellingVariants = spellingLists.flatMap((spellings, index) =>
-    spellings.map(spelling => ({ termMask: 1 << index | SPELLING_BIT, patterns: [` ${spelling} `] })))
-  const { requiredMask, variants } = expandedQuery
-  return { ...expandedQuery, requiredMask: requiredMask | SPELLING_BIT, variants: variants.concat(spellingVariants) }
+  return addPhrases(expandedQuery, spellingLists, SPELLING_BIT)
 }
 
 /** Returns the mask of the words that `searchText` has in any of `variants`. */
@@ -112,4 +142,18 @@ export function matchVariants (searchText, variants) {
 
 export function countTerms (termMask) {
   return termMask === 0 ? 0 : 1 + countTerms(termMask & termMask - 1)
+}
+
+/** Returns the union of the `termMask` of variants or lines. */
+export function mergeTermMasks (elements) {
+  return elements.reduce((mergedMask, { termMask }) => mergedMask | termMask, 0)
+}
+
+/** Picks the first line with the most words of `termMask`, until no line has one of the remaining words. */
+export function pickLines (lines, termMask) {
+  const counts = lines.map(line => countTerms(line.termMask & termMask))
+  const maxCount = Math.max(0, ...counts)
+  if (maxCount === 0) return []
+  const bestLine = lines[counts.indexOf(maxCount)]
+  return [bestLine, ...pickLines(lines, termMask & ~bestLine.termMask)]
 }

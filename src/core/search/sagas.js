@@ -5,7 +5,7 @@ import { call, select } from 'redux-saga/effects'
 import { selectSummaries } from '#core/entities/list-selectors.js'
 import { selectAreDeferredTablesLoaded, selectDetailStats } from '#core/entities/selectors.js'
 import { areArraysEqual } from '#core/runtime/arrays.js'
-import { sleep, waitForState } from '#core/runtime/effects.js'
+import { sleep, waitForState, yieldToEventLoop } from '#core/runtime/effects.js'
 import { runOptionalTask } from '#core/runtime/supervision.js'
 import { indexPendingTexts } from './search-index.js'
 import { selectReleaseIndex } from './selectors.js'
@@ -19,7 +19,7 @@ export function * updateOnReleaseChanges (update, otherSelectors = []) {
   yield call(waitForState, selectAreDeferredTablesLoaded)
   while (true) {
     const inputs = yield select(selectInputs)
-    yield call(sleep, 0)
+    yield call(yieldToEventLoop)
     yield call(runOptionalTask, update)
     yield call(waitForState, state => !areArraysEqual(selectInputs(state), inputs))
     yield call(sleep, UPDATE_DELAY_MS)
@@ -27,7 +27,9 @@ export function * updateOnReleaseChanges (update, otherSelectors = []) {
 }
 
 function * indexInSteps () {
-  while (indexPendingTexts((yield select(selectReleaseIndex)).searchIndex, STEP_CHARACTER_COUNT)) yield call(sleep, 0)
+  while (indexPendingTexts((yield select(selectReleaseIndex)).searchIndex, STEP_CHARACTER_COUNT)) {
+    yield call(yieldToEventLoop)
+  }
 }
 
 export function * watchReleaseIndex () {

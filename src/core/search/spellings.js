@@ -54,6 +54,12 @@ function findVocabularyWords (vocabulary, { minLength, maxLength, fragments }) {
   return words
 }
 
+/** Returns the words of `vocabularies` and of the stored lines that fit `criteria`. A word can occur several times. */
+export async function findKnownWords ({ criteria, vocabularies, reader }) {
+  const storedWords = await reader.findWords('textLines', criteria)
+  return storedWords.concat(...vocabularies.map(vocabulary => findVocabularyWords(vocabulary, criteria)))
+}
+
 // A lower bound of the edit distance, which costs a small fraction of measuring it.
 function hasMoreForeignLetters (candidate, word, maxCount) {
   let count = 0
@@ -74,8 +80,7 @@ function isCloseSpelling (word, candidate) {
 export async function findSpellings ({ word, vocabularies, reader, pause }) {
   if (!isVocabularyWord(word)) return []
   const criteria = createWordCriteria(word)
-  const storedWords = await reader.findWords('textLines', criteria)
-  const candidates = storedWords.concat(...vocabularies.map(vocabulary => findVocabularyWords(vocabulary, criteria)))
+  const candidates = await findKnownWords({ criteria, vocabularies, reader })
   const maxEditCount = criteria.fragments.length - 1
   const isSpelling = candidate =>
     !hasMoreForeignLetters(candidate, word, maxEditCount) && isCloseSpelling(word, candidate)

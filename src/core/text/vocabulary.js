@@ -1,6 +1,6 @@
 // Selects the words of a search text that a misspelled query word can stand for.
 
-const MIN_VOCABULARY_WORD_LENGTH = 4
+export const MIN_VOCABULARY_WORD_LENGTH = 4
 const MAX_VOCABULARY_WORD_LENGTH = 30
 const WORD_PATTERN = /^(?:[a-z]+|[\p{L}\p{M}]+)$/u
 

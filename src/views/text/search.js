@@ -10,6 +10,7 @@ export const SECTION_TITLES = {
   track: 'Tracks',
   credit: 'Credits',
   runout: 'Runouts',
+  combination: 'Words found separately',
   close: 'Close matches'
 }
 

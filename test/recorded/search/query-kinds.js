@@ -36,6 +36,19 @@ const listNumbers = release => release.labels.map(({ name, catno }) => `${name} 
 const ONE_EDIT = { wordPattern: /(?<=^| )[a-z]{5,}(?= |$)/i, listEditRanges: length => [[0, length]] }
 const TWO_EDITS = { wordPattern: /(?<=^| )[a-z]{10,}(?= |$)/i, listEditRanges: length => [[5, length], [0, 4]] }
 
+const listTrackArtists = release => release.tracklist.flatMap(track => track.artists ?? [])
+const listTrackTitles = release => release.tracklist.map(track => track.title)
+const listSurnames = release => release.credits.map(credit => credit.name.split(' ').at(-1))
+
+function combineFacts (listFirstFacts, listSecondFacts) {
+  return ({ release, notes, pickItem }) => {
+    const firstFacts = listFirstFacts(release, notes)
+    if (firstFacts.length === 0) return []
+    const firstFact = pickItem(firstFacts)
+    return listSecondFacts(release, notes).filter(fact => fact !== firstFact).map(fact => `${firstFact} ${fact}`)
+  }
+}
+
 export const QUERY_KINDS = {
   'track artist and title': ({ release }) =>
     release.tracklist.filter(track => track.artistCredit).map(track => `${track.artistCredit} ${track.title}`),
@@ -60,10 +73,17 @@ export const QUERY_KINDS = {
   }),
   'one edit': misspellNames({ listNames: listArtists, ...ONE_EDIT }),
   'two edits': misspellNames({ listNames: listArtists, ...TWO_EDITS }),
-  'one edit in a track artist': misspellNames({
-    listNames: release => release.tracklist.flatMap(track => track.artists ?? []),
-    ...ONE_EDIT
-  }),
+  'one edit in a track artist': misspellNames({ listNames: listTrackArtists, ...ONE_EDIT }),
   runout: ({ release }) =>
-    release.identifiers.filter(({ type }) => type === 'Matrix / Runout').map(({ value }) => value)
+    release.identifiers.filter(({ type }) => type === 'Matrix / Runout').map(({ value }) => value),
+  'credit and track': combineFacts(listSurnames, listTrackTitles),
+  'two credits': combineFacts(listSurnames, listSurnames),
+  'two track artists': combineFacts(listTrackArtists, listTrackArtists),
+  'track and note': combineFacts(listTrackTitles, (release, notes) => notes),
+  'unpadded inner number': rewriteTexts({ listTexts: listNumbers, pattern: /(?<!\d)0+(?=\d+\D)/, replacement: '' }),
+  'three or more joined words': rewriteTexts({
+    listTexts: listNames,
+    pattern: /^[a-z]+( [a-z]+){2,}$/i,
+    replacement: name => name.replaceAll(' ', '')
+  })
 }

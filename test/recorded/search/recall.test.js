@@ -40,7 +40,7 @@ function createSubject (detail) {
   return { release, notes: [notes, ...fieldValues.map(({ value }) => value)].filter(Boolean) }
 }
 
-test('1,000 seeded queries find at least 98% of their releases', async t => {
+test('1,300 seeded queries find at least 98% of their releases', async t => {
   const subjects = details.map(createSubject)
   const misses = []
   let queryCount = 0
@@ -53,11 +53,11 @@ test('1,000 seeded queries find at least 98% of their releases', async t => {
     }
   }
   t.diagnostic(`missCount=${misses.length} ${misses.join('; ')}`)
-  assert.equal(queryCount, 1000)
-  assert.ok(misses.length <= 20, misses.join('\n'))
+  assert.equal(queryCount, 1300)
+  assert.ok(misses.length <= queryCount * 0.02, misses.join('\n'))
 })
 
-test('200 artists that the account does not own have no exact match', async t => {
+test('200 artists that the account does not own have no exact match, and at most 2% match separate lines', async t => {
   const dumpText = gunzipSync(readFileSync(path.join(directory, 'dump/discogs_20260801_releases.xml.gz'))).toString()
   const names = Array.from(dumpText.matchAll(/<artists><artist><id>\d+<\/id><name>([A-Za-z\d ]+)</g), match => match[1])
   const foldText = text => text.normalize('NFD').toLowerCase().replace(/\p{M}/gu, '')
@@ -75,9 +75,14 @@ test('200 artists that the account does not own have no exact match', async t =>
   const unownedNames = sampledNames.filter(name => !isListedPrefix(name))
   t.diagnostic(`${sampledNames.length - unownedNames.length} of ${sampledNames.length} names are listed prefixes`)
   assert.ok(unownedNames.length >= UNOWNED_ARTIST_COUNT)
+  const combinedNames = []
   for (const name of unownedNames.slice(0, UNOWNED_ARTIST_COUNT)) {
-    assert.deepEqual([name, (await search(name)).exactIds], [name, []])
+    const { exactIds, sections } = await search(name)
+    assert.deepEqual([name, exactIds], [name, []])
+    if (sections.some(({ sectionType }) => sectionType === 'combination')) combinedNames.push(name)
   }
+  t.diagnostic(`combinedNames=${combinedNames}`)
+  assert.ok(combinedNames.length <= UNOWNED_ARTIST_COUNT * 0.02, combinedNames.join('\n'))
 })
 
 // A third value is an artist that the reference query matches only by the starts of unrelated words.

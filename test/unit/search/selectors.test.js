@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { VALUE_COLUMN_SELECTORS } from '#core/lists/entry-values.js'
 import { selectLocalMatches } from '#core/lists/search-results.js'
 import { addDetails, createState } from '#test/support/store-state.js'
 
@@ -20,4 +21,21 @@ test('selectLocalMatches lists owned and wanted releases separately, once each, 
 test('matches keep their identity when an unrelated detail arrives', () => {
   const nextState = addDetails(state, [{ id: 5, barcodes: ['012345678905'] }])
   assert.equal(selectLocalMatches(state, 'blue'), selectLocalMatches(nextState, 'blue'))
+})
+
+test('an arriving detail replaces only the value indexes whose values it changes', () => {
+  let currentState = state
+  const selectColumns = () => VALUE_COLUMN_SELECTORS.map(selectColumn => selectColumn(currentState, 'collection'))
+  for (const [detail, expectedLineTypes] of [
+    [{ id: 1, have: 5 }, []],
+    [{ id: 1, country: 'US' }, ['country']],
+    [{ id: 1, country: 'US', have: 6 }, []],
+    [{ id: 1, country: 'US', styles: ['Modal'] }, ['style']],
+    [{ id: 2, country: 'Canada' }, []]
+  ]) {
+    const previousColumns = selectColumns()
+    currentState = addDetails(currentState, [detail])
+    const columns = selectColumns().filter(column => !previousColumns.includes(column))
+    assert.deepEqual(columns.map(column => column.listEntryValues(0)[0].lineType), expectedLineTypes)
+  }
 })

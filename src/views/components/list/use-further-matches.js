@@ -7,7 +7,7 @@ import { selectFurtherMatches } from '#core/search/selectors.js'
 import { searchActions } from '#core/search/slice.js'
 import { SECTION_TITLES } from '#views/text/search.js'
 
-// A search that ends within this time replaces the previous rows without a loading state between them.
+// A search that ends within this time replaces the previous rows without an empty list between them.
 const LOADING_DELAY_MS = 150
 const COLLAPSED_ROW_COUNT = 10
 const NO_SECTION_TYPES = []
@@ -28,9 +28,10 @@ function createRows ({ result: { sections }, expandedTypes, expandSections }) {
   }))
 }
 
-function getStatus ({ hasQuery, result }) {
-  if (result) return result.hasFailed ? 'failed' : 'ready'
-  return hasQuery ? 'loading' : 'idle'
+function getStatus ({ hasQuery, result, isOutdated }) {
+  if (!hasQuery) return 'idle'
+  if (!result || isOutdated) return 'loading'
+  return result.hasFailed ? 'failed' : 'ready'
 }
 
 function isKeystrokeApart (firstQuery, secondQuery) {
@@ -39,7 +40,8 @@ function isKeystrokeApart (firstQuery, secondQuery) {
 
 /**
  * `views` must keep their identity between renders. `status` is 'idle' without a query, then 'loading', and 'ready'
- * or 'failed'. After a failure, `rows` has the matches that needed no stored detail.
+ * or 'failed'. After a failure, `rows` has the matches that needed no stored detail. While 'loading', `result` and
+ * `rows` may be those of the previous query, so their being empty says nothing about the current one.
  */
 export function useFurtherMatches (views) {
   const dispatch = useDispatch()
@@ -87,5 +89,5 @@ export function useFurtherMatches (views) {
     dispatch(searchActions.endSearch({ searchId }))
     startSearch(result.pageCount)
   }
-  return { status: getStatus({ hasQuery, result }), result, rows, findMore, retry }
+  return { status: getStatus({ hasQuery, result, isOutdated }), result, rows, findMore, retry }
 }

@@ -43,7 +43,7 @@ function NoMatches ({ query, search, onSearchCatalogue }) {
     <NoMatchState
       search={search}
       title='No saved record matches'
-      message={`Nothing saved on this phone fits “${search.result?.views[0].query.trim()}”.`}
+      message={`Nothing saved on this phone fits “${query}”.`}
       buttons={isOnline && [{ label: 'Search the catalogue', onPress: onSearchCatalogue }]}
     />
   )
