@@ -13,26 +13,40 @@ const PRICE_RETENTION_MS = OWNED_PRICE_MAX_AGE_MS + RESULT_RETENTION_MS
 const COMPLETED_ADD_RETENTION_MS = 90 * DAY_MS
 const SESSION_PRUNING_INTERVAL_MS = 60_000
 
+/** Leaves locked rows to the next cycle, because waiting for one while holding others can deadlock. */
+function createDeleteSql (table, condition) {
+  return `DELETE FROM ${table}
+    WHERE ctid = ANY(ARRAY(SELECT ctid FROM ${table} WHERE ${condition} FOR UPDATE SKIP LOCKED))`
+}
+
 const PRUNING_RULES = [
-  { maxAgeMs: 0, sql: 'DELETE FROM pending_sign_ins WHERE expires_at <= $1' },
-  { maxAgeMs: 0, sql: 'DELETE FROM add_locks WHERE expires_at <= $1' },
+  { maxAgeMs: 0, sql: createDeleteSql('pending_sign_ins', 'expires_at <= $1') },
+  { maxAgeMs: 0, sql: createDeleteSql('add_locks', 'expires_at <= $1') },
   {
     maxAgeMs: SESSION_MAX_IDLE_MS,
-    sql: `DELETE FROM accounts WHERE last_request_at <= $1
-      OR (encrypted_credentials IS NULL AND NOT EXISTS (SELECT FROM add_requests WHERE account_id = accounts.id))`
+    sql: createDeleteSql('accounts', `last_request_at <= $1
+      OR (encrypted_credentials IS NULL AND NOT EXISTS (SELECT FROM add_requests WHERE account_id = accounts.id))`)
   },
   {
     maxAgeMs: COMPLETED_ADD_RETENTION_MS,
-    sql: 'DELETE FROM add_requests WHERE instance_id IS NOT NULL AND created_at <= $1'
+    sql: createDeleteSql('add_requests', 'instance_id IS NOT NULL AND created_at <= $1')
   },
-  { maxAgeMs: RESULT_RETENTION_MS, sql: 'DELETE FROM prefetch_jobs WHERE finished_at <= $1' },
+  { maxAgeMs: RESULT_RETENTION_MS, sql: createDeleteSql('prefetch_jobs', 'finished_at <= $1') },
   {
     maxAgeMs: PREFETCH_MAX_IDLE_MS,
-    sql: `DELETE FROM prefetch_jobs
-      WHERE status = 'pending' AND account_id IN (SELECT id FROM accounts WHERE last_request_at <= $1)`
+    // Deleting a pending job updates prefetch_backlogs, which queuing locks while it holds the queue row.
+    sql: createDeleteSql('prefetch_jobs', `status = 'pending' AND account_id IN (
+      SELECT account_id FROM prefetch_queues queue JOIN accounts ON id = account_id
+      WHERE last_request_at <= $1 FOR NO KEY UPDATE OF queue SKIP LOCKED)`)
   },
-  { maxAgeMs: DETAIL_RETENTION_MS, sql: "DELETE FROM cache_entries WHERE entry_type = 'detail' AND fetched_at <= $1" },
-  { maxAgeMs: PRICE_RETENTION_MS, sql: "DELETE FROM cache_entries WHERE entry_type <> 'detail' AND fetched_at <= $1" },
+  {
+    maxAgeMs: DETAIL_RETENTION_MS,
+    sql: createDeleteSql('cache_entries', "entry_type = 'detail' AND fetched_at <= $1")
+  },
+  {
+    maxAgeMs: PRICE_RETENTION_MS,
+    sql: createDeleteSql('cache_entries', "entry_type <> 'detail' AND fetched_at <= $1")
+  },
   {
     maxAgeMs: PRICE_RETENTION_MS,
     sql: `UPDATE accounts SET has_seller_settings = NULL, seller_status_fetched_at = NULL
@@ -40,7 +54,7 @@ const PRUNING_RULES = [
   },
   {
     maxAgeMs: 0,
-    sql: 'DELETE FROM cache_entries WHERE fetched_at IS NULL AND (leased_until IS NULL OR leased_until <= $1)'
+    sql: createDeleteSql('cache_entries', 'fetched_at IS NULL AND (leased_until IS NULL OR leased_until <= $1)')
   }
 ]
 

@@ -5,8 +5,8 @@ ALTER TABLE prefetch_queues DROP turn_number;
 
 CREATE TYPE prefetch_job_class AS ENUM ('missing', 'refresh');
 
--- The earlier jobs become refreshes, so that their backlog delays no newcomer. An app queues what it lacks at every
--- launch, which makes those jobs missing.
+-- The earlier jobs become refreshes, so that their backlog delays no newcomer. A job becomes missing when an app
+-- queues it with isRefresh=false.
 ALTER TABLE prefetch_jobs
   ADD job_class prefetch_job_class NOT NULL DEFAULT 'refresh',
   ADD position bigint NOT NULL DEFAULT 0, -- orders the account's pending jobs of the class

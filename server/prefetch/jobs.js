@@ -98,6 +98,11 @@ export function createPrefetchJobs ({ database, clock, policy }) {
     await database.query(RETRY_JOB_SQL, [job.account.id, job.jobClass, job.id, getAvailableDate(delayMs), failureCount])
   }
 
+  /** As retryJob, but starts a new lease and does not count the attempt. */
+  function deferJob (job) {
+    return retryJob({ job, delayMs: JOB_LEASE_MS, failureCount: job.failureCount })
+  }
+
   async function endLease (job) {
     await database.query(END_LEASE_SQL, [job.id])
   }
@@ -107,5 +112,5 @@ export function createPrefetchJobs ({ database, clock, policy }) {
     await database.query(RESTORE_TURN_SQL, [job.account.id, job.jobClass])
   }
 
-  return { leaseJob, excludeCredentials, completeJob, failJob, retryJob, endLease, restoreTurn }
+  return { leaseJob, excludeCredentials, completeJob, failJob, retryJob, deferJob, endLease, restoreTurn }
 }

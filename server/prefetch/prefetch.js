@@ -15,24 +15,25 @@ export function createPrefetch (dependencies) {
   const { readResults } = createPrefetchResults({ ...dependencies, estimator })
   const prefetchJobs = createPrefetchJobs(dependencies)
   const createWorkers = jobClass => createPrefetchWorkers({ ...dependencies, prefetchJobs, jobClass })
-  const workersByClass = new Map(JOB_CLASSES.map(jobClass => [jobClass, createWorkers(jobClass)]))
+  const workerPools = JOB_CLASSES.map(createWorkers)
+  const pollJobs = () => workerPools.forEach(workers => workers.pollJobs())
 
   /** As the queue's enqueueJobs, and starts on the jobs at once. */
   async function submitJobs (batch) {
     const queueCounts = await queue.enqueueJobs(batch)
-    workersByClass.get(batch.jobClass).pollJobs()
-    if (batch.jobClass === PRIORITIES.missing) estimator.sampleLoad()
+    pollJobs()
+    if (batch.jobClass !== PRIORITIES.refresh) estimator.sampleLoad()
     return queueCounts
   }
 
   function start () {
-    for (const workers of workersByClass.values()) workers.pollJobs()
+    pollJobs()
     estimator.sampleLoad()
     budgetReport.start()
   }
 
   function stop () {
-    return Promise.all([...workersByClass.values(), estimator, budgetReport].map(service => service.stop()))
+    return Promise.all([...workerPools, estimator, budgetReport].map(service => service.stop()))
   }
 
   return { queue, submitJobs, readResults, start, stop }

@@ -38,6 +38,11 @@ const LOWER_MAX_AGE_SQL = `
   UPDATE prefetch_jobs SET max_age_ms = $4
   WHERE account_id = $1 AND resource_type = $2 AND release_id = ANY($3) AND max_age_ms > $4`
 
+const FIND_REFRESHABLE_JOBS_SQL = `
+  SELECT release_id AS "releaseId" FROM prefetch_jobs
+  WHERE account_id = $1 AND resource_type = $2 AND release_id = ANY($3)
+    AND (status = 'fetched' OR (status = 'pending' AND job_class = 'refresh'))`
+
 const FIND_DELAYED_FAILURES_SQL = `
   SELECT release_id AS "releaseId" FROM prefetch_jobs
   WHERE account_id = $1 AND resource_type = $2 AND release_id = ANY($3) AND status = 'failed' AND available_at > $4`
@@ -107,6 +112,18 @@ export function createPrefetchQueue ({ config, database, clock, recordCaches }) 
     return jobs.map(job => job.releaseId)
   }
 
+  /** Without `jobClass`, a release is a refresh if it has a fetched job or a pending refresh. Missing comes first. */
+  async function splitBatchByClass (batch) {
+    const { query, account, group, releaseIds, positions } = batch
+    if (batch.jobClass || releaseIds.length === 0) return [batch]
+    const jobs = await query(FIND_REFRESHABLE_JOBS_SQL, [account.id, group.resourceType, releaseIds])
+    const refreshIds = new Set(jobs.map(job => job.releaseId))
+    return JOB_CLASSES.map(jobClass => {
+      const isInClass = (value, index) => refreshIds.has(releaseIds[index]) === (jobClass === PRIORITIES.refresh)
+      return { ...batch, jobClass, releaseIds: releaseIds.filter(isInClass), positions: positions?.filter(isInClass) }
+    }).filter(classBatch => classBatch.releaseIds.length > 0)
+  }
+
   async function createEndPositions ({ query, account, jobClass, releaseIds }) {
     const [{ position }] = await query(END_POSITION_SQL, [account.id, jobClass])
     return releaseIds.map((releaseId, index) => position + index)
@@ -149,11 +166,12 @@ export function createPrefetchQueue ({ config, database, clock, recordCaches }) 
     return runWithLockedQueue(account.id, async query => {
       const batch = { query, account, jobClass, group, releaseIds, positions }
       const delayedIds = await findDelayedReleaseIds(batch)
-      await insertJobs(batch)
+      const classBatches = await splitBatchByClass(batch)
+      for (const classBatch of classBatches) await insertJobs(classBatch)
       await finishJobs({ ...batch, releaseIds: freshIds, status: 'fetched' })
       await finishJobs({ ...batch, releaseIds: delayedIds, status: 'failed' })
       if (resourceType === 'price') await query(ADVANCE_FIRST_PRICE_SQL, [account.id])
-      return enforceJobLimit(batch)
+      return enforceJobLimit(classBatches[0])
     })
   }
 

@@ -60,7 +60,7 @@ export function createPrefetchResults ({ database, clock, recordCaches, estimato
       items,
       nextCursor: `${queue.epoch}_${jobs.at(-1)?.resultNumber ?? lastResultNumber}`,
       ...getQueueCounts(backlogs),
-      estimatedRemainingSeconds: estimator.estimateRemainingSeconds({ accountId, ...backlogs.missing })
+      estimatedRemainingSeconds: estimator.estimateRemainingSeconds({ accountId, backlogs })
     }
   }
 

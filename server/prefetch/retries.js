@@ -27,7 +27,7 @@ function getRerunDelayMs ({ policy, job: { failedRunCount } }) {
   return intervalCount * policy.tokenIntervalMs
 }
 
-export function createRetries ({ logger, policy, backoff, prefetchJobs, profileApi }) {
+export function createRetries ({ logger, policy, backoff, prefetchJobs, profileApi, createJobContext }) {
   function countFailure (job) {
     const failureCount = job.failureCount + 1
     if (failureCount >= MAX_FAILURE_COUNT) {
@@ -36,19 +36,20 @@ export function createRetries ({ logger, policy, backoff, prefetchJobs, profileA
     return prefetchJobs.retryJob({ job, failureCount, delayMs: getRetryDelayMs({ policy, failureCount }) })
   }
 
-  function isCatalogueAvailable (context) {
-    return profileApi.fetchIdentity({ context }).then(() => true, () => false)
+  // The check has its own deadline, because the job may have spent most of its own waiting for a token.
+  function isCatalogueAvailable (job) {
+    return profileApi.fetchIdentity({ context: createJobContext(job) }).then(() => true, () => false)
   }
 
   // Consecutive first failures suggest an outage. A repeated failure does so only when another route fails too.
-  async function handleCatalogueFailure ({ context, job, error }) {
-    if (job.failureCount === 0) {
-      backoff.recordFailure()
-    } else if (error instanceof OutageError && !await isCatalogueAvailable(context)) {
-      backoff.recordFailure()
-      return prefetchJobs.endLease(job)
-    }
-    return countFailure(job)
+  async function handleCatalogueFailure ({ job, error }) {
+    const isFirstFailure = job.failureCount === 0
+    if (isFirstFailure) backoff.recordFailure()
+    if (isFirstFailure || !(error instanceof OutageError)) return countFailure(job)
+    await prefetchJobs.deferJob(job)
+    if (await isCatalogueAvailable(job)) return countFailure(job)
+    backoff.recordFailure()
+    return prefetchJobs.endLease(job)
   }
 
   async function handleJobError ({ context, job, error }) {
@@ -62,7 +63,7 @@ export function createRetries ({ logger, policy, backoff, prefetchJobs, profileA
       return prefetchJobs.endLease(job)
     }
     logger.warn({ err: error }, 'Prefetch attempt failed')
-    return handleCatalogueFailure({ context, job, error })
+    return handleCatalogueFailure({ job, error })
   }
 
   return { handleJobError }

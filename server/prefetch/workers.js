@@ -18,18 +18,22 @@ export function createPrefetchWorkers ({ clock, logger, policy, prefetchJobs, re
   const { signal } = stopController
   const loop = createBackgroundLoop({ clock, runCycle })
   const backoff = createBackoff({ clock, policy })
-  const { handleJobError } = createRetries({ logger, policy, backoff, prefetchJobs, profileApi })
+  const { handleJobError } = createRetries({ logger, policy, backoff, prefetchJobs, profileApi, createJobContext })
   const hasCapacity = () => activeRuns.size < (backoff.isFailing() ? 1 : concurrency)
 
   function logError (error) {
     logger.warn({ err: error }, 'Prefetch failed')
   }
 
-  async function runJob (job) {
-    const { account, releaseId, resourceType, maxAgeMs } = job
+  function createJobContext ({ account }) {
     const deadlineMs = clock.now() + JOB_DEADLINE_MS
     // Accounts took turns for the lease, so all jobs are one caller to the bucket, which serves them as they arrive.
-    const context = createCallContext({ account, callerId: jobClass, priority: jobClass, deadlineMs, signal })
+    return createCallContext({ account, callerId: jobClass, priority: jobClass, deadlineMs, signal })
+  }
+
+  async function runJob (job) {
+    const { releaseId, resourceType, maxAgeMs } = job
+    const context = createJobContext(job)
     try {
       await recordCaches[resourceType].getFreshRecord({ context, releaseId, maxAgeMs })
       if (context.callCount > 0) backoff.recordSuccess()

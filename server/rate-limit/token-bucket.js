@@ -4,8 +4,10 @@ import { randomUUID } from 'node:crypto'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { createBackgroundLoop } from '../shared/background-loop.js'
 import { ApiError } from '../shared/errors.js'
-import { addSpentToken, createBucketState, refundSpentToken, removeSpentToken } from './bucket-state.js'
-import { WINDOW_MARGIN_MS, WINDOW_MS } from './policy.js'
+import {
+  addSpentToken, createBucketState, refundSpentToken, removeReturnedTokens, removeSpentToken
+} from './bucket-state.js'
+import { PRIORITIES, WINDOW_MARGIN_MS, WINDOW_MS } from './policy.js'
 import { scheduleWaiters } from './scheduler.js'
 import { getPrefetchTokensPerMs } from './usage.js'
 
@@ -136,9 +138,12 @@ export function createTokenBucket ({ database, clock, policy }) {
 
   /** Returns the tokens that each priority has ever spent in any process, and the rate that prefetch can expect. */
   async function readUsage () {
-    const { state: { usage } } = await readState()
-    const prefetchTokensPerMs = getPrefetchTokensPerMs({ usage, policy, nowMs: getBucketTime() })
-    return { totalCounts: usage.totalCounts, prefetchTokensPerMs }
+    const { state } = await readState()
+    const nowMs = getBucketTime()
+    removeReturnedTokens(state, nowMs)
+    const hasBulkTokens = state.spentEntries.some(entry => entry.priority === PRIORITIES.bulk)
+    const prefetchTokensPerMs = getPrefetchTokensPerMs({ usage: state.usage, policy, nowMs, hasBulkTokens })
+    return { totalCounts: state.usage.totalCounts, prefetchTokensPerMs }
   }
 
   return { acquireToken, refundToken, recordTokenUse, pauseCalls, readUsage, stop: loop.stop }

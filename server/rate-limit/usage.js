@@ -1,6 +1,6 @@
 // The part of the bucket's state that outlasts a window. A Usage is replaced and never changed.
 
-import { isPrefetchPriority, PRIORITIES, WINDOW_MS } from './policy.js'
+import { isPrefetchPriority, PREFETCH_TOKENS_PER_BULK_PAGE, PRIORITIES, WINDOW_MS } from './policy.js'
 
 /**
  * @typedef {object} Usage
@@ -14,6 +14,7 @@ import { isPrefetchPriority, PRIORITIES, WINDOW_MS } from './policy.js'
 const PAGE_HISTORY_MS = 10 * WINDOW_MS
 // Long enough to smooth out single syncs, and short enough to follow the time of day.
 const AVERAGE_TIME_CONSTANT_MS = 30 * WINDOW_MS
+const PREFETCH_SHARE_WITH_BULK = PREFETCH_TOKENS_PER_BULK_PAGE / (PREFETCH_TOKENS_PER_BULK_PAGE + 1)
 
 export function createUsage () {
   return {
@@ -38,10 +39,14 @@ function getForegroundTokensPerMs ({ foregroundAverage: { tokensPerMs, atMs } },
   return tokensPerMs * Math.exp(Math.min(atMs - nowMs, 0) / AVERAGE_TIME_CONSTANT_MS)
 }
 
-/** Returns the rate that the other priorities have recently left to prefetch. */
-export function getPrefetchTokensPerMs ({ usage, policy, nowMs }) {
+/**
+ * Returns the rate that the other priorities have recently left to prefetch. The average lags behind an account that
+ * has started paging, so `hasBulkTokens` caps the rate at prefetch's share.
+ */
+export function getPrefetchTokensPerMs ({ usage, policy, nowMs, hasBulkTokens }) {
+  const maxTokensPerMs = (hasBulkTokens ? PREFETCH_SHARE_WITH_BULK : 1) / policy.spacingMs
   const remainingTokensPerMs = 1 / policy.spacingMs - getForegroundTokensPerMs(usage, nowMs)
-  return Math.max(remainingTokensPerMs, policy.prefetchMinimum / WINDOW_MS)
+  return Math.max(Math.min(remainingTokensPerMs, maxTokensPerMs), policy.prefetchMinimum / WINDOW_MS)
 }
 
 function updatePageEntries ({ usage, token: { callerId, priority, spentAtMs }, count }) {

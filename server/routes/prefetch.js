@@ -9,6 +9,7 @@ import { COUNT, createArraySchema, createObjectSchema, ID, STRING } from '../sha
 import { getModelReference } from './schemas.js'
 
 const MAX_POSITION = 2 ** 31 - 1
+const JOB_CLASS_BY_IS_REFRESH = { true: PRIORITIES.refresh, false: PRIORITIES.missing }
 const RESOURCE_TYPE = { ...STRING, enum: ['detail', 'price'] }
 
 const RESULT = createObjectSchema({
@@ -29,7 +30,7 @@ const RESULT_PAGE = createObjectSchema({
   items: createArraySchema(RESULT),
   nextCursor: STRING,
   ...QUEUE_COUNTS,
-  estimatedRemainingSeconds: { ...COUNT, description: 'Until missingCount is 0' }
+  estimatedRemainingSeconds: { ...COUNT, description: 'Until missingCount is 0, and then until pendingCount is 0' }
 })
 
 const BATCH = createObjectSchema({
@@ -37,7 +38,10 @@ const BATCH = createObjectSchema({
   resourceType: RESOURCE_TYPE,
   releaseIds: { ...createArraySchema(ID), maxItems: MAX_PREFETCH_ID_COUNT }
 }, {
-  isRefresh: { type: 'boolean', description: 'Whether the app holds older, usable values; false when omitted' },
+  isRefresh: {
+    type: 'boolean',
+    description: "Whether the app holds older, usable values; when omitted, inferred from each release's earlier job"
+  },
   positions: {
     ...createArraySchema({ ...COUNT, maximum: MAX_POSITION }),
     maxItems: MAX_PREFETCH_ID_COUNT,
@@ -61,7 +65,7 @@ export function registerPrefetchRoutes (app, { prefetch }) {
     }
   }, async ({ account, body: { listType, resourceType, releaseIds, isRefresh, positions } }, reply) => {
     assertParallelPositions({ releaseIds, positions })
-    const jobClass = isRefresh ? PRIORITIES.refresh : PRIORITIES.missing
+    const jobClass = JOB_CLASS_BY_IS_REFRESH[isRefresh]
     const queueCounts = await prefetch.submitJobs({ account, jobClass, listType, resourceType, releaseIds, positions })
     return reply.code(202).send(queueCounts)
   })

@@ -53,8 +53,10 @@ test('pending jobs call the catalogue with the stored credentials', async t => {
 test('a pending job is a refresh until the app queues it as missing', async t => {
   const { seller: { sendRequest, pendingCount } } = await openFormat1Database(t)
   assertFormat1Fields((await sendRequest('GET', '/prefetch/results')).body, { pendingCount, missingCount: 0 })
-  const body = { listType: 'collection', resourceType: 'detail', releaseIds: [106] }
-  assert.deepEqual((await sendRequest('POST', '/prefetch', { body })).body, { pendingCount, missingCount: 1 })
+  for (const [isRefresh, missingCount] of [[undefined, 0], [false, 1]]) {
+    const body = { listType: 'collection', resourceType: 'detail', releaseIds: [106], isRefresh }
+    assert.deepEqual((await sendRequest('POST', '/prefetch', { body })).body, { pendingCount, missingCount })
+  }
 })
 
 test('the token bucket keeps its pause', async t => {

@@ -23,8 +23,24 @@ async function readResults ({ sendRequest }) {
   return (await sendRequest('GET', '/prefetch/results')).body
 }
 
+async function readPagesUntil ({ clock, advanceTime, sendRequest, endMs }) {
+  while (clock.now() < endMs) {
+    const { status } = await sendRequest('GET', '/wantlist?page=1')
+    if (status !== 200) await advanceTime(1000)
+  }
+}
+
 function assertNear ({ actual, expected, tolerance }) {
   assert.ok(Math.abs(actual - expected) <= tolerance, `actual=${actual}, expected=${expected}, tolerance=${tolerance}`)
+}
+
+/** Compares the user's current estimate with the time until `countName` is 0. */
+async function assertEstimateHolds ({ clock, advanceTime, user, countName }) {
+  const startMs = clock.now()
+  const { estimatedRemainingSeconds } = await readResults(user)
+  while ((await readResults(user))[countName] > 0) await advanceTime(2000)
+  const elapsedSeconds = (clock.now() - startMs) / 1000
+  assertNear({ actual: estimatedRemainingSeconds, expected: elapsedSeconds, tolerance: 0.1 * elapsedSeconds })
 }
 
 test("three backends give missing jobs 80% of the requests, although a seller's refresh takes two", async () => {
@@ -45,21 +61,29 @@ test("three backends give missing jobs 80% of the requests, although a seller's 
 
 test("a seller's estimate holds from before its details, with another newcomer and refreshes", async () => {
   await runSimulation({ backendCount: 1 }, async ({ clock, addUser, advanceTime }) => {
-    const refreshingUser = await startPrefetch({ addUser, jobCount: 100, isRefresh: true })
+    const refreshingUser = await startPrefetch({ addUser, jobCount: 75, isRefresh: true })
     await advanceTime(SIGN_IN_PAUSE_MS)
     await startPrefetch({ addUser, jobCount: 100 })
     const seller = await startPrefetch({ addUser, jobCount: 25, hasSellerSettings: true })
     await enqueueJobs({ ...seller, resourceType: 'price' })
     await advanceTime(15_000)
-    const startMs = clock.now()
-    const { estimatedRemainingSeconds } = await readResults(seller)
-    while ((await readResults(seller)).missingCount > 0) await advanceTime(5000)
-    const elapsedSeconds = (clock.now() - startMs) / 1000
-    assertNear({ actual: estimatedRemainingSeconds, expected: elapsedSeconds, tolerance: 0.1 * elapsedSeconds })
+    await assertEstimateHolds({ clock, advanceTime, user: seller, countName: 'missingCount' })
 
-    const refreshResults = await readResults(refreshingUser)
-    assert.ok(refreshResults.pendingCount > 0)
-    assert.deepEqual([refreshResults.missingCount, refreshResults.estimatedRemainingSeconds], [0, 0])
+    const { pendingCount, missingCount } = await readResults(refreshingUser)
+    assert.deepEqual([pendingCount > 0, missingCount], [true, 0])
+    await assertEstimateHolds({ clock, advanceTime, user: refreshingUser, countName: 'pendingCount' })
+    assert.equal((await readResults(refreshingUser)).estimatedRemainingSeconds, 0)
+  })
+})
+
+test('the estimate holds soon after another account has started to page without pause', async () => {
+  await runSimulation({ backendCount: 1 }, async ({ clock, addUser, advanceTime }) => {
+    const { sendRequest } = await addUser(createAccount({ username: 'pager', wantlist: [1] }))
+    const paging = readPagesUntil({ clock, advanceTime, sendRequest, endMs: clock.now() + 3.5 * MINUTE_MS })
+    await advanceTime(70_000)
+    const user = await startPrefetch({ addUser, jobCount: 70 })
+    await advanceTime(MINUTE_MS)
+    await assertEstimateHolds({ clock, advanceTime, user, countName: 'missingCount' }).finally(() => paging)
   })
 })
 
@@ -68,10 +92,7 @@ test('prefetch keeps over half of the limit once an account has paged past its l
     await startPrefetch({ addUser, jobCount: 150, isRefresh: true })
     const { sendRequest } = await addUser(createAccount({ username: 'pager', wantlist: [1] }))
     const endMs = clock.now() + 3 * MINUTE_MS
-    while (clock.now() < endMs) {
-      const { status } = await sendRequest('GET', '/wantlist?page=1')
-      if (status !== 200) await advanceTime(1000)
-    }
+    await readPagesUntil({ clock, advanceTime, sendRequest, endMs })
     const countLastMinute = path => catalogue.getRequests({ path }).filter(({ timeMs }) => timeMs > endMs - MINUTE_MS)
     assertNear({ actual: countLastMinute('/releases/').length, expected: 34, tolerance: 3 })
     assertNear({ actual: countLastMinute('/wants').length, expected: 17, tolerance: 2 })

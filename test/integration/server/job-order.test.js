@@ -4,11 +4,13 @@ import assert from 'node:assert/strict'
 import { after, beforeEach, test } from 'node:test'
 import fc from 'fast-check'
 import { OWNED_PRICE_MAX_AGE_MS, PRICE_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
+import { createSessions } from '#server/auth/sessions.js'
 import { createRecordCaches } from '#server/cache/record-caches.js'
 import { createDatabase, createPool } from '#server/database/database.js'
 import { applyMigrations } from '#server/database/migrate.js'
 import { createPrefetchJobs } from '#server/prefetch/jobs.js'
 import { createPrefetchQueue } from '#server/prefetch/queue.js'
+import { createPruning } from '#server/pruning.js'
 import { createPolicy } from '#server/rate-limit/policy.js'
 import { systemClock } from '#server/shared/clock.js'
 import { createTestDatabase } from '#test/support/database.js'
@@ -77,6 +79,15 @@ test('a pending refresh becomes missing, and a missing job keeps its class and p
   assert.deepEqual(await enqueueJobs(refreshBatch), { pendingCount: 4, missingCount: 2 })
   assert.deepEqual(await enqueueJobs({ releaseIds: [3] }), { pendingCount: 4, missingCount: 3 })
   assert.deepEqual([await leaseReleaseIds(), await leaseReleaseIds('refresh')], [[1, 2, 3], [4]])
+})
+
+test('without jobClass, each class keeps its positions, and refreshes alone are refused at the job limit', async () => {
+  await enqueueJobs({ releaseIds: [1, 2, 3] })
+  for (const job of await leaseAllJobs('missing')) await prefetchJobs.completeJob(job)
+  await enqueueJobs({ jobClass: undefined, releaseIds: [1, 4, 2, 5], positions: [3, 2, 1, 0] })
+  assert.deepEqual([await leaseReleaseIds(), await leaseReleaseIds('refresh')], [[5, 4], [2, 1]])
+  await enqueueJobs({ releaseIds: createRange(21, MAX_PENDING_COUNT - 4) })
+  await assert.rejects(enqueueJobs({ jobClass: undefined, releaseIds: [3] }), { code: 'limit_exceeded' })
 })
 
 test('a pending job has the lowest maxAgeMs of its lists, and a finished one takes the new class and age', async () => {
@@ -157,4 +168,22 @@ test("deleting an account's jobs does not wait for its queue, which a sign-out l
     await database.query('DELETE FROM prefetch_jobs')
   })
   assert.deepEqual(await database.query(READ_BACKLOGS_SQL), [])
+})
+
+test('pruning skips a locked result and the pending jobs of a locked queue, and deletes the others', async t => {
+  for (const accountId of [1, 2]) await enqueueJobs({ accountId, releaseIds: createRange(accountId * 10, 3) })
+  await database.query("UPDATE prefetch_jobs SET status = 'fetched', finished_at = 'epoch' WHERE position < 2")
+  await database.query("UPDATE accounts SET last_request_at = now() - interval '8 days'")
+  const logger = { warn: t.mock.fn() }
+  const pruning = createPruning({ ...dependencies, logger, sessions: createSessions(dependencies) })
+  const otherPool = createPool({ databaseUrl, databasePoolSize: 1 })
+  t.after(() => otherPool.end())
+  await createDatabase({ pool: otherPool }).runTransaction(async ({ query }) => {
+    await query('SELECT FROM prefetch_queues JOIN prefetch_jobs USING (account_id) WHERE release_id = 10 FOR UPDATE')
+    pruning.start()
+    await pruning.stop()
+  })
+  const jobs = await database.query('SELECT release_id AS "releaseId" FROM prefetch_jobs ORDER BY 1')
+  assert.deepEqual(jobs.map(job => job.releaseId), [10, 12])
+  assert.equal(logger.warn.mock.callCount(), 0)
 })

@@ -64,6 +64,33 @@ for (const [status, expectedIdentityCount] of [[500, 0], [504, 4]]) {
   }))
 }
 
+test('a refresh that fails after a long token wait gets its identity check, and the attempt is counted', async () => {
+  await runSimulation({ backendCount: 2 }, async ({ catalogue, addUser, advanceTime, query }) => {
+    const releaseIds = createRange(1001, 40)
+    const user = await addUser(createAccount({ username: 'other', collection: releaseIds }))
+    await advanceTime(MINUTE_MS)
+    await startPrefetch({ addUser, jobCount: 100 })
+    catalogue.addFault({ type: 'serverError', status: 502, path: '/releases/1007' })
+    await enqueueJobs({ ...user, releaseIds, isRefresh: true })
+    await query('UPDATE prefetch_jobs SET failure_count = 1 WHERE release_id = 1007')
+    catalogue.clearRequests()
+    await advanceTime(2 * MINUTE_MS)
+    assert.deepEqual(['/releases/1007', '/identity'].map(path => catalogue.getRequests({ path }).length), [1, 1])
+    const [job] = await query('SELECT failure_count AS "failureCount" FROM prefetch_jobs WHERE release_id = 1007')
+    assert.equal(job.failureCount, 2)
+  })
+})
+
+test('an attempt that is not counted still moves its job behind the others', async () => {
+  await runSimulation({ backendCount: 1 }, async ({ catalogue, addUser, advanceTime, query }) => {
+    const user = await startPrefetch({ addUser, jobCount: 15 })
+    catalogue.addFault({ type: 'serverError', status: 502, path: /releases\/[456]$|identity/ })
+    await query('UPDATE prefetch_jobs SET failure_count = 1')
+    await advanceTime(30_000)
+    assert.equal((await readResults(user)).pendingCount, 3)
+  })
+})
+
 for (const backendCount of [1, 3]) {
   const title = `requests and jobs continue when one of ${backendCount} clocks is an hour ahead for 2 minutes`
   test(title, () => runSimulation({ backendCount }, async ({ catalogue, addUser, advanceTime, hostClockOffsetsMs }) => {

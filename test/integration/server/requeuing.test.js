@@ -50,6 +50,20 @@ addSimulationTest('a failed job gets one attempt per re-queue, at intervals that
   assert.deepEqual(await requeueJob(), ['ready', 0])
 })
 
+addSimulationTest('without isRefresh, only a fetched job or a pending refresh is a refresh', async simulation => {
+  const { catalogue, addUser, advanceTime, query } = simulation
+  const user = await addUser(createAccount({ collection: createRange(1, 5) }))
+  await enqueueJobs({ ...user, releaseIds: [1, 2] })
+  await advanceTime(5000)
+  await query("UPDATE cache_entries SET fetched_at = 'epoch'")
+  catalogue.addFault({ type: 'serverError' })
+  await enqueueJobs({ ...user, releaseIds: [2], isRefresh: false })
+  await enqueueJobs({ ...user, releaseIds: [3], isRefresh: true })
+  await enqueueJobs({ ...user, releaseIds: [1, 2, 3, 4] })
+  const jobs = await query('SELECT job_class AS "jobClass" FROM prefetch_jobs ORDER BY release_id')
+  assert.deepEqual(jobs.map(job => job.jobClass), ['refresh', 'missing', 'refresh', 'missing'])
+})
+
 test('re-queuing pending jobs from both lists changes neither their order nor their retries', async () => {
   function recordRequests (isRequeued) {
     return runSimulation({ backendCount: 1 }, async ({ catalogue, addUser, advanceTime }) => {
