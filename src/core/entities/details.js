@@ -36,7 +36,7 @@ export function createDetailRecords (detail) {
   const stats = { releaseId, have, want, country, barcodes, detailCachedAt, recordVersion, isFromMirror }
   return {
     details: detail,
-    detailStats: { ...stats, isNotFound: false, ...createDetailKeys(detail) },
+    detailStats: { isNotFound: false, ...stats, ...createDetailKeys(detail) },
     textLines: { releaseId, lines: getTextLines(detail) }
   }
 }

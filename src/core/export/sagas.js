@@ -4,7 +4,7 @@ import { lightFormat } from 'date-fns/lightFormat'
 import { call, getContext, put, select, takeLeading } from 'redux-saga/effects'
 
 import { notificationActions } from '#core/notifications/slice.js'
-import { getNowMs, sleep } from '#core/runtime/effects.js'
+import { getNowMs, yieldToEventLoop } from '#core/runtime/effects.js'
 
 import { exportActions } from './actions.js'
 import { generateCsvChunks } from './csv.js'
@@ -14,7 +14,7 @@ function * exportList ({ payload: { listType } }) {
     const chunks = []
     for (const chunk of generateCsvChunks(yield select(), listType)) {
       chunks.push(chunk)
-      yield call(sleep, 0)
+      yield call(yieldToEventLoop)
     }
     const fileSharing = yield getContext('fileSharing')
     const fileName = `sleevecase-${listType}-${lightFormat(yield call(getNowMs), 'yyyy-MM-dd')}.csv`

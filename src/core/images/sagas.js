@@ -12,7 +12,7 @@ import { createListSelector } from '#core/lists/selectors.js'
 import { selectPreference } from '#core/preferences/selectors.js'
 import { preferenceActions } from '#core/preferences/slice.js'
 import { splitIntoChunks } from '#core/runtime/arrays.js'
-import { getNowMs, getTimestamp, sleep, waitForState } from '#core/runtime/effects.js'
+import { getNowMs, getTimestamp, sleep, waitForState, yieldToEventLoop } from '#core/runtime/effects.js'
 import { runOptionalTask } from '#core/runtime/supervision.js'
 import { selectIsSyncing, selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
@@ -72,7 +72,7 @@ function * updateCoverUrls (imageCache) {
   yield call(imageCache.waitUntilReady)
   for (const chunk of splitIntoChunks(urls, STAGING_CHUNK_SIZE)) {
     yield call(imageCache.stageCoverUrls, chunk)
-    yield call(sleep, 0)
+    yield call(yieldToEventLoop)
   }
   yield call(imageCache.setCoverUrls)
 }

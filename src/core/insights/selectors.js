@@ -1,9 +1,8 @@
 // Collection statistics. Charts and coverage count copies; the ranking has one row per release.
 
-import { RARITY_BANDS } from '@sleevecase/common/rarity.js'
-
 import { UNKNOWN_VALUE } from '#core/entities/facet-keys.js'
 import { isPriceComplete } from '#core/entities/prices.js'
+import { RARITY_BANDS } from '#core/entities/rarity.js'
 import { selectCurrency } from '#core/entities/selectors.js'
 import { selectFacetGroups, sortFacetCounts } from '#core/lists/facets.js'
 import { LIST_TABLES } from '#core/lists/list-tables.js'

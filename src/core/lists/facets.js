@@ -1,10 +1,10 @@
 // Facets as inverted lists: a Map from each value to the indexes of the entries that have it.
 
 import { weakMapMemoize } from '@reduxjs/toolkit'
-import { RARITY_BANDS } from '@sleevecase/common/rarity.js'
 
 import { UNKNOWN_VALUE, createFacetKey, splitFacetKey } from '#core/entities/facet-keys.js'
 import { listArtists, listEntityFacetValues } from '#core/entities/name-keys.js'
+import { RARITY_BANDS } from '#core/entities/rarity.js'
 import { addToGroup, groupIndexes } from '#core/runtime/arrays.js'
 import { LIST_TABLES } from './list-tables.js'
 import { compareTexts } from './sorting.js'

@@ -1,11 +1,10 @@
 // Extends the columns of each list with prices, amounts, tags, countries, rarity bands, artist order and copy links.
 // A column keeps its identity until one of its values changes, so a batch invalidates only what depends on it.
 
-import { getRarityBand } from '@sleevecase/common/rarity.js'
-
 import { getFieldValue } from '#core/entities/fields.js'
 import { LIST_COLUMNS } from '#core/entities/list-columns.js'
 import { selectCopyFields } from '#core/entities/list-selectors.js'
+import { getRarityBand } from '#core/entities/rarity.js'
 import { mergeTags } from '#core/entities/release-shapes.js'
 import { selectCurrency, selectDetailStats, selectPrices } from '#core/entities/selectors.js'
 import { getCopyValue, getLowestValue } from '#core/entities/valuation.js'

@@ -1,11 +1,11 @@
 // Decides which details and prices the backend should fetch.
 
 import { NOT_FOUND_MAX_AGE_MS, OWNED_PRICE_MAX_AGE_MS, PRICE_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
-import { getRarityScore } from '@sleevecase/common/rarity.js'
 
 import { getOwnedReleaseIds } from '#core/entities/copies.js'
 import { getDetailMaxAgeMs, hasCatalogueAnswer, isDetailFresh } from '#core/entities/details.js'
 import { isPriceComplete, isPriceFresh } from '#core/entities/prices.js'
+import { getRarityScore } from '#core/entities/rarity.js'
 
 function createDetailJob ({ releaseId, stats, isOwned, nowMs }) {
   if (isDetailFresh({ stats, nowMs })) return null

@@ -11,7 +11,7 @@ import { selectPressingsDate, selectScannableCount } from '#core/prefetch/select
 import { priceActions } from '#core/releases/price-slice.js'
 import { selectPriceStatus } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
-import { getTimestamp, sleep, waitForState } from '#core/runtime/effects.js'
+import { getTimestamp, waitForState, yieldToEventLoop } from '#core/runtime/effects.js'
 import { reportError } from '#core/runtime/supervision.js'
 import { updateOnReleaseChanges } from '#core/search/sagas.js'
 import { fetchCatalogueMatches } from './catalogue-matches.js'
@@ -86,7 +86,7 @@ function * prepareSelectors () {
   const selectAnyOwnership = state => selectOwnership(state, { masterId: 1 })
   for (const selector of [selectBarcodeIndex, selectAnyOwnership, selectScannableCount, selectPressingsDate]) {
     yield select(selector)
-    yield call(sleep, 0)
+    yield call(yieldToEventLoop)
   }
 }
 

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import fc from 'fast-check'
 
-import { getRarityBand, getRarityScore } from '@sleevecase/common/rarity.js'
+import { getRarityBand, getRarityScore } from '#core/entities/rarity.js'
 import { getCopyValue, getSuggestedValue } from '#core/entities/valuation.js'
 import { selectInsights } from '#core/insights/selectors.js'
 import { addDetails, addPrices, createPrice, createState, setCurrency } from '#test/support/store-state.js'

@@ -2,7 +2,7 @@
 
 import { StyleSheet, View } from 'react-native'
 
-import { getRarityBand, getRarityScore } from '@sleevecase/common/rarity.js'
+import { getRarityBand, getRarityScore } from '#core/entities/rarity.js'
 import { spacing } from '#styles/metrics.js'
 import { Note, Section } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
