@@ -12,7 +12,12 @@ export function createImageUrls (count, prefix = 'cover') {
 /** Assign `host.createResponse` to change the responses. It has the contract of createFakeFileSystem's parameter. */
 export function createImageHost ({ requestsPerMinute = Infinity, latencyMs = 100 } = {}) {
   const timers = FakeTimers.createClock(Date.UTC(2027, 0, 1), Infinity)
-  const clock = { getNowMs: () => timers.now, setTimeout: timers.setTimeout, clearTimeout: timers.clearTimeout }
+  const clock = {
+    getNowMs: () => timers.now,
+    setTimeout: timers.setTimeout,
+    clearTimeout: timers.clearTimeout,
+    scheduleTask: callback => timers.setTimeout(callback, 0)
+  }
   const admitRequest = createRateLimiter(clock)
   const sleep = delayMs => new Promise(resolve => timers.setTimeout(resolve, delayMs))
 
