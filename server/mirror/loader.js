@@ -36,7 +36,9 @@ export async function loadRecords ({ session, dumpFile, onProgress }) {
     filename: import.meta.resolve('./parse-worker.js'),
     minThreads: 1,
     maxThreads: threadCount,
-    idleTimeout: Infinity
+    idleTimeout: Infinity,
+    // Records are short-lived, so a small young generation saves memory and costs no time.
+    resourceLimits: { maxYoungGenerationSizeMb: 12 }
   })
   const addId = createIdRegistry()
   const counts = { releaseCount: 0, skippedCount: 0 }
