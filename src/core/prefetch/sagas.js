@@ -16,7 +16,7 @@ import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { storePreference } from '#core/preferences/sagas.js'
 import { selectPreference } from '#core/preferences/selectors.js'
 import { commitChanges } from '#core/repository/sagas.js'
-import { getBackoffDelayMs, sleep, waitForState } from '#core/runtime/effects.js'
+import { getBackoffDelayMs, sleep, waitForState, yieldToEventLoop } from '#core/runtime/effects.js'
 import { isStorageErrorCode } from '#core/runtime/errors.js'
 import { catchTaskError, reportError } from '#core/runtime/supervision.js'
 import { selectIsSyncing } from '#core/sync/selectors.js'
@@ -53,6 +53,7 @@ function * queueJobs (releaseIds) {
   const tables = yield select(selectStoredTables)
   const currency = yield select(selectCurrency)
   const jobs = findDueJobs({ tables, releaseIds, currency, nowMs: yield call(getBackendNowMs) })
+  yield call(yieldToEventLoop)
   try {
     for (const request of createQueueRequests(jobs)) {
       yield put(prefetchActions.receiveQueueStatus(yield call(sendRequest, api.queuePrefetch(request))))
