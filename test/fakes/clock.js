@@ -24,7 +24,12 @@ export function createFakeClock () {
     getNowMs: () => Date.now() + offsetMs,
     setTimeout: addTimer,
     clearTimeout: timer => timers.delete(timer),
-    scheduleTask: callback => addTimer(callback, 0),
+
+    /** A task takes no time, so it runs while the clock is frozen, and before any time is skipped. */
+    scheduleTask (callback) {
+      const timer = addTimer(callback, 0)
+      setImmediate(() => timers.delete(timer) && callback())
+    },
 
     /** The total time skipped so far. */
     getOffsetMs: () => offsetMs,
