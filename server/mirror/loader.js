@@ -33,7 +33,7 @@ function createIdRegistry () {
 export async function loadRecords ({ session, dumpFile, onProgress }) {
   const threadCount = Math.min(availableParallelism(), MAX_THREAD_COUNT)
   const workerPool = new Piscina({
-    filename: import.meta.resolve('./parse-worker.js'),
+    filename: import.meta.resolve('./worker-entry.cjs'),
     minThreads: 1,
     maxThreads: threadCount,
     idleTimeout: Infinity,

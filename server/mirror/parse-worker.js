@@ -48,6 +48,6 @@ function convertRecord (recordBytes) {
 }
 
 /** Returns `{ id, rowsByTable }` for each record, or `{ id, skipReason }` with a null `id` when it is unreadable. */
-export default function convertBatch ({ buffer, byteOffset, byteLength }) {
+export function convertBatch ({ buffer, byteOffset, byteLength }) {
   return Array.from(splitRecords(Buffer.from(buffer, byteOffset, byteLength)), convertRecord)
 }
