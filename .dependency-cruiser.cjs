@@ -2,7 +2,8 @@
 
 /** The directories of src/core, from the highest layer to the lowest. */
 const CORE_LAYERS = Object.entries({
-  workflows: 'account|catalogue|export|images|prefetch|purchases|releases|scanner|settings|sync|writes',
+  workflows: 'account|artists|backup|catalogue|drafts|export|folders|images|prefetch|pressings|purchases|releases|' +
+    'scanner|settings|sync|targets|writes',
   queries: 'insights|lists|search',
   entities: 'entities',
   infrastructure: 'api|notifications|preferences|repository',

@@ -5,12 +5,17 @@ import { all, call } from 'redux-saga/effects'
 import { watchRevocations } from '#core/account/revocations.js'
 import { watchAccount } from '#core/account/sagas.js'
 import { watchConnection } from '#core/api/sagas.js'
+import { watchArtists } from '#core/artists/sagas.js'
+import { watchBackup } from '#core/backup/sagas.js'
 import { watchCatalogueSearch } from '#core/catalogue/sagas.js'
+import { watchDrafts } from '#core/drafts/sagas.js'
 import { watchExport } from '#core/export/sagas.js'
+import { watchFolders } from '#core/folders/sagas.js'
 import { watchImages } from '#core/images/sagas.js'
 import { watchLocalSearches } from '#core/lists/search-sagas.js'
 import { watchPreferences } from '#core/preferences/sagas.js'
 import { watchPrefetch } from '#core/prefetch/sagas.js'
+import { watchPressings } from '#core/pressings/sagas.js'
 import { watchPurchases } from '#core/purchases/sagas.js'
 import { watchPrices } from '#core/releases/price-sagas.js'
 import { watchReleases } from '#core/releases/sagas.js'
@@ -27,17 +32,22 @@ const DEVICE_SAGAS = [watchConnection, watchDiagnostics, watchPurchases, watchRe
 const ACCOUNT_SAGAS = [
   watchPreferences,
   watchWrites,
+  watchFolders,
+  watchDrafts,
   watchSync,
   watchCollectionValue,
   watchPrefetch,
   watchReleases,
   watchPrices,
+  watchPressings,
+  watchArtists,
   watchStorage,
   watchReleaseIndex,
   watchLocalSearches,
   watchCatalogueSearch,
   watchScanner,
   watchExport,
+  watchBackup,
   watchImages
 ]
 

@@ -1,6 +1,6 @@
 // Spacing, sizes and durations shared by all components.
 
-export const spacing = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 }
+export const spacing = { xxs: 2, xs: 4, sm: 8, smd: 12, md: 16, lg: 24, xl: 32 }
 
 export const MIN_TOUCH_SIZE = 44
 export const MAX_CONTENT_WIDTH = 680

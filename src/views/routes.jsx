@@ -6,9 +6,17 @@ import { ScreenStack } from './layouts/screen-stack.jsx'
 import { ToastHost } from './layouts/toast-host.jsx'
 import { NavigationProvider } from './navigation/navigation-provider.jsx'
 import { PATHS } from './navigation/paths.js'
+import { ArtistPage } from './pages/artist/artist-page.jsx'
 import { CollectionPage, FilteredCollectionPage } from './pages/collection-page.jsx'
+import { DraftsPage } from './pages/drafts/drafts-page.jsx'
+import { EditDraftPage } from './pages/drafts/edit-draft-page.jsx'
 import { EditCopyPage } from './pages/edit-copy-page.jsx'
+import { EditSelectionPage } from './pages/edit-selection-page.jsx'
+import { EditWantPage } from './pages/edit-want-page.jsx'
+import { FoldersPage } from './pages/folders-page.jsx'
 import { InsightsPage } from './pages/insights/insights-page.jsx'
+import { PressingsPage } from './pages/pressings/pressings-page.jsx'
+import { ImageViewerPage } from './pages/release/image-viewer-page.jsx'
 import { ReleasePage } from './pages/release/release-page.jsx'
 import { ScannerPage } from './pages/scanner/scanner-page.jsx'
 import { SearchPage } from './pages/search/search-page.jsx'
@@ -23,6 +31,14 @@ const ROUTES = [
   { path: PATHS.filteredCollection, element: <FilteredCollectionPage /> },
   { path: PATHS.editCopy, element: <EditCopyPage />, handle: { isModal: true } },
   { path: PATHS.release, element: <ReleasePage /> },
+  { path: PATHS.artist, element: <ArtistPage /> },
+  { path: PATHS.drafts, element: <DraftsPage /> },
+  { path: PATHS.editDraft, element: <EditDraftPage />, handle: { isModal: true } },
+  { path: PATHS.editSelection, element: <EditSelectionPage />, handle: { isModal: true } },
+  { path: PATHS.editWant, element: <EditWantPage />, handle: { isModal: true } },
+  { path: PATHS.folders, element: <FoldersPage /> },
+  { path: PATHS.pressings, element: <PressingsPage /> },
+  { path: PATHS.images, element: <ImageViewerPage />, handle: { isModal: true } },
   { path: PATHS.scanner, element: <ScannerPage />, handle: { isModal: true } },
   { path: PATHS.settings, element: <SettingsPage /> }
 ]

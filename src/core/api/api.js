@@ -8,6 +8,11 @@ export function getSignInUrls ({ backendUrl, state }) {
   return { startUrl: `${backendUrl}/auth/start?state=${state}`, callbackUrl: `${backendUrl}/auth/callback` }
 }
 
+/** The backend spends none of the tokens that it reserves for scans on such a request. */
+export function addListPriority (request) {
+  return { ...request, params: { ...request.params, priority: 'list' } }
+}
+
 export const api = {
   getHealth: () => ({ url: '/health', isPublic: true }),
   createSession: ({ state, oauthToken, oauthVerifier }) =>
@@ -28,6 +33,8 @@ export const api = {
   getPrice: ({ releaseId }) => ({ url: `/releases/${releaseId}/price` }),
   lookUpReleases: releaseIds => ({ method: 'POST', url: '/releases/lookup', data: { releaseIds } }),
   lookUpMasters: masterIds => ({ method: 'POST', url: '/masters/lookup', data: { masterIds } }),
+  getVersionPage: ({ masterId, page, source }) => ({ url: `/masters/${masterId}/versions`, params: { page, source } }),
+  getArtistReleasePage: ({ artistId, page }) => ({ url: `/artists/${artistId}/releases`, params: { page } }),
   searchCatalogue: ({ query, page }) => ({ url: '/search', params: { q: query, page } }),
   searchCatalogueNumber: ({ text }) => ({ url: '/search', params: { catno: text } }),
   searchPartialBarcode: ({ text }) => ({ url: '/search', params: { partialBarcode: text } }),
@@ -43,7 +50,11 @@ export const api = {
   editCopy: ({ changes, ...copy }) => ({ method: 'PATCH', ...getCopyLocation(copy), data: changes }),
   addWant: ({ releaseId, notes, rating }) =>
     ({ method: 'POST', url: '/wantlist', data: { releaseId, ...(notes && { notes }), ...(rating && { rating }) } }),
+  editWant: ({ releaseId, changes }) => ({ method: 'PATCH', url: `/wantlist/${releaseId}`, data: changes }),
   removeWant: ({ releaseId }) => ({ method: 'DELETE', url: `/wantlist/${releaseId}` }),
+  createFolder: ({ name }) => ({ method: 'POST', url: '/folders', data: { name } }),
+  renameFolder: ({ folderId, name }) => ({ method: 'PATCH', url: `/folders/${folderId}`, data: { name } }),
+  deleteFolder: ({ folderId }) => ({ method: 'DELETE', url: `/folders/${folderId}` }),
 
   queuePrefetch: ({ listType, resourceType, isRefresh, releaseIds, positions }) =>
     ({ method: 'POST', url: '/prefetch', data: { listType, resourceType, isRefresh, releaseIds, positions } }),

@@ -13,6 +13,13 @@ export function listArtists ({ artists, artistIds = [] }) {
   return artists.map((name, index) => ({ id: artistIds[index], name }))
 }
 
+// "Various", "Unknown Artist" and "No Artist".
+const PLACEHOLDER_ARTIST_IDS = [194, 355, 118760]
+
+export function hasArtistPage ({ id }) {
+  return Boolean(id) && !PLACEHOLDER_ARTIST_IDS.includes(id)
+}
+
 function appendId (text, id) {
   return text && id ? text + ID_SEPARATOR + id : text
 }

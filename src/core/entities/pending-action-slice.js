@@ -7,6 +7,16 @@ import { repositoryActions } from '#core/repository/actions.js'
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
 import { listAssignments, omitTargets } from './assignments.js'
 
+/**
+ * @typedef {{ folderId?: number, rating?: number, fieldValues?: FieldValue[] }} CopyChanges
+ * @typedef {{ id: string, kind: 'addCollection' | 'removeCollection' | 'editCollection' | 'addWant' | 'removeWant',
+ *   releaseId: number, folderId: ?number, instanceId: ?number, state: 'queued' | 'failed', error: ?string,
+ *   createdAt: string, release: SummaryRecord, knownInstanceIds?: number[], attemptedFolderIds?: number[],
+ *   isRetry?: boolean, changes?: CopyChanges, isPartOfAdd?: boolean, notes?: ?string, rating?: number }} PendingAction
+ * @typedef {{ id: string, action: PendingAction, mayApplyUntil: ?string, isRepeated: boolean }} WriteAttempt
+ *   A request whose outcome is not known. `mayApplyUntil` is null until it has ended.
+ */
+
 /** A failed action loses what a later one assigns, so that its retry cannot overwrite a newer value. */
 function omitSupersededTargets (actions) {
   const laterTargets = new Set()

@@ -6,7 +6,7 @@ import { selectPreference } from '#core/preferences/selectors.js'
 /** The tables as stored, without pending writes. */
 export const selectStoredTables = state => state.tables
 
-/** Detail stats and prices are empty until this is true, shortly after the first screen. */
+/** Detail stats, masters and prices are empty until this is true, shortly after the first screen. */
 export const selectAreDeferredTablesLoaded = state => state.areDeferredTablesLoaded
 
 export const selectProfile = state => selectPreference(state, PREFERENCE_KEYS.profile) ?? null
@@ -17,6 +17,15 @@ export const selectHasSynced = state => Boolean(selectPreference(state, PREFEREN
 
 /** Map of releaseId to DetailStats. */
 export const selectDetailStats = state => selectStoredTables(state).detailStats
+
+/** Map of id to the MasterRecord of each owned or wanted album. Empty without a mirror. */
+export const selectMasters = state => selectStoredTables(state).masters
+
+/** Map of id to Draft. */
+export const selectDrafts = state => selectStoredTables(state).drafts
+
+/** Map of releaseId to TargetPrice. */
+export const selectTargetPrices = state => selectStoredTables(state).targetPrices
 
 /** Map of releaseId to PriceRecord. */
 export const selectPrices = state => selectStoredTables(state).prices

@@ -14,7 +14,8 @@ import { getIndexedLineText, listLineVocabulary } from './text-lines.js'
  * @typedef {ReleaseSummary & { searchText: string, artistKey: string, titleKey: string, labelKey: string,
  *   formatKey: string, genreKey: string, styleKey: string }} SummaryRecord
  * @typedef {{ id: number, name: string }} Folder
- * @typedef {{ id: number, name: string, type: 'dropdown' | 'textarea', position: number, options: string[] }} Field
+ * @typedef {{ id: number, name: string, type: 'dropdown' | 'textarea', position: number, options: string[],
+ *   lineCount?: ?number }} Field `lineCount` is the height of a textarea.
  *
  * @typedef {{ page: number, pageCount: number, itemCount: number, fetchedAt: string, ids: number[],
  *   changedEntries: { id: number, item: CollectionItem | WantItem, summary: SummaryRecord }[] }} PageRecord
@@ -39,20 +40,15 @@ import { getIndexedLineText, listLineVocabulary } from './text-lines.js'
  * @typedef {{ min: ?number, median: ?number, max: ?number, formatted: Object<string, string>, currency: string,
  *   fetchedAt: string }} CollectionValue
  * @typedef {{ id: string, value: CollectionValue, collectionChecksum?: number }} ValuePoint
- * @typedef {{ folderId?: number, rating?: number, fieldValues?: FieldValue[] }} CopyChanges
- * @typedef {{ id: string, kind: 'addCollection' | 'removeCollection' | 'editCollection' | 'addWant' | 'removeWant',
- *   releaseId: number, folderId: ?number, instanceId: ?number, state: 'queued' | 'failed', error: ?string,
- *   createdAt: string, release: SummaryRecord, knownInstanceIds?: number[], attemptedFolderIds?: number[],
- *   isRetry?: boolean, changes?: CopyChanges, isPartOfAdd?: boolean, notes?: ?string, rating?: number }} PendingAction
- * @typedef {{ id: string, action: PendingAction, mayApplyUntil: ?string, isRepeated: boolean }} WriteAttempt
- *   A request whose outcome is not known. `mayApplyUntil` is null until it has ended.
+ * @typedef {{ releaseId: number, amount: number, currency: string, updatedAt: string }} TargetPrice
  *
  * @typedef {object} TableDefinition
  * @property {string} keyProperty The property whose value identifies a record.
  * @property {'launch' | 'deferred' | 'onDemand'} loadStage A launch table is in the store before the first screen,
  *   and a deferred one shortly after.
  * @property {'synced' | 'local'} durability Selects the database file. Only synced records can be fetched again.
- * @property {'lists' | 'checkpoint' | 'write' | 'detail' | 'master' | 'price' | 'cover' | 'job' | 'user'} source
+ * @property {'lists' | 'checkpoint' | 'write' | 'detail' | 'master' | 'versions' | 'price' | 'cover' | 'job'
+ *   | 'user'} source
  * @property {function(object): string} [getIndexedText] Returns the search text by which `findIds` finds a record.
  * @property {function(object[]): string[]} [listVocabulary] Returns the words of some records, for `findWords`.
  * @property {boolean} isCache Whether "Clear cache" empties the table.
@@ -68,7 +64,7 @@ const CACHE = { ...SYNCED, isCache: true }
 const DETAIL = { ...CACHE, source: 'detail', recordVersion: RELEASE_RECORD_VERSION }
 const MASTER = { ...CACHE, source: 'master' }
 const LINE_INDEX = { getIndexedText: getIndexedLineText, listVocabulary: listLineVocabulary }
-const BARCODE_INDEX = { getIndexedText: record => record.searchText }
+const SEARCH_TEXT_INDEX = { getIndexedText: record => record.searchText }
 const LOCAL = { ...SYNCED, durability: 'local', source: 'user', loadStage: 'launch' }
 
 /** @type {Object<string, TableDefinition>} Each comment names the table's record type. */
@@ -84,15 +80,19 @@ export const TABLES = Object.freeze({
   details: { ...DETAIL, keyProperty: 'id' }, // Release
   detailStats: { ...DETAIL, keyProperty: 'releaseId', loadStage: 'deferred' }, // DetailStats
   textLines: { ...DETAIL, ...LINE_INDEX, keyProperty: 'releaseId' }, // TextLines
-  masters: { ...MASTER, keyProperty: 'id' }, // MasterRecord
-  masterBarcodes: { ...MASTER, ...BARCODE_INDEX, keyProperty: 'masterId' }, // MasterBarcodes
+  creditedIds: { ...DETAIL, ...SEARCH_TEXT_INDEX, keyProperty: 'releaseId' }, // CreditedIds
+  masters: { ...MASTER, keyProperty: 'id', loadStage: 'deferred' }, // MasterRecord
+  masterBarcodes: { ...MASTER, ...SEARCH_TEXT_INDEX, keyProperty: 'masterId' }, // MasterBarcodes
   masterCoverage: { ...MASTER, keyProperty: 'checksum', loadStage: 'deferred' }, // MasterCoverage
+  masterVersions: { ...CACHE, keyProperty: 'masterId', source: 'versions' }, // MasterVersions
   prices: { ...CACHE, keyProperty: 'releaseId', source: 'price', loadStage: 'deferred' }, // PriceRecord
   palettes: { ...CACHE, keyProperty: 'releaseId', source: 'cover' }, // PaletteRecord
   failedJobs: { ...CACHE, keyProperty: 'id', source: 'job', loadStage: 'deferred' }, // FailedJob
   valuePoints: { ...LOCAL, keyProperty: 'id' }, // ValuePoint
   pendingActions: { ...LOCAL, keyProperty: 'id' }, // PendingAction
-  writeAttempts: { ...LOCAL, keyProperty: 'id' } // WriteAttempt
+  writeAttempts: { ...LOCAL, keyProperty: 'id' }, // WriteAttempt
+  drafts: { ...LOCAL, keyProperty: 'id' }, // Draft
+  targetPrices: { ...LOCAL, keyProperty: 'releaseId' } // TargetPrice
 })
 
 /** Returns the names of the tables whose definition has every value of `criteria`. */

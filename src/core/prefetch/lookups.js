@@ -9,10 +9,10 @@ import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
 import { createDetailChanges, isDetailCurrent } from '#core/entities/details.js'
 import { createMasterChanges, listMasterIds, selectMasterChecksum } from '#core/entities/masters.js'
-import { selectDetailStats, selectStoredTables } from '#core/entities/selectors.js'
+import { selectDetailStats, selectMasters, selectStoredTables } from '#core/entities/selectors.js'
 import { PREFERENCE_KEYS } from '#core/preferences/keys.js'
 import { storePreference } from '#core/preferences/sagas.js'
-import { commitChanges, loadRecords } from '#core/repository/sagas.js'
+import { commitChanges } from '#core/repository/sagas.js'
 import { waitForState } from '#core/runtime/effects.js'
 import { catchTaskError } from '#core/runtime/supervision.js'
 import { selectHasMirror, selectPressingsDate } from './selectors.js'
@@ -56,19 +56,18 @@ function * lookUpReleases ({ releaseIds, mirrorDate }) {
   })
 }
 
-function compareMasters ({ summaries, storedMasters, mirrorDate }) {
-  const listedIds = listMasterIds(summaries)
-  const currentIds = new Set(storedMasters.filter(master => master.mirrorDate === mirrorDate).map(master => master.id))
+function compareMasters (state, mirrorDate) {
+  const masters = selectMasters(state)
+  const listedIds = listMasterIds(selectStoredTables(state).summaries)
   return {
-    dueIds: [...listedIds].filter(masterId => !currentIds.has(masterId)),
-    unlistedIds: storedMasters.map(master => master.id).filter(masterId => !listedIds.has(masterId))
+    dueIds: [...listedIds].filter(masterId => masters.get(masterId)?.mirrorDate !== mirrorDate),
+    unlistedIds: [...masters.keys()].filter(masterId => !listedIds.has(masterId))
   }
 }
 
 // Compares again, because a sync, a write or "Clear cache" can come between two batches.
-async function createCoverageChanges ({ state, loadRecords, mirrorDate }) {
-  const { summaries } = selectStoredTables(state)
-  const { dueIds, unlistedIds } = compareMasters({ summaries, storedMasters: await loadRecords('masters'), mirrorDate })
+function createCoverageChanges (state, mirrorDate) {
+  const { dueIds, unlistedIds } = compareMasters(state, mirrorDate)
   return {
     clear: ['masterCoverage'],
     remove: { masters: unlistedIds, masterBarcodes: unlistedIds },
@@ -77,16 +76,15 @@ async function createCoverageChanges ({ state, loadRecords, mirrorDate }) {
 }
 
 function * lookUpMasters (mirrorDate) {
-  const storedMasters = yield call(loadRecords, 'masters')
-  const { summaries } = yield select(selectStoredTables)
+  const { dueIds } = yield select(compareMasters, mirrorDate)
   yield call(lookUpInBatches, {
     resourceType: 'master',
-    ids: compareMasters({ summaries, storedMasters, mirrorDate }).dueIds,
+    ids: dueIds,
     createRequest: api.lookUpMasters,
     createChanges: ({ items: masters, answeredIds: masterIds }) =>
       createMasterChanges({ masterIds, masters, mirrorDate })
   })
-  yield call(commitChanges, (state, loadRecords) => createCoverageChanges({ state, loadRecords, mirrorDate }))
+  yield call(commitChanges, state => createCoverageChanges(state, mirrorDate))
 }
 
 /** Looks up the due ones among `releaseIds`, and every listed master that the current mirror has not answered. */

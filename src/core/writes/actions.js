@@ -7,6 +7,7 @@ export const writeActions = {
   removeCopy: createAction('writes/removeCopy'),
   editCopy: createAction('writes/editCopy'),
   addWant: createAction('writes/addWant'),
+  editWant: createAction('writes/editWant'),
   removeWant: createAction('writes/removeWant'),
   retryAction: createAction('writes/retryAction'),
   dismissAction: createAction('writes/dismissAction'),

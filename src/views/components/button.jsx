@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: 48,
     justifyContent: 'center',
-    paddingHorizontal: 12,
+    paddingHorizontal: spacing.smd,
     paddingVertical: spacing.sm,
     borderWidth: 1
   },

@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     maxWidth: 400,
     alignSelf: 'center',
     alignItems: 'center',
-    gap: 12,
+    gap: spacing.smd,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl
   },

@@ -22,6 +22,6 @@ export function Notice ({ title, message, color = 'error', onRetry }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: spacing.xs, padding: 12, borderWidth: 1 },
+  notice: { gap: spacing.xs, padding: spacing.smd, borderWidth: 1 },
   button: { marginTop: spacing.sm }
 })

@@ -43,7 +43,13 @@ export function OptionList ({ label, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 12, borderTopWidth: 1 },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.smd,
+    borderTopWidth: 1
+  },
   mark: { width: 18, height: 18, marginRight: spacing.xs, borderWidth: 1, borderRadius: 9 },
   selectedMark: { borderWidth: 7 },
   labels: { flex: 1 }

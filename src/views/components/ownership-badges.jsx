@@ -39,5 +39,5 @@ export function OwnershipBadges ({ release, showsOtherPressings = true }) {
 
 const styles = StyleSheet.create({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
-  badge: { flexShrink: 1, paddingHorizontal: 6, paddingVertical: 2, borderWidth: 1 }
+  badge: { flexShrink: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.xxs, borderWidth: 1 }
 })

@@ -69,10 +69,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderBottomWidth: 1
   },
-  target: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: COVER_GAP, paddingVertical: 10 },
+  target: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: COVER_GAP, paddingVertical: spacing.sm },
   lines: { flex: 1, gap: 1 },
   price: { alignItems: 'flex-end' },
-  actions: { gap: spacing.xs, paddingVertical: 10 },
+  actions: { gap: spacing.xs, paddingVertical: spacing.sm },
   sideBySideActions: { flexDirection: 'row', gap: spacing.sm },
   footer: { width: '100%', paddingLeft: ROW_COVER_SIZE + COVER_GAP }
 })

@@ -36,6 +36,6 @@ export function ReleaseTile ({ release, price, actions, children }) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, paddingHorizontal: TILE_PADDING, paddingVertical: spacing.sm },
-  title: { marginTop: 6 },
+  title: { marginTop: spacing.xs },
   actions: { position: 'absolute', top: spacing.sm, right: TILE_PADDING }
 })

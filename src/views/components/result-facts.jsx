@@ -89,7 +89,7 @@ export function PriceFacts ({ release, showsBoth }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  badgeLine: { marginTop: spacing.xs, marginBottom: 2, rowGap: spacing.xs },
-  prices: { marginTop: 2 },
+  badgeLine: { marginTop: spacing.xs, marginBottom: spacing.xxs, rowGap: spacing.xs },
+  prices: { marginTop: spacing.xxs },
   shrinking: { flexShrink: 1 }
 })

@@ -30,6 +30,6 @@ export function SelectField ({ label, options, value, onChange }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  frame: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: 12, borderWidth: 1 },
+  frame: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.smd, borderWidth: 1 },
   value: { flex: 1 }
 })

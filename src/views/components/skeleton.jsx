@@ -37,7 +37,7 @@ export function RowSkeleton ({ label, rowCount }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 12, paddingHorizontal: spacing.md, paddingVertical: 12 },
+  row: { flexDirection: 'row', gap: spacing.smd, paddingHorizontal: spacing.md, paddingVertical: spacing.smd },
   cover: { width: ROW_COVER_SIZE, height: ROW_COVER_SIZE },
   lines: { flexGrow: 1, gap: spacing.sm, paddingVertical: spacing.xs },
   line: { height: 12 }

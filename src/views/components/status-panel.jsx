@@ -16,7 +16,7 @@ export function StatusPanel ({ style, children }) {
 
 const styles = StyleSheet.create({
   panel: {
-    gap: 12,
+    gap: spacing.smd,
     padding: spacing.md,
     borderWidth: 1,
     borderColor: statusTheme.border,

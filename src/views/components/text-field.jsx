@@ -69,7 +69,7 @@ export function SearchField ({ value, onChangeText, ...fieldProps }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  frame: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: 12, borderWidth: 1 },
+  frame: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.smd, borderWidth: 1 },
   // The frame's border shows the focus. lineHeight is omitted because iOS misaligns a single-line input that has one.
   input: {
     flex: 1,
@@ -84,9 +84,9 @@ const styles = StyleSheet.create({
   multilineInput: {
     minHeight: 96,
     maxHeight: 160,
-    paddingTop: 12,
-    paddingBottom: 12,
-    paddingRight: 12,
+    paddingTop: spacing.smd,
+    paddingBottom: spacing.smd,
+    paddingRight: spacing.smd,
     textAlignVertical: 'top'
   }
 })

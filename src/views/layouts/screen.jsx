@@ -48,7 +48,7 @@ export function ScrollContent ({ reachesBottomEdge = false, style, children }) {
 
 export function BottomBar ({ children }) {
   const theme = useTheme()
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, 12)
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.smd)
   return (
     <View style={[styles.bottomBar, { backgroundColor: theme.surface, borderColor: theme.border, paddingBottom }]}>
       <View style={styles.bottomBarContent}>{children}</View>
@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingTop: spacing.xs
   },
-  bottomBar: { paddingTop: 12, borderTopWidth: 1 },
+  bottomBar: { paddingTop: spacing.smd, borderTopWidth: 1 },
   bottomBarContent: { ...contentColumn, gap: spacing.sm, paddingHorizontal: spacing.md }
 })

@@ -56,6 +56,6 @@ export function TabLayout ({ activeTabPath, onSelectTab, children }) {
 const styles = StyleSheet.create({
   content: { flex: 1 },
   tabBar: { flexDirection: 'row', borderTopWidth: 1 },
-  tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: 10 },
+  tab: { flex: 1, alignItems: 'center', gap: spacing.xs, paddingTop: spacing.sm },
   label: { alignSelf: 'stretch', textAlign: 'center' }
 })

@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     backgroundColor: darkTheme.surfaceSecondary,
     boxShadow: OVERLAY_SHADOW
   },
-  lines: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.md, paddingVertical: 12 },
+  lines: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.md, paddingVertical: spacing.smd },
   button: { maxWidth: '40%', justifyContent: 'center', paddingRight: spacing.md },
   buttonLabel: { textAlign: 'right' }
 })

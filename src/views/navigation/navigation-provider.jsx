@@ -13,12 +13,17 @@ function createNavigation (navigateRef) {
     Keyboard.dismiss()
     navigateRef.current(target, options)
   }
-  const openScreen = (pathname, query = {}) => navigate({ pathname, search: String(createSearchParams(query)) })
+  function openScreen (pathname, query = {}, state) {
+    navigate({ pathname, search: String(createSearchParams(query)) }, { state })
+  }
   const openTab = ({ pathname, search, state }) => navigate({ pathname, search }, { replace: true, state })
   return {
     openScreen,
     openTab,
     openRelease: releaseId => openScreen(generatePath(PATHS.release, { releaseId })),
+    openPressings: ({ masterId, id: releaseId }) =>
+      openScreen(generatePath(PATHS.pressings, { masterId }), releaseId && { releaseId }),
+    openArtist: ({ id: artistId, name }) => openScreen(generatePath(PATHS.artist, { artistId }), { name }),
     openFilteredCollection: filters => openScreen(PATHS.filteredCollection, filters),
     openSearch: ({ scope, query = '' }) => openTab({ pathname: PATHS.search, state: { scope, query } }),
     goBack: () => navigate(-1)

@@ -7,7 +7,15 @@ export const PATHS = {
   insights: '/insights',
   filteredCollection: '/collection/filtered',
   editCopy: '/collection/:instanceId/edit',
+  editSelection: '/collection/edit',
+  editWant: '/wantlist/:releaseId/edit',
+  folders: '/folders',
+  drafts: '/drafts',
+  editDraft: '/drafts/:draftId',
   release: '/releases/:releaseId',
+  images: '/releases/:releaseId/images',
+  pressings: '/masters/:masterId',
+  artist: '/artists/:artistId',
   scanner: '/scanner',
   settings: '/settings'
 }

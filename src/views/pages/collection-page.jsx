@@ -6,16 +6,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 
 import { selectCollectionItems } from '#core/entities/list-selectors.js'
+import { ChipBar } from '#views/components/chip-bar.jsx'
 import { EmptyListState } from '#views/components/list/empty-list-state.jsx'
-import {
-  ActiveFilterBar, ChipBar, FilterChip, FolderChip, RandomPickChip, SortChip
-} from '#views/components/list/list-controls.jsx'
+import { ActiveFilterBar, FilterChip } from '#views/components/list/filter-controls.jsx'
+import { FolderChip, RandomPickChip, SortChip } from '#views/components/list/list-controls.jsx'
 import { ListScreen } from '#views/components/list/list-screen.jsx'
 import { CopyValueLabel } from '#views/components/price-label.jsx'
 import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
 import { Screen } from '#views/layouts/screen.jsx'
+import { SORT_FIELDS } from '#views/text/list-labels.js'
 
-const SORT_FIELDS = ['artist', 'title', 'year', 'label', 'dateAdded', 'folder', 'value']
 const DEFAULT_OPTIONS = { layout: 'grid', sortField: 'artist', sortDirection: 'asc' }
 
 const CollectionEntry = memo(function CollectionEntry ({ entry, Cell, sortField, children }) {
@@ -32,7 +32,7 @@ function renderControls ({ rows, ...controlProps }) {
     <>
       <ChipBar>
         <FolderChip {...controlProps} />
-        <SortChip sortFields={SORT_FIELDS} {...controlProps} />
+        <SortChip sortFields={SORT_FIELDS.collection} {...controlProps} />
         <FilterChip {...controlProps} />
         <RandomPickChip rows={rows} />
       </ChipBar>

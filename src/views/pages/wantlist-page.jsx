@@ -7,38 +7,21 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectCanWrite } from '#core/account/selectors.js'
 import { selectWantItems } from '#core/entities/list-selectors.js'
-import { selectPrice } from '#core/entities/selectors.js'
-import { formatMoney } from '#core/text/money.js'
 import { writeActions } from '#core/writes/actions.js'
 import { spacing } from '#styles/metrics.js'
 import { IconButton } from '#views/components/button.jsx'
+import { ChipBar } from '#views/components/chip-bar.jsx'
 import { Chip } from '#views/components/chip.jsx'
 import { EmptyListState } from '#views/components/list/empty-list-state.jsx'
-import { ChipBar, SortChip } from '#views/components/list/list-controls.jsx'
+import { SortChip } from '#views/components/list/list-controls.jsx'
 import { ListScreen } from '#views/components/list/list-screen.jsx'
-import { LowestPriceLabel } from '#views/components/price-label.jsx'
 import { Text } from '#views/components/text.jsx'
+import { WantPrice } from '#views/components/want-price.jsx'
 import { useTheme } from '#views/hooks/use-theme.js'
-import { formatShortTimestamp } from '#views/text/dates.js'
+import { SORT_FIELDS } from '#views/text/list-labels.js'
 
-const SORT_FIELDS = ['artist', 'title', 'dateAdded', 'price']
 const DEFAULT_OPTIONS = { layout: 'list', sortField: 'dateAdded', sortDirection: 'desc' }
 const REMOVE_THRESHOLD = 96
-
-function describePriceDrop ({ previousLowest, lowest, currency }) {
-  return `down ${formatMoney({ amount: previousLowest - lowest, currency })}`
-}
-
-function WantPrice ({ releaseId }) {
-  const price = useSelector(state => selectPrice(state, releaseId))
-  const hasDropped = price?.lowest != null && price.lowest < price.previousLowest
-  return (
-    <>
-      <LowestPriceLabel price={price} caption={price && `as of ${formatShortTimestamp(price.fetchedAt)}`} />
-      {hasDropped && <Text variant='captionBold' color='success'>{describePriceDrop(price)}</Text>}
-    </>
-  )
-}
 
 function RemoveButton ({ title, ...buttonProps }) {
   return <IconButton hasBorder icon='close' color='error' label={`Remove ${title} from wantlist`} {...buttonProps} />
@@ -96,7 +79,7 @@ export function WantlistPage () {
   const renderEntry = useCallback(entryProps => <WantEntry {...entryProps} isEditing={isEditing} />, [isEditing])
   const renderControls = ({ view, updateView }) => (
     <ChipBar>
-      <SortChip sortFields={SORT_FIELDS} view={view} updateView={updateView} />
+      <SortChip sortFields={SORT_FIELDS.wantlist} view={view} updateView={updateView} />
       <Chip label={isEditing ? 'Done' : 'Edit'} isActive={isEditing} onPress={() => setIsEditing(!isEditing)} />
     </ChipBar>
   )

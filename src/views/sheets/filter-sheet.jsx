@@ -9,7 +9,7 @@ import { Chip, ChipGroup } from '#views/components/chip.jsx'
 import { DisclosureButton } from '#views/components/disclosure-button.jsx'
 import { Text } from '#views/components/text.jsx'
 import { formatCount, formatQuantity } from '#views/text/counts.js'
-import { FILTER_LABELS, getFilterValueLabel } from '#views/text/labels.js'
+import { FILTER_LABELS, getFilterValueLabel } from '#views/text/list-labels.js'
 
 import { Sheet } from './sheet.jsx'
 import { useSheet } from './use-sheet.js'

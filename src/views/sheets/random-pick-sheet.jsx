@@ -43,7 +43,7 @@ export function RandomPickSheet ({ initialRelease, pickRelease, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  release: { alignItems: 'center', gap: 2 },
+  release: { alignItems: 'center', gap: spacing.xxs },
   line: { textAlign: 'center' },
   title: { marginTop: spacing.sm }
 })

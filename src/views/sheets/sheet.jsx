@@ -113,5 +113,5 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.md, paddingTop: spacing.xs },
   contentAboveButtons: { paddingBottom: spacing.md },
-  buttons: { paddingHorizontal: spacing.md, paddingTop: 12, borderTopWidth: 1 }
+  buttons: { paddingHorizontal: spacing.md, paddingTop: spacing.smd, borderTopWidth: 1 }
 })

@@ -3,7 +3,7 @@
 import { useState } from 'react'
 
 import { SegmentedControl } from '#views/components/segmented-control.jsx'
-import { SORT_LABELS } from '#views/text/labels.js'
+import { SORT_LABELS } from '#views/text/list-labels.js'
 
 import { PickerSheet } from './picker-sheet.jsx'
 

@@ -5,7 +5,7 @@ import { createEntityFilterValue } from '#core/entities/name-keys.js'
 import { createScrollIndex } from '#core/lists/scroll-index.js'
 import { createListSelector } from '#core/lists/selectors.js'
 import { createState, createView } from '#test/support/store-state.js'
-import { getFilterValueLabel } from '#views/text/labels.js'
+import { getFilterValueLabel } from '#views/text/list-labels.js'
 
 const FIRST_OMEN = { id: 1, name: 'Omen' }
 const SECOND_OMEN = { id: 12, name: 'Omen' }

@@ -1,39 +1,24 @@
 // The chips above a list. Each takes the list's `view` and its `updateView` function.
 
 import { useState } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 
 import { selectCollectionItems, selectFolders } from '#core/entities/list-selectors.js'
 import { createRandomPicker } from '#core/lists/random-picker.js'
-import { spacing } from '#styles/metrics.js'
 import { Chip } from '#views/components/chip.jsx'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
-import { FilterSheet, toggleFilterValue } from '#views/sheets/filter-sheet.jsx'
 import { createFolderOptions, PickerSheet } from '#views/sheets/picker-sheet.jsx'
 import { RandomPickSheet } from '#views/sheets/random-pick-sheet.jsx'
 import { SortSheet } from '#views/sheets/sort-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
-import { getFilterValueLabel, getFolderName, SORT_LABELS } from '#views/text/labels.js'
+import { getFolderName } from '#views/text/labels.js'
+import { SORT_LABELS } from '#views/text/list-labels.js'
 
 // Below this width, Collection's four chips fit only with a shorter folder label.
 const MIN_FULL_LABEL_WIDTH = 375
-
-export function ChipBar ({ children }) {
-  return (
-    <ScrollView
-      horizontal
-      scrollsToTop={false}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps='handled'
-      contentContainerStyle={styles.bar}
-    >
-      {children}
-    </ScrollView>
-  )
-}
 
 export function FolderChip ({ view, updateView }) {
   const { openSheet } = useSheet()
@@ -66,32 +51,6 @@ export function SortChip ({ sortFields, view, updateView }) {
   )
 }
 
-export function FilterChip ({ view, updateView }) {
-  const { openSheet } = useSheet()
-  const filterCount = Object.values(view.filters).flat().length
-  const sheet = <FilterSheet view={view} onChange={filters => updateView({ filters })} />
-  return <Chip label='Filter' suffix={filterCount} onPress={() => openSheet(sheet)} />
-}
-
-export function ActiveFilterBar ({ view: { filters }, updateView }) {
-  const chips = Object.entries(filters).flatMap(([filterName, values]) => values.map(value => {
-    const label = getFilterValueLabel({ filterName, value })
-    const removeFilter = () => updateView({ filters: toggleFilterValue({ filters, filterName, value }) })
-    const key = `${filterName}:${value}`
-    return (
-      <Chip
-        key={key}
-        isActive
-        aria-label={`Remove filter ${label}`}
-        label={label}
-        icon='close'
-        onPress={removeFilter}
-      />
-    )
-  }))
-  return chips.length > 0 && <ChipBar>{chips}</ChipBar>
-}
-
 export function RandomPickChip ({ rows }) {
   const { openSheet } = useSheet()
   const { openRelease } = useAppNavigation()
@@ -103,7 +62,3 @@ export function RandomPickChip ({ rows }) {
   }
   return <Chip aria-label='Pick a record' icon='shuffle' isDisabled={rows.length === 0} onPress={openPick} />
 }
-
-const styles = StyleSheet.create({
-  bar: { gap: spacing.sm, paddingHorizontal: spacing.md }
-})

@@ -10,7 +10,7 @@ import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 import { selectFolders } from '#core/entities/list-selectors.js'
 import { selectPreference } from '#core/preferences/selectors.js'
 import { preferenceActions } from '#core/preferences/slice.js'
-import { FILTER_LABELS } from '#views/text/labels.js'
+import { FILTER_LABELS } from '#views/text/list-labels.js'
 
 function readFilters (searchParams) {
   const activeNames = Object.keys(FILTER_LABELS).filter(name => searchParams.has(name))

@@ -27,7 +27,7 @@ export function IntroLayout ({ title, message, children }) {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
-  content: { ...contentColumn, gap: 12, padding: spacing.lg },
+  content: { ...contentColumn, gap: spacing.smd, padding: spacing.lg },
   title: { textTransform: 'uppercase' },
   message: { marginBottom: spacing.md }
 })

@@ -17,7 +17,7 @@ import { Note, Section } from '#views/components/section.jsx'
 import { TabHeader } from '#views/layouts/screen-header.jsx'
 import { ScrollContent } from '#views/layouts/screen.jsx'
 import { useAppNavigation, useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
-import { getFilterValueLabel } from '#views/text/labels.js'
+import { getFilterValueLabel } from '#views/text/list-labels.js'
 
 import { TopReleasesSection } from './top-releases-section.jsx'
 import { ValueHistorySection } from './value-history-section.jsx'

@@ -48,5 +48,5 @@ export function ValuePanel ({ pricedCount, itemCount }) {
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.xs },
-  coverage: { gap: 6, marginTop: spacing.sm }
+  coverage: { gap: spacing.xs, marginTop: spacing.sm }
 })

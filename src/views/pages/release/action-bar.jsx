@@ -49,7 +49,7 @@ export function ActionBar ({ release, detail }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: 6 },
+  buttons: { flexDirection: 'row', gap: spacing.xs },
   button: { flex: 1, minHeight: 48, justifyContent: 'center', padding: spacing.xs, borderWidth: 1 },
   label: { textAlign: 'center' }
 })

@@ -7,7 +7,7 @@ import { spacing } from '#styles/metrics.js'
 import { Note, Section } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
 import { formatCount } from '#views/text/counts.js'
-import { getFilterValueLabel } from '#views/text/labels.js'
+import { getFilterValueLabel } from '#views/text/list-labels.js'
 
 function Statistic ({ label, value }) {
   return (

@@ -87,7 +87,7 @@ export function PriceSection ({ release }) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 2 },
+  row: { gap: spacing.xxs },
   figure: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
   figureText: { flexShrink: 1 }
 })

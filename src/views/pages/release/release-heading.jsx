@@ -14,7 +14,8 @@ import { useAccessibilityFocus } from '#views/hooks/use-accessibility-focus.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
 import { PickerSheet } from '#views/sheets/picker-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
-import { getFilterValueLabel, joinParts } from '#views/text/labels.js'
+import { joinParts } from '#views/text/labels.js'
+import { getFilterValueLabel } from '#views/text/list-labels.js'
 
 const MAX_DISPLAY_TITLE_LENGTH = 70
 const FILTER_HINT = 'Shows the matching records in your collection'

@@ -61,5 +61,5 @@ export function StoredPressingRow ({ release: pressing, albumTitle }) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 1, paddingHorizontal: spacing.md, paddingVertical: 10, borderBottomWidth: 1 }
+  row: { gap: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderBottomWidth: 1 }
 })

@@ -42,6 +42,6 @@ export function ScannedAlbum ({ scan }) {
 
 const styles = StyleSheet.create({
   album: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  lines: { flex: 1, gap: 2 },
-  label: { marginTop: 12 }
+  lines: { flex: 1, gap: spacing.xxs },
+  label: { marginTop: spacing.smd }
 })

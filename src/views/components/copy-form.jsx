@@ -1,0 +1,3 @@
+export function CopyForm () {
+  return null
+}

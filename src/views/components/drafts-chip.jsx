@@ -1,0 +1,3 @@
+export function DraftsChip () {
+  return null
+}

@@ -1,0 +1,3 @@
+export function PressingsLink () {
+  return null
+}

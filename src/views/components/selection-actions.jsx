@@ -1,0 +1,3 @@
+export function SelectionActions () {
+  return null
+}

@@ -1,0 +1,3 @@
+export function EditWantPage () {
+  return null
+}

@@ -1,0 +1,3 @@
+export function PressingsPage () {
+  return null
+}

@@ -1,0 +1,3 @@
+export function ImageViewerPage () {
+  return null
+}

@@ -1,0 +1,2 @@
+export async function visitBulkWrites ({ user, inspectScreen }) {
+}

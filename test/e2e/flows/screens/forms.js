@@ -1,0 +1,2 @@
+export async function visitForms ({ user, inspectScreen }) {
+}

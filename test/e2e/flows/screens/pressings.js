@@ -1,0 +1,2 @@
+export async function visitPressings ({ user, inspectScreen }) {
+}

@@ -1,0 +1,7 @@
+export async function visitWantlist ({ user, inspectScreen }) {
+  await user.openTab('Wantlist')
+  await inspectScreen('wantlist')
+  await user.pressButton('Show as grid')
+  await user.pressButton('Edit')
+  await inspectScreen('wantlist-grid')
+}
