@@ -25,6 +25,11 @@ export function createFakeRepository () {
     return records.filter(record => matchesTerms(getIndexedText(record))).map(record => record[keyProperty])
   }
 
+  async function groupIds (tableName, patterns) {
+    const createEntry = async pattern => [pattern, await findIds(tableName, [[pattern]])]
+    return Object.fromEntries(await Promise.all(patterns.map(createEntry)))
+  }
+
   async function findWords (tableName, { minLength, maxLength, fragments }) {
     return TABLES[tableName].listVocabulary([...tables[tableName].values()])
       .filter(word => word.length >= minLength && word.length <= maxLength)
@@ -35,7 +40,7 @@ export function createFakeRepository () {
     async open () {},
     loadRecords,
     findRecords: async (tableName, terms) => loadRecords(tableName, await findIds(tableName, terms)),
-    readConcurrently: read => read({ loadRecords, findIds, findWords }),
+    readConcurrently: read => read({ loadRecords, findIds, groupIds, findWords }),
     async saveChanges (changes) {
       tables = applyChanges(tables, copyAsJson(changes))
     },

@@ -3,6 +3,7 @@
 import { DETAIL_MAX_AGE_MS, NOT_FOUND_MAX_AGE_MS, isFresh } from '@sleevecase/common/cache-ages.js'
 
 import { splitIntoChunks } from '#core/runtime/arrays.js'
+import { createCreditedIds } from './credited-ids.js'
 import { mergeRelease } from './release-shapes.js'
 import { selectDetailStats } from './selectors.js'
 import { createDetailKeys } from './stored-keys.js'
@@ -37,7 +38,8 @@ export function createDetailRecords (detail) {
   return {
     details: detail,
     detailStats: { isNotFound: false, ...stats, ...createDetailKeys(detail) },
-    textLines: { releaseId, lines: getTextLines(detail) }
+    textLines: { releaseId, lines: getTextLines(detail) },
+    creditedIds: createCreditedIds(detail)
   }
 }
 
@@ -53,7 +55,7 @@ function createNotFoundRecords ({ releaseId, timeMs, storedStats }) {
  * release that the catalogue reported as not found at `timeMs`.
  */
 export async function createDetailChanges ({ state, loadRecords, results }) {
-  const upsert = { details: [], detailStats: [], textLines: [] }
+  const upsert = { details: [], detailStats: [], textLines: [], creditedIds: [] }
   for (const chunk of splitIntoChunks(results, MERGE_CHUNK_SIZE)) {
     const storedDetails = await loadRecords('details', chunk.map(result => result.releaseId))
     const storedDetailsById = new Map(storedDetails.map(detail => [detail.id, detail]))

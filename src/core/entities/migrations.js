@@ -1,6 +1,7 @@
 // The migrations of both database files, in the form that repository/sql-migrations.js describes.
 // A released migration is never edited.
 
+import { createCreditedIds } from './credited-ids.js'
 import { addSummaryKeys, createDetailKeys } from './stored-keys.js'
 import { getTextLines } from './text-lines.js'
 
@@ -87,7 +88,12 @@ const CREATE_LOCAL_TABLES = [
 const INDEX_CREDITS = [
   `CREATE TABLE creditedIds (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
    CREATE VIRTUAL TABLE creditedIdsIndex USING fts5(words, ${INDEX_OPTIONS});
-   CREATE TABLE masterVersions (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;`
+   CREATE TABLE masterVersions (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;
+   CREATE TABLE masterVersionUsage (id INTEGER PRIMARY KEY, body TEXT NOT NULL) STRICT;`,
+  {
+    tableName: 'details',
+    createChanges: ({ records }) => ({ upsert: { creditedIds: records.map(createCreditedIds) } })
+  }
 ]
 
 const CREATE_DRAFTS_AND_TARGET_PRICES = [

@@ -34,6 +34,8 @@ import { getIndexedLineText, listLineVocabulary } from './text-lines.js'
  * @typedef {{ id: number, year: ?number, country: ?string, formats: ReleaseSummary['formats'] }} Pressing
  * @typedef {{ checksum: number, mirrorDate: string }} MasterCoverage The last set of listed masters that was looked
  *   up completely.
+ * @typedef {{ masterId: number, versionCount: number, sequenceNumber: number }} MasterVersionUsage The most
+ *   recently opened master has the highest `sequenceNumber`.
  * @typedef {{ releaseId: number, coverUrl: string, palette: { bg: string, accent: string } }} PaletteRecord
  * @typedef {{ id: string, releaseId: number, resourceType: 'detail' | 'price' }} FailedJob
  *
@@ -85,6 +87,7 @@ export const TABLES = Object.freeze({
   masterBarcodes: { ...MASTER, ...SEARCH_TEXT_INDEX, keyProperty: 'masterId' }, // MasterBarcodes
   masterCoverage: { ...MASTER, keyProperty: 'checksum', loadStage: 'deferred' }, // MasterCoverage
   masterVersions: { ...CACHE, keyProperty: 'masterId', source: 'versions' }, // MasterVersions
+  masterVersionUsage: { ...CACHE, keyProperty: 'masterId', source: 'versions' }, // MasterVersionUsage
   prices: { ...CACHE, keyProperty: 'releaseId', source: 'price', loadStage: 'deferred' }, // PriceRecord
   palettes: { ...CACHE, keyProperty: 'releaseId', source: 'cover' }, // PaletteRecord
   failedJobs: { ...CACHE, keyProperty: 'id', source: 'job', loadStage: 'deferred' }, // FailedJob

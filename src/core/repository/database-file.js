@@ -4,7 +4,7 @@
 import { migrateDatabase } from './sql-migrations.js'
 import { readMatchingRecords, readRecords, runTransaction, writeChanges } from './sql-statements.js'
 import { convertToStorageError } from './storage-errors.js'
-import { findIndexedIds, findVocabularyWords } from './text-index.js'
+import { findIndexedIds, findVocabularyWords, groupIndexedIds } from './text-index.js'
 
 /** Each error that a method throws carries `durability`, which identifies the file. */
 export function createDatabaseFile ({ sqlDriver, tables, migrations, durability }) {
@@ -49,6 +49,7 @@ export function createDatabaseFile ({ sqlDriver, tables, migrations, durability 
   }
 
   const findIds = (tableName, terms) => runQuery(() => findIndexedIds({ connection, tableName, terms }))
+  const groupIds = (tableName, patterns) => runQuery(() => groupIndexedIds({ connection, tableName, patterns }))
   const findWords = (tableName, criteria) => runQuery(() => findVocabularyWords({ connection, tableName, criteria }))
 
   return {
@@ -58,7 +59,7 @@ export function createDatabaseFile ({ sqlDriver, tables, migrations, durability 
     findRecords,
 
     readConcurrently (read) {
-      const resultPromise = read({ loadRecords, findIds, findWords })
+      const resultPromise = read({ loadRecords, findIds, groupIds, findWords })
       concurrentReads.add(resultPromise)
       return resultPromise.finally(() => concurrentReads.delete(resultPromise))
     },

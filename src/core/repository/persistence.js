@@ -45,6 +45,7 @@ export function createPersistence ({ repository, store }) {
     /** Reads that wait for no commit, and can see part of one. */
     concurrentReader: {
       findIds: (tableName, terms) => readConcurrently(reader => reader.findIds(tableName, terms)),
+      groupIds: (tableName, patterns) => readConcurrently(reader => reader.groupIds(tableName, patterns)),
       findWords: (tableName, criteria) => readConcurrently(reader => reader.findWords(tableName, criteria)),
       loadRecords: (tableName, ids) =>
         readConcurrently(reader => reader.loadRecords(tableName, ids, createDamageReporter(tableName)))

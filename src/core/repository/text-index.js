@@ -53,6 +53,15 @@ export async function findIndexedIds ({ connection, tableName, terms }) {
   return JSON.parse(ids)
 }
 
+/** Returns an object with the matching ids of each of `patterns`, in one driver call. */
+export async function groupIndexedIds ({ connection, tableName, patterns }) {
+  const expressions = Object.fromEntries(patterns.map(pattern => [pattern, formatPattern(pattern)]))
+  const idsSql = `SELECT json_group_array(rowid) FROM ${tableName}Index(expressions.value)`
+  const sql = `SELECT json_group_object(key, json((${idsSql}))) AS idsByPattern FROM json_each(?) AS expressions`
+  const [{ idsByPattern }] = await connection.getAll(sql, [JSON.stringify(expressions)])
+  return JSON.parse(idsByPattern)
+}
+
 /** Returns the words that contain one of `fragments`. A space in a fragment stands for the start or end of a word. */
 export async function findVocabularyWords ({ connection, tableName, criteria: { minLength, maxLength, fragments } }) {
   const condition = `length BETWEEN ? AND ? AND (${fragments.map(() => 'instr(word, ?)').join(' OR ')})`

@@ -1,3 +1,32 @@
-export function PressingsLink () {
-  return null
+// The row that opens every pressing of a release's album.
+
+import { StyleSheet } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectMasters } from '#core/entities/selectors.js'
+import { spacing } from '#styles/metrics.js'
+import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
+import { formatCount } from '#views/text/counts.js'
+
+import { Icon } from './icon.jsx'
+import { Text } from './text.jsx'
+import { Touchable } from './touchable.jsx'
+
+/** `release` needs only `id` and `masterId`. */
+export function PressingsLink ({ release, style }) {
+  const { openPressings } = useAppNavigation()
+  const versionCount = useSelector(state => selectMasters(state).get(release.masterId)?.versionCount)
+  if (!release.masterId) return null
+  const label = versionCount > 1 ? `All ${formatCount(versionCount)} pressings` : 'All pressings'
+  return (
+    <Touchable style={[styles.row, style]} onPress={() => openPressings(release)}>
+      <Text style={styles.label}>{label}</Text>
+      <Icon name='chevronRight' size={14} />
+    </Touchable>
+  )
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  label: { flexShrink: 1 }
+})
