@@ -1,5 +1,7 @@
 // Display text for the formats and labels of a release.
 
+import { isolateText } from './direction.js'
+
 const ABSENT_CATALOGUE_NUMBER_PATTERN = /^[\s[(]*(?:none)?[\s\])]*$/i
 
 export const NO_BREAK_SPACE = '\u00a0'
@@ -7,8 +9,10 @@ export const NO_BREAK_SPACE = '\u00a0'
 /** A format entry that holds descriptions of the whole release and is not a medium. */
 export const ALL_MEDIA_FORMAT_NAME = 'All Media'
 
+const listDistinct = texts => [...new Set(texts)].filter(Boolean)
+
 export function joinDistinct (texts, separator) {
-  return [...new Set(texts)].filter(Boolean).join(separator)
+  return listDistinct(texts).join(separator)
 }
 
 /** Returns '' when the catalogue lists the number as "none". */
@@ -31,15 +35,19 @@ export function formatFormats (formats) {
   return joinDistinct(Array.from(quantitiesByText, formatQuantity), ', ')
 }
 
-export function formatVariant (formats) {
-  return joinDistinct(formats.map(format => format.text?.trim()), ' · ')
+export function listVariants (formats) {
+  return listDistinct(formats.map(format => format.text?.trim()))
 }
 
-/** A catalogue number has no-break spaces, so it wraps as a whole. */
+export function formatVariant (formats) {
+  return listVariants(formats).join(' · ')
+}
+
+/** For display only: each field has its own direction, and a catalogue number wraps as a whole. */
 export function formatLabels (labels) {
   return joinDistinct(labels.map(({ name }) => {
     const labelEntries = labels.filter(label => label.name === name)
     const catalogueNumbers = labelEntries.map(label => getCatalogueNumber(label).replaceAll(' ', NO_BREAK_SPACE))
-    return `${name} ${joinDistinct(catalogueNumbers, ', ')}`.trim()
+    return `${isolateText(name)} ${joinDistinct(catalogueNumbers.map(isolateText), ', ')}`.trim()
   }), ' · ')
 }

@@ -1,5 +1,7 @@
 // Names that users see for codes in the state, and the notices that Discogs requires word for word.
 
+import { isolateText } from '#core/text/direction.js'
+
 export const DISCLAIMER =
   'This application uses Discogs’ API but is not affiliated with, sponsored or endorsed by Discogs. ' +
   '‘Discogs’ is a trademark of Zink Media, LLC.'
@@ -21,6 +23,12 @@ export function getPriceBasisLabel ({ basis, condition }) {
   return basis === 'suggested' ? `suggested, ${abbreviateCondition(condition)}` : 'lowest listed'
 }
 
+/** Joins the truthy `parts` for display, each with its own text direction. */
 export function joinParts (parts, separator = ' · ') {
-  return parts.filter(Boolean).join(separator)
+  return parts.filter(Boolean).map(isolateText).join(separator)
+}
+
+/** Puts a title, note or query in quotation marks, with its own text direction. */
+export function quoteText (text) {
+  return `“${isolateText(text)}”`
 }
