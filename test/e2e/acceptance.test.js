@@ -10,6 +10,7 @@ import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
 import { lightTheme } from '#styles/themes.js'
 import { waitForAssertions, waitUntil } from '#test/support/wait-until.js'
 
+import { pressReleaseAction } from './flows/release-actions.js'
 import { startSession } from './flows/session.js'
 
 const { owned, duplicate, oldest, unlisted } = EXAMPLE_RELEASES
@@ -63,9 +64,12 @@ test('check 2: after an offline restart, grid, local search and a release load u
   await user.openRelease(owned)
   await user.waitForText(owned.trackTitle)
   await user.waitForText(/^Offline · cached on \d/)
+  assert.ok(await user.getControl('button', 'Edit copy').isDisabled())
+  await user.pressButton('More')
   for (const name of ['Add to collection', 'Remove from collection', 'Add to wantlist']) {
     assert.ok(await user.getControl('button', name).isDisabled(), name)
   }
+  await user.pressButton('Close')
   await user.goBack()
   await user.pressButton('Clear search')
   await user.goOnline()
@@ -143,7 +147,7 @@ test('check 9: removing a release with two copies shows the copy picker, and one
   const getRemoteCopies = () => getRemoteAccount().collection.filter(item => item.releaseId === duplicate.id)
   const getRemoteNotes = () => getRemoteCopies().map(item => item.fieldValues.at(-1).value)
   await user.openRelease(duplicate)
-  await user.pressButton('Remove from collection')
+  await pressReleaseAction(user, 'Remove from collection')
   await user.getControl('dialog', 'Remove which copy?').waitFor()
   await user.getControl('radio', /Play copy/).click()
   await user.pressButton('Remove')

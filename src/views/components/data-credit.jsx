@@ -5,13 +5,12 @@ import { useSelector } from 'react-redux'
 import { createSearchParams } from 'react-router-native'
 
 import { selectProfile } from '#core/entities/selectors.js'
+import { CATALOGUE_SITE_URL } from '#core/text/catalogue-urls.js'
 import { spacing } from '#styles/metrics.js'
 import { DATA_CREDIT } from '#views/text/labels.js'
 
 import { Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
-
-const CATALOGUE_SITE_URL = 'https://www.discogs.com'
 
 const PATH_BUILDERS = {
   collection: ({ username }) => `/user/${encodeURIComponent(username)}/collection`,

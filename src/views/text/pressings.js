@@ -1,7 +1,8 @@
-// One-line descriptions of pressings and of the user's copies.
+// Short descriptions of pressings and of the user's copies.
 
 import { formatFormats } from '#core/text/release-text.js'
 import { formatQuantity } from './counts.js'
+import { formatDate } from './dates.js'
 import { abbreviateCondition, joinParts } from './labels.js'
 
 const MAX_COPY_LINE_COUNT = 3
@@ -25,4 +26,15 @@ export function describeCopies (copies) {
   if (copies.length <= MAX_COPY_LINE_COUNT) return copies.map(describeCopy)
   const lines = copies.slice(0, MAX_COPY_LINE_COUNT - 1).map(describeCopy)
   return [...lines, `and ${formatQuantity(copies.length - lines.length, 'more copy', 'more copies')}`]
+}
+
+/** Returns the option of a copy picker for a copy from useCopyDetails. */
+export function createCopyOption ({ instanceId, folderName, dateAdded, mediaCondition, sleeveCondition, notes }) {
+  const lines = [
+    `Added ${formatDate(dateAdded)}`,
+    mediaCondition && `Media: ${mediaCondition}`,
+    sleeveCondition && `Sleeve: ${sleeveCondition}`,
+    notes
+  ]
+  return { value: instanceId, label: folderName, description: joinParts(lines, '\n') }
 }

@@ -1,4 +1,4 @@
-// The add and remove actions, fixed below the scrolling content. Without a connection it says why they are disabled.
+// One primary action and More, fixed below the scrolling content. Without a connection it says why writes are disabled.
 
 import { StyleSheet, View } from 'react-native'
 
@@ -10,18 +10,22 @@ import { useReleaseActions } from '#views/hooks/use-release-actions.jsx'
 import { useTheme } from '#views/hooks/use-theme.js'
 import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
 import { BottomBar } from '#views/layouts/screen.jsx'
+import { useSheet } from '#views/sheets/use-sheet.js'
 
+import { MoreSheet } from './more-sheet.jsx'
 import { formatDetailDate } from './pressing-notes.jsx'
+import { useEditActions } from './use-edit-actions.jsx'
 
-function ActionButton ({ action: { label, onPress }, isPrimary = false, isDisabled }) {
+function ActionButton ({ label, isPrimary = false, isCompact = false, isDisabled, onPress }) {
   const theme = useTheme()
   const colors = isPrimary
     ? { backgroundColor: theme.accent, borderColor: theme.accent }
     : { borderColor: theme.border }
+  const style = [styles.button, isCompact ? styles.compactButton : styles.wideButton, colors]
   return (
-    <Touchable isDisabled={isDisabled} style={[styles.button, colors]} onPress={onPress}>
+    <Touchable isDisabled={isDisabled} style={style} onPress={onPress}>
       <Text
-        variant='captionBold'
+        variant='button'
         color={isPrimary ? 'surface' : 'text'}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
         style={styles.label}
@@ -33,15 +37,19 @@ function ActionButton ({ action: { label, onPress }, isPrimary = false, isDisabl
 }
 
 export function ActionBar ({ release, detail }) {
-  const { addCopy, removeCopy, toggleWant, isDisabled } = useReleaseActions(release)
+  const { openSheet } = useSheet()
+  const { addCopy, toggleWant, isDisabled } = useReleaseActions(release)
+  const { editCopy, editWant } = useEditActions(release)
+  const isListed = Boolean(editCopy || editWant)
+  const openMore = () => openSheet(<MoreSheet release={release} editWant={editWant} />)
   return (
     <>
       <ConnectivityNotice effect={detail && `cached on ${formatDetailDate(detail)}`} />
       <BottomBar>
-        <View style={styles.buttons}>
-          <ActionButton action={addCopy} isPrimary={!removeCopy} isDisabled={isDisabled} />
-          {removeCopy && <ActionButton action={removeCopy} isDisabled={isDisabled} />}
-          <ActionButton action={toggleWant} isDisabled={isDisabled} />
+        <View testID='release-actions' style={styles.buttons}>
+          <ActionButton label='More' isCompact={!isListed} onPress={openMore} />
+          {!isListed && <ActionButton {...toggleWant} isDisabled={isDisabled} />}
+          <ActionButton {...(editCopy || addCopy)} isPrimary isDisabled={isDisabled} />
         </View>
       </BottomBar>
     </>
@@ -49,7 +57,9 @@ export function ActionBar ({ release, detail }) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.xs },
-  button: { flex: 1, minHeight: 48, justifyContent: 'center', padding: spacing.xs, borderWidth: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { minHeight: 48, justifyContent: 'center', paddingVertical: spacing.xs, borderWidth: 1 },
+  wideButton: { flex: 1, paddingHorizontal: spacing.sm },
+  compactButton: { paddingHorizontal: spacing.smd },
   label: { textAlign: 'center' }
 })

@@ -2,14 +2,13 @@
 
 import { Fragment } from 'react'
 import { useSelector } from 'react-redux'
-import { generatePath } from 'react-router-native'
 
 import { MAX_RATING } from '@sleevecase/common/limits.js'
 
 import { getFieldValue } from '#core/entities/fields.js'
 import { selectFields } from '#core/entities/list-selectors.js'
 import { formatFormats, formatLabels, formatVariant } from '#core/text/release-text.js'
-import { Button } from '#views/components/button.jsx'
+import { ButtonRow } from '#views/components/button.jsx'
 import { OwnershipBadges } from '#views/components/ownership-badges.jsx'
 import { Divider, FieldRow, Note, Section } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
@@ -17,25 +16,38 @@ import { Touchable } from '#views/components/touchable.jsx'
 import { useCopyDetails } from '#views/hooks/use-copy-details.js'
 import { useOwnership } from '#views/hooks/use-ownership.js'
 import { selectIsWriteDisabled } from '#views/hooks/use-release-actions.jsx'
-import { PATHS } from '#views/navigation/paths.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
+import { RemoveCopySheet } from '#views/sheets/remove-copy-sheet.jsx'
+import { useSheet } from '#views/sheets/use-sheet.js'
 import { formatDate } from '#views/text/dates.js'
 import { joinParts } from '#views/text/labels.js'
 
-function CopySections ({ releaseId, copies }) {
-  const { openScreen } = useAppNavigation()
+import { useEditActions } from './use-edit-actions.jsx'
+
+function CopySections ({ release, copies }) {
+  const { openSheet } = useSheet()
+  const { openCopyEditor } = useEditActions(release)
   const fields = useSelector(selectFields)
-  const isDisabled = useSelector(state => selectIsWriteDisabled(state, releaseId))
-  const openCopyEditor = instanceId => openScreen(generatePath(PATHS.editCopy, { instanceId }))
-  return useCopyDetails(copies).map(({ instanceId, ...copy }, index) => (
-    <Section key={instanceId} title={copies.length === 1 ? 'Your copy' : `Your copy ${index + 1} of ${copies.length}`}>
-      <FieldRow label='Folder' value={copy.folderName} />
-      <FieldRow label='Added' value={formatDate(copy.dateAdded)} />
-      <FieldRow label='Rating' value={copy.rating > 0 && `${copy.rating} of ${MAX_RATING}`} />
-      {fields.map(field => <FieldRow key={field.id} label={field.name} value={getFieldValue(copy, field)} />)}
-      <Button label='Edit copy' isDisabled={isDisabled} onPress={() => openCopyEditor(instanceId)} />
-    </Section>
-  ))
+  const isDisabled = useSelector(state => selectIsWriteDisabled(state, release.id))
+
+  return useCopyDetails(copies).map((copy, index) => {
+    const copyName = copies.length === 1 ? 'copy' : `copy ${index + 1} of ${copies.length}`
+    const editCopy = () => openCopyEditor(copy.instanceId)
+    const removeCopy = () => openSheet(<RemoveCopySheet release={release} copies={[copy]} />)
+    const buttons = [
+      { label: 'Edit', 'aria-label': `Edit your ${copyName}`, isDisabled, onPress: editCopy },
+      { label: 'Remove from collection', isDisabled, onPress: removeCopy }
+    ]
+    return (
+      <Section key={copy.instanceId} title={`Your ${copyName}`}>
+        <FieldRow label='Folder' value={copy.folderName} />
+        <FieldRow label='Added' value={formatDate(copy.dateAdded)} />
+        <FieldRow label='Rating' value={copy.rating > 0 && `${copy.rating} of ${MAX_RATING}`} />
+        {fields.map(field => <FieldRow key={field.id} label={field.name} value={getFieldValue(copy, field)} />)}
+        <ButtonRow buttons={buttons} />
+      </Section>
+    )
+  })
 }
 
 function describePressing ({ year, formats }) {
@@ -65,7 +77,7 @@ export function OwnershipSections ({ release }) {
   const pressings = [...new Set([...ownedPressings, ...wantedPressings])]
   return (
     <>
-      {copies.length > 0 && <CopySections releaseId={release.id} copies={copies} />}
+      {copies.length > 0 && <CopySections release={release} copies={copies} />}
       {wantItem && (
         <Section title='On your wantlist'>
           <FieldRow label='Added' value={formatDate(wantItem.dateAdded)} />

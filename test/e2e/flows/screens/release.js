@@ -1,5 +1,7 @@
 import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
 
+import { pressReleaseAction } from '../release-actions.js'
+
 export async function visitReleases ({ user, inspectScreen }) {
   for (const name of ['owned', 'boxSet', 'classical', 'compilation', 'longTitle', 'withoutArt']) {
     await user.openRelease(EXAMPLE_RELEASES[name])
@@ -13,14 +15,14 @@ export async function visitReleases ({ user, inspectScreen }) {
   await user.openRelease(EXAMPLE_RELEASES.duplicate)
   await user.pressButton('Barcodes, runouts and notes')
   await inspectScreen('release-copies')
-  await user.pressButton('Remove from collection')
+  await pressReleaseAction(user, 'Remove from collection')
   await inspectScreen('copy-sheet')
   await user.pressButton('Cancel')
-  await user.pressButton('Add to collection')
+  await pressReleaseAction(user, 'Add to collection')
   await user.pressButton('Add another copy')
   await inspectScreen('add-sheet')
   await user.pressButton('Cancel')
-  await user.getControl('button', 'Edit copy').first().click()
+  await user.pressButton('Edit your copy 1 of 2')
   await inspectScreen('edit-copy')
   await user.pressButton('Cancel editing')
   await user.goBack()
