@@ -25,6 +25,7 @@ import { watchReleaseIndex } from '#core/search/sagas.js'
 import { startDiagnostics, watchDiagnostics, watchStorage, watchStorageFailures } from '#core/settings/sagas.js'
 import { watchCollectionValue } from '#core/sync/collection-value.js'
 import { watchSync } from '#core/sync/sagas.js'
+import { watchTargetPrices } from '#core/targets/sagas.js'
 import { watchWrites } from '#core/writes/sagas.js'
 
 const DEVICE_SAGAS = [watchConnection, watchDiagnostics, watchPurchases, watchRevocations, watchStorageFailures]
@@ -34,6 +35,7 @@ const ACCOUNT_SAGAS = [
   watchWrites,
   watchFolders,
   watchDrafts,
+  watchTargetPrices,
   watchSync,
   watchCollectionValue,
   watchPrefetch,

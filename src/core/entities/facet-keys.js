@@ -4,6 +4,7 @@
 import { ALL_MEDIA_FORMAT_NAME } from '#core/text/release-text.js'
 
 export const UNKNOWN_VALUE = 'unknown'
+export const NOT_LOADED_VALUE = 'notLoaded'
 
 const VALUE_SEPARATOR = '\n'
 // The catalogue lists record sizes as descriptions, but collectors regard them as formats.

@@ -3,16 +3,26 @@
 import { weakMapMemoize } from '@reduxjs/toolkit'
 
 import { UNKNOWN_VALUE, createFacetKey, splitFacetKey } from '#core/entities/facet-keys.js'
+import { getFieldValue } from '#core/entities/fields.js'
 import { listArtists, listEntityFacetValues } from '#core/entities/name-keys.js'
-import { RARITY_BANDS } from '#core/entities/rarity.js'
+import { selectTargetPrices } from '#core/entities/selectors.js'
+import { getPriceDrop, isTargetReached } from '#core/entities/target-prices.js'
 import { addToGroup, groupIndexes } from '#core/runtime/arrays.js'
 import { LIST_TABLES } from './list-tables.js'
-import { compareTexts } from './sorting.js'
+
+const FIELD_FACET_PREFIX = 'field'
 
 /** Returns null for a missing year or year 0. */
 export function getDecade (year) {
   return year ? year - year % 10 : null
 }
+
+/** The facet of a dropdown field. Its value is '' for a copy in which the field is not set. */
+export const createFieldFacet = field => FIELD_FACET_PREFIX + field.id
+
+export const isFieldFacet = facet => facet.startsWith(FIELD_FACET_PREFIX)
+
+export const findFacetField = ({ facet, fields }) => fields.find(field => createFieldFacet(field) === facet)
 
 function groupByValues (keys, getValues = splitFacetKey) {
   const indexListsByValue = new Map()
@@ -24,42 +34,71 @@ function groupByValues (keys, getValues = splitFacetKey) {
   return indexesByValue
 }
 
-const createEntityFacetKey = entities => createFacetKey(entities.flatMap(listEntityFacetValues))
-const getDecadeValues = year => [String(getDecade(year) ?? UNKNOWN_VALUE)]
-
-const SUMMARY_GROUPERS = {
-  format: summaries => groupByValues(summaries.map(summary => summary.formatKey)),
-  artist: summaries => groupByValues(summaries.map(summary => createEntityFacetKey(listArtists(summary)))),
-  label: summaries => groupByValues(summaries.map(summary => createEntityFacetKey(summary.labels))),
-  decade: summaries => groupByValues(summaries.map(summary => summary.year), getDecadeValues)
+function findRepeatedIndexes (keys) {
+  const counts = new Map()
+  keys.forEach(key => counts.set(key, (counts.get(key) ?? 0) + 1))
+  return [...keys.keys()].filter(index => counts.get(keys[index]) > 1)
 }
 
-const getSummaryGroups = weakMapMemoize((summaries, facet) => SUMMARY_GROUPERS[facet](summaries))
-const getFolderGroups = weakMapMemoize(entries => groupIndexes(entries.map(entry => entry.item.folderId)))
-const getTagGroups = weakMapMemoize(groupByValues)
-const getRarityGroups = weakMapMemoize(groupIndexes)
+// A release without a master is an album of its own. Master ids and release ids overlap, hence the sign.
+function groupDuplicates (summaries) {
+  return new Map([
+    ['release', findRepeatedIndexes(summaries.map(summary => summary.id))],
+    ['album', findRepeatedIndexes(summaries.map(summary => summary.masterId || -summary.id))]
+  ])
+}
+
+function groupByPrice (summaries, prices, targetPrices) {
+  const groups = { targetReached: [], targetSet: [], dropped: [] }
+  prices.forEach((price, index) => {
+    const targetPrice = targetPrices.get(summaries[index].id)
+    if (isTargetReached({ price, targetPrice })) groups.targetReached.push(index)
+    if (targetPrice) groups.targetSet.push(index)
+    if (getPriceDrop(price) !== null) groups.dropped.push(index)
+  })
+  return new Map(Object.entries(groups))
+}
+
+const groupByField = weakMapMemoize((entries, fieldId) => {
+  const field = { id: fieldId }
+  return groupIndexes(entries.map(entry => getFieldValue(entry.item, field)))
+})
+
+/** Each of `columnSelectors` is `(state, table) → value`. The groups are cached for as long as those values exist. */
+function createGroupSelector (columnSelectors, createGroups) {
+  const getGroups = weakMapMemoize(createGroups)
+  return (state, table) => getGroups(...columnSelectors.map(selectColumn => selectColumn(state, table)))
+}
+
+const readColumn = selectorName => (state, table) => table[selectorName](state)
+const selectSummaryColumn = readColumn('selectEntrySummaries')
+
+function groupColumnBy (selectorName, getKey, getValues) {
+  return createGroupSelector([readColumn(selectorName)], column => groupByValues(column.map(getKey), getValues))
+}
+
+const groupSummariesBy = (getKey, getValues) => groupColumnBy('selectEntrySummaries', getKey, getValues)
+const groupKeyColumn = selectorName => createGroupSelector([readColumn(selectorName)], groupByValues)
+const createEntityFacetKey = entities => createFacetKey(entities.flatMap(listEntityFacetValues))
+
+const GROUP_SELECTORS = {
+  format: groupSummariesBy(summary => summary.formatKey),
+  artist: groupSummariesBy(summary => createEntityFacetKey(listArtists(summary))),
+  label: groupSummariesBy(summary => createEntityFacetKey(summary.labels)),
+  decade: groupSummariesBy(summary => summary.year, year => [String(getDecade(year) ?? UNKNOWN_VALUE)]),
+  folder: groupColumnBy('selectEntries', entry => entry.item.folderId, folderId => [folderId]),
+  // A want of recordVersion 1 has no rating until the next sync.
+  rating: groupColumnBy('selectEntries', entry => entry.item.rating, rating => [String(rating ?? UNKNOWN_VALUE)]),
+  genre: groupKeyColumn('selectGenreKeys'),
+  style: groupKeyColumn('selectStyleKeys'),
+  rarity: groupKeyColumn('selectRarityBands'),
+  country: groupKeyColumn('selectCountryKeys'),
+  duplicate: createGroupSelector([selectSummaryColumn], groupDuplicates),
+  price: createGroupSelector([selectSummaryColumn, readColumn('selectEntryPrices'), selectTargetPrices], groupByPrice)
+}
 
 export function selectFacetGroups (state, { listType, facet }) {
   const table = LIST_TABLES[listType]
-  if (facet === 'folder') return getFolderGroups(table.selectEntries(state))
-  if (facet === 'rarity') return getRarityGroups(table.selectRarityBands(state))
-  if (facet === 'genre') return getTagGroups(table.selectGenreKeys(state))
-  if (facet === 'style') return getTagGroups(table.selectStyleKeys(state))
-  return getSummaryGroups(table.selectEntrySummaries(state), facet)
-}
-
-function compareRarityCounts (first, second) {
-  return RARITY_BANDS.indexOf(first.value) - RARITY_BANDS.indexOf(second.value)
-}
-
-/**
- * Sorts `{ value, count }` rows in place: bands from common to rare, decades by time, the rest by descending count.
- * Unknown is last.
- */
-export function sortFacetCounts ({ facet, counts }) {
-  if (facet === 'rarity') return counts.sort(compareRarityCounts)
-  return counts.sort((first, second) =>
-    Number(first.value === UNKNOWN_VALUE) - Number(second.value === UNKNOWN_VALUE) ||
-    (facet === 'decade' ? 0 : second.count - first.count) ||
-    compareTexts(first.value, second.value))
+  if (!isFieldFacet(facet)) return GROUP_SELECTORS[facet](state, table)
+  return groupByField(table.selectEntries(state), Number(facet.slice(FIELD_FACET_PREFIX.length)))
 }

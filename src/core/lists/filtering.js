@@ -7,10 +7,10 @@ import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 import { expandEntityFilterValue } from '#core/entities/name-keys.js'
 import { createMask, mergeIndexes } from '#core/runtime/arrays.js'
 import { searchRevision, selectReleaseIndex } from '#core/search/selectors.js'
-import { selectFacetGroups, sortFacetCounts } from './facets.js'
+import { sortFacetCounts } from './facet-order.js'
+import { selectFacetGroups } from './facets.js'
 import { LIST_TABLES } from './list-tables.js'
 
-const FILTER_FACETS = ['format', 'genre', 'style', 'decade', 'rarity']
 const ENTITY_FACETS = ['artist', 'label']
 
 // `releaseIds` only grows, so `documentCount` completes the cache key.
@@ -41,11 +41,9 @@ export function selectQuerySelection (state, { listType, query }) {
 /** Returns `{ facet, values, groups }` for the folder and each filter that restricts `view`. */
 export function selectActiveFilters (state, { listType, folderId = ALL_FOLDER_ID, filters = {} }) {
   const folderIds = listType === 'collection' && folderId !== ALL_FOLDER_ID ? [folderId] : []
-  const getValues = facet => filters[facet] ?? []
-  const facetFilters = FILTER_FACETS.map(facet => ({ facet, values: getValues(facet) }))
-  const expandValues = facet => getValues(facet).flatMap(expandEntityFilterValue)
-  const entityFilters = ENTITY_FACETS.map(facet => ({ facet, values: expandValues(facet) }))
-  return [{ facet: 'folder', values: folderIds }, ...facetFilters, ...entityFilters]
+  const facetFilters = Object.entries(filters).map(([facet, values]) =>
+    ({ facet, values: ENTITY_FACETS.includes(facet) ? values.flatMap(expandEntityFilterValue) : values }))
+  return [{ facet: 'folder', values: folderIds }, ...facetFilters]
     .filter(({ values }) => values.length > 0)
     .map(({ facet, values }) => ({ facet, values, groups: selectFacetGroups(state, { listType, facet }) }))
 }
@@ -66,16 +64,26 @@ function countMasked (indexes, mask) {
   return count
 }
 
-/** Counts the values of `facet` under every filter but its own. Selected values are listed even with a count of 0. */
-export function countFacetValues ({ facet, groups, selection, activeFilters, entryCount }) {
-  const selectedValues = activeFilters.find(filter => filter.facet === facet)?.values ?? []
-  const otherFilters = activeFilters.filter(filter => filter.facet !== facet)
-  const selectedIndexes = applyFilters({ selection, activeFilters: otherFilters, entryCount })
-  const mask = selectedIndexes && createMask({ indexes: selectedIndexes, length: entryCount })
-  const counts = [...new Set([...groups.keys(), ...selectedValues])].map(value => {
-    const indexes = groups.get(value) ?? []
-    return { value, count: mask ? countMasked(indexes, mask) : indexes.length }
+/**
+ * Returns `(facet, groups) → counts`, which counts the values of `facet` under every filter but its own.
+ * Selected values are listed even with a count of 0.
+ */
+export function createFacetCounter ({ fields, selection, activeFilters, entryCount }) {
+  // The facets without a filter share the mask for `undefined`.
+  const getMaskWithout = weakMapMemoize(ownFilter => {
+    const otherFilters = activeFilters.filter(filter => filter !== ownFilter)
+    const selectedIndexes = applyFilters({ selection, activeFilters: otherFilters, entryCount })
+    return selectedIndexes && createMask({ indexes: selectedIndexes, length: entryCount })
   })
-  const listedCounts = counts.filter(({ value, count }) => count > 0 || selectedValues.includes(value))
-  return sortFacetCounts({ facet, counts: listedCounts })
+  return (facet, groups) => {
+    const ownFilter = activeFilters.find(filter => filter.facet === facet)
+    const selectedValues = ownFilter?.values ?? []
+    const mask = getMaskWithout(ownFilter)
+    const counts = [...new Set([...groups.keys(), ...selectedValues])].map(value => {
+      const indexes = groups.get(value) ?? []
+      return { value, count: mask ? countMasked(indexes, mask) : indexes.length }
+    })
+    const listedCounts = counts.filter(({ value, count }) => count > 0 || selectedValues.includes(value))
+    return sortFacetCounts({ facet, counts: listedCounts, fields })
+  }
 }

@@ -1,6 +1,7 @@
 // Extends the columns of each list with prices, amounts, tags, countries, rarity bands, artist order and copy links.
 // A column keeps its identity until one of its values changes, so a batch invalidates only what depends on it.
 
+import { NOT_LOADED_VALUE } from '#core/entities/facet-keys.js'
 import { getFieldValue } from '#core/entities/fields.js'
 import { LIST_COLUMNS } from '#core/entities/list-columns.js'
 import { selectCopyFields } from '#core/entities/list-selectors.js'
@@ -58,12 +59,10 @@ function listPrices (releaseIds, prices) {
   return releaseIds.map(releaseId => prices.get(releaseId))
 }
 
-function listRarityBands (releaseIds, detailStats) {
-  return releaseIds.map(releaseId => getRarityBand(detailStats.get(releaseId)?.have))
-}
-
-function listCountries (releaseIds, detailStats) {
-  return releaseIds.map(releaseId => detailStats.get(releaseId)?.country ?? null)
+function getCountryKey (stats) {
+  if (stats === undefined) return NOT_LOADED_VALUE
+  // The catalogue has a country named "Unknown".
+  return stats.country === 'Unknown' ? '' : stats.country ?? ''
 }
 
 function createTagKeysSelector ({ selectEntrySummaries, keyName }) {
@@ -90,6 +89,11 @@ function createListTable ({ columns, selectValuation }) {
   const { selectEntries, selectItemIds, selectEntrySummaries, selectReleaseIds } = columns
   const selectArtistKeys = createAccountSelector([selectEntrySummaries], rankArtists)
   const selectEntryPrices = createAccountSelector([selectReleaseIds, selectPrices], listPrices)
+  const createStatsColumn = getValue => createAccountSelector(
+    [selectReleaseIds, selectDetailStats],
+    (releaseIds, detailStats) => releaseIds.map(releaseId => getValue(detailStats.get(releaseId))),
+    STABLE_ARRAY_OPTIONS
+  )
   return {
     selectEntries,
     selectEntrySummaries,
@@ -102,18 +106,15 @@ function createListTable ({ columns, selectValuation }) {
     ),
     selectGenreKeys: createTagKeysSelector({ selectEntrySummaries, keyName: 'genreKey' }),
     selectStyleKeys: createTagKeysSelector({ selectEntrySummaries, keyName: 'styleKey' }),
-    selectCountries: createAccountSelector([selectReleaseIds, selectDetailStats], listCountries, STABLE_ARRAY_OPTIONS),
+    selectCountries: createStatsColumn(stats => stats?.country ?? null),
+    selectCountryKeys: createStatsColumn(getCountryKey),
     selectCopyLinks: createAccountSelector([selectReleaseIds], linkCopies),
     selectAmounts: createAccountSelector(
       [selectEntries, selectEntryPrices, selectValuation],
       createAmountsUpdater(),
       STABLE_ARRAY_OPTIONS
     ),
-    selectRarityBands: createAccountSelector(
-      [selectReleaseIds, selectDetailStats],
-      listRarityBands,
-      STABLE_ARRAY_OPTIONS
-    )
+    selectRarityBands: createStatsColumn(stats => getRarityBand(stats?.have))
   }
 }
 

@@ -3,15 +3,14 @@
 
 import { lruMemoize } from '@reduxjs/toolkit'
 
-import { selectFolders } from '#core/entities/list-selectors.js'
+import { selectFields, selectFolders } from '#core/entities/list-selectors.js'
 import { areArraysEqual } from '#core/runtime/arrays.js'
+import { listFacets } from './facet-order.js'
 import { selectFacetGroups } from './facets.js'
-import { applyFilters, countFacetValues, selectActiveFilters, selectQuerySelection } from './filtering.js'
+import { applyFilters, createFacetCounter, selectActiveFilters, selectQuerySelection } from './filtering.js'
 import { LIST_TABLES } from './list-tables.js'
 import { selectSortOrder } from './sort-orders.js'
 import { pickInSortOrder } from './sorting.js'
-
-const COUNTED_FACETS = ['format', 'genre', 'style', 'decade', 'rarity']
 
 function areFiltersEqual (firstFilters, secondFilters) {
   if (firstFilters.length !== secondFilters.length) return false
@@ -67,25 +66,37 @@ export function createListSelector () {
   }
 }
 
-function createFacetCounter (facet) {
-  return lruMemoize((groups, selection, activeFilters, entryCount) =>
-    countFacetValues({ facet, groups, selection, activeFilters, entryCount }))
-}
-
-function keyCountsByFacet (...facetCounts) {
-  return Object.fromEntries(COUNTED_FACETS.map((facet, index) => [facet, facetCounts[index]]))
-}
-
+/** The result has the `{ value, count }` rows of each facet that the list offers, in their order. */
 export function createFacetSelector () {
   const selectFilters = createFilterSelector()
-  const facetCounters = COUNTED_FACETS.map(createFacetCounter)
-  const getCountsByFacet = lruMemoize(keyCountsByFacet)
+  const getFacets = lruMemoize((listType, fields) => listFacets({ listType, fields }))
+  const countFacets = lruMemoize((facets, fields, selection, activeFilters, entryCount, ...facetGroups) => {
+    const countValues = createFacetCounter({ fields, selection, activeFilters, entryCount })
+    return Object.fromEntries(facets.map((facet, index) => [facet, countValues(facet, facetGroups[index])]))
+  })
   return (state, view) => {
     const { listType } = view
+    const fields = selectFields(state)
+    const facets = getFacets(listType, fields)
     const selection = selectQuerySelection(state, view)
-    const activeFilters = selectFilters(state, view)
     const entryCount = LIST_TABLES[listType].selectEntries(state).length
-    return getCountsByFacet(...COUNTED_FACETS.map((facet, index) =>
-      facetCounters[index](selectFacetGroups(state, { listType, facet }), selection, activeFilters, entryCount)))
+    const facetGroups = facets.map(facet => selectFacetGroups(state, { listType, facet }))
+    return countFacets(facets, fields, selection, selectFilters(state, view), entryCount, ...facetGroups)
   }
+}
+
+/**
+ * Returns `{ facet, options }` for each facet that has a filter or can narrow the folder and the query of `view`.
+ * An option is `{ value, maxCount }`. Other filters do not affect the options, so a sheet can keep them in position.
+ */
+export function selectFacetOptions (state, view) {
+  const unfilteredView = { ...view, filters: {} }
+  const { entryCount } = createListSelector()(state, unfilteredView)
+  return Object.entries(createFacetSelector()(state, unfilteredView)).flatMap(([facet, counts]) => {
+    const selectedValues = view.filters[facet] ?? []
+    if (selectedValues.length === 0 && counts.every(({ count }) => count === entryCount)) return []
+    const countsByValue = new Map(counts.map(({ value, count }) => [value, count]))
+    const values = [...new Set([...countsByValue.keys(), ...selectedValues])]
+    return { facet, options: values.map(value => ({ value, maxCount: countsByValue.get(value) ?? 0 })) }
+  })
 }

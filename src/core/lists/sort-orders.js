@@ -3,9 +3,12 @@
 import { weakMapMemoize } from '@reduxjs/toolkit'
 
 import { selectFolders } from '#core/entities/list-selectors.js'
+import { selectCurrency, selectMasters } from '#core/entities/selectors.js'
+import { getPriceDrop } from '#core/entities/target-prices.js'
 import { createAccountSelector } from '#core/runtime/memoization.js'
 import { createSortKey } from '#core/text/sort-key.js'
 import { LIST_TABLES } from './list-tables.js'
+import { getOriginalYear } from './original-year.js'
 import { createNumericKey, createSortOrder, rankTexts } from './sorting.js'
 
 const SUMMARY_KEY_BUILDERS = {
@@ -20,6 +23,10 @@ const createAmountKey = amount => amount === null ? null : createNumericKey(amou
 const getSummaryKeys = weakMapMemoize((summaries, sortField) => SUMMARY_KEY_BUILDERS[sortField](summaries))
 const getDateKeys = weakMapMemoize(entries => entries.map(createDateKey))
 const getAmountKeys = weakMapMemoize(amounts => amounts.map(createAmountKey))
+const getOriginalYearKeys = weakMapMemoize((summaries, masters) =>
+  summaries.map(summary => getOriginalYear({ summary, masters })))
+const getPriceDropKeys = weakMapMemoize((prices, currency) =>
+  prices.map(price => createAmountKey(price?.currency === currency ? getPriceDrop(price) : null)))
 const getSortOrder = weakMapMemoize(createSortOrder)
 
 // Each folder has its own key, so two folders whose names fold alike stay separate sections.
@@ -37,6 +44,8 @@ function selectSortKeys (state, { table, sortField }) {
   if (sortField === 'folder') return selectFolderKeys(state)
   if (sortField === 'dateAdded') return getDateKeys(table.selectEntries(state))
   if (sortField === 'value' || sortField === 'price') return getAmountKeys(table.selectAmounts(state))
+  if (sortField === 'priceDrop') return getPriceDropKeys(table.selectEntryPrices(state), selectCurrency(state))
+  if (sortField === 'originalYear') return getOriginalYearKeys(table.selectEntrySummaries(state), selectMasters(state))
   return getSummaryKeys(table.selectEntrySummaries(state), sortField)
 }
 

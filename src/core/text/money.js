@@ -10,5 +10,6 @@ export function formatMoney ({ amount, currency, isRounded = false }) {
     const precision = isRounded ? { minimumFractionDigits: 0, maximumFractionDigits: 0 } : {}
     numberFormatsByKey.set(key, new Intl.NumberFormat(undefined, { style: 'currency', currency, ...precision }))
   }
-  return numberFormatsByKey.get(key).format(amount)
+  // Hermes on iOS rounds a half to the even neighbour, so $12.50 would become $12.
+  return numberFormatsByKey.get(key).format(isRounded ? Math.round(amount) : amount)
 }

@@ -1,21 +1,18 @@
 // Facets with counts. Each change applies to the list behind the sheet at once.
 
 import { useMemo, useState } from 'react'
-import { View } from 'react-native'
-import { useSelector } from 'react-redux'
+import { StyleSheet } from 'react-native'
+import { useSelector, useStore } from 'react-redux'
 
-import { createFacetSelector, createListSelector } from '#core/lists/selectors.js'
-import { Chip, ChipGroup } from '#views/components/chip.jsx'
-import { DisclosureButton } from '#views/components/disclosure-button.jsx'
+import { selectFields } from '#core/entities/list-selectors.js'
+import { createFacetSelector, createListSelector, selectFacetOptions } from '#core/lists/selectors.js'
+import { FacetChips } from '#views/components/facet-chips.jsx'
 import { Text } from '#views/components/text.jsx'
-import { formatCount, formatQuantity } from '#views/text/counts.js'
-import { FILTER_LABELS, getFilterValueLabel } from '#views/text/list-labels.js'
+import { formatQuantity } from '#views/text/counts.js'
+import { getFacetChipLabel, getFilterLabel } from '#views/text/list-labels.js'
 
 import { Sheet } from './sheet.jsx'
 import { useSheet } from './use-sheet.js'
-
-const FACET_NAMES = ['format', 'decade', 'genre', 'style', 'rarity']
-const FOLDED_VALUE_COUNT = 9
 
 export function toggleFilterValue ({ filters, filterName, value }) {
   const values = filters[filterName] ?? []
@@ -23,66 +20,51 @@ export function toggleFilterValue ({ filters, filterName, value }) {
   return { ...filters, [filterName]: nextValues }
 }
 
-function Facet ({ filterName, entries, selectedValues = [], onToggle }) {
-  const [isExpanded, setIsExpanded] = useState(false)
-  if (entries.length === 0) return null
-  const isEntryVisible = (entry, index) =>
-    isExpanded || index < FOLDED_VALUE_COUNT || selectedValues.includes(entry.value)
+function Facet ({ filterName, options, counts = [], selectedValues, onToggle }) {
+  const fields = useSelector(selectFields)
+  const countsByValue = new Map(counts.map(({ value, count }) => [value, count]))
+  const describeOption = ({ value, maxCount }) =>
+    ({ value, maxCount, label: getFacetChipLabel({ filterName, value, fields }), count: countsByValue.get(value) ?? 0 })
   return (
-    <View role='group' aria-label={FILTER_LABELS[filterName]}>
-      <Text role='heading' aria-level={3} variant='label' color='textTertiary'>{FILTER_LABELS[filterName]}</Text>
-      <ChipGroup>
-        {entries.filter(isEntryVisible).map(({ value, count }) => {
-          const isSelected = selectedValues.includes(value)
-          const label = getFilterValueLabel({ filterName, value })
-          return (
-            <Chip
-              key={value}
-              role='checkbox'
-              aria-checked={isSelected}
-              isActive={isSelected}
-              label={label}
-              suffix={formatCount(count)}
-              onPress={() => onToggle(value)}
-            />
-          )
-        })}
-      </ChipGroup>
-      {entries.length > FOLDED_VALUE_COUNT && (
-        <DisclosureButton
-          label={isExpanded ? 'Show fewer' : `Show all ${entries.length}`}
-          isExpanded={isExpanded}
-          onChange={setIsExpanded}
-        />
-      )}
-    </View>
+    <FacetChips
+      title={getFilterLabel({ filterName, fields })}
+      options={options.map(describeOption)}
+      selectedValues={selectedValues}
+      onToggle={onToggle}
+    />
   )
 }
 
 export function FilterSheet ({ view: initialView, onChange }) {
   const { closeSheet } = useSheet()
+  const store = useStore()
   const [filters, setFilters] = useState(initialView.filters)
   const view = useMemo(() => ({ ...initialView, filters }), [initialView, filters])
+  const [facetOptions] = useState(() => selectFacetOptions(store.getState(), initialView))
   const [selectFacets] = useState(createFacetSelector)
   const [selectList] = useState(createListSelector)
-  const facets = useSelector(state => selectFacets(state, view))
+  const countsByFacet = useSelector(state => selectFacets(state, view))
   const entryCount = useSelector(state => selectList(state, view).entryCount)
 
   function applyFilters (nextFilters) {
     setFilters(nextFilters)
     onChange(nextFilters)
   }
+  const hasFilters = Object.values(filters).flat().length > 0
+  const showLabel = `Show ${formatQuantity(entryCount, 'record')}`
   const buttons = [
-    { label: 'Clear', isDisabled: Object.values(filters).flat().length === 0, onPress: () => applyFilters({}) },
-    { label: `Show ${formatQuantity(entryCount, 'record')}`, variant: 'primary', onPress: closeSheet }
+    { label: 'Clear', isDisabled: !hasFilters, style: styles.clearButton, onPress: () => applyFilters({}) },
+    { label: showLabel, variant: 'primary', style: styles.showButton, onPress: closeSheet }
   ]
   return (
     <Sheet title='Filter' buttons={buttons}>
-      {FACET_NAMES.map(filterName => (
+      {facetOptions.length === 0 && <Text color='textSecondary'>No filter would narrow this list.</Text>}
+      {facetOptions.map(({ facet: filterName, options }) => (
         <Facet
           key={filterName}
           filterName={filterName}
-          entries={facets[filterName]}
+          options={options}
+          counts={countsByFacet[filterName]}
           selectedValues={filters[filterName]}
           onToggle={value => applyFilters(toggleFilterValue({ filters, filterName, value }))}
         />
@@ -90,3 +72,9 @@ export function FilterSheet ({ view: initialView, onChange }) {
     </Sheet>
   )
 }
+
+// The widths do not follow the labels, one of which changes with each filter.
+const styles = StyleSheet.create({
+  clearButton: { minWidth: '30%' },
+  showButton: { flex: 1 }
+})

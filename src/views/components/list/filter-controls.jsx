@@ -1,10 +1,13 @@
 // The chip that opens the filter sheet, and the chips of the active filters.
 
+import { useSelector } from 'react-redux'
+
+import { selectFields } from '#core/entities/list-selectors.js'
 import { ChipBar } from '#views/components/chip-bar.jsx'
 import { Chip } from '#views/components/chip.jsx'
 import { FilterSheet, toggleFilterValue } from '#views/sheets/filter-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
-import { getFilterValueLabel } from '#views/text/list-labels.js'
+import { getActiveFilterLabel } from '#views/text/list-labels.js'
 
 export function FilterChip ({ view, updateView }) {
   const { openSheet } = useSheet()
@@ -14,8 +17,9 @@ export function FilterChip ({ view, updateView }) {
 }
 
 export function ActiveFilterBar ({ view: { filters }, updateView }) {
+  const fields = useSelector(selectFields)
   const chips = Object.entries(filters).flatMap(([filterName, values]) => values.map(value => {
-    const label = getFilterValueLabel({ filterName, value })
+    const label = getActiveFilterLabel({ filterName, value, fields })
     const removeFilter = () => updateView({ filters: toggleFilterValue({ filters, filterName, value }) })
     const key = `${filterName}:${value}`
     return (
