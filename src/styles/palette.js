@@ -25,7 +25,7 @@ export const palette = {
   },
   vermilion: { light: '#ff6a52', dark: '#c22e15', dim: '#54261b' },
   green: { light: '#6fcf8f', dark: '#1f6f3d' },
-  amber: { light: '#e5b454', dark: '#7d5700' },
+  amber: { light: '#e5b454', dark: '#7d5700', pale: '#f3dfa2', dim: '#5a4514' },
   red: { light: '#ff8a80', dark: '#b3261e' },
   lightSeries: ['#4a3520', '#c22e15', '#b5832a', '#3f6f6a', '#33507a', '#8c4a6b'],
   darkSeries: ['#e2d3bb', '#ff6a52', '#e5b454', '#6fb3aa', '#85a6db', '#d18fb0']

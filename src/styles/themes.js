@@ -20,6 +20,7 @@ export const lightTheme = {
   warning: amber.dark,
   error: red.dark,
   selection: ink[300],
+  highlight: amber.pale,
   scrim: ink[900],
   chartSeries: palette.lightSeries,
   chartRemainder: paper[700]
@@ -39,6 +40,7 @@ export const darkTheme = {
   warning: amber.light,
   error: red.light,
   selection: palette.darkSeries[0],
+  highlight: amber.dim,
   scrim: palette.black,
   chartSeries: palette.darkSeries,
   chartRemainder: ink[100]

@@ -5,6 +5,7 @@ import {
   createCatalogueNumberSearchText, createCodeSearchText, createNameSearchText
 } from '#core/entities/search-text.js'
 import { matchVariants, mergeTermMasks, pickLines } from '#core/search/query-variants.js'
+import { isolateText } from '#core/text/direction.js'
 import { getCatalogueNumber } from '#core/text/release-text.js'
 
 const TAG_LINE_TYPES = ['genre', 'style']
@@ -16,7 +17,7 @@ function listNameLines ({ release: { artistCredit, artists, title, labels }, bar
   function createLabelLine (label) {
     const catalogueNumber = getCatalogueNumber(label)
     const searchText = createNameSearchText(label.name) + createCatalogueNumberSearchText(catalogueNumber)
-    return createLine('label', `${label.name} ${catalogueNumber}`.trim(), searchText)
+    return createLine('label', `${isolateText(label.name)} ${isolateText(catalogueNumber)}`.trim(), searchText)
   }
   return [
     ...[artistCredit, ...artists].map(name => createLine('artist', name)),

@@ -19,6 +19,7 @@ import { FieldRow, Note } from './section.jsx'
 import { StatusPanel } from './status-panel.jsx'
 import { Text } from './text.jsx'
 
+const READY_TITLE = 'Ready for offline use'
 export const SHOP_READY_TITLE = 'Ready for the shop'
 const SHOP_READY_NOTE = 'Scans and searches find your records with no signal. The rest isn’t all saved yet.'
 export const BACKGROUND_SAVING_NOTE =
@@ -54,12 +55,12 @@ export function ReleaseProgress () {
   )
 }
 
+const selectIsFinished = state => selectAwaitedData(state) === null && selectAreCoversComplete(state)
+
 function selectTitle (state) {
-  if (selectAwaitedData(state) !== null || !selectAreCoversComplete(state)) {
-    return selectCanAnswerOffline(state) ? SHOP_READY_TITLE : 'Not fully saved yet'
-  }
+  if (!selectIsFinished(state)) return selectCanAnswerOffline(state) ? SHOP_READY_TITLE : 'Not fully saved yet'
   const unloadableCount = selectUnloadableCount(state)
-  return unloadableCount === 0 ? 'Ready for offline use' : `Saved, except ${formatQuantity(unloadableCount, 'record')}`
+  return unloadableCount === 0 ? READY_TITLE : `Saved, except ${formatQuantity(unloadableCount, 'record')}`
 }
 
 function selectNextStepNote (state) {
@@ -70,15 +71,17 @@ function selectNextStepNote (state) {
 
 export function CacheProgress () {
   const unloadableCount = useSelector(selectUnloadableCount)
+  const isFinished = useSelector(selectIsFinished)
   const title = useSelector(selectTitle)
   const nextStepNote = useSelector(selectNextStepNote)
+  const titleColor = title === READY_TITLE ? 'success' : 'warning'
   const unloadableNote = `${formatQuantity(unloadableCount, 'record')} could not be loaded from Discogs. ` +
     'Later syncs ask again.'
 
   return (
     <View style={styles.container}>
-      <StatusPanel>
-        <Text role='heading' aria-level={2} variant='label'>{title}</Text>
+      <StatusPanel isFinished={isFinished}>
+        <Text role='heading' aria-level={2} variant='label' color={titleColor}>{title}</Text>
         {title === SHOP_READY_TITLE && <Note>{SHOP_READY_NOTE}</Note>}
         <ReleaseProgress />
         {unloadableCount > 0 && <Note>{unloadableNote}</Note>}

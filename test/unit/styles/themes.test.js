@@ -32,6 +32,10 @@ for (const [name, theme] of Object.entries({ lightTheme, darkTheme, statusTheme 
   test(`${name} gives every text role 4.5:1 on both surfaces`, () => assertTextContrast(theme))
 }
 
+test('text has 4.5:1 on the highlight of a match', () => {
+  for (const { text, highlight } of [lightTheme, darkTheme]) assert.ok(computeContrast(text, highlight) >= 4.5)
+})
+
 test('createCoverTheme gives every text role 4.5:1 on both surfaces for any palette', () => {
   const color = fc.uint8Array({ minLength: 3, maxLength: 3 }).map(bytes => `#${Buffer.from(bytes).toString('hex')}`)
   const extremeColors = ['#ffffff', '#000000', '#808080', '#ffff00', '#0000ff']
