@@ -1,7 +1,7 @@
 // In-memory `secureStore` and `preferences` service.
 
-export function createFakeKeyValueStore () {
-  const entries = new Map()
+export function createFakeKeyValueStore (initialEntries) {
+  const entries = new Map(initialEntries)
   return {
     entries,
     /** While true, setItem rejects as on a full disk. */

@@ -28,9 +28,13 @@ export async function hasPendingJobs (backend) {
 
 /** `backend` comes from startTestBackend. `services` replaces individual fakes. Resolves after the launch. */
 export async function startTestApp ({
-  backend, clock = createFakeClock(), sqlDriver = createWasmSqlDriver(), services: serviceOverrides, isConnected = true
+  backend,
+  clock = createFakeClock(),
+  sqlDriver = createWasmSqlDriver(),
+  localSqlDriver = createWasmSqlDriver(),
+  services: serviceOverrides,
+  isConnected = true
 }) {
-  const localSqlDriver = createWasmSqlDriver()
   const network = createFakeNetwork()
   const services = {
     ...createFakeServices(),

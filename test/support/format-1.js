@@ -8,12 +8,6 @@ import { createWasmSqlDriver } from '#test/fakes/sql-driver.js'
 
 const readFixture = fileName => readFile(new URL(`../fixtures/format-1/${fileName}`, import.meta.url), 'utf8')
 
-function createFilledStore (entries) {
-  const store = createFakeKeyValueStore()
-  for (const [key, value] of entries) store.entries.set(key, value)
-  return store
-}
-
 /** `extraSql` changes the database before it is closed. `recordsByTable` has its records as they were frozen. */
 export async function restorePhoneFormat1 ({ extraSql = 'SELECT 1' } = {}) {
   const sqlDriver = createWasmSqlDriver()
@@ -29,8 +23,8 @@ export async function restorePhoneFormat1 ({ extraSql = 'SELECT 1' } = {}) {
   const stores = JSON.parse(await readFixture('phone-stores.json'))
   const imageFiles = stores.imageFileNames.map(fileName => [fileName, createJpegBody()])
   const services = {
-    preferences: createFilledStore(Object.entries(stores.preferences)),
-    secureStore: createFilledStore(stores.keychainKeys.map(key => [key, 'token'])),
+    preferences: createFakeKeyValueStore(Object.entries(stores.preferences)),
+    secureStore: createFakeKeyValueStore(stores.keychainKeys.map(key => [key, 'token'])),
     fileSystem: createFakeFileSystem({ files: new Map([...imageFiles, ['journal', stores.imageJournal]]) })
   }
   return { sqlDriver, services, recordsByTable }
