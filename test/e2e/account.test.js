@@ -132,7 +132,7 @@ test('an expired sign-in returns to Sign-in, from which the saved records can be
   await user.pressButton('Browse saved records')
   await user.waitForText(/^Sign-in expired/)
   await user.openRelease(EXAMPLE_RELEASES.owned)
-  assert.ok(await user.getControl('button', 'Add to wantlist').isDisabled())
+  assert.ok(await user.getControl('button', 'Edit copy').isDisabled())
 })
 
 test('a different user sees the empty states and none of the previous records', async () => {

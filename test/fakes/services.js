@@ -36,6 +36,23 @@ function createFakeDiagnostics () {
   }
 }
 
+function createFakeFileSharing () {
+  const sharedFiles = []
+  const sharedTexts = []
+  const shareFile = async file => { sharedFiles.push(file) }
+  return {
+    sharedFiles,
+    sharedTexts,
+    shareFile,
+    shareTextFile: shareFile,
+    shareText: async ({ text }) => { sharedTexts.push(text) },
+    async deleteSharedFiles () {
+      sharedFiles.length = 0
+      sharedTexts.length = 0
+    }
+  }
+}
+
 export function createFakeServices () {
   return {
     secureStore: createFakeKeyValueStore(),
@@ -44,15 +61,7 @@ export function createFakeServices () {
     appState: createFakeEventSource({ isForeground: true }),
     diagnostics: createFakeDiagnostics(),
     fileSystem: createFakeFileSystem(),
-    fileSharing: {
-      sharedFiles: [],
-      async shareTextFile (file) {
-        this.sharedFiles.push(file)
-      },
-      async deleteSharedFiles () {
-        this.sharedFiles.length = 0
-      }
-    },
+    fileSharing: createFakeFileSharing(),
     purchases: { isUnlocked: async () => true, buy: async () => true, restore: async () => true },
     deviceInfo: { getAppVersion: () => '1.0.0', getFreeByteCount: async () => 64 * 1024 ** 3 },
     createRandomId: () => randomUUID(),
