@@ -14,8 +14,8 @@ import { releaseActions } from '#core/releases/slice.js'
 import { getTimestamp, waitForState, yieldToEventLoop } from '#core/runtime/effects.js'
 import { reportError } from '#core/runtime/supervision.js'
 import { updateOnReleaseChanges } from '#core/search/sagas.js'
-import { fetchCatalogueMatches } from './catalogue-matches.js'
-import { getCodeKey } from './codes.js'
+import { fetchCatalogueMatches } from '#core/catalogue/code-matches.js'
+import { getCodeKey } from '#core/catalogue/codes.js'
 import {
   DEFERRED_BARCODES_KEY, selectBarcodeIndex, selectDeferredBarcodes, selectLookup, selectScan
 } from './selectors.js'

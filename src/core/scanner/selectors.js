@@ -13,7 +13,7 @@ import { selectReleaseSummary } from '#core/releases/selectors.js'
 import { addToGroup, areArraysEqual } from '#core/runtime/arrays.js'
 import { createAccountSelector, scopeToAccount } from '#core/runtime/memoization.js'
 import { searchRevision, selectReleaseIndex } from '#core/search/selectors.js'
-import { carriesCode, getCodeKey, listBarcodes } from './codes.js'
+import { carriesCode, getCodeKey, listBarcodes } from '#core/catalogue/codes.js'
 
 /**
  * @typedef {object} Scan Also has `code`, `status`, `errorCode` and `storageStatus` of the lookup.

@@ -3,7 +3,7 @@
 
 import { createAction, createSlice } from '@reduxjs/toolkit'
 
-import { createCode, getCodeKey } from './codes.js'
+import { createCode, getCodeKey } from '#core/catalogue/codes.js'
 
 const NEW_LOOKUP = {
   /** Of the catalogue request: 'loading', 'ready' or 'failed'. */

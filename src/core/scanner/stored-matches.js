@@ -11,7 +11,7 @@ import { filterChanges } from '#core/repository/changes.js'
 import { findRecords, loadRecords } from '#core/repository/sagas.js'
 import { waitForState } from '#core/runtime/effects.js'
 import { reportError } from '#core/runtime/supervision.js'
-import { listBarcodeKeys } from './codes.js'
+import { listBarcodeKeys } from '#core/catalogue/codes.js'
 import { selectBarcodeMatchIds, selectLookup } from './selectors.js'
 import { scannerActions } from './slice.js'
 

@@ -3,7 +3,7 @@
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { createCode, getCodeKey } from '#core/scanner/codes.js'
+import { createCode, getCodeKey } from '#core/catalogue/codes.js'
 import { selectDeferredBarcodes } from '#core/scanner/selectors.js'
 import { scannerActions } from '#core/scanner/slice.js'
 import { IconButton } from '#views/components/button.jsx'

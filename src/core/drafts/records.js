@@ -1,0 +1,61 @@
+// Builds and changes Draft records.
+
+import { getCodeKey } from '#core/catalogue/codes.js'
+import { mergeFieldValues } from '#core/entities/fields.js'
+import { pickSummaryFields } from '#core/entities/release-shapes.js'
+
+function createDraftRelease (release) {
+  const { country = null, thumbnailUrl = '' } = release
+  return { ...pickSummaryFields(release), country, thumbnailUrl }
+}
+
+const normalizeText = text => text.normalize('NFC').replace(/\s+/g, ' ').trim()
+
+/** Returns the keys under which a draft is found, or the one key of `{ code }`, `{ release }` or `{ text }`. */
+export function listDraftKeys ({ code, release, text }) {
+  return [
+    code && `code ${getCodeKey(code)}`,
+    release && `release ${release.id}`,
+    text && `text ${normalizeText(text).toLowerCase()}`
+  ].filter(Boolean)
+}
+
+export const needsLookup = ({ code, isLookedUp, release }) => code !== null && !isLookedUp && release === null
+
+/** Adds `matches` to those that `draft` knows. Only the catalogue's answer shows that one match is the only one. */
+export function addMatches (draft, { matches, isLookedUp }) {
+  const matchIds = new Set(matches.map(match => match.id))
+  const allMatches = [...matches.map(createDraftRelease), ...draft.matches.filter(({ id }) => !matchIds.has(id))]
+  const onlyMatch = isLookedUp && allMatches.length === 1 ? allMatches[0] : null
+  const release = draft.release ?? onlyMatch
+  return { ...draft, matches: allMatches, isLookedUp: isLookedUp || draft.isLookedUp, release }
+}
+
+/** `changes` are properties of a Draft. Their `fieldValues` are merged, and an empty value clears its field. */
+export function applyDraftChanges (draft, { fieldValues = [], release, text, ...properties }) {
+  const isNewRelease = Boolean(release) && release.id !== draft.release?.id
+  return {
+    ...draft,
+    ...(isNewRelease && { release: createDraftRelease(release), isDuplicateConfirmed: false }),
+    ...(text && { text: normalizeText(text) }),
+    ...properties,
+    fieldValues: mergeFieldValues({ fieldValues: draft.fieldValues, changedValues: fieldValues })
+  }
+}
+
+const EMPTY_DRAFT = {
+  isKept: true,
+  code: null,
+  matches: [],
+  isLookedUp: false,
+  text: null,
+  release: null,
+  isDuplicateConfirmed: false,
+  rating: 0,
+  fieldValues: []
+}
+
+/** `properties` must have `id`, `createdAt` and `folderId`. Any other that they lack comes from `baseDraft`. */
+export function createDraft ({ matches = [], isLookedUp = false, ...properties }, baseDraft = EMPTY_DRAFT) {
+  return addMatches(applyDraftChanges(baseDraft, properties), { matches, isLookedUp })
+}

@@ -1,0 +1,39 @@
+// Finds drafts, and orders those that the list shows.
+
+import { selectDrafts } from '#core/entities/selectors.js'
+import { STABLE_ARRAY_OPTIONS, createAccountSelector } from '#core/runtime/memoization.js'
+import { listDraftKeys } from './records.js'
+
+export const selectLookupErrors = state => state.drafts.lookupErrors
+export const selectOpenScans = state => state.drafts.openScans
+
+// Timestamps of one format sort as text.
+const compareByAge = (first, second) => (first.createdAt < second.createdAt) - (first.createdAt > second.createdAt)
+
+/** Newest first. */
+export const selectListedDrafts = createAccountSelector(
+  [selectDrafts, selectOpenScans],
+  (drafts, openScans) => {
+    const isListed = draft => draft.isKept || !openScans[draft.id]?.isProvisional
+    return [...drafts.values()].filter(isListed).reverse().sort(compareByAge)
+  },
+  STABLE_ARRAY_OPTIONS
+)
+
+export const selectDraftCount = state => selectListedDrafts(state).length
+
+const selectDraftsByKey = createAccountSelector([selectDrafts], drafts => {
+  const draftsByKey = new Map()
+  drafts.forEach(draft => {
+    for (const key of listDraftKeys(draft)) {
+      if (!draftsByKey.get(key)?.isKept) draftsByKey.set(key, draft)
+    }
+  })
+  return draftsByKey
+})
+
+/** `subject` is `{ code }`, `{ release }` or `{ text }`. A kept draft takes precedence. */
+export function selectDraftBySubject (state, subject) {
+  const [key] = listDraftKeys(subject)
+  return selectDraftsByKey(state).get(key)
+}

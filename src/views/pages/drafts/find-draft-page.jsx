@@ -1,0 +1,3 @@
+export function FindDraftPage () {
+  return null
+}

@@ -1,0 +1,49 @@
+// The toasts about the To add list, by notification type.
+
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+
+import { draftActions } from '#core/drafts/slice.js'
+import { selectDrafts } from '#core/entities/selectors.js'
+
+import { formatQuantity } from './counts.js'
+import { FULL_LIST_NOTICE, getDraftTitle } from './drafts.js'
+import { getErrorMessage } from './error-messages.js'
+import { joinParts } from './labels.js'
+
+const MAX_NAMED_DRAFT_COUNT = 5
+
+function describeKeptDraft ({ draftId }, state) {
+  const draft = selectDrafts(state).get(draftId)
+  return draft ? { title: 'Kept to add', message: 'Nothing is sent to Discogs until you add it.' } : null
+}
+
+function describeRepeatedDraft ({ draftId }, state) {
+  const draft = selectDrafts(state).get(draftId)
+  if (!draft) return null
+  const button = { label: 'Another copy', actions: [draftActions.duplicateDraft({ id: draftId })] }
+  return { title: 'Already in To add', message: getDraftTitle(draft), button }
+}
+
+function describeRemovedDrafts ({ items }, state) {
+  const draftsById = new Map(items.map(draft => [draft.id, draft]))
+  const drafts = [...draftsById.values()].filter(({ id }) => !selectDrafts(state).has(id))
+  if (drafts.length === 0) return null
+  const subject = drafts.length === 1 ? 'Removed' : `${formatQuantity(drafts.length, 'entry', 'entries')} removed`
+  return {
+    title: `${subject} from To add`,
+    message: drafts.length <= MAX_NAMED_DRAFT_COUNT ? joinParts(drafts.map(getDraftTitle)) : '',
+    button: { label: 'Undo', actions: [draftActions.restoreDrafts({ drafts })] }
+  }
+}
+
+function describeFailedChange ({ errorCode }) {
+  if (errorCode === ERROR_CODES.limitExceeded) return FULL_LIST_NOTICE
+  return { title: 'To add wasn’t changed', message: getErrorMessage(errorCode) }
+}
+
+export const DRAFT_DESCRIPTION_BUILDERS = {
+  draftKept: describeKeptDraft,
+  draftRepeated: describeRepeatedDraft,
+  draftsRemoved: describeRemovedDrafts,
+  draftChangeFailed: describeFailedChange
+}
