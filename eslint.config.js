@@ -29,7 +29,13 @@ export default [
         'error',
         { property: 'toSorted', message: HERMES_MESSAGE },
         { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
-        { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE }
+        { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },
+        { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE }
+      ],
+      'no-restricted-globals': [
+        'error',
+        { name: 'FinalizationRegistry', message: HERMES_MESSAGE },
+        { name: 'Iterator', message: HERMES_MESSAGE }
       ],
       'no-restricted-syntax': ['error', { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE }]
     }

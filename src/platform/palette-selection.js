@@ -12,7 +12,8 @@ const ACCENT_SWATCH_NAMES = ['vibrant', 'lightVibrant', 'darkVibrant', 'lightMut
 const SWATCH_NAMES_BY_PLATFORM = {
   ios: { background: ['background'], accent: ['primary', 'secondary', 'detail'] },
   // Android ignores near-white and near-black pixels, so a white or black cover has no dominant swatch.
-  android: { background: ['dominant', 'average'], accent: ACCENT_SWATCH_NAMES },
+  // Its `average` is no substitute: it includes the empty part of a buffer that is 500 pixels wide.
+  android: { background: ['dominant'], accent: ACCENT_SWATCH_NAMES },
   // The web module's `dominant` is its last swatch, not its most frequent one.
   web: { background: ['darkVibrant', 'darkMuted', 'dominant'], accent: ACCENT_SWATCH_NAMES }
 }

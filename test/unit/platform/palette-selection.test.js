@@ -19,11 +19,8 @@ test('selectPalette gives the same palette for the swatch names of each platform
   for (const result of results) assert.deepEqual(selectPalette({ ...MISSING_SWATCHES, ...result }), expectedPalette)
 })
 
-test('selectPalette uses the average color when Android finds no swatch in a white cover', () => {
-  const palette = selectPalette({ ...MISSING_SWATCHES, platform: 'android', average: '#FAFAFA' })
-  assert.deepEqual(palette, { bg: '#fafafa', accent: '#fafafa' })
-})
-
 test('selectPalette throws when the library found no background', () => {
   assert.throws(() => selectPalette({ ...MISSING_SWATCHES, platform: 'ios' }), /no background swatch/)
+  const whiteCoverSwatches = { ...MISSING_SWATCHES, platform: 'android', average: '#4C4C4C' }
+  assert.throws(() => selectPalette(whiteCoverSwatches), /no background swatch/)
 })
