@@ -10,6 +10,8 @@ import { ArtistPage } from './pages/artist/artist-page.jsx'
 import { CollectionPage, FilteredCollectionPage } from './pages/collection-page.jsx'
 import { DraftsPage } from './pages/drafts/drafts-page.jsx'
 import { EditDraftPage } from './pages/drafts/edit-draft-page.jsx'
+import { FindDraftPage } from './pages/drafts/find-draft-page.jsx'
+import { NewDraftPage } from './pages/drafts/new-draft-page.jsx'
 import { EditCopyPage } from './pages/edit-copy-page.jsx'
 import { EditSelectionPage } from './pages/edit-selection-page.jsx'
 import { EditWantPage } from './pages/edit-want-page.jsx'
@@ -33,6 +35,8 @@ const ROUTES = [
   { path: PATHS.release, element: <ReleasePage /> },
   { path: PATHS.artist, element: <ArtistPage /> },
   { path: PATHS.drafts, element: <DraftsPage /> },
+  { path: PATHS.newDraft, element: <NewDraftPage />, handle: { isModal: true } },
+  { path: PATHS.findDraft, element: <FindDraftPage /> },
   { path: PATHS.editDraft, element: <EditDraftPage />, handle: { isModal: true } },
   { path: PATHS.editSelection, element: <EditSelectionPage />, handle: { isModal: true } },
   { path: PATHS.editWant, element: <EditWantPage />, handle: { isModal: true } },
