@@ -11,7 +11,7 @@ import { spacing } from '#styles/metrics.js'
 import { useCopyDetails } from '#views/hooks/use-copy-details.js'
 import { useOwnership } from '#views/hooks/use-ownership.js'
 import { formatShortTimestamp } from '#views/text/dates.js'
-import { getPriceBasisLabel } from '#views/text/labels.js'
+import { getPriceBasisLabel, quoteText } from '#views/text/labels.js'
 import { describeCopies, describeEdition } from '#views/text/pressings.js'
 
 import { OwnershipBadge } from './ownership-badges.jsx'
@@ -35,7 +35,7 @@ export function CopyLines ({ copies }) {
 }
 
 export function WantNote ({ wantItem }) {
-  return Boolean(wantItem?.notes) && <FactLine numberOfLines={3}>{`“${wantItem.notes}”`}</FactLine>
+  return Boolean(wantItem?.notes) && <FactLine numberOfLines={3}>{quoteText(wantItem.notes)}</FactLine>
 }
 
 function OtherPressingLine ({ label, pressings: [pressing, ...furtherPressings] }) {

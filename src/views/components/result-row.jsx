@@ -9,6 +9,7 @@ import { describeEdition } from '#views/text/pressings.js'
 
 import { IconButton } from './button.jsx'
 import { MatchingLine } from './matching-line.jsx'
+import { PressingsLink } from './pressings-link.jsx'
 import { ReleaseRow } from './release-row.jsx'
 import { OwnershipFacts, PriceFacts, useCountry } from './result-facts.jsx'
 
@@ -25,20 +26,23 @@ function QuickAddButtons ({ release }) {
 /**
  * `matchingLine` is the text that a query matched, with its label. `isScanMatch` adds the lowest price to a copy's
  * value, and omits the user's other pressings, which a scan lists as rows of their own.
+ * `rowProps` override those of the ReleaseRow.
  */
 export const ResultRow = memo(function ResultRow ({
-  release, matchingLine, hasQuickAdd = false, isScanMatch = false, footer
+  release, matchingLine, hasQuickAdd = false, isScanMatch = false, ...rowProps
 }) {
   const country = useCountry(release)
   // The cover of a listed release is already on disk; any other result downloads only its thumbnail.
   const savedCoverUrl = useSelector(state => selectSummaries(state).get(release.id)?.coverUrl)
+  const hasPressingsLink = !isScanMatch && Boolean(release.masterId)
   return (
     <ReleaseRow
       release={release}
       coverUrl={savedCoverUrl || release.thumbnailUrl || release.coverUrl}
       edition={describeEdition({ ...release, country })}
       actions={hasQuickAdd && <QuickAddButtons release={release} />}
-      footer={footer}
+      footer={hasPressingsLink && <PressingsLink isCompact release={release} />}
+      {...rowProps}
     >
       <MatchingLine text={matchingLine} />
       <OwnershipFacts release={release} showsOtherPressings={!isScanMatch} />
