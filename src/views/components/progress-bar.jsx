@@ -14,7 +14,7 @@ function getPercentage ({ count, totalCount }) {
 }
 
 /** `totalCount` is null until it is known. */
-export function ProgressBar ({ label, count, totalCount, height = 6 }) {
+export function ProgressBar ({ label, count, totalCount, color = 'accent', height = 6 }) {
   const theme = useTheme()
   const percentage = getPercentage({ count, totalCount })
   return (
@@ -27,7 +27,7 @@ export function ProgressBar ({ label, count, totalCount, height = 6 }) {
       aria-valuenow={percentage}
       style={{ height, backgroundColor: theme.border }}
     >
-      <View style={{ height, width: `${percentage}%`, backgroundColor: theme.accent }} />
+      <View style={{ height, width: `${percentage}%`, backgroundColor: theme[color] }} />
     </View>
   )
 }
