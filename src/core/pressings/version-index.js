@@ -1,0 +1,47 @@
+// Prepares the versions of a master for narrowing, once per loaded list instead of once per keystroke.
+
+import { UNKNOWN_VALUE, createFacetKey, createFormatKey, splitFacetKey } from '#core/entities/facet-keys.js'
+import { compareTexts } from '#core/lists/sorting.js'
+import { findApiOnlyVersions, hasCompleteMirrorList } from './version-lists.js'
+
+/**
+ * @typedef {{ key: number, version: Version, isNewer: boolean, facetValues: Object<string, string[]>,
+ *   descriptions: string[], rank: number }} VersionEntry `isNewer` marks a version that only the API has.
+ */
+
+export const FACETS = ['format', 'country', 'year', 'label']
+
+const UNKNOWN_YEAR = 9999
+
+const isFirstOccurrence = (value, index, values) => values.indexOf(value) === index
+const listFacetValues = facetKey => splitFacetKey(facetKey).filter(isFirstOccurrence)
+
+function createFacetValues ({ formats, country, year, labels }) {
+  return {
+    format: listFacetValues(createFormatKey(formats)),
+    country: [country || UNKNOWN_VALUE],
+    year: [String(year || UNKNOWN_VALUE)],
+    label: listFacetValues(createFacetKey(labels.map(label => label.name)))
+  }
+}
+
+function compareEntries ({ rank: firstRank, version: first }, { rank: secondRank, version: second }) {
+  return firstRank - secondRank ||
+    (first.year || UNKNOWN_YEAR) - (second.year || UNKNOWN_YEAR) ||
+    compareTexts(first.country ?? '', second.country ?? '') ||
+    first.id - second.id
+}
+
+/** Returns a VersionEntry per version: `leadingIds` in their order, then the newer ones, then the rest by year. */
+export function createVersionEntries ({ record, leadingIds }) {
+  const mirrorVersions = record.lists.mirror?.versions
+  function createEntry (version, isNewer) {
+    const leadingIndex = leadingIds.indexOf(version.id)
+    const rank = leadingIndex === -1 ? leadingIds.length + Number(!isNewer) : leadingIndex
+    const descriptions = version.formats.flatMap(format => format.descriptions).filter(isFirstOccurrence)
+    return { key: version.id, version, isNewer, facetValues: createFacetValues(version), descriptions, rank }
+  }
+  const mirrorEntries = mirrorVersions?.map(version => createEntry(version, false)) ?? []
+  const apiEntries = findApiOnlyVersions(record).map(version => createEntry(version, hasCompleteMirrorList(record)))
+  return mirrorEntries.concat(apiEntries).sort(compareEntries)
+}

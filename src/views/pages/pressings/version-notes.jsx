@@ -1,0 +1,87 @@
+// The notes around the list of pressings: its source, an unfinished load, and the versions without a runout.
+
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { selectCanWrite } from '#core/account/selectors.js'
+import { selectHasSynced } from '#core/entities/selectors.js'
+import { getBaseList, hasCompleteMirrorList, isListComplete } from '#core/pressings/version-lists.js'
+import { spacing } from '#styles/metrics.js'
+import { DisclosureButton } from '#views/components/disclosure-button.jsx'
+import { Notice } from '#views/components/notice.jsx'
+import { Note } from '#views/components/section.jsx'
+import { Text } from '#views/components/text.jsx'
+import { Touchable } from '#views/components/touchable.jsx'
+import { useAnnouncement } from '#views/hooks/use-announcement.js'
+import { formatProgress } from '#views/text/counts.js'
+import { getErrorMessage } from '#views/text/error-messages.js'
+import { UNSYNCED_LISTS_NOTE } from '#views/text/labels.js'
+import { describeSharedFacts, describeSource, describeUndecidedVersions } from '#views/text/versions.js'
+
+export function SourceNote ({ openMaster: { record, status, source, errorCode, loadVersions } }) {
+  const isOnline = useSelector(selectCanWrite)
+  const checkStatus = source === 'api' ? status : null
+  const sourceText = describeSource(record)
+  const failureText = `Newer pressings couldn’t be checked. ${getErrorMessage(errorCode)}`
+  useAnnouncement({ ready: sourceText, failed: failureText }[checkStatus])
+  return (
+    <View style={styles.block}>
+      <Note>{sourceText}</Note>
+      {checkStatus === 'failed' && <Text variant='caption' color='error'>{failureText}</Text>}
+      {isOnline && hasCompleteMirrorList(record) && (
+        <Touchable isDisabled={status === 'loading'} style={styles.button} onPress={() => loadVersions('api')}>
+          <Text variant='secondary' color='accent'>
+            {checkStatus === 'loading' ? 'Asking Discogs…' : 'Ask Discogs for newer pressings'}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  )
+}
+
+export function PartialLoadNote ({ openMaster: { record, status, errorCode, loadVersions } }) {
+  const isOnline = useSelector(selectCanWrite)
+  const list = getBaseList(record)
+  if (isListComplete(list)) return null
+  const progress = formatProgress({ count: list.versions.length, totalCount: list.itemCount })
+  if (status !== 'failed') return <View style={styles.block}><Note>{`Loading pressings: ${progress}…`}</Note></View>
+  return (
+    <View style={styles.block}>
+      <Notice
+        color='warning'
+        title={`Only ${progress} pressings are loaded`}
+        message={isOnline ? getErrorMessage(errorCode) : 'Yours may be among the rest.'}
+        onRetry={isOnline ? () => loadVersions() : undefined}
+      />
+    </View>
+  )
+}
+
+/** States once what holds for all matching rows. */
+export function MatchNotes ({ result }) {
+  const hasSynced = useSelector(selectHasSynced)
+  const notes = [
+    !hasSynced && UNSYNCED_LISTS_NOTE,
+    result.isSplitMatch && 'No code has that in one piece. Showing pressings with every part of it.',
+    describeSharedFacts(result)
+  ].filter(Boolean)
+  if (notes.length === 0 || result.matches.length === 0) return null
+  return <View style={styles.block}>{notes.map(note => <Note key={note}>{note}</Note>)}</View>
+}
+
+export function UndecidedNote ({ result, isExpanded, onChange }) {
+  const pronoun = result.undecidedEntries.length === 1 ? 'it' : 'them'
+  const label = `${isExpanded ? 'Hide' : 'Show'} ${pronoun}`
+  return (
+    <View style={[styles.block, styles.undecided]}>
+      <Text variant='secondary' color='textSecondary'>{describeUndecidedVersions(result)}</Text>
+      <DisclosureButton label={label} isExpanded={isExpanded} onChange={onChange} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  block: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  undecided: { gap: 0, paddingTop: spacing.md },
+  button: { alignSelf: 'flex-start', justifyContent: 'center', maxWidth: '100%', marginVertical: -spacing.sm }
+})
