@@ -1,19 +1,28 @@
-// The results of credit queries, and how much of the collection they cover.
+// Open discographies, the results of credit queries, and how much of the collection those cover.
 
 import { isDetailCurrent } from '#core/entities/details.js'
 import { LIST_COLUMNS } from '#core/entities/list-columns.js'
 import { selectDetailStats, selectHasSynced } from '#core/entities/selectors.js'
 import { createAccountSelector } from '#core/runtime/memoization.js'
+import { NEW_DISCOGRAPHY } from './slice.js'
 
 /** Null until the query has run. */
 export const selectCreditResult = (state, queryId) => state.artists.creditResults[queryId] ?? null
 
-/** Map of id to the summary of each owned release. */
-export const selectOwnedSummaries = createAccountSelector([LIST_COLUMNS.collection.selectEntrySummaries], summaries => {
+export const selectDiscography = (state, queryId) => state.artists.discographies[queryId] ?? NEW_DISCOGRAPHY
+
+export function selectFailedDiscographyIds ({ artists: { discographies } }) {
+  return Object.keys(discographies).filter(queryId => discographies[queryId].status === 'failed')
+}
+
+function indexById (summaries) {
   const summariesById = new Map()
   summaries.forEach(summary => summariesById.set(summary.id, summary))
   return summariesById
-})
+}
+
+export const selectOwnedSummaries = createAccountSelector([LIST_COLUMNS.collection.selectEntrySummaries], indexById)
+export const selectWantedSummaries = createAccountSelector([LIST_COLUMNS.wantlist.selectEntrySummaries], indexById)
 
 /** The number of owned releases whose credits are still to be fetched. */
 export const selectUnindexedReleaseCount = createAccountSelector(
