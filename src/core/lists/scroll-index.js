@@ -1,6 +1,7 @@
-// The labels of the fast-scroll index, each with the first row that it covers.
+// The labels of the fast-scroll index, each with the first row that it covers and their count.
 
 import { getDecade } from './facets.js'
+import { getOriginalYear } from './original-year.js'
 
 const UNKNOWN_LABEL = '?'
 const SYMBOL_LABEL = '#'
@@ -18,18 +19,21 @@ function getInitialLabel (sortKey) {
   return SCRIPT_RANGES.find(({ first, last }) => initial >= first && initial <= last)?.label ?? initial.toUpperCase()
 }
 
+const getDecadeLabel = year => year ? `${getDecade(year)}s` : UNKNOWN_LABEL
+
 const LABEL_GETTERS = {
   artist: entry => getInitialLabel(entry.release.artistKey),
   title: entry => getInitialLabel(entry.release.titleKey),
   label: entry => getInitialLabel(entry.release.labelKey),
-  year: entry => entry.release.year ? `${getDecade(entry.release.year)}s` : UNKNOWN_LABEL,
+  year: entry => getDecadeLabel(entry.release.year),
+  originalYear: (entry, masters) => getDecadeLabel(getOriginalYear({ summary: entry.release, masters })),
   dateAdded: entry => String(new Date(entry.item.dateAdded).getFullYear())
 }
 
 function createFolderIndex (rows) {
   const scrollIndex = []
   for (let rowIndex = 0; rowIndex < rows.length; rowIndex += rows[rowIndex].count + 1) {
-    scrollIndex.push({ label: rows[rowIndex].title ?? UNKNOWN_LABEL, rowIndex })
+    scrollIndex.push({ label: rows[rowIndex].title ?? UNKNOWN_LABEL, rowIndex, rowCount: rows[rowIndex].count })
   }
   return scrollIndex
 }
@@ -47,14 +51,15 @@ function findNextLabelIndex ({ rows, rowIndex, getLabel }) {
   return low
 }
 
-/** `rows` must be sorted by `sortField`. Sorting by value or price has no index. */
-export function createScrollIndex ({ rows, sortField }) {
+/** `rows` must be sorted by `sortField`. Only 'originalYear' reads `masters`. A sort by an amount has no index. */
+export function createScrollIndex ({ rows, sortField, masters }) {
   if (sortField === 'folder') return createFolderIndex(rows)
-  const getLabel = LABEL_GETTERS[sortField]
-  if (!getLabel) return []
+  if (!(sortField in LABEL_GETTERS)) return []
+  const getLabel = entry => LABEL_GETTERS[sortField](entry, masters)
   const scrollIndex = []
-  for (let rowIndex = 0; rowIndex < rows.length; rowIndex = findNextLabelIndex({ rows, rowIndex, getLabel })) {
-    scrollIndex.push({ label: getLabel(rows[rowIndex]), rowIndex })
+  for (let rowIndex = 0; rowIndex < rows.length; rowIndex += scrollIndex.at(-1).rowCount) {
+    const rowCount = findNextLabelIndex({ rows, rowIndex, getLabel }) - rowIndex
+    scrollIndex.push({ label: getLabel(rows[rowIndex]), rowIndex, rowCount })
   }
   return scrollIndex
 }

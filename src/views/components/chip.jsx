@@ -9,16 +9,18 @@ import { Icon } from './icon.jsx'
 import { Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 
-export function Chip ({ label, suffix, icon, isActive = false, ...touchableProps }) {
+/** With `isTruncated`, the chip fills its parent's width and cuts `label` to one line. */
+export function Chip ({ label, suffix, icon, isActive = false, isTruncated = false, ...touchableProps }) {
   const theme = useTheme()
   const color = isActive ? 'surface' : 'textSecondary'
   const frameColors = isActive
     ? { backgroundColor: theme.selection, borderColor: theme.selection }
     : { borderColor: theme.border }
+  const labelProps = isTruncated ? { numberOfLines: 1, style: styles.truncatedLabel } : { style: styles.label }
   return (
     <Touchable style={styles.target} {...touchableProps}>
       <View style={[styles.frame, frameColors]}>
-        {Boolean(label) && <Text variant='secondary' color={color} style={styles.label}>{label}</Text>}
+        {Boolean(label) && <Text variant='secondary' color={color} {...labelProps}>{label}</Text>}
         {Boolean(suffix) && <Text variant='captionBold' color={color}>{suffix}</Text>}
         {icon && <Icon name={icon} color={color} size={label ? 14 : 18} />}
       </View>
@@ -43,5 +45,6 @@ const styles = StyleSheet.create({
     borderWidth: 1
   },
   label: { flexShrink: 1 },
+  truncatedLabel: { flex: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm }
 })

@@ -11,8 +11,10 @@ import { useTheme } from '#views/hooks/use-theme.js'
 import { Disc } from './disc.jsx'
 import { Text } from './text.jsx'
 
-/** `placeholderTitle` is shown under the disc when there is no image; small covers omit it. */
-export const Cover = memo(function Cover ({ url, placeholderTitle, size = '100%', contentFit = 'cover' }) {
+/** `placeholderTitle` is shown under the disc when there is no image. `hasSmallDisc` makes room for it in a tile. */
+export const Cover = memo(function Cover ({
+  url, placeholderTitle, hasSmallDisc = false, size = '100%', contentFit = 'cover'
+}) {
   const theme = useTheme()
   const { imageCache } = useServices()
   const subscribe = useCallback(listener => imageCache.subscribe(url, listener), [imageCache, url])
@@ -31,7 +33,7 @@ export const Cover = memo(function Cover ({ url, placeholderTitle, size = '100%'
           style={StyleSheet.absoluteFill}
         />
       )}
-      {!isReady && <Disc size='56%' />}
+      {!isReady && <Disc size={hasSmallDisc ? '36%' : '56%'} />}
       {!isReady && Boolean(placeholderTitle) && (
         <Text variant='caption' color='textTertiary' numberOfLines={2} allowFontScaling={false} style={styles.title}>
           {placeholderTitle}
@@ -43,5 +45,5 @@ export const Cover = memo(function Cover ({ url, placeholderTitle, size = '100%'
 
 const styles = StyleSheet.create({
   cover: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  title: { marginTop: spacing.sm, paddingHorizontal: spacing.sm, textAlign: 'center' }
+  title: { maxWidth: '100%', marginTop: spacing.sm, paddingHorizontal: spacing.xs, textAlign: 'center' }
 })

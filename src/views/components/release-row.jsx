@@ -9,17 +9,21 @@ import { useTheme } from '#views/hooks/use-theme.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
 import { describeEdition } from '#views/text/pressings.js'
 
+import { CheckMark } from './check-mark.jsx'
 import { Cover } from './cover.jsx'
 import { Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 
 export const ROW_COVER_SIZE = 64
-const COVER_GAP = 12
+const COVER_GAP = spacing.smd
 // Below this width, divided by the font scale, `price` moves under the text and `actions` stack vertically.
 const MIN_WIDE_ROW_WIDTH = 360
 const MIN_SIDE_BY_SIDE_ACTIONS_WIDTH = 500
 
-/** `price` and `children` are part of the row's touch target; `actions` are beside it and `footer` is below it. */
+/**
+ * `price` and `children` are part of the row's touch target; `actions` are beside it and `footer` is below it.
+ * `isChecked` and `touchableProps` come from useCellSelection.
+ */
 export function ReleaseRow ({
   release,
   coverUrl = release.coverUrl,
@@ -29,6 +33,8 @@ export function ReleaseRow ({
   price,
   actions,
   footer,
+  isChecked,
+  touchableProps,
   children
 }) {
   const theme = useTheme()
@@ -41,8 +47,11 @@ export function ReleaseRow ({
 
   return (
     <View style={[styles.row, { backgroundColor: theme.surface, borderColor: theme.divider }]}>
-      <Touchable testID='release' style={styles.target} onPress={() => openRelease(release.id)}>
-        <Cover url={coverUrl} size={ROW_COVER_SIZE} />
+      <Touchable testID='release' style={styles.target} onPress={() => openRelease(release.id)} {...touchableProps}>
+        <View>
+          <Cover url={coverUrl} size={ROW_COVER_SIZE} />
+          <CheckMark isChecked={isChecked} />
+        </View>
         <View style={styles.lines}>
           <Text variant='bodyBold' numberOfLines={3}>{title}</Text>
           {subtitle !== '' && <Text variant='secondary' color='textSecondary' numberOfLines={2}>{subtitle}</Text>}

@@ -10,8 +10,14 @@ import { useAccessibilityFocus } from '#views/hooks/use-accessibility-focus.js'
 import { PATHS } from '#views/navigation/paths.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
 
-/** `leadingButton` holds the props of the IconButton that leaves the screen. */
-export function ScreenHeader ({ title, subtitle, leadingButton, children }) {
+const SCREEN_TITLE_PROPS = { variant: 'title', maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE }
+const NAME_TITLE_PROPS = { variant: 'bodyBold', numberOfLines: 2 }
+
+/**
+ * `leadingButton` holds the props of the IconButton that leaves the screen.
+ * With `isNameTitle`, `title` is the name of a record or an artist and keeps its case.
+ */
+export function ScreenHeader ({ title, subtitle, isNameTitle = false, leadingButton, children }) {
   const titleRef = useAccessibilityFocus()
   return (
     <View style={[styles.header, !leadingButton && styles.indented]}>
@@ -20,9 +26,8 @@ export function ScreenHeader ({ title, subtitle, leadingButton, children }) {
         <Text
           ref={leadingButton ? titleRef : null}
           role='heading'
-          variant='title'
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          style={styles.title}
+          {...(isNameTitle ? NAME_TITLE_PROPS : SCREEN_TITLE_PROPS)}
+          style={[styles.title, !isNameTitle && styles.upperCase]}
         >
           {title}
         </Text>
@@ -46,8 +51,9 @@ export function TabHeader ({ children, ...headerProps }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   indented: { paddingLeft: spacing.md },
   titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  title: { flexShrink: 1, textTransform: 'uppercase' }
+  title: { flexShrink: 1 },
+  upperCase: { textTransform: 'uppercase' }
 })

@@ -1,54 +1,92 @@
 // Collection. It is a tab, and also a stacked screen when a chart or a tag opens it with a filter.
 
-import { memo } from 'react'
-import { View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { memo, useState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { selectCollectionItems } from '#core/entities/list-selectors.js'
+import { selectCopyNumber } from '#core/lists/copy-numbers.js'
+import { createRandomPicker } from '#core/lists/random-picker.js'
+import { IconButton } from '#views/components/button.jsx'
 import { ChipBar } from '#views/components/chip-bar.jsx'
+import { DraftsChip } from '#views/components/drafts-chip.jsx'
 import { EmptyListState } from '#views/components/list/empty-list-state.jsx'
-import { ActiveFilterBar, FilterChip } from '#views/components/list/filter-controls.jsx'
-import { FolderChip, RandomPickChip, SortChip } from '#views/components/list/list-controls.jsx'
 import { ListScreen } from '#views/components/list/list-screen.jsx'
+import { useCellSelection } from '#views/components/list/use-selection.js'
+import { useSortValue } from '#views/components/list/use-sort-value.js'
+import { MatchingLine } from '#views/components/matching-line.jsx'
 import { CopyValueLabel } from '#views/components/price-label.jsx'
+import { ReleaseRow } from '#views/components/release-row.jsx'
+import { ReleaseTile } from '#views/components/release-tile.jsx'
+import { Text } from '#views/components/text.jsx'
 import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
 import { Screen } from '#views/layouts/screen.jsx'
-import { SORT_FIELDS } from '#views/text/list-labels.js'
+import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
+import { MenuSheet } from '#views/sheets/menu-sheet.jsx'
+import { RandomPickSheet } from '#views/sheets/random-pick-sheet.jsx'
+import { useSheet } from '#views/sheets/use-sheet.js'
+import { joinParts } from '#views/text/labels.js'
 
-const DEFAULT_OPTIONS = { layout: 'grid', sortField: 'artist', sortDirection: 'asc' }
+const DEFAULT_OPTIONS = { layout: 'grid', coverSize: 'medium', sortField: 'artist', sortDirection: 'asc' }
 
-const CollectionEntry = memo(function CollectionEntry ({ entry, Cell, sortField, children }) {
-  const price = sortField === 'value' && <CopyValueLabel item={entry.item} />
-  return <Cell release={entry.release} price={price}>{children}</Cell>
-})
-
-function renderEntry (entryProps) {
-  return <CollectionEntry {...entryProps} />
+function selectCopyNumberText (state, item) {
+  const { copyNumber, copyCount } = selectCopyNumber(state, item)
+  return copyCount > 1 ? `${copyNumber} of ${copyCount}` : ''
 }
 
-function renderControls ({ rows, ...controlProps }) {
+const CollectionEntry = memo(function CollectionEntry ({ entry, cellType, sortField, matchingLine }) {
+  const copyNumber = useSelector(state => selectCopyNumberText(state, entry.item))
+  const sortValue = useSortValue({ entry, sortField, cellType })
+  const price = sortField === 'value' && <CopyValueLabel item={entry.item} />
+  const cellProps = { release: entry.release, price, ...useCellSelection(entry.key) }
+  if (cellType !== 'row') {
+    return <ReleaseTile {...cellProps} coverSize={cellType} copyNumber={copyNumber} sortValue={sortValue} />
+  }
+  const copyFacts = joinParts([copyNumber && `Copy ${copyNumber}`, sortValue])
+  return (
+    <ReleaseRow {...cellProps}>
+      {copyFacts !== '' && <Text variant='caption' color='textSecondary'>{copyFacts}</Text>}
+      <MatchingLine text={matchingLine} />
+    </ReleaseRow>
+  )
+})
+
+function CollectionActions ({ rows, onStartSelection }) {
+  const { openSheet } = useSheet()
+  const { openRelease } = useAppNavigation()
+  const [pickEntry] = useState(createRandomPicker)
+  const pickRelease = () => pickEntry(rows).release
+
+  function openPick () {
+    openSheet(<RandomPickSheet initialRelease={pickRelease()} pickRelease={pickRelease} onOpen={openRelease} />)
+  }
+  const items = [
+    { label: 'Select', icon: 'check', onPress: onStartSelection },
+    { label: 'Pick a record', icon: 'shuffle', isDisabled: rows.length === 0, onPress: openPick }
+  ]
+  const openMenu = () => openSheet(<MenuSheet title='Collection' items={items} />)
   return (
     <>
-      <ChipBar>
-        <FolderChip {...controlProps} />
-        <SortChip sortFields={SORT_FIELDS.collection} {...controlProps} />
-        <FilterChip {...controlProps} />
-        <RandomPickChip rows={rows} />
-      </ChipBar>
-      <ActiveFilterBar {...controlProps} />
+      <DraftsChip />
+      <IconButton hasBorder icon='more' label='Collection menu' color='textSecondary' onPress={openMenu} />
     </>
   )
 }
 
-export function CollectionPage ({ isStacked }) {
-  const totalCount = useSelector(state => selectCollectionItems(state).size)
-  const emptyState = (
+const renderActions = actionProps => <CollectionActions {...actionProps} />
+const renderEntry = entryProps => <CollectionEntry {...entryProps} />
+
+const EMPTY_STATE = (
+  <>
+    <ChipBar><DraftsChip /></ChipBar>
     <EmptyListState
       title='Your collection is empty'
       message='Find a record on Discogs or scan its barcode to add it.'
     />
-  )
+  </>
+)
+
+export function CollectionPage ({ isStacked }) {
+  const totalCount = useSelector(state => selectCollectionItems(state).size)
   return (
     <ListScreen
       listType='collection'
@@ -56,20 +94,18 @@ export function CollectionPage ({ isStacked }) {
       totalCount={totalCount}
       defaultOptions={DEFAULT_OPTIONS}
       isStacked={isStacked}
-      emptyState={emptyState}
-      renderControls={renderControls}
+      emptyState={EMPTY_STATE}
+      renderActions={renderActions}
       renderEntry={renderEntry}
     />
   )
 }
 
 export function FilteredCollectionPage () {
-  const height = useSafeAreaInsets().bottom
   return (
     <Screen>
       <ConnectivityNotice />
       <CollectionPage isStacked />
-      <View style={{ height }} />
     </Screen>
   )
 }

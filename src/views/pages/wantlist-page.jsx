@@ -1,6 +1,6 @@
-// Wantlist: wanted releases with their lowest price. A swipe removes one; so does its button in edit mode.
+// Wantlist: wanted releases with their lowest price. A swipe removes one.
 
-import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react'
+import { memo, useLayoutEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { useDispatch, useSelector } from 'react-redux'
@@ -9,95 +9,107 @@ import { selectCanWrite } from '#core/account/selectors.js'
 import { selectWantItems } from '#core/entities/list-selectors.js'
 import { writeActions } from '#core/writes/actions.js'
 import { spacing } from '#styles/metrics.js'
-import { IconButton } from '#views/components/button.jsx'
-import { ChipBar } from '#views/components/chip-bar.jsx'
 import { Chip } from '#views/components/chip.jsx'
 import { EmptyListState } from '#views/components/list/empty-list-state.jsx'
-import { SortChip } from '#views/components/list/list-controls.jsx'
 import { ListScreen } from '#views/components/list/list-screen.jsx'
+import { useCellSelection } from '#views/components/list/use-selection.js'
+import { useSortValue } from '#views/components/list/use-sort-value.js'
+import { MatchingLine } from '#views/components/matching-line.jsx'
+import { ReleaseRow } from '#views/components/release-row.jsx'
+import { ReleaseTile } from '#views/components/release-tile.jsx'
 import { Text } from '#views/components/text.jsx'
 import { WantPrice } from '#views/components/want-price.jsx'
+import { WantRow } from '#views/components/want-row.jsx'
 import { useTheme } from '#views/hooks/use-theme.js'
-import { SORT_FIELDS } from '#views/text/list-labels.js'
+import { quoteText } from '#views/text/labels.js'
 
-const DEFAULT_OPTIONS = { layout: 'list', sortField: 'dateAdded', sortDirection: 'desc' }
+const DEFAULT_OPTIONS = { layout: 'list', coverSize: 'medium', sortField: 'dateAdded', sortDirection: 'desc' }
 const REMOVE_THRESHOLD = 96
-
-function RemoveButton ({ title, ...buttonProps }) {
-  return <IconButton hasBorder icon='close' color='error' label={`Remove ${title} from wantlist`} {...buttonProps} />
-}
 
 function RemoveBackground () {
   return (
     <View aria-hidden style={[styles.removeBackground, { backgroundColor: useTheme().error }]}>
-      <Text variant='button' color='surface'>Remove</Text>
+      <Text variant='button' color='surface' numberOfLines={1}>Remove</Text>
     </View>
   )
 }
 
 const renderRemoveBackground = () => <RemoveBackground />
 
-const WantEntry = memo(function WantEntry ({ entry: { item, release }, Cell, isEditing, children }) {
+function WantNotes ({ notes, lineCount }) {
+  if (!notes) return null
+  return <Text variant='caption' color='textSecondary' numberOfLines={lineCount}>{quoteText(notes)}</Text>
+}
+
+function WantCell ({ entry, cellType, sortField, matchingLine, selectionProps }) {
+  const { release, item: { notes } } = entry
+  const sortValue = useSortValue({ entry, sortField, cellType })
+  const price = <WantPrice releaseId={release.id} />
+
+  // A further match can lie in text that WantRow would cut.
+  if (matchingLine !== undefined) {
+    return (
+      <ReleaseRow {...selectionProps} release={release} price={price}>
+        <MatchingLine text={matchingLine} />
+        <WantNotes notes={notes} />
+      </ReleaseRow>
+    )
+  }
+  if (cellType === 'row') return <WantRow {...selectionProps} release={release} notes={notes} sortValue={sortValue} />
+  return (
+    <ReleaseTile {...selectionProps} release={release} coverSize={cellType} price={price}>
+      {cellType === 'large' && <WantNotes notes={notes} lineCount={2} />}
+    </ReleaseTile>
+  )
+}
+
+const WantEntry = memo(function WantEntry (entryProps) {
+  const releaseId = entryProps.entry.release.id
   const dispatch = useDispatch()
   const swipeableRef = useRef(null)
   const canWrite = useSelector(selectCanWrite)
-  const removeWant = () => dispatch(writeActions.removeWant({ releaseId: release.id }))
+  const selectionProps = useCellSelection(releaseId)
+  const isSelecting = selectionProps.isChecked !== undefined
 
   // FlashList reuses this component for another release, which must not inherit the swipe offset.
   useLayoutEffect(() => {
     swipeableRef.current.reset()
-  }, [release.id])
+  }, [releaseId])
 
   return (
     <Swipeable
       ref={swipeableRef}
-      enabled={canWrite}
+      enabled={canWrite && !isSelecting}
       rightThreshold={REMOVE_THRESHOLD}
       overshootRight={false}
       renderRightActions={renderRemoveBackground}
-      onSwipeableOpen={removeWant}
+      onSwipeableOpen={() => dispatch(writeActions.removeWant({ releaseId }))}
     >
-      <Cell
-        release={release}
-        price={<WantPrice releaseId={release.id} />}
-        actions={isEditing && <RemoveButton title={release.title} isDisabled={!canWrite} onPress={removeWant} />}
-      >
-        {children}
-        {Boolean(item.notes) && (
-          <Text variant='caption' color='textSecondary' numberOfLines={3} style={styles.notes}>
-            {`“${item.notes}”`}
-          </Text>
-        )}
-      </Cell>
+      <WantCell {...entryProps} selectionProps={selectionProps} />
     </Swipeable>
   )
 })
 
+const renderActions = ({ onStartSelection }) => <Chip label='Select' onPress={onStartSelection} />
+const renderEntry = entryProps => <WantEntry {...entryProps} />
+
+const EMPTY_STATE = (
+  <EmptyListState
+    title='Nothing on your wantlist yet'
+    message='Records that you want show here with their lowest price.'
+  />
+)
+
 export function WantlistPage () {
   const totalCount = useSelector(state => selectWantItems(state).size)
-  const [isEditing, setIsEditing] = useState(false)
-  const renderEntry = useCallback(entryProps => <WantEntry {...entryProps} isEditing={isEditing} />, [isEditing])
-  const renderControls = ({ view, updateView }) => (
-    <ChipBar>
-      <SortChip sortFields={SORT_FIELDS.wantlist} view={view} updateView={updateView} />
-      <Chip label={isEditing ? 'Done' : 'Edit'} isActive={isEditing} onPress={() => setIsEditing(!isEditing)} />
-    </ChipBar>
-  )
-  const emptyState = (
-    <EmptyListState
-      title='Nothing on your wantlist yet'
-      message='Records that you want show here with their lowest price.'
-    />
-  )
-
   return (
     <ListScreen
       listType='wantlist'
       title='Wantlist'
       totalCount={totalCount}
       defaultOptions={DEFAULT_OPTIONS}
-      emptyState={emptyState}
-      renderControls={renderControls}
+      emptyState={EMPTY_STATE}
+      renderActions={renderActions}
       renderEntry={renderEntry}
     />
   )
@@ -110,7 +122,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
     margin: 1,
-    paddingHorizontal: spacing.md
-  },
-  notes: { marginTop: spacing.xs }
+    paddingHorizontal: spacing.smd
+  }
 })

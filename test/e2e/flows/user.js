@@ -13,10 +13,25 @@ export function createUser (app) {
   const getText = (text, scope = page) => keepFrontLayer(scope.getByText(text, { exact: typeof text === 'string' }))
   const getElement = testId => keepFrontLayer(page.getByTestId(testId))
   const getRelease = text => getElement('release').filter({ hasText: text }).first()
-  const pressButton = (name, scope) => getControl('button', name, scope).click()
   const waitForText = (text, scope) => getText(text, scope).first().waitFor()
   const waitForSheetToClose = () => page.locator('[role=dialog]').waitFor({ state: 'detached' })
-  const typeQuery = query => page.getByRole('searchbox').fill(query)
+  const collapsedControls = page.locator(`[data-testid=list-controls][inert]${FRONT_LAYER_SELECTOR}`)
+
+  /** Expands the collapsed controls of a scrolled list if they contain the control. */
+  async function revealControl (role, name) {
+    const hiddenControl = collapsedControls.getByRole(role, { name, exact: true, includeHidden: true })
+    if (await hiddenControl.count() > 0) await getControl('button', 'Search and filter').click()
+  }
+
+  async function pressButton (name, scope) {
+    await revealControl('button', name)
+    await getControl('button', name, scope).click()
+  }
+
+  async function typeQuery (query) {
+    await revealControl('searchbox')
+    await page.getByRole('searchbox').fill(query)
+  }
 
   async function chooseOption (buttonName, optionName) {
     await pressButton(buttonName)
@@ -73,6 +88,14 @@ export function createUser (app) {
       await waitForReleaseAt({ x, y })
       await page.mouse.click(x, y)
       await getElement('release-screen').waitFor()
+    },
+
+    /** Starts selection mode with a long press on `locator`, a row or a tile. */
+    async startSelection (locator) {
+      await locator.hover()
+      await page.mouse.down()
+      await getControl('button', 'Stop selecting').waitFor()
+      await page.mouse.up()
     },
 
     async searchCatalogue (query) {

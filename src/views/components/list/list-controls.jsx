@@ -1,43 +1,54 @@
-// The chips above a list. Each takes the list's `view` and its `updateView` function.
+// The search field and the chips above a list.
 
-import { useState } from 'react'
-import { useWindowDimensions } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 
 import { selectCollectionItems, selectFolders } from '#core/entities/list-selectors.js'
-import { createRandomPicker } from '#core/lists/random-picker.js'
+import { spacing } from '#styles/metrics.js'
 import { Chip } from '#views/components/chip.jsx'
-import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
+import { SearchField } from '#views/components/text-field.jsx'
 import { createFolderOptions, PickerSheet } from '#views/sheets/picker-sheet.jsx'
-import { RandomPickSheet } from '#views/sheets/random-pick-sheet.jsx'
 import { SortSheet } from '#views/sheets/sort-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
 import { getFolderName } from '#views/text/labels.js'
 import { SORT_LABELS } from '#views/text/list-labels.js'
 
-// Below this width, Collection's four chips fit only with a shorter folder label.
+import { ActiveFilterBar, FilterChip } from './filter-controls.jsx'
+import { MissingDataNote } from './missing-data-note.jsx'
+
+/** At the default font scale and without a filter. */
+export const DEFAULT_CONTROLS_HEIGHT = 94
+// Below this width, Collection's chips fit only with a shorter folder label.
 const MIN_FULL_LABEL_WIDTH = 375
 
-export function FolderChip ({ view, updateView }) {
+function FolderChip ({ view, updateView }) {
   const { openSheet } = useSheet()
   const itemCount = useSelector(state => selectCollectionItems(state).size)
   const folders = [{ id: ALL_FOLDER_ID, name: 'All folders', count: itemCount }, ...useSelector(selectFolders)]
   const folderName = getFolderName({ folders, folderId: view.folderId })
   const isActive = view.folderId !== ALL_FOLDER_ID
-  const label = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH && !isActive ? 'All' : folderName
+  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH
 
   function openPicker () {
     const options = createFolderOptions(folders)
     const selectFolder = folderId => updateView({ folderId })
     openSheet(<PickerSheet title='Folder' options={options} value={view.folderId} onChange={selectFolder} />)
   }
-  const accessibleName = `Folder: ${folderName}`
-  return <Chip aria-label={accessibleName} label={label} icon='chevronDown' isActive={isActive} onPress={openPicker} />
+  return (
+    <Chip
+      isTruncated
+      aria-label={`Folder: ${folderName}`}
+      label={isNarrow && !isActive ? 'All' : folderName}
+      icon='chevronDown'
+      isActive={isActive}
+      onPress={openPicker}
+    />
+  )
 }
 
-export function SortChip ({ sortFields, view, updateView }) {
+function SortChip ({ view, cellType, updateView }) {
   const { openSheet } = useSheet()
   const label = SORT_LABELS[view.sortField]
   const isAscending = view.sortDirection === 'asc'
@@ -46,19 +57,46 @@ export function SortChip ({ sortFields, view, updateView }) {
       aria-label={`Sort: ${label}, ${isAscending ? 'ascending' : 'descending'}`}
       label={label}
       icon={isAscending ? 'arrowUp' : 'arrowDown'}
-      onPress={() => openSheet(<SortSheet sortFields={sortFields} view={view} onChange={updateView} />)}
+      onPress={() => openSheet(<SortSheet view={view} cellType={cellType} onChange={updateView} />)}
     />
   )
 }
 
-export function RandomPickChip ({ rows }) {
-  const { openSheet } = useSheet()
-  const { openRelease } = useAppNavigation()
-  const [pickEntry] = useState(createRandomPicker)
-  const pickRelease = () => pickEntry(rows).release
-
-  function openPick () {
-    openSheet(<RandomPickSheet initialRelease={pickRelease()} pickRelease={pickRelease} onOpen={openRelease} />)
-  }
-  return <Chip aria-label='Pick a record' icon='shuffle' isDisabled={rows.length === 0} onPress={openPick} />
+/** `children` are the list's own controls. They follow the chips, unless the folder chip needs that room. */
+export function ListControls ({ view, cellType, searchFieldRef, setQuery, updateView, children }) {
+  const hasFolders = view.listType === 'collection'
+  return (
+    <>
+      <View style={[styles.row, styles.searchRow]}>
+        <View style={styles.searchSlot}>
+          <SearchField
+            ref={searchFieldRef}
+            label={`Search ${view.listType}`}
+            placeholder='Artist, title, label…'
+            value={view.query}
+            onChangeText={setQuery}
+          />
+        </View>
+        {hasFolders && children}
+      </View>
+      <View style={styles.row}>
+        {hasFolders && <View style={styles.folderSlot}><FolderChip view={view} updateView={updateView} /></View>}
+        <SortChip view={view} cellType={cellType} updateView={updateView} />
+        <View style={styles.filterSlot}><FilterChip view={view} updateView={updateView} /></View>
+        {!hasFolders && children}
+      </View>
+      <ActiveFilterBar view={view} updateView={updateView} />
+      <MissingDataNote view={view} />
+    </>
+  )
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, paddingHorizontal: spacing.md },
+  searchRow: { paddingBottom: spacing.xs },
+  searchSlot: { flexGrow: 1, flexBasis: 120, minWidth: 0 },
+  // The folder's name gets the width that the other chips leave.
+  folderSlot: { flexGrow: 1, flexBasis: 60, minWidth: 0, maxWidth: 280 },
+  // Wide enough for the count of filters, so that no chip moves when the count appears.
+  filterSlot: { minWidth: 84 }
+})

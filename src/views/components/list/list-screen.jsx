@@ -1,112 +1,94 @@
-// The screen that Collection and Wantlist share: header, search field, controls and the list itself.
+// The screen that Collection and Wantlist share: header, controls, the list itself and selection mode.
 
-import { useMemo, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { useSelector } from 'react-redux'
+import { useMemo, useRef, useState } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
+import { SelectionActions } from '#views/components/selection-actions.jsx'
 
-import { selectHasSynced } from '#core/entities/selectors.js'
-import { createListSelector } from '#core/lists/selectors.js'
-import { spacing } from '#styles/metrics.js'
-import { IconButton } from '#views/components/button.jsx'
-import { SearchField } from '#views/components/text-field.jsx'
-import { ScreenHeader, TabHeader } from '#views/layouts/screen-header.jsx'
-import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
-import { formatCount, formatProgress } from '#views/text/counts.js'
-
-import { FindMoreButton, MoreMatchesButton, NoMatchState, SearchFailureNotice } from './further-matches.jsx'
+import { getCellType, getColumnCount } from './cell-types.js'
+import { CollapsiblePanel } from './collapsible-panel.jsx'
+import { DEFAULT_CONTROLS_HEIGHT, ListControls } from './list-controls.jsx'
+import { ListHeader, SelectionHeader } from './list-headers.jsx'
+import { PinchArea } from './pinch-area.jsx'
 import { ReleaseList } from './release-list.jsx'
-import { useFurtherMatches } from './use-further-matches.js'
+import { useListContent } from './use-list-content.jsx'
 import { useListView } from './use-list-view.js'
-
-const NO_ROWS = []
+import { SelectionContext, useSelection } from './use-selection.js'
 
 /**
- * `renderControls` receives `{ view, rows, updateView }`.
+ * `renderActions` receives `{ rows, onStartSelection }` and returns the children of ListControls.
  * `renderEntry` is passed to ReleaseList and must be stable.
  */
 export function ListScreen ({
-  listType, title, totalCount, defaultOptions, isStacked = false, emptyState, renderControls, renderEntry
+  listType, title, totalCount, defaultOptions, isStacked = false, emptyState, renderActions, renderEntry
 }) {
-  const { goBack, openSearch } = useAppNavigation()
-  const { view, layout, setQuery, updateView } = useListView({ listType, defaultOptions, isStacked })
-  const [selectList] = useState(createListSelector)
-  const list = useSelector(state => selectList(state, view))
-  const search = useFurtherMatches(useMemo(() => [view], [view]))
-  const [expandedQuery, setExpandedQuery] = useState(null)
-  const showsFurtherMatches = list.entryCount === 0 || expandedQuery === view.query
-  const count = list.entryCount + (showsFurtherMatches ? search.result?.matchCount ?? 0 : 0)
-  const otherLayout = layout === 'grid' ? 'list' : 'grid'
-  const Header = isStacked ? ScreenHeader : TabHeader
-  const isUnanswered = count === 0 && (search.status === 'loading' || search.status === 'failed')
-  const isFiltered = count !== totalCount && !isUnanswered
-  const isCountKnown = useSelector(selectHasSynced) || totalCount > 0
-  const countText = isFiltered ? formatProgress({ count, totalCount }) : formatCount(totalCount)
+  const { view, layout, coverSize, setQuery, updateView } = useListView({ listType, defaultOptions, isStacked })
+  const { countText, ...content } = useListContent({ view, totalCount, emptyState, setQuery, updateView })
+  const { rows } = content.list
+  const selection = useSelection({ rows, furtherRows: content.furtherRows })
+  const { isSelecting, selectedIds, store: { selectItems, endSelection } } = selection
+  const { width, fontScale } = useWindowDimensions()
+  const insets = useSafeAreaInsets()
+  const searchFieldRef = useRef(null)
+  const positionRef = useRef(null)
+  const [panelHeight, setPanelHeight] = useState(DEFAULT_CONTROLS_HEIGHT)
+  const [isCollapsed, setIsCollapsed] = useState(false)
+  const hasItems = totalCount > 0
+  const height = hasItems ? panelHeight : 0
+  const controls = useMemo(() => ({ height, isCollapsed, setIsCollapsed }), [height, isCollapsed])
+  const cellType = getCellType({ layout, coverSize })
+  const columnCount = getColumnCount({ cellType, width, fontScale })
 
-  function showAllEntries () {
-    setQuery('')
-    updateView({ folderId: ALL_FOLDER_ID, filters: {} })
+  function focusSearchField () {
+    setIsCollapsed(false)
+    // The field accepts the focus only after the render that expands the controls.
+    requestAnimationFrame(() => searchFieldRef.current?.focus())
   }
-  const toggleLayout = () => updateView({ layout: otherLayout })
-  const searchAllLists = () => openSearch({ scope: 'local', query: view.query })
-  const noMatchButtons = [
-    { label: 'Show all', onPress: showAllEntries },
-    view.query.trim() !== '' && { label: 'Search everywhere', onPress: searchAllLists }
-  ]
-  const noMatchState = (
-    <NoMatchState
-      search={search}
-      title='No records match'
-      message='Nothing here fits the current search, folder or filters.'
-      buttons={noMatchButtons}
+  const listHeader = (
+    <ListHeader
+      title={title}
+      subtitle={countText}
+      isStacked={isStacked}
+      hasItems={hasItems}
+      layout={layout}
+      areControlsCollapsed={isCollapsed}
+      onLayoutChange={nextLayout => updateView({ layout: nextLayout })}
+      onSearch={focusSearchField}
     />
-  )
-  const searchFooter = search.result && (
-    <>
-      {showsFurtherMatches
-        ? <FindMoreButton search={search} />
-        : <MoreMatchesButton search={search} onPress={() => setExpandedQuery(view.query)} />}
-      <SearchFailureNotice search={search} />
-    </>
   )
 
   return (
-    <View testID={`${listType}-screen`} style={styles.screen}>
-      <Header
-        title={title}
-        subtitle={isCountKnown ? countText : undefined}
-        leadingButton={isStacked && { onPress: goBack }}
-      >
-        {totalCount > 0 && <IconButton icon={otherLayout} label={`Show as ${otherLayout}`} onPress={toggleLayout} />}
-      </Header>
-      {totalCount > 0 && (
-        <View>
-          <View style={styles.searchField}>
-            <SearchField
-              label={`Search ${listType}`}
-              placeholder='Artist, title, label…'
-              value={view.query}
-              onChangeText={setQuery}
-            />
-          </View>
-          {renderControls({ view, rows: list.rows, updateView })}
-        </View>
-      )}
-      <ReleaseList
-        list={list}
-        furtherRows={showsFurtherMatches ? search.rows : NO_ROWS}
-        view={view}
-        layout={layout}
-        renderEntry={renderEntry}
-        emptyContent={list.entryCount > 0 ? null : totalCount === 0 ? emptyState : noMatchState}
-        footer={searchFooter}
-      />
+    <View
+      testID={`${listType}-screen`}
+      style={[styles.screen, isStacked && !isSelecting && { paddingBottom: insets.bottom }]}
+      onAccessibilityEscape={isSelecting ? endSelection : undefined}
+    >
+      {isSelecting ? <SelectionHeader selection={selection} /> : listHeader}
+      <View style={styles.body}>
+        {hasItems && (
+          <CollapsiblePanel height={height} isCollapsed={isCollapsed} onHeightChange={setPanelHeight}>
+            <ListControls {...{ view, cellType, searchFieldRef, setQuery, updateView }}>
+              {!isSelecting && renderActions({ rows, onStartSelection: () => selectItems([]) })}
+            </ListControls>
+          </CollapsiblePanel>
+        )}
+        <SelectionContext value={selection.store}>
+          <PinchArea
+            key={`${cellType}:${columnCount}`}
+            cellType={cellType}
+            onCoverSizeChange={nextSize => updateView({ coverSize: nextSize })}
+          >
+            <ReleaseList {...content} {...{ view, cellType, columnCount, positionRef, controls, renderEntry }} />
+          </PinchArea>
+        </SelectionContext>
+      </View>
+      {isSelecting && <SelectionActions listType={listType} itemIds={selectedIds} onDone={endSelection} />}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  searchField: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs }
+  body: { flex: 1, overflow: 'hidden' }
 })

@@ -1,104 +1,151 @@
-// The fast-scroll index at a list's right edge. A drag reaches every entry, even when only some labels fit.
+// The fast-scroll index, which lies over a list's right edge while the list scrolls. Screen readers always have it.
 
-import { useState } from 'react'
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import Animated, { clamp, useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
-import { spacing } from '#styles/metrics.js'
+import { createIndexSlots, findEntryIndex } from '#core/lists/index-slots.js'
+import { FADE_DURATION_MS, MIN_TOUCH_SIZE, spacing } from '#styles/metrics.js'
 import { typography } from '#styles/typography.js'
-import { StatusPanel } from '#views/components/status-panel.jsx'
 import { Text } from '#views/components/text.jsx'
+import { useTheme } from '#views/hooks/use-theme.js'
 
-export const SCROLL_INDEX_WIDTH = 30
-const MAX_LABEL_HEIGHT = 44
-const MAX_LABEL_LENGTH = 3
+const TRACK_WIDTH = 28
+const HIDE_DELAY_MS = 1500
+// A tap that moves less than this stays on its label.
+const MIN_DRAG_DISTANCE = 8
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }]
+const FIXED_LINE_PROPS = { allowFontScaling: false, numberOfLines: 1 }
 
-/** Returns "70s" for "1970s", "19" for "2019" and "Jaz" for "Jazz". */
-function abbreviateLabel (label) {
-  return /^\d{4}s?$/.test(label) ? label.slice(2) : Array.from(label).slice(0, MAX_LABEL_LENGTH).join('')
+function CurrentLabel ({ label, centerY }) {
+  const style = [styles.currentLabel, { top: centerY - MIN_TOUCH_SIZE / 2, backgroundColor: useTheme().selection }]
+  return (
+    <View testID='scroll-index-label' style={style}>
+      <Text variant={label.length === 1 ? 'title' : 'bodyBold'} color='surface' {...FIXED_LINE_PROPS}>{label}</Text>
+    </View>
+  )
 }
 
-function sampleEntries ({ entries, maxCount }) {
-  if (entries.length <= maxCount) return entries
-  return Array.from({ length: maxCount }, (_, index) => entries[Math.floor((index + 0.5) * entries.length / maxCount)])
+function Track ({ slots }) {
+  const theme = useTheme()
+  return (
+    <View testID='scroll-index' style={[styles.track, { backgroundColor: theme.surface, borderColor: theme.border }]}>
+      {slots.map(({ text, firstIndex }) => (
+        <Text key={firstIndex} variant='caption' color='textSecondary' {...FIXED_LINE_PROPS}>{text}</Text>
+      ))}
+    </View>
+  )
 }
 
-export function ScrollIndex ({ entries, onSelect }) {
+/** `ref` receives `showRow(rowIndex)`, which the list calls with its top row on each scroll event. */
+export function ScrollIndex ({ ref, entries, topInset, onSelect }) {
   const [availableHeight, setAvailableHeight] = useState(0)
   const [storedIndex, setStoredIndex] = useState(0)
+  const [isScrolling, setIsScrolling] = useState(false)
   const [isDragging, setIsDragging] = useState(false)
-  const height = Math.min(availableHeight, entries.length * MAX_LABEL_HEIGHT)
-  const clampIndex = index => Math.max(0, Math.min(entries.length - 1, index))
-  const getIndexAt = y => clampIndex(Math.floor(y / height * entries.length))
-  const selectedIndex = clampIndex(storedIndex)
+  const hideTimerRef = useRef(null)
+  const maxSlotCount = Math.floor(availableHeight / typography.caption.lineHeight)
+  const slots = useMemo(() => createIndexSlots({ entries, maxSlotCount }), [entries, maxSlotCount])
+  const slotHeight = Math.min(availableHeight / slots.length, MIN_TOUCH_SIZE)
+  const currentIndex = Math.min(storedIndex, entries.length - 1)
+  const currentSlotIndex = slots.findLastIndex(slot => slot.firstIndex <= currentIndex)
+  const isVisible = isScrolling || isDragging
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: withTiming(isVisible ? 1 : 0, { duration: FADE_DURATION_MS }) }))
+
+  function showTemporarily () {
+    setIsScrolling(true)
+    clearTimeout(hideTimerRef.current)
+    hideTimerRef.current = setTimeout(() => setIsScrolling(false), HIDE_DELAY_MS)
+  }
+  useEffect(() => () => clearTimeout(hideTimerRef.current), [])
+
+  useImperativeHandle(ref, () => ({
+    showRow (rowIndex) {
+      setStoredIndex(entries.findLastIndex(entry => entry.rowIndex <= rowIndex))
+      showTemporarily()
+    }
+  }))
 
   function selectEntry (index) {
     setStoredIndex(index)
     onSelect(entries[index].rowIndex)
   }
-  const drag = Gesture.Pan().runOnJS(true).minDistance(0)
+  const drag = Gesture.Pan().withTestId('scroll-index-drag').runOnJS(true).minDistance(MIN_DRAG_DISTANCE)
     .onBegin(({ y }) => {
       setIsDragging(true)
-      selectEntry(getIndexAt(y))
+      selectEntry(findEntryIndex({ slots, position: Math.floor(y / slotHeight) }))
     })
-    .onUpdate(({ y }) => getIndexAt(y) !== selectedIndex && selectEntry(getIndexAt(y)))
-    .onFinalize(() => setIsDragging(false))
+    .onUpdate(({ y }) => {
+      const index = findEntryIndex({ slots, position: y / slotHeight })
+      if (index !== currentIndex) selectEntry(index)
+    })
+    .onFinalize(() => {
+      setIsDragging(false)
+      showTemporarily()
+    })
 
   function selectAdjacentEntry ({ nativeEvent }) {
     const step = nativeEvent.actionName === 'increment' ? 1 : -1
-    selectEntry(clampIndex(selectedIndex + step))
+    selectEntry(clamp(currentIndex + step, 0, entries.length - 1))
   }
 
   return (
-    <View style={styles.container} onLayout={event => setAvailableHeight(event.nativeEvent.layout.height)}>
-      {isDragging && (
-        <StatusPanel style={styles.selectedLabel}>
-          <Text variant='title'>{entries[selectedIndex].label}</Text>
-        </StatusPanel>
-      )}
-      <GestureDetector gesture={drag}>
-        <View
-          accessible
-          accessibilityRole='adjustable'
-          aria-label='Scroll index'
-          aria-valuemin={0}
-          aria-valuemax={entries.length - 1}
-          aria-valuenow={selectedIndex}
-          aria-valuetext={entries[selectedIndex].label}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          style={[styles.labels, { height }]}
-          onAccessibilityAction={selectAdjacentEntry}
-        >
-          {sampleEntries({ entries, maxCount: Math.floor(height / typography.caption.lineHeight) }).map(entry => (
-            <Text
-              key={entry.rowIndex}
-              variant='caption'
-              color='textTertiary'
-              allowFontScaling={false}
-              numberOfLines={1}
-            >
-              {abbreviateLabel(entry.label)}
-            </Text>
-          ))}
-        </View>
-      </GestureDetector>
+    <View
+      testID='scroll-index-area'
+      style={[styles.area, { top: topInset + spacing.md }]}
+      onLayout={event => setAvailableHeight(event.nativeEvent.layout.height)}
+    >
+      <View style={[styles.frame, { height: slotHeight * slots.length }]}>
+        <Animated.View aria-hidden style={[styles.labels, fadeStyle]}>
+          <CurrentLabel label={entries[currentIndex].label} centerY={(currentSlotIndex + 0.5) * slotHeight} />
+          <Track slots={slots} />
+        </Animated.View>
+        <GestureDetector gesture={drag}>
+          <View
+            accessible
+            accessibilityRole='adjustable'
+            aria-label='Scroll index'
+            aria-valuemin={0}
+            aria-valuemax={entries.length - 1}
+            aria-valuenow={currentIndex}
+            aria-valuetext={entries[currentIndex].label}
+            accessibilityActions={ACCESSIBILITY_ACTIONS}
+            style={[styles.target, !isVisible && styles.untouchable]}
+            onAccessibilityAction={selectAdjacentEntry}
+          />
+        </GestureDetector>
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  container: {
+  area: {
     position: 'absolute',
-    top: spacing.sm,
-    bottom: spacing.sm,
+    bottom: spacing.md,
     left: spacing.md,
     right: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
+    justifyContent: 'center',
     pointerEvents: 'box-none'
   },
-  selectedLabel: { flexShrink: 1, marginRight: spacing.xl },
-  labels: { width: SCROLL_INDEX_WIDTH, alignItems: 'center', justifyContent: 'space-around' }
+  frame: { pointerEvents: 'box-none' },
+  labels: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', pointerEvents: 'none' },
+  currentLabel: {
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.smd
+  },
+  track: {
+    width: TRACK_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'space-around',
+    borderWidth: 1,
+    borderRightWidth: 0
+  },
+  target: { position: 'absolute', top: 0, bottom: 0, right: 0, width: TRACK_WIDTH },
+  untouchable: { pointerEvents: 'none' }
 })

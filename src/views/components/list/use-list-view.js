@@ -1,5 +1,5 @@
 // A list's view state.
-// Layout, sort, folder and filters live in the route's query; a tab also stores the first three for the next launch.
+// Its options and filters live in the route's query; a tab also stores the options for the next launch.
 
 import { useMemo, useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
@@ -10,11 +10,12 @@ import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 import { selectFolders } from '#core/entities/list-selectors.js'
 import { selectPreference } from '#core/preferences/selectors.js'
 import { preferenceActions } from '#core/preferences/slice.js'
-import { FILTER_LABELS } from '#views/text/list-labels.js'
+
+const OPTION_NAMES = ['layout', 'coverSize', 'sortField', 'sortDirection', 'folderId']
 
 function readFilters (searchParams) {
-  const activeNames = Object.keys(FILTER_LABELS).filter(name => searchParams.has(name))
-  return Object.fromEntries(activeNames.map(name => [name, searchParams.getAll(name)]))
+  const filterNames = Array.from(searchParams.keys()).filter(name => !OPTION_NAMES.includes(name))
+  return Object.fromEntries(filterNames.map(name => [name, searchParams.getAll(name)]))
 }
 
 /** Returns ALL_FOLDER_ID when `folderId` is not stored, as after its deletion on the website. */
@@ -23,8 +24,8 @@ function selectExistingFolderId (state, folderId) {
 }
 
 /**
- * `defaultOptions` is `{ layout, sortField, sortDirection }`.
- * A stacked list starts in all folders and stores nothing.
+ * `defaultOptions` is `{ layout, coverSize, sortField, sortDirection }`. A stacked list starts in all folders and
+ * stores nothing. `view` decides the rows, and keeps its identity when only `layout` or `coverSize` changes.
  */
 export function useListView ({ listType, defaultOptions, isStacked }) {
   const dispatch = useDispatch()
@@ -34,20 +35,21 @@ export function useListView ({ listType, defaultOptions, isStacked }) {
   const [query, setQuery] = useState('')
 
   const fallbackOptions = { ...defaultOptions, ...storedOptions, ...(isStacked && { folderId: ALL_FOLDER_ID }) }
-  const [layout, sortField, sortDirection, requestedFolderId] = ['layout', 'sortField', 'sortDirection', 'folderId']
-    .map(name => searchParams.get(name) ?? fallbackOptions[name])
+  const [layout, coverSize, sortField, sortDirection, requestedFolderId] =
+    OPTION_NAMES.map(name => searchParams.get(name) ?? fallbackOptions[name])
   const folderId = useSelector(state => selectExistingFolderId(state, Number(requestedFolderId)))
-  const filters = useMemo(() => readFilters(searchParams), [searchParams])
+  const serializedFilters = JSON.stringify(readFilters(searchParams))
+  const filters = useMemo(() => JSON.parse(serializedFilters), [serializedFilters])
   const view = useMemo(
     () => ({ listType, sortField, sortDirection, folderId, query, filters }),
     [listType, sortField, sortDirection, folderId, query, filters]
   )
 
   function updateView ({ filters: nextFilters = filters, ...changedOptions }) {
-    const options = { layout, sortField, sortDirection, folderId, ...changedOptions }
+    const options = { layout, coverSize, sortField, sortDirection, folderId, ...changedOptions }
     setSearchParams({ ...options, ...nextFilters }, { replace: true })
     if (!isStacked) dispatch(preferenceActions.setPreference({ key: preferenceKey, value: options }))
   }
 
-  return { view, layout, setQuery, updateView }
+  return { view, layout, coverSize, setQuery, updateView }
 }

@@ -1,0 +1,24 @@
+// Decides from a list's scroll events whether its controls are collapsed.
+
+// A resting finger moves less than this.
+const MIN_TRAVEL_DISTANCE = 24
+// Offsets are rounded to device pixels.
+const OFFSET_TOLERANCE = 1
+
+/** `distance` is the signed travel since the last change of direction. */
+export const INITIAL_TRAVEL = { offset: 0, distance: 0 }
+
+/** Overscroll is left out, so the bounce at either end is no change of direction. */
+export function updateTravel (travel, { contentOffset, contentSize, layoutMeasurement }) {
+  const maxOffset = contentSize.height - layoutMeasurement.height
+  const offset = Math.max(0, Math.min(contentOffset.y, maxOffset))
+  const step = offset - travel.offset
+  const hasReversed = step * travel.distance < 0
+  return { offset, distance: hasReversed ? step : travel.distance + step }
+}
+
+/** The list starts with an empty space of `controlsHeight`, which the controls must cover while it is in view. */
+export function shouldCollapse ({ travel: { offset, distance }, controlsHeight, isCollapsed }) {
+  if (offset < controlsHeight - OFFSET_TOLERANCE) return false
+  return Math.abs(distance) < MIN_TRAVEL_DISTANCE ? isCollapsed : distance > 0
+}

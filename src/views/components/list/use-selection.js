@@ -1,0 +1,74 @@
+// A list's selection mode. The selected keys are in a store of their own, so a tap renders only its cell.
+
+import { createContext, useContext, useMemo, useState, useSyncExternalStore } from 'react'
+import { Keyboard } from 'react-native'
+
+import { isSelectableId, listSelectableIds } from '#core/lists/selectable-ids.js'
+
+const NO_IDS = []
+const SELECT_ACTIONS = [{ name: 'longpress', label: 'Select' }]
+
+/** Holds the `store` of useSelection. */
+export const SelectionContext = createContext(null)
+
+function createSelectionStore () {
+  const listeners = new Set()
+  // null outside selection mode.
+  let checkedIds = null
+
+  function setCheckedIds (itemIds) {
+    checkedIds = itemIds
+    listeners.forEach(listener => listener())
+  }
+  return {
+    getCheckedIds: () => checkedIds,
+    endSelection: () => setCheckedIds(null),
+
+    selectItems (itemIds) {
+      // The keyboard would cover the bar of actions.
+      Keyboard.dismiss()
+      setCheckedIds(new Set(itemIds))
+    },
+
+    toggleItem (itemId) {
+      const itemIds = new Set(checkedIds)
+      if (!itemIds.delete(itemId)) itemIds.add(itemId)
+      setCheckedIds(itemIds)
+    },
+
+    subscribe (listener) {
+      listeners.add(listener)
+      return () => listeners.delete(listener)
+    }
+  }
+}
+
+/** `selectedIds` has only the checked items among the rows, so no action reaches one that is hidden or removed. */
+export function useSelection ({ rows, furtherRows }) {
+  const [store] = useState(createSelectionStore)
+  const checkedIds = useSyncExternalStore(store.subscribe, store.getCheckedIds)
+  const isSelecting = checkedIds !== null
+  const selectableIds = useMemo(
+    () => isSelecting ? listSelectableIds(rows.concat(furtherRows)) : NO_IDS,
+    [furtherRows, isSelecting, rows]
+  )
+  const selectedIds = useMemo(() => selectableIds.filter(itemId => checkedIds.has(itemId)), [checkedIds, selectableIds])
+  return { store, isSelecting, selectableIds, selectedIds }
+}
+
+/** Returns the props `isChecked` and `touchableProps` of a row or tile. `isChecked` is undefined unless selecting. */
+export function useCellSelection (itemId) {
+  const store = useContext(SelectionContext)
+  const isChecked = useSyncExternalStore(store.subscribe, () => store.getCheckedIds()?.has(itemId))
+  const isSelectable = isSelectableId(itemId)
+
+  if (isChecked === undefined) {
+    const startSelection = () => store.selectItems(isSelectable ? [itemId] : [])
+    const actionProps = { accessibilityActions: SELECT_ACTIONS, onAccessibilityAction: startSelection }
+    return { isChecked, touchableProps: { ...actionProps, onLongPress: startSelection } }
+  }
+  const checkboxProps = { role: 'checkbox', 'aria-checked': isChecked, isDisabled: !isSelectable }
+  const toggleItem = () => store.toggleItem(itemId)
+  // Without onLongPress, Pressability would report the release of the long press that started the mode as a press.
+  return { isChecked, touchableProps: { ...checkboxProps, onPress: toggleItem, onLongPress: toggleItem } }
+}

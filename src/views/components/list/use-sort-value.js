@@ -1,0 +1,25 @@
+// The value by which an entry is sorted, as text, where its cell does not show that value already.
+
+import { useSelector } from 'react-redux'
+
+import { selectMasters } from '#core/entities/selectors.js'
+import { getOriginalYear } from '#core/lists/original-year.js'
+import { formatDate } from '#views/text/dates.js'
+
+const UNKNOWN_YEAR_TEXT = 'Year unknown'
+
+/** Returns '' for the other sort fields. A price has a label of its own, and a folder its header. */
+export function useSortValue ({ entry: { item, release }, sortField, cellType }) {
+  const originalYear = useSelector(state =>
+    sortField === 'originalYear' && getOriginalYear({ summary: release, masters: selectMasters(state) }))
+  const isRow = cellType === 'row'
+
+  if (sortField === 'dateAdded') return `${isRow ? 'added ' : ''}${formatDate(item.dateAdded)}`
+  if (sortField === 'originalYear') {
+    return originalYear ? `${isRow ? 'original year ' : ''}${originalYear}` : UNKNOWN_YEAR_TEXT
+  }
+  if (sortField === 'year' && !release.year) return UNKNOWN_YEAR_TEXT
+  if (isRow) return ''
+  if (sortField === 'year') return String(release.year)
+  return sortField === 'label' ? release.labels[0]?.name ?? 'No label' : ''
+}
