@@ -7,6 +7,8 @@ export const DETAIL_MAX_AGE_MS = 30 * DAY_MS
 export const PRICE_MAX_AGE_MS = 24 * HOUR_MS
 /** Background refresh interval for prices of owned releases. An opened release uses PRICE_MAX_AGE_MS. */
 export const OWNED_PRICE_MAX_AGE_MS = 7 * DAY_MS
+/** Applies to a master, its versions and an artist's releases. */
+export const DISCOGRAPHY_MAX_AGE_MS = 24 * HOUR_MS
 /** Limits each of the ages above when the catalogue answered that the release does not exist. */
 export const NOT_FOUND_MAX_AGE_MS = 24 * HOUR_MS
 /** A time further in the future than this was taken from a wrong clock. */

@@ -11,6 +11,10 @@ export const ERROR_CODES = Object.freeze({
   forbidden: 'forbidden',
   /** 404 */
   notFound: 'not_found',
+  /** 409: another folder has the name, ignoring case and spacing. */
+  folderNameTaken: 'folder_name_taken',
+  /** 409: only an empty folder can be deleted. */
+  folderNotEmpty: 'folder_not_empty',
   /** 413 or 422: the input exceeds a value in limits.js. */
   limitExceeded: 'limit_exceeded',
   /** 422: the catalogue rejected a folder or a field value. */
@@ -35,6 +39,8 @@ export const REJECTION_CODES = [
   ERROR_CODES.unauthorized,
   ERROR_CODES.forbidden,
   ERROR_CODES.notFound,
+  ERROR_CODES.folderNameTaken,
+  ERROR_CODES.folderNotEmpty,
   ERROR_CODES.limitExceeded,
   ERROR_CODES.catalogueRejected,
   ERROR_CODES.rateLimited,
