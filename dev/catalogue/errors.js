@@ -12,6 +12,8 @@ const API_ERRORS = {
   unknownResource: { statusCode: 404, message: 'The requested resource was not found.' },
   unknownUser: { statusCode: 404, message: 'User does not exist or may have been deleted.' },
   unknownRelease: { statusCode: 404, message: 'That release does not exist or may have been deleted.' },
+  unknownMaster: { statusCode: 404, message: 'That master release does not exist or may have been deleted.' },
+  unknownArtist: { statusCode: 404, message: 'Artist not found.' },
   unknownFolder: { statusCode: 404, message: 'The requested folder does not exist.' },
   unknownInstance: {
     statusCode: 404,
@@ -20,6 +22,9 @@ const API_ERRORS = {
   unknownWant: { statusCode: 404, message: "That release does not exist in the user's wantlist." },
   missingSellerSettings: { statusCode: 404, message: 'You must fill out your seller settings first.' },
   invalidTargetFolder: { statusCode: 422, message: 'Invalid folder_id: folder does not exist.' },
+  // Discogs documents these two refusals, but not their status or wording.
+  permanentFolder: { statusCode: 422, message: 'This folder cannot be changed.' },
+  nonEmptyFolder: { statusCode: 422, message: 'The folder must be empty.' },
   rateLimited: { statusCode: 429, message: 'You are making requests too quickly.' },
   internalError: {
     statusCode: 500,

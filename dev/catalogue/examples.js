@@ -1,6 +1,7 @@
 // Named releases of the main demo account, for tests and the preview's sample barcodes.
 // It has no imports, so a browser bundle can include it.
 
+const BLUE_MERIDIAN = { title: 'Blue Meridian', artist: 'Ada Okonkwo Quartet' }
 const LATE_HARVEST = { title: 'Late Harvest', artist: 'The Brass Orchards' }
 const CARTOGRAPHY = { title: 'Cartography', artist: 'Hollow Atlas', barcode: '656605214320' }
 const SNOWBLIND = { title: 'Snowblind', artist: 'Harold Enright' }
@@ -11,8 +12,7 @@ export const EXAMPLE_RELEASES = {
   // In the collection
   owned: {
     id: 1_204_012,
-    title: 'Blue Meridian',
-    artist: 'Ada Okonkwo Quartet',
+    ...BLUE_MERIDIAN,
     barcode: '012345678905',
     trackTitle: 'Sextant Blues',
     runout: 'STEADY AS SHE GOES'
@@ -44,7 +44,7 @@ export const EXAMPLE_RELEASES = {
   cyrillic: { id: 1_204_122, title: 'Последний этаж', artist: 'Маяк-7' },
   upcE: { id: 1_204_138, title: 'Static Bloom', artist: 'Juno Hale', barcode: '04252614' },
   withoutCheckDigit: { id: 1_204_145, title: 'Cœur Électrique', artist: 'Cassia Rey', barcode: '074644540024' },
-  whiteCover: { id: 1_204_153, ...SNOWBLIND }, // Its album has 50 versions
+  whiteCover: { id: 1_204_153, ...SNOWBLIND, runout: 'AIR 004 A-1 ORB THE QUIET SIDE' },
   blackCover: { id: 1_204_167, title: 'Lights Out', artist: 'Veil Of Static' },
   greyCover: { id: 1_204_179, title: 'Aggregate', artist: 'Concrete Choir' },
   ownedPressing: { id: 1_204_184, ...LATE_HARVEST },
@@ -52,7 +52,12 @@ export const EXAMPLE_RELEASES = {
   wanted: { id: 1_204_190, ...NORDLYS, barcode: '7033662019045' },
   wantedNoneForSale: { id: 1_204_208, title: 'Signal / Noise', artist: 'Delta Parallax' },
   wantedPressing: { id: 1_204_213, ...LATE_HARVEST },
+  wantedVersion: { id: 1_204_327, ...SNOWBLIND },
+  wantedAlbum: { id: 1_204_334, title: 'Tidal Rooms', artist: SNOWBLIND.artist },
   // Only in the catalogue
+  originalPressing: { id: 1_204_340, ...BLUE_MERIDIAN }, // Of 1961
+  uniqueRunout: { id: 1_204_356, ...SNOWBLIND, runout: 'AIR 004 A-3 LW MIND THE DRIFTS' }, // Otherwise as whiteCover
+  withoutMaster: { id: 1_204_363, title: 'Thaw', artist: SNOWBLIND.artist },
   unlistedPressing: { id: 1_204_229, ...LATE_HARVEST, barcode: '8718469540167' },
   sharedBarcode: { id: 1_204_236, ...CARTOGRAPHY },
   unlisted: { id: 1_204_241, title: 'Tangerine Motorway', artist: 'The Lay-Bys', barcode: '634457712348' },
@@ -64,6 +69,18 @@ export const EXAMPLE_RELEASES = {
   wantedAlbumReissue: { id: 1_204_305, ...NORDLYS, barcode: '7033662019052' },
   printedUpcE: { id: 1_204_311, title: 'Pocket Change', artist: 'The Turnstiles', barcode: '01234565' }
 }
+
+/** The album of `whiteCover`, `wantedVersion` and `uniqueRunout`. The dump has all of its versions. */
+export const EXAMPLE_MASTER = {
+  id: 6_204_153,
+  ...SNOWBLIND,
+  originalYear: 1979,
+  versionCount: 50,
+  versionWithoutRunoutCount: 9
+}
+
+/** The account wants `wantedAlbum`, and lacks `withoutMaster`. He is credited on `blackCover` and `greyCover`. */
+export const EXAMPLE_ARTIST = { id: 509_874_843, name: SNOWBLIND.artist, releaseCount: 8, ownedReleaseCount: 5 }
 
 export const SAMPLE_BARCODES = [
   { label: 'Owned', barcode: EXAMPLE_RELEASES.owned.barcode },

@@ -12,6 +12,8 @@ import { CONSUMER_KEY, CONSUMER_SECRET, createTokenStore } from './oauth/token-s
 import { matchesRequest } from './request-matcher.js'
 import { addRequestPipeline } from './request-pipeline.js'
 import { registerCollectionRoutes } from './routes/collection.js'
+import { registerDiscographyRoutes } from './routes/discographies.js'
+import { registerFolderRoutes } from './routes/folders.js'
 import { registerImageRoutes } from './routes/images.js'
 import { registerOauthRoutes } from './routes/oauth.js'
 import { registerReleaseRoutes } from './routes/releases.js'
@@ -23,8 +25,8 @@ import { createWebsite } from './website.js'
 
 const DEFAULT_LIMIT_PER_MINUTE = 1_000_000
 const ROUTE_PLUGINS = [
-  registerOauthRoutes, registerUserRoutes, registerCollectionRoutes, registerWantlistRoutes,
-  registerReleaseRoutes, registerSearchRoutes, registerImageRoutes
+  registerOauthRoutes, registerUserRoutes, registerFolderRoutes, registerCollectionRoutes, registerWantlistRoutes,
+  registerReleaseRoutes, registerDiscographyRoutes, registerSearchRoutes, registerImageRoutes
 ]
 
 function getRequestToken (authorizeUrl) {

@@ -57,6 +57,18 @@ export function createStore ({ accounts, releases = [] }) {
     return releaseIds.map(getListedRelease).filter(release => !release.isRemoved)
   }
 
+  /**
+   * Returns the releases that satisfy `matchesAlbum`, which must be equal for the pressings of a generated album.
+   * Of those albums, it finds the ones that `account` lists or that have been read.
+   */
+  function findReleases ({ account, matchesAlbum }) {
+    const builtIds = [...releasesById.values()].filter(Boolean).map(release => release.id)
+    const candidateIds = [...builtIds, ...getListedReleaseIds(account)]
+    const matchingIds = candidateIds.filter(releaseId => matchesAlbum(getListedRelease(releaseId)))
+    const releases = addGeneratedPressingIds(matchingIds).map(getListedRelease)
+    return releases.filter(release => !release.isRemoved && matchesAlbum(release))
+  }
+
   function addAccount (definition) {
     accountsByUsername.set(definition.username.toLowerCase(), { ...definition })
     definition.releases.forEach(saveRelease)
@@ -81,6 +93,7 @@ export function createStore ({ accounts, releases = [] }) {
     getReleaseIds: () => addGeneratedPressingIds([...releasesById.keys()]),
     getRelease,
     getListedRelease,
-    getSearchableReleases
+    getSearchableReleases,
+    findReleases
   }
 }

@@ -78,6 +78,11 @@ export function createWebsite ({ store, listHistory: { applyChanges }, getNowMs 
     return folder
   }
 
+  function renameFolder ({ username, folderId, name }) {
+    const account = store.getAccount(username)
+    account.folders = account.folders.map(folder => folder.id === folderId ? { ...folder, name } : folder)
+  }
+
   /** Moves the folder's copies to Uncategorized. */
   function removeFolder ({ username, folderId }) {
     const account = store.getAccount(username)
@@ -105,6 +110,7 @@ export function createWebsite ({ store, listHistory: { applyChanges }, getNowMs 
     addWant,
     removeWant,
     addFolder,
+    renameFolder,
     removeFolder,
     updateAccount,
     updateRelease,

@@ -1,4 +1,6 @@
-// The default collection fields of a Discogs account, and invented values for them.
+// The default collection fields of a Discogs account, the main demo account's own, and invented values for them.
+
+import { createRandom } from '../random.js'
 
 const GRADES = [
   'Mint (M)', 'Near Mint (NM or M-)', 'Very Good Plus (VG+)', 'Very Good (VG)',
@@ -19,6 +21,10 @@ export const DEFAULT_FIELDS = [
   { id: 3, name: 'Notes', type: 'textarea', position: 3, public: false, lines: 3 }
 ]
 
+const PRICE_FIELD = { id: 4, name: 'Price Paid', type: 'textarea', position: 4, public: false, lines: 1 }
+const SHELF_FIELD = { id: 5, name: 'Shelf', type: 'textarea', position: 5, public: false, lines: 1 }
+export const CUSTOM_FIELDS = [PRICE_FIELD, SHELF_FIELD]
+
 /** `values` holds the media condition, sleeve condition and notes, in that order. */
 export function createFieldValues (values) {
   return values.map((value, index) => ({ fieldId: DEFAULT_FIELDS[index].id, value })).filter(({ value }) => value)
@@ -31,4 +37,16 @@ export function generateCopyValues (random) {
   const rating = random.pickItem([0, 0, 0, 3, 4, 4, 5])
   const values = random.getBoolean(0.85) ? [GRADES[gradeIndex], GRADES[sleeveGradeIndex], notes] : []
   return { rating, fieldValues: createFieldValues(values) }
+}
+
+/** Returns `item` with values for some of CUSTOM_FIELDS. */
+export function addCustomValues ({ item, release }) {
+  const random = createRandom(`custom values:${release.id}`)
+  const pricePaid = Math.ceil((release.suggestedPrice ?? 10) * random.getFloat(0.3, 1.1))
+  const shelf = `${random.pickItem(['Hall', 'Den', 'Loft'])} ${random.getInteger(1, 6)}`
+  const customValues = [
+    { fieldId: PRICE_FIELD.id, value: `$${pricePaid}` },
+    { fieldId: SHELF_FIELD.id, value: shelf }
+  ].filter(() => random.getBoolean(0.4))
+  return { ...item, fieldValues: [...item.fieldValues, ...customValues] }
 }

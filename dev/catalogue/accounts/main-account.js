@@ -7,9 +7,11 @@ import { FEATURED_RELEASES } from '../data/featured-releases.js'
 import { GENRE_PROFILES } from '../data/genre-profiles.js'
 import { EXAMPLE_RELEASES } from '../examples.js'
 import { createRandom } from '../random.js'
-import { createFieldValues, generateCopyValues } from './copy-fields.js'
+import {
+  addCustomValues, createFieldValues, CUSTOM_FIELDS, DEFAULT_FIELDS, generateCopyValues
+} from './copy-fields.js'
 import { createAccount } from './custom-account.js'
-import { createPressingGroups, createReissues, createVariants } from './main-pressings.js'
+import { createFurtherVersions, createMissingAlbums, createPressingGroups, createVariants } from './main-pressings.js'
 
 export const MAIN_USERNAME = 'crate.digger'
 
@@ -39,7 +41,7 @@ function createFeaturedItem ({ release, copy: { rating, values, folderName } }) 
 
 function generateItem ({ release, random }) {
   const folderId = random.getBoolean(0.03) ? UNCATEGORIZED_FOLDER_ID : getFolderId({ release })
-  return { releaseId: release.id, folderId, ...generateCopyValues(random) }
+  return addCustomValues({ item: { releaseId: release.id, folderId, ...generateCopyValues(random) }, release })
 }
 
 function createDuplicateItem (item) {
@@ -91,14 +93,16 @@ export function createMainAccount () {
 
   const featuredReleases = featuredEntries.map(entry => entry.release)
   const variants = createVariants(groups.map(pressings => pressings.at(-1)))
+  const unlistedReleases = [...variants, ...createFurtherVersions(featuredReleases), ...createMissingAlbums()]
 
   return createAccount({
     username: MAIN_USERNAME,
     description: 'Jazz, rock and a bit of everything',
     hasSellerSettings: true,
     folders: FOLDERS,
+    fields: [...DEFAULT_FIELDS, ...CUSTOM_FIELDS],
     collection: [...random.shuffleItems([...items, ...duplicateItems]), ...featuredItems],
     wantlist: [...random.shuffleItems(wants), ...featuredWants],
-    releases: [...featuredReleases, ...groups.flat(), ...variants, ...createReissues(featuredReleases)]
+    releases: [...featuredReleases, ...groups.flat(), ...unlistedReleases]
   })
 }

@@ -1,19 +1,27 @@
 // The main demo account's generated releases: three pressings of each album, and further ones that no list holds.
 
+import { FURTHER_VERSIONS } from '../data/album-editions.js'
 import { DISCOGRAPHIES } from '../data/discographies.js'
+import { QUARTET_CREDITS } from '../data/featured-albums.js'
 import { GENRE_PROFILES } from '../data/genre-profiles.js'
+import { TITLE_TEMPLATES } from '../data/title-templates.js'
 import { EXAMPLE_RELEASES } from '../examples.js'
+import { createRandom } from '../random.js'
+import { generateBarcode } from '../releases/barcodes.js'
 import {
   addDataGaps, generateAlbum, generateCareer, generatePressing, generateVariant, LAST_YEAR
 } from '../releases/pressings.js'
+import { generateText } from '../releases/templates.js'
 
 const PRESSING_COUNT = 3
 const FIRST_RELEASE_ID = 31_000_000
 const FIRST_VARIANT_ID = 31_100_000
-const FIRST_REISSUE_ID = 31_200_000
+const FIRST_VERSION_ID = 31_200_000
+const FIRST_MISSING_RELEASE_ID = 31_300_000
 const FIRST_MASTER_ID = 3_100_000
+const FIRST_MISSING_MASTER_ID = 3_130_000
 const ALBUMS_PER_VARIANT = 4
-const MAX_VERSION_COUNT = 50
+const FIRST_VERSION_BARCODE_YEAR = 1987
 
 // Designs rotate within a genre, so the albums of one artist differ when they stand side by side.
 function listAlbums ([profileName, discography]) {
@@ -25,15 +33,18 @@ function listAlbums ([profileName, discography]) {
   }).map((album, index) => ({ ...album, design: designs[index % designs.length] }))
 }
 
+const listAllAlbums = () => Object.entries(DISCOGRAPHIES).flatMap(listAlbums)
+
 /** Returns one array of pressings per album, the original first. */
 export function createPressingGroups () {
-  return Object.entries(DISCOGRAPHIES).flatMap(listAlbums).map(({ design, ...options }, index) => {
+  return listAllAlbums().map(({ design, ...options }, index) => {
     const album = generateAlbum({ ...options, masterId: FIRST_MASTER_ID + index })
+    const credits = album.artists[0].name === EXAMPLE_RELEASES.owned.artist ? QUARTET_CREDITS : undefined
     return Array.from({ length: PRESSING_COUNT }, (_, pressingIndex) => {
       const id = FIRST_RELEASE_ID + index * PRESSING_COUNT + pressingIndex
       const pressing = addDataGaps(generatePressing({ id, album, pressingIndex }))
       const isNewerThanDump = pressing.year === LAST_YEAR && id % 2 === 0
-      return { ...pressing, cover: { design }, isNewerThanDump }
+      return { ...pressing, cover: { design }, credits, isNewerThanDump }
     })
   })
 }
@@ -45,13 +56,24 @@ export function createVariants (pressings) {
     .map((pressing, index) => generateVariant({ id: FIRST_VARIANT_ID + index, pressing }))
 }
 
-/** Returns the reissues that bring the album of the `whiteCover` example to MAX_VERSION_COUNT versions. */
-export function createReissues (featuredReleases) {
+/** Returns the versions of EXAMPLE_MASTER that are not among `featuredReleases`. */
+export function createFurtherVersions (featuredReleases) {
   const original = featuredReleases.find(release => release.id === EXAMPLE_RELEASES.whiteCover.id)
-  const featuredCount = featuredReleases.filter(release => release.masterId === original.masterId).length
-  const album = { ...original, label: { name: original.labels[0].name, prefix: 'AIR' } }
-  return Array.from({ length: MAX_VERSION_COUNT - featuredCount }, (_, index) => {
-    const reissue = generatePressing({ id: FIRST_REISSUE_ID + index, album, pressingIndex: index + 1 })
-    return { ...reissue, cover: original.cover }
+  return FURTHER_VERSIONS.map((version, index) => {
+    const id = FIRST_VERSION_ID + index
+    const hasBarcode = version.year >= FIRST_VERSION_BARCODE_YEAR
+    return { ...original, ...version, id, barcodes: hasBarcode ? [generateBarcode({ ...version, id })] : [] }
+  })
+}
+
+/** Returns a later album of each artist, which no list holds. */
+export function createMissingAlbums () {
+  const lastAlbumsByArtist = new Map(listAllAlbums().map(album => [album.career.artists[0].name, album]))
+  return [...lastAlbumsByArtist.values()].map(({ career, albumIndex }, index) => {
+    const masterId = FIRST_MISSING_MASTER_ID + index
+    const templates = TITLE_TEMPLATES[GENRE_PROFILES[career.profileName].titleTemplates]
+    const title = generateText({ templates, random: createRandom(`title:${masterId}`) })
+    const album = generateAlbum({ career, albumIndex: albumIndex + 1, masterId, title })
+    return generatePressing({ id: FIRST_MISSING_RELEASE_ID + index, album })
   })
 }

@@ -1,11 +1,12 @@
 // The release records behind examples.js, each chosen to show one case that a screen or a rule must handle.
 // `copies` puts a release in the collection and `wantNotes` on the wantlist.
 
-import { EXAMPLE_RELEASES } from '../examples.js'
+import { EXAMPLE_ARTIST, EXAMPLE_RELEASES } from '../examples.js'
 import {
-  CARTOGRAPHY, defineAlbum, defineFormat, definePressing, LATE_HARVEST, LP, NORDLYS, SNOWBLIND
+  BLUE_MERIDIAN, CARTOGRAPHY, defineAlbum, defineFormat, definePressing, defineRunouts, LATE_HARVEST, LP, NORDLYS,
+  SNOWBLIND
 } from './featured-albums.js'
-import { BLUE_MERIDIAN_TRACKS, COMPILATION_TRACKS, NOTTURNI_TRACKS, SYMPHONY_TRACKS } from './featured-tracklists.js'
+import { COMPILATION_TRACKS, NOTTURNI_TRACKS, SYMPHONY_TRACKS } from './featured-tracklists.js'
 import { UNLISTED_RELEASES } from './unlisted-releases.js'
 
 const NEAR_MINT = 'Near Mint (NM or M-)'
@@ -14,7 +15,7 @@ const ONE_COPY = [{ rating: 4, values: [NEAR_MINT, VERY_GOOD_PLUS] }]
 
 export const FEATURED_RELEASES = {
   owned: {
-    ...defineAlbum('hardBop', 'Hard Bop, Modal', ['sunset', 'midnight']),
+    ...BLUE_MERIDIAN,
     ...definePressing(2015, 'US', ['Lantern', 'LN 4012'],
       defineFormat('Vinyl', 'LP, Album, Reissue, Mono', { text: '180 Gram' })),
     barcodes: ['0 12345-67890 5'],
@@ -31,14 +32,6 @@ export const FEATURED_RELEASES = {
     notes: 'Recorded on March 14, 1961 at [l=Pier Nine Sound], New York, by [a=Ruth K. Mandel].\r\n\r\n' +
       'Cut from the [b]original mono tapes[/b]. ' +
       'See the [url=https://example.com/lantern]Lantern discography[/url] for earlier pressings.',
-    tracklist: BLUE_MERIDIAN_TRACKS,
-    credits: [
-      { name: 'Ada Okonkwo', role: 'Piano, Composed By' },
-      { name: 'Dexter Amory', anv: 'Dex Lamont', role: 'Tenor Saxophone', tracks: 'A1 to A3, B2' },
-      { name: 'Wendell Pike', role: 'Double Bass' },
-      { name: 'Horace Mabry', role: 'Drums' },
-      { name: 'Ruth K. Mandel', role: 'Producer' }
-    ],
     companies: [{ name: 'Pier Nine Sound', role: 'Recorded At' }, { name: 'Quayside Pressing', role: 'Pressed By' }],
     market: { have: 1840, want: 2615, lowestPrice: 84, numForSale: 7, suggestedPrice: 142.5 },
     copies: [{ rating: 5, values: [VERY_GOOD_PLUS, NEAR_MINT, 'Numbered 212 of 1,500'] }]
@@ -150,16 +143,20 @@ export const FEATURED_RELEASES = {
   whiteCover: {
     ...SNOWBLIND,
     ...definePressing(1979, 'UK', ['Still Air', 'AIR 004'], LP),
+    runouts: [EXAMPLE_RELEASES.whiteCover.runout, 'AIR 004 B-1 ORB THE QUIETER SIDE'],
+    credits: [{ name: EXAMPLE_ARTIST.name, role: 'Synthesizer, Producer' }],
     copies: ONE_COPY
   },
   blackCover: {
     ...defineAlbum('postPunk', 'Goth Rock', ['ridgelines', 'black']),
     ...definePressing(1980, 'UK', ['Works Canteen', 'WORK 31'], LP),
+    credits: [{ name: EXAMPLE_ARTIST.name, role: 'Producer' }],
     copies: ONE_COPY
   },
   greyCover: {
     ...defineAlbum('postPunk', 'Post-Punk', ['cubes', 'grey']),
     ...definePressing(1980, 'UK', ['Works Canteen', 'WORK 44'], LP),
+    credits: [{ name: EXAMPLE_ARTIST.name, anv: 'H. Enright', role: 'Tape [Loops]', tracks: 'B2' }],
     copies: ONE_COPY
   },
   ownedPressing: {
@@ -183,6 +180,17 @@ export const FEATURED_RELEASES = {
     ...LATE_HARVEST,
     ...definePressing(1975, 'Japan', ['Windmill', 'WJ-9012~3'], { ...LP, qty: '2' }),
     wantNotes: 'Must have the obi'
+  },
+  wantedVersion: {
+    ...SNOWBLIND,
+    ...definePressing(1980, 'Japan', ['Nagisa', 'NGS 2504'], LP),
+    runouts: defineRunouts('NGS-2504-# 111 〄'),
+    wantNotes: ''
+  },
+  wantedAlbum: {
+    ...defineAlbum('ambient', 'Ambient', ['horizon', 'lagoon']),
+    ...definePressing(1983, 'UK', ['Still Air', 'AIR 019'], LP),
+    wantNotes: ''
   },
   ...UNLISTED_RELEASES
 }

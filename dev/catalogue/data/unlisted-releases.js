@@ -1,13 +1,17 @@
 // The featured releases that are only in the catalogue.
 
+import { EXAMPLE_RELEASES } from '../examples.js'
 import {
-  CARTOGRAPHY, defineAlbum, defineFormat, definePressing, LATE_HARVEST, LP, NORDLYS, SNOWBLIND
+  BLUE_MERIDIAN, CARTOGRAPHY, defineAlbum, defineFormat, definePressing, LATE_HARVEST, LP, NORDLYS, REISSUED_CD,
+  REISSUED_LP, SNOWBLIND
 } from './featured-albums.js'
 
-const REISSUED_LP = defineFormat('Vinyl', 'LP, Album, Reissue')
-const REISSUED_CD = defineFormat('CD', 'Album, Reissue')
-
 export const UNLISTED_RELEASES = {
+  originalPressing: {
+    ...BLUE_MERIDIAN,
+    ...definePressing(1961, 'US', ['Lantern', 'LN 4012'], defineFormat('Vinyl', 'LP, Album, Mono')),
+    market: { have: 212, want: 3480, lowestPrice: 650, numForSale: 2, suggestedPrice: 880 }
+  },
   unlistedPressing: {
     ...LATE_HARVEST,
     ...definePressing(2016, 'Europe', ['Windmill', 'WM-2041R'],
@@ -29,6 +33,16 @@ export const UNLISTED_RELEASES = {
   sharedReissueClear: {
     ...SNOWBLIND,
     ...definePressing(2021, 'US', ['Still Air', 'AIR-004RC'], { ...REISSUED_LP, text: 'Clear' })
+  },
+  uniqueRunout: {
+    ...SNOWBLIND,
+    ...definePressing(1979, 'UK', ['Still Air', 'AIR 004'], LP),
+    runouts: [EXAMPLE_RELEASES.uniqueRunout.runout, 'AIR 004 B-3 LW']
+  },
+  withoutMaster: {
+    ...defineAlbum('ambient', 'Ambient'),
+    ...definePressing(0, 'UK', ['Still Air', 'AIRFLEX 1'], defineFormat('Flexi-disc', '7", Promo')),
+    masterId: 0
   },
   wantedAlbumReissue: { ...NORDLYS, ...definePressing(2022, 'Europe', ['Littoral Editions', 'LECD190'], REISSUED_CD) },
   printedUpcE: {

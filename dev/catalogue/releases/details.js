@@ -31,23 +31,32 @@ function listBarcodeIdentifiers (barcodes) {
   })
 }
 
-export function getIdentifiers (release) {
-  if (release.identifiers) return release.identifiers
+/** Returns one runout for each side of a record. */
+function generateRunouts (release) {
+  if (!hasFormat(release, 'Vinyl')) return []
   const random = createRandom(`identifiers:${release.id}`)
-  const { barcodes, country, labels } = release
-  const catalogueNumber = labels.find(({ catno }) => catno !== 'none')?.catno
+  const catalogueNumber = release.labels.find(({ catno }) => catno !== 'none')?.catno
   const matrixNumber = catalogueNumber?.replace(/ /g, '-') ?? random.getInteger(10000, 99999)
   const cutterMark = expandTemplate({ template: '{RKM|JT|HTM|Δ|LW|ORB|TY}', random })
   const inscription = random.getBoolean(0.2) ? generateInscription(random) : ''
-  const runouts = (hasFormat(release, 'Vinyl') ? getSideLetters(release) : []).map((side, index) => ({
-    type: 'Matrix / Runout',
-    value: `${matrixNumber}-${side}${random.getInteger(1, 4)} ${cutterMark}${index === 0 ? inscription : ''}`,
-    description: `Side ${side}, ${inscription ? 'etched' : 'stamped'}`
-  }))
-  const rightsSociety = RIGHTS_SOCIETIES_BY_COUNTRY[country]
+  return getSideLetters(release).map((side, index) => (
+    `${matrixNumber}-${side}${random.getInteger(1, 4)} ${cutterMark}${index === 0 ? inscription : ''}`
+  ))
+}
+
+function listRunoutIdentifiers (release) {
+  const sides = getSideLetters(release)
+  return (release.runouts ?? generateRunouts(release)).map((value, index) => (
+    { type: 'Matrix / Runout', value, ...(sides[index] && { description: `Side ${sides[index]}` }) }
+  ))
+}
+
+export function getIdentifiers (release) {
+  if (release.identifiers) return release.identifiers
+  const rightsSociety = RIGHTS_SOCIETIES_BY_COUNTRY[release.country]
   return [
-    ...listBarcodeIdentifiers(barcodes),
-    ...runouts,
+    ...listBarcodeIdentifiers(release.barcodes),
+    ...listRunoutIdentifiers(release),
     ...(rightsSociety ? [{ type: 'Rights Society', value: rightsSociety }] : [])
   ]
 }

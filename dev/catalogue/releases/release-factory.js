@@ -56,6 +56,7 @@ function createCompleteRelease (id) {
 /**
  * An entry of `options.artists` is a name or `{ name, anv, join }`, one of `credits` is `{ name, anv, role, tracks }`,
  * and one of `companies` is `{ name, role, catno }`. Each may have an `id`, which otherwise follows from the name.
+ * `runouts` has one text for each side.
  */
 export function createRelease (options) {
   const { id } = options

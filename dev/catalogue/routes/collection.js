@@ -1,14 +1,15 @@
-// Folders, fields, value and the reads and writes of collection items.
+// Fields, value and the reads and writes of collection items.
 
 import { ALL_FOLDER_ID, UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
 
 import { createApiError, createValidationError } from '../errors.js'
 import { sortListItems } from '../list-order.js'
 import { requireOwner } from '../oauth/authentication.js'
-import { serializeAddedItem, serializeCollectionItem, serializeFolders } from '../serializers/lists.js'
+import { serializeAddedItem, serializeCollectionItem } from '../serializers/lists.js'
 import { paginateItems } from '../serializers/pagination.js'
 import { serializeCollectionValue } from '../serializers/prices.js'
 import { assertValidRating, truncateNotes } from '../written-values.js'
+import { findFolder, getFolder } from './folders.js'
 
 const COLLECTION_PATH = '/users/:username/collection'
 const RELEASE_PATH = `${COLLECTION_PATH}/folders/:folderId/releases/:releaseId`
@@ -25,15 +26,6 @@ function isValidFieldValue ({ field, value }) {
 }
 
 export async function registerCollectionRoutes (app, { settings, store, listHistory, website }) {
-  const getFolders = request => serializeFolders(requireOwner({ request, store }))
-  const findFolder = request => getFolders(request).find(({ id }) => id === Number(request.params.folderId))
-
-  function getFolder (request) {
-    const folder = findFolder(request)
-    if (!folder) throw createApiError('unknownFolder')
-    return folder
-  }
-
   // The path must name the copy's current folder: a stale folderId gives 404 although the copy exists.
   function resolveCopy (request) {
     const account = requireOwner({ request, store })
@@ -58,10 +50,6 @@ export async function registerCollectionRoutes (app, { settings, store, listHist
     return { pagination, releases: isFolderIdOmitted ? rows.map(row => ({ ...row, folder_id: undefined })) : rows }
   }
 
-  app.get(`${COLLECTION_PATH}/folders`, async request => ({ folders: getFolders(request) }))
-
-  app.get(`${COLLECTION_PATH}/folders/:folderId`, async request => getFolder(request))
-
   app.get(`${COLLECTION_PATH}/fields`, async request => ({ fields: requireOwner({ request, store }).fields }))
 
   app.get(`${COLLECTION_PATH}/value`, async request => {
@@ -71,7 +59,7 @@ export async function registerCollectionRoutes (app, { settings, store, listHist
   })
 
   app.get(`${COLLECTION_PATH}/folders/:folderId/releases`, async request => {
-    const { id } = getFolder(request)
+    const { id } = getFolder({ request, store })
     const lagMs = settings.listLagMs
     return id === ALL_FOLDER_ID
       ? getItemPage({ request, lagMs, isFolderIdOmitted: settings.isFolderIdOmitted })
@@ -107,7 +95,7 @@ export async function registerCollectionRoutes (app, { settings, store, listHist
   })
 
   app.post(`${INSTANCE_PATH}/fields/:fieldId`, async (request, reply) => {
-    if (!findFolder(request)) throw createValidationError('folder_id', 'path')
+    if (!findFolder({ request, store })) throw createValidationError('folder_id', 'path')
     const { account, instanceId } = resolveCopy(request)
     const field = account.fields.find(({ id }) => id === Number(request.params.fieldId))
     const sentValue = request.body?.value

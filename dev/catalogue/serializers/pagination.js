@@ -10,18 +10,26 @@ function parsePositiveInteger (text, defaultValue) {
   return /^[1-9]\d*$/.test(text) ? Number(text) : defaultValue
 }
 
+function createOutOfRangeError ({ page, pageCount }) {
+  return createHttpError({ statusCode: 404, message: `Page ${page} is outside of valid range [1, ${pageCount}].` })
+}
+
 /**
  * The counts describe `items`, and the rows come from `listedItems`.
  * `reportedPageCount` reproduces the wrong upper bound in the 404 message of search and wantlist.
  */
-export function paginateItems ({ request, items, listedItems = items, maxItemCount = Infinity, reportedPageCount }) {
+export function paginateItems ({
+  request,
+  items,
+  listedItems = items,
+  maxItemCount = Infinity,
+  reportedPageCount,
+  createPageError = createOutOfRangeError
+}) {
   const page = parsePositiveInteger(request.query.page, 1)
   const pageSize = Math.min(parsePositiveInteger(request.query.per_page, DEFAULT_PAGE_SIZE), MAX_PAGE_SIZE)
   const pageCount = Math.max(1, Math.ceil(Math.min(items.length, maxItemCount) / pageSize))
-  if (page > pageCount) {
-    const message = `Page ${page} is outside of valid range [1, ${reportedPageCount ?? pageCount}].`
-    throw createHttpError({ statusCode: 404, message })
-  }
+  if (page > pageCount) throw createPageError({ page, pageCount: reportedPageCount ?? pageCount })
 
   function getPageUrl (pageNumber) {
     const query = new URLSearchParams({ ...request.query, page: pageNumber, per_page: pageSize })

@@ -9,11 +9,11 @@ import { getTracklist } from '../releases/tracklist.js'
 import { serializeStats } from './prices.js'
 import { API_URL, getCoverUrls, getImageUrl, IMAGE_SIZE, THUMBNAIL_SIZE, WEBSITE_URL } from './urls.js'
 
-const VARIOUS_ARTIST_ID = 194
+export const VARIOUS_ARTIST_ID = 194
 const ENTITY_TYPES_BY_ROLE = { Label: '1', 'Pressed By': '17', 'Recorded At': '23' }
 
 /** Namesakes get different ids, because their names differ in the number: "Omen" and "Omen (2)". */
-function getEntityId ({ id, name }) {
+export function getEntityId ({ id, name }) {
   return id ?? (name === 'Various' ? VARIOUS_ARTIST_ID : 1000 + hashText(name) % 2_000_000_000)
 }
 

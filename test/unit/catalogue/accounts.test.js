@@ -37,7 +37,9 @@ test('each example agrees with its release and has the list membership that its 
     duplicate: [2, 0],
     wanted: [0, 1],
     wantedNoneForSale: [0, 1],
-    wantedPressing: [0, 1]
+    wantedPressing: [0, 1],
+    wantedVersion: [0, 1],
+    wantedAlbum: [0, 1]
   }
   for (const [name, { id, title, artist, barcode }] of Object.entries(EXAMPLE_RELEASES)) {
     const { detail } = readRelease({ account: mainAccount, releaseId: id })

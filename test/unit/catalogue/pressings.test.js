@@ -9,7 +9,7 @@ import { readRelease } from '#dev/catalogue/accounts/account-reader.js'
 import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
 import { createGeneratedAccount } from '#dev/catalogue/accounts/generated-account.js'
 import { createMainAccount } from '#dev/catalogue/accounts/main-account.js'
-import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
+import { EXAMPLE_ARTIST, EXAMPLE_MASTER, EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
 import { createStore } from '#dev/catalogue/store.js'
 import { mapRelease } from '#server/catalogue/map-release.js'
 
@@ -26,7 +26,7 @@ function groupReleases (releases, listKeys) {
   return [...groupsByKey.values()]
 }
 
-const groupByMaster = releases => groupReleases(releases, release => [release.masterId])
+const groupByMaster = releases => groupReleases(releases, release => [release.masterId || `release ${release.id}`])
 const countUniqueValues = values => new Set(values).size
 
 const mainAccount = createMainAccount()
@@ -51,9 +51,26 @@ for (const [account, releases] of [[mainAccount, mainReleases], [generatedAccoun
   })
 }
 
-test('one demo album has 50 versions', () => {
-  const isExample = release => release.id === EXAMPLE_RELEASES.whiteCover.id
-  assert.equal(groupByMaster(mainReleases).find(pressings => pressings.some(isExample)).length, 50)
+test('the versions of EXAMPLE_MASTER have distinct runouts, although several share all other facts', () => {
+  const versions = mainReleases.filter(release => release.masterId === EXAMPLE_MASTER.id)
+  const runouts = versions.map(({ identifiers }) => identifiers.find(({ type }) => type === 'Matrix / Runout')?.value)
+  const runoutKeys = runouts.filter(Boolean).map(runout => runout.replace(/[\s\p{P}]/gu, ''))
+  assert.equal(versions.length, EXAMPLE_MASTER.versionCount)
+  assert.equal(versions.length - countUniqueValues(runoutKeys), EXAMPLE_MASTER.versionWithoutRunoutCount)
+  assert.equal(countUniqueValues(runoutKeys), runoutKeys.length)
+  const getFacts = ({ year, country, labels, formats }) => [JSON.stringify([year, country, labels, formats])]
+  assert.equal(Math.max(...groupReleases(versions, getFacts).map(group => group.length)), 6)
+})
+
+test('the demo account lacks an album of most artists, and EXAMPLE_ARTIST has its stated counts', () => {
+  const ownedIds = new Set(mainAccount.collection.map(item => item.releaseId))
+  const isOwned = pressings => pressings.some(({ id }) => ownedIds.has(id))
+  const discographies = groupReleases(mainReleases, release => release.artistIds).filter(isOwned).map(groupByMaster)
+  assert.ok(discographies.filter(albums => !albums.every(isOwned)).length > discographies.length * 0.9)
+
+  const albums = groupByMaster(mainReleases.filter(release => release.artistIds.includes(EXAMPLE_ARTIST.id)))
+  const expectedCounts = [EXAMPLE_ARTIST.releaseCount, EXAMPLE_ARTIST.ownedReleaseCount]
+  assert.deepEqual([albums.length, albums.filter(isOwned).length], expectedCounts)
 })
 
 test('the demo has one pair of namesakes, and no other name has two ids', () => {
