@@ -1,6 +1,8 @@
 // Deletes expired sessions every minute and other expired rows hourly. Every process may run it concurrently.
 
-import { DAY_MS, DETAIL_MAX_AGE_MS, HOUR_MS, OWNED_PRICE_MAX_AGE_MS } from '@sleevecase/common/cache-ages.js'
+import {
+  DAY_MS, DETAIL_MAX_AGE_MS, DISCOGRAPHY_MAX_AGE_MS, HOUR_MS, OWNED_PRICE_MAX_AGE_MS
+} from '@sleevecase/common/cache-ages.js'
 import { SESSION_MAX_IDLE_MS } from './auth/sessions.js'
 import { PREFETCH_MAX_IDLE_MS } from './prefetch/jobs.js'
 import { createBackgroundLoop } from './shared/background-loop.js'
@@ -21,7 +23,8 @@ function createDeleteSql (table, condition) {
 
 const PRUNING_RULES = [
   { maxAgeMs: 0, sql: createDeleteSql('pending_sign_ins', 'expires_at <= $1') },
-  { maxAgeMs: 0, sql: createDeleteSql('add_locks', 'expires_at <= $1') },
+  { maxAgeMs: 0, sql: createDeleteSql('write_locks', 'expires_at <= $1') },
+  { maxAgeMs: HOUR_MS, sql: createDeleteSql('folder_attempts', 'unresolved_at <= $1') },
   {
     maxAgeMs: SESSION_MAX_IDLE_MS,
     sql: createDeleteSql('accounts', `last_request_at <= $1
@@ -45,7 +48,12 @@ const PRUNING_RULES = [
   },
   {
     maxAgeMs: PRICE_RETENTION_MS,
-    sql: createDeleteSql('cache_entries', "entry_type <> 'detail' AND fetched_at <= $1")
+    sql: createDeleteSql('cache_entries', "entry_type IN ('lowestPrice', 'suggestions') AND fetched_at <= $1")
+  },
+  {
+    maxAgeMs: DISCOGRAPHY_MAX_AGE_MS,
+    sql: createDeleteSql('cache_entries', `entry_type IN ('master', 'versionPage', 'artistReleasePage')
+      AND fetched_at <= $1`)
   },
   {
     maxAgeMs: PRICE_RETENTION_MS,

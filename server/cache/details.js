@@ -8,7 +8,7 @@ import { ApiError } from '../shared/errors.js'
 import { isEntryFresh, isFallbackEntry } from './freshness.js'
 
 function getDetailKey (releaseId) {
-  return { releaseId, entryType: 'detail', scope: '' }
+  return { resourceId: releaseId, entryType: 'detail', scope: '' }
 }
 
 /** Returns the Release of a cache entry, or null when it has no body. */

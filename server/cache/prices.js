@@ -6,7 +6,7 @@ import { mapLowestPrice, mapSuggestions } from '../catalogue/map-release.js'
 import { isEntryFresh } from './freshness.js'
 
 function getLowestKey ({ releaseId, currency }) {
-  return { releaseId, entryType: 'lowestPrice', scope: currency }
+  return { resourceId: releaseId, entryType: 'lowestPrice', scope: currency }
 }
 
 /** `lowestEntry.body` is null for a release that does not exist. */

@@ -26,7 +26,7 @@ export function createReadThroughCache ({ config, clock, client, store }) {
 
   // The token comes before the lease, so that a prefetch job waiting for a token never blocks a user's request.
   async function loadUnderLease ({ request: { context, key, loadEntry }, staleEntry }) {
-    await client.reserveToken(context)
+    await client.reserveTokens(context)
     const leasedUntil = getDate(clock, config.catalogue.timeoutMs + LEASE_MARGIN_MS)
     let isLeased = false
     try {
@@ -37,7 +37,7 @@ export function createReadThroughCache ({ config, clock, client, store }) {
       isLeased = values.key !== key
       return entry
     } finally {
-      client.refundReservedToken(context)
+      client.refundReservedTokens(context)
       if (isLeased) await store.clearLease({ key, leasedUntil })
     }
   }

@@ -15,7 +15,8 @@ const REFUSED_SUGGESTIONS = { isRefused: true, body: null }
 
 // No route names the selling currency. Users change it together with the profile's currency, so that is in the scope.
 function getSuggestionsKey ({ account, releaseId }) {
-  return { releaseId, entryType: 'suggestions', scope: `${account.id}:${account.currency}`, accountId: account.id }
+  const scope = `${account.id}:${account.currency}`
+  return { resourceId: releaseId, entryType: 'suggestions', scope, accountId: account.id }
 }
 
 function getStatusKey (account) {

@@ -58,8 +58,15 @@ const FIELD = createObjectSchema({ id: ID, name: STRING }, { position: OPTIONAL_
 const VALUE_RANGE = createObjectSchema({ minimum: OPTIONAL_STRING, median: OPTIONAL_STRING, maximum: OPTIONAL_STRING })
 const MONEY = createObjectSchema({ value: NUMBER, currency: CURRENCY })
 const MARKETPLACE_STATS = createObjectSchema({ num_for_sale: makeNullable(COUNT), lowest_price: makeNullable(MONEY) })
+const TITLED_ENTITY = createObjectSchema({ id: ID, title: STRING })
+const ARTIST_RELEASE = {
+  ...createObjectSchema({ ...TITLED_ENTITY.properties, type: { enum: ['master', 'release'] }, role: STRING }),
+  if: createObjectSchema({ type: { const: 'master' } }),
+  then: createObjectSchema({ main_release: ID })
+}
 
 export const checkUser = createBodyCheck(USER)
+export const checkFolder = createBodyCheck(FOLDER)
 export const checkFolders = createBodyCheck(createObjectSchema({ folders: createArraySchema(FOLDER) }))
 export const checkFields = createBodyCheck(createObjectSchema({ fields: createArraySchema(FIELD) }))
 export const checkCollectionPage = createPageCheck('releases', COPY)
@@ -69,5 +76,8 @@ export const checkWantlistPage = createPageCheck('wants', WANT)
 export const checkWant = createBodyCheck(WANT)
 export const checkSearchPage = createPageCheck('results', SEARCH_ROW)
 export const checkRelease = createBodyCheck(createObjectSchema({ id: ID, title: STRING }, SUMMARY_PROPERTIES))
+export const checkMaster = createBodyCheck(TITLED_ENTITY)
+export const checkVersionPage = createPageCheck('versions', TITLED_ENTITY)
+export const checkArtistReleasePage = createPageCheck('releases', ARTIST_RELEASE)
 export const checkMarketplaceStats = createBodyCheck(MARKETPLACE_STATS)
 export const checkSuggestions = createBodyCheck({ type: 'object', additionalProperties: MONEY })

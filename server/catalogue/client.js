@@ -3,6 +3,7 @@
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { getPauseDurations } from '../rate-limit/policy.js'
 import { ApiError } from '../shared/errors.js'
+import { getTokenRequest } from './call-context.js'
 import { findRedirectTarget } from './redirects.js'
 import {
   OutageError, parseCredentials, parseJsonResponse, parseRateLimitHeaders, SellerSettingsError
@@ -10,6 +11,7 @@ import {
 
 // A call starts only when this much time remains before the context's deadline.
 const MIN_CALL_DURATION_MS = 3000
+const TYPICAL_CALL_DURATION_MS = 500
 const MAX_RATE_LIMITED_ATTEMPT_COUNT = 3
 
 export const IDENTITY_PATH = '/oauth/identity'
@@ -30,29 +32,30 @@ export function getCallbackUrl ({ publicUrl }) {
 }
 
 export function createCatalogueClient ({ config, clock, logger, policy, tokenBucket, transport, cipher, accounts }) {
-  async function reserveToken (context) {
-    const { callerId, priority, signal } = context
-    const deadlineMs = context.deadlineMs - MIN_CALL_DURATION_MS
+  async function reserveTokens (context) {
+    const { callerId, signal } = context
+    const { priority, callCount } = getTokenRequest(context)
+    const deadlineMs = context.deadlineMs - MIN_CALL_DURATION_MS - (callCount - 1) * TYPICAL_CALL_DURATION_MS
     if (clock.now() > deadlineMs) throw new DeadlineError()
-    context.reservedToken = await tokenBucket.acquireToken({ callerId, priority, deadlineMs, signal })
+    context.reservedTokens = await tokenBucket.acquireTokens({ callerId, priority, callCount, deadlineMs, signal })
   }
 
-  function refundReservedToken (context) {
-    if (context.reservedToken) tokenBucket.refundToken(context.reservedToken)
-    context.reservedToken = null
+  function refundReservedTokens (context) {
+    context.reservedTokens.splice(0).forEach(tokenBucket.refundToken)
   }
 
   /** Resolves to `{ status, headers, text }` for any status except 429. */
   async function sendCall ({ context, ...request }) {
     for (let attemptCount = 1; ; attemptCount++) {
-      if (!context.reservedToken) await reserveToken(context)
-      tokenBucket.recordTokenUse(context.reservedToken)
-      context.reservedToken = null
+      if (context.reservedTokens.length === 0) await reserveTokens(context)
+      tokenBucket.recordTokenUse(context.reservedTokens.pop())
       const timeoutMs = Math.min(config.catalogue.timeoutMs, context.deadlineMs - clock.now())
       const response = await transport.sendRequest({ ...request, timeoutMs })
       const rateLimit = parseRateLimitHeaders({ headers: response.headers, nowMs: clock.now() })
       const durations = getPauseDurations({ policy, status: response.status, ...rateLimit })
       tokenBucket.pauseCalls(durations)
+      // A reserved token would let the next call ignore the pause.
+      if (durations.pauseMs > 0) refundReservedTokens(context)
       if (response.status !== 429) {
         context.callCount++
         return response
@@ -120,5 +123,5 @@ export function createCatalogueClient ({ config, clock, logger, policy, tokenBuc
     }
   }
 
-  return { reserveToken, refundReservedToken, sendCall, fetchRequestCredentials, fetchJson }
+  return { reserveTokens, refundReservedTokens, sendCall, fetchRequestCredentials, fetchJson }
 }

@@ -1,19 +1,31 @@
 // The catalogue's collection calls. A `copy` is `{ instanceId, releaseId, folderId }`, with its current folder.
 
-import { checkAddedCopy, checkCollectionPage, checkCollectionValue, checkFields, checkFolders } from './body-checks.js'
+import {
+  checkAddedCopy, checkCollectionPage, checkCollectionValue, checkFields, checkFolder, checkFolders
+} from './body-checks.js'
 import { getUserPath } from './client.js'
 import { createListQuery, mapCollectionItem, mapListPage } from './map-lists.js'
-import { normalizeList } from './values.js'
-import { createInvalidResponseError, ignoreUnknownRelease } from './responses.js'
+import { normalizeList, parsePositiveInteger } from './values.js'
+import { createInvalidResponseError, ignoreUnknownEntity } from './responses.js'
 import { parseAmount } from './text.js'
+
+/** The catalogue may apply a POST for this long after a gateway, the connection or this process has failed. */
+export const MAX_APPLY_DELAY_MS = 60_000
+// The height of the catalogue's own Notes field.
+const DEFAULT_LINE_COUNT = 3
 
 function getCopyPath ({ instanceId, releaseId, folderId }) {
   return `/folders/${folderId}/releases/${releaseId}/instances/${instanceId}`
 }
 
-function mapField ({ id, name, type, position, options }) {
-  const fieldType = type === 'dropdown' ? type : 'textarea'
-  return { id, name, type: fieldType, position: position ?? 0, options: normalizeList(options) }
+function mapFolder ({ id, name, count }) {
+  return { id, name, count }
+}
+
+function mapField ({ id, name, type, position, options, lines }) {
+  const field = { id, name, position: position ?? 0, options: normalizeList(options) }
+  if (type === 'dropdown') return { ...field, type, lineCount: 1 }
+  return { ...field, type: 'textarea', lineCount: parsePositiveInteger(lines) ?? DEFAULT_LINE_COUNT }
 }
 
 export function createCollectionApi ({ client }) {
@@ -23,7 +35,24 @@ export function createCollectionApi ({ client }) {
 
   async function fetchFolders ({ context }) {
     const { folders } = checkFolders(await fetchJson({ context, path: '/folders' }))
-    return folders.map(({ id, name, count }) => ({ id, name, count }))
+    return folders.map(mapFolder)
+  }
+
+  async function postFolderName ({ context, path, name }) {
+    return mapFolder(checkFolder(await fetchJson({ context, method: 'POST', path, body: { name } })))
+  }
+
+  /** Every call may create a folder, also with the name of an existing one. */
+  function createFolder ({ context, name }) {
+    return postFolderName({ context, path: '/folders', name })
+  }
+
+  function renameFolder ({ context, folderId, name }) {
+    return postFolderName({ context, path: `/folders/${folderId}`, name })
+  }
+
+  async function deleteFolder ({ context, folderId }) {
+    await fetchJson({ context, method: 'DELETE', path: `/folders/${folderId}` })
   }
 
   async function fetchFields ({ context }) {
@@ -60,7 +89,7 @@ export function createCollectionApi ({ client }) {
 
   /** Returns every copy or throws, because callers conclude from a missing copy that it does not exist. */
   async function fetchCopies ({ context, releaseId }) {
-    return await fetchAllItems({ context, path: `/releases/${releaseId}` }).catch(ignoreUnknownRelease) ?? []
+    return await fetchAllItems({ context, path: `/releases/${releaseId}` }).catch(ignoreUnknownEntity) ?? []
   }
 
   /** Every call creates a copy. `item` is null when the catalogue sends the documented short body. */
@@ -86,6 +115,9 @@ export function createCollectionApi ({ client }) {
 
   return {
     fetchFolders,
+    createFolder,
+    renameFolder,
+    deleteFolder,
     fetchFields,
     fetchValue,
     fetchFolderPage,

@@ -7,8 +7,12 @@ import { mapSummary } from './map-release.js'
 import { createInvalidResponseError } from './responses.js'
 import { normalizeList } from './values.js'
 
-// The catalogue cannot empty a want's note, so other clients clear it with a zero-width space.
-const BLANK_NOTES_PATTERN = /^[\s\u200b]*$/
+/** The catalogue cannot empty a want's note, so clients clear it with a zero-width space. */
+export const CLEARED_NOTES = '\u200b'
+
+export function isBlankNotes (notes) {
+  return !notes?.replaceAll(CLEARED_NOTES, '').trim()
+}
 
 function mapListedRelease (item) {
   const dateAdded = new Date(item.date_added).toJSON()
@@ -28,8 +32,7 @@ export function mapCollectionItem (item) {
 }
 
 export function mapWantItem (item) {
-  const notes = item.notes ?? ''
-  return { notes: BLANK_NOTES_PATTERN.test(notes) ? null : notes, ...mapListedRelease(item) }
+  return { notes: isBlankNotes(item.notes) ? null : item.notes, ...mapListedRelease(item) }
 }
 
 /** Oldest first, so that an addition during a sync does not shift the earlier pages. */
@@ -41,10 +44,14 @@ export function mapPage ({ pagination, items }) {
   return { page: pagination.page, pageCount: Math.max(pagination.pages, 1), itemCount: pagination.items, items }
 }
 
-export function mapListPage ({ pagination, items, expectedPage }) {
+export function assertPageNumber ({ pagination, expectedPage }) {
   if (pagination.page !== expectedPage) {
     throw createInvalidResponseError(`page=${pagination.page}, expectedPage=${expectedPage}`)
   }
+}
+
+export function mapListPage ({ pagination, items, expectedPage }) {
+  assertPageNumber({ pagination, expectedPage })
   if (pagination.items > MAX_LIST_ITEM_COUNT) {
     const message = `itemCount=${pagination.items} exceeds the limit of ${MAX_LIST_ITEM_COUNT} items per list`
     throw new ApiError(ERROR_CODES.limitExceeded, message)

@@ -8,7 +8,7 @@ import { getEntityId, normalizeList, parsePositiveInteger } from './values.js'
 
 const TRACK_TYPE_BY_CATALOGUE_TYPE = { heading: 'heading', index: 'work' }
 
-function mapImageUrl (value) {
+export function mapImageUrl (value) {
   const url = normalizeText(value)
   return /^https?:\/\//.test(url) && !/\/spacer\.gif(\?|$)/.test(url) ? url : ''
 }
@@ -79,7 +79,7 @@ export function mapSummary (body) {
   }
 }
 
-const isBarcode = text => getStoredBarcodeKey(text) !== null
+export const isBarcode = text => getStoredBarcodeKey(text) !== null
 
 export function mapSearchRow (row) {
   const { artistCredit, title } = splitSearchTitle(row.title)

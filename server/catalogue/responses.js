@@ -12,11 +12,12 @@ const CODE_BY_STATUS = {
 }
 
 // The recorded wording, and that of the documentation.
-const UNKNOWN_RELEASE_PATTERN = /^(that release does not exist or may have been deleted|release not found)/i
+const UNKNOWN_ENTITY_PATTERN =
+  /^(that (master )?release does not exist or may have been deleted|(release|master|artist) not found)/i
 
-class UnknownReleaseError extends ApiError {
+class UnknownEntityError extends ApiError {
   constructor () {
-    super(ERROR_CODES.notFound, 'The catalogue has no such release')
+    super(ERROR_CODES.notFound, 'The catalogue has no such release, master or artist')
   }
 }
 
@@ -48,10 +49,10 @@ export function createInvalidResponseError (description, ErrorType = ApiError) {
   return new ErrorType(ERROR_CODES.catalogueUnavailable, `The catalogue's response is not usable: ${description}`)
 }
 
-/** A rejection handler that returns null for the release's own 404. Any other 404 says nothing about the release. */
-export function ignoreUnknownRelease (error) {
-  if (error instanceof UnknownReleaseError) return null
-  if (error.code === ERROR_CODES.notFound) throw createInvalidResponseError('status=404 does not name the release')
+/** A rejection handler that returns null for a 404 that names a release, master or artist. No other 404 is proof. */
+export function ignoreUnknownEntity (error) {
+  if (error instanceof UnknownEntityError) return null
+  if (error.code === ERROR_CODES.notFound) throw createInvalidResponseError('status=404 does not name the resource')
   throw error
 }
 
@@ -80,7 +81,7 @@ export function parseJsonResponse ({ status, text }) {
   if (!CODE_BY_STATUS[status]) throw createInvalidResponseError(`status=${status}`)
   if (/seller settings/i.test(body.message)) throw new SellerSettingsError()
   if (status === 404 && /^user does not exist/i.test(body.message)) throw new UnknownUsernameError()
-  if (status === 404 && UNKNOWN_RELEASE_PATTERN.test(body.message)) throw new UnknownReleaseError()
+  if (status === 404 && UNKNOWN_ENTITY_PATTERN.test(body.message)) throw new UnknownEntityError()
   // A field write under a deleted folder is a 422 about its path, where the other writes answer 404.
   const code = status === 422 && hasInvalidPath(body) ? ERROR_CODES.notFound : CODE_BY_STATUS[status]
   throw new ApiError(code, `The catalogue answered status=${status}`)

@@ -16,7 +16,7 @@ const TEXT_PAGE_SIZE = 50
 const CODE_PAGE_SIZE = 100
 const OPTIONAL_SEARCH_TIMEOUT_MS = 2000
 
-/** Returns at most two spellings, which find different rows. A UPC-A also finds the code with a leading zero. */
+/** Returns at most two spellings, which can find different rows. */
 function getBarcodeQueries (barcode) {
   const upcA = convertToUpcA(barcode)
   const ean8 = convertToEan8(barcode)
@@ -92,9 +92,12 @@ export function createSearchApi ({ client, mirror, clock }) {
       const digits = chooseBarcodeQuery({ barcode, mirrorRows })
       return createSinglePage([...await fetchOptionalBarcodeRows({ ...search, digits }), ...mirrorRows])
     }
-    const rows = []
-    for (const digits of getBarcodeQueries(barcode)) rows.push(...await fetchBarcodeRows({ ...search, digits }))
-    return createSinglePage(rows)
+    const [firstQuery, secondQuery] = getBarcodeQueries(barcode)
+    const rows = await fetchBarcodeRows({ ...search, digits: firstQuery })
+    // A UPC-A also finds the code with a leading zero, so that spelling is only a fallback.
+    const isSecondQueryRedundant = rows.length > 0 && secondQuery === `0${firstQuery}`
+    if (!secondQuery || isSecondQueryRedundant) return createSinglePage(rows)
+    return createSinglePage([...rows, ...await fetchBarcodeRows({ ...search, digits: secondQuery })])
   }
 
   async function searchPartialBarcode ({ context, partialBarcode }) {

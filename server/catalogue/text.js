@@ -1,7 +1,7 @@
 // Turns the catalogue's names, markup and formatted amounts into plain values.
 
 const NAME_SUFFIX_PATTERN = /(?<=\S)(?: \(\d+\)\*?|(?<!\*)\*)$/
-// In a search row's credit, each name can end in a namesake number or in the asterisk of a name variation.
+// In a credit that is one string, each name can end in a namesake number or in the asterisk of a name variation.
 const CREDIT_SUFFIX_PATTERN = /(?<=\S)(?: \(\d+\)\*?|(?<!\*)\*)(?=$|[\s,])/g
 const ENTITY_NAME_BY_TAG = {
   a: 'artist',
@@ -22,6 +22,10 @@ export function removeNameSuffix (name) {
   return normalizeText(name).replace(NAME_SUFFIX_PATTERN, '')
 }
 
+export function removeCreditSuffixes (credit) {
+  return normalizeText(credit).replace(CREDIT_SUFFIX_PATTERN, '')
+}
+
 /** Joins the names as printed on the release. A join after the last artist is ignored. */
 export function formatArtistCredit (artists) {
   return artists.map((artist, index) => {
@@ -36,7 +40,7 @@ export function formatArtistCredit (artists) {
 export function splitSearchTitle (text) {
   const [credit, ...titleParts] = text.split(' - ')
   if (titleParts.length === 0) return { artistCredit: '', title: text.trim() }
-  return { artistCredit: credit.trim().replace(CREDIT_SUFFIX_PATTERN, ''), title: titleParts.join(' - ').trim() }
+  return { artistCredit: removeCreditSuffixes(credit), title: titleParts.join(' - ').trim() }
 }
 
 function formatEntityReference (match, tag, id) {

@@ -1,9 +1,9 @@
-// The catalogue's wantlist calls. Both writes are safe to repeat.
+// The catalogue's wantlist calls. Every write is safe to repeat.
 
 import { ignoreNotFound } from '../shared/errors.js'
 import { checkWant, checkWantlistPage } from './body-checks.js'
 import { getUserPath } from './client.js'
-import { createListQuery, mapListPage, mapWantItem } from './map-lists.js'
+import { CLEARED_NOTES, createListQuery, isBlankNotes, mapListPage, mapWantItem } from './map-lists.js'
 
 function getWantlistPath ({ account }) {
   return `${getUserPath(account)}/wants`
@@ -16,16 +16,26 @@ export function createWantlistApi ({ client }) {
     return mapListPage({ pagination, items: wants.map(mapWantItem), expectedPage: page })
   }
 
-  /** An existing want keeps its note when `notes` is empty, and its rating when `rating` is undefined. */
-  async function addWant ({ context, releaseId, notes, rating }) {
+  async function writeWant ({ context, releaseId, method, body }) {
     const path = `${getWantlistPath(context)}/${releaseId}`
-    const writeWant = request => client.fetchJson({ context, path, ...request }).then(checkWant).then(mapWantItem)
-    const want = await writeWant({ method: 'PUT' })
-    // PUT ignores notes and rating; POST edits them.
+    return mapWantItem(checkWant(await client.fetchJson({ context, method, path, body })))
+  }
+
+  /** An undefined value stays as it is. A blank or null `notes` clears the note. */
+  function editWant ({ context, releaseId, notes, rating }) {
+    const isClearingNotes = notes !== undefined && isBlankNotes(notes)
+    const body = { notes: isClearingNotes ? CLEARED_NOTES : notes, rating }
+    return writeWant({ context, releaseId, method: 'POST', body })
+  }
+
+  /** An existing want keeps its note when `notes` is blank, and its rating when `rating` is undefined. */
+  async function addWant ({ context, releaseId, notes, rating }) {
+    // PUT ignores notes and rating.
+    const want = await writeWant({ context, releaseId, method: 'PUT' })
     const changes = {}
-    if (notes && notes !== want.notes) changes.notes = notes
+    if (!isBlankNotes(notes) && notes !== want.notes) changes.notes = notes
     if (rating !== undefined && rating !== want.rating) changes.rating = rating
-    return Object.keys(changes).length === 0 ? want : writeWant({ method: 'POST', body: changes })
+    return Object.keys(changes).length === 0 ? want : editWant({ context, releaseId, ...changes })
   }
 
   async function removeWant ({ context, releaseId }) {
@@ -33,5 +43,5 @@ export function createWantlistApi ({ client }) {
     await client.fetchJson({ context, method: 'DELETE', path }).catch(ignoreNotFound)
   }
 
-  return { fetchPage, addWant, removeWant }
+  return { fetchPage, addWant, editWant, removeWant }
 }

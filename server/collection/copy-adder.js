@@ -2,10 +2,11 @@
 // its POST, and no other POST for the account and release follows until that attempt is resolved.
 
 import { ERROR_CODES, REJECTION_CODES } from '@sleevecase/common/error-codes.js'
+import { MAX_APPLY_DELAY_MS } from '../catalogue/collection-api.js'
 import { ApiError } from '../shared/errors.js'
 
-// The catalogue may apply a POST for this long after a gateway, the connection or this process has failed.
-const MAX_APPLY_DELAY_MS = 60_000
+/** The read of the release's copies, and the POST. */
+export const ADD_CALL_COUNT = 2
 
 /** A rejection handler for the steps after a key's POST has succeeded, or may have. */
 function throwAsUnknownOutcome (error) {
@@ -20,7 +21,7 @@ function getCopy ({ copies, instanceId }) {
   throw new ApiError(ERROR_CODES.notFound, `instanceId=${instanceId} was added and is no longer in the collection`)
 }
 
-export function createCopyAdder ({ clock, addLock, addRequests, collectionApi, details }) {
+export function createCopyAdder ({ clock, writeLocks, addRequests, collectionApi, details }) {
   /** Assigns to `request` a copy that is newer than it and belongs to no other key, preferably one in `folderId`. */
   async function claimCopy ({ request, requests, copies, folderId }) {
     const knownInstanceIds = new Set([...request.previousInstanceIds, ...requests.map(({ instanceId }) => instanceId)])
@@ -85,7 +86,8 @@ export function createCopyAdder ({ clock, addLock, addRequests, collectionApi, d
 
   /** `add` is `{ context, idempotencyKey, releaseId, folderId }`. Returns the collection item. */
   async function addCopy (add) {
-    const item = await addLock.runExclusively(add, () => findOrCreateCopy(add))
+    const lock = { context: add.context, lockName: `release:${add.releaseId}` }
+    const item = await writeLocks.runExclusively(lock, () => findOrCreateCopy(add))
     return { ...item, folderId: item.folderId ?? add.folderId }
   }
 

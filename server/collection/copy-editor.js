@@ -5,6 +5,15 @@ import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { ApiError, ignoreNotFound } from '../shared/errors.js'
 
+function hasRatingOrFolder ({ rating, folderId }) {
+  return rating !== undefined || folderId !== undefined
+}
+
+/** An edit costs one call per field value, and one for rating and folder together. */
+export function countEditCalls ({ fieldValues = [], ...changes }) {
+  return fieldValues.length + Number(hasRatingOrFolder(changes))
+}
+
 export function createCopyEditor ({ collectionApi }) {
   /** Returns the copy's current folder, or every folder with items when the catalogue does not name it. */
   async function findCandidateFolderIds ({ context, copy: { instanceId, releaseId } }) {
@@ -32,14 +41,14 @@ export function createCopyEditor ({ collectionApi }) {
     await writeCopy({ context, copy, sendWrite: collectionApi.deleteCopy }).catch(ignoreNotFound)
   }
 
-  /** Costs one call per field value, and one for rating and folder together. Each is safe to repeat after a failure. */
+  /** Each call is safe to repeat after a failure. */
   async function editCopy ({ context, copy, changes: { rating, folderId, fieldValues = [] } }) {
     let currentCopy = copy
     for (const { fieldId, value } of fieldValues) {
       const values = { fieldId, value }
       currentCopy = await writeCopy({ context, copy: currentCopy, sendWrite: collectionApi.updateFieldValue, values })
     }
-    if (rating !== undefined || folderId !== undefined) {
+    if (hasRatingOrFolder({ rating, folderId })) {
       const values = { rating, targetFolderId: folderId }
       await writeCopy({ context, copy: currentCopy, sendWrite: collectionApi.updateCopy, values })
     }

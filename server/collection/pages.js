@@ -1,9 +1,8 @@
 // Collection pages. They come from the "All" folder, or folder by folder when its items name no folder.
 
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
-import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { PAGE_SIZE } from '@sleevecase/common/limits.js'
-import { ApiError } from '../shared/errors.js'
+import { assertPageExists } from '../shared/errors.js'
 
 export function createCollectionPages ({ accounts, collectionApi }) {
   /** Numbers the pages of all folders consecutively, so a page before the last can hold fewer than PAGE_SIZE items. */
@@ -12,7 +11,7 @@ export function createCollectionPages ({ accounts, collectionApi }) {
       Array.from({ length: Math.ceil(folder.count / PAGE_SIZE) }, (_, index) => ({ folder, folderPage: index + 1 }))
     ))
     const pageCount = folderPages.length
-    if (page > pageCount) throw new ApiError(ERROR_CODES.notFound, `page=${page} exceeds pageCount=${pageCount}`)
+    assertPageExists({ page, pageCount })
     const { folder, folderPage } = folderPages[page - 1]
     const { itemCount, items } = await collectionApi.fetchFolderPage({ context, folderId: folder.id, page: folderPage })
     return {

@@ -2,14 +2,14 @@
 
 import compress from '@fastify/compress'
 import helmet from '@fastify/helmet'
-import rateLimit, { normalizeIP } from '@fastify/rate-limit'
+import rateLimit from '@fastify/rate-limit'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { REQUEST_TIMEOUT_MS } from '@sleevecase/common/limits.js'
 import { hashToken } from '../auth/secrets.js'
-import { createCallContext } from '../catalogue/call-context.js'
-import { PRIORITIES } from '../rate-limit/policy.js'
 import { registerAccountRoutes } from '../routes/account.js'
 import { registerCollectionRoutes } from '../routes/collection.js'
+import { registerDiscographyRoutes } from '../routes/discographies.js'
+import { registerFolderRoutes } from '../routes/folders.js'
 import { registerHealthRoute } from '../routes/health.js'
 import { registerLookupRoutes } from '../routes/lookups.js'
 import { registerPrefetchRoutes } from '../routes/prefetch.js'
@@ -19,6 +19,7 @@ import { registerSearchRoutes } from '../routes/search.js'
 import { registerSignInRoutes } from '../routes/sign-in.js'
 import { registerWantlistRoutes } from '../routes/wantlist.js'
 import { ApiError } from '../shared/errors.js'
+import { addCallContextDecorators } from './call-contexts.js'
 import { handleError } from './error-handler.js'
 import { logResponse } from './logging.js'
 import { createRequestLimitHook } from '../routes/request-limits.js'
@@ -54,9 +55,11 @@ async function registerAuthenticatedRoutes (app, { config, services }) {
 
   registerAccountRoutes(app, services)
   registerCollectionRoutes(app, services)
+  registerFolderRoutes(app, services)
   registerWantlistRoutes(app, services)
   registerReleaseRoutes(app, services)
   registerLookupRoutes(app, services)
+  registerDiscographyRoutes(app, services)
   registerSearchRoutes(app, services)
   registerPrefetchRoutes(app, services)
 }
@@ -72,15 +75,7 @@ export async function registerApi (app, { config, clock, services }) {
   app.decorateRequest('account', null)
   app.decorateRequest('sessionTokenHash', null)
   app.decorateRequest('deadlineMs', 0)
-  app.decorateReply('createCallContext', function (priority = PRIORITIES.interactive) {
-    // A client that disconnects, such as an outdated search, stops waiting for a token.
-    const controller = new AbortController()
-    this.raw.once('close', () => { if (!this.sent) controller.abort() })
-    if (this.raw.destroyed) controller.abort()
-    const { account, deadlineMs } = this.request
-    const callerId = account?.id ?? services.cipher.getPseudonym(normalizeIP(this.request.ip))
-    return createCallContext({ account, callerId, priority, deadlineMs, signal: controller.signal })
-  })
+  addCallContextDecorators(app, services)
 
   app.addHook('onRoute', route => { route.schema.response.default = ERROR_RESPONSE })
   app.addHook('onRequest', function prepareRequest (request, reply, done) {

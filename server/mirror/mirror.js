@@ -30,6 +30,8 @@ const FIND_BARCODE_MATCHES_SQL = `
     ORDER BY release_id LIMIT ${MAX_BARCODE_MATCH_COUNT}
   ) ORDER BY id`
 
+const FIND_VERSIONS_SQL = 'SELECT body FROM mirror.releases WHERE master_id = $1::bigint ORDER BY year, id'
+
 /**
  * @typedef {object} MirrorResult
  * @property {?string} mirrorDate
@@ -76,5 +78,11 @@ export function createMirror ({ database }) {
     return rows.map(row => decodeBody({ encodedBody: row.body, dictionary }))
   }
 
-  return { readDate, findReleases, findMasters, findReleasesByBarcodeKeys }
+  /** Each of `decoders` returns the body of one version. The oldest is first, and those without a year are last. */
+  async function findVersions (masterId) {
+    const { mirrorDate, dictionary, rows } = await readRows(FIND_VERSIONS_SQL, [masterId])
+    return { mirrorDate, decoders: rows.map(row => () => decodeBody({ encodedBody: row.body, dictionary })) }
+  }
+
+  return { readDate, findReleases, findMasters, findReleasesByBarcodeKeys, findVersions }
 }

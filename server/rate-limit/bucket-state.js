@@ -60,8 +60,8 @@ function getBurstTime ({ state, policy, priority }) {
   return getTimeBelowCount({ spentEntries }, policy.burstLimit)
 }
 
-/** Returns the earliest time at which a call of `priority` may take a token. */
-export function getReadyTime ({ state, policy, priority }) {
+/** Returns the earliest time at which a call of `priority` is served. Background calls need `freeCount` free tokens. */
+export function getReadyTime ({ state, policy, priority, freeCount }) {
   const availableAtMs = Math.max(state.pausedUntilMs, getTimeBelowCount(state, policy.limit))
   if (priority === PRIORITIES.interactive) return availableAtMs
   if (priority === PRIORITIES.anonymous) return Math.max(availableAtMs, getAnonymousReadyTime({ state, policy }))
@@ -69,7 +69,7 @@ export function getReadyTime ({ state, policy, priority }) {
     availableAtMs,
     state.backgroundPausedUntilMs,
     priority === PRIORITIES.refresh ? state.refreshPausedUntilMs : 0,
-    getTimeBelowCount(state, policy.backgroundLimit),
+    getTimeBelowCount(state, policy.backgroundLimit - freeCount + 1),
     Math.min(state.nextSpacedAtMs, getBurstTime({ state, policy, priority }))
   )
 }
@@ -95,7 +95,7 @@ function pauseRefreshesForSignIn ({ state, policy, nowMs }) {
   state.refreshPausedUntilMs = nowMs + policy.signInPauseMs
 }
 
-export function spendToken ({ state, policy, token }) {
+function spendToken ({ state, policy, token }) {
   const isBurst = getBurstTime({ state, policy, priority: token.priority }) <= token.spentAtMs
   if (token.priority !== PRIORITIES.interactive && !isBurst) {
     const isOnSchedule = token.spentAtMs - state.nextSpacedAtMs < SPACING_TOLERANCE_MS
@@ -104,6 +104,10 @@ export function spendToken ({ state, policy, token }) {
   if (token.priority === PRIORITIES.anonymous) pauseRefreshesForSignIn({ state, policy, nowMs: token.spentAtMs })
   addSpentToken(state, token)
   state.usage = addUsage({ usage: state.usage, token, count: 1 })
+}
+
+export function spendTokens ({ state, policy, tokens }) {
+  for (const token of tokens) spendToken({ state, policy, token })
 }
 
 export function refundSpentToken (state, token) {

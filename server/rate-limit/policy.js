@@ -8,8 +8,9 @@ export const PRIORITIES = Object.freeze({
   interactive: 'interactive',
   /** Sign-in calls that anyone can cause without an account. */
   anonymous: 'anonymous',
+  /** List pages, and the requests that ask for it: bulk writes and background lookups. */
   list: 'list',
-  /** List pages of an account that has read many of them recently. Only the scheduler assigns this priority. */
+  /** List calls of an account that has made many of them recently. Only the scheduler assigns this priority. */
   bulk: 'bulk',
   /** Prefetch of a value that the phone lacks. */
   missing: 'missing',
@@ -55,6 +56,8 @@ export function createPolicy ({ requestsPerMinute }) {
     // After a burst, the remaining tokens last for the whole window, so a new caller never finds them all spent.
     anonymousSpacingMs: (WINDOW_MS + WINDOW_MARGIN_MS) / (anonymousLimit - anonymousBurstLimit + 1),
     prefetchMinimum: Math.ceil(requestsPerMinute / 10),
+    // A full bucket frees this many tokens in 7 s, which a request can wait for.
+    maxTokensPerGrant: Math.ceil(requestsPerMinute / 10),
     tokenIntervalMs: WINDOW_MS / requestsPerMinute,
     spacingMs,
     signInPauseMs,

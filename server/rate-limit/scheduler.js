@@ -1,7 +1,7 @@
 // Decides which waiting calls get a token.
 // Every process ranks the waiters of all processes alike and serves only its own.
 
-import { countSpentTokens, getReadyTime, removeReturnedTokens, spendToken } from './bucket-state.js'
+import { countSpentTokens, getReadyTime, removeReturnedTokens, spendTokens } from './bucket-state.js'
 import { isPrefetchPriority, MISSING_TOKENS_PER_REFRESH, PREFETCH_TOKENS_PER_BULK_PAGE, PRIORITIES } from './policy.js'
 import { countRecentPages } from './usage.js'
 
@@ -41,27 +41,37 @@ function countWaitersByCaller (waiters) {
   return countsByCallerId
 }
 
+/** No waiter needs fewer free tokens than one before it, or single calls would starve a waiter for several. */
+function addReadyTimes ({ state, policy, candidates }) {
+  let freeCount = 1
+  return candidates.map(candidate => {
+    freeCount = Math.max(freeCount, candidate.waiter.tokenCount)
+    return { ...candidate, readyAtMs: getReadyTime({ state, policy, priority: candidate.priority, freeCount }) }
+  })
+}
+
 /** Orders by priority, then by the caller that was served longest ago or has the fewest waiters, then by arrival. */
 function rankWaiters ({ state, policy, waiters, nowMs }) {
   const priorityOrder = getPriorityOrder({ state, policy })
   const isPrefetchActive = [...waiters, ...state.spentEntries].some(({ priority }) => isPrefetchPriority(priority))
   const waiterCounts = countWaitersByCaller(waiters)
-  return waiters.map(waiter => {
+  const candidates = waiters.map(waiter => {
     const priority = getEffectivePriority({ state, policy, waiter, isPrefetchActive, nowMs })
     const isOwnEntry = entry => entry.callerId === waiter.callerId && entry.priority === priority
     const lastServedAtMs = state.spentEntries.findLast(isOwnEntry)?.spentAtMs ?? 0
-    return { waiter, priority, lastServedAtMs, readyAtMs: getReadyTime({ state, policy, priority }) }
+    return { waiter, priority, lastServedAtMs }
   }).sort((left, right) => priorityOrder.indexOf(left.priority) - priorityOrder.indexOf(right.priority) ||
     left.lastServedAtMs - right.lastServedAtMs ||
     waiterCounts.get(left.waiter.callerId) - waiterCounts.get(right.waiter.callerId) ||
     left.waiter.queuedAtMs - right.waiter.queuedAtMs ||
     left.waiter.processId.localeCompare(right.waiter.processId))
+  return addReadyTimes({ state, policy, candidates })
 }
 
 /**
- * Spends tokens in `state` for `localWaiters`, each `{ processId, callerId, priority, queuedAtMs, deadlineMs }`, and
- * publishes those that keep waiting. `rejections` cannot be served by their deadline. `nextRunAtMs` is null without
- * waiters.
+ * Spends tokens in `state` for `localWaiters`, and publishes those that keep waiting. A waiter is
+ * `{ processId, callerId, priority, tokenCount, queuedAtMs, deadlineMs }`, and gets all of its tokens or none.
+ * `rejections` cannot be served by their deadline. `nextRunAtMs` is null without waiters.
  */
 export function scheduleWaiters ({ state, policy, processId, localWaiters, nowMs }) {
   removeReturnedTokens(state, nowMs)
@@ -75,10 +85,11 @@ export function scheduleWaiters ({ state, policy, processId, localWaiters, nowMs
     const next = candidates.find(candidate => candidate.readyAtMs <= nowMs)
     if (!next) break
     const token = { callerId: next.waiter.callerId, priority: next.priority, spentAtMs: nowMs }
-    spendToken({ state: projectedState, policy, token })
+    const tokens = Array(next.waiter.tokenCount).fill(token)
+    spendTokens({ state: projectedState, policy, tokens })
     if (next.waiter.processId === processId) {
-      spendToken({ state, policy, token })
-      grants.push({ waiter: next.waiter, token })
+      spendTokens({ state, policy, tokens })
+      grants.push({ waiter: next.waiter, tokens })
     }
     const waiters = candidates.filter(candidate => candidate !== next).map(candidate => candidate.waiter)
     candidates = rankWaiters({ state: projectedState, policy, waiters, nowMs })
@@ -86,8 +97,8 @@ export function scheduleWaiters ({ state, policy, processId, localWaiters, nowMs
 
   const unserved = candidates.filter(({ waiter }) => waiter.processId === processId)
   const waiting = unserved.filter(({ waiter, readyAtMs }) => readyAtMs <= waiter.deadlineMs)
-  state.waiters = remoteWaiters.concat(waiting.map(({ waiter: { callerId, priority, queuedAtMs } }) => (
-    { processId, callerId, priority, queuedAtMs, expiresAtMs: nowMs + WAITER_EXPIRY_MS }
+  state.waiters = remoteWaiters.concat(waiting.map(({ waiter: { callerId, priority, tokenCount, queuedAtMs } }) => (
+    { processId, callerId, priority, tokenCount, queuedAtMs, expiresAtMs: nowMs + WAITER_EXPIRY_MS }
   )))
   const readyTimesMs = waiting.map(candidate => candidate.readyAtMs)
   return {

@@ -67,9 +67,9 @@ export function createTokenBucket ({ database, clock, policy }) {
   async function runCycle () {
     try {
       const { grants, rejections, nextRunAtMs } = await commitSchedule()
-      for (const { waiter, token } of grants) {
-        if (removeWaiter(waiter)) waiter.resolve(token)
-        else refundToken(token)
+      for (const { waiter, tokens } of grants) {
+        if (removeWaiter(waiter)) waiter.resolve(tokens)
+        else tokens.forEach(refundToken)
       }
       const nowMs = getBucketTime()
       for (const { waiter, readyAtMs } of rejections) rejectWaiter(waiter, createBusyError(readyAtMs - nowMs))
@@ -95,15 +95,19 @@ export function createTokenBucket ({ database, clock, policy }) {
     loop.requestCycle()
   }
 
-  /** Resolves to a token. Rejects with `catalogue_busy` once `signal` aborts or `deadlineMs` cannot be met. */
-  async function acquireToken ({ callerId, priority, deadlineMs, signal }) {
+  /**
+   * Resolves to the tokens of `callCount` calls, or to `policy.maxTokensPerGrant` of them.
+   * Rejects with `catalogue_busy` once `signal` aborts or `deadlineMs` cannot be met.
+   */
+  async function acquireTokens ({ callerId, priority, callCount, deadlineMs, signal }) {
     if (signal.aborted) throw createBusyError(0)
     const isInSameQueue = waiter => waiter.callerId === callerId && waiter.priority === priority
     const queueLength = [...waiters].filter(isInSameQueue).length
     if (queueLength >= policy.limit) throw createBusyError(WINDOW_MS)
+    const tokenCount = Math.min(callCount, policy.maxTokensPerGrant)
     return new Promise((resolve, reject) => {
       const bucketTimes = { queuedAtMs: getBucketTime(), deadlineMs: deadlineMs + clockOffsetMs }
-      const waiter = { processId, callerId, priority, ...bucketTimes, signal, resolve, reject, handleAbort }
+      const waiter = { processId, callerId, priority, tokenCount, ...bucketTimes, signal, resolve, reject, handleAbort }
       function handleAbort () {
         rejectWaiter(waiter, createBusyError(0))
         loop.requestCycle()
@@ -146,5 +150,5 @@ export function createTokenBucket ({ database, clock, policy }) {
     return { totalCounts: state.usage.totalCounts, prefetchTokensPerMs }
   }
 
-  return { acquireToken, refundToken, recordTokenUse, pauseCalls, readUsage, stop: loop.stop }
+  return { acquireTokens, refundToken, recordTokenUse, pauseCalls, readUsage, stop: loop.stop }
 }

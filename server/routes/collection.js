@@ -1,9 +1,12 @@
 // The collection routes. The backend passes collections through and never stores them.
 
+import { ADD_CALL_COUNT } from '../collection/copy-adder.js'
+import { countEditCalls } from '../collection/copy-editor.js'
 import { PRIORITIES } from '../rate-limit/policy.js'
 import { COUNT, createArraySchema, createObjectSchema, ID } from '../shared/json-schema.js'
 import {
-  createListSchema, createPageSchema, getModelReference, NO_CONTENT, NOTES, PAGE_QUERY, RATING
+  createChangesSchema, createListSchema, createPageSchema, getModelReference, NO_CONTENT, NOTES, PAGE_QUERY, PRIORITY,
+  PRIORITY_QUERY, RATING
 } from './schemas.js'
 
 // Each field value costs a catalogue request.
@@ -14,7 +17,7 @@ const FIELD_VALUE = createObjectSchema({ fieldId: ID, value: NOTES })
 
 const COPY_ADDRESS_SCHEMAS = {
   params: createObjectSchema({ instanceId: ID }),
-  querystring: createObjectSchema({ releaseId: ID, folderId: LAST_FOLDER_ID })
+  querystring: createObjectSchema({ releaseId: ID, folderId: LAST_FOLDER_ID }, { priority: PRIORITY })
 }
 
 const CHANGE_PROPERTIES = {
@@ -29,14 +32,6 @@ function getAddressedCopy ({ params, query }) {
 
 export function registerCollectionRoutes (app, services) {
   const { collectionApi, collectionPages, collectionValue, copyAdder, copyEditor } = services
-
-  app.get('/folders', {
-    schema: {
-      operationId: 'getFolders',
-      summary: 'List the folders, "All" included',
-      response: { 200: createListSchema('Folder') }
-    }
-  }, async (request, reply) => ({ items: await collectionApi.fetchFolders({ context: reply.createCallContext() }) }))
 
   app.get('/collection/fields', {
     schema: {
@@ -74,10 +69,11 @@ export function registerCollectionRoutes (app, services) {
       operationId: 'getCopies',
       summary: "List the account's copies of a release",
       params: createObjectSchema({ releaseId: ID }),
+      querystring: PRIORITY_QUERY,
       response: { 200: createListSchema('CollectionItem') }
     }
   }, async ({ params: { releaseId } }, reply) => {
-    const context = reply.createCallContext()
+    const context = reply.createPrioritizedContext()
     return { items: await collectionApi.fetchCopies({ context, releaseId }) }
   })
 
@@ -86,12 +82,14 @@ export function registerCollectionRoutes (app, services) {
       operationId: 'addCopy',
       summary: 'Add a copy, at most once per Idempotency-Key',
       headers: createObjectSchema({ 'idempotency-key': { type: 'string', pattern: '^[!-~]{1,128}$' } }),
+      querystring: PRIORITY_QUERY,
       body: createObjectSchema({ releaseId: ID, folderId: ID }),
       response: { 201: getModelReference('CollectionItem') }
     }
   }, async ({ headers, body: { releaseId, folderId } }, reply) => {
     const idempotencyKey = headers['idempotency-key']
-    const item = await copyAdder.addCopy({ context: reply.createCallContext(), idempotencyKey, releaseId, folderId })
+    const context = reply.createPrioritizedContext(ADD_CALL_COUNT)
+    const item = await copyAdder.addCopy({ context, idempotencyKey, releaseId, folderId })
     return reply.code(201).send(item)
   })
 
@@ -100,12 +98,12 @@ export function registerCollectionRoutes (app, services) {
       operationId: 'editCopy',
       summary: 'Change the rating, folder or field values of a copy',
       ...COPY_ADDRESS_SCHEMAS,
-      body: { ...createObjectSchema({}, CHANGE_PROPERTIES), minProperties: 1, additionalProperties: false },
+      body: createChangesSchema(CHANGE_PROPERTIES),
       response: { 204: NO_CONTENT }
     }
   }, async (request, reply) => {
-    const copy = getAddressedCopy(request)
-    await copyEditor.editCopy({ context: reply.createCallContext(), copy, changes: request.body })
+    const context = reply.createPrioritizedContext(countEditCalls(request.body))
+    await copyEditor.editCopy({ context, copy: getAddressedCopy(request), changes: request.body })
     return reply.code(204).send()
   })
 
@@ -117,7 +115,7 @@ export function registerCollectionRoutes (app, services) {
       response: { 204: NO_CONTENT }
     }
   }, async (request, reply) => {
-    await copyEditor.removeCopy({ context: reply.createCallContext(), copy: getAddressedCopy(request) })
+    await copyEditor.removeCopy({ context: reply.createPrioritizedContext(), copy: getAddressedCopy(request) })
     return reply.code(204).send()
   })
 }

@@ -1,6 +1,7 @@
 // The response models and the request schemas that several routes share. docs/openapi.json is generated from them.
 
 import { MAX_NOTES_LENGTH, MAX_RATING } from '@sleevecase/common/limits.js'
+import { PRIORITIES } from '../rate-limit/policy.js'
 import {
   COUNT, createArraySchema, createObjectSchema, ID, makeNullable, NUMBER, STRING
 } from '../shared/json-schema.js'
@@ -16,10 +17,21 @@ export const NOTES = { type: 'string', maxLength: MAX_NOTES_LENGTH }
 export const RATING = { ...COUNT, maximum: MAX_RATING, description: '0 means no rating' }
 export const PAGE_NUMBER = { ...ID, maximum: 100_000, default: 1 }
 export const PAGE_QUERY = createObjectSchema({}, { page: PAGE_NUMBER })
+export const PRIORITY = {
+  ...STRING,
+  enum: [PRIORITIES.list],
+  description: 'For bulk and background work, which leaves the reserved tokens to scans'
+}
+export const PRIORITY_QUERY = createObjectSchema({}, { priority: PRIORITY })
 export const NO_CONTENT = { type: 'null', description: 'Done' }
 
 export function getModelReference (name) {
   return { $ref: `${name}#` }
+}
+
+/** Returns the schema of a PATCH body, which has at least one of `properties`. */
+export function createChangesSchema (properties) {
+  return { ...createObjectSchema({}, properties), minProperties: 1, additionalProperties: false }
 }
 
 export function createListSchema (modelName) {
@@ -34,6 +46,7 @@ const FORMAT = createObjectSchema({ name: STRING, qty: INTEGER, descriptions: ST
 const FIELD_TYPE = { ...STRING, enum: ['dropdown', 'textarea'] }
 const FORMATTED_AMOUNTS = createObjectSchema({ min: NULLABLE_STRING, median: NULLABLE_STRING, max: NULLABLE_STRING })
 const ENTITY_ID = { ...INTEGER, description: '0 when unknown' }
+const MIRROR_STRINGS = { ...makeNullable(STRINGS), description: 'Null in a row from the API, which does not list them' }
 
 const ARTIST_PROPERTIES = {
   artists: { ...STRINGS, description: 'Canonical names' },
@@ -94,7 +107,14 @@ export const MODEL_SCHEMAS = {
     wantlistCount: NULLABLE_INTEGER
   }),
   Folder: createObjectSchema({ id: INTEGER, name: STRING, count: INTEGER }),
-  Field: createObjectSchema({ id: INTEGER, name: STRING, type: FIELD_TYPE, position: INTEGER, options: STRINGS }),
+  Field: createObjectSchema({
+    id: INTEGER,
+    name: STRING,
+    type: FIELD_TYPE,
+    position: INTEGER,
+    options: STRINGS,
+    lineCount: { ...ID, description: 'The height of the input on the website; 1 for a dropdown' }
+  }),
   ReleaseSummary: createObjectSchema(SUMMARY_PROPERTIES),
   SearchRow: createObjectSchema({ ...CATALOGUE_RELEASE_PROPERTIES, thumbnailUrl: STRING }),
   Release: createObjectSchema({
@@ -110,6 +130,25 @@ export const MODEL_SCHEMAS = {
     detailCachedAt: DATE_TIME
   }, {
     isFromMirror: { type: 'boolean', description: 'A record from the mirror has no images and no have or want count' }
+  }),
+  Version: createObjectSchema({
+    id: INTEGER,
+    title: STRING,
+    year: NULLABLE_INTEGER,
+    country: NULLABLE_STRING,
+    formats: SUMMARY_PROPERTIES.formats,
+    labels: SUMMARY_PROPERTIES.labels,
+    thumbUrl: { ...STRING, description: 'Empty in a row from the mirror, and when the release has no art' },
+    barcodes: MIRROR_STRINGS,
+    runouts: MIRROR_STRINGS
+  }),
+  ArtistRelease: createObjectSchema({
+    masterId: SUMMARY_PROPERTIES.masterId,
+    releaseId: { ...INTEGER, description: "The master's main release, or the release without a master" },
+    title: STRING,
+    artistCredit: STRING,
+    year: NULLABLE_INTEGER,
+    thumbUrl: SUMMARY_PROPERTIES.coverUrl
   }),
   PriceInfo: createObjectSchema({
     releaseId: INTEGER,

@@ -5,7 +5,7 @@ import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { MAX_QUERY_LENGTH } from '@sleevecase/common/limits.js'
 import { ApiError } from '../shared/errors.js'
 import { createObjectSchema } from '../shared/json-schema.js'
-import { createPageSchema, PAGE_NUMBER } from './schemas.js'
+import { createPageSchema, PAGE_NUMBER, PRIORITY, PRIORITY_QUERY } from './schemas.js'
 
 const SEARCH_TEXT = { type: 'string', maxLength: MAX_QUERY_LENGTH, pattern: '\\S' }
 const BARCODE = { type: 'string', description: 'EAN-13, UPC-A, UPC-E or EAN-8, with its check digit' }
@@ -30,13 +30,13 @@ export function registerSearchRoutes (app, { searchApi }) {
     schema: {
       operationId: 'searchReleases',
       summary: 'Search the catalogue for releases by one of q, catno and partialBarcode',
-      querystring: createObjectSchema({}, { ...SEARCH_CRITERIA, page: PAGE_NUMBER }),
+      querystring: createObjectSchema({}, { ...SEARCH_CRITERIA, page: PAGE_NUMBER, priority: PRIORITY }),
       response: { 200: createPageSchema('SearchRow') }
     }
   }, ({ query }, reply) => {
     checkCriteria(query)
     const { q: text, catno: catalogueNumber, partialBarcode, page } = query
-    const context = reply.createCallContext()
+    const context = reply.createPrioritizedContext()
     if (partialBarcode) return searchApi.searchPartialBarcode({ context, partialBarcode })
     if (catalogueNumber) return searchApi.searchCatalogueNumber({ context, catalogueNumber, page })
     return searchApi.searchReleases({ context, text, page })
@@ -47,11 +47,12 @@ export function registerSearchRoutes (app, { searchApi }) {
       operationId: 'searchBarcode',
       summary: 'List the releases that carry a barcode',
       params: createObjectSchema({ code: BARCODE }),
+      querystring: PRIORITY_QUERY,
       response: { 200: createPageSchema('SearchRow') }
     }
   }, (request, reply) => {
     const { barcode, errorCode } = parseBarcode(request.params.code)
     if (errorCode) throw new ApiError(ERROR_CODES.invalidRequest, `params/code is not a barcode: ${errorCode}`)
-    return searchApi.searchBarcode({ context: reply.createCallContext(), barcode })
+    return searchApi.searchBarcode({ context: reply.createPrioritizedContext(), barcode })
   })
 }

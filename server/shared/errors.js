@@ -8,6 +8,8 @@ const STATUS_BY_CODE = {
   [ERROR_CODES.unauthorized]: 401,
   [ERROR_CODES.forbidden]: 403,
   [ERROR_CODES.notFound]: 404,
+  [ERROR_CODES.folderNameTaken]: 409,
+  [ERROR_CODES.folderNotEmpty]: 409,
   [ERROR_CODES.limitExceeded]: 422,
   [ERROR_CODES.catalogueRejected]: 422,
   [ERROR_CODES.rateLimited]: 429,
@@ -32,4 +34,8 @@ export class ApiError extends Error {
 export function ignoreNotFound (error) {
   if (error.code !== ERROR_CODES.notFound) throw error
   return null
+}
+
+export function assertPageExists ({ page, pageCount }) {
+  if (page > pageCount) throw new ApiError(ERROR_CODES.notFound, `page=${page} exceeds pageCount=${pageCount}`)
 }

@@ -46,7 +46,7 @@ async function collectIdsByResponse (itemType, ids) {
 }
 
 function writeCacheEntry ({ id, body = { id, title: 'Cached' }, ageMs = 0, convertedRecordVersion }) {
-  const sql = `INSERT INTO cache_entries (release_id, entry_type, scope, body, fetched_at, converted_record_version)
+  const sql = `INSERT INTO cache_entries (resource_id, entry_type, scope, body, fetched_at, converted_record_version)
     VALUES ($1, 'detail', '', $2, $3, $4)`
   return backend.query(sql, [id, body, new Date(clock.now() - ageMs), convertedRecordVersion])
 }

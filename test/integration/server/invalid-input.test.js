@@ -31,7 +31,12 @@ const createArrayInput = ({ valid, invalid }) => ({
 const idempotencyKey = { valid: 'key', invalid: fc.constantFrom('', 'a b', 'é', 'k'.repeat(129)) }
 const searchText = { valid: 'text', invalid: fc.oneof(fc.constantFrom('', ' \n'), fc.string({ minLength: 201 })) }
 const cursor = { valid: '0_0', invalid: fc.oneof(urlNumber.invalid, fc.constant(`0_${'9'.repeat(30)}`)) }
-const copyAddress = { path: { instanceId: urlNumber }, query: { releaseId: urlNumber, folderId: urlNumber } }
+const priority = { valid: 'list', invalid: fc.oneof(nonNumericText, fc.constantFrom('', 'interactive', 'missing')) }
+const source = { valid: 'api', invalid: nonNumericText }
+const urlId = { valid: 2, invalid: fc.oneof(urlNumber.invalid, fc.constant(0)) }
+const folderId = { valid: 2, invalid: fc.oneof(urlId.invalid, fc.constant(1)) }
+const folderName = { valid: 'Jazz', invalid: fc.oneof(nonString, fc.constantFrom('', ' \n\u200b', 'x'.repeat(61))) }
+const copyAddress = { path: { instanceId: urlNumber }, query: { releaseId: urlNumber, folderId: urlNumber, priority } }
 
 const INPUTS_BY_OPERATION = {
   startSignIn: { query: { state } },
@@ -55,14 +60,20 @@ const INPUTS_BY_OPERATION = {
     }
   },
   removeCopy: copyAddress,
+  createFolder: { query: { priority }, body: { name: folderName } },
+  renameFolder: { path: { id: folderId }, body: { name: folderName } },
+  deleteFolder: { path: { id: folderId } },
   getWantlistPage: { query: { page: urlNumber } },
   addWant: { body: { releaseId: bodyNumber, notes, rating: bodyNumber } },
+  editWant: { path: { releaseId: urlNumber }, query: { priority }, body: { notes, rating: bodyNumber } },
   lookUpReleases: { body: { releaseIds: createArrayInput(bodyNumber) } },
   lookUpMasters: { body: { masterIds: createArrayInput(bodyNumber) } },
   removeWant: { path: { releaseId: urlNumber } },
   getRelease: { path: { id: urlNumber } },
   getPrice: { path: { id: urlNumber } },
-  searchReleases: { query: { q: searchText, page: urlNumber } },
+  getVersionPage: { path: { id: urlId }, query: { page: urlId, source } },
+  getArtistReleasePage: { path: { id: urlId }, query: { page: urlId } },
+  searchReleases: { query: { q: searchText, page: urlNumber, priority } },
   searchBarcode: { path: { code: { valid: '012345678905', invalid: urlNumber.invalid } } },
   enqueuePrefetchJobs: {
     body: {

@@ -56,10 +56,10 @@ test('folders, field definitions and wants are mapped', async () => {
   const folders = (await sendRequest('GET', '/folders')).body.items
   assert.deepEqual(folders.find(folder => folder.id === 10), { ...JAZZ_FOLDER, count: 1 })
   const fields = (await sendRequest('GET', '/collection/fields')).body.items
-  assert.deepEqual(fields.map(({ name, type, options }) => [name, type, options.length]), [
-    ['Media Condition', 'dropdown', 8],
-    ['Sleeve Condition', 'dropdown', 10],
-    ['Notes', 'textarea', 0]
+  assert.deepEqual(fields.map(({ name, type, options, lineCount }) => [name, type, options.length, lineCount]), [
+    ['Media Condition', 'dropdown', 8, 1],
+    ['Sleeve Condition', 'dropdown', 10, 1],
+    ['Notes', 'textarea', 0, 3]
   ])
   const wants = (await sendRequest('GET', '/wantlist')).body.items
   assert.deepEqual(wants.map(({ release, notes }) => [release.id, notes]).sort(), [[2, null], [3, 'mono only']])
@@ -154,8 +154,8 @@ test('GET /barcode lists each release that carries the code once, with at most 2
   const releases = Object.entries(barcodesById).map(([id, barcode]) => ({ id: Number(id), barcodes: [barcode] }))
   const { sendRequest } = await addUser({ releases })
   for (const [code, expectedIds, expectedRequestCount] of [
-    ['012345678905', [2001, 2002], 2],
-    ['0012345678905', [2001, 2002], 2],
+    ['012345678905', [2001, 2002], 1],
+    ['0012345678905', [2001, 2002], 1],
     ['04252614', [2003], 2],
     ['5012093551029', [2004], 1],
     ['96385074', [2005], 2],
@@ -170,8 +170,8 @@ test('GET /barcode lists each release that carries the code once, with at most 2
 
 test('GET /barcode fails when one of its queries fails, and refuses a wrong check digit', async () => {
   const { sendRequest } = await addUser()
-  catalogue.addFault({ type: 'serverError', query: { barcode: '0012345678905' } })
-  assertError(await sendRequest('GET', '/barcode/012345678905'), 502, 'catalogue_unavailable')
+  catalogue.addFault({ type: 'serverError', query: { barcode: '0000000000017' } })
+  assertError(await sendRequest('GET', '/barcode/000000000017'), 502, 'catalogue_unavailable')
   assertError(await sendRequest('GET', '/barcode/012345678904'), 400, 'invalid_request')
 })
 
@@ -182,7 +182,7 @@ test("a 429 on a request's first call is passed on, and one on a later call is r
   assertError(response, 429, 'rate_limited')
   assert.equal(response.headers['retry-after'], '1')
 
-  catalogue.addFault({ type: 'rateLimit', query: { barcode: '0012345678905' }, count: 1 })
-  assert.equal((await sendRequest('GET', '/barcode/012345678905')).status, 200)
+  catalogue.addFault({ type: 'rateLimit', query: { barcode: '0000000000017' }, count: 1 })
+  assert.equal((await sendRequest('GET', '/barcode/000000000017')).status, 200)
   assert.deepEqual(catalogue.getRequests().map(({ status }) => status), [429, 200, 429, 200])
 })

@@ -6,7 +6,7 @@ import { startFixture } from './support/fixture.js'
 import { assertError, collectResults, enqueueJobs } from './support/requests.js'
 
 const STATE = 'a'.repeat(32)
-const ACCOUNT_TABLES = ['accounts', 'sessions', 'prefetch_queues', 'prefetch_jobs', 'add_requests', 'add_locks']
+const ACCOUNT_TABLES = ['accounts', 'sessions', 'prefetch_queues', 'prefetch_jobs', 'add_requests', 'write_locks']
 const { backend, catalogue, addUser, countRows, advanceClock } = await startFixture()
 
 async function createExchange ({ username }) {

@@ -16,9 +16,11 @@ function createBucket (t, requestsPerMinute) {
   return bucket
 }
 
-function acquireWithoutWait (bucket, callerId = 1) {
+async function acquireWithoutWait (bucket, callerId = 1) {
   const { signal } = new AbortController()
-  return bucket.acquireToken({ callerId, priority: 'interactive', deadlineMs: nowMs, signal })
+  const request = { callerId, priority: 'interactive', callCount: 1, deadlineMs: nowMs, signal }
+  const [token] = await bucket.acquireTokens(request)
+  return token
 }
 
 test('buckets that race for one row grant exactly the limit', async t => {

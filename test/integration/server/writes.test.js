@@ -136,3 +136,26 @@ test('a field write under a deleted folder finds the copy, and a bad dropdown va
   assertError(await writeCondition('Shiny'), 422, 'catalogue_rejected')
   assert.deepEqual(getCopies()[0].fieldValues, [{ fieldId: 1, value: 'Mint (M)' }])
 })
+
+test('an edit of a want costs one request, keeps an omitted value, and clears a blank note with U+200B', async () => {
+  const { username, sendRequest } = await addUser({ wantlist: [{ releaseId: 8, notes: 'mono', rating: 3 }] })
+  const editWant = body => sendRequest('PATCH', '/wantlist/8', { body })
+  const steps = [
+    [{ rating: 5 }, ['mono', 5], 'mono'],
+    [{ notes: '' }, [null, 5], '\u200b'],
+    [{ notes: 'stereo', rating: 0 }, ['stereo', 0], 'stereo'],
+    [{ notes: ' \n' }, [null, 0], '\u200b'],
+    [{ notes: 'quad' }, ['quad', 0], 'quad'],
+    [{ notes: null }, [null, 0], '\u200b']
+  ]
+  for (const [changes, expectedValues, expectedStoredNotes] of steps) {
+    const { status, body: want } = await editWant(changes)
+    assert.deepEqual([status, want.release.id, want.notes, want.rating], [200, 8, ...expectedValues])
+    assert.equal(catalogue.getAccount(username).wantlist[0].notes, expectedStoredNotes)
+  }
+  assert.equal(catalogue.getRequests().length, steps.length)
+  assertError(await editWant({}), 400, 'invalid_request')
+  catalogue.website.removeWant({ username, releaseId: 8 })
+  assertError(await editWant({ rating: 1 }), 404, 'not_found')
+  assert.deepEqual(catalogue.getAccount(username).wantlist, [])
+})

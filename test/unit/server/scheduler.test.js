@@ -10,7 +10,7 @@ import { addUsage, createUsage, getPrefetchTokensPerMs } from '#server/rate-limi
 const START_MS = 10_000_000
 
 function createWaiter (properties) {
-  return { processId: 'local', callerId: 1, queuedAtMs: START_MS, deadlineMs: Infinity, ...properties }
+  return { processId: 'local', callerId: 1, tokenCount: 1, queuedAtMs: START_MS, deadlineMs: Infinity, ...properties }
 }
 
 function createWaiters (count, properties) {
@@ -31,7 +31,7 @@ function createBucket (requestsPerMinute = 60, policyOverrides = {}) {
     const tokens = []
     for (let elapsedMs = startMs; elapsedMs < endMs;) {
       const { grants, nextRunAtMs } = runSchedule(waiters, elapsedMs)
-      tokens.push(...grants.map(grant => grant.token))
+      tokens.push(...grants.flatMap(grant => grant.tokens))
       if (grants.length === 0) elapsedMs = Math.ceil(nextRunAtMs) - START_MS
     }
     return tokens
@@ -49,7 +49,9 @@ test('no 60 s window exceeds the limit for any sequence of requests', () => {
     let elapsedMs = 0
     const timesMs = requestSteps.flatMap(({ delayMs, count, priority }) => {
       elapsedMs += delayMs
-      return runSchedule(createWaiters(count, { priority }), elapsedMs).grants.map(({ token }) => token.spentAtMs)
+      const tokenCount = priority === 'list' ? Math.ceil(Math.min(count, limit / 10)) : 1
+      const { grants } = runSchedule(createWaiters(count, { priority, tokenCount }), elapsedMs)
+      return grants.flatMap(grant => grant.tokens).map(token => token.spentAtMs)
     })
     assert.ok(timesMs.length > 0)
     assert.ok(timesMs.slice(limit).every((timeMs, index) => timeMs - timesMs[index] > 60_000))
@@ -182,7 +184,7 @@ test('a background pause holds list pages and prefetch but not users', () => {
   const { state, runSchedule } = createBucket()
   state.backgroundPausedUntilMs = START_MS + 1000
   const { grants } = runSchedule(['missing', 'list', 'interactive'].map(priority => createWaiter({ priority })))
-  assert.deepEqual(grants.map(({ token }) => token.priority), ['interactive'])
+  assert.deepEqual(grants.map(({ tokens }) => tokens[0].priority), ['interactive'])
 })
 
 test('getPauseDurations follows Retry-After and the remaining count, and ignores missing headers', () => {

@@ -10,9 +10,15 @@ import { gzipSync } from 'node:zlib'
 const rootDirectory = mkdtempSync(join(tmpdir(), 'sleevecase-dumps-'))
 after(() => rmSync(rootDirectory, { recursive: true }))
 
+function formatIdentifiers (type, values) {
+  return values.map(value => `<identifier type="${type}" value="${value}"/>`).join('')
+}
+
 /** `childXml` is appended to the record's other children. */
-export function createRecordXml ({ id, title = `Title ${id}`, masterId = 0, released, barcodes = [], childXml = '' }) {
-  const identifiers = barcodes.map(value => `<identifier type="Barcode" value="${value}"/>`).join('')
+export function createRecordXml ({
+  id, title = `Title ${id}`, masterId = 0, released, barcodes = [], runouts = [], childXml = ''
+}) {
+  const identifiers = formatIdentifiers('Barcode', barcodes) + formatIdentifiers('Matrix / Runout', runouts)
   return `<release id="${id}"><artists><artist><id>7</id><name>Vela Quartet</name></artist></artists>` +
     `<title>${title}</title><released>${released ?? ''}</released><master_id>${masterId}</master_id>` +
     `<identifiers>${identifiers}</identifiers>${childXml}</release>`

@@ -1,4 +1,4 @@
-// Serializes adds per account and release across processes.
+// Serializes an account's writes that read the catalogue first, per lock name and across processes.
 // The lock is an expiring row, so no connection is held during a catalogue call.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
@@ -10,26 +10,26 @@ const MAX_WAIT_MS = 10_000
 const EXPIRY_MARGIN_MS = 1000
 
 const ACQUIRE_LOCK_SQL = `
-  INSERT INTO add_locks (account_id, release_id, expires_at) VALUES ($1, $2, $3)
-  ON CONFLICT (account_id, release_id) DO UPDATE SET expires_at = $3 WHERE add_locks.expires_at <= $4
+  INSERT INTO write_locks (account_id, lock_name, expires_at) VALUES ($1, $2, $3)
+  ON CONFLICT (account_id, lock_name) DO UPDATE SET expires_at = $3 WHERE write_locks.expires_at <= $4
   RETURNING 1`
 
-const DELETE_LOCK_SQL = 'DELETE FROM add_locks WHERE account_id = $1 AND release_id = $2 AND expires_at = $3'
+const DELETE_LOCK_SQL = 'DELETE FROM write_locks WHERE account_id = $1 AND lock_name = $2 AND expires_at = $3'
 
-export function createAddLock ({ database, clock }) {
-  async function runExclusively ({ context, releaseId }, runAdd) {
-    const parameters = [context.account.id, releaseId, new Date(context.deadlineMs + EXPIRY_MARGIN_MS)]
+export function createWriteLocks ({ database, clock }) {
+  async function runExclusively ({ context, lockName }, runWrite) {
+    const parameters = [context.account.id, lockName, new Date(context.deadlineMs + EXPIRY_MARGIN_MS)]
     const waitDeadlineMs = clock.now() + MAX_WAIT_MS
     while ((await database.query(ACQUIRE_LOCK_SQL, [...parameters, getDate(clock)])).length === 0) {
       if (clock.now() >= waitDeadlineMs) {
-        // The holder may be posting with the same key, so the code must not say that nothing was applied.
-        const message = `Another add of releaseId=${releaseId} is in progress`
+        // The holder may be sending the same write, so the code must not say that nothing was applied.
+        const message = `Another write still holds lockName=${lockName}`
         throw new ApiError(ERROR_CODES.catalogueTimeout, message)
       }
       await sleep({ clock, durationMs: POLL_INTERVAL_MS })
     }
     try {
-      return await runAdd()
+      return await runWrite()
     } finally {
       await database.query(DELETE_LOCK_SQL, parameters)
     }
