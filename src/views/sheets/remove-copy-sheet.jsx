@@ -6,20 +6,10 @@ import { useDispatch } from 'react-redux'
 import { writeActions } from '#core/writes/actions.js'
 import { OptionList } from '#views/components/option-list.jsx'
 import { useCopyDetails } from '#views/hooks/use-copy-details.js'
-import { formatDate } from '#views/text/dates.js'
-import { joinParts } from '#views/text/labels.js'
+import { quoteText } from '#views/text/labels.js'
+import { createCopyOption } from '#views/text/pressings.js'
 
-import { ConfirmSheet } from './confirm-sheet.jsx'
-
-function createCopyOption ({ instanceId, folderName, dateAdded, mediaCondition, sleeveCondition, notes }) {
-  const lines = [
-    `Added ${formatDate(dateAdded)}`,
-    mediaCondition && `Media: ${mediaCondition}`,
-    sleeveCondition && `Sleeve: ${sleeveCondition}`,
-    notes
-  ]
-  return { value: instanceId, label: folderName, description: joinParts(lines, '\n') }
-}
+import { ConfirmWriteSheet } from './confirm-sheet.jsx'
 
 export function RemoveCopySheet ({ release, copies }) {
   const dispatch = useDispatch()
@@ -27,14 +17,14 @@ export function RemoveCopySheet ({ release, copies }) {
   const [instanceId, setInstanceId] = useState(hasOneCopy ? copies[0].instanceId : null)
   const options = useCopyDetails(copies).map(createCopyOption)
   return (
-    <ConfirmSheet
+    <ConfirmWriteSheet
       title={hasOneCopy ? 'Remove this copy?' : 'Remove which copy?'}
-      message={`The copy of “${release.title}” is removed on Discogs too, with its condition and notes.`}
+      message={`The copy of ${quoteText(release.title)} is removed on Discogs too, with its condition and notes.`}
       confirmLabel='Remove'
       isDisabled={instanceId === null}
       onConfirm={() => dispatch(writeActions.removeCopy({ instanceId }))}
     >
       <OptionList label='Copy' options={options} value={instanceId} onChange={setInstanceId} />
-    </ConfirmSheet>
+    </ConfirmWriteSheet>
   )
 }

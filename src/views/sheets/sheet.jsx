@@ -42,7 +42,8 @@ function Handle () {
   return <View style={styles.handle}><View style={[styles.handleBar, { backgroundColor: useTheme().border }]} /></View>
 }
 
-export function Sheet ({ title, buttons, children }) {
+/** `footer` stays in view above the buttons. */
+export function Sheet ({ title, buttons, footer, children }) {
   const sheetRef = useRef(null)
   const titleRef = useAccessibilityFocus()
   const insets = useSafeAreaInsets()
@@ -95,6 +96,7 @@ export function Sheet ({ title, buttons, children }) {
           >
             {children}
           </ScrollView>
+          {footer}
           {buttons && (
             <View style={[styles.buttons, { borderColor: theme.border }]}><ButtonRow buttons={buttons} /></View>
           )}
