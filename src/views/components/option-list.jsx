@@ -9,14 +9,13 @@ import { formatCount } from '#views/text/counts.js'
 import { Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 
-function OptionRow ({ option: { label, description, count }, isSelected, onPress }) {
-  const theme = useTheme()
-  const rowStyle = [styles.option, { borderColor: theme.divider }]
-  const markColor = isSelected ? theme.accent : theme.textTertiary
+/** `children` are the mark or icon that precedes the label. */
+export function OptionRow ({ option: { label, description, count }, isSelected = false, children, ...touchableProps }) {
+  const rowStyle = [styles.option, { borderColor: useTheme().divider }]
   // An option may close its sheet, which uncovers another control.
   return (
-    <Touchable role='radio' aria-checked={isSelected} isRepeatable={false} style={rowStyle} onPress={onPress}>
-      <View style={[styles.mark, isSelected && styles.selectedMark, { borderColor: markColor }]} />
+    <Touchable isRepeatable={false} style={rowStyle} {...touchableProps}>
+      <View style={styles.leadingContent}>{children}</View>
       <View style={styles.labels}>
         <Text variant={isSelected ? 'bodyBold' : 'body'}>{label}</Text>
         {Boolean(description) && <Text variant='secondary' color='textSecondary'>{description}</Text>}
@@ -26,15 +25,26 @@ function OptionRow ({ option: { label, description, count }, isSelected, onPress
   )
 }
 
+function RadioRow ({ isSelected, ...rowProps }) {
+  const theme = useTheme()
+  const borderColor = isSelected ? theme.accent : theme.textTertiary
+  return (
+    <OptionRow role='radio' aria-checked={isSelected} isSelected={isSelected} {...rowProps}>
+      <View style={[styles.mark, isSelected && styles.selectedMark, { borderColor }]} />
+    </OptionRow>
+  )
+}
+
 /** An option is `{ value, label, description?, count? }`. */
-export function OptionList ({ label, options, value, onChange }) {
+export function OptionList ({ label, options, value, isDisabled, onChange }) {
   return (
     <View role='radiogroup' aria-label={label}>
       {options.map(option => (
-        <OptionRow
+        <RadioRow
           key={option.value}
           option={option}
           isSelected={option.value === value}
+          isDisabled={isDisabled}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -50,7 +60,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.smd,
     borderTopWidth: 1
   },
-  mark: { width: 18, height: 18, marginRight: spacing.xs, borderWidth: 1, borderRadius: 9 },
+  leadingContent: { marginRight: spacing.xs },
+  mark: { width: 18, height: 18, borderWidth: 1, borderRadius: 9 },
   selectedMark: { borderWidth: 7 },
   labels: { flex: 1 }
 })
