@@ -3,6 +3,7 @@
 import { DEFAULT_CONDITION } from '@sleevecase/common/collection.js'
 
 const SLEEVE_ONLY_OPTION = 'No Cover'
+const LINE_BREAK_PATTERN = /[\r\n]/
 
 export function getFieldValue ({ fieldValues }, field) {
   for (let index = 0; index < fieldValues.length; index++) {
@@ -30,4 +31,16 @@ export function findCopyFields (fields) {
     sleeveCondition,
     notes: findByName(fields.filter(field => field.type === 'textarea'), 'notes') ?? null
   }
+}
+
+/** Splits `fields` into the media and sleeve conditions, in that order, and the rest. */
+export function partitionFields (fields) {
+  const { mediaCondition, sleeveCondition } = findCopyFields(fields)
+  const gradeFields = [mediaCondition, sleeveCondition].filter(Boolean)
+  return { gradeFields, otherFields: fields.filter(field => !gradeFields.includes(field)) }
+}
+
+/** A one-line input would drop the line breaks of `value`. A field that an older version stored has no `lineCount`. */
+export function fitsOneLine ({ field, value }) {
+  return field.lineCount === 1 && !LINE_BREAK_PATTERN.test(value)
 }

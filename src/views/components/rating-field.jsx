@@ -13,7 +13,7 @@ import { Text } from './text.jsx'
 
 const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => index + 1)
 
-export function RatingField ({ value, onChange }) {
+export function RatingField ({ value, note, isClearable = true, onChange }) {
   return (
     <View>
       <Text variant='label' color='textTertiary'>Rating</Text>
@@ -31,9 +31,9 @@ export function RatingField ({ value, onChange }) {
             />
           ))}
         </View>
-        {value > 0 && <Chip aria-label='Clear rating' label='Clear' onPress={() => onChange(0)} />}
+        {isClearable && value > 0 && <Chip aria-label='Clear rating' label='Clear' onPress={() => onChange(0)} />}
       </View>
-      <Note>A rating applies to all your copies.</Note>
+      {Boolean(note) && <Note>{note}</Note>}
     </View>
   )
 }

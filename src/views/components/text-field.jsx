@@ -20,6 +20,7 @@ export function TextField ({
   const theme = useTheme()
   const [isFocused, setIsFocused] = useState(false)
   const restingBorderColor = isFocused ? theme.text : theme.border
+  const inputStyle = [styles.input, !trailingContent && styles.lastInput, inputProps.multiline && styles.multilineInput]
   useAnnouncement(errorMessage)
 
   return (
@@ -32,7 +33,7 @@ export function TextField ({
           placeholderTextColor={theme.textTertiary}
           cursorColor={theme.accent}
           keyboardAppearance={theme.isDark ? 'dark' : 'light'}
-          style={[styles.input, inputProps.multiline && styles.multilineInput, { color: theme.text }]}
+          style={[inputStyle, { color: theme.text }]}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...inputProps}
@@ -81,12 +82,12 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0
   },
+  lastInput: { paddingRight: spacing.smd },
   multilineInput: {
     minHeight: 96,
     maxHeight: 160,
     paddingTop: spacing.smd,
     paddingBottom: spacing.smd,
-    paddingRight: spacing.smd,
     textAlignVertical: 'top'
   }
 })

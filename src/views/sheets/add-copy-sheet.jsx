@@ -1,46 +1,54 @@
-// Adds a release to the collection: confirms a further copy, then asks for the folder.
+// Adds a release to the collection: confirms a further copy, then offers the last folder and the grades.
 
 import { useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
-
-import { selectFolders } from '#core/entities/list-selectors.js'
+import { omitEmptyChanges } from '#core/entities/assignments.js'
+import { selectHasFolder, selectLastFolderId } from '#core/folders/selectors.js'
+import { folderActions } from '#core/folders/slice.js'
 import { writeActions } from '#core/writes/actions.js'
-import { OptionList } from '#views/components/option-list.jsx'
+import { FormHeading } from '#views/components/form-heading.jsx'
+import { GradeFields } from '#views/components/grade-fields.jsx'
+import { FolderField } from '#views/components/select-field.jsx'
 import { formatCopyCount } from '#views/text/counts.js'
+import { quoteText } from '#views/text/labels.js'
 
-import { ConfirmSheet } from './confirm-sheet.jsx'
-import { createFolderOptions } from './picker-sheet.jsx'
+import { ConfirmSheet, ConfirmWriteSheet } from './confirm-sheet.jsx'
 import { useSheet } from './use-sheet.js'
 
-function FolderSheet ({ release }) {
+function selectTargetFolderId (state, chosenFolderId) {
+  return selectHasFolder(state, chosenFolderId) ? chosenFolderId : selectLastFolderId(state)
+}
+
+function NewCopySheet ({ release }) {
   const dispatch = useDispatch()
-  const folders = useSelector(selectFolders)
-  const [folderId, setFolderId] = useState(UNCATEGORIZED_FOLDER_ID)
+  const [chosenFolderId, setChosenFolderId] = useState(null)
+  const [fieldValues, setFieldValues] = useState([])
+  const folderId = useSelector(state => selectTargetFolderId(state, chosenFolderId))
+
+  function addCopy () {
+    dispatch(folderActions.rememberFolder({ folderId }))
+    dispatch(writeActions.addCopy({ releaseId: release.id, folderId, changes: omitEmptyChanges({ fieldValues }) }))
+  }
   return (
-    <ConfirmSheet
-      title='Add to collection'
-      message={`Choose a folder for “${release.title}”.`}
-      confirmLabel='Add'
-      variant='primary'
-      onConfirm={() => dispatch(writeActions.addCopy({ releaseId: release.id, folderId }))}
-    >
-      <OptionList label='Folder' options={createFolderOptions(folders)} value={folderId} onChange={setFolderId} />
-    </ConfirmSheet>
+    <ConfirmWriteSheet title='Add to collection' confirmLabel='Add' variant='primary' onConfirm={addCopy}>
+      <FormHeading release={release} />
+      <FolderField value={folderId} onChange={setChosenFolderId} />
+      <GradeFields fieldValues={fieldValues} onChange={setFieldValues} />
+    </ConfirmWriteSheet>
   )
 }
 
 export function AddCopySheet ({ release, ownedCount }) {
   const { openSheet } = useSheet()
-  if (ownedCount === 0) return <FolderSheet release={release} />
+  if (ownedCount === 0) return <NewCopySheet release={release} />
   return (
     <ConfirmSheet
       title={ownedCount === 1 ? 'Add a second copy?' : 'Add another copy?'}
-      message={`You already own ${formatCopyCount(ownedCount)} of this pressing of “${release.title}”.`}
+      message={`You already own ${formatCopyCount(ownedCount)} of this pressing of ${quoteText(release.title)}.`}
       confirmLabel='Add another copy'
       variant='primary'
-      onConfirm={() => openSheet(<FolderSheet release={release} />)}
+      onConfirm={() => openSheet(<NewCopySheet release={release} />)}
     />
   )
 }

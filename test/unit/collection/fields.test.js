@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { findCopyFields, getFieldValue } from '#core/entities/fields.js'
+import { findCopyFields, fitsOneLine, getFieldValue } from '#core/entities/fields.js'
 
 const GRADES = ['Mint (M)', 'Very Good Plus (VG+)']
 const mediaCondition = { id: 4, name: 'Media Condition', type: 'dropdown', options: GRADES }
@@ -31,4 +31,11 @@ test('findCopyFields never uses the sleeve condition as the media condition', ()
 test('getFieldValue returns an empty string for a missing value or field', () => {
   const item = { fieldValues: [{ fieldId: 6, value: 'Gift' }] }
   assert.deepEqual([notes, mediaCondition, null].map(field => getFieldValue(item, field)), ['Gift', '', ''])
+})
+
+test('fitsOneLine requires lineCount=1 and a value without line breaks', () => {
+  assert.equal(fitsOneLine({ field: { lineCount: 1 }, value: '12.50' }), true)
+  assert.equal(fitsOneLine({ field: { lineCount: 1 }, value: '12.50\nplus postage' }), false)
+  assert.equal(fitsOneLine({ field: { lineCount: 3 }, value: '' }), false)
+  assert.equal(fitsOneLine({ field: notes, value: '' }), false)
 })
