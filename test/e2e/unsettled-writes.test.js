@@ -6,6 +6,7 @@ import { test } from 'node:test'
 import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
 import { waitForAssertions, waitUntil } from '#test/support/wait-until.js'
 
+import { pressReleaseAction } from './flows/release-actions.js'
 import { startSession } from './flows/session.js'
 
 const { owned, wanted, wantedNoneForSale } = EXAMPLE_RELEASES
@@ -73,7 +74,7 @@ test('a failed edit leaves a notice after a restart, and its form has what was t
 test('a write that closing the app interrupts is shown as not confirmed, and Retry completes it', async () => {
   const fault = catalogue.addFault({ type: 'timeout', method: 'PUT' })
   catalogue.clearRequests()
-  await user.pressButton('Add to wantlist')
+  await pressReleaseAction(user, 'Add to wantlist')
   await waitUntil(() => catalogue.getRequests({ method: 'PUT' }).length > 0)
   await user.restart()
   fault.remove()

@@ -48,6 +48,10 @@ export async function runWrite (app, action) {
 
 export const listFailures = app => app.select(selectFailedActions).map(({ kind, error }) => ({ kind, error }))
 
+export function dismissFailedActions (app) {
+  app.dispatch(writeActions.dismissActions({ ids: app.select(selectFailedActions).map(({ id }) => id) }))
+}
+
 export function retryFailedAction (app) {
   return runWrite(app, writeActions.retryAction({ id: app.select(selectFailedActions)[0].id }))
 }

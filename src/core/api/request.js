@@ -21,7 +21,7 @@ export const UNREACHABLE_ERROR_CODES = [
 ]
 const CATALOGUE_ERROR_CODES = [ERROR_CODES.catalogueUnavailable, ERROR_CODES.catalogueTimeout]
 const TRANSIENT_ERROR_CODES = [...UNREACHABLE_ERROR_CODES, ...CATALOGUE_ERROR_CODES]
-const RATE_LIMIT_ERROR_CODES = [ERROR_CODES.rateLimited, ERROR_CODES.catalogueBusy]
+export const RATE_LIMIT_ERROR_CODES = [ERROR_CODES.rateLimited, ERROR_CODES.catalogueBusy]
 
 export function * assertConnected () {
   if (yield select(selectIsConnected)) return

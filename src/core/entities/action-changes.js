@@ -27,10 +27,21 @@ function createEditChanges ({ tables: { collectionItems }, action: { instanceId,
   return { upsert: { collectionItems: editedItems } }
 }
 
+function createPlaceholderCopy ({ releaseId, folderId, createdAt: dateAdded, changes = {} }) {
+  const { rating = 0, fieldValues = [] } = changes
+  return { instanceId: -releaseId, releaseId, folderId, dateAdded, rating, fieldValues }
+}
+
+function createEditedWant ({ tables, action: { releaseId, changes } }) {
+  const item = tables.wantItems.get(releaseId)
+  if (!item) return null
+  const { notes, rating } = { ...item, ...changes }
+  return { ...item, notes: notes || null, rating }
+}
+
 const CHANGE_BUILDERS = {
   addCollection ({ tables, action, response }) {
-    const { releaseId, folderId, createdAt: dateAdded } = action
-    const entry = response ?? { instanceId: -releaseId, releaseId, folderId, dateAdded, rating: 0, fieldValues: [] }
+    const entry = response ?? createPlaceholderCopy(action)
     return { upsert: createItemUpserts({ tables, action, tableName: 'collectionItems', entries: [entry] }) }
   },
   removeCollection ({ tables, action }) {
@@ -41,6 +52,10 @@ const CHANGE_BUILDERS = {
     const { releaseId, notes, rating, createdAt: dateAdded } = action
     const entry = response ?? { releaseId, dateAdded, notes, rating }
     return { upsert: createItemUpserts({ tables, action, tableName: 'wantItems', entries: [entry] }) }
+  },
+  editWant ({ tables, action, response }) {
+    const entries = [response ?? createEditedWant({ tables, action })].filter(Boolean)
+    return { upsert: createItemUpserts({ tables, action, tableName: 'wantItems', entries }) }
   },
   removeWant ({ tables, action }) {
     return { remove: createListRemovals({ tables, wantedReleaseIds: [action.releaseId] }) }

@@ -6,10 +6,13 @@ import { getFieldValue } from './fields.js'
 
 /** @typedef {{ target: string, value: *, isApplied: (tables: object) => boolean }} Assignment */
 
+const getNewCopyTarget = ({ draftId, releaseId }) => draftId ? `draft ${draftId}` : `release ${releaseId} new copy`
 const getFolderTarget = ({ instanceId }) => `copy ${instanceId} folder`
 const getFieldTarget = ({ instanceId }, { fieldId }) => `copy ${instanceId} field ${fieldId}`
 const getRatingTarget = ({ releaseId }) => `release ${releaseId} rating`
 const getWantTarget = ({ releaseId }) => `release ${releaseId} want`
+const getWantNotesTarget = action => `${getWantTarget(action)} notes`
+const getWantRatingTarget = action => `${getWantTarget(action)} rating`
 
 const normalizeText = text => (text ?? '').replaceAll('\r\n', '\n').trim()
 
@@ -18,68 +21,85 @@ export function areTextsEqual (firstText, secondText) {
   return normalizeText(firstText) === normalizeText(secondText)
 }
 
-export function isWantlistAction ({ kind }) {
-  return kind === 'addWant' || kind === 'removeWant'
+export function hasFieldValue (item, { fieldId, value }) {
+  return areTextsEqual(getFieldValue(item, { id: fieldId }), value)
 }
 
-/** Returns the copies of the release that have appeared since the user asked for the add `action`. */
-export function findNewCopies ({ tables: { collectionItems }, action: { releaseId, knownInstanceIds } }) {
-  return findCopies({ collectionItems, releaseId }).filter(item => !knownInstanceIds.includes(item.instanceId))
+export const isWantlistAction = ({ kind }) => kind === 'addWant' || kind === 'editWant' || kind === 'removeWant'
+export const isEditAction = ({ kind }) => kind === 'editCollection' || kind === 'editWant'
+
+/** Returns the copy that the add `action` has most likely created, among those that its `knownInstanceIds` lack. */
+export function findNewCopy ({ tables: { collectionItems }, action }) {
+  const { releaseId, folderId, knownInstanceIds, draftId } = action
+  if (!knownInstanceIds) return undefined
+  // The values of a draft would overwrite those of a copy from the website.
+  const canBeClaimed = item => !draftId || item.fieldValues.length === 0
+  const newCopies = findCopies({ collectionItems, releaseId })
+    .filter(item => !knownInstanceIds.includes(item.instanceId) && canBeClaimed(item))
+    .sort((first, second) => second.instanceId - first.instanceId)
+  return newCopies.find(item => item.folderId === folderId) ?? newCopies[0]
 }
 
-function isWantStored ({ tables, action: { releaseId, notes, rating } }) {
-  const item = tables.wantItems.get(releaseId)
-  return item !== undefined && (!notes || areTextsEqual(item.notes, notes)) && (!rating || item.rating === rating)
-}
-
-function listEditAssignments (action) {
-  const { folderId, rating, fieldValues = [] } = action.changes
-  const createAssignment = (target, value, hasValue) => ({
+/** Each of `values` is `[target, value, hasValue]`, where `hasValue` receives the result of `findItem(tables)`. */
+function listValueAssignments (findItem, values) {
+  return values.filter(([, value]) => value !== undefined).map(([target, value, hasValue]) => ({
     target,
     value,
-    isApplied ({ collectionItems }) {
-      const item = collectionItems.get(action.instanceId)
+    isApplied (tables) {
+      const item = findItem(tables)
       return item !== undefined && hasValue(item)
     }
-  })
-  const createFieldAssignment = ({ fieldId, value }) => {
-    const hasValue = item => areTextsEqual(getFieldValue(item, { id: fieldId }), value)
-    return createAssignment(getFieldTarget(action, { fieldId }), value, hasValue)
-  }
-  return [
-    createAssignment(getFolderTarget(action), folderId, item => item.folderId === folderId),
-    createAssignment(getRatingTarget(action), rating, item => item.rating === rating),
-    ...fieldValues.map(createFieldAssignment)
-  ].filter(({ value }) => value !== undefined)
+  }))
+}
+
+function listCopyAssignments (action, { folderId, rating, fieldValues = [] }) {
+  return listValueAssignments(tables => tables.collectionItems.get(action.instanceId), [
+    [getFolderTarget(action), folderId, item => item.folderId === folderId],
+    [getRatingTarget(action), rating, item => item.rating === rating],
+    ...fieldValues.map(entry => [getFieldTarget(action, entry), entry.value, item => hasFieldValue(item, entry)])
+  ])
+}
+
+/** An add sends only the values that are not empty. */
+export function getWantChanges ({ changes, notes, rating }) {
+  return changes ?? omitEmptyChanges({ notes: notes || undefined, rating: rating || undefined })
+}
+
+function listWantAssignments (action) {
+  const { notes, rating } = getWantChanges(action)
+  return listValueAssignments(tables => tables.wantItems.get(action.releaseId), [
+    [getWantNotesTarget(action), notes, item => areTextsEqual(item.notes, notes)],
+    [getWantRatingTarget(action), rating, item => item.rating === rating]
+  ])
 }
 
 const ASSIGNMENT_BUILDERS = {
-  addCollection: action => [{
-    target: `release ${action.releaseId} new copy`,
-    value: true,
-    isApplied: tables => findNewCopies({ tables, action }).length > 0
-  }],
+  addCollection: action => [
+    { target: getNewCopyTarget(action), value: true, isApplied: tables => Boolean(findNewCopy({ tables, action })) },
+    // The other values have no target until the copy exists. A later rating is removed from a draft itself.
+    ...listCopyAssignments(action, { rating: action.draftId ? undefined : action.changes?.rating })
+  ],
   removeCollection: ({ instanceId }) =>
     [{ target: `copy ${instanceId}`, value: false, isApplied: tables => !tables.collectionItems.has(instanceId) }],
-  editCollection: listEditAssignments,
-  addWant: action =>
-    [{ target: getWantTarget(action), value: true, isApplied: tables => isWantStored({ tables, action }) }],
+  editCollection: action => listCopyAssignments(action, action.changes),
+  addWant: action => [
+    { target: getWantTarget(action), value: true, isApplied: tables => tables.wantItems.has(action.releaseId) },
+    ...listWantAssignments(action)
+  ],
+  editWant: listWantAssignments,
   removeWant: action =>
     [{ target: getWantTarget(action), value: false, isApplied: tables => !tables.wantItems.has(action.releaseId) }]
 }
 
-/** @returns {Assignment[]} */
+/** @returns {Assignment[]} The first one of an add or a removal is the existence of its item. */
 export function listAssignments (action) {
   return ASSIGNMENT_BUILDERS[action.kind](action)
 }
 
-/** Returns `action` without its assignments to `targets`, a Set: itself if it has none, or null if none remains. */
-export function omitTargets (action, targets) {
-  const assignments = listAssignments(action)
-  const remainingCount = assignments.filter(({ target }) => !targets.has(target)).length
-  if (remainingCount === assignments.length) return action
-  if (remainingCount === 0) return null
+export const getTargets = assignments => new Set(assignments.map(({ target }) => target))
 
+function omitCopyTargets (action, targets) {
+  if (action.kind === 'addCollection' && targets.has(getNewCopyTarget(action))) return null
   const { folderId, rating, fieldValues } = action.changes
   const changes = omitEmptyChanges({
     folderId: targets.has(getFolderTarget(action)) ? undefined : folderId,
@@ -89,7 +109,30 @@ export function omitTargets (action, targets) {
   return { ...action, changes }
 }
 
-export function omitEmptyChanges ({ folderId, rating, fieldValues }) {
-  const entries = Object.entries({ folderId, rating, fieldValues })
-  return Object.fromEntries(entries.filter(([, value]) => value !== undefined && value.length !== 0))
+// What remains of an add without its want is an edit.
+function omitWantTargets (action, targets) {
+  const { notes, rating } = getWantChanges(action)
+  const changes = omitEmptyChanges({
+    notes: targets.has(getWantNotesTarget(action)) ? undefined : notes,
+    rating: targets.has(getWantRatingTarget(action)) ? undefined : rating
+  })
+  const isAdd = action.kind === 'addWant' && !targets.has(getWantTarget(action))
+  return { ...action, notes: null, rating: 0, ...(isAdd ? changes : { kind: 'editWant', changes }) }
 }
+
+/** Returns `action` without its assignments to `targets`, a Set: itself if it has none, or null if none remains. */
+export function omitTargets (action, targets) {
+  const assignments = listAssignments(action)
+  const remainingCount = assignments.filter(({ target }) => !targets.has(target)).length
+  if (remainingCount === assignments.length) return action
+  if (remainingCount === 0) return null
+  return isWantlistAction(action) ? omitWantTargets(action, targets) : omitCopyTargets(action, targets)
+}
+
+/** Accepts CopyChanges or WantChanges. An empty text is a change, because it clears a value. */
+export function omitEmptyChanges ({ folderId, rating, fieldValues, notes }) {
+  const changes = { folderId, rating, fieldValues: fieldValues?.length > 0 ? fieldValues : undefined, notes }
+  return Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined))
+}
+
+export const hasChanges = changes => Object.keys(changes).length > 0

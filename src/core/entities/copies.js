@@ -1,7 +1,11 @@
 // Lookups by release over a Map of collection items.
 
 export function findCopies ({ collectionItems, releaseId }) {
-  return [...collectionItems.values()].filter(item => item.releaseId === releaseId)
+  const copies = []
+  collectionItems.forEach(item => {
+    if (item.releaseId === releaseId) copies.push(item)
+  })
+  return copies
 }
 
 export function getOwnedReleaseIds (collectionItems) {

@@ -1,13 +1,11 @@
-// The collection and the wantlist as the user sees them: the stored lists with every queued action applied.
-
-import { lruMemoize } from '@reduxjs/toolkit'
+// The collection and the wantlist as the user sees them: the stored lists with every active action applied.
 
 import { STABLE_ARRAY_OPTIONS, createAccountSelector, scopeToAccount } from '#core/runtime/memoization.js'
-import { createActionChanges } from './action-changes.js'
 import { findCopyFields } from './fields.js'
 import { compareFolders, countItemsByFolder } from './folders.js'
+import { createOptimisticTableUpdater } from './optimistic-tables.js'
+import { isActionActive } from './pending-action-slice.js'
 import { selectStoredTables } from './selectors.js'
-import { applyChanges } from './tables.js'
 
 export const selectPendingActions = state => state.pendingActions
 
@@ -22,20 +20,29 @@ export const selectFailedActions = createAccountSelector(
   actions => actions.filter(action => action.state === 'failed')
 )
 
+/** Whether a bulk run is sending its actions, or will continue to without the user. */
+export const selectIsBulkRunActive = createAccountSelector(
+  [selectPendingActions],
+  actions => actions.some(action => action.run !== undefined && isActionActive(action))
+)
+
 export function selectIsWritePending (state, releaseId) {
   return selectQueuedActions(state).some(action => action.releaseId === releaseId)
 }
 
-function applyAction (tables, action) {
-  return action.state === 'queued' ? applyChanges(tables, createActionChanges({ tables, action })) : tables
-}
+// A draft is shown among the drafts until its copy exists.
+const isDraftAdd = ({ kind, draftId }) => kind === 'addCollection' && draftId !== undefined
+
+const selectOptimisticActions = createAccountSelector(
+  [selectPendingActions],
+  actions => actions.filter(action => isActionActive(action) && !isDraftAdd(action))
+)
 
 const selectOptimisticTables = scopeToAccount(() => {
-  const applyActions = lruMemoize((collectionItems, wantItems, summaries, actions) =>
-    actions.reduce(applyAction, { collectionItems, wantItems, summaries }))
+  const updateTables = createOptimisticTableUpdater()
   return state => {
     const { collectionItems, wantItems, summaries } = selectStoredTables(state)
-    return applyActions(collectionItems, wantItems, summaries, selectPendingActions(state))
+    return updateTables(collectionItems, wantItems, summaries, selectOptimisticActions(state))
   }
 })
 

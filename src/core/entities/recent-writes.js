@@ -7,11 +7,11 @@ import { TABLES } from './tables.js'
 /** Lags of up to 40 s are reported. */
 export const LIST_LAG_MS = 60_000
 
-const ITEM_TABLE_NAMES = ['collectionItems', 'wantItems']
+const ITEM_TABLE_NAMES = ['collectionItems', 'wantItems', 'folders']
 
 export const getRecentWriteId = (tableName, itemId) => `${tableName} ${itemId}`
 
-/** Returns a RecentWrite for each list item that `changes` affects. */
+/** Returns a RecentWrite for each list item or folder that `changes` affects. */
 export function createRecentWrites ({ changes: { remove = {}, upsert = {} }, writtenAt }) {
   return ITEM_TABLE_NAMES.flatMap(tableName => {
     const upsertedIds = (upsert[tableName] ?? []).map(item => item[TABLES[tableName].keyProperty])

@@ -5,7 +5,7 @@ import { call, put, race, select } from 'redux-saga/effects'
 import { selectCanRunBackgroundRequests } from '#core/account/selectors.js'
 import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
-import { selectQueuedActions } from '#core/entities/list-selectors.js'
+import { selectIsBulkRunActive, selectQueuedActions } from '#core/entities/list-selectors.js'
 import { LIST_LAG_MS, isNewerThanRead } from '#core/entities/recent-writes.js'
 import { selectCurrency, selectHasSynced, selectStoredTables } from '#core/entities/selectors.js'
 import {
@@ -22,8 +22,8 @@ const REFRESH_DELAY_MS = 3000
 const RETRY_BACKOFF = { baseDelayMs: LIST_LAG_MS, maxDelayMs: 30 * 60_000 }
 
 function selectCanRefresh (state) {
-  const isIdle = !selectIsSyncing(state) && selectQueuedActions(state).length === 0
-  return isIdle && selectHasSynced(state) && selectCanRunBackgroundRequests(state)
+  const isWriting = selectQueuedActions(state).length > 0 || selectIsBulkRunActive(state)
+  return !isWriting && !selectIsSyncing(state) && selectHasSynced(state) && selectCanRunBackgroundRequests(state)
 }
 
 // A value that may predate a write is shown, but keeps the previous checksum, so that it is requested again.

@@ -9,6 +9,7 @@ import { selectCanRunBackgroundRequests } from '#core/account/selectors.js'
 import { api } from '#core/api/api.js'
 import { UNREACHABLE_ERROR_CODES, sendRequest } from '#core/api/request.js'
 import { selectIsForeground } from '#core/api/selectors.js'
+import { selectIsBulkRunActive } from '#core/entities/list-selectors.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { selectIsValueOutdated } from '#core/entities/value-selectors.js'
 import { notificationActions } from '#core/notifications/slice.js'
@@ -44,6 +45,7 @@ const selectFullSyncRequestedAt = state => selectPreference(state, PREFERENCE_KE
 function * syncAccount (knownProfile) {
   const profile = knownProfile ?? (yield call(sendRequest, api.getProfile(), { isBackground: true }))
   yield call(storeProfile, profile)
+  const folderReadTimeMs = yield call(getNowMs)
   const { items } = yield call(sendRequest, api.getFolders(), { isBackground: true })
   const folders = items.filter(folder => folder.id !== ALL_FOLDER_ID)
   yield put(syncActions.updateProgress({
@@ -65,7 +67,7 @@ function * syncAccount (knownProfile) {
     hasRemoteChanges({ tables, profile, folders }) ||
     hasUnconfirmedWant({ tables, nowMs }) ||
     hasOutdatedRecords(tables)
-  if (isReadDue) yield call(syncLists, { profile, folders, checkpoints })
+  if (isReadDue) yield call(syncLists, { profile, folders, folderReadTimeMs, checkpoints })
   if (isReadDue || (yield select(selectIsValueOutdated))) yield call(runOptionalTask, refreshCollectionValue)
   if (requestedAt && requestedAt === (yield select(selectFullSyncRequestedAt))) {
     yield call(runOptionalTask, checkSellerSettings)
@@ -97,6 +99,12 @@ function * waitForRetry ({ errorCode, retryIndex }) {
   yield call(waitForState, selectCanRunBackgroundRequests)
 }
 
+// During a bulk run the counts differ and the lists keep changing, so a sync would read every page in vain.
+function * waitForAutomaticSync (triggers) {
+  yield race(triggers)
+  yield call(waitForState, state => !selectIsBulkRunActive(state))
+}
+
 function * runSyncs () {
   let errorCode = yield call(runSync, yield getContext('signInProfile'))
   let retryIndex = 0
@@ -105,8 +113,10 @@ function * runSyncs () {
     yield race([
       call(waitForState, state => selectSync(state).isUserRequested),
       take(syncActions.resumeSync),
-      call(waitForTransition, selectIsForeground),
-      ...(isRetryDue ? [call(waitForRetry, { errorCode, retryIndex })] : [])
+      call(waitForAutomaticSync, [
+        call(waitForTransition, selectIsForeground),
+        ...(isRetryDue ? [call(waitForRetry, { errorCode, retryIndex })] : [])
+      ])
     ])
     retryIndex = isRetryDue ? retryIndex + 1 : 0
     errorCode = yield call(runSync)

@@ -84,26 +84,34 @@ function * syncList ({ list, checkpoints, profile }) {
   return { ...read, removedIds }
 }
 
-function createRemovals ({ state, folders, fields, reads }) {
+function createRemovals ({ state, folders, folderRead, fields, reads }) {
   const tables = selectStoredTables(state)
-  const [instanceIds, wantedReleaseIds] = reads.map(read => {
+  const missingFolderIds = findMissingIds(tables.folders, new Set(folders.map(({ id }) => id)))
+  const allReads = [...reads, { ...folderRead, removedIds: missingFolderIds }]
+  const [instanceIds, wantedReleaseIds, folderIds] = allReads.map(read => {
     const { writtenIds } = selectRecentWrites(state, read)
     return read.removedIds.filter(id => !writtenIds.has(id))
   })
   return {
-    folders: findMissingIds(tables.folders, new Set(folders.map(({ id }) => id))),
+    folders: folderIds,
     fields: findMissingIds(tables.fields, new Set(fields.map(({ id }) => id))),
-    recentWrites: reads.flatMap(read => selectRecentWrites(state, read).expiredWriteIds),
+    recentWrites: allReads.flatMap(read => selectRecentWrites(state, read).expiredWriteIds),
     ...createListRemovals({ tables, instanceIds, wantedReleaseIds })
   }
 }
 
-export function * syncLists ({ profile, folders, checkpoints }) {
+function findChangedFolders ({ state, folders, folderRead }) {
+  const { writtenIds } = selectRecentWrites(state, folderRead)
+  const records = folders.filter(({ id }) => !writtenIds.has(id)).map(({ id, name }) => ({ id, name }))
+  return findChangedRecords({ state, tableName: 'folders', records })
+}
+
+export function * syncLists ({ profile, folders, folderReadTimeMs, checkpoints }) {
   const { items: fields } = yield call(sendRequest, api.getFields(), { isBackground: true })
-  const folderRecords = folders.map(({ id, name }) => ({ id, name }))
+  const folderRead = { list: { tableName: 'folders' }, readTimeMs: folderReadTimeMs, clock: yield getContext('clock') }
   yield call(commitChanges, state => ({
     upsert: {
-      folders: findChangedRecords({ state, tableName: 'folders', records: folderRecords }),
+      folders: findChangedFolders({ state, folders, folderRead }),
       fields: findChangedRecords({ state, tableName: 'fields', records: fields })
     }
   }))
@@ -113,7 +121,7 @@ export function * syncLists ({ profile, folders, checkpoints }) {
   const isComplete = reads.every(read => read.removedIds !== null)
   yield call(commitChanges, state => ({
     clear: findTableNames({ source: 'checkpoint' }),
-    remove: isComplete ? createRemovals({ state, folders, fields, reads }) : {}
+    remove: isComplete ? createRemovals({ state, folders, folderRead, fields, reads }) : {}
   }))
   if (!isComplete) {
     const message = `A list contradicts the profile, or changed during MAX_READ_COUNT=${MAX_READ_COUNT} reads`

@@ -10,7 +10,7 @@ export const writeActions = {
   editWant: createAction('writes/editWant'),
   removeWant: createAction('writes/removeWant'),
   retryAction: createAction('writes/retryAction'),
-  dismissAction: createAction('writes/dismissAction'),
+  dismissActions: createAction('writes/dismissActions'),
   /** Resumes the checks of a release's attempts after a launch. */
   resumeChecks: createAction('writes/resumeChecks')
 }

@@ -3,10 +3,9 @@
 import { call, put, select } from 'redux-saga/effects'
 
 import { api } from '#core/api/api.js'
-import { sendRequest } from '#core/api/request.js'
 import { createItemUpserts } from '#core/entities/action-changes.js'
-import { isWantlistAction } from '#core/entities/assignments.js'
-import { selectFailedActions, selectQueuedActions } from '#core/entities/list-selectors.js'
+import { isEditAction, isWantlistAction } from '#core/entities/assignments.js'
+import { selectPendingActions, selectQueuedActions } from '#core/entities/list-selectors.js'
 import { pendingActionEvents } from '#core/entities/pending-action-slice.js'
 import { getRecentWriteId } from '#core/entities/recent-writes.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
@@ -15,32 +14,49 @@ import { applyChanges } from '#core/entities/tables.js'
 import { isRecordStored } from '#core/repository/changes.js'
 import { getNowMs } from '#core/runtime/effects.js'
 import { writeActions } from './actions.js'
+import { sendActionRequest } from './attempts.js'
+import { returnToRun } from './bulk-outcomes.js'
 import { notifySuccess } from './notifications.js'
-import { selectAction, selectAttempts, selectReleaseAttempts, selectUnsettledActions } from './selectors.js'
-import { findSettlement } from './settlement.js'
+import { selectAction, selectAttempts, selectReleaseAttempts } from './selectors.js'
+import { findSettlement, mayBeApplied } from './settlement.js'
 import { commitWriteState } from './storage.js'
 
-/** Settles the failed actions and the attempts that `isIncluded(action)` accepts, and the queued `runningAction`. */
-function * settleWrites ({ isIncluded, runningAction, readTimeMs }) {
-  const failedActions = (yield select(selectUnsettledActions)).filter(action => action.state === 'failed')
-  const actions = [...failedActions.filter(isIncluded), ...(runningAction ? [runningAction] : [])]
+/** Follows the confirmation of a target of `action`, whose outcome was unknown. */
+function * continueAction (action) {
+  const remainingAction = yield select(selectAction, action.id)
+  if (!remainingAction) return yield call(notifySuccess, action)
+  const hasUnsentValues = action.kind === 'addCollection' && remainingAction.state === 'failed'
+  if (!hasUnsentValues || action.isRestored) return
+  yield action.run ? call(returnToRun, { id: action.id }) : put(writeActions.retryAction({ id: action.id }))
+}
+
+/** Settles the attempts and actions that `isIncluded(action)` accepts, but no queued action except `runningId`. */
+function * settleWrites ({ isIncluded, runningId, readTimeMs }) {
   const allAttempts = yield select(selectAttempts)
   const attempts = allAttempts.filter(attempt => isIncluded(attempt.action))
+  const attemptedIds = new Set(attempts.map(attempt => attempt.action.id))
+  // The rest of a bulk run is compared with the lists when it is sent.
+  const isDue = ({ id, state }) => state === 'queued' ? id === runningId : state === 'failed' || attemptedIds.has(id)
+  const actions = (yield select(selectPendingActions)).filter(action => isDue(action) && isIncluded(action))
   if (actions.length + attempts.length === 0) return
 
   const tables = yield select(selectStoredTables)
   const nowMs = yield call(getNowMs)
-  const settlement = findSettlement({ actions, attempts, allAttempts, tables, readTimeMs, nowMs })
-  yield put(pendingActionEvents.confirmTargets(settlement.targetsByActionId))
-  for (const action of failedActions.filter(({ isUnconfirmed }) => isUnconfirmed)) {
-    if (!(yield select(selectAction, action.id))) yield call(notifySuccess, action)
+  const { successors, attemptIds, copiesByDraftId } =
+    findSettlement({ actions, attempts, allAttempts, tables, readTimeMs, nowMs })
+  if (successors.size > 0) yield put(pendingActionEvents.replaceActions(successors))
+  for (const action of successors.keys()) {
+    if (action.id !== runningId && mayBeApplied({ attempts: allAttempts, action })) yield call(continueAction, action)
   }
-  yield call(commitWriteState, () => ({ remove: { writeAttempts: settlement.attemptIds } }))
+  yield call(commitWriteState, () => ({ remove: { writeAttempts: attemptIds }, copiesByDraftId }))
+}
+
+function getItemKey (action) {
+  return isWantlistAction(action) ? ['wantItems', action.releaseId] : ['collectionItems', action.instanceId]
 }
 
 function isRecentlyWritten ({ tables, action }) {
-  const itemKey = isWantlistAction(action) ? ['wantItems', action.releaseId] : ['collectionItems', action.instanceId]
-  return tables.recentWrites.has(getRecentWriteId(...itemKey))
+  return tables.recentWrites.has(getRecentWriteId(...getItemKey(action)))
 }
 
 // A damaged database lacks items too, so absence alone does not confirm a removal.
@@ -48,11 +64,19 @@ function needsCompleteRead ({ tables, action }) {
   return ['removeCollection', 'removeWant'].includes(action.kind) && !isRecentlyWritten({ tables, action })
 }
 
-export function * discardEditsOfRemovedCopies () {
+export function * discardEditsOfRemovedItems () {
   const tables = yield select(selectStoredTables)
-  const isRemoved = action => !tables.collectionItems.has(action.instanceId) && isRecentlyWritten({ tables, action })
-  const edits = (yield select(selectFailedActions)).filter(({ kind }) => kind === 'editCollection').filter(isRemoved)
-  for (const { id } of edits) yield put(writeActions.dismissAction({ id }))
+  const actions = yield select(selectPendingActions)
+  function isItemRemoved (action) {
+    const [tableName, itemId] = getItemKey(action)
+    if (tables[tableName].has(itemId) || !isRecentlyWritten({ tables, action })) return false
+    const isUndo = ({ kind, releaseId }) => kind === 'addWant' && releaseId === action.releaseId
+    return !isWantlistAction(action) || !actions.some(isUndo)
+  }
+  const edits = actions.filter(action => action.state !== 'queued' && isEditAction(action) && isItemRemoved(action))
+  if (edits.length === 0) return
+  yield put(pendingActionEvents.removeActions({ ids: edits.map(({ id }) => id) }))
+  yield call(commitWriteState)
 }
 
 /** Settles by the stored lists. `readTimeMs` is given after a complete read that shows every earlier change. */
@@ -89,8 +113,8 @@ function createCopyChanges ({ state, action, entries }) {
 export function * checkCopies ({ action, isRunning = false }) {
   const { releaseId } = action
   const readTimeMs = yield call(getNowMs)
-  const { items: entries } = yield call(sendRequest, api.getCopies({ releaseId }))
+  const { items: entries } = yield call(sendActionRequest, { action, request: api.getCopies({ releaseId }) })
   yield call(commitWriteState, state => createCopyChanges({ state, action, entries }))
   const isIncluded = otherAction => otherAction.releaseId === releaseId && !isWantlistAction(otherAction)
-  yield call(settleWrites, { isIncluded, runningAction: isRunning ? action : null, readTimeMs })
+  yield call(settleWrites, { isIncluded, runningId: isRunning ? action.id : null, readTimeMs })
 }

@@ -1,15 +1,23 @@
 // Tells the user how a write ended.
 
-import { put, select } from 'redux-saga/effects'
+import { call, put, select } from 'redux-saga/effects'
 
 import { selectWantItems } from '#core/entities/list-selectors.js'
 import { notificationActions } from '#core/notifications/slice.js'
+import { recordBulkSuccess } from './bulk-outcomes.js'
 import { selectAddedCopy } from './selectors.js'
 
 // The notification of a removed want carries Undo, and is shown with the optimistic update.
-const SUCCESS_TYPES = { removeCollection: 'copyRemoved', editCollection: 'copyEdited', addWant: 'wantAdded' }
+const SUCCESS_TYPES = {
+  removeCollection: 'copyRemoved',
+  editCollection: 'copyEdited',
+  addWant: 'wantAdded',
+  editWant: 'wantEdited'
+}
 
+/** A bulk run has one summary instead. */
 export function * notifySuccess (action) {
+  if (action.run) return yield call(recordBulkSuccess, action)
   const { kind, releaseId } = action
   const addedCopy = yield select(selectAddedCopy, action)
   if (addedCopy) {

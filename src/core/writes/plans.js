@@ -4,26 +4,28 @@
 import { UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 
-import { omitEmptyChanges } from '#core/entities/assignments.js'
+import { hasChanges, omitEmptyChanges } from '#core/entities/assignments.js'
 import { findCopies } from '#core/entities/copies.js'
 import {
-  selectCollectionItems, selectFailedActions, selectQueuedActions, selectWantItems
+  selectCollectionItems, selectFailedActions, selectPendingActions, selectQueuedActions, selectWantItems
 } from '#core/entities/list-selectors.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
 import { selectReleaseAttempts } from './selectors.js'
+import { pickFilledValues } from './steps.js'
 
 function findAction (actions, { kind, releaseId }) {
   return actions.find(action => action.kind === kind && action.releaseId === releaseId)
 }
 
-export function planAddCopy (state, { releaseId, folderId = UNCATEGORIZED_FOLDER_ID }) {
-  const plan = { kind: 'addCollection', releaseId, folderId }
+export function planAddCopy (state, { releaseId, folderId = UNCATEGORIZED_FOLDER_ID, changes = {} }) {
+  const plan = { kind: 'addCollection', releaseId, folderId, changes: pickFilledValues(changes) }
   if (findAction(selectQueuedActions(state), plan)) return null
   const copies = findCopies({ collectionItems: selectStoredTables(state).collectionItems, releaseId })
   const attemptedActions = selectReleaseAttempts(state, releaseId).map(attempt => attempt.action)
   const attemptedFolderIds = attemptedActions.filter(({ kind }) => kind === plan.kind).map(action => action.folderId)
-  const isRetry = attemptedFolderIds.length > 0 || findAction(selectFailedActions(state), plan) !== undefined
+  const earlierAdd = findAction(selectPendingActions(state).filter(({ draftId }) => !draftId), plan)
+  const isRetry = attemptedFolderIds.length > 0 || earlierAdd !== undefined
   return { ...plan, knownInstanceIds: copies.map(item => item.instanceId), attemptedFolderIds, isRetry }
 }
 
@@ -37,12 +39,12 @@ export function planRemoveCopy (state, { instanceId }) {
   return planCopyWrite(state, { kind: 'removeCollection', instanceId })
 }
 
-export function planEditCopy (state, { instanceId, changes: requestedChanges, isPartOfAdd }) {
+export function planEditCopy (state, { instanceId, changes: requestedChanges }) {
   const kind = 'editCollection'
   const changes = omitEmptyChanges(requestedChanges)
-  if (Object.keys(changes).length === 0) return null
+  if (!hasChanges(changes)) return null
   const plan = planCopyWrite(state, { kind, instanceId })
-  return plan ? { ...plan, changes, isPartOfAdd } : { kind, releaseId: null, errorCode: ERROR_CODES.notFound }
+  return plan ? { ...plan, changes } : { kind, releaseId: null, errorCode: ERROR_CODES.notFound }
 }
 
 export function planAddWant (state, { releaseId, ...values }) {
@@ -51,6 +53,13 @@ export function planAddWant (state, { releaseId, ...values }) {
   // A failed Undo holds the only copy of the want's note and rating.
   const { notes = null, rating = 0 } = { ...findAction(selectFailedActions(state), plan), ...values }
   return { ...plan, notes, rating }
+}
+
+export function planEditWant (state, { releaseId, changes: { notes, rating } }) {
+  const changes = omitEmptyChanges({ notes: notes === null ? '' : notes?.trim(), rating })
+  if (!hasChanges(changes)) return null
+  const plan = { kind: 'editWant', releaseId, changes }
+  return selectWantItems(state).has(releaseId) ? plan : { ...plan, errorCode: ERROR_CODES.notFound }
 }
 
 export function planRemoveWant (state, { releaseId }) {

@@ -3,19 +3,20 @@
 import { call, put, race, select, take } from 'redux-saga/effects'
 
 import { selectCanWrite } from '#core/account/selectors.js'
-import { isWantlistAction } from '#core/entities/assignments.js'
+import { getTargets, isWantlistAction, listAssignments } from '#core/entities/assignments.js'
 import { pendingActionEvents } from '#core/entities/pending-action-slice.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { getBackoffDelayMs, getNowMs, sleep, waitForState } from '#core/runtime/effects.js'
 import { isStorageErrorCode } from '#core/runtime/errors.js'
 import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
 import { syncActions } from '#core/sync/slice.js'
-import { writeActions } from './actions.js'
-import { isRejection, sendWrite } from './attempts.js'
+import { confirmUnchangedValues, isRejection, sendStep } from './attempts.js'
+import { handleBulkError, recordBulkStep, throwWhenStopped } from './bulk-outcomes.js'
 import { checkCopies, settleByStoredLists } from './checks.js'
 import { notifyFailure, notifySuccess } from './notifications.js'
-import { selectAction, selectAddedCopy, selectAttempts, selectNextAction, selectReleaseAttempts } from './selectors.js'
+import { selectAction, selectAttempts, selectNextAction, selectReleaseAttempts } from './selectors.js'
 import { findConflictingAttempts, getExpiryTimeMs, isAttemptApplied } from './settlement.js'
+import { createNextStep } from './steps.js'
 import { commitWriteState, endAbandonedAttempts } from './storage.js'
 
 // A gateway's error often precedes the write by seconds, so one check comes early.
@@ -30,7 +31,16 @@ function selectCollectionAttempts (state, releaseId) {
   return selectReleaseAttempts(state, releaseId).filter(attempt => !isWantlistAction(attempt.action))
 }
 
-/** Returns when no earlier attempt can still duplicate or overwrite `action`, or when a check has settled it. */
+const selectHasAttempt = (state, { id }) => selectAttempts(state).some(attempt => attempt.action.id === id)
+const selectIsUnchanged = (state, action) => selectAction(state, action.id) === action
+
+function selectIsStepConfirmed (state, step) {
+  const remainingAction = selectAction(state, step.id)
+  const stepTargets = getTargets(listAssignments(step))
+  return !remainingAction || !listAssignments(remainingAction).some(({ target }) => stepTargets.has(target))
+}
+
+/** Returns when no earlier attempt can still duplicate or overwrite `action`, or when a check has changed it. */
 function * waitForEarlierAttempts (action) {
   // The user may have added the copy on the website after the add failed.
   const isRetriedAdd = action.kind === 'addCollection' && action.isRetry
@@ -40,43 +50,55 @@ function * waitForEarlierAttempts (action) {
     const startTimeMs = yield call(getNowMs)
     if (!isWantlistAction(action)) yield call(checkCopies, { action, isRunning: true })
     const expiryTimeMs = getExpiryTimeMs(yield select(selectConflictingAttempts, action))
-    if (expiryTimeMs <= startTimeMs || !(yield select(selectAction, action.id))) return
-    yield call(sleep, expiryTimeMs - startTimeMs)
+    if (expiryTimeMs <= startTimeMs || !(yield select(selectIsUnchanged, action))) return
+    yield race([call(sleep, expiryTimeMs - startTimeMs), ...(action.run ? [call(throwWhenStopped)] : [])])
   }
 }
 
 /** A want cannot be read by itself, but its writes are safe to repeat. */
 function * sendAndCheck (action) {
+  const step = createNextStep({ tables: yield select(selectStoredTables), action })
   try {
-    yield call(sendWrite, action)
+    yield call(sendStep, { action, step })
+    if (action.run) yield call(recordBulkStep, step)
   } catch (error) {
-    const isUnknown = (yield select(selectAttempts)).some(attempt => attempt.action.id === action.id)
+    const isUnknown = yield select(selectHasAttempt, action)
     if (isUnknown && !isWantlistAction(action)) yield call(runOptionalTask, checkCopies, { action, isRunning: true })
-    else if (isUnknown && !isRejection(error)) yield call(runOptionalTask, sendWrite, action)
-    if (yield select(selectAction, action.id)) throw error
+    else if (isUnknown && !isRejection(error)) yield call(runOptionalTask, sendStep, { action, step })
+    if (!(yield select(selectIsStepConfirmed, step))) throw error
   }
 }
 
-function * finishAction (action) {
-  const { folderId, attemptedFolderIds = [] } = action
-  const addedCopy = yield select(selectAddedCopy, action)
-  // An earlier attempt created the copy in the folder that was chosen then. A copy from the website is not moved.
-  const needsMove = addedCopy?.folderId !== folderId && attemptedFolderIds.includes(addedCopy?.folderId)
-  if (!needsMove) return yield call(notifySuccess, action)
-  yield put(writeActions.editCopy({ instanceId: addedCopy.instanceId, changes: { folderId }, isPartOfAdd: true }))
+/** Confirms at least one target of `action`, or throws. */
+function * advanceAction (action) {
+  yield call(waitForEarlierAttempts, action)
+  if (yield select(selectIsUnchanged, action)) yield call(confirmUnchangedValues, action)
+  if (yield select(selectIsUnchanged, action)) yield call(sendAndCheck, action)
 }
 
-function * runAction (action) {
+function * handleError ({ action, error }) {
+  const errorCode = yield call(reportError, error)
+  if (action.run) {
+    const isTransient = !isRejection(error) || (yield select(selectHasAttempt, action))
+    yield call(handleBulkError, { action, errorCode, isTransient, retryAfterMs: error.retryAfterMs })
+  } else {
+    yield put(pendingActionEvents.updateAction({ id: action.id, state: 'failed', error: errorCode }))
+  }
+  yield call(runOptionalTask, commitWriteState)
+  if (!action.run) yield call(notifyFailure, { ...action, errorCode })
+}
+
+function * runAction (firstAction) {
+  let action = firstAction
   try {
-    yield call(waitForEarlierAttempts, action)
-    const remainingAction = yield select(selectAction, action.id)
-    if (remainingAction) yield call(sendAndCheck, remainingAction)
-    yield call(finishAction, action)
+    while (true) {
+      yield call(advanceAction, action)
+      const remainingAction = yield select(selectAction, action.id)
+      if (!remainingAction) return yield call(notifySuccess, action)
+      action = remainingAction
+    }
   } catch (error) {
-    const errorCode = yield call(reportError, error)
-    yield put(pendingActionEvents.failAction({ id: action.id, error: errorCode }))
-    yield call(runOptionalTask, commitWriteState)
-    yield call(notifyFailure, { ...action, errorCode })
+    yield call(handleError, { action, error })
   }
 }
 

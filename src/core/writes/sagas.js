@@ -1,33 +1,32 @@
 // Turns the user's writes into queued actions. Each release has its own queue, so releases do not wait for each other.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { all, call, getContext, put, select, takeEvery } from 'redux-saga/effects'
+import { all, call, put, select, takeEvery } from 'redux-saga/effects'
 
-import { selectPendingActions } from '#core/entities/list-selectors.js'
+import { selectFailedActions } from '#core/entities/list-selectors.js'
 import { pendingActionEvents } from '#core/entities/pending-action-slice.js'
 import { LIST_LAG_MS } from '#core/entities/recent-writes.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { createSummaryRecord } from '#core/entities/summaries.js'
 import { selectReleaseSummary } from '#core/releases/selectors.js'
-import { releaseActions } from '#core/releases/slice.js'
 import { areArraysEqual } from '#core/runtime/arrays.js'
-import { getNowMs, takeLeadingPerRelease, waitForState } from '#core/runtime/effects.js'
+import { takeLeadingPerRelease, waitForState } from '#core/runtime/effects.js'
 import { runOptionalTask } from '#core/runtime/supervision.js'
 import { syncActions } from '#core/sync/slice.js'
 import { writeActions } from './actions.js'
-import { discardEditsOfRemovedCopies, settleByStoredLists } from './checks.js'
+import { watchBulkWrites } from './bulk-sagas.js'
+import { discardEditsOfRemovedItems, settleByStoredLists } from './checks.js'
+import { createActions, planRetry } from './new-actions.js'
 import { notifyFailure, offerUndo } from './notifications.js'
-import { planAddCopy, planAddWant, planEditCopy, planRemoveCopy, planRemoveWant } from './plans.js'
+import { planAddCopy, planAddWant, planEditCopy, planEditWant, planRemoveCopy, planRemoveWant } from './plans.js'
 import { runReleaseQueue } from './release-queue.js'
 import { selectAction, selectAttempts } from './selectors.js'
 import { commitWriteState } from './storage.js'
 
-function * queueAction (properties) {
-  // Restored actions are ordered by this time, so it must rise even if the clock does not.
-  const laterTimesMs = (yield select(selectPendingActions)).map(({ createdAt }) => Date.parse(createdAt) + 1)
-  const createdAt = new Date(Math.max(yield call(getNowMs), ...laterTimesMs)).toISOString()
-  const action = { ...properties, createdAt }
-  yield put(releaseActions.receiveCatalogueSummaries([action.release]))
+const QUEUE_EVENTS = [pendingActionEvents.queueAction, pendingActionEvents.startAction, writeActions.resumeChecks]
+
+function * queueAction (plan) {
+  const [action] = yield call(createActions, [plan])
   yield put(pendingActionEvents.queueAction(action))
   if (action.kind === 'removeWant') yield call(offerUndo, action)
   yield call(commitWriteState)
@@ -38,21 +37,18 @@ function * startWrite (planWrite, { payload }) {
   if (!plan) return
   const summary = yield select(selectReleaseSummary, plan.releaseId)
   if (plan.errorCode || !summary) return yield call(notifyFailure, { errorCode: ERROR_CODES.notFound, ...plan })
-
-  const createRandomId = yield getContext('createRandomId')
-  const release = createSummaryRecord(summary)
-  yield call(queueAction, { id: createRandomId(), folderId: null, instanceId: null, ...plan, release })
+  yield call(queueAction, { ...plan, release: createSummaryRecord(summary) })
 }
 
 function * retryAction ({ payload: { id } }) {
   const action = yield select(selectAction, id)
-  if (action?.state === 'failed') yield call(queueAction, { ...action, isRetry: true })
+  if (action?.state === 'failed') yield call(queueAction, planRetry(action))
 }
 
-// The action's attempts remain, so a later write still waits for their outcome.
-function * dismissAction ({ payload: { id } }) {
-  if ((yield select(selectAction, id))?.state !== 'failed') return
-  yield put(pendingActionEvents.removeAction({ id }))
+// The actions' attempts remain, so a later write still waits for their outcome.
+function * dismissActions ({ payload: { ids } }) {
+  const failedIds = new Set((yield select(selectFailedActions)).map(action => action.id))
+  yield put(pendingActionEvents.removeActions({ ids: ids.filter(id => failedIds.has(id)) }))
   yield call(commitWriteState)
 }
 
@@ -64,8 +60,7 @@ function * settleOnListChanges () {
   const selectLists = state => [selectStoredTables(state).collectionItems, selectStoredTables(state).wantItems]
   while (true) {
     const lists = yield select(selectLists)
-    yield call(discardEditsOfRemovedCopies)
-    yield call(runOptionalTask, settleByStoredLists)
+    yield all([call(runOptionalTask, discardEditsOfRemovedItems), call(runOptionalTask, settleByStoredLists)])
     yield call(waitForState, state => !areArraysEqual(selectLists(state), lists))
   }
 }
@@ -80,11 +75,13 @@ export function * watchWrites () {
     takeEvery(writeActions.removeCopy, runOptionalTask, startWrite, planRemoveCopy),
     takeEvery(writeActions.editCopy, runOptionalTask, startWrite, planEditCopy),
     takeEvery(writeActions.addWant, runOptionalTask, startWrite, planAddWant),
+    takeEvery(writeActions.editWant, runOptionalTask, startWrite, planEditWant),
     takeEvery(writeActions.removeWant, runOptionalTask, startWrite, planRemoveWant),
     takeEvery(writeActions.retryAction, runOptionalTask, retryAction),
-    takeEvery(writeActions.dismissAction, runOptionalTask, dismissAction),
+    takeEvery(writeActions.dismissActions, runOptionalTask, dismissActions),
     takeEvery(syncActions.finishListRead, runOptionalTask, settleAfterListRead),
-    takeLeadingPerRelease([pendingActionEvents.queueAction, writeActions.resumeChecks], runReleaseQueue),
+    takeLeadingPerRelease(QUEUE_EVENTS, runReleaseQueue),
+    call(watchBulkWrites),
     call(settleOnListChanges),
     call(resumeChecks)
   ])

@@ -3,17 +3,19 @@
 import { call, getContext, select } from 'redux-saga/effects'
 
 import { selectPendingActions } from '#core/entities/list-selectors.js'
+import { applyConfirmation } from '#core/entities/pending-action-slice.js'
 import { createRecentWrites } from '#core/entities/recent-writes.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { commitChanges } from '#core/repository/sagas.js'
 import { getNowMs, getTimestamp } from '#core/runtime/effects.js'
+import { createDraftChanges } from './draft-writes.js'
 import { selectAttempts, selectReleaseAttempts } from './selectors.js'
 import { UNANSWERED_WINDOW_MS, findOverlappingAttempts } from './settlement.js'
 
-/** Returns the changes that make the stored actions equal to those in the store, without `removedId`. */
-function createActionTableChanges ({ state, removedId }) {
+/** Returns the changes that make the stored actions equal to those in the store, after `confirmation`. */
+function createActionTableChanges ({ state, confirmation }) {
   const storedActions = selectStoredTables(state).pendingActions
-  const actions = selectPendingActions(state).filter(action => action.id !== removedId)
+  const actions = applyConfirmation(selectPendingActions(state), confirmation)
   const actionIds = new Set(actions.map(action => action.id))
   return {
     removedIds: [...storedActions.keys()].filter(id => !actionIds.has(id)),
@@ -23,17 +25,20 @@ function createActionTableChanges ({ state, removedId }) {
 
 /**
  * Commits `createChanges(state)` together with the current pending actions, so that a commit that a full disk
- * refused is made up for by the next. Changed list items become recent writes. `removedId` is a confirmed action.
+ * refused is made up for by the next. Changed list items become recent writes. Beside a change set, `createChanges`
+ * may return a `confirmation` and the `copiesByDraftId` that were added.
  */
-export function * commitWriteState (createChanges = () => ({}), { removedId } = {}) {
+export function * commitWriteState (createChanges = () => ({})) {
   const writtenAt = yield call(getTimestamp)
   yield call(commitChanges, state => {
-    const changes = createChanges(state)
-    const { removedIds, changedActions } = createActionTableChanges({ state, removedId })
+    const { confirmation, copiesByDraftId, ...changes } = createChanges(state)
+    const { removedIds, changedActions } = createActionTableChanges({ state, confirmation })
+    const { removedIds: removedDraftIds, changedDrafts } = createDraftChanges({ state, changes, copiesByDraftId })
     const recentWrites = createRecentWrites({ changes, writtenAt })
     return {
-      remove: { ...changes.remove, pendingActions: removedIds },
-      upsert: { ...changes.upsert, pendingActions: changedActions, recentWrites }
+      remove: { ...changes.remove, pendingActions: removedIds, drafts: removedDraftIds },
+      upsert: { ...changes.upsert, pendingActions: changedActions, drafts: changedDrafts, recentWrites },
+      confirmation
     }
   })
 }

@@ -28,6 +28,8 @@ const ERROR_MESSAGES = {
   [ERROR_CODES.notFound]: 'Discogs couldn’t find the record, folder or list.',
   [ERROR_CODES.limitExceeded]: `Sleevecase holds at most ${formatCount(MAX_LIST_ITEM_COUNT)} items per list.`,
   [ERROR_CODES.catalogueRejected]: 'Discogs didn’t accept a value in the request.',
+  [ERROR_CODES.folderNameTaken]: 'Another folder already has that name.',
+  [ERROR_CODES.folderNotEmpty]: 'The folder still holds records on Discogs.',
   [ERROR_CODES.rateLimited]: BUSY_MESSAGE,
   [ERROR_CODES.catalogueBusy]: BUSY_MESSAGE,
   [ERROR_CODES.catalogueUnavailable]: 'Discogs isn’t answering properly.',

@@ -4,16 +4,20 @@ import { selectFolders, selectWantItems } from '#core/entities/list-selectors.js
 import { selectReleaseSummary } from '#core/releases/selectors.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
+import { isolateText } from '#core/text/direction.js'
 import { writeActions } from '#core/writes/actions.js'
 import { selectUnsettledActions } from '#core/writes/selectors.js'
 
+import { describeBulkRefusal } from './bulk-writes.js'
 import { formatQuantity } from './counts.js'
+import { DRAFT_DESCRIPTION_BUILDERS } from './draft-notifications.js'
 import { getErrorMessage } from './error-messages.js'
+import { describeFinishedWrite } from './folders.js'
 import { getFolderName, joinParts } from './labels.js'
 import { selectOutcomeText } from './writes.js'
 
 function describeAddedCopy ({ releaseId, folderId }, state) {
-  const title = `Added to ${getFolderName({ folders: selectFolders(state), folderId })}`
+  const title = `Added to ${isolateText(getFolderName({ folders: selectFolders(state), folderId }))}`
   if (!selectWantItems(state).has(releaseId)) return { title }
   const button = { label: 'Take off wantlist', actions: [writeActions.removeWant({ releaseId })] }
   return { title, message: 'It is still on your wantlist.', button }
@@ -47,15 +51,20 @@ function describeFailedSync ({ errorCode }, state) {
 }
 
 const DESCRIPTION_BUILDERS = {
+  ...DRAFT_DESCRIPTION_BUILDERS,
   copyAdded: describeAddedCopy,
   copyRemoved: () => ({ title: 'Removed from your collection' }),
   copyEdited: () => ({ title: 'Changes saved' }),
   wantAdded: () => ({ title: 'Added to your wantlist' }),
+  wantEdited: () => ({ title: 'Changes saved' }),
   wantsRemoved: describeRemovedWants,
   writeFailed: describeFailedWrite,
+  bulkRefused: describeBulkRefusal,
+  folderWriteFinished: describeFinishedWrite,
   syncFailed: describeFailedSync,
   storageFailed: ({ errorCode }) => ({ title: 'Storage problem', message: getErrorMessage(errorCode) }),
   cacheCleared: () => ({ title: 'Cache cleared' }),
+  shareFailed: () => ({ title: 'Couldn’t open the share sheet' }),
   exportFailed: () => ({ title: 'Export didn’t finish', message: 'The file couldn’t be saved or shared.' })
 }
 

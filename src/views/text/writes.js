@@ -2,11 +2,12 @@
 
 import { MAX_RATING } from '@sleevecase/common/limits.js'
 
-import { isWantlistAction } from '#core/entities/assignments.js'
+import { getWantChanges, isEditAction, isWantlistAction } from '#core/entities/assignments.js'
 import { getFieldValue } from '#core/entities/fields.js'
-import { selectCopyFields, selectFields, selectFolders, selectWantItems } from '#core/entities/list-selectors.js'
+import { selectCopyFields, selectFields, selectFolders } from '#core/entities/list-selectors.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
+import { isolateText } from '#core/text/direction.js'
 import { SAFE_TEXT_LENGTH } from '#core/writes/attempts.js'
 
 import { formatQuantity } from './counts.js'
@@ -19,23 +20,25 @@ const TITLES = {
   removeCollection: { rejected: 'Not removed from your collection', unconfirmed: 'Removal of copy not confirmed' },
   editCollection: { rejected: 'Changes to your copy not saved', unconfirmed: 'Changes to your copy not confirmed' },
   addWant: { rejected: 'Not added to your wantlist', unconfirmed: 'Add to wantlist not confirmed' },
+  editWant: { rejected: 'Changes to your want not saved', unconfirmed: 'Changes to your want not confirmed' },
   removeWant: { rejected: 'Not removed from your wantlist', unconfirmed: 'Removal from wantlist not confirmed' }
 }
 const CLEARED_VALUE = 'Cleared'
 
 const formatRating = rating => rating > 0 ? `${rating} of ${MAX_RATING}` : CLEARED_VALUE
 
+function getWrittenChanges (action) {
+  if (action.kind === 'addWant') return getWantChanges(action)
+  return action.kind === 'addCollection' ? { ...action.changes, folderId: action.folderId } : action.changes ?? {}
+}
+
 /** Returns a `{ label, value }` row for each value that `action` writes. */
 export function selectWrittenValues (state, action) {
-  const { kind, changes, notes, rating: wantRating } = action
-  if (kind === 'addWant') {
-    const rows = [{ label: 'Notes', value: notes }, { label: 'Rating', value: wantRating && formatRating(wantRating) }]
-    return rows.filter(({ value }) => value)
-  }
-  const { folderId, rating, fieldValues = [] } = (kind === 'addCollection' ? action : changes) ?? {}
+  const { folderId, notes, rating, fieldValues = [] } = getWrittenChanges(action)
   const getFieldName = fieldId => selectFields(state).find(({ id }) => id === fieldId)?.name ?? 'Deleted field'
   return [
     folderId !== undefined && { label: 'Folder', value: getFolderName({ folders: selectFolders(state), folderId }) },
+    notes !== undefined && { label: 'Notes', value: notes || CLEARED_VALUE },
     rating !== undefined && { label: 'Rating', value: formatRating(rating) },
     ...fieldValues.map(({ fieldId, value }) => ({ label: getFieldName(fieldId), value: value || CLEARED_VALUE }))
   ].filter(Boolean)
@@ -48,16 +51,15 @@ export function selectCopyDescription (state, { instanceId }) {
   if (!item) return 'This copy is no longer in your collection.'
   const folderName = getFolderName({ folders: selectFolders(state), folderId: item.folderId })
   const mediaCondition = getFieldValue(item, selectCopyFields(state).mediaCondition)
-  return joinParts([`The copy in ${folderName}`, mediaCondition, `added ${formatDate(item.dateAdded)}`])
+  return joinParts([`The copy in ${isolateText(folderName)}`, mediaCondition, `added ${formatDate(item.dateAdded)}`])
 }
 
-// Part of an edit or of a restored want may be saved already, so the title names only what is not.
+// Part of an edit may be saved already, so the title names only what is not.
 function selectTitle (state, action) {
-  const { kind, releaseId, changes, isUnconfirmed } = action
-  const isItemStored = changes || (kind === 'addWant' && !isUnconfirmed && selectWantItems(state).has(releaseId))
-  const labels = isItemStored ? selectWrittenValues(state, action).map(({ label }) => label) : []
+  const { kind, changes, isUnconfirmed } = action
+  const labels = isEditAction(action) && changes ? selectWrittenValues(state, action).map(({ label }) => label) : []
   if (labels.length === 0) return TITLES[kind][isUnconfirmed ? 'unconfirmed' : 'rejected']
-  return `${labels.join(', ')} not ${isUnconfirmed ? 'confirmed' : 'saved'}`
+  return `${joinParts(labels, ', ')} not ${isUnconfirmed ? 'confirmed' : 'saved'}`
 }
 
 function getUnconfirmedMessage (action) {

@@ -13,7 +13,7 @@ import { selectAttempts, selectUnsavedChanges, selectUnsettledActions } from '#c
 import { LATE_APPLY_WINDOW_MS, UNANSWERED_WINDOW_MS } from '#core/writes/settlement.js'
 import { assertListsMatchCatalogue, readAppLists } from '#test/support/app-fixture.js'
 import {
-  ADD_REQUESTS, NEW_RELEASE_ID, WRITES, createWritableAppFixture, retryFailedAction, runWrite
+  ADD_REQUESTS, NEW_RELEASE_ID, WRITES, createWritableAppFixture, dismissFailedActions, retryFailedAction, runWrite
 } from '#test/support/writes.js'
 
 const startWritableApp = createWritableAppFixture()
@@ -22,7 +22,6 @@ const listOutcomes = app =>
   app.select(selectUnsettledActions).map(action => action.isUnconfirmed ? 'unknown' : 'rejected')
 const listFolderCounts = app => app.select(selectFolders).map(folder => folder.count)
 const countChecks = app => app.network.requests.filter(({ url }) => url.startsWith('/collection/releases/')).length
-const dismissAction = app => app.dispatch(writeActions.dismissAction(app.select(selectFailedActions)[0]))
 const editNote = (value, changes) =>
   writeActions.editCopy({ instanceId: 70, changes: { fieldValues: [{ fieldId: 3, value }], ...changes } })
 
@@ -123,7 +122,7 @@ const RETRIES = {
   Retry: retryFailedAction,
   'another tap on add': app => runWrite(app, WRITES.addCollection),
   'Dismiss and another add' (app) {
-    dismissAction(app)
+    dismissFailedActions(app)
     return runWrite(app, WRITES.addCollection)
   }
 }

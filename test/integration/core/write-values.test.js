@@ -5,14 +5,14 @@ import { test } from 'node:test'
 
 import { MAX_LIST_ITEM_COUNT } from '@sleevecase/common/limits.js'
 
-import { selectCollectionItems, selectFailedActions } from '#core/entities/list-selectors.js'
+import { selectCollectionItems } from '#core/entities/list-selectors.js'
 import { LIST_LAG_MS } from '#core/entities/recent-writes.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { selectCurrentNotification } from '#core/notifications/selectors.js'
 import { notificationActions } from '#core/notifications/slice.js'
 import { repositoryActions } from '#core/repository/actions.js'
 import { writeActions } from '#core/writes/actions.js'
-import { selectAttempts, selectUnsavedChanges } from '#core/writes/selectors.js'
+import { selectAttempts, selectUnsavedChanges, selectUnsavedWantChanges } from '#core/writes/selectors.js'
 import { assertListsMatchCatalogue } from '#test/support/app-fixture.js'
 import {
   NEW_RELEASE_ID, WRITES, createWritableAppFixture, listFailures, retryFailedAction, runWrite
@@ -85,8 +85,8 @@ test('a restored want whose note was cut is shown, and its action keeps the whol
   const notes = 'x'.repeat(300)
   await runWrite(app, writeActions.addWant({ releaseId: NEW_RELEASE_ID, notes }))
   assertListsMatchCatalogue(context)
-  const [action] = app.select(selectFailedActions)
-  assert.deepEqual([action.error, action.notes], ['textChanged', notes])
+  assert.deepEqual(listFailures(app), [{ kind: 'editWant', error: 'textChanged' }])
+  assert.deepEqual(app.select(selectUnsavedWantChanges, NEW_RELEASE_ID), { notes })
 })
 
 test('a note is saved after its folder was deleted on the website', async t => {

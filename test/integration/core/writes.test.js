@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import {
-  selectCollectionItems, selectFailedActions, selectFolders, selectIsWritePending, selectSummaries, selectWantItems
+  selectCollectionItems, selectFolders, selectIsWritePending, selectSummaries, selectWantItems
 } from '#core/entities/list-selectors.js'
 import { selectCurrentNotification } from '#core/notifications/selectors.js'
 import { selectReleaseSummary } from '#core/releases/selectors.js'
@@ -10,7 +10,7 @@ import { syncActions } from '#core/sync/slice.js'
 import { writeActions } from '#core/writes/actions.js'
 import { COLLECTION_PAGES, WANTLIST_PAGES, assertListsMatchCatalogue, readAppLists } from '#test/support/app-fixture.js'
 import {
-  NEW_RELEASE_ID, WRITES, createWritableAppFixture, listFailures, retryFailedAction, runWrite
+  NEW_RELEASE_ID, WRITES, createWritableAppFixture, dismissFailedActions, listFailures, retryFailedAction, runWrite
 } from '#test/support/writes.js'
 
 const startWritableApp = createWritableAppFixture()
@@ -151,7 +151,8 @@ test('a write that a kill interrupts is listed as failed until it is dismissed',
   assert.deepEqual(listFailures(app), [{ kind: 'addWant', error: 'interrupted' }])
   assert.equal(app.select(selectWantItems).has(NEW_RELEASE_ID), false)
 
-  await runWrite(app, writeActions.dismissAction({ id: app.select(selectFailedActions)[0].id }))
+  dismissFailedActions(app)
+  await app.waitForIdle()
   await app.restart()
   assert.deepEqual(listFailures(app), [])
 })

@@ -1,23 +1,32 @@
 // Changes that Discogs rejected or has not confirmed, each with what Retry would write.
 
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 
 import { selectCanWrite } from '#core/account/selectors.js'
 import { writeActions } from '#core/writes/actions.js'
+import { bulkActions } from '#core/writes/bulk-slice.js'
 import { selectUnsettledActions } from '#core/writes/selectors.js'
 import { spacing } from '#styles/metrics.js'
-import { ButtonRow } from '#views/components/button.jsx'
-import { FieldRow, Note, Section } from '#views/components/section.jsx'
+import { Button, ButtonRow } from '#views/components/button.jsx'
+import { Divider, FieldRow, Note, Section } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
 import { useFailureToastDismissal } from '#views/hooks/use-failure-toast-dismissal.js'
+import { BulkProgress } from '#views/layouts/bulk-progress.jsx'
+import { ConfirmSheet } from '#views/sheets/confirm-sheet.jsx'
+import { useSheet } from '#views/sheets/use-sheet.js'
+import { formatCount, formatQuantity } from '#views/text/counts.js'
+import { joinParts } from '#views/text/labels.js'
 import { selectCopyDescription, selectOutcomeText, selectWrittenValues } from '#views/text/writes.js'
+
+const PAGE_ENTRY_COUNT = 10
 
 function areRowsEqual (firstRows, secondRows) {
   return firstRows.length === secondRows.length && firstRows.every((row, index) => shallowEqual(row, secondRows[index]))
 }
 
-function ActionEntry ({ action }) {
+function ActionEntry ({ action, retryVariant }) {
   const { id, state: actionState, release, isUnconfirmed } = action
   const dispatch = useDispatch()
   const { title, message } = useSelector(state => selectOutcomeText(state, action), shallowEqual)
@@ -25,17 +34,17 @@ function ActionEntry ({ action }) {
   const writtenValues = useSelector(state => selectWrittenValues(state, action), areRowsEqual)
   const isRunning = actionState === 'queued'
   const canRetry = useSelector(selectCanWrite) && !isRunning
-  const dismissAction = () => dispatch(writeActions.dismissAction({ id }))
+  const dismissAction = () => dispatch(writeActions.dismissActions({ ids: [id] }))
   const retryAction = () => dispatch(writeActions.retryAction({ id }))
   const buttons = [
     { label: 'Dismiss', isDisabled: isRunning, onPress: dismissAction },
-    { label: 'Retry', variant: 'primary', isDisabled: !canRetry, onPress: retryAction }
+    { label: 'Retry', variant: retryVariant, isDisabled: !canRetry, onPress: retryAction }
   ]
   return (
     <View style={styles.entry}>
       <View accessible>
         <Text variant='secondaryBold' color={isUnconfirmed ? 'warning' : 'error'}>{title}</Text>
-        <Text variant='secondary'>{`${release.title} · ${release.artistCredit}`}</Text>
+        <Text variant='secondary'>{joinParts([release.title, release.artistCredit])}</Text>
         {copyDescription !== '' && <Note>{copyDescription}</Note>}
       </View>
       {writtenValues.map((row, index) => <FieldRow key={index} {...row} />)}
@@ -45,11 +54,46 @@ function ActionEntry ({ action }) {
   )
 }
 
+function GroupButtons ({ ids }) {
+  const dispatch = useDispatch()
+  const { openSheet } = useSheet()
+  const canWrite = useSelector(selectCanWrite)
+  const retryActions = () => dispatch(bulkActions.retryActions({ ids }))
+  const confirmDismissal = () => openSheet(
+    <ConfirmSheet
+      title={`Dismiss ${formatQuantity(ids.length, 'change')}?`}
+      message='They leave this list and are not sent again.'
+      confirmLabel='Dismiss'
+      onConfirm={() => dispatch(writeActions.dismissActions({ ids }))}
+    />
+  )
+  const buttons = [
+    { label: 'Dismiss all', onPress: confirmDismissal },
+    { label: `Retry all ${formatCount(ids.length)}`, variant: 'primary', isDisabled: !canWrite, onPress: retryActions }
+  ]
+  return (
+    <View style={styles.groupButtons}>
+      <ButtonRow buttons={buttons} />
+      <Divider />
+    </View>
+  )
+}
+
 function ActionGroup ({ title, actions }) {
+  const [shownCount, setShownCount] = useState(PAGE_ENTRY_COUNT)
   if (actions.length === 0) return null
+
+  const failedIds = actions.filter(action => action.state === 'failed').map(({ id }) => id)
+  const hasGroupButtons = failedIds.length > 1
+  const moreCount = Math.min(actions.length - shownCount, PAGE_ENTRY_COUNT)
+  const showMore = () => setShownCount(shownCount + PAGE_ENTRY_COUNT)
   return (
     <Section title={title} gap={spacing.lg}>
-      {actions.map(action => <ActionEntry key={action.id} action={action} />)}
+      {hasGroupButtons && <GroupButtons ids={failedIds} />}
+      {actions.slice(0, shownCount).map(action => (
+        <ActionEntry key={action.id} action={action} retryVariant={hasGroupButtons ? 'secondary' : 'primary'} />
+      ))}
+      {moreCount > 0 && <Button label={`Show ${moreCount} more`} onPress={showMore} />}
     </Section>
   )
 }
@@ -59,6 +103,7 @@ export function UnsettledActionsSection () {
   useFailureToastDismissal()
   return (
     <>
+      <BulkProgress />
       <ActionGroup title='Changes not saved' actions={actions.filter(action => !action.isUnconfirmed)} />
       <ActionGroup title='Changes not confirmed' actions={actions.filter(action => action.isUnconfirmed)} />
     </>

@@ -90,7 +90,7 @@ function retryFailedActions ({ app }) {
 function dismissFailedActions ({ app, account }) {
   for (const action of app.select(selectFailedActions)) {
     account.writeLog.recordDismissal(action)
-    app.dispatch(writeActions.dismissAction(action))
+    app.dispatch(writeActions.dismissActions({ ids: [action.id] }))
   }
 }
 

@@ -1,0 +1,92 @@
+// Which bulk action is sent next, and how far the runs are.
+
+import { selectCanWrite } from '#core/account/selectors.js'
+import { selectBusyUntilMs } from '#core/api/selectors.js'
+import { selectFailedActions, selectPendingActions, selectQueuedActions } from '#core/entities/list-selectors.js'
+import { isActionActive } from '#core/entities/pending-action-slice.js'
+import { createAccountSelector } from '#core/runtime/memoization.js'
+import { MIN_CALL_INTERVAL_MS } from './bulk-slice.js'
+import { countCatalogueCalls } from './steps.js'
+
+// Two keep the catalogue's rate limit in use. Beside prefetch, a third would wait past the backend's deadline.
+const MAX_CONCURRENT_ACTION_COUNT = 2
+
+export const selectBulkWrites = state => state.bulkWrites
+
+const selectIsPaused = state => !selectCanWrite(state) || selectBusyUntilMs(state) !== null
+
+const selectActiveActions = createAccountSelector(
+  [selectPendingActions],
+  actions => actions.filter(action => action.run && isActionActive(action))
+)
+
+export const selectStoppedActions = createAccountSelector(
+  [selectPendingActions],
+  actions => actions.filter(action => action.state === 'stopped')
+)
+
+export const selectUnsentCount = state => selectActiveActions(state).length + selectStoppedActions(state).length
+
+/** The actions of one release keep their order. The newest run goes first, so a short one waits for no long one. */
+const selectNextWaitingAction = createAccountSelector(
+  [selectActiveActions, selectQueuedActions],
+  (actions, queuedActions) => {
+    const blockedReleaseIds = new Set(queuedActions.map(action => action.releaseId))
+    const readyActions = []
+    for (const action of actions) {
+      if (!blockedReleaseIds.has(action.releaseId)) readyActions.push(action)
+      blockedReleaseIds.add(action.releaseId)
+    }
+    const newestRunId = readyActions.at(-1)?.run.id
+    return readyActions.find(action => action.run.id === newestRunId)
+  }
+)
+
+/** The waiting action that can be queued now, or undefined. */
+export function selectStartableAction (state) {
+  const runningCount = selectQueuedActions(state).filter(action => action.run).length
+  const canStart = runningCount < MAX_CONCURRENT_ACTION_COUNT && !selectIsPaused(state)
+  return canStart ? selectNextWaitingAction(state) : undefined
+}
+
+function getOperation (runs) {
+  const [{ operation }] = runs
+  return runs.every(run => run.operation === operation) ? operation : 'mixed'
+}
+
+function estimateRemainingSeconds ({ actions, callIntervalMs }) {
+  const callCount = actions.reduce((sum, action) => sum + countCatalogueCalls(action), 0)
+  return Math.ceil(callCount * Math.max(callIntervalMs, MIN_CALL_INTERVAL_MS) / 1000)
+}
+
+function createProgress (bulkWrites, activeActions, stoppedActions, failedActions, isPaused) {
+  const { runs, savedCount, unchangedCount, isStopped, stopErrorCode, callIntervalMs } = bulkWrites
+  const failedCount = failedActions.filter(action => runs.some(({ id }) => id === action.run?.id)).length
+  const counts = { savedCount, failedCount, unchangedCount }
+  if (activeActions.length > 0) {
+    const activeStatus = isPaused ? 'paused' : 'running'
+    return {
+      ...counts,
+      status: isStopped ? 'stopping' : activeStatus,
+      operation: getOperation([...runs, activeActions[0].run]),
+      remainingCount: activeActions.length,
+      remainingSeconds: estimateRemainingSeconds({ actions: activeActions, callIntervalMs })
+    }
+  }
+  const hasSummary = savedCount + failedCount + unchangedCount > 0
+  // The summary of a later run precedes the reminder of a stopped one.
+  if (stoppedActions.length > 0 && (isStopped || !hasSummary)) {
+    const operation = getOperation(runs.concat(stoppedActions.map(action => action.run)))
+    return { ...counts, status: 'stopped', operation, remainingCount: stoppedActions.length, errorCode: stopErrorCode }
+  }
+  return hasSummary ? { ...counts, status: 'finished', operation: getOperation(runs), remainingCount: 0 } : null
+}
+
+/**
+ * Null, or `{ status, operation, savedCount, failedCount, unchangedCount, remainingCount }`. The status is 'running',
+ * 'paused' or 'stopping', each with `remainingSeconds`; 'stopped', with `errorCode`; or 'finished'.
+ */
+export const selectBulkProgress = createAccountSelector(
+  [selectBulkWrites, selectActiveActions, selectStoppedActions, selectFailedActions, selectIsPaused],
+  createProgress
+)
