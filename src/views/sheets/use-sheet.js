@@ -7,7 +7,10 @@ export const SheetContext = createContext(null)
 /** Read by the open sheet: `{ isClosing, onClosed }`. */
 export const SheetStateContext = createContext(null)
 
-/** Returns `{ openSheet(element), closeSheet() }`. A new sheet replaces the open one. */
+/**
+ * Returns `{ openSheet(element), pushSheet(element), closeSheet() }`. Inside a sheet, `openSheet` replaces that sheet,
+ * `pushSheet` covers it and keeps its state, and `closeSheet` closes it together with those that cover it.
+ */
 export function useSheet () {
   return useContext(SheetContext)
 }

@@ -26,7 +26,7 @@ export const SORT_LABELS = {
   priceDrop: 'Price drop'
 }
 
-export const FILTER_LABELS = {
+const FILTER_LABELS = {
   format: 'Format',
   genre: 'Genre',
   style: 'Style',

@@ -1,0 +1,38 @@
+// The frame of the form that edits one copy or one want. Leaving with unsaved changes asks first.
+
+import { Button } from '#views/components/button.jsx'
+import { FormHeading } from '#views/components/form-heading.jsx'
+import { Notice } from '#views/components/notice.jsx'
+import { useDiscardGuard } from '#views/hooks/use-discard-guard.jsx'
+import { useFailureToastDismissal } from '#views/hooks/use-failure-toast-dismissal.js'
+import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
+
+import { ConnectivityNotice } from './connectivity-notice.jsx'
+import { ScreenHeader } from './screen-header.jsx'
+import { BottomBar, Screen, ScrollContent } from './screen.jsx'
+
+const RESTORED_MESSAGE = 'Discogs hasn’t confirmed it, so it is filled in again here.'
+
+/** `isRestored` is true when the form opened with the values of a failed edit. */
+export function EditScreen ({ title, release, offlineEffect, isEdited, isRestored, canSave, onSave, children }) {
+  const { goBack } = useAppNavigation()
+  const requestClose = useDiscardGuard({ hasChanges: isEdited })
+  useFailureToastDismissal()
+
+  function saveAndClose () {
+    onSave()
+    goBack()
+  }
+  return (
+    <Screen avoidsKeyboard>
+      <ConnectivityNotice effect={offlineEffect} />
+      <ScreenHeader title={title} leadingButton={{ icon: 'close', label: 'Cancel editing', onPress: requestClose }} />
+      <ScrollContent>
+        {release && <FormHeading release={release} />}
+        {isRestored && <Notice color='warning' title='Your last edit' message={RESTORED_MESSAGE} />}
+        {children}
+      </ScrollContent>
+      <BottomBar><Button variant='primary' label='Save' isDisabled={!canSave} onPress={saveAndClose} /></BottomBar>
+    </Screen>
+  )
+}
