@@ -35,9 +35,14 @@ function groupByValues (keys, getValues = splitFacetKey) {
 }
 
 function findRepeatedIndexes (keys) {
-  const counts = new Map()
-  keys.forEach(key => counts.set(key, (counts.get(key) ?? 0) + 1))
-  return [...keys.keys()].filter(index => counts.get(keys[index]) > 1)
+  const firstIndexesByKey = new Map()
+  const repeatedIndexes = new Set()
+  for (let index = 0; index < keys.length; index++) {
+    const firstIndex = firstIndexesByKey.get(keys[index])
+    if (firstIndex === undefined) firstIndexesByKey.set(keys[index], index)
+    else repeatedIndexes.add(firstIndex).add(index)
+  }
+  return Array.from(repeatedIndexes)
 }
 
 // A release without a master is an album of its own. Master ids and release ids overlap, hence the sign.

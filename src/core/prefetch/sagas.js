@@ -8,7 +8,7 @@ import { selectCanRunBackgroundRequests } from '#core/account/selectors.js'
 import { api } from '#core/api/api.js'
 import { getBackendNowMs, sendRequest } from '#core/api/request.js'
 import { OUTAGE_ACTIONS, connectionActions } from '#core/api/slice.js'
-import { selectSummaries } from '#core/entities/list-selectors.js'
+import { selectIsBulkRunActive, selectSummaries } from '#core/entities/list-selectors.js'
 import {
   selectAreDeferredTablesLoaded, selectCurrency, selectHasSynced, selectStoredTables
 } from '#core/entities/selectors.js'
@@ -40,7 +40,12 @@ function selectCanPrefetch (state) {
   return selectHasSynced(state) && selectCanRunBackgroundRequests(state) && selectAreDeferredTablesLoaded(state)
 }
 
-const selectIsQueuingDue = state => selectDueChecks(state).length > 0 && !selectIsSyncing(state)
+// The releases that a bulk run writes are checked together when it ends. The check after a sync does not wait.
+function selectIsQueuingDue (state) {
+  const dueChecks = selectDueChecks(state)
+  const hasDueCheck = selectIsBulkRunActive(state) ? dueChecks.includes(null) : dueChecks.length > 0
+  return hasDueCheck && !selectIsSyncing(state)
+}
 
 function selectDueReleaseIds (state) {
   const { summaries } = selectStoredTables(state)
