@@ -66,7 +66,6 @@ function * checkUntilSettled (write) {
   yield put(folderActions.startChecks())
   const windowTask = yield fork(sleep, UNANSWERED_WINDOW_MS)
   for (let retryIndex = 0; ; retryIndex++) {
-    yield call(waitForState, selectCanWrite)
     const outcome = yield call(runOptionalTask, checkWrite, { write, mayStillApply: windowTask.isRunning() })
     if (outcome) {
       yield cancel(windowTask)
@@ -74,6 +73,7 @@ function * checkUntilSettled (write) {
     }
     yield call(sleep, getBackoffDelayMs({ ...CHECK_BACKOFF, retryIndex }))
     if (retryIndex > 0) yield join(windowTask)
+    yield call(waitForState, selectCanWrite)
   }
 }
 
