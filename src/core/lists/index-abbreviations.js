@@ -2,45 +2,43 @@
 
 const MAX_LENGTH = 3
 const YEAR_PATTERN = /^\d{4}s?$/
-const SEPARATOR_PATTERN = /[^\p{L}\p{M}\p{N}]/gu
+const WORD_PATTERN = /\p{N}+|[\p{L}\p{M}]+/gu
 
-function splitCharacters (label) {
-  return Array.from(label.replace(SEPARATOR_PATTERN, '') || label)
+const splitWords = label => label.match(WORD_PATTERN) ?? [label.trim()]
+const splitCharacters = label => Array.from(splitWords(label).join(''))
+const truncateText = text => Array.from(text).slice(0, MAX_LENGTH).join('')
+const createPlainText = label => truncateText(splitWords(label).join(''))
+
+/** Returns the initial of `label`, followed by its parts from the first that the most similar other label lacks. */
+function createDistinctText ({ label, otherLabels, splitParts }) {
+  const parts = splitParts(label)
+  const findDifference = otherParts => parts.findIndex((part, index) => part !== otherParts[index])
+  const differenceIndex = Math.max(...otherLabels.map(splitParts).map(findDifference))
+  return differenceIndex > 0 && truncateText(splitCharacters(label)[0] + parts.slice(differenceIndex).join(''))
 }
 
-function createPlainText (label) {
-  return YEAR_PATTERN.test(label) ? label.slice(2) : splitCharacters(label).slice(0, MAX_LENGTH).join('')
-}
-
-function getCommonPrefixLength (characterLists) {
-  const [firstList] = characterLists
-  const index = firstList.findIndex((character, index) => characterLists.some(list => list[index] !== character))
-  return index === -1 ? firstList.length : index
-}
-
-/** Returns the initial with the first characters that differ from `similarLabels`, and with the last characters. */
-function listDistinguishingTexts ({ label, similarLabels }) {
-  const characters = splitCharacters(label)
-  const prefixLength = Math.max(1, getCommonPrefixLength(similarLabels.map(splitCharacters)))
-  const differingPart = characters.slice(prefixLength, prefixLength + MAX_LENGTH - 1)
-  const lastPart = characters.slice(1).slice(1 - MAX_LENGTH)
-  if (differingPart.length === 0) return [createPlainText(label)]
-  return [differingPart, lastPart].map(part => characters[0] + part.join(''))
+/** In order of preference. */
+function listCandidates ({ label, otherLabels }) {
+  return [
+    createDistinctText({ label, otherLabels, splitParts: splitWords }),
+    createPlainText(label),
+    createDistinctText({ label, otherLabels, splitParts: splitCharacters })
+  ].filter(Boolean)
 }
 
 /**
  * Returns "70s" for "1970s", "19" for "2019", "Jaz" for "Jazz", and "F1" and "F12" for "Folder 1" and "Folder 12".
- * A label that has no unused abbreviation gets a number.
+ * A name without an unused abbreviation gets a number. Years a century apart differ only by their position.
  */
 export function abbreviateLabels (labels) {
   const plainTexts = labels.map(createPlainText)
-  const listSimilarLabels = text => labels.filter((label, index) => plainTexts[index] === text)
-  const usedTexts = new Set(plainTexts.filter(text => listSimilarLabels(text).length === 1))
+  const isUnique = text => plainTexts.indexOf(text) === plainTexts.lastIndexOf(text)
+  const usedTexts = new Set(plainTexts.filter(isUnique))
 
   return labels.map((label, index) => {
-    const similarLabels = listSimilarLabels(plainTexts[index])
-    if (similarLabels.length === 1) return plainTexts[index]
-    let text = listDistinguishingTexts({ label, similarLabels }).find(candidate => !usedTexts.has(candidate))
+    if (YEAR_PATTERN.test(label)) return label.slice(2)
+    if (isUnique(plainTexts[index])) return plainTexts[index]
+    let text = listCandidates({ label, otherLabels: labels }).find(candidate => !usedTexts.has(candidate))
     for (let number = index + 1; text === undefined || usedTexts.has(text); number++) text = String(number)
     usedTexts.add(text)
     return text

@@ -31,3 +31,12 @@ test('the folder sort is indexed by header and the date sort by year', () => {
   assert.deepEqual(describeScrollIndex(summaries, { sortField: 'dateAdded' }), ['2019 0', '2026 1'])
   assert.deepEqual(describeScrollIndex(summaries, { sortField: 'value' }), [])
 })
+
+test('the sort by original year is indexed by the master\'s decade, and each entry counts its rows', () => {
+  const masters = new Map([[5, { originalYear: 1959 }]])
+  const rows = [{ masterId: 5, year: 2015 }, { year: 1970 }, { year: 1979 }].map(release => ({ release }))
+  assert.deepEqual(createScrollIndex({ rows, sortField: 'originalYear', masters }), [
+    { label: '1950s', rowIndex: 0, rowCount: 1 },
+    { label: '1970s', rowIndex: 1, rowCount: 2 }
+  ])
+})

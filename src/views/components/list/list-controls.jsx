@@ -9,7 +9,7 @@ import { selectCollectionItems, selectFolders } from '#core/entities/list-select
 import { spacing } from '#styles/metrics.js'
 import { Chip } from '#views/components/chip.jsx'
 import { SearchField } from '#views/components/text-field.jsx'
-import { createFolderOptions, PickerSheet } from '#views/sheets/picker-sheet.jsx'
+import { FolderPickerSheet } from '#views/sheets/folder-picker-sheet.jsx'
 import { SortSheet } from '#views/sheets/sort-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
 import { getFolderName } from '#views/text/labels.js'
@@ -22,19 +22,20 @@ import { MissingDataNote } from './missing-data-note.jsx'
 export const DEFAULT_CONTROLS_HEIGHT = 94
 // Below this width, Collection's chips fit only with a shorter folder label.
 const MIN_FULL_LABEL_WIDTH = 375
+const ALL_FOLDERS_LABEL = 'All folders'
 
 function FolderChip ({ view, updateView }) {
   const { openSheet } = useSheet()
   const itemCount = useSelector(state => selectCollectionItems(state).size)
-  const folders = [{ id: ALL_FOLDER_ID, name: 'All folders', count: itemCount }, ...useSelector(selectFolders)]
-  const folderName = getFolderName({ folders, folderId: view.folderId })
+  const folders = useSelector(selectFolders)
   const isActive = view.folderId !== ALL_FOLDER_ID
+  const folderName = isActive ? getFolderName({ folders, folderId: view.folderId }) : ALL_FOLDERS_LABEL
   const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH
 
   function openPicker () {
-    const options = createFolderOptions(folders)
+    const extraOptions = [{ value: ALL_FOLDER_ID, label: ALL_FOLDERS_LABEL, count: itemCount }]
     const selectFolder = folderId => updateView({ folderId })
-    openSheet(<PickerSheet title='Folder' options={options} value={view.folderId} onChange={selectFolder} />)
+    openSheet(<FolderPickerSheet value={view.folderId} extraOptions={extraOptions} onChange={selectFolder} />)
   }
   return (
     <Chip
