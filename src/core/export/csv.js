@@ -1,17 +1,17 @@
-// CSV in the columns of Discogs' own collection export, followed by the price columns.
+// CSV in the columns of Discogs' own collection export, followed by the prices and by the columns of each list.
 
 import { lightFormat } from 'date-fns/lightFormat'
 import Papa from 'papaparse'
 
 import { getFieldValue } from '#core/entities/fields.js'
-import { selectCopyFields, selectFolders } from '#core/entities/list-selectors.js'
-import { selectPrices } from '#core/entities/selectors.js'
+import { selectCopyFields, selectFields, selectFolders } from '#core/entities/list-selectors.js'
+import { selectPrices, selectTargetPrices } from '#core/entities/selectors.js'
 import { LIST_TABLES } from '#core/lists/list-tables.js'
-import { createListSelector } from '#core/lists/selectors.js'
 import { splitIntoChunks } from '#core/runtime/arrays.js'
-import { formatFormats, formatVariant, joinDistinct } from '#core/text/release-text.js'
+import { formatFormats, joinDistinct, listVariants } from '#core/text/release-text.js'
+import { selectExportEntries } from './selectors.js'
 
-const COLUMN_TITLES = [
+const SHARED_TITLES = [
   'Catalog#', 'Artist', 'Title', 'Label', 'Format', 'Rating', 'Released', 'release_id', 'CollectionFolder',
   'Date Added', 'Collection Media Condition', 'Collection Sleeve Condition', 'Collection Notes',
   'Price', 'Price Basis', 'Currency', 'Price Date'
@@ -21,33 +21,75 @@ const BYTE_ORDER_MARK = '\ufeff'
 const LINE_BREAK = '\r\n'
 // Papa's default pattern misses multi-line cells, leading spaces and the full-width operators of some locales.
 const FORMULA_PATTERN = /^(?:[\t\r]|\s*[=+\-@＝＋－＠])/
-const ROW_OPTIONS = { columns: COLUMN_TITLES, header: false, newline: LINE_BREAK, escapeFormulae: FORMULA_PATTERN }
-const CHUNK_ROW_COUNT = 400
+// A spreadsheet may also split at these, and would evaluate a formula that follows one.
+const OTHER_DELIMITER_PATTERN = /[;\t]/
+const CSV_OPTIONS = {
+  newline: LINE_BREAK,
+  escapeFormulae: FORMULA_PATTERN,
+  quotes: cell => OTHER_DELIMITER_PATTERN.test(cell)
+}
+const CHUNK_ROW_COUNT = 100
 
 function formatTime (isoTime) {
   return lightFormat(new Date(isoTime), 'yyyy-MM-dd HH:mm:ss')
 }
 
-function getSummaryCells ({ id, title, artistCredit, year, labels, formats }) {
+function createUniqueTitle (baseTitle, usedTitles) {
+  const isUsed = title => usedTitles.some(usedTitle => usedTitle.toLowerCase() === title.toLowerCase())
+  let title = baseTitle
+  for (let suffix = 2; isUsed(title); suffix++) title = `${baseTitle} (${suffix})`
+  return title
+}
+
+/** Returns a Map of each Field to the title of its column. */
+function selectFieldTitles (state) {
+  const { mediaCondition, sleeveCondition, notes } = selectCopyFields(state)
+  const sharedTitlesByField = new Map([
+    [mediaCondition, 'Collection Media Condition'],
+    [sleeveCondition, 'Collection Sleeve Condition'],
+    [notes, 'Collection Notes']
+  ])
+  const titlesByField = new Map()
+  for (const field of selectFields(state)) {
+    const usedTitles = [...SHARED_TITLES, ...titlesByField.values()]
+    const title = sharedTitlesByField.get(field) ?? createUniqueTitle(`Collection ${field.name.trim()}`, usedTitles)
+    titlesByField.set(field, title)
+  }
+  return titlesByField
+}
+
+function selectCollectionColumns (state) {
+  const titlesByField = selectFieldTitles(state)
+  const folderNamesById = new Map(selectFolders(state).map(({ id, name }) => [id, name]))
+  function getCells (item) {
+    const cells = { CollectionFolder: folderNamesById.get(item.folderId) }
+    for (const [field, title] of titlesByField) cells[title] = getFieldValue(item, field)
+    return cells
+  }
+  return { titles: [...titlesByField.values()], getCells }
+}
+
+function selectWantlistColumns (state) {
+  function getCells ({ releaseId, notes }) {
+    const target = selectTargetPrices(state).get(releaseId)
+    return { 'Collection Notes': notes, 'Target Price': target?.amount.toFixed(2), 'Target Currency': target?.currency }
+  }
+  return { titles: ['Target Price', 'Target Currency'], getCells }
+}
+
+const COLUMN_SELECTORS = { collection: selectCollectionColumns, wantlist: selectWantlistColumns }
+
+function getEntryCells ({ item, release: { id, title, artistCredit, year, labels, formats } }) {
   return {
     'Catalog#': joinDistinct(labels.map(label => label.catno), ', '),
     Artist: artistCredit,
     Title: title,
     Label: joinDistinct(labels.map(label => label.name), ', '),
-    Format: joinDistinct([formatFormats(formats), formatVariant(formats)], ', '),
-    Released: year || null,
-    release_id: id
-  }
-}
-
-function selectCopyCells (state, item) {
-  const { mediaCondition, sleeveCondition, notes } = selectCopyFields(state)
-  return {
+    Format: joinDistinct([formatFormats(formats), listVariants(formats).join(' · ')], ', '),
     Rating: item.rating || null,
-    CollectionFolder: selectFolders(state).find(folder => folder.id === item.folderId)?.name,
-    'Collection Media Condition': getFieldValue(item, mediaCondition),
-    'Collection Sleeve Condition': getFieldValue(item, sleeveCondition),
-    'Collection Notes': getFieldValue(item, notes)
+    Released: year || null,
+    release_id: id,
+    'Date Added': formatTime(item.dateAdded)
   }
 }
 
@@ -64,21 +106,17 @@ function selectPriceCells (state, { listType, item }) {
   }
 }
 
-function selectRow (state, { listType, entry: { item, release: summary } }) {
-  return {
-    ...getSummaryCells(summary),
-    'Date Added': formatTime(item.dateAdded),
-    ...(listType === 'collection' ? selectCopyCells(state, item) : { 'Collection Notes': item.notes }),
-    ...selectPriceCells(state, { listType, item })
-  }
-}
-
 /** Yields the file in chunks, so that a caller can return to the event loop between them. Rows are in artist order. */
 export function * generateCsvChunks (state, listType) {
-  yield BYTE_ORDER_MARK + Papa.unparse([COLUMN_TITLES])
-  const { rows: sortedEntries } = createListSelector()(state, { listType, sortField: 'artist', sortDirection: 'asc' })
-  for (const entries of splitIntoChunks(sortedEntries, CHUNK_ROW_COUNT)) {
-    const rows = entries.map(entry => selectRow(state, { listType, entry }))
-    yield LINE_BREAK + Papa.unparse(rows, ROW_OPTIONS)
+  const listColumns = COLUMN_SELECTORS[listType](state)
+  const columns = [...new Set([...SHARED_TITLES, ...listColumns.titles])]
+  const createRow = entry => ({
+    ...getEntryCells(entry),
+    ...listColumns.getCells(entry.item),
+    ...selectPriceCells(state, { listType, item: entry.item })
+  })
+  yield BYTE_ORDER_MARK + Papa.unparse([columns], CSV_OPTIONS)
+  for (const entries of splitIntoChunks(selectExportEntries(state, { listType }), CHUNK_ROW_COUNT)) {
+    yield LINE_BREAK + Papa.unparse(entries.map(createRow), { ...CSV_OPTIONS, columns, header: false })
   }
 }

@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import Papa from 'papaparse'
 
 import { generateCsvChunks } from '#core/export/csv.js'
-import { addPrices, createState } from '#test/support/store-state.js'
+import { addPrices, applyTableChanges, createState } from '#test/support/store-state.js'
 
 const HEADER = '\ufeffCatalog#,Artist,Title,Label,Format,Rating,Released,release_id,CollectionFolder,Date Added,' +
   'Collection Media Condition,Collection Sleeve Condition,Collection Notes,Price,Price Basis,Currency,Price Date'
@@ -34,7 +34,7 @@ const state = addPrices(createState([
       { dateAdded: LOCAL_TIME }
     ]
   },
-  { id: 2, artists: ['Кино'], year: null, want: { dateAdded: LOCAL_TIME, notes: 'Mono only' } }
+  { id: 2, artists: ['Кино'], year: null, want: { dateAdded: LOCAL_TIME, notes: 'Mono only', rating: 3 } }
 ]), [
   { releaseId: 1, lowest: 8, suggested: 20, suggestionsByCondition: { 'Mint (M)': 29.2307 }, fetchedAt: LOCAL_TIME },
   { releaseId: 2, lowest: 5.5, suggested: 12, fetchedAt: LOCAL_TIME }
@@ -50,9 +50,55 @@ test('the collection export has a byte order mark and one row per copy', () => {
   ])
 })
 
-test('the wantlist export has the notes and the lowest price', () => {
-  const expectedRow = ',Кино,Title 2,,Vinyl,,,2,,2020-11-12 12:24:52,,,Mono only,5.50,lowest,USD,2020-11-12 12:24:52'
-  assert.equal(createCsv(state, 'wantlist'), `${HEADER}\r\n${expectedRow}`)
+test('the wantlist export has the rating, the notes, the lowest price and the target in its own currency', () => {
+  const targetPrices = [{ releaseId: 2, amount: 4, currency: 'EUR', updatedAt: LOCAL_TIME }]
+  assert.deepEqual(createCsv(applyTableChanges(state, { upsert: { targetPrices } }), 'wantlist').split('\r\n'), [
+    `${HEADER},Target Price,Target Currency`,
+    ',Кино,Title 2,,Vinyl,3,,2,,2020-11-12 12:24:52,,,Mono only,5.50,lowest,USD,2020-11-12 12:24:52,4.00,EUR'
+  ])
+})
+
+/** Returns the title and the cell of each column that holds a field of `namesById`. */
+function exportFields (namesById) {
+  const fields = Object.entries(namesById)
+    .map(([id, name]) => ({ id: Number(id), name, type: 'textarea', position: Number(id), options: [] }))
+  const copies = [{ fieldValues: fields.map(({ id }) => ({ fieldId: id, value: `value ${id}` })) }]
+  const csvText = createCsv(applyTableChanges(createState([{ id: 1, copies }]), { upsert: { fields } }))
+  assert.ok(csvText.startsWith(HEADER))
+  const [titles, cells] = Papa.parse(csvText).data
+  return titles.map((title, index) => [title, cells[index]]).filter(([, cell]) => cell.startsWith('value'))
+}
+
+test('a renamed Notes field and custom fields follow the existing columns', () => {
+  assert.deepEqual(exportFields({ 9: 'Remarks', 10: 'Price Paid', 11: ' Shelf, "row" ' }), [
+    ['Collection Remarks', 'value 9'], ['Collection Price Paid', 'value 10'], ['Collection Shelf, "row"', 'value 11']
+  ])
+})
+
+test('a field that is named like another column or like a formula gets a distinct text title', () => {
+  const namesById = { 10: 'notes', 11: 'Notes (2)', 12: 'Media Condition', 13: 'Price', 14: 'Price', 15: '=1+1' }
+  assert.deepEqual(exportFields(namesById), [
+    ['Collection notes (2)', 'value 10'],
+    ['Collection Notes (2) (2)', 'value 11'],
+    ['Collection Media Condition (2)', 'value 12'],
+    ['Collection Price', 'value 13'],
+    ['Collection Price (2)', 'value 14'],
+    ['Collection =1+1', 'value 15']
+  ])
+})
+
+test('a cell with a semicolon or a tab is quoted, so that no delimiter exposes a formula', () => {
+  for (const title of ['a;=1+1', 'a\t=1+1']) {
+    assert.ok(createCsv(createState([{ id: 1, title }])).includes(`"${title}"`))
+  }
+})
+
+test('right-to-left text gets no direction control, and a catalogue number no no-break space', () => {
+  const formats = [{ name: 'Vinyl', qty: 1, descriptions: [], text: 'أحمر' }]
+  const release = { id: 1, artists: ['فيروز'], labels: [{ name: 'صوت لبنان', catno: 'VDL 31-7405' }], formats }
+  const [row] = Papa.parse(createCsv(createState([release])), { header: true }).data
+  const expectedCells = ['VDL 31-7405', 'فيروز', 'صوت لبنان', 'Vinyl, أحمر']
+  assert.deepEqual([row['Catalog#'], row.Artist, row.Label, row.Format], expectedCells)
 })
 
 test('an empty list exports only the header', () => {
