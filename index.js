@@ -12,16 +12,20 @@ import { createCameraPermission } from '#platform/camera-permission.js'
 import { connectivity } from '#platform/connectivity.js'
 import { createCrashReporter } from '#platform/crash-reporter.js'
 import { deviceInfo } from '#platform/device-info.js'
+import { filePicker } from '#platform/file-picker.js'
 import { fileSharing } from '#platform/file-sharing.js'
 import { fileSystem } from '#platform/file-system.js'
 import { extractPalette } from '#platform/palette.js'
 import { preferences } from '#platform/preferences.js'
+import { printer } from '#platform/printer.js'
 import { purchases } from '#platform/purchases.js'
 import { createRandomId } from '#platform/random-id.js'
 import { clearRendererCaches } from '#platform/renderer-caches.js'
 import { secureStore } from '#platform/secure-store.js'
 import { computeSha256 } from '#platform/sha256.js'
 import { createSqlDriver } from '#platform/sql-driver.js'
+import { renderReport } from '#views/documents/report.js'
+import { renderWantlistText } from '#views/documents/wantlist-text.js'
 import { Root } from '#views/root.jsx'
 // Metro selects the .ios or .android file only for a relative specifier without an extension.
 import { BarcodeCamera } from './src/platform/barcode-camera'
@@ -51,6 +55,10 @@ const services = {
   purchases,
   diagnostics: createCrashReporter({ dsn: sentryDsn }),
   fileSharing,
+  filePicker,
+  printer,
+  renderReport,
+  renderWantlistText,
   deviceInfo
 }
 

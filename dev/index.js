@@ -12,14 +12,18 @@ import { preferences } from '#platform/preferences.js'
 import { createRandomId } from '#platform/random-id.js'
 import { clearRendererCaches } from '#platform/renderer-caches.js'
 import { computeSha256 } from '#platform/sha256.js'
+import { renderReport } from '#views/documents/report.js'
+import { renderWantlistText } from '#views/documents/wantlist-text.js'
 import { Root } from '#views/root.jsx'
 import { AuthView, clearAuthStorage } from './services/auth-view.jsx'
 import { BarcodeCamera } from './services/barcode-camera.jsx'
 import { cameraPermission } from './services/camera-permission.js'
 import { deviceInfo } from './services/device-info.js'
 import { diagnostics } from './services/diagnostics.js'
+import { filePicker } from './services/file-picker.js'
 import { fileSharing } from './services/file-sharing.js'
 import { fileSystem, startFileWorker } from './services/file-system.js'
+import { printer } from './services/printer.js'
 import { purchases } from './services/purchases.js'
 import { secureStore } from './services/secure-store.js'
 import { connectSqlWorker } from './services/sql-driver.js'
@@ -44,6 +48,10 @@ const services = {
   purchases,
   diagnostics,
   fileSharing,
+  filePicker,
+  printer,
+  renderReport,
+  renderWantlistText,
   deviceInfo
 }
 

@@ -8,6 +8,7 @@ import { importCatalogueDump } from './mirror.js'
 import { addControlRoutes } from './routes/controls.js'
 import { addCatalogueProxy, CATALOGUE_PREFIX, closeBlockedConnection, markAsDeviceRoute } from './routes/network.js'
 import { addPageRoutes } from './routes/pages.js'
+import { addPrinterRoute } from './routes/printer.js'
 
 // The main demo account's details and prices take about a minute at this rate.
 const DEMO_REQUESTS_PER_MINUTE = 2400
@@ -57,6 +58,7 @@ export async function startServers ({
     backend.register(async app => {
       app.addHook('onRoute', markAsDeviceRoute)
       app.register(addPageRoutes)
+      app.register(addPrinterRoute)
       app.register(addControlRoutes, { catalogue, accounts })
       app.register(bundleRoutes)
     })

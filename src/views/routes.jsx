@@ -22,6 +22,7 @@ import { ImageViewerPage } from './pages/release/image-viewer-page.jsx'
 import { ReleasePage } from './pages/release/release-page.jsx'
 import { ScannerPage } from './pages/scanner/scanner-page.jsx'
 import { SearchPage } from './pages/search/search-page.jsx'
+import { ReportPage } from './pages/settings/report-page.jsx'
 import { SettingsPage } from './pages/settings/settings-page.jsx'
 import { WantlistPage } from './pages/wantlist-page.jsx'
 
@@ -44,7 +45,8 @@ const ROUTES = [
   { path: PATHS.pressings, element: <PressingsPage /> },
   { path: PATHS.images, element: <ImageViewerPage />, handle: { isModal: true } },
   { path: PATHS.scanner, element: <ScannerPage />, handle: { isModal: true } },
-  { path: PATHS.settings, element: <SettingsPage /> }
+  { path: PATHS.settings, element: <SettingsPage /> },
+  { path: PATHS.report, element: <ReportPage />, handle: { isModal: true } }
 ]
 
 // A transition would let arriving details delay the response to a tap.

@@ -2,6 +2,8 @@
 
 import { createHash, randomUUID } from 'node:crypto'
 
+import { renderReport } from '#views/documents/report.js'
+import { renderWantlistText } from '#views/documents/wantlist-text.js'
 import { createFakeFileSystem } from './file-system.js'
 import { createFakeKeyValueStore } from './key-value-store.js'
 
@@ -62,6 +64,10 @@ export function createFakeServices () {
     diagnostics: createFakeDiagnostics(),
     fileSystem: createFakeFileSystem(),
     fileSharing: createFakeFileSharing(),
+    filePicker: { pickTextFile: async () => null },
+    printer: { printToFile: async () => '/printed.pdf', deletePrintedFiles: async () => {} },
+    renderReport,
+    renderWantlistText,
     purchases: { isUnlocked: async () => true, buy: async () => true, restore: async () => true },
     deviceInfo: { getAppVersion: () => '1.0.0', getFreeByteCount: async () => 64 * 1024 ** 3 },
     createRandomId: () => randomUUID(),

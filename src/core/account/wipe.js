@@ -17,6 +17,7 @@ export function * wipeAccount () {
     call([yield getContext('imageCache'), 'clear']),
     call(yield getContext('clearRendererCaches')),
     call([yield getContext('fileSharing'), 'deleteSharedFiles']),
+    call([yield getContext('printer'), 'deletePrintedFiles']),
     call(yield getContext('clearAuthStorage')),
     call([yield getContext('preferenceStorage'), 'removeAccountValues'])
   ]

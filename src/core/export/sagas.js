@@ -1,29 +1,85 @@
-// Writes a list as CSV and opens the share sheet. Works offline.
+// Shares a list as CSV, the wantlist as text, or the insurance report. Works offline, one export at a time.
+// The documents' wording comes from the services `renderWantlistText` and `renderReport`.
 
-import { lightFormat } from 'date-fns/lightFormat'
-import { call, getContext, put, select, takeLeading } from 'redux-saga/effects'
+import { call, getContext, put, race, select, take, takeLeading } from 'redux-saga/effects'
 
+import { selectAreDeferredTablesLoaded, selectHasSynced, selectProfile } from '#core/entities/selectors.js'
 import { notificationActions } from '#core/notifications/slice.js'
-import { getNowMs, yieldToEventLoop } from '#core/runtime/effects.js'
-
-import { exportActions } from './actions.js'
+import { runStorageOperation } from '#core/repository/storage-errors.js'
+import { getNowMs, getTimestamp, waitForState } from '#core/runtime/effects.js'
+import { APP_ERROR_CODES } from '#core/runtime/errors.js'
+import { joinInSteps, runSteps } from '#core/runtime/stepwise.js'
+import { reportError } from '#core/runtime/supervision.js'
 import { generateCsvChunks } from './csv.js'
+import { shareFile } from './files.js'
+import { buildReport } from './report.js'
+import { selectExportEntries } from './selectors.js'
+import { exportActions } from './slice.js'
 
-function * exportList ({ payload: { listType } }) {
+// Android copies a shared text, as UTF-16 and more than once, through a 1 MB buffer that the whole process shares.
+export const MAX_SHARED_TEXT_LENGTH = 50_000
+
+function * exportList ({ listType }) {
+  const text = yield call(runSteps, joinInSteps(generateCsvChunks(yield select(), listType)))
+  yield call(shareFile, { contentName: listType, extension: 'csv', text })
+}
+
+function * shareWantlist () {
+  const fileSharing = yield getContext('fileSharing')
+  const renderWantlistText = yield getContext('renderWantlistText')
+  const text = yield call(runSteps, renderWantlistText({
+    entries: yield select(selectExportEntries, { listType: 'wantlist' }),
+    username: (yield select(selectProfile)).username,
+    isComplete: yield select(selectHasSynced),
+    createdAt: yield call(getTimestamp)
+  }))
+  if (text.length <= MAX_SHARED_TEXT_LENGTH) yield call(runStorageOperation, () => fileSharing.shareText({ text }))
+  else yield call(shareFile, { contentName: 'wantlist', extension: 'txt', text })
+}
+
+function * printDocument ({ html, pageSize }) {
+  const printer = yield getContext('printer')
+  const abortController = new AbortController()
+  const { signal } = abortController
   try {
-    const chunks = []
-    for (const chunk of generateCsvChunks(yield select(), listType)) {
-      chunks.push(chunk)
-      yield call(yieldToEventLoop)
-    }
-    const fileSharing = yield getContext('fileSharing')
-    const fileName = `sleevecase-${listType}-${lightFormat(yield call(getNowMs), 'yyyy-MM-dd')}.csv`
-    yield call([fileSharing, fileSharing.shareTextFile], { fileName, mimeType: 'text/csv', text: chunks.join('') })
-  } catch {
-    yield put(notificationActions.showNotification({ type: 'exportFailed' }))
+    return yield call(runStorageOperation, () => printer.printToFile({ html, pageSize, signal }))
+  } finally {
+    abortController.abort()
   }
 }
 
+function * shareReport ({ folderId, ownerName }) {
+  const renderReport = yield getContext('renderReport')
+  const nowMs = yield call(getNowMs)
+  const report = yield call(runSteps, buildReport(yield select(), { folderId, ownerName, nowMs }))
+  const document = yield call(runSteps, renderReport(report))
+  const sourcePath = yield call(printDocument, document)
+  yield call(shareFile, { contentName: 'report', extension: 'pdf', sourcePath })
+}
+
+function * shareReportUnlessCancelled (options) {
+  yield race([call(shareReport, options), take(exportActions.cancelReport)])
+}
+
+const EXPORT_SAGAS = {
+  [exportActions.exportList.type]: exportList,
+  [exportActions.shareWantlist.type]: shareWantlist,
+  [exportActions.shareReport.type]: shareReportUnlessCancelled
+}
+
+function * runExport ({ type, payload }) {
+  yield put(exportActions.setRunning({ isRunning: true }))
+  try {
+    yield call(waitForState, selectAreDeferredTablesLoaded)
+    yield call(EXPORT_SAGAS[type], payload)
+  } catch (error) {
+    // reportError has already told the user about a full disk.
+    const isDiskFull = (yield call(reportError, error)) === APP_ERROR_CODES.storageFull
+    if (!isDiskFull) yield put(notificationActions.showNotification({ type: 'exportFailed' }))
+  }
+  yield put(exportActions.setRunning({ isRunning: false }))
+}
+
 export function * watchExport () {
-  yield takeLeading(exportActions.exportList, exportList)
+  yield takeLeading(Object.keys(EXPORT_SAGAS), runExport)
 }

@@ -1,6 +1,19 @@
+// The export commands, and whether one is running.
+
 import { createSlice } from '@reduxjs/toolkit'
 
-const slice = createSlice({ name: 'export', initialState: {}, reducers: {} })
-
-export const exportActions = slice.actions
-export const exportReducer = slice.reducer
+export const { actions: exportActions, reducer: exportReducer } = createSlice({
+  name: 'export',
+  initialState: { isRunning: false },
+  reducers: {
+    /** Takes `{ listType }`. */
+    exportList () {},
+    shareWantlist () {},
+    /** Takes `{ folderId, ownerName }`. */
+    shareReport () {},
+    cancelReport () {},
+    setRunning (state, { payload: { isRunning } }) {
+      state.isRunning = isRunning
+    }
+  }
+})

@@ -19,7 +19,8 @@ export const PATHS = {
   pressings: '/masters/:masterId',
   artist: '/artists/:artistId',
   scanner: '/scanner',
-  settings: '/settings'
+  settings: '/settings',
+  report: '/settings/report'
 }
 
 export const TABS = [

@@ -11,6 +11,7 @@ export function resetDevice () {
     networkState: { type: 'wifi', isConnected: true, details: { isConnectionExpensive: false } },
     requestedRoutes: [],
     sentryEnvelopes: [],
+    sharedTexts: [],
     camera: {
       permissionStatus: 'not-determined',
       permissionStatusAfterPrompt: 'authorized',

@@ -65,7 +65,15 @@ async function getColors (uri, { fallback }) {
     : { platform: 'android', dominant: '#12355B', average: '#445566', vibrant: '#F2C14E', ...missingSwatches }
 }
 
+async function printToFileAsync () {
+  const path = '/app/Caches/Print/0F8FAD5B.pdf'
+  device.files.set(path, Buffer.from('%PDF-'))
+  return { uri: `file://${path}`, numberOfPages: 1 }
+}
+
 export const expoModules = {
+  ExpoDocumentPicker: { getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })) },
+  ExpoPrint: { printToFileAsync: jest.fn(printToFileAsync) },
   ExpoSharing: { shareAsync: jest.fn(async () => {}) },
   ExpoSplashScreen: { preventAutoHideAsync: async () => true, hide: jest.fn() },
   ExpoSQLite: {

@@ -36,6 +36,11 @@ const ReactNativeFs = {
     const existingBytes = device.files.get(path) ?? Buffer.alloc(0)
     writeBytes(path, Buffer.concat([existingBytes, Buffer.from(base64, 'base64')]))
   },
+  async moveFile (sourcePath, targetPath) {
+    assertExists(sourcePath)
+    writeBytes(targetPath, device.files.get(sourcePath))
+    device.files.delete(sourcePath)
+  },
   async unlink (rootPath) {
     assertExists(rootPath)
     for (const path of listPaths(rootPath)) device.files.delete(path)
@@ -72,7 +77,23 @@ const RNSentry = {
   captureEnvelope: async base64 => { device.sentryEnvelopes.push(Buffer.from(base64, 'base64').toString()) }
 }
 
+const ActionSheetManager = {
+  showShareActionSheetWithOptions ({ message }, onError, onClose) {
+    device.sharedTexts.push(message)
+    onClose(true, 'com.apple.UIKit.activity.Mail')
+  }
+}
+
+const ShareModule = {
+  async share ({ message }) {
+    device.sharedTexts.push(message)
+    return { action: 'sharedAction' }
+  }
+}
+
 export const turboModules = {
+  ActionSheetManager,
+  ShareModule,
   ReactNativeFs,
   RNAsyncStorage,
   RNKeychainManager,

@@ -1,18 +1,17 @@
-// Settings: account and sync, unsettled changes, cache progress, storage, export, diagnostics and sign-out.
+// Settings: account and sync, unsettled changes, cache progress, the user's data, storage, diagnostics and sign-out.
 
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectCollectionItems, selectWantItems } from '#core/entities/list-selectors.js'
 import { selectProfile } from '#core/entities/selectors.js'
-import { exportActions } from '#core/export/actions.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
-import { Button, ButtonRow } from '#views/components/button.jsx'
+import { selectUnsettledActions } from '#core/writes/selectors.js'
+import { Button } from '#views/components/button.jsx'
 import { CacheProgress } from '#views/components/cache-progress.jsx'
 import { FieldRow, Note, Section } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
 import { useServices } from '#views/hooks/use-services.js'
-import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
+import { ConnectivityNotice, selectConnectionProblem } from '#views/layouts/connectivity-notice.jsx'
 import { ScreenHeader } from '#views/layouts/screen-header.jsx'
 import { Screen, ScrollContent } from '#views/layouts/screen.jsx'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
@@ -23,13 +22,21 @@ import { getErrorMessage } from '#views/text/error-messages.js'
 import { DISCLAIMER } from '#views/text/labels.js'
 
 import { CrashReportsSection } from './crash-reports-section.jsx'
+import { DataSection } from './data-section.jsx'
 import { StorageSection } from './storage-section.jsx'
 import { UnsettledActionsSection } from './unsettled-actions-section.jsx'
+
+function SyncFailure ({ errorCode }) {
+  // ConnectivityNotice already names what prevents a sync.
+  const cause = useSelector(selectConnectionProblem) ? '' : ` ${getErrorMessage(errorCode)}`
+  return <Text variant='secondary' color='error'>{`The last sync didn’t finish.${cause}`}</Text>
+}
 
 function AccountSection () {
   const dispatch = useDispatch()
   const profile = useSelector(selectProfile)
   const { syncState, errorCode, lastSyncAt } = useSelector(selectSync)
+  const isPrimary = useSelector(state => selectUnsettledActions(state).length === 0)
   const isSyncing = syncState === 'syncing'
   const requestSync = () => dispatch(syncActions.requestSync())
   return (
@@ -38,29 +45,13 @@ function AccountSection () {
       <FieldRow label='Last sync' value={lastSyncAt && formatDateTime(lastSyncAt)} />
       <FieldRow label='Currency' value={profile?.currency} />
       <Note>The currency follows your Discogs account.</Note>
-      {syncState === 'error' && (
-        <Text variant='secondary' color='error'>{`The last sync didn’t finish. ${getErrorMessage(errorCode)}`}</Text>
-      )}
-      <Button label={isSyncing ? 'Syncing…' : 'Sync now'} isDisabled={isSyncing} onPress={requestSync} />
-    </Section>
-  )
-}
-
-function ExportSection () {
-  const dispatch = useDispatch()
-  const itemCounts = {
-    collection: useSelector(state => selectCollectionItems(state).size),
-    wantlist: useSelector(state => selectWantItems(state).size)
-  }
-  const buttons = Object.entries(itemCounts).map(([listType, itemCount]) => ({
-    label: `Export ${listType}`,
-    isDisabled: itemCount === 0,
-    onPress: () => dispatch(exportActions.exportList({ listType }))
-  }))
-  return (
-    <Section title='Export'>
-      <Note>A CSV file in the columns of Discogs’ own export, with your saved prices.</Note>
-      <ButtonRow buttons={buttons} />
+      {syncState === 'error' && <SyncFailure errorCode={errorCode} />}
+      <Button
+        variant={isPrimary ? 'primary' : 'secondary'}
+        label={isSyncing ? 'Syncing…' : 'Sync now'}
+        isDisabled={isSyncing}
+        onPress={requestSync}
+      />
     </Section>
   )
 }
@@ -78,8 +69,8 @@ export function SettingsPage () {
         <UnsettledActionsSection />
         <AccountSection />
         <CacheProgress />
+        <DataSection />
         <StorageSection />
-        <ExportSection />
         <CrashReportsSection />
         <Section title='About'>
           <FieldRow label='Version' value={deviceInfo.getAppVersion()} />

@@ -1,5 +1,0 @@
-// Export has no state of its own.
-
-import { createAction } from '@reduxjs/toolkit'
-
-export const exportActions = { exportList: createAction('export/exportList') }

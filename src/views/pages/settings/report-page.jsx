@@ -1,0 +1,103 @@
+// Sets up the insurer's PDF report: the owner's name, and the whole collection or one folder.
+
+import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
+import { useEffect, useState } from 'react'
+import { Keyboard } from 'react-native'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectCollectionItems, selectFolders } from '#core/entities/list-selectors.js'
+import { selectHasSynced, selectProfile } from '#core/entities/selectors.js'
+import { MAX_REPORT_COPY_COUNT, selectIsExporting, selectReportScope } from '#core/export/selectors.js'
+import { exportActions } from '#core/export/slice.js'
+import { selectPreference } from '#core/preferences/selectors.js'
+import { preferenceActions } from '#core/preferences/slice.js'
+import { Button } from '#views/components/button.jsx'
+import { Notice } from '#views/components/notice.jsx'
+import { Note } from '#views/components/section.jsx'
+import { SelectField } from '#views/components/select-field.jsx'
+import { TextField } from '#views/components/text-field.jsx'
+import { Text } from '#views/components/text.jsx'
+import { ScreenHeader } from '#views/layouts/screen-header.jsx'
+import { BottomBar, Screen, ScrollContent } from '#views/layouts/screen.jsx'
+import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
+import { formatCopyCount, formatCount } from '#views/text/counts.js'
+import { UNSYNCED_LISTS_NOTE } from '#views/text/labels.js'
+
+const OWNER_NAME_KEY = 'reportOwnerName'
+const MAX_OWNER_NAME_LENGTH = 100
+const LIMIT_MESSAGE = `One report holds at most ${formatCopyCount(MAX_REPORT_COPY_COUNT)}. ` +
+  'Choose a smaller folder, or export the collection as CSV.'
+
+function useFolderOptions () {
+  const copyCount = useSelector(state => selectCollectionItems(state).size)
+  const folders = useSelector(selectFolders).filter(folder => folder.count > 0)
+  return [
+    { value: ALL_FOLDER_ID, label: 'Whole collection', count: copyCount },
+    ...folders.map(({ id, name, count }) => ({ value: id, label: name, count }))
+  ]
+}
+
+function ScopeNotes ({ copyCount, unloadedCount, isTooLarge }) {
+  const hasSynced = useSelector(selectHasSynced)
+  if (isTooLarge) return <Notice title='Too many copies' message={LIMIT_MESSAGE} />
+  const unloadedNote = `This phone has no price yet for ${formatCount(unloadedCount)} of ` +
+    `${formatCopyCount(copyCount)}. The report says so, and its total leaves out what has no price.`
+  return (
+    <>
+      <Note>{`The PDF lists ${formatCopyCount(copyCount)} with pressing, grades and value, and no notes.`}</Note>
+      {!hasSynced && <Text variant='secondary' color='warning'>{UNSYNCED_LISTS_NOTE}</Text>}
+      {unloadedCount > 0 && <Text variant='secondary' color='warning'>{unloadedNote}</Text>}
+    </>
+  )
+}
+
+export function ReportPage () {
+  const dispatch = useDispatch()
+  const { goBack } = useAppNavigation()
+  const folderOptions = useFolderOptions()
+  const [chosenFolderId, setChosenFolderId] = useState(ALL_FOLDER_ID)
+  const folderId = folderOptions.some(({ value }) => value === chosenFolderId) ? chosenFolderId : ALL_FOLDER_ID
+  const scope = useSelector(state => selectReportScope(state, folderId))
+  const username = useSelector(state => selectProfile(state)?.username)
+  const ownerName = useSelector(state => selectPreference(state, OWNER_NAME_KEY) ?? '')
+  const isExporting = useSelector(selectIsExporting)
+  const canCreate = scope.copyCount > 0 && !scope.isTooLarge && !isExporting
+  const setOwnerName = value => dispatch(preferenceActions.setPreference({ key: OWNER_NAME_KEY, value }))
+
+  function createReport () {
+    Keyboard.dismiss()
+    dispatch(exportActions.shareReport({ folderId, ownerName }))
+  }
+
+  useEffect(() => () => { dispatch(exportActions.cancelReport()) }, [dispatch])
+
+  return (
+    <Screen avoidsKeyboard>
+      <ScreenHeader title='Report' leadingButton={{ icon: 'close', label: 'Close', onPress: goBack }} />
+      <ScrollContent>
+        <Text color='textSecondary'>A dated valuation for your insurer, from the prices saved on this phone.</Text>
+        <TextField
+          label='Owner’s name'
+          value={ownerName}
+          placeholder={username}
+          maxLength={MAX_OWNER_NAME_LENGTH}
+          autoCapitalize='words'
+          autoComplete='name'
+          enterKeyHint='done'
+          onChangeText={setOwnerName}
+        />
+        <SelectField label='Records' options={folderOptions} value={folderId} onChange={setChosenFolderId} />
+        <ScopeNotes {...scope} />
+      </ScrollContent>
+      <BottomBar>
+        {isExporting && <Note>A long report can take a minute or more. Closing this screen stops it.</Note>}
+        <Button
+          variant='primary'
+          label={isExporting ? 'Creating PDF…' : 'Create PDF'}
+          isDisabled={!canCreate}
+          onPress={createReport}
+        />
+      </BottomBar>
+    </Screen>
+  )
+}
