@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { readFile } from 'node:fs/promises'
 import { test } from 'node:test'
 
 import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
@@ -135,9 +136,22 @@ test('an expired sign-in returns to Sign-in, from which the saved records can be
   assert.ok(await user.getControl('button', 'Edit copy').isDisabled())
 })
 
+test('a sign-in as a different user says what it would lose, and declining keeps the records', async () => {
+  await user.pressButton('Sign in')
+  await user.authorize({ username: 'empty' })
+  await user.waitForText(`You signed in as empty, but this phone holds the records of ${username}.`)
+  assert.deepEqual(await user.getElement('local-data').allInnerTexts(), ['1 day of value history'])
+  const [download] = await Promise.all([user.page.waitForEvent('download'), user.pressButton('Save a backup first')])
+  assert.equal(JSON.parse(await readFile(await download.path())).username, username)
+  await user.pressButton('Keep these records')
+  await user.pressButton('Browse saved records')
+  await user.waitForCount(accounts[0].collection.length)
+})
+
 test('a different user sees the empty states and none of the previous records', async () => {
   await user.pressButton('Sign in')
   await user.authorize({ username: 'empty' })
+  await user.pressButton('Remove and switch')
   await user.pressButton('Browse collection')
   await user.waitForText('Your collection is empty')
   await user.openTab('Insights')

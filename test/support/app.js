@@ -117,12 +117,13 @@ export async function startTestApp ({
     },
 
     /** Resolves when the account is signed in, before its first sync has finished. */
-    async authorize ({ username = 'collector' } = {}) {
+    async authorize ({ username = 'collector', confirmsSwitch = true } = {}) {
       app.dispatch(accountActions.startSignIn())
       const url = await backend.authorize({ startUrl: app.select(selectSignIn).startUrl, username })
       app.dispatch(accountActions.completeSignIn({ url }))
-      const selectIsExchanging = state => selectSignIn(state).status === 'exchanging'
-      await app.waitForState(state => !selectIsExchanging(state) && selectAccountStatus(state) !== 'loading')
+      await app.waitForState(state => selectSignIn(state).status !== 'exchanging')
+      if (confirmsSwitch) app.dispatch(accountActions.confirmAccountSwitch())
+      await app.waitForState(state => selectAccountStatus(state) !== 'loading')
     },
 
     async signIn (options) {

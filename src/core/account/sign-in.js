@@ -1,10 +1,11 @@
 // The OAuth flow. It stores no account data: the caller first decides whether the previous account's must be wiped.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { call, getContext, put, race, spawn, take } from 'redux-saga/effects'
+import { call, getContext, put, race, select, spawn, take } from 'redux-saga/effects'
 
 import { api, getSignInUrls } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
+import { selectProfile } from '#core/entities/selectors.js'
 import { AppError } from '#core/runtime/errors.js'
 import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
 import { abandonSession, recordSession } from './revocations.js'
@@ -41,17 +42,28 @@ function * requestApproval () {
   return { state, ...parseCallbackUrl(action.payload.url) }
 }
 
+/** Returns whether `profile` may use this phone. Another user's stored data is replaced only with consent. */
+function * confirmProfile (profile) {
+  const storedProfile = yield select(selectProfile)
+  if (!storedProfile || storedProfile.userId === profile.userId) return true
+  yield put(accountActions.requestAccountSwitch({ username: profile.username }))
+  const action = yield take([accountActions.confirmAccountSwitch, accountActions.declineAccountSwitch])
+  return accountActions.confirmAccountSwitch.match(action)
+}
+
+/** Returns null when the user declines to switch accounts. */
 function * requestCredentials () {
   const approval = yield call(requestApproval)
   const { sessionToken } = yield call(sendRequest, api.createSession(approval))
-  let profile
+  let isAccepted = false
   try {
     // Before the first use, because the backend itself ends only a session that was never used.
     yield call(recordSession, sessionToken)
-    profile = yield call(sendRequest, api.getProfile(), { sessionToken, isBackground: true })
-    return { sessionToken, profile }
+    const profile = yield call(sendRequest, api.getProfile(), { sessionToken, isBackground: true })
+    isAccepted = yield call(confirmProfile, profile)
+    return isAccepted ? { sessionToken, profile } : null
   } finally {
-    if (!profile) yield spawn(runOptionalTask, abandonSession, sessionToken)
+    if (!isAccepted) yield spawn(runOptionalTask, abandonSession, sessionToken)
   }
 }
 

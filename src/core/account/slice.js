@@ -8,7 +8,7 @@ import { connectionActions } from '#core/api/slice.js'
 export const SIGN_IN_ERROR_CODES = Object.freeze({ notApproved: 'notApproved', pageFailed: 'pageFailed' })
 
 function createSignInState (status, values) {
-  return { status, startUrl: null, callbackUrl: null, errorCode: null, ...values }
+  return { status, startUrl: null, callbackUrl: null, errorCode: null, username: null, ...values }
 }
 
 export const isSignInRunning = ({ status }) => status !== 'idle' && status !== 'failed'
@@ -33,6 +33,14 @@ export const { actions: accountActions, reducer: accountReducer } = createSlice(
     cancelSignIn (state) {
       if (!isSignInRunning(state.signIn)) return
       state.signIn = createSignInState('failed', { errorCode: SIGN_IN_ERROR_CODES.notApproved })
+    },
+    /** `username` is that of the new account. */
+    requestAccountSwitch (state, { payload: { username } }) {
+      state.signIn = createSignInState('confirmingSwitch', { username })
+    },
+    confirmAccountSwitch () {},
+    declineAccountSwitch (state) {
+      state.signIn = createSignInState('idle')
     },
     signOut () {},
     retryLaunch () {},

@@ -1,11 +1,12 @@
-// Chooses between the screens that precede the routes: Unlock, Welcome, the sign-in page and First Sync.
+// Chooses between the screens that precede the routes: Unlock, Welcome, the sign-in pages and First Sync.
 
 import { useEffect, useState } from 'react'
 import { useSelector } from 'react-redux'
 
-import { selectAccountStatus, selectIsSigningIn } from '#core/account/selectors.js'
+import { selectAccountStatus, selectIsSigningIn, selectSignIn } from '#core/account/selectors.js'
 import { selectHasSynced, selectProfile } from '#core/entities/selectors.js'
 import { selectPurchase } from '#core/purchases/selectors.js'
+import { AccountSwitchPage } from '#views/pages/account/account-switch-page.jsx'
 import { AuthorizationPage } from '#views/pages/account/authorization-page.jsx'
 import {
   NewerDatabasePage, SigningOutPage, SignOutFailurePage, StorageFailurePage
@@ -44,6 +45,7 @@ export function AccountGate ({ onReady }) {
   const userId = useSelector(state => selectProfile(state)?.userId)
   const purchaseStatus = useSelector(state => selectPurchase(state).status)
   const isSigningIn = useSelector(selectIsSigningIn)
+  const isConfirmingSwitch = useSelector(state => selectSignIn(state).status === 'confirmingSwitch')
   const isLoading = accountStatus === 'loading' || purchaseStatus === 'loading'
 
   useEffect(() => {
@@ -55,6 +57,7 @@ export function AccountGate ({ onReady }) {
 
   if (isLoading) return null
   if (purchaseStatus !== 'unlocked') return <UnlockPage />
+  if (isConfirmingSwitch) return <AccountSwitchPage />
   if (isSigningIn) return <AuthorizationPage />
   const StatusPage = STATUS_PAGES[accountStatus]
   return StatusPage ? <StatusPage /> : <AccountPages key={userId} isExpired={accountStatus === 'expired'} />

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { selectLocalDataCounts } from '#core/account/local-data.js'
 import { selectAccountStatus, selectCanWrite, selectSignIn } from '#core/account/selectors.js'
 import { accountActions } from '#core/account/slice.js'
 import { selectCollectionItems, selectFailedActions } from '#core/entities/list-selectors.js'
@@ -10,6 +11,7 @@ import { preferenceActions } from '#core/preferences/slice.js'
 import { selectIsDiagnosticsOn } from '#core/settings/selectors.js'
 import { settingsActions } from '#core/settings/slice.js'
 import { syncActions } from '#core/sync/slice.js'
+import { targetActions } from '#core/targets/actions.js'
 import { writeActions } from '#core/writes/actions.js'
 import {
   COLLECTION_PAGES, assertDeviceWiped, assertListsMatchCatalogue, createAppFixture, listStoredSessionHashes
@@ -117,6 +119,32 @@ test('the previous data is wiped before a different user is signed in', async t 
   assertListsMatchCatalogue({ app, catalogue, username })
 })
 
+for (const [description, leaveQuestion] of Object.entries({
+  declined: app => app.dispatch(accountActions.declineAccountSwitch()),
+  'interrupted by a restart': app => app.restart()
+})) {
+  test(`a switch of accounts that is ${description} loses nothing and ends the new session`, async t => {
+    const context = await startApp(t, ACCOUNT)
+    const { app, backend, addAccount } = context
+    app.dispatch(targetActions.setTargetPrice({ releaseId: 3, amount: 10, currency: 'USD' }))
+    await expireSession(context)
+    const username = addAccount({ collection: [20] })
+    await app.authorize({ username, confirmsSwitch: false })
+    const signIn = app.select(selectSignIn)
+    assert.deepEqual([signIn.status, signIn.username], ['confirmingSwitch', username])
+
+    await leaveQuestion(app)
+    await waitForRevocations(app)
+    assert.deepEqual(await backend.query('SELECT FROM sessions'), [])
+    assert.deepEqual([app.select(selectSignIn).status, app.select(selectAccountStatus)], ['idle', 'expired'])
+    assert.equal(app.services.secureStore.entries.size, 0)
+    assertListsMatchCatalogue(context)
+
+    await app.signIn({ username: context.username, confirmsSwitch: false })
+    assert.equal(app.select(selectLocalDataCounts).targetPriceCount, 1)
+  })
+}
+
 test('sign-out leaves only the diagnostics opt-out, on the device and on the backend', async t => {
   const { app, backend } = await startUsedApp(t)
   const cleanups = CLEANUP_SERVICE_NAMES.map(serviceName => t.mock.method(app.services, serviceName))
@@ -164,6 +192,7 @@ const WIPE_STEPS = {
   'the images': app => [app.imageCache, 'clear'],
   'the renderer caches': app => [app.services, 'clearRendererCaches'],
   'the exported files': app => [app.services.fileSharing, 'deleteSharedFiles'],
+  'the printed files': app => [app.services.printer, 'deletePrintedFiles'],
   'the web view storage': app => [app.services, 'clearAuthStorage'],
   'the preferences': app => [app.services.preferences, 'getAllKeys']
 }

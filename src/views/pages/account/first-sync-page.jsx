@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectProfile } from '#core/entities/selectors.js'
-import { selectCacheProgress, selectCanAnswerOffline } from '#core/prefetch/selectors.js'
+import { selectAwaitedData, selectCacheProgress, selectCanAnswerOffline } from '#core/prefetch/selectors.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
 import { spacing } from '#styles/metrics.js'
@@ -48,6 +48,8 @@ export function FirstSyncPage ({ onBrowse }) {
   const { syncState, errorCode, lastSyncAt, pausedUntilMs } = useSelector(selectSync)
   const { releaseCount, missingCount } = useSelector(selectCacheProgress)
   const canAnswerOffline = useSelector(selectCanAnswerOffline)
+  const isFinished = useSelector(selectAwaitedData) === null
+  const isPaused = Boolean(pausedUntilMs)
   const canBrowse = lastSyncAt !== null
   const hasFailed = !canBrowse && syncState === 'error'
   const message = getStatusMessage({ canAnswerOffline, canBrowse, hasFailed, username })
@@ -59,19 +61,19 @@ export function FirstSyncPage ({ onBrowse }) {
 
   return (
     <Screen>
-      <ConnectivityNotice />
+      {!hasFailed && !isPaused && <ConnectivityNotice />}
       <ScreenHeader title='First sync'><SignOutButton /></ScreenHeader>
       <ScrollContent>
         <Text color='textSecondary'>{message}</Text>
         {hasFailed && <Notice title='Sync didn’t finish' message={getErrorMessage(errorCode)} />}
-        {Boolean(pausedUntilMs) && (
+        {isPaused && (
           <Notice
             color='warning'
             title='Sync paused'
             message='Discogs allows only so many requests a minute. The sync resumes by itself.'
           />
         )}
-        <StatusPanel>
+        <StatusPanel isFinished={isFinished}>
           <ListProgress areListsStored={canBrowse} />
           <ReleaseProgress />
         </StatusPanel>
