@@ -32,6 +32,14 @@ test('the return key submits the name, dismisses the keyboard and uncovers the a
   expect(device.requestedRoutes).not.toContain('POST /folders')
 })
 
+test('the picker shows a failure that follows the closing of the form', async () => {
+  await fireEventAsync.changeText(getNameField(), 'Soul')
+  await fireEventAsync(getNameField(), 'submitEditing')
+  await pressControl('Close')
+  expect(getHeading('Folder')).toBeOnTheScreen()
+  expect(screen.getByText(/^Folder not created\./)).toBeOnTheScreen()
+})
+
 if (Platform.OS === 'android') {
   test('Back asks before it discards a name, and closes one layer at a time', async () => {
     await fireEventAsync.changeText(getNameField(), 'Soul')

@@ -11,7 +11,7 @@ export const isTextTooLong = text => text.length > MAX_NOTES_LENGTH
 
 export const hasFieldErrors = ({ fieldValues = [] }) => fieldValues.some(({ value }) => isTextTooLong(value))
 
-export const hasChanges = changes => Object.keys(changes).length > 0
+export { hasChanges } from './assignments.js'
 
 /** Returns the CopyValues of `values`, which may be a CollectionItem, with the CopyChanges `changes` applied. */
 export function applyCopyChanges ({ values, changes }) {

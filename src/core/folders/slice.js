@@ -1,4 +1,4 @@
-// The one folder write that is running, and its outcome for as long as the form that started it is open.
+// The one folder write that is running, and its outcome for as long as a form is open that shows it.
 
 import { createSlice } from '@reduxjs/toolkit'
 
@@ -29,6 +29,8 @@ const slice = createSlice({
     /** The payload is the FolderWrite merged with its FolderOutcome. */
     finishWrite: (state, { payload }) =>
       ({ ...state, runningWrite: null, isUnconfirmed: false, finishedWrite: state.isFormOpen ? payload : null }),
+    dismissOutcome: state => ({ ...state, finishedWrite: null }),
+    /** Until closeForm, an outcome is kept as `finishedWrite` instead of becoming a notification. */
     openForm: state => ({ ...state, isFormOpen: true }),
     closeForm: state => ({ ...state, isFormOpen: false, finishedWrite: null })
   }

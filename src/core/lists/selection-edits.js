@@ -47,6 +47,16 @@ export function createColumns ({ listType, items, fields }) {
 
 export const isMixed = column => column.countsByValue.size > 1
 
+/**
+ * Returns the input to store when a control reports `value`, or undefined to leave the items unchanged. Deleting a
+ * typed text or deselecting a grade must not clear differing values, which the control has never shown.
+ */
+export function resolveInput ({ column, value }) {
+  const hasEmptyOption = column.field?.type === 'dropdown' && !column.isGrade
+  const isBlank = typeof value === 'string' && value.trim() === ''
+  return isBlank && isMixed(column) && !hasEmptyOption ? undefined : value
+}
+
 /** Returns at most `limit` entries `{ value, count }`, the most frequent first. */
 export function listFrequentValues ({ column, limit }) {
   const entries = Array.from(column.countsByValue, ([value, count]) => ({ value, count }))

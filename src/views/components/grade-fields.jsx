@@ -1,12 +1,11 @@
 // The media and sleeve conditions as one-tap chips. A tap on the chosen grade clears it.
 
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { getFieldValue, mergeFieldValues, partitionFields } from '#core/entities/fields.js'
 import { selectFields } from '#core/entities/list-selectors.js'
-import { splitIntoChunks } from '#core/runtime/arrays.js'
-import { spacing } from '#styles/metrics.js'
+import { MIN_TOUCH_SIZE, spacing } from '#styles/metrics.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 import { EMPTY_VALUE_LABEL } from '#views/text/forms.js'
 import { abbreviateCondition } from '#views/text/labels.js'
@@ -14,18 +13,25 @@ import { abbreviateCondition } from '#views/text/labels.js'
 import { Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 
-// Chips wrap in groups, so that the eight grades form one row or two equal ones.
-const GROUP_SIZE = 4
+const SCALE_GRADE_COUNT = 8
+const MIN_SINGLE_ROW_WIDTH = SCALE_GRADE_COUNT * MIN_TOUCH_SIZE + 2 * spacing.md + 1
+// Above this, "VG+" is wider than MIN_TOUCH_SIZE.
+const MAX_SINGLE_ROW_FONT_SCALE = 1.5
 
-/** The options that are not on the grading scale, such as "Generic", follow it in groups of their own. */
-function groupOptions (options) {
-  const isOnScale = option => abbreviateCondition(option) !== option
-  const otherOptions = options.filter(option => !isOnScale(option))
-  return [...splitIntoChunks(options.filter(isOnScale), GROUP_SIZE), ...splitIntoChunks(otherOptions, GROUP_SIZE)]
+/** Returns false for an option such as "Generic". */
+const isOnScale = option => abbreviateCondition(option) !== option
+
+/** The scale takes one row or two equal ones. The other options start a row of their own. */
+function useChipBasis (option) {
+  const { width, fontScale } = useWindowDimensions()
+  const fitsSingleRow = width >= MIN_SINGLE_ROW_WIDTH && fontScale <= MAX_SINGLE_ROW_FONT_SCALE
+  if (isOnScale(option)) return fitsSingleRow ? '12%' : '24%'
+  return fitsSingleRow ? '32%' : '48%'
 }
 
 function GradeChip ({ option, isSelected, onChange }) {
   const theme = useTheme()
+  const flexBasis = useChipBasis(option)
   const colors = { borderColor: theme.border, backgroundColor: isSelected ? theme.selection : undefined }
   // The chosen chip is not repeatable, so that a double tap sets a grade and does not clear it again.
   return (
@@ -35,7 +41,7 @@ function GradeChip ({ option, isSelected, onChange }) {
       aria-checked={isSelected}
       accessibilityHint={isSelected ? 'Clears the grade' : undefined}
       isRepeatable={!isSelected}
-      style={[styles.chip, colors]}
+      style={[styles.chip, colors, { flexBasis }]}
       onPress={() => onChange(isSelected ? '' : option)}
     >
       <Text variant={isSelected ? 'secondaryBold' : 'secondary'} color={isSelected ? 'surface' : 'text'}>
@@ -47,6 +53,7 @@ function GradeChip ({ option, isSelected, onChange }) {
 
 export function GradeField ({ field, value, placeholder = EMPTY_VALUE_LABEL, onChange }) {
   const theme = useTheme()
+  const options = [...field.options.filter(isOnScale), ...field.options.filter(option => !isOnScale(option))]
   return (
     <View style={styles.field}>
       <View accessible style={styles.labels}>
@@ -55,13 +62,9 @@ export function GradeField ({ field, value, placeholder = EMPTY_VALUE_LABEL, onC
           {value || placeholder}
         </Text>
       </View>
-      <View role='radiogroup' aria-label={field.name} style={[styles.groups, { borderColor: theme.border }]}>
-        {groupOptions(field.options).map(options => (
-          <View key={options[0]} style={styles.group}>
-            {options.map(option => (
-              <GradeChip key={option} option={option} isSelected={option === value} onChange={onChange} />
-            ))}
-          </View>
+      <View role='radiogroup' aria-label={field.name} style={[styles.chips, { borderColor: theme.border }]}>
+        {options.map(option => (
+          <GradeChip key={option} option={option} isSelected={option === value} onChange={onChange} />
         ))}
       </View>
     </View>
@@ -85,13 +88,12 @@ const styles = StyleSheet.create({
   field: { gap: spacing.xs },
   labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.sm },
   label: { flexShrink: 1 },
-  groups: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: 1, borderLeftWidth: 1 },
-  group: { flexDirection: 'row', flexWrap: 'wrap', flexGrow: 1, maxWidth: '100%' },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: 1, borderLeftWidth: 1 },
   chip: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.sm,
+    paddingVertical: spacing.sm,
     borderRightWidth: 1,
     borderBottomWidth: 1
   }

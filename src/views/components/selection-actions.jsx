@@ -5,18 +5,21 @@ import { useSelector, useStore } from 'react-redux'
 import { selectCanWrite } from '#core/account/selectors.js'
 import { selectFolders } from '#core/entities/list-selectors.js'
 import { selectItemsByIds } from '#core/lists/selection-edits.js'
-import { bulkActions } from '#core/writes/bulk-slice.js'
+import { selectUnsentCount } from '#core/writes/bulk-selectors.js'
+import { MAX_BULK_ACTION_COUNT, bulkActions } from '#core/writes/bulk-slice.js'
 import { BottomBar } from '#views/layouts/screen.jsx'
 import { PATHS } from '#views/navigation/paths.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
 import { ConfirmWriteSheet } from '#views/sheets/confirm-sheet.jsx'
 import { FolderPickerSheet } from '#views/sheets/folder-picker-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
+import { describeBulkRefusal } from '#views/text/bulk-writes.js'
 import { formatCount } from '#views/text/counts.js'
 import { getFolderName, joinParts, quoteText } from '#views/text/labels.js'
 import { describeLongRun, formatRecordCount } from '#views/text/selections.js'
 
 import { ButtonRow } from './button.jsx'
+import { Text } from './text.jsx'
 
 const REMOVAL_MESSAGES = {
   collection: 'This changes your collection on Discogs too. Grades and notes are lost, and it can’t be undone.',
@@ -47,12 +50,19 @@ function LongMoveSheet ({ movedCount, folderId, onConfirm }) {
   )
 }
 
+function selectLimitMessage (state, itemCount) {
+  const unsentCount = selectUnsentCount(state)
+  if (itemCount + unsentCount <= MAX_BULK_ACTION_COUNT) return null
+  return describeBulkRefusal({ itemCount, unsentCount }).message
+}
+
 /** `itemIds` is an array of instance ids, or of release ids for the wantlist. `onDone` is called when a run starts. */
 export function SelectionActions ({ listType, itemIds, onDone }) {
   const store = useStore()
   const { openScreen } = useAppNavigation()
   const { openSheet } = useSheet()
-  const isDisabled = !useSelector(selectCanWrite) || itemIds.length === 0
+  const limitMessage = useSelector(state => selectLimitMessage(state, itemIds.length))
+  const isDisabled = !useSelector(selectCanWrite) || itemIds.length === 0 || limitMessage !== null
   const isCollection = listType === 'collection'
 
   function startRun (action) {
@@ -84,5 +94,10 @@ export function SelectionActions ({ listType, itemIds, onDone }) {
     { label: 'Edit', isDisabled, onPress: openEditor },
     { label: 'Remove', isDisabled, onPress: confirmRemoval }
   ]
-  return <BottomBar><ButtonRow buttons={buttons} /></BottomBar>
+  return (
+    <BottomBar>
+      {limitMessage && <Text role='status' variant='caption' color='warning'>{limitMessage}</Text>}
+      <ButtonRow buttons={buttons} />
+    </BottomBar>
+  )
 }

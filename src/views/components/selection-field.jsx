@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectFolders } from '#core/entities/list-selectors.js'
-import { isMixed } from '#core/lists/selection-edits.js'
+import { isMixed, resolveInput } from '#core/lists/selection-edits.js'
 import { MIN_TOUCH_SIZE, spacing } from '#styles/metrics.js'
+import { SHARED_RATING_NOTE } from '#views/text/forms.js'
 import { describeEdit, describeMixedValues } from '#views/text/selections.js'
 
 import { Chip } from './chip.jsx'
@@ -19,10 +20,13 @@ import { Text } from './text.jsx'
 const PROPERTY_LABELS = { folderId: 'Folder', rating: 'Rating', notes: 'Notes' }
 
 /** `value` is null while the records keep their different values. */
-function ColumnInput ({ column: { key, field, isGrade }, value, onChange }) {
+function ColumnInput ({ listType, column: { key, field, isGrade }, value, onChange }) {
   const inputProps = { value, placeholder: value === null ? 'Unchanged' : undefined, onChange }
   if (key === 'folderId') return <FolderField {...inputProps} />
-  if (key === 'rating') return <RatingField value={value ?? 0} isClearable={false} onChange={onChange} />
+  if (key === 'rating') {
+    const note = listType === 'collection' && SHARED_RATING_NOTE
+    return <RatingField value={value ?? 0} note={note} isClearable={false} onChange={onChange} />
+  }
   if (key === 'notes') return <NotesField {...inputProps} label={PROPERTY_LABELS.notes} value={value ?? ''} />
   return isGrade ? <GradeField field={field} {...inputProps} /> : <CollectionField field={field} {...inputProps} />
 }
@@ -37,20 +41,15 @@ function CurrentValues ({ column }) {
 }
 
 /** `input` is what the user has entered, or undefined. `edit` is the resulting Edit, if it changes a record. */
-export function SelectionField ({ column, input, edit, onChange }) {
+export function SelectionField ({ listType, column, input, edit, onChange }) {
   const { emptyValue } = column
   const label = column.field?.name ?? PROPERTY_LABELS[column.key]
   const currentValue = isMixed(column) ? null : column.values[0]
   const canClear = !edit && emptyValue !== undefined && currentValue !== emptyValue
-
-  // Emptying the input of differing values leaves them unchanged. Only Clear removes them.
-  function changeInput (value) {
-    const isBlank = typeof value === 'string' && value.trim() === ''
-    onChange(isMixed(column) && isBlank ? undefined : value)
-  }
+  const changeInput = value => onChange(resolveInput({ column, value }))
   return (
     <View role='group' aria-label={label}>
-      <ColumnInput column={column} value={input ?? currentValue} onChange={changeInput} />
+      <ColumnInput listType={listType} column={column} value={input ?? currentValue} onChange={changeInput} />
       <View style={styles.status}>
         {edit
           ? <Text variant='captionBold' style={styles.text}>{describeEdit(edit)}</Text>

@@ -1,8 +1,9 @@
-// The frame of the form that edits one copy or one want. Leaving with unsaved changes asks first.
+// The frame of a form that edits copies or wants. Leaving with unsaved changes asks first.
 
 import { Button } from '#views/components/button.jsx'
 import { FormHeading } from '#views/components/form-heading.jsx'
 import { Notice } from '#views/components/notice.jsx'
+import { Text } from '#views/components/text.jsx'
 import { useDiscardGuard } from '#views/hooks/use-discard-guard.jsx'
 import { useFailureToastDismissal } from '#views/hooks/use-failure-toast-dismissal.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
@@ -14,7 +15,9 @@ import { BottomBar, Screen, ScrollContent } from './screen.jsx'
 const RESTORED_MESSAGE = 'Discogs hasn’t confirmed it, so it is filled in again here.'
 
 /** `isRestored` is true when the form opened with the values of a failed edit. */
-export function EditScreen ({ title, release, offlineEffect, isEdited, isRestored, canSave, onSave, children }) {
+export function EditScreen ({
+  title, release, offlineEffect, isEdited, isRestored, saveLabel = 'Save', saveWarning, canSave, onSave, children
+}) {
   const { goBack } = useAppNavigation()
   const requestClose = useDiscardGuard({ hasChanges: isEdited })
   useFailureToastDismissal()
@@ -32,7 +35,10 @@ export function EditScreen ({ title, release, offlineEffect, isEdited, isRestore
         {isRestored && <Notice color='warning' title='Your last edit' message={RESTORED_MESSAGE} />}
         {children}
       </ScrollContent>
-      <BottomBar><Button variant='primary' label='Save' isDisabled={!canSave} onPress={saveAndClose} /></BottomBar>
+      <BottomBar>
+        {Boolean(saveWarning) && <Text role='status' variant='caption' color='warning'>{saveWarning}</Text>}
+        <Button variant='primary' label={saveLabel} isDisabled={!canSave} onPress={saveAndClose} />
+      </BottomBar>
     </Screen>
   )
 }

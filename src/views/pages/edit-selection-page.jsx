@@ -1,7 +1,6 @@
 // Edits the selected copies or wants together. Only the values that the user sets or clears are written.
 
 import { useMemo, useState } from 'react'
-import { StyleSheet } from 'react-native'
 import { useSelector, useStore } from 'react-redux'
 import { useLocation } from 'react-router-native'
 
@@ -11,20 +10,12 @@ import { selectFields } from '#core/entities/list-selectors.js'
 import { selectHasFolder } from '#core/folders/selectors.js'
 import { createChanges, createColumns, listEdits, measureEdits, selectItemsByIds } from '#core/lists/selection-edits.js'
 import { bulkActions } from '#core/writes/bulk-slice.js'
-import { spacing } from '#styles/metrics.js'
-import { Button } from '#views/components/button.jsx'
 import { SelectionField } from '#views/components/selection-field.jsx'
-import { Text } from '#views/components/text.jsx'
-import { useDiscardGuard } from '#views/hooks/use-discard-guard.jsx'
-import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
-import { ScreenHeader } from '#views/layouts/screen-header.jsx'
-import { BottomBar, Screen, ScrollContent } from '#views/layouts/screen.jsx'
-import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
+import { EditScreen } from '#views/layouts/edit-screen.jsx'
 import { describeLongRun, formatRecordCount } from '#views/text/selections.js'
 
 export function EditSelectionPage () {
   const store = useStore()
-  const { goBack } = useAppNavigation()
   const { listType, itemIds, onSave } = useLocation().state
   const fields = useSelector(selectFields)
   const canWrite = useSelector(selectCanWrite)
@@ -37,48 +28,33 @@ export function EditSelectionPage () {
   const inputsByKey = hasFolder ? enteredInputs : { ...enteredInputs, folderId: undefined }
   const edits = listEdits({ columns, inputsByKey })
   const { changedCount, requestCount } = measureEdits(edits)
-  const durationMessage = describeLongRun({ requestCount })
   const canSave = changedCount > 0 && canWrite && !edits.some(({ value }) => isTextTooLong(String(value)))
-  const requestClose = useDiscardGuard({ hasChanges: changedCount > 0 })
 
   function saveChanges () {
     const changes = createChanges(edits)
     if (listType === 'wantlist') store.dispatch(bulkActions.editWants({ releaseIds: itemIds, changes }))
     else store.dispatch(bulkActions.editCopies({ instanceIds: itemIds, changes }))
     onSave()
-    goBack()
   }
   return (
-    <Screen avoidsKeyboard>
-      <ConnectivityNotice />
-      <ScreenHeader
-        title={`Edit ${formatRecordCount(items.length)}`}
-        leadingButton={{ icon: 'close', label: 'Cancel editing', onPress: requestClose }}
-      />
-      <ScrollContent style={styles.content}>
-        {columns.map(column => (
-          <SelectionField
-            key={column.key}
-            column={column}
-            input={inputsByKey[column.key]}
-            edit={edits.find(edit => edit.column === column)}
-            onChange={input => setEnteredInputs(inputs => ({ ...inputs, [column.key]: input }))}
-          />
-        ))}
-      </ScrollContent>
-      <BottomBar>
-        {durationMessage && <Text role='status' variant='caption' color='warning'>{durationMessage}</Text>}
-        <Button
-          variant='primary'
-          label={changedCount > 0 ? `Save ${formatRecordCount(changedCount)}` : 'Save'}
-          isDisabled={!canSave}
-          onPress={saveChanges}
+    <EditScreen
+      title={`Edit ${formatRecordCount(items.length)}`}
+      isEdited={changedCount > 0}
+      saveLabel={changedCount > 0 ? `Save ${formatRecordCount(changedCount)}` : undefined}
+      saveWarning={describeLongRun({ requestCount })}
+      canSave={canSave}
+      onSave={saveChanges}
+    >
+      {columns.map(column => (
+        <SelectionField
+          key={column.key}
+          listType={listType}
+          column={column}
+          input={inputsByKey[column.key]}
+          edit={edits.find(edit => edit.column === column)}
+          onChange={input => setEnteredInputs(inputs => ({ ...inputs, [column.key]: input }))}
         />
-      </BottomBar>
-    </Screen>
+      ))}
+    </EditScreen>
   )
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.sm }
-})

@@ -34,7 +34,7 @@ const WAITING_MESSAGE = 'Discogs may or may not have the change. Sleevecase chec
 
 const selectCanSubmit = state => selectCanWrite(state) && selectFolderWrites(state).runningWrite === null
 
-/** Calls `onConfirm(folderId)` when a write is confirmed. Once the form closes, a toast tells the outcome instead. */
+/** Calls `onConfirm(folderId)` when a write is confirmed. Once the form closes, the picker shows a later outcome. */
 function useFolderWrites (onConfirm) {
   const dispatch = useDispatch()
   const isOpen = useIsScreenFocused()
@@ -44,8 +44,7 @@ function useFolderWrites (onConfirm) {
 
   useEffect(() => {
     if (!isOpen) return
-    dispatch(folderActions.openForm())
-    return () => { dispatch(folderActions.closeForm()) }
+    return () => { dispatch(folderActions.dismissOutcome()) }
   }, [dispatch, isOpen])
 
   useEffect(() => {
@@ -86,6 +85,7 @@ function FolderForm ({ title, initialName, submitLabel, createCommand, getNote, 
           autoComplete='off'
           autoCorrect={false}
           enterKeyHint='done'
+          submitBehavior='submit'
           readOnly={runningWrite !== null}
           onChangeText={text => setInput({ text, note: getNote?.(text) })}
           onSubmitEditing={submitName}

@@ -18,7 +18,3 @@ export function PickerSheet ({ title, options, value, onChange, children }) {
     </Sheet>
   )
 }
-
-export function createFolderOptions (folders) {
-  return folders.map(({ id, name, count }) => ({ value: id, label: name, count }))
-}

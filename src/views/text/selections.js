@@ -1,12 +1,13 @@
 // Describes the values of selected records, and what an action on them would change and cost.
 
 import { listFrequentValues, measureEdit } from '#core/lists/selection-edits.js'
+import { NO_BREAK_SPACE } from '#core/text/release-text.js'
+import { MIN_CALL_INTERVAL_MS } from '#core/writes/bulk-slice.js'
 
 import { formatCount, formatQuantity, formatRemainingTime } from './counts.js'
 import { abbreviateCondition, getFolderName, joinParts, quoteText } from './labels.js'
 
-// The rate that the backend grants to list priority, out of the catalogue's 60.
-const REQUESTS_PER_MINUTE = 52
+const MIN_LONG_RUN_SECONDS = 60
 const MAX_LISTED_VALUE_COUNT = 3
 const MAX_QUOTED_LENGTH = 24
 
@@ -14,8 +15,8 @@ export const formatRecordCount = count => formatQuantity(count, 'record')
 
 /** Returns null for a run of less than a minute. */
 export function describeLongRun ({ requestCount }) {
-  if (requestCount < REQUESTS_PER_MINUTE) return null
-  return `This takes ${formatRemainingTime(requestCount * 60 / REQUESTS_PER_MINUTE)} with Sleevecase open.`
+  const seconds = requestCount * MIN_CALL_INTERVAL_MS / 1000
+  return seconds < MIN_LONG_RUN_SECONDS ? null : `This takes ${formatRemainingTime(seconds)} with Sleevecase open.`
 }
 
 function quoteExcerpt (text) {
@@ -27,19 +28,19 @@ function quoteExcerpt (text) {
 function formatValue ({ column, value, folders }) {
   if (column.key === 'folderId') return getFolderName({ folders, folderId: value })
   if (value === column.emptyValue) return 'not set'
-  if (column.key === 'rating') return formatQuantity(value, 'star')
+  if (column.key === 'rating') return formatQuantity(value, 'star').replace(' ', NO_BREAK_SPACE)
   if (column.field?.type !== 'dropdown') return quoteExcerpt(value)
   return column.isGrade ? abbreviateCondition(value) : value
 }
 
-/** Returns, for example, "Differs: VG+ (12), NM (10), not set (5), 2 more". */
+/** Returns, for example, "Differs: VG+ (12) · NM (10) · not set (5) · 2 more". */
 export function describeMixedValues ({ column, folders }) {
   const entries = listFrequentValues({ column, limit: MAX_LISTED_VALUE_COUNT })
   const texts = entries.map(({ value, count }) =>
-    joinParts([formatValue({ column, value, folders }), `(${formatCount(count)})`], ' '))
+    joinParts([formatValue({ column, value, folders }), `(${formatCount(count)})`], NO_BREAK_SPACE))
   const unlistedCount = column.countsByValue.size - entries.length
   if (unlistedCount > 0) texts.push(`${formatCount(unlistedCount)} more`)
-  return `Differs: ${texts.join(', ')}`
+  return `Differs: ${texts.join(' · ')}`
 }
 
 export function describeEdit (edit) {

@@ -2,7 +2,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { selectFields, selectFolders } from '#core/entities/list-selectors.js'
-import { createChanges, createColumns, listEdits, measureEdits, selectItemsByIds } from '#core/lists/selection-edits.js'
+import {
+  createChanges, createColumns, listEdits, measureEdits, resolveInput, selectItemsByIds
+} from '#core/lists/selection-edits.js'
 import { createState } from '#test/support/store-state.js'
 import { describeEdit, describeLongRun, describeMixedValues } from '#views/text/selections.js'
 
@@ -27,12 +29,24 @@ const columns = selectColumns({ listType: 'collection', itemIds: [10, 20, 30, 40
 const createEdits = inputsByKey => listEdits({ columns, inputsByKey })
 
 test('describeMixedValues lists the most frequent values with their counts', () => {
-  const describeColumn = key =>
-    describeMixedValues({ column: columns.find(column => column.key === key), folders: selectFolders(state) })
-  assert.equal(describeColumn('folderId'), 'Differs: Jazz (2), Uncategorized (2)')
-  assert.equal(describeColumn('field 7'), 'Differs: M (2), G (1), not set (1)')
-  assert.equal(describeColumn('rating'), 'Differs: not set (3), 4 stars (1)')
-  assert.equal(describeColumn('field 9'), `Differs: “Gift” (1), “Signed ${'🎷'.repeat(17)}…” (1), “Warped” (1), 1 more`)
+  function describeColumn (key) {
+    const column = columns.find(column => column.key === key)
+    return describeMixedValues({ column, folders: selectFolders(state) }).replaceAll('\u00a0', ' ')
+  }
+  assert.equal(describeColumn('folderId'), 'Differs: Jazz (2) · Uncategorized (2)')
+  assert.equal(describeColumn('field 7'), 'Differs: M (2) · G (1) · not set (1)')
+  assert.equal(describeColumn('rating'), 'Differs: not set (3) · 4 stars (1)')
+  const expectedExcerpt = `“Signed ${'🎷'.repeat(17)}…”`
+  assert.equal(describeColumn('field 9'), `Differs: “Gift” (1) · ${expectedExcerpt} (1) · “Warped” (1) · 1 more`)
+})
+
+test('an emptied control leaves differing values unchanged, but the option "Not set" clears them', () => {
+  const [, gradeColumn, , , notesColumn] = columns
+  const [, singleGradeColumn] = selectColumns({ listType: 'collection', itemIds: [10, 20] })
+  assert.equal(resolveInput({ column: notesColumn, value: ' ' }), undefined)
+  assert.equal(resolveInput({ column: gradeColumn, value: '' }), undefined)
+  assert.equal(resolveInput({ column: singleGradeColumn, value: '' }), '')
+  assert.equal(resolveInput({ column: { ...gradeColumn, isGrade: false }, value: '' }), '')
 })
 
 test('the changes have only the inputs that change a record, with texts trimmed', () => {
