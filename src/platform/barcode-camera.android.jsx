@@ -9,8 +9,9 @@ export function BarcodeCamera ({ onBarcode, ...previewProps }) {
   const output = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
     onBarcodeScanned (codes) {
-      const text = codes.find(code => code.rawValue)?.rawValue
-      if (text) onBarcode(text)
+      for (const { rawValue } of codes) {
+        if (rawValue) onBarcode(rawValue)
+      }
     },
     onError: previewProps.onError
   })

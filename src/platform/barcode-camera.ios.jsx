@@ -9,8 +9,9 @@ export function BarcodeCamera ({ onBarcode, ...previewProps }) {
   const output = useObjectOutput({
     types: OBJECT_TYPES,
     onObjectsScanned (codes) {
-      const text = codes.find(code => code.value)?.value
-      if (text) onBarcode(text)
+      for (const { value } of codes) {
+        if (value) onBarcode(value)
+      }
     }
   })
   return <CameraPreview output={output} {...previewProps} />

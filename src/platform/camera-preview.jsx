@@ -1,8 +1,15 @@
 // The back camera's preview with one scanning output. Each platform's BarcodeCamera supplies the output.
 
+import { useKeepAwake } from 'expo-keep-awake'
 import { useEffect, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { Camera } from 'react-native-vision-camera'
+
+// A stack is scanned without a touch, and the camera does not stop the phone from locking.
+function KeepAwake () {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  return null
+}
 
 export function CameraPreview ({ output, isActive, isTorchOn, onError }) {
   const cameraRef = useRef(null)
@@ -15,20 +22,23 @@ export function CameraPreview ({ output, isActive, isTorchOn, onError }) {
   }, [isRunning, isTorchOn])
 
   return (
-    <Camera
-      ref={cameraRef}
-      style={StyleSheet.absoluteFill}
-      device='back'
-      isActive={isActive}
-      outputs={[output]}
-      orientationSource='interface'
-      // Android's default SurfaceView ignores the transforms and clipping of a screen transition.
-      implementationMode='compatible'
-      enableNativeZoomGesture
-      enableNativeTapToFocusGesture
-      onStarted={() => setIsRunning(true)}
-      onStopped={() => setIsRunning(false)}
-      onError={onError}
-    />
+    <>
+      {isActive && <KeepAwake />}
+      <Camera
+        ref={cameraRef}
+        style={StyleSheet.absoluteFill}
+        device='back'
+        isActive={isActive}
+        outputs={[output]}
+        orientationSource='interface'
+        // Android's default SurfaceView ignores the transforms and clipping of a screen transition.
+        implementationMode='compatible'
+        enableNativeZoomGesture
+        enableNativeTapToFocusGesture
+        onStarted={() => setIsRunning(true)}
+        onStopped={() => setIsRunning(false)}
+        onError={onError}
+      />
+    </>
   )
 }

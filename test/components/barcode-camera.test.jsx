@@ -4,6 +4,11 @@ import { createCameraPermission } from '#platform/camera-permission.js'
 import { BarcodeCamera } from '../../src/platform/barcode-camera'
 import { device } from './native-modules/device.js'
 
+jest.mock('expo-keep-awake', () => {
+  globalThis.expo.modules.ExpoKeepAwake = { activate: jest.fn(), deactivate: jest.fn() }
+  return jest.requireActual('expo-keep-awake')
+})
+
 const onBarcode = jest.fn()
 const onError = jest.fn()
 
@@ -11,13 +16,13 @@ function createCamera (props) {
   return <BarcodeCamera isActive isTorchOn={false} onBarcode={onBarcode} onError={onError} {...props} />
 }
 
-test('BarcodeCamera scans the retail formats and reports only decoded text', async () => {
+test('BarcodeCamera scans the retail formats and reports each decoded text', async () => {
   await renderAsync(createCamera())
   const expectedFormats = Platform.select({ ios: ['ean-13', 'upc-e'], android: ['ean-13', 'upc-a', 'upc-e'] })
   expect(device.camera.formats).toEqual(expectedFormats)
   device.camera.reportCodes([])
-  device.camera.reportCodes([undefined, '0012345678905'])
-  expect(onBarcode.mock.calls).toEqual([['0012345678905']])
+  device.camera.reportCodes([undefined, '0012345678905', '4006381333931'])
+  expect(onBarcode.mock.calls).toEqual([['0012345678905'], ['4006381333931']])
 })
 
 test('BarcodeCamera follows isActive and restores the torch after a restart', async () => {
@@ -30,6 +35,15 @@ test('BarcodeCamera follows isActive and restores the torch after a restart', as
   await screen.unmountAsync()
   expect(device.camera.isRunning).toBe(false)
   expect(onError).not.toHaveBeenCalled()
+})
+
+test('BarcodeCamera keeps the screen awake only while isActive', async () => {
+  const { activate, deactivate } = globalThis.expo.modules.ExpoKeepAwake
+  await renderAsync(createCamera())
+  expect(activate).toHaveBeenCalledTimes(1)
+  expect(deactivate).not.toHaveBeenCalled()
+  await screen.rerenderAsync(createCamera({ isActive: false }))
+  expect(deactivate.mock.calls).toEqual(activate.mock.calls)
 })
 
 test('BarcodeCamera keeps scanning on a device without a torch', async () => {
