@@ -41,6 +41,7 @@ test('offline, a reissue is named, and the owned and wanted pressings are shown'
   assert.match(ownedText, /^1974 · UK[^]*Rock · [^]*\$\d/)
   assert.match(wantedText, /^1975 · Japan[^]*“Must have the obi”/)
   await user.getControl('button', 'Search by title').waitFor()
+  await user.getControl('button', /^All \d+ pressings/).waitFor()
 })
 
 test('offline, pressings that share a barcode are listed, and none is named as the one in hand', async () => {
@@ -59,7 +60,7 @@ test('offline, an EAN that extends an owned UPC is a miss that says what was che
   await waitForHeading('No saved barcode matches')
   await user.waitForText(/^Other pressings of your albums were checked, as listed on \d+ \w+ \d{4}\.$/)
   await scanNext('96385074')
-  await user.waitForCount('9638 5074')
+  await user.waitForCount('9638 5074 · offline')
 })
 
 test('the form answers a partial barcode and a catalogue number, offline and online', async () => {

@@ -74,7 +74,7 @@ test('catalogue search has error, no-result and offline states', async () => {
 test('offline, a scanned UPC-E code finds its saved release with the copy and a price', async () => {
   await user.pressButton('Scan a barcode')
   await user.scanBarcode(upcE.barcode)
-  await user.waitForCount('0 425261 4')
+  await user.waitForCount('0 425261 4 · offline')
   assert.match(await user.getRelease(upcE.title).innerText(), /In collection\s+.+ · NM \/ VG\+[^]*lowest as of/)
 })
 
@@ -86,9 +86,10 @@ test('an unsaved barcode is kept offline, and online finds another owned pressin
   await user.pressButton('Scan next')
   catalogue.clearRequests()
   await user.goOnline()
-  await user.pressButton(/^8 718469 540167/)
-  await user.getControl('heading', 'You own another pressing').waitFor()
+  await user.pressButton('To add 1')
+  await user.waitForText('You own another pressing')
   assert.ok(getSearchRequests().length <= 2)
+  await user.goBack()
 })
 
 test('a blank barcode or a wrong check digit gets a message that says so, and the text is kept', async () => {
@@ -122,6 +123,6 @@ test('offline, the barcode of an unlisted release that was opened before is repo
   await user.restart()
   await user.pressButton('Scan a barcode')
   await user.scanBarcode(unlisted.barcode)
-  await user.waitForText('Discogs was not checked')
+  await user.waitForText(/^Discogs was not checked/)
   await waitForAssertions(async () => assert.ok(await user.getControl('heading', 'Found on Discogs').isVisible()))
 })

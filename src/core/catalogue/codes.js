@@ -12,7 +12,6 @@ import { getCatalogueNumberKey, includesCatalogueNumber } from '@sleevecase/comm
  * @property {boolean} isTyped
  */
 
-/** A deferred barcode of format 1 has only `barcode`. */
 export function createCode ({ barcode = null, text = barcode, isTyped = false }) {
   return { barcode, text, isTyped }
 }
@@ -39,4 +38,9 @@ export function listBarcodeKeys (code) {
 export function carriesCode ({ release: { labels, barcodes: storedBarcodes = [] }, code }) {
   const hasBarcode = listBarcodes(code).some(barcode => includesBarcode({ storedBarcodes, barcode }))
   return hasBarcode || (code.isTyped && includesCatalogueNumber({ labels, catalogueNumber: code.text }))
+}
+
+/** The releases that carry one code are usually pressings of one album, but can be unrelated. */
+export function haveOneTitle (releases) {
+  return releases.every(release => release.title === releases[0].title)
 }

@@ -3,6 +3,7 @@
 import { getCodeKey } from '#core/catalogue/codes.js'
 import { mergeFieldValues } from '#core/entities/fields.js'
 import { pickSummaryFields } from '#core/entities/release-shapes.js'
+import { isRecordStored } from '#core/repository/changes.js'
 
 function createDraftRelease (release) {
   const { country = null, thumbnailUrl = '' } = release
@@ -21,6 +22,9 @@ export function listDraftKeys ({ code, release, text }) {
 }
 
 export const needsLookup = ({ code, isLookedUp, release }) => code !== null && !isLookedUp && release === null
+
+/** A provisional draft exists only in case the app closes before the user has seen the answer to a scan. */
+export const isProvisional = ({ draft, openScans }) => !draft.isKept && Boolean(openScans[draft.id]?.isProvisional)
 
 /** Adds `matches` to those that `draft` knows. Only the catalogue's answer shows that one match is the only one. */
 export function addMatches (draft, { matches, isLookedUp }) {
@@ -43,6 +47,10 @@ export function applyDraftChanges (draft, { fieldValues = [], release, text, ...
   }
 }
 
+export function includesChanges (draft, changes) {
+  return isRecordStored({ record: applyDraftChanges(draft, changes), storedRecord: draft })
+}
+
 const EMPTY_DRAFT = {
   isKept: true,
   code: null,
@@ -55,7 +63,7 @@ const EMPTY_DRAFT = {
   fieldValues: []
 }
 
-/** `properties` must have `id`, `createdAt` and `folderId`. Any other that they lack comes from `baseDraft`. */
+/** What `properties` lack comes from `baseDraft`. The default has no `id`, `createdAt` or `folderId`. */
 export function createDraft ({ matches = [], isLookedUp = false, ...properties }, baseDraft = EMPTY_DRAFT) {
   return addMatches(applyDraftChanges(baseDraft, properties), { matches, isLookedUp })
 }

@@ -2,10 +2,13 @@
 
 import { all, call, put, select, takeEvery } from 'redux-saga/effects'
 
-import { selectDrafts } from '#core/entities/selectors.js'
 import { notificationActions } from '#core/notifications/slice.js'
-import { reportError } from '#core/runtime/supervision.js'
+import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
+import { migrateDeferredBarcodes } from './deferred-barcodes.js'
+import { selectIsDraftLocked } from './entries.js'
+import { watchLookups } from './lookups.js'
 import { applyDraftChanges, createDraft } from './records.js'
+import { selectDraft } from './selectors.js'
 import { draftActions } from './slice.js'
 import { createDraftDefaults, deleteDrafts, saveDrafts, saveKeptDraft } from './storage.js'
 
@@ -20,29 +23,35 @@ export function * runDraftChange (change, { payload }) {
 }
 
 function selectEditableDrafts (state, draftIds) {
-  return draftIds.flatMap(id => selectDrafts(state).get(id) ?? [])
+  return draftIds.filter(id => !selectIsDraftLocked(state, id)).flatMap(id => selectDraft(state, id) ?? [])
+}
+
+function * notifyKept (draft) {
+  yield put(notificationActions.showNotification({ type: 'draftKept', draftId: draft.id }))
 }
 
 function * keepDraft (properties) {
   const draft = yield call(saveKeptDraft, properties)
-  if (draft) yield put(notificationActions.showNotification({ type: 'draftKept', draftId: draft.id }))
+  if (draft) yield call(notifyKept, draft)
 }
 
 function * saveNewDraft (properties) {
   const defaults = yield call(createDraftDefaults)
-  yield call(saveDrafts, () => [createDraft({ ...defaults, ...properties })])
+  return yield call(saveDrafts, () => [createDraft({ ...defaults, ...properties })])
 }
 
 function * duplicateDraft ({ id: originalId }) {
-  const originalDraft = (yield select(selectDrafts)).get(originalId)
+  const originalDraft = yield select(selectDraft, originalId)
   if (!originalDraft) return
   const { id, createdAt, instanceId, ...properties } = originalDraft
-  yield call(saveNewDraft, { ...properties, isDuplicateConfirmed: true })
+  const [draft] = yield call(saveNewDraft, { ...properties, isDuplicateConfirmed: true })
+  yield call(notifyKept, draft)
 }
 
 function * editDrafts ({ draftIds, changes }) {
   const applyChanges = draft => applyDraftChanges(draft, changes)
-  yield call(saveDrafts, state => selectEditableDrafts(state, draftIds).map(applyChanges))
+  const acceptsChanges = draft => !(changes.release && draft.instanceId)
+  yield call(saveDrafts, state => selectEditableDrafts(state, draftIds).filter(acceptsChanges).map(applyChanges))
 }
 
 function * removeDrafts ({ draftIds }) {
@@ -52,7 +61,7 @@ function * removeDrafts ({ draftIds }) {
 }
 
 function * restoreDrafts ({ drafts }) {
-  yield call(saveDrafts, state => drafts.filter(({ id }) => !selectDrafts(state).has(id)))
+  yield call(saveDrafts, state => drafts.filter(({ id }) => !selectDraft(state, id)))
 }
 
 export function * watchDrafts () {
@@ -62,6 +71,8 @@ export function * watchDrafts () {
     takeEvery(draftActions.duplicateDraft, runDraftChange, duplicateDraft),
     takeEvery(draftActions.editDrafts, runDraftChange, editDrafts),
     takeEvery(draftActions.removeDrafts, runDraftChange, removeDrafts),
-    takeEvery(draftActions.restoreDrafts, runDraftChange, restoreDrafts)
+    takeEvery(draftActions.restoreDrafts, runDraftChange, restoreDrafts),
+    call(runOptionalTask, migrateDeferredBarcodes),
+    call(watchLookups)
   ])
 }

@@ -1,9 +1,12 @@
 // Finds drafts, and orders those that the list shows.
 
+import { MAX_DRAFT_COUNT } from '#core/entities/drafts.js'
 import { selectDrafts } from '#core/entities/selectors.js'
 import { STABLE_ARRAY_OPTIONS, createAccountSelector } from '#core/runtime/memoization.js'
-import { listDraftKeys } from './records.js'
+import { isProvisional, listDraftKeys } from './records.js'
 
+export const selectDraft = (state, id) => selectDrafts(state).get(id)
+export const selectIsDraftListFull = state => selectDrafts(state).size >= MAX_DRAFT_COUNT
 export const selectLookupErrors = state => state.drafts.lookupErrors
 export const selectOpenScans = state => state.drafts.openScans
 
@@ -14,7 +17,7 @@ const compareByAge = (first, second) => (first.createdAt < second.createdAt) - (
 export const selectListedDrafts = createAccountSelector(
   [selectDrafts, selectOpenScans],
   (drafts, openScans) => {
-    const isListed = draft => draft.isKept || !openScans[draft.id]?.isProvisional
+    const isListed = draft => !isProvisional({ draft, openScans })
     return [...drafts.values()].filter(isListed).reverse().sort(compareByAge)
   },
   STABLE_ARRAY_OPTIONS

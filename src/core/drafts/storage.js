@@ -1,17 +1,17 @@
 // Commits changes to the drafts. Each saga throws when the list is full or the disk refuses the commit.
 
-import { UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { call, getContext } from 'redux-saga/effects'
+import { call, getContext, select } from 'redux-saga/effects'
 
 import { getCodeKey } from '#core/catalogue/codes.js'
 import { MAX_DRAFT_COUNT } from '#core/entities/drafts.js'
 import { selectDrafts } from '#core/entities/selectors.js'
+import { selectLastFolderId } from '#core/folders/selectors.js'
 import { commitChanges } from '#core/repository/sagas.js'
 import { getTimestamp } from '#core/runtime/effects.js'
 import { AppError } from '#core/runtime/errors.js'
-import { addMatches, createDraft } from './records.js'
-import { selectDraftBySubject } from './selectors.js'
+import { addMatches, createDraft, isProvisional } from './records.js'
+import { selectDraftBySubject, selectOpenScans } from './selectors.js'
 
 function assertCapacity ({ storedDrafts, changedDrafts }) {
   const newCount = changedDrafts.filter(({ id }) => !storedDrafts.has(id)).length
@@ -44,7 +44,7 @@ export function * deleteDrafts (selectRemovedDrafts) {
 /** Returns the `id`, `createdAt` and `folderId` of a new draft. */
 export function * createDraftDefaults () {
   const createRandomId = yield getContext('createRandomId')
-  return { id: createRandomId(), createdAt: yield call(getTimestamp), folderId: UNCATEGORIZED_FOLDER_ID }
+  return { id: createRandomId(), createdAt: yield call(getTimestamp), folderId: yield select(selectLastFolderId) }
 }
 
 // Keeping one of the pressings that share a listed code chooses that pressing.
@@ -61,12 +61,26 @@ export function * saveKeptDraft (properties) {
     if (equalDraft?.isKept) return []
     const baseDraft = equalDraft ?? selectUndecidedDraft(state, properties)
     if (baseDraft?.isKept) return [createDraft(properties, baseDraft)]
-    return [createDraft({ ...defaults, id: baseDraft?.id ?? defaults.id, ...properties }, baseDraft)]
+    const { id } = baseDraft ?? defaults
+    return [createDraft({ ...defaults, ...properties, id, isKept: true }, baseDraft)]
   })
   return keptDraft
 }
 
-/** Stores the catalogue's answer for `code` in each draft that has the code. */
+/** Stores a code that was only scanned, unless the list has it. `properties` are those of createDraft. */
+export function * saveScannedDraft (properties) {
+  const draft = createDraft({ ...properties, isKept: false })
+  yield call(saveDrafts, state => selectDraftBySubject(state, draft) ? [] : [draft])
+}
+
+export function * deleteProvisionalDraft (id) {
+  yield call(deleteDrafts, state => {
+    const draft = selectDrafts(state).get(id)
+    return draft && isProvisional({ draft, openScans: selectOpenScans(state) }) ? [draft] : []
+  })
+}
+
+/** Stores the catalogue's answer for `code` in each draft that has the code and no release. */
 export function * saveMatches ({ code, matches }) {
   const codeKey = getCodeKey(code)
   const hasCode = draft => draft.code !== null && getCodeKey(draft.code) === codeKey

@@ -4,16 +4,15 @@
 import { lruMemoize } from '@reduxjs/toolkit'
 import { getBarcodeLookupKeys, parseBarcode } from '@sleevecase/common/barcodes.js'
 
+import { carriesCode, haveOneTitle, listBarcodes } from '#core/catalogue/codes.js'
 import { selectSummaries } from '#core/entities/list-selectors.js'
 import { listRelations, selectOwnership, sortByOwnership } from '#core/entities/ownership.js'
 import { selectDetailStats } from '#core/entities/selectors.js'
-import { selectPreference } from '#core/preferences/selectors.js'
 import { selectPressingsDate, selectScannableCount } from '#core/prefetch/selectors.js'
 import { selectReleaseSummary } from '#core/releases/selectors.js'
 import { addToGroup, areArraysEqual } from '#core/runtime/arrays.js'
 import { createAccountSelector, scopeToAccount } from '#core/runtime/memoization.js'
 import { searchRevision, selectReleaseIndex } from '#core/search/selectors.js'
-import { carriesCode, getCodeKey, listBarcodes } from '#core/catalogue/codes.js'
 
 /**
  * @typedef {object} Scan Also has `code`, `status`, `errorCode` and `storageStatus` of the lookup.
@@ -22,7 +21,8 @@ import { carriesCode, getCodeKey, listBarcodes } from '#core/catalogue/codes.js'
  * @property {Pressing[]} storedPressings Further matches that only the stored data of a listed master knows.
  * @property {?string} verdict The closest relation of any match to the lists, as listRelations names it.
  * @property {?(ReleaseSummary | Pressing)} closestMatch
- * @property {?ReleaseSummary} album The listed release on which the verdict rests.
+ * @property {?ReleaseSummary} album The listed release on which the verdict rests. Without a verdict, the first of
+ *   several matches that have one title.
  * @property {number} matchCount
  * @property {boolean} isPressingIdentified Whether `closestMatch` is known to be the only release with the code.
  * @property {ReleaseSummary[]} ownedPressings Owned pressings of the matches' masters that are no match themselves.
@@ -32,18 +32,9 @@ import { carriesCode, getCodeKey, listBarcodes } from '#core/catalogue/codes.js'
  * @property {?string} pressingsDate Null unless the barcodes of all other pressings are stored.
  */
 
-export const DEFERRED_BARCODES_KEY = 'deferredBarcodes'
-
-const EMPTY_ARRAY = []
 const MAX_SIMILAR_SUMMARY_COUNT = 20
 
 export const selectLookup = state => state.scanner.lookup
-
-export const selectDeferredBarcodes = state => selectPreference(state, DEFERRED_BARCODES_KEY) ?? EMPTY_ARRAY
-
-export function selectIsDeferred (state, code) {
-  return selectDeferredBarcodes(state).some(deferred => getCodeKey(deferred) === getCodeKey(code))
-}
 
 export const selectBarcodeIndex = createAccountSelector([selectDetailStats], detailStats => {
   const releaseIdsByKey = new Map()
@@ -96,13 +87,17 @@ function selectListedAlbum (state, match) {
   return selectSummaries(state).get(match.id) ?? ownedPressings[0] ?? wantedPressings[0] ?? null
 }
 
+function findSharedAlbum (matches) {
+  return matches.length > 1 && haveOneTitle(matches) ? matches[0] : null
+}
+
 /** A hundred pressings can share a barcode. Those that are not listed relate to the lists as their master does. */
 function pickOnePerMaster (pressings) {
   const masterIds = [...new Set(pressings.map(pressing => pressing.masterId))]
   return masterIds.map(masterId => pressings.find(pressing => pressing.masterId === masterId))
 }
 
-function selectMatches (state, { code, status, pressings, releases, similarReleases }) {
+function selectMatches (state, { code, status, pressings, releases = [], similarReleases = [] }) {
   const summaries = selectSummaries(state)
   const { equalSummaries, similarSummaries } = selectTypedMatches(state, code)
   const getRelation = release => listRelations(selectOwnership(state, release))[0] ?? null
@@ -127,13 +122,20 @@ function selectMatches (state, { code, status, pressings, releases, similarRelea
     storedPressings,
     verdict: closestMatch && getRelation(closestMatch),
     closestMatch,
-    album: closestMatch && selectListedAlbum(state, closestMatch),
+    album: closestMatch && (selectListedAlbum(state, closestMatch) ?? findSharedAlbum(candidates)),
     matchCount,
     isPressingIdentified: matchCount === 1 && (status === 'ready' || listedMasterIds.length > 0),
     ownedPressings: ownerships.flatMap(ownership => ownership.ownedPressings).filter(isDistinct),
     wantedPressings: ownerships.flatMap(ownership => ownership.wantedPressings).filter(isDistinct),
     similarReleases: sortDistinct([...similarSummaries, ...similarReleases])
   }
+}
+
+/** Returns every match of `lookup` as a release. A stored Pressing borrows the title and cover of its album. */
+export function selectMatchingReleases (state, lookup) {
+  const { savedReleases, catalogueReleases, storedPressings } = selectMatches(state, lookup)
+  const addAlbumFields = pressing => ({ ...selectListedAlbum(state, pressing), labels: [], ...pressing })
+  return [...savedReleases, ...catalogueReleases, ...storedPressings.map(addAlbumFields)]
 }
 
 function computeScan (state) {

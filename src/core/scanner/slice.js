@@ -1,7 +1,7 @@
-// The code being looked up, with what the disk and the catalogue answered.
+// The code being looked up, with what the disk and the catalogue answered, and the stack being scanned.
 // Matches among listed releases are derived by selectScan, so they need no state.
 
-import { createAction, createSlice } from '@reduxjs/toolkit'
+import { createSlice } from '@reduxjs/toolkit'
 
 import { createCode, getCodeKey } from '#core/catalogue/codes.js'
 
@@ -21,9 +21,17 @@ const NEW_LOOKUP = {
   pressings: []
 }
 
-const scannerSlice = createSlice({
+const EMPTY_STACK = {
+  codeKeys: [],
+  /** The grades of the next records. */
+  fieldValues: [],
+  /** The draft that the latest new code became. */
+  latestDraftId: null
+}
+
+export const { actions: scannerActions, reducer: scannerReducer } = createSlice({
   name: 'scanner',
-  initialState: { lookup: null },
+  initialState: { lookup: null, stack: EMPTY_STACK },
   reducers: {
     /** The payload is a Code, or `{ barcode }`. For the current code, it repeats the disk read and a failed request. */
     lookUpCode (state, { payload }) {
@@ -50,12 +58,19 @@ const scannerSlice = createSlice({
     },
     clearScan (state) {
       state.lookup = null
-    }
+    },
+    keepScan () {},
+
+    /** The payload is a Code, or `{ barcode }`. */
+    addToStack () {},
+    /** `draftId` is undefined for a code that was kept already. */
+    receiveStackCode ({ stack }, { payload: { codeKey, draftId = stack.latestDraftId } }) {
+      if (!stack.codeKeys.includes(codeKey)) stack.codeKeys.push(codeKey)
+      stack.latestDraftId = draftId
+    },
+    setStackGrades ({ stack }, { payload: { fieldValues } }) {
+      stack.fieldValues = fieldValues
+    },
+    closeScanner: () => ({ lookup: null, stack: EMPTY_STACK })
   }
 })
-
-export const scannerActions = {
-  ...scannerSlice.actions,
-  dismissDeferredBarcode: createAction('scanner/dismissDeferredBarcode')
-}
-export const scannerReducer = scannerSlice.reducer

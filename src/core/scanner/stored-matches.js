@@ -2,6 +2,7 @@
 
 import { call, put, select, takeLatest } from 'redux-saga/effects'
 
+import { listBarcodeKeys } from '#core/catalogue/codes.js'
 import { findPressings } from '#core/entities/master-barcodes.js'
 import { selectAreDeferredTablesLoaded } from '#core/entities/selectors.js'
 import { selectReleaseSummary } from '#core/releases/selectors.js'
@@ -11,13 +12,12 @@ import { filterChanges } from '#core/repository/changes.js'
 import { findRecords, loadRecords } from '#core/repository/sagas.js'
 import { waitForState } from '#core/runtime/effects.js'
 import { reportError } from '#core/runtime/supervision.js'
-import { listBarcodeKeys } from '#core/catalogue/codes.js'
 import { selectBarcodeMatchIds, selectLookup } from './selectors.js'
 import { scannerActions } from './slice.js'
 
 const TABLE_NAME = 'masterBarcodes'
 
-function * loadPressings (code) {
+export function * loadPressings (code) {
   const keys = listBarcodeKeys(code)
   if (keys.length === 0) return []
   const records = yield call(findRecords, TABLE_NAME, [keys.map(key => ` ${key} `)])

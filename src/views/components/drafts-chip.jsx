@@ -9,10 +9,15 @@ import { formatCount } from '#views/text/counts.js'
 
 import { Chip } from './chip.jsx'
 
-export function DraftsChip () {
+/** Returns `{ label, onPress }`, or null while the list is empty. */
+export function useDraftsLink () {
   const { openScreen } = useAppNavigation()
   const draftCount = useSelector(selectDraftCount)
   if (draftCount === 0) return null
-  const count = formatCount(draftCount)
-  return <Chip label='To add' suffix={count} aria-label={`To add ${count}`} onPress={() => openScreen(PATHS.drafts)} />
+  return { label: `To add ${formatCount(draftCount)}`, onPress: () => openScreen(PATHS.drafts) }
+}
+
+export function DraftsChip () {
+  const link = useDraftsLink()
+  return link && <Chip {...link} />
 }

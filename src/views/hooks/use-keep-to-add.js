@@ -13,14 +13,12 @@ function selectKeptDraftId (state, subject) {
   return draft?.isKept ? draft.id : null
 }
 
-/** Takes the payload of the keepDraft action. Once the draft is kept, the item opens it. */
-export function useKeepDraft (properties) {
+/** `subject` is `{ code }`, `{ release }` or `{ text }`. Once it is kept, the item opens its draft. */
+export function useKeepDraft (subject, keepAction = draftActions.keepDraft(subject)) {
   const dispatch = useDispatch()
   const { openScreen } = useAppNavigation()
-  const draftId = useSelector(state => selectKeptDraftId(state, properties))
-  if (draftId === null) {
-    return { label: 'Keep to add', icon: 'list', onPress: () => dispatch(draftActions.keepDraft(properties)) }
-  }
+  const draftId = useSelector(state => selectKeptDraftId(state, subject))
+  if (draftId === null) return { label: 'Keep to add', icon: 'list', onPress: () => dispatch(keepAction) }
   const openDraft = () => openScreen(generatePath(PATHS.editDraft, { draftId }))
   return { label: 'Edit in To add', icon: 'list', onPress: openDraft }
 }

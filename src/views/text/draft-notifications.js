@@ -5,8 +5,7 @@ import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { draftActions } from '#core/drafts/slice.js'
 import { selectDrafts } from '#core/entities/selectors.js'
 
-import { formatQuantity } from './counts.js'
-import { FULL_LIST_NOTICE, getDraftTitle } from './drafts.js'
+import { FULL_LIST_NOTICE, formatEntryCount, getDraftTitle } from './drafts.js'
 import { getErrorMessage } from './error-messages.js'
 import { joinParts } from './labels.js'
 
@@ -28,7 +27,7 @@ function describeRemovedDrafts ({ items }, state) {
   const draftsById = new Map(items.map(draft => [draft.id, draft]))
   const drafts = [...draftsById.values()].filter(({ id }) => !selectDrafts(state).has(id))
   if (drafts.length === 0) return null
-  const subject = drafts.length === 1 ? 'Removed' : `${formatQuantity(drafts.length, 'entry', 'entries')} removed`
+  const subject = drafts.length === 1 ? 'Removed' : `${formatEntryCount(drafts.length)} removed`
   return {
     title: `${subject} from To add`,
     message: drafts.length <= MAX_NAMED_DRAFT_COUNT ? joinParts(drafts.map(getDraftTitle)) : '',

@@ -5,7 +5,7 @@ import { getCodeNoun } from './barcodes.js'
 import { formatDate } from './dates.js'
 import { UNSYNCED_LISTS_NOTE } from './labels.js'
 
-const HEADLINES_BY_VERDICT = {
+export const HEADLINES_BY_VERDICT = {
   owned: { title: 'You own this', color: 'success' },
   wanted: { title: 'On your wantlist', color: 'accent' },
   otherPressingOwned: { title: 'You own another pressing', color: 'warning' },

@@ -1,7 +1,7 @@
 // What users read about the matches of a local search.
 
 import { formatCount, formatQuantity } from './counts.js'
-import { UNSYNCED_LISTS_NOTE } from './labels.js'
+import { UNSYNCED_LISTS_NOTE, joinParts } from './labels.js'
 
 export const SECTION_TITLES = {
   wording: 'Written differently',
@@ -31,8 +31,12 @@ const LINE_LABELS = {
   runout: 'Runout'
 }
 
+// A stored line joins an artist and a title, or a name and its roles.
+const LINE_PART_SEPARATOR = ' – '
+
 export function formatMatchingLine ({ lineType, fieldName = LINE_LABELS[lineType], text }) {
-  return `${fieldName}: ${text}`
+  const isolatedText = joinParts(text.split(LINE_PART_SEPARATOR), LINE_PART_SEPARATOR)
+  return joinParts([fieldName, isolatedText], ': ')
 }
 
 export function describeFurtherMatches ({ matchCount, isPartial }) {

@@ -4,7 +4,8 @@ import { after, afterEach, beforeEach } from 'node:test'
 
 import { parseBarcode } from '@sleevecase/common/barcodes.js'
 
-import { selectDeferredBarcodes, selectScan } from '#core/scanner/selectors.js'
+import { selectListedDrafts } from '#core/drafts/selectors.js'
+import { selectScan } from '#core/scanner/selectors.js'
 import { scannerActions } from '#core/scanner/slice.js'
 import { startTestApp } from '#test/support/app.js'
 import { startTestBackend } from '#test/support/backend.js'
@@ -52,6 +53,6 @@ export async function startScannerFixture ({ account, hasMirror = false, onAppSt
     scanBarcode,
     typeCode: text => scanBarcode(text, { isTyped: true }),
     getSearchQueries: () => catalogue.getRequests(SEARCH_MATCHER).map(request => request.query),
-    getDeferredCodes: () => app.select(selectDeferredBarcodes).map(({ text }) => text)
+    getListedCodes: () => app.select(selectListedDrafts).map(({ code }) => code.text)
   }
 }

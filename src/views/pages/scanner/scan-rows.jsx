@@ -4,8 +4,8 @@ import { ListHeading } from '#views/components/list-heading.jsx'
 import { ResultRow } from '#views/components/result-row.jsx'
 import { getCodeNoun } from '#views/text/barcodes.js'
 
-import { MatchRow } from './match-row.jsx'
 import { ListedPressingRow, StoredPressingRow } from './pressing-rows.jsx'
+import { ScanMatchRow } from './scan-match-row.jsx'
 
 function SimilarRow ({ release }) {
   return <ResultRow hasQuickAdd release={release} />
@@ -23,8 +23,10 @@ export function createScanRows ({ scan, summaries }) {
   const albumTitle = scan.album?.title
   const createRows = (Row, releases) => releases.map(release => ({ key: release.id, Row, release, albumTitle }))
   const matches = [...scan.savedReleases, ...scan.catalogueReleases]
-  const listedRows = createRows(MatchRow, matches.filter(({ id }) => summaries.has(id)))
-  const unlistedRows = createRows(MatchRow, matches.filter(({ id }) => !summaries.has(id)))
+  // Nothing above the first listed match names its album.
+  const listedRows = createRows(ScanMatchRow, matches.filter(({ id }) => summaries.has(id)))
+    .map((row, index) => index === 0 ? { ...row, albumTitle: null } : row)
+  const unlistedRows = createRows(ScanMatchRow, matches.filter(({ id }) => !summaries.has(id)))
   // An identified pressing is described beside the album's cover.
   const storedRows = scan.isPressingIdentified ? [] : createRows(StoredPressingRow, scan.storedPressings)
   const noun = getCodeNoun(scan.code)

@@ -1,103 +1,130 @@
-// Scanner: looks up a code that the camera reads or the user types.
-// A read stops the camera until "Scan next", so the result on screen always belongs to the last record held up.
+// Scanner: looks up one code that the camera reads or the user types, or keeps every code of a stack.
+// A single read stops the camera until "Scan next", so the result on screen belongs to the last record held up.
 
 import { useEffect, useRef, useState } from 'react'
-import { StatusBar, StyleSheet, Vibration } from 'react-native'
+import { StatusBar, StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector, useStore } from 'react-redux'
 
 import { parseBarcode } from '@sleevecase/common/barcodes.js'
 
+import { selectIsConnected } from '#core/api/selectors.js'
+import { OUT_OF_VIEW_TIMEOUT_MS, createReadFilter } from '#core/scanner/read-filter.js'
 import { selectScan } from '#core/scanner/selectors.js'
 import { scannerActions } from '#core/scanner/slice.js'
 import { spacing } from '#styles/metrics.js'
-import { ButtonRow } from '#views/components/button.jsx'
-import { Text } from '#views/components/text.jsx'
+import { IconButton } from '#views/components/button.jsx'
+import { Chip } from '#views/components/chip.jsx'
 import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
-import { BottomBar, Screen, ScrollContent } from '#views/layouts/screen.jsx'
+import { Screen } from '#views/layouts/screen.jsx'
 import { useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
+import { formatCode } from '#views/text/barcodes.js'
+import { joinParts } from '#views/text/labels.js'
 
-import { BarcodeForm } from './barcode-form.jsx'
-import { DeferredBarcodes } from './deferred-barcodes.jsx'
-import { PermissionNotice } from './permission-notice.jsx'
+import { signalRead } from './read-signal.js'
+import { ScanPrompt } from './scan-prompt.jsx'
 import { ScanResult } from './scan-result.jsx'
-import { TitleSearchButton } from './title-search-button.jsx'
+import { StackPanel } from './stack-panel.jsx'
 import { useCameraPermission } from './use-camera-permission.js'
 import { Viewfinder } from './viewfinder.jsx'
 
-// After "Scan next" the previous sleeve is usually still in view for a moment.
-const REPEAT_READ_DELAY_MS = 2000
-const VIBRATION_DURATION_MS = 60
+const MODE_OPTIONS = [{ mode: 'single', label: 'One' }, { mode: 'stack', label: 'A stack' }]
+const CAMERA_SIZE_BY_MODE = { single: 'large', stack: 'small' }
+
+function ModeChips ({ activeMode, onChange }) {
+  return (
+    <View role='radiogroup' aria-label='What to scan' style={styles.modes}>
+      {MODE_OPTIONS.map(({ mode, label }) => (
+        <Chip
+          key={mode}
+          role='radio'
+          aria-checked={mode === activeMode}
+          isActive={mode === activeMode}
+          label={label}
+          onPress={() => onChange(mode)}
+        />
+      ))}
+    </View>
+  )
+}
 
 export function ScannerPage () {
   const dispatch = useDispatch()
   const store = useStore()
   const scan = useSelector(selectScan)
+  const isConnected = useSelector(selectIsConnected)
   const permissionStatus = useCameraPermission()
   const isFocused = useIsScreenFocused()
-  const [isTyping, setIsTyping] = useState(false)
+  /** 'single', 'stack' or 'typing' */
+  const [mode, setMode] = useState('single')
+  const [isNewStackRead] = useState(createReadFilter)
   const previousReadRef = useRef({ barcode: null, ignoredUntilMs: 0 })
   const isDenied = permissionStatus === 'denied'
-  const showsForm = !scan && (isTyping || isDenied)
-  const isScanning = !scan && !showsForm
+  const cameraSize = scan || isDenied ? undefined : CAMERA_SIZE_BY_MODE[mode]
+  const isStack = mode === 'stack' && !isDenied
+  const isOfflineResult = Boolean(scan) && !isConnected
 
-  useEffect(() => () => { dispatch(scannerActions.clearScan()) }, [dispatch])
+  useEffect(() => () => { dispatch(scannerActions.closeScanner()) }, [dispatch])
 
   const lookUpCode = code => dispatch(scannerActions.lookUpCode(code))
 
   // The camera can report a code several times before React renders, so this reads the store directly.
+  function readSingleCode (code) {
+    const { barcode, ignoredUntilMs } = previousReadRef.current
+    const isRepeat = code.barcode === barcode && Date.now() < ignoredUntilMs
+    if (isRepeat || selectScan(store.getState())) return
+    signalRead()
+    lookUpCode(code)
+  }
   function handleRead (text) {
     const { barcode } = parseBarcode(text)
-    const isRepeat = barcode === previousReadRef.current.barcode && Date.now() < previousReadRef.current.ignoredUntilMs
-    if (!barcode || isRepeat || selectScan(store.getState())) return
-    Vibration.vibrate(VIBRATION_DURATION_MS)
-    lookUpCode({ barcode, text })
+    if (!barcode) return
+    if (!isStack) readSingleCode({ barcode, text })
+    else if (isNewStackRead({ barcode, nowMs: Date.now() })) dispatch(scannerActions.addToStack({ barcode, text }))
   }
-  function startNextLookup ({ isTyped }) {
-    previousReadRef.current = { barcode: scan?.code.barcode, ignoredUntilMs: Date.now() + REPEAT_READ_DELAY_MS }
-    setIsTyping(isTyped)
+  // The previous sleeve is usually still in view for a moment.
+  function startNextLookup (nextMode) {
+    previousReadRef.current = { barcode: scan?.code.barcode, ignoredUntilMs: Date.now() + OUT_OF_VIEW_TIMEOUT_MS }
+    setMode(nextMode)
     dispatch(scannerActions.clearScan())
   }
-
-  const buttons = [
-    !showsForm && { label: 'Type a barcode', onPress: () => startNextLookup({ isTyped: true }) },
-    !isScanning && !isDenied && {
-      label: scan ? 'Scan next' : 'Use the camera',
-      variant: scan ? 'primary' : 'secondary',
-      onPress: () => startNextLookup({ isTyped: false })
-    }
-  ]
-  const hasButtons = buttons.some(Boolean)
+  const typeButton = { label: 'Type a barcode', onPress: () => startNextLookup('typing') }
+  const nextButton = isDenied ? typeButton : { label: 'Scan next', onPress: () => startNextLookup('single') }
+  const cameraButton = { label: 'Use the camera', onPress: () => startNextLookup('single') }
 
   return (
     <Screen isFullBleed avoidsKeyboard testID='scanner-screen'>
       {isFocused && <StatusBar barStyle='light-content' />}
       <Viewfinder
-        isExpanded={isScanning}
+        cameraSize={cameraSize}
         hasPermission={permissionStatus === 'granted'}
-        code={scan?.code}
+        subtitle={scan && joinParts([formatCode(scan.code), isOfflineResult && 'offline'])}
         onRead={handleRead}
-      />
-      <ConnectivityNotice />
-      {scan
-        ? <ScanResult scan={scan} onRetry={() => lookUpCode(scan.code)} />
-        : (
-          <ScrollContent reachesBottomEdge={!hasButtons} style={styles.content}>
-            {isDenied && <PermissionNotice />}
-            {showsForm && <BarcodeForm autoFocus={isTyping} onSubmit={lookUpCode} />}
-            {isScanning && (
-              <Text variant='secondary' color='textSecondary'>
-                Hold the barcode inside the frame. Your saved records are checked first, with or without a signal.
-              </Text>
-            )}
-            <TitleSearchButton scope='local' />
-            <DeferredBarcodes onSelect={lookUpCode} />
-          </ScrollContent>
-          )}
-      {hasButtons && <BottomBar><ButtonRow buttons={buttons} /></BottomBar>}
+      >
+        {cameraSize && <ModeChips activeMode={mode} onChange={setMode} />}
+        {scan && !isDenied && <IconButton icon='edit' {...typeButton} />}
+      </Viewfinder>
+      {!isOfflineResult && <ConnectivityNotice />}
+      {scan && <ScanResult scan={scan} nextButton={nextButton} onRetry={() => lookUpCode(scan.code)} />}
+      {!scan && isStack && <StackPanel />}
+      {!scan && !isStack && (
+        <ScanPrompt
+          isDenied={isDenied}
+          isTyping={mode === 'typing'}
+          button={mode === 'typing' ? cameraButton : typeButton}
+          onSubmit={lookUpCode}
+        />
+      )}
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.md }
+  modes: {
+    maxWidth: '54%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+    paddingRight: spacing.smd
+  }
 })

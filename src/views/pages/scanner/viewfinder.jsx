@@ -1,4 +1,4 @@
-// The camera with its frame, torch and close controls. Collapsed, it is a title bar and the camera is off.
+// The Scanner's title bar, and below it the camera with its frame and torch.
 
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -14,9 +14,9 @@ import { useServices } from '#views/hooks/use-services.js'
 import { ThemeContext } from '#views/hooks/use-theme.js'
 import { ScreenHeader } from '#views/layouts/screen-header.jsx'
 import { useAppNavigation, useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
-import { formatCode } from '#views/text/barcodes.js'
 
-export function Viewfinder ({ isExpanded, hasPermission, code, onRead }) {
+/** `cameraSize` is 'large' or 'small'; without it the camera is off. `children` are controls in the title bar. */
+export function Viewfinder ({ cameraSize, hasPermission, subtitle, onRead, children }) {
   const { BarcodeCamera } = useServices()
   const { goBack } = useAppNavigation()
   const isFocused = useIsScreenFocused()
@@ -24,53 +24,57 @@ export function Viewfinder ({ isExpanded, hasPermission, code, onRead }) {
   const paddingTop = useSafeAreaInsets().top
   const [isTorchOn, setIsTorchOn] = useState(false)
   const [hasFailed, setHasFailed] = useState(false)
-  const hasCamera = isExpanded && hasPermission && !hasFailed
+  const isExpanded = cameraSize !== undefined
   const closeButton = { icon: 'close', label: 'Close scanner', onPress: goBack }
 
   return (
     <ThemeContext value={darkTheme}>
-      <View style={[styles.viewfinder, isExpanded && styles.expanded, { paddingTop }]}>
-        <ScreenHeader title='Scan' subtitle={code && formatCode(code)} leadingButton={closeButton}>
-          {hasCamera && (
-            <IconButton
-              role='switch'
-              aria-checked={isTorchOn}
-              label='Torch'
-              icon={isTorchOn ? 'torchFilled' : 'torch'}
-              onPress={() => setIsTorchOn(!isTorchOn)}
-            />
-          )}
-        </ScreenHeader>
-        {hasCamera && (
-          <View style={styles.camera}>
-            <BarcodeCamera
-              isActive={isFocused && isForeground}
-              isTorchOn={isTorchOn}
-              onBarcode={onRead}
-              onError={() => setHasFailed(true)}
-            />
-            <View style={[StyleSheet.absoluteFill, styles.overlay]}><View style={styles.frame} /></View>
-          </View>
-        )}
-        {isExpanded && hasFailed && (
-          <View style={styles.notice}>
-            <Notice
-              title='The camera didn’t start'
-              message='Another app may be using it. You can also type the barcode.'
-              onRetry={() => setHasFailed(false)}
-            />
-          </View>
-        )}
+      <View style={[styles.titleBar, { paddingTop }]}>
+        <ScreenHeader title='Scan' subtitle={subtitle} leadingButton={closeButton}>{children}</ScreenHeader>
       </View>
+      {isExpanded && !hasFailed && (
+        <View style={[styles.camera, styles[cameraSize]]}>
+          {hasPermission && (
+            <>
+              <BarcodeCamera
+                isActive={isFocused && isForeground}
+                isTorchOn={isTorchOn}
+                onBarcode={onRead}
+                onError={() => setHasFailed(true)}
+              />
+              <View style={[StyleSheet.absoluteFill, styles.overlay]}><View style={styles.frame} /></View>
+              <IconButton
+                role='switch'
+                aria-checked={isTorchOn}
+                label='Torch'
+                icon={isTorchOn ? 'torchFilled' : 'torch'}
+                style={styles.torch}
+                onPress={() => setIsTorchOn(!isTorchOn)}
+              />
+            </>
+          )}
+        </View>
+      )}
+      {isExpanded && hasFailed && (
+        <View style={styles.notice}>
+          <Notice
+            title='The camera didn’t start'
+            message='Another app may be using it. You can also type the barcode.'
+            onRetry={() => setHasFailed(false)}
+          />
+        </View>
+      )}
     </ThemeContext>
   )
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { backgroundColor: darkTheme.surface },
-  expanded: { flex: 2.5 },
-  camera: { flex: 1, overflow: 'hidden' },
+  titleBar: { backgroundColor: darkTheme.surface },
+  camera: { overflow: 'hidden', backgroundColor: darkTheme.surface },
+  large: { flex: 2.2 },
+  small: { flex: 0.48 },
   overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  frame: { width: '76%', maxWidth: 360, height: '44%', maxHeight: 180, borderWidth: 1, borderColor: darkTheme.accent },
-  notice: { padding: spacing.md }
+  frame: { width: '68%', maxWidth: 360, height: '58%', maxHeight: 180, borderWidth: 1, borderColor: darkTheme.accent },
+  torch: { position: 'absolute', top: spacing.xs, right: spacing.xs, backgroundColor: darkTheme.surface },
+  notice: { padding: spacing.md, backgroundColor: darkTheme.surface }
 })

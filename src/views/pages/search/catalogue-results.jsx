@@ -13,37 +13,33 @@ import { EmptyState } from '#views/components/empty-state.jsx'
 import { ListHeading } from '#views/components/list-heading.jsx'
 import { Notice } from '#views/components/notice.jsx'
 import { ResultRow } from '#views/components/result-row.jsx'
+import { Note } from '#views/components/section.jsx'
 import { RowSkeleton } from '#views/components/skeleton.jsx'
 import { Text } from '#views/components/text.jsx'
+import { useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
 import { getErrorMessage } from '#views/text/error-messages.js'
+import { quoteText } from '#views/text/labels.js'
 
 import { ResultList } from './result-list.jsx'
 
 const SKELETON_ROW_COUNT = 5
 const FAILURE_TITLE = 'Search didn’t finish'
 
-function renderRow ({ item: row }) {
+function renderResultRow ({ item: row }) {
   return <ResultRow hasQuickAdd release={row.release} />
 }
 
-function NoResults ({ search: { query, status, errorCode }, onRetry, onSearchLocally }) {
+function NoResults ({ search: { query, status, errorCode }, emptyStates, onRetry }) {
   const isConnected = useSelector(selectIsConnected)
-  if (!isConnected) {
-    const button = { label: 'Search my collection', onPress: onSearchLocally }
-    const message = 'Your own records can be searched with no signal.'
-    return <EmptyState title='Catalogue search needs a connection' message={message} buttons={[button]} />
-  }
-  if (status === 'idle') {
-    const message = 'Find any release, see whether you own it, and add it to your collection or wantlist.'
-    return <EmptyState title='Search all of Discogs' message={message} />
-  }
+  if (!isConnected) return <EmptyState title='Catalogue search needs a connection' {...emptyStates.offline} />
+  if (status === 'idle') return <EmptyState title='Search all of Discogs' {...emptyStates.idle} />
   if (status === 'ready') {
-    const message = `Discogs has nothing for “${query}”. Try fewer words or the catalogue number.`
-    return <EmptyState title='No releases found' message={message} />
+    const message = `Discogs has nothing for ${quoteText(query.trim())}. Try fewer words or the catalogue number.`
+    return <EmptyState title='No releases found' message={message} {...emptyStates.noResults} />
   }
   if (status === 'failed') {
-    const button = { label: 'Retry', variant: 'primary', onPress: onRetry }
-    return <EmptyState title={FAILURE_TITLE} message={getErrorMessage(errorCode)} buttons={[button]} />
+    const buttons = [...emptyStates.noResults?.buttons ?? [], { label: 'Retry', variant: 'primary', onPress: onRetry }]
+    return <EmptyState title={FAILURE_TITLE} message={getErrorMessage(errorCode)} buttons={buttons} />
   }
   return (
     <>
@@ -56,11 +52,14 @@ function NoResults ({ search: { query, status, errorCode }, onRetry, onSearchLoc
 }
 
 function ResultFooter ({ search: { query, status, errorCode, hasNextPage }, onRetry }) {
+  const isConnected = useSelector(selectIsConnected)
   return (
     <>
       {status === 'failed' && (
         <View style={styles.notice}>
-          <Notice title={FAILURE_TITLE} message={getErrorMessage(errorCode)} onRetry={onRetry} />
+          {isConnected
+            ? <Notice title={FAILURE_TITLE} message={getErrorMessage(errorCode)} onRetry={onRetry} />
+            : <Note>The remaining results are not loaded yet.</Note>}
         </View>
       )}
       {status !== 'failed' && hasNextPage && <RowSkeleton label='Loading more results' rowCount={1} />}
@@ -69,16 +68,19 @@ function ResultFooter ({ search: { query, status, errorCode, hasNextPage }, onRe
   )
 }
 
-export function CatalogueResults ({ query, onSearchLocally }) {
+/** `emptyStates` has EmptyState props under `idle`, `offline` and optionally `noResults`. */
+export function CatalogueResults ({ query, emptyStates, renderRow = renderResultRow }) {
   const dispatch = useDispatch()
+  const isFocused = useIsScreenFocused()
   const search = useSelector(selectCatalogueSearch)
   const rows = useMemo(() => search.releases.map(release => ({ key: String(release.id), release })), [search.releases])
   const hasRows = rows.length > 0
   const retrySearch = () => dispatch(catalogueActions.retrySearch())
 
+  // The store holds one search, which belongs to the screen in front.
   useEffect(() => {
-    dispatch(catalogueActions.searchCatalogue({ query }))
-  }, [dispatch, query])
+    if (isFocused) dispatch(catalogueActions.searchCatalogue({ query }))
+  }, [dispatch, isFocused, query])
 
   return (
     <ResultList
@@ -86,9 +88,9 @@ export function CatalogueResults ({ query, onSearchLocally }) {
       data={rows}
       renderItem={renderRow}
       ListHeaderComponent={hasRows ? <ListHeading title='On Discogs' count={search.itemCount} /> : null}
-      ListEmptyComponent={<NoResults search={search} onRetry={retrySearch} onSearchLocally={onSearchLocally} />}
+      ListEmptyComponent={<NoResults search={search} emptyStates={emptyStates} onRetry={retrySearch} />}
       ListFooterComponent={hasRows ? <ResultFooter search={search} onRetry={retrySearch} /> : null}
-      onEndReached={() => dispatch(catalogueActions.loadNextPage())}
+      onEndReached={() => isFocused && dispatch(catalogueActions.loadNextPage())}
     />
   )
 }

@@ -13,6 +13,7 @@ import {
 } from '#views/components/list/further-matches.jsx'
 import { useFurtherMatches } from '#views/components/list/use-further-matches.js'
 import { ResultRow } from '#views/components/result-row.jsx'
+import { quoteText } from '#views/text/labels.js'
 
 import { ResultList } from './result-list.jsx'
 
@@ -36,20 +37,20 @@ function createExactRows (title, summaries) {
   return [heading].concat(summaries.map(release => ({ key: `${title}:${release.id}`, release })))
 }
 
-function NoMatches ({ query, search, onSearchCatalogue }) {
+function NoMatches ({ query, search, keepButton, onSearchCatalogue }) {
   const isOnline = useSelector(state => selectIsConnected(state) && selectIsReachable(state))
   if (query === '') return <EmptyState title='Do I own this?' message={INTRODUCTION} />
   return (
     <NoMatchState
       search={search}
       title='No saved record matches'
-      message={`Nothing saved on this phone fits “${query}”.`}
-      buttons={isOnline && [{ label: 'Search the catalogue', onPress: onSearchCatalogue }]}
+      message={`Nothing saved on this phone fits ${quoteText(query)}.`}
+      buttons={[isOnline && { label: 'Search the catalogue', onPress: onSearchCatalogue }, keepButton]}
     />
   )
 }
 
-export function LocalResults ({ query, onSearchCatalogue }) {
+export function LocalResults ({ query, ...noMatchProps }) {
   const { owned, wanted } = useSelector(state => selectLocalMatches(state, query))
   const search = useFurtherMatches(useMemo(() => createSearchViews(query), [query]))
   const exactRows = useMemo(
@@ -70,7 +71,7 @@ export function LocalResults ({ query, onSearchCatalogue }) {
       query={query}
       data={rows}
       renderItem={renderRow}
-      ListEmptyComponent={<NoMatches query={query.trim()} search={search} onSearchCatalogue={onSearchCatalogue} />}
+      ListEmptyComponent={<NoMatches query={query.trim()} search={search} {...noMatchProps} />}
       ListFooterComponent={footer}
     />
   )

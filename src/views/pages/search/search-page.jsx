@@ -8,6 +8,7 @@ import { useLocation } from 'react-router-native'
 import { spacing } from '#styles/metrics.js'
 import { SegmentedControl } from '#views/components/segmented-control.jsx'
 import { SearchField } from '#views/components/text-field.jsx'
+import { useKeepDraft } from '#views/hooks/use-keep-to-add.js'
 import { TabHeader } from '#views/layouts/screen-header.jsx'
 
 import { CatalogueResults } from './catalogue-results.jsx'
@@ -21,6 +22,16 @@ export function SearchPage () {
   if (preset !== search.preset) setSearch({ ...search, ...preset, preset })
   const isLocal = search.scope === 'local'
   const setScope = scope => setSearch({ ...search, scope })
+  const { label, onPress } = useKeepDraft({ text: search.query })
+  const keepButton = search.query.trim() !== '' && { label, onPress }
+  const emptyStates = {
+    idle: { message: 'Find any release, see whether you own it, and add it to your collection or wantlist.' },
+    offline: {
+      message: 'Your own records can be searched with no signal.',
+      buttons: [{ label: 'Search my collection', onPress: () => setScope('local') }, keepButton]
+    },
+    noResults: { buttons: [keepButton] }
+  }
 
   return (
     <View testID='search-screen' style={styles.screen}>
@@ -35,8 +46,8 @@ export function SearchPage () {
         />
       </View>
       {isLocal
-        ? <LocalResults query={search.query} onSearchCatalogue={() => setScope('catalogue')} />
-        : <CatalogueResults query={search.query} onSearchLocally={() => setScope('local')} />}
+        ? <LocalResults query={search.query} keepButton={keepButton} onSearchCatalogue={() => setScope('catalogue')} />
+        : <CatalogueResults query={search.query} emptyStates={emptyStates} />}
     </View>
   )
 }

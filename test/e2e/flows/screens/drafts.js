@@ -1,2 +1,35 @@
+import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
+
+const { owned, printedUpcE, sharedReissue, unlisted } = EXAMPLE_RELEASES
+
 export async function visitDrafts ({ user, inspectScreen }) {
+  await user.openTab('Collection')
+  await user.pressButton('Scan a barcode')
+  await user.getControl('radio', 'A stack').click()
+  await user.pressButton(/^Grades:/)
+  await inspectScreen('stack-grades')
+  await user.pressButton('Set grades')
+  for (const { barcode } of [printedUpcE, owned, sharedReissue, unlisted]) await user.scanBarcode(barcode)
+  await user.waitForText(unlisted.title)
+  await inspectScreen('stack')
+  await user.pressButton('Review 4')
+  await user.pressButton('Write one down')
+  await user.getControl('textbox', 'Record').fill('amory lenox ave, blue label')
+  await inspectScreen('draft-new')
+  await user.pressButton('Keep to add')
+  await user.getControl('button', /^Find:/).waitFor()
+  await inspectScreen('drafts')
+  await user.pressButton(/^Snowblind/)
+  await inspectScreen('draft-edit')
+  await user.pressButton('Choose the pressing')
+  await inspectScreen('draft-choose')
+  await user.goBack()
+  await user.pressButton('Cancel editing')
+  await user.pressButton('More')
+  await user.pressButton('Remove all')
+  await user.pressButton('Remove')
+  await user.waitForText('Nothing to add')
+  await inspectScreen('drafts-empty')
+  await user.goBack()
+  await user.pressButton('Close scanner')
 }

@@ -26,5 +26,6 @@ export async function visitScanner ({ user, inspectScreen }) {
   await user.pressButton('Close scanner')
   await user.openTab('Collection')
   await inspectScreen('collection-offline')
+  await user.changeSettings({ cameraPermission: 'granted' })
   await user.goOnline()
 }

@@ -6,13 +6,12 @@ import { useDispatch, useSelector } from 'react-redux'
 import { priceActions } from '#core/releases/price-slice.js'
 import { selectMatchPriceStatus } from '#core/scanner/price-selectors.js'
 import { MIN_TOUCH_SIZE, spacing } from '#styles/metrics.js'
-import { ResultRow } from '#views/components/result-row.jsx'
+import { PressingResultRow } from '#views/components/pressing-result-row.jsx'
 import { Note } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
 
 const PRICE_PROMPTS = {
-  offline: { note: 'The price needs a signal.' },
   loading: { note: 'loading price…' },
   failed: { note: 'price not loaded', buttonLabel: 'Retry' },
   failedUpdate: { note: 'price not updated', buttonLabel: 'Retry' },
@@ -34,10 +33,10 @@ function PricePrompt ({ releaseId, note, buttonLabel }) {
   )
 }
 
-export function MatchRow ({ release }) {
+export function ScanMatchRow ({ release, albumTitle }) {
   const prompt = useSelector(state => PRICE_PROMPTS[selectMatchPriceStatus(state, release.id)])
   const footer = prompt && <PricePrompt releaseId={release.id} {...prompt} />
-  return <ResultRow hasQuickAdd isScanMatch release={release} footer={footer} />
+  return <PressingResultRow hasQuickAdd isScanMatch release={release} albumTitle={albumTitle} footer={footer} />
 }
 
 const styles = StyleSheet.create({
