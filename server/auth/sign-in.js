@@ -25,9 +25,9 @@ function createSignInError () {
 }
 
 export function createSignIn ({ config, database, clock, cipher, sessions, oauthApi }) {
-  /** Returns the URL of the catalogue's authorization page. */
-  async function startSignIn ({ context, state }) {
-    const requestCredentials = await oauthApi.fetchRequestCredentials({ context })
+  /** Returns the URL of the catalogue's authorization page, which redirects to `callbackUrl`. */
+  async function startSignIn ({ context, state, callbackUrl }) {
+    const requestCredentials = await oauthApi.fetchRequestCredentials({ context, callbackUrl })
     const oauthToken = requestCredentials.key
     await database.query(INSERT_SIGN_IN_SQL, [
       hashToken(oauthToken),

@@ -77,8 +77,8 @@ export function createCatalogueClient ({ config, clock, logger, policy, tokenBuc
   }
 
   /** The first OAuth leg, which is signed with the application's credentials alone. */
-  async function fetchRequestCredentials ({ context }) {
-    const oauthParameters = { oauth_callback: getCallbackUrl(config) }
+  async function fetchRequestCredentials ({ context, callbackUrl = getCallbackUrl(config) }) {
+    const oauthParameters = { oauth_callback: callbackUrl }
     const response = await sendCall({ context, path: '/oauth/request_token', oauthParameters })
     if (response.status !== 401) return parseCredentials(response)
     const message = 'The catalogue refuses the application; check CATALOGUE_CONSUMER_KEY and CATALOGUE_CONSUMER_SECRET'

@@ -13,6 +13,7 @@ import { registerFolderRoutes } from '../routes/folders.js'
 import { registerHealthRoute } from '../routes/health.js'
 import { registerLookupRoutes } from '../routes/lookups.js'
 import { registerPrefetchRoutes } from '../routes/prefetch.js'
+import { registerPrivacyRoute } from '../routes/privacy.js'
 import { registerReleaseRoutes } from '../routes/releases.js'
 import { getModelReference, MODEL_SCHEMAS } from '../routes/schemas.js'
 import { registerSearchRoutes } from '../routes/search.js'
@@ -89,6 +90,7 @@ export async function registerApi (app, { config, clock, services }) {
   app.addHook('onResponse', logResponse)
 
   registerHealthRoute(app, services)
+  registerPrivacyRoute(app)
   registerSignInRoutes(app, { ...services, config })
   await app.register(registerAuthenticatedRoutes, { config, services })
 }

@@ -1,4 +1,4 @@
-// Turns every failure into a `{ code, message }` response, or for a web view into a redirect that names the code.
+// Turns every failure into a `{ code, message }` response, or for a sign-in page into a redirect that names the code.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { MAX_BODY_BYTE_COUNT } from '@sleevecase/common/limits.js'
@@ -19,13 +19,13 @@ function convertToApiError (error) {
   return new ApiError(ERROR_CODES.internalError, 'Internal server error', { cause: error })
 }
 
-/** A route that a web view opens sets `config.getErrorPageUrl(code)`, because the app can read only the view's URL. */
+/** A route that is opened as a page sets `config.getErrorPageUrl`, because the app can read only the page's URL. */
 export function handleError (error, request, reply) {
   const apiError = convertToApiError(error)
   const { code, message, statusCode, retryAfterMs } = apiError
   const logLevel = statusCode === 500 ? 'error' : 'warn'
   if (statusCode >= 500) request.log[logLevel]({ req: request, err: apiError }, 'Request failed')
-  const errorPageUrl = request.routeOptions.config?.getErrorPageUrl?.(code)
+  const errorPageUrl = request.routeOptions.config?.getErrorPageUrl?.({ request, code })
   if (errorPageUrl && request.headers.accept?.includes('text/html')) {
     reply.redirect(errorPageUrl, 302)
     return

@@ -24,6 +24,8 @@ export const PRIORITY = {
 }
 export const PRIORITY_QUERY = createObjectSchema({}, { priority: PRIORITY })
 export const NO_CONTENT = { type: 'null', description: 'Done' }
+export const HTML_TYPE = 'text/html; charset=utf-8'
+export const HTML_PAGE = { description: 'A static page', content: { 'text/html': { schema: STRING } } }
 
 export function getModelReference (name) {
   return { $ref: `${name}#` }

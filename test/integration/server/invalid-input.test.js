@@ -32,6 +32,7 @@ const idempotencyKey = { valid: 'key', invalid: fc.constantFrom('', 'a b', 'é',
 const searchText = { valid: 'text', invalid: fc.oneof(fc.constantFrom('', ' \n'), fc.string({ minLength: 201 })) }
 const cursor = { valid: '0_0', invalid: fc.oneof(urlNumber.invalid, fc.constant(`0_${'9'.repeat(30)}`)) }
 const priority = { valid: 'list', invalid: fc.oneof(nonNumericText, fc.constantFrom('', 'interactive', 'missing')) }
+const urlToken = { valid: 'token', invalid: anyText.map(text => `${text} `) }
 const source = { valid: 'api', invalid: nonNumericText }
 const urlId = { valid: 2, invalid: fc.oneof(urlNumber.invalid, fc.constant(0)) }
 const folderId = { valid: 2, invalid: fc.oneof(urlId.invalid, fc.constant(1)) }
@@ -39,7 +40,8 @@ const folderName = { valid: 'Jazz', invalid: fc.oneof(nonString, fc.constantFrom
 const copyAddress = { path: { instanceId: urlNumber }, query: { releaseId: urlNumber, folderId: urlNumber, priority } }
 
 const INPUTS_BY_OPERATION = {
-  startSignIn: { query: { state } },
+  startSignIn: { query: { state, via: { valid: 'browser', invalid: nonNumericText } } },
+  returnToApp: { query: { oauth_token: urlToken, oauth_verifier: urlToken, denied: urlToken } },
   createSession: {
     body: { state, oauthToken: createTokenInput('token'), oauthVerifier: createTokenInput('verifier') }
   },
@@ -131,7 +133,9 @@ test('every route except health, sign-in and revocation requires a session', asy
     const { status } = await backend.sendRequest(method, pathTemplate.replace(/\{\w+\}/, '1'))
     if (status !== 401) publicOperationIds.push(operationId)
   }
-  const expectedIds = ['getHealth', 'startSignIn', 'getCallbackPage', 'createSession', 'revokeSession']
+  const expectedIds = [
+    'getHealth', 'getPrivacyPage', 'startSignIn', 'returnToApp', 'getCallbackPage', 'createSession', 'revokeSession'
+  ]
   assert.deepEqual(publicOperationIds, expectedIds)
 })
 
