@@ -56,8 +56,6 @@ export function createPolicy ({ requestsPerMinute }) {
     // After a burst, the remaining tokens last for the whole window, so a new caller never finds them all spent.
     anonymousSpacingMs: (WINDOW_MS + WINDOW_MARGIN_MS) / (anonymousLimit - anonymousBurstLimit + 1),
     prefetchMinimum: Math.ceil(requestsPerMinute / 10),
-    // A full bucket frees this many tokens in 7 s, which a request can wait for.
-    maxTokensPerGrant: Math.ceil(requestsPerMinute / 10),
     tokenIntervalMs: WINDOW_MS / requestsPerMinute,
     spacingMs,
     signInPauseMs,

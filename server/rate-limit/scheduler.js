@@ -68,6 +68,11 @@ function rankWaiters ({ state, policy, waiters, nowMs }) {
   return addReadyTimes({ state, policy, candidates })
 }
 
+/** A waiter stays while any token can return in time. If it needs more, those that return are free for its retry. */
+function shouldKeepWaiting ({ state, policy, candidate: { waiter, priority }, nowMs }) {
+  return nowMs < waiter.deadlineMs && getReadyTime({ state, policy, priority, freeCount: 1 }) <= waiter.deadlineMs
+}
+
 /**
  * Spends tokens in `state` for `localWaiters`, and publishes those that keep waiting. A waiter is
  * `{ processId, callerId, priority, tokenCount, queuedAtMs, deadlineMs }`, and gets all of its tokens or none.
@@ -96,14 +101,14 @@ export function scheduleWaiters ({ state, policy, processId, localWaiters, nowMs
   }
 
   const unserved = candidates.filter(({ waiter }) => waiter.processId === processId)
-  const waiting = unserved.filter(({ waiter, readyAtMs }) => readyAtMs <= waiter.deadlineMs)
+  const waiting = unserved.filter(candidate => shouldKeepWaiting({ state: projectedState, policy, candidate, nowMs }))
   state.waiters = remoteWaiters.concat(waiting.map(({ waiter: { callerId, priority, tokenCount, queuedAtMs } }) => (
     { processId, callerId, priority, tokenCount, queuedAtMs, expiresAtMs: nowMs + WAITER_EXPIRY_MS }
   )))
-  const readyTimesMs = waiting.map(candidate => candidate.readyAtMs)
+  const dueTimesMs = waiting.map(({ waiter, readyAtMs }) => Math.min(readyAtMs, waiter.deadlineMs))
   return {
     grants,
     rejections: unserved.filter(candidate => !waiting.includes(candidate)),
-    nextRunAtMs: waiting.length === 0 ? null : Math.min(nowMs + HEARTBEAT_INTERVAL_MS, ...readyTimesMs)
+    nextRunAtMs: waiting.length === 0 ? null : Math.min(nowMs + HEARTBEAT_INTERVAL_MS, ...dueTimesMs)
   }
 }

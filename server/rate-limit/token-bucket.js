@@ -96,7 +96,7 @@ export function createTokenBucket ({ database, clock, policy }) {
   }
 
   /**
-   * Resolves to the tokens of `callCount` calls, or to `policy.maxTokensPerGrant` of them.
+   * Resolves to the tokens of `callCount` calls, or to as many as a low limit allows.
    * Rejects with `catalogue_busy` once `signal` aborts or `deadlineMs` cannot be met.
    */
   async function acquireTokens ({ callerId, priority, callCount, deadlineMs, signal }) {
@@ -104,7 +104,7 @@ export function createTokenBucket ({ database, clock, policy }) {
     const isInSameQueue = waiter => waiter.callerId === callerId && waiter.priority === priority
     const queueLength = [...waiters].filter(isInSameQueue).length
     if (queueLength >= policy.limit) throw createBusyError(WINDOW_MS)
-    const tokenCount = Math.min(callCount, policy.maxTokensPerGrant)
+    const tokenCount = Math.min(callCount, policy.backgroundLimit)
     return new Promise((resolve, reject) => {
       const bucketTimes = { queuedAtMs: getBucketTime(), deadlineMs: deadlineMs + clockOffsetMs }
       const waiter = { processId, callerId, priority, tokenCount, ...bucketTimes, signal, resolve, reject, handleAbort }

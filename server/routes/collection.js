@@ -1,5 +1,6 @@
 // The collection routes. The backend passes collections through and never stores them.
 
+import { MAX_FIELD_VALUE_COUNT } from '@sleevecase/common/limits.js'
 import { ADD_CALL_COUNT } from '../collection/copy-adder.js'
 import { countEditCalls } from '../collection/copy-editor.js'
 import { PRIORITIES } from '../rate-limit/policy.js'
@@ -8,9 +9,6 @@ import {
   createChangesSchema, createListSchema, createPageSchema, getModelReference, NO_CONTENT, NOTES, PAGE_QUERY, PRIORITY,
   PRIORITY_QUERY, RATING
 } from './schemas.js'
-
-// Each field value costs a catalogue request.
-const MAX_FIELD_VALUE_COUNT = 10
 
 const LAST_FOLDER_ID = { ...COUNT, description: 'The folder in which the app last saw the copy' }
 const FIELD_VALUE = createObjectSchema({ fieldId: ID, value: NOTES })

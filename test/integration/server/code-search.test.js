@@ -17,7 +17,9 @@ const releases = [
   { id: 6, barcodes: ['656605214320'] },
   { id: 7, barcodes: ['074644540024'] },
   { id: 8, barcodes: [], labels: createLabels('SHVL 8040') },
-  { id: 9, barcodes: [], labels: createLabels('SHVL 804') }
+  { id: 9, barcodes: [], labels: createLabels('SHVL 804') },
+  { id: 10, barcodes: ['6 34457 71234 8'], isNewerThanDump: true },
+  { id: 11, barcodes: ['5021556300418'], isNewerThanDump: true }
 ]
 
 // The search timeout expires only when a test calls this.
@@ -91,5 +93,20 @@ test('GET /search refuses no criterion, two criteria and an invalid one', async 
   for (const query of ['page=1', 'q=a&catno=b', 'catno=+', 'partialBarcode=123']) {
     assertError(await sendGetRequest(`/search?${query}`), 400, 'invalid_request')
     assert.deepEqual(catalogue.getRequests(), [])
+  }
+})
+
+test('scanning, adding and grading a CD costs 5 requests, with and without a mirror match', async () => {
+  const fieldValues = [1, 2].map(fieldId => ({ fieldId, value: 'Mint (M)' }))
+  const { sendRequest } = await backend.signIn(account)
+  for (const [barcode, releaseId] of [['656605214320', 6], ['634457712348', 10], ['5021556300418', 11]]) {
+    catalogue.clearRequests()
+    assert.deepEqual(getIds(await sendRequest('GET', `/barcode/${barcode}?priority=list`)), [releaseId])
+    const add = { body: { releaseId, folderId: 1 }, headers: { 'idempotency-key': barcode } }
+    const { body: { instanceId } } = await sendRequest('POST', '/collection?priority=list', add)
+    const copyPath = `/collection/${instanceId}?releaseId=${releaseId}&folderId=1&priority=list`
+    await sendRequest('PATCH', copyPath, { body: { fieldValues } })
+    assert.deepEqual(catalogue.getAccount(account.username).collection.at(-1).fieldValues, fieldValues)
+    assert.equal(catalogue.getRequests().length, 5, barcode)
   }
 })

@@ -66,6 +66,19 @@ test('list pages burst to 40 tokens, are then spaced, and leave 8 for users', ()
   assert.equal(runSchedule(createWaiters(9, { priority: 'interactive' }), 30_000).grants.length, 8)
 })
 
+test('a waiter for 11 tokens gets none in time behind prefetch, and all of them on its retry', () => {
+  const { runSchedule, runSaturated } = createBucket()
+  const job = createWaiter({ priority: 'missing', callerId: 2 })
+  const createWrite = endMs => createWaiter({ priority: 'list', tokenCount: 11, deadlineMs: START_MS + endMs })
+  runSaturated([job], 70_000)
+  assert.deepEqual(runSaturated([job, createWrite(80_000)], 80_000, 70_000), [])
+  const [{ readyAtMs }] = runSchedule([job, createWrite(80_000)], 80_000).rejections
+  const retryMs = Math.ceil(readyAtMs) - START_MS
+  runSaturated([job], retryMs, 80_000)
+  const tokens = runSaturated([job, createWrite(retryMs + 10_000)], retryMs + 10_000, retryMs)
+  assert.deepEqual(tokens.map(token => token.priority), Array(11).fill('list'))
+})
+
 test('prefetch is evenly spaced and uses 85% of the real limit and 84% of a high one, with a bounded state', () => {
   for (const [limit, expectedShare] of [[60, 0.85], [6000, 0.84]]) {
     const { state, runSaturated } = createBucket(limit)
