@@ -1,4 +1,4 @@
-// `npm test [suite...]`: runs the named suites, by default all but `recorded`, and fails if any of them fails.
+// `npm test [suite...]`: runs the named suites, by default all but `recorded` and `live`, and fails if any fails.
 
 import { spawnSync } from 'node:child_process'
 import { existsSync, readdirSync } from 'node:fs'
@@ -9,6 +9,7 @@ import { runMaintenanceStatement } from '#dev/database.js'
 import { printError, SetupError } from '#dev/setup-error.js'
 import { buildPreview } from './e2e/support/build.js'
 import { findChromium } from './e2e/support/chromium.js'
+import { readLiveSettings } from './live/settings.js'
 
 const DEFAULT_SUITE_NAMES = ['unit', 'integration', 'components', 'e2e']
 // A test file opens several database connections, and PostgreSQL allows 100 by default.
@@ -42,12 +43,16 @@ function runNodeTests (suiteName) {
 
 const runBrowserTests = suiteName => buildPreview().then(() => runNodeTests(suiteName))
 
+// Without --test, which would end the process on SIGINT or a timeout before it has removed what it added.
+const runLiveTests = () => runNode(['--test-reporter=spec', join(import.meta.dirname, 'live/contract.test.js')])
+
 const SUITES = {
   unit: { checks: [], runTests: runNodeTests },
   integration: { checks: [checkPostgres], runTests: runNodeTests },
   components: { checks: [], runTests: () => runNode([createRequire(import.meta.url).resolve('jest/bin/jest')]) },
   e2e: { checks: [checkPostgres, findChromium], runTests: runBrowserTests },
-  recorded: { checks: [checkRecordedResponses, checkPostgres, findChromium], runTests: runBrowserTests }
+  recorded: { checks: [checkRecordedResponses, checkPostgres, findChromium], runTests: runBrowserTests },
+  live: { checks: [() => readLiveSettings(process.env)], runTests: runLiveTests }
 }
 
 async function runSuites (suiteNames) {

@@ -7,7 +7,7 @@ import { trimReleaseBody } from './release-body.js'
 import { ignoreUnknownEntity, SellerSettingsError } from './responses.js'
 
 // The documented values of `curr_abbr`. Without the parameter, the catalogue uses the user's own currency.
-const PARAMETER_CURRENCIES = ['USD', 'GBP', 'EUR', 'CAD', 'AUD', 'JPY', 'CHF', 'MXN', 'BRL', 'NZD', 'SEK', 'ZAR']
+export const PARAMETER_CURRENCIES = ['USD', 'GBP', 'EUR', 'CAD', 'AUD', 'JPY', 'CHF', 'MXN', 'BRL', 'NZD', 'SEK', 'ZAR']
 const REFUSAL_CODES = [ERROR_CODES.forbidden, ERROR_CODES.catalogueRejected]
 
 export function createReleaseApi ({ client }) {

@@ -105,5 +105,5 @@ export function createSearchApi ({ client, mirror, clock }) {
     return createSinglePage(await fetchBarcodeRows({ context, digits, barcodes: completeBarcode(partialBarcode) }))
   }
 
-  return { searchReleases, searchCatalogueNumber, searchBarcode, searchPartialBarcode }
+  return { searchReleases, searchCatalogueNumber, fetchBarcodeRows, searchBarcode, searchPartialBarcode }
 }

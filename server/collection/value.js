@@ -2,7 +2,7 @@
 
 import { getDate } from '../shared/clock.js'
 
-function isFormattedInCurrency ({ text, currency }) {
+export function isFormattedInCurrency ({ text, currency }) {
   const parts = new Intl.NumberFormat('en-US', { style: 'currency', currency }).formatToParts(0)
   const expectedSymbol = parts.find(part => part.type === 'currency').value
   return text.replace(/[\d\s.,]/g, '') === expectedSymbol
