@@ -7,7 +7,7 @@ import { test } from 'node:test'
 
 import { createMainAccount } from '#dev/catalogue/accounts/main-account.js'
 import { loadRecordedAccount } from '#dev/catalogue/accounts/recorded-account.js'
-import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
+import { EXAMPLE_ARTIST, EXAMPLE_MASTER, EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
 import { ALL_ITEMS_PATH, COLLECTION_PATH, startClient } from '#test/integration/catalogue/client.js'
 
 const IMAGE_KEYS = ['thumb', 'cover_image', 'images', 'thumbnail_url']
@@ -60,10 +60,12 @@ test('responses have exactly the recorded keys and types', async t => {
     ['GET', `/marketplace/price_suggestions/${releaseId}`, 'price-suggestions'],
     ['GET', '/database/search?type=release', 'search/q-type-release.json'],
     ['POST', `${COLLECTION_PATH}/folders/1/releases/${EXAMPLE_RELEASES.unlisted.id}`, 'collection-add/201.json'],
-    ['PUT', `/users/collector/wants/${EXAMPLE_RELEASES.unlisted.id}`, 'wantlist/put-201.json']
+    ['PUT', `/users/collector/wants/${EXAMPLE_RELEASES.unlisted.id}`, 'wantlist/put-201.json'],
+    ['POST', `${COLLECTION_PATH}/folders`, 'folders/create-201.json', { name: 'Dub' }],
+    ['POST', `${COLLECTION_PATH}/folders/${mainAccount.folders[0].id}`, 'folders/rename-200.json', { name: 'Ska' }]
   ]
-  for (const [method, requestPath, recordingPath] of requests) {
-    const bodies = [(await sendRequest(method, requestPath)).body]
+  for (const [method, requestPath, recordingPath, body] of requests) {
+    const bodies = [(await sendRequest(method, requestPath, { body })).body]
     const recordedBodies = readBodies(`recorded/${recordingPath}`)
     const extraPaths = findExtraPaths(bodies, recordedBodies)
     const missingPaths = findExtraPaths(recordedBodies, bodies)
@@ -78,14 +80,31 @@ test('profiles and release details have only recorded keys and types', async t =
   assert.deepEqual(findExtraPaths([await getBody('/users/collector')], readBodies('recorded/profile')), [])
 })
 
+test("masters, versions and artists' releases have the recorded keys and types, except those not served", async t => {
+  const { getBody } = await startClient(t, { accounts: [mainAccount] })
+  const unservedPattern = /\.(filters|filter_facets|videos|notes|thumbnail_url|urls|trackinfo|extraartists)\b/
+  for (const [requestPath, recordingPath] of [
+    [`/masters/${EXAMPLE_MASTER.id}`, 'masters'],
+    [`/masters/${EXAMPLE_MASTER.id}/versions`, 'master-versions'],
+    [`/artists/${EXAMPLE_ARTIST.id}/releases`, 'artist-releases']
+  ]) {
+    const bodies = [await getBody(requestPath)]
+    const recordedBodies = readBodies(`recorded/${recordingPath}`)
+    const missingPaths = findExtraPaths(recordedBodies, bodies).filter(typedPath => !unservedPattern.test(typedPath))
+    assert.deepEqual([requestPath, findExtraPaths(bodies, recordedBodies), missingPaths], [requestPath, [], []])
+  }
+})
+
 test('errors have the recorded status and wording', async t => {
   const { sendRequest } = await startClient(t, { account: { collection: [{ releaseId: 7, instanceId: 70 }] } })
   const instancePath = `${COLLECTION_PATH}/folders/1/releases/7/instances/70`
   const requestsByRecording = {
     '401-must-authenticate': ['GET', '/oauth/identity', { credentials: {} }],
     '403-not-owner': ['GET', `${COLLECTION_PATH}/folders`, { credentials: {} }],
+    '404-artist': ['GET', '/artists/2147483647/releases'],
     '404-folder': ['POST', `${COLLECTION_PATH}/folders/999/releases/7`],
     '404-instance': ['DELETE', `${COLLECTION_PATH}/folders/999/releases/7/instances/999`],
+    '404-master': ['GET', '/masters/2147483647'],
     '404-release': ['GET', '/releases/2147483647'],
     '404-search-page-out-of-range': ['GET', '/database/search?page=2147483647'],
     '404-user': ['GET', '/users/unknown/collection/fields'],
