@@ -15,7 +15,6 @@ import { NewDraftPage } from './pages/drafts/new-draft-page.jsx'
 import { EditCopyPage } from './pages/edit-copy-page.jsx'
 import { EditSelectionPage } from './pages/edit-selection-page.jsx'
 import { EditWantPage } from './pages/edit-want-page.jsx'
-import { FoldersPage } from './pages/folders-page.jsx'
 import { InsightsPage } from './pages/insights/insights-page.jsx'
 import { PressingsPage } from './pages/pressings/pressings-page.jsx'
 import { ImageViewerPage } from './pages/release/image-viewer-page.jsx'
@@ -41,7 +40,6 @@ const ROUTES = [
   { path: PATHS.editDraft, element: <EditDraftPage />, handle: { isModal: true } },
   { path: PATHS.editSelection, element: <EditSelectionPage />, handle: { isModal: true } },
   { path: PATHS.editWant, element: <EditWantPage />, handle: { isModal: true } },
-  { path: PATHS.folders, element: <FoldersPage /> },
   { path: PATHS.pressings, element: <PressingsPage /> },
   { path: PATHS.images, element: <ImageViewerPage />, handle: { isModal: true } },
   { path: PATHS.scanner, element: <ScannerPage />, handle: { isModal: true } },

@@ -9,7 +9,6 @@ export const PATHS = {
   editCopy: '/collection/:instanceId/edit',
   editSelection: '/collection/edit',
   editWant: '/wantlist/:releaseId/edit',
-  folders: '/folders',
   drafts: '/drafts',
   newDraft: '/drafts/new',
   editDraft: '/drafts/:draftId',

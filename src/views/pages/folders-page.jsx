@@ -1,3 +1,0 @@
-export function FoldersPage () {
-  return null
-}
