@@ -86,8 +86,9 @@ describe('when signed in', () => {
 
   test('a toast is announced', async () => {
     await pressControl('Wantlist')
-    await pressControl('Edit')
-    await pressControl('Remove Blue Meridian from wantlist')
+    await pressControl(/Blue Meridian/)
+    await pressControl('More')
+    await pressControl('Remove from wantlist')
     expect(getAnnouncements().at(-1)).toMatch(/^Removed from .*wantlist/)
   })
 

@@ -43,7 +43,7 @@ test('check 10: the coverage bar shows fewer priced items than the total while c
 test('check 5: a cached release shows tracklist, tags, counts and labelled prices on its cover colour', async () => {
   await user.openRelease(owned)
   const countTexts = ['Have', '1,840', 'Want', '2,615']
-  const priceTexts = ['Lowest listed', '$84.00', 'For sale', 'Suggested value', '$142.50']
+  const priceTexts = ['Lowest listed', '$84.00', '7 for sale on Discogs', 'Suggested value', '$142.50']
   for (const text of [owned.trackTitle, 'Hard Bop', ...countTexts, ...priceTexts]) {
     await user.waitForText(text)
   }

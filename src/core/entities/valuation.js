@@ -2,6 +2,11 @@
 
 import { DEFAULT_CONDITION } from '@sleevecase/common/collection.js'
 
+const MEDIA_CONDITIONS = [
+  'Mint (M)', 'Near Mint (NM or M-)', 'Very Good Plus (VG+)', 'Very Good (VG)',
+  'Good Plus (G+)', 'Good (G)', 'Fair (F)', 'Poor (P)'
+]
+
 function findSuggestion (price, mediaCondition) {
   const gradedAmount = mediaCondition && price.suggestionsByCondition[mediaCondition]
   const isGraded = typeof gradedAmount === 'number'
@@ -17,6 +22,13 @@ export function getSuggestedValue ({ price, mediaCondition }) {
   if (!suggestion) return null
   const { amount, currency, condition } = suggestion
   return { amount, currency, condition, isDefaultCondition: condition !== mediaCondition }
+}
+
+/** Returns `{ condition, amount, currency }` for each grade that `price` has a suggestion for, the best grade first. */
+export function listSuggestions ({ suggestionsByCondition, suggestionCurrency: currency }) {
+  return MEDIA_CONDITIONS
+    .filter(condition => typeof suggestionsByCondition[condition] === 'number')
+    .map(condition => ({ condition, amount: suggestionsByCondition[condition], currency }))
 }
 
 export function getLowestValue ({ price, currency }) {

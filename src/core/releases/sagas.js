@@ -8,11 +8,14 @@ import { api } from '#core/api/api.js'
 import { getBackendNowMs, sendRequest } from '#core/api/request.js'
 import { createDetailChanges, isDetailFresh } from '#core/entities/details.js'
 import { selectAreDeferredTablesLoaded, selectDetailStats } from '#core/entities/selectors.js'
+import { notificationActions } from '#core/notifications/slice.js'
 import { commitChanges, loadRecords } from '#core/repository/sagas.js'
 import { takeLeadingPerRelease, waitForState } from '#core/runtime/effects.js'
 import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
+import { waitWhileOpen } from './effects.js'
+import { lookUpMaster, lookUpSummaries } from './lookup-sagas.js'
 import {
-  selectDetailStatus, selectHasReadStoredDetail, selectOpenReleaseIds, selectReleaseDetail, selectReleaseSummary
+  selectHasReadStoredDetail, selectOpenReleaseIds, selectRelease, selectReleaseDetail, selectReleaseSummary
 } from './selectors.js'
 import { releaseActions } from './slice.js'
 
@@ -53,12 +56,9 @@ function * storeDetail ({ releaseId, detail }) {
   if (!detail) yield put(releaseActions.updateOpenRelease({ releaseId, status: 'notFound' }))
 }
 
-const selectIsClosed = (state, releaseId) => selectDetailStatus(state, releaseId) === 'idle'
-
 function * refreshDetail (releaseId) {
   yield call(waitForState, selectAreDeferredTablesLoaded)
-  yield call(waitForState, state => selectHasReadStoredDetail(state, releaseId) || selectIsClosed(state, releaseId))
-  if (yield select(selectIsClosed, releaseId)) return
+  if (!(yield call(waitWhileOpen, selectHasReadStoredDetail, releaseId))) return
   const stats = (yield select(selectDetailStats)).get(releaseId)
   const hasResult = stats?.isNotFound || (yield select(selectReleaseDetail, releaseId)) !== null
   if (hasResult && isDetailFresh({ stats, nowMs: yield call(getBackendNowMs) })) {
@@ -74,9 +74,13 @@ function * refreshDetail (releaseId) {
   }
 }
 
+// A summary from the mirror has no cover.
+function selectCoverUrl (state, releaseId) {
+  return selectReleaseSummary(state, releaseId)?.coverUrl || selectRelease(state, releaseId)?.coverUrl
+}
+
 function * computePalette (releaseId) {
-  yield call(waitForState, state => selectReleaseSummary(state, releaseId) || selectIsClosed(state, releaseId))
-  const coverUrl = (yield select(selectReleaseSummary, releaseId))?.coverUrl
+  const coverUrl = yield call(waitWhileOpen, selectCoverUrl, releaseId)
   if (!coverUrl) return
   const [paletteRecord] = yield call(loadRecords, 'palettes', [releaseId])
   if (paletteRecord?.coverUrl === coverUrl) return
@@ -90,6 +94,16 @@ function * computePalette (releaseId) {
   yield call(commitChanges, () => ({ upsert: { palettes: [{ releaseId, coverUrl, palette }] } }))
 }
 
+function * shareRelease ({ payload: { text } }) {
+  const fileSharing = yield getContext('fileSharing')
+  try {
+    yield call(fileSharing.shareText, { text })
+  } catch (error) {
+    yield call(reportError, error)
+    yield put(notificationActions.showNotification({ type: 'shareFailed' }))
+  }
+}
+
 function selectReloads (state) {
   const createReload = releaseId => ({ key: releaseId, action: releaseActions.reloadRelease({ releaseId }) })
   return selectOpenReleaseIds(state).map(createReload)
@@ -100,6 +114,9 @@ export function * watchReleases () {
     takeEvery(LOAD_ACTIONS, showStoredRelease),
     takeLeadingPerRelease(LOAD_ACTIONS, refreshDetail),
     takeLeadingPerRelease(LOAD_ACTIONS, releaseId => runOptionalTask(computePalette, releaseId)),
+    takeLeadingPerRelease(LOAD_ACTIONS, releaseId => runOptionalTask(lookUpMaster, releaseId)),
+    takeEvery(releaseActions.lookUpSummaries, runOptionalTask, lookUpSummaries),
+    takeEvery(releaseActions.shareRelease, shareRelease),
     call(retryOnReconnect, { selectRetries: selectReloads, resetAction: releaseActions.openRelease })
   ])
 }

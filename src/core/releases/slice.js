@@ -4,7 +4,9 @@ import { combineReducers, createSlice } from '@reduxjs/toolkit'
 
 import { repositoryActions } from '#core/repository/actions.js'
 
-const NEW_RELEASE = { referenceCount: 0, detail: null, palette: null, status: 'loading', hasReadStoredDetail: false }
+const NEW_RELEASE = {
+  referenceCount: 0, detail: null, master: null, palette: null, status: 'loading', hasReadStoredDetail: false
+}
 
 function updateOpenRelease (state, { payload: { releaseId, ...properties } }) {
   if (state[releaseId]) Object.assign(state[releaseId], properties)
@@ -25,7 +27,9 @@ const openReleaseSlice = createSlice({
     /** Loads whatever an open release lacks, without adding a reference. */
     reloadRelease () {},
     updateOpenRelease,
-    receiveCatalogueSummaries () {}
+    lookUpSummaries () {},
+    receiveCatalogueSummaries () {},
+    shareRelease () {}
   },
   extraReducers: builder => builder.addCase(repositoryActions.receiveChanges, (state, { payload: { upsert } }) => {
     for (const detail of upsert?.details ?? []) updateOpenRelease(state, { payload: { releaseId: detail.id, detail } })

@@ -24,6 +24,19 @@ function formatQuantity ([text, quantity]) {
   return quantity > 1 ? `${quantity}×${text}` : text
 }
 
+/** Adds up the quantities of entries that are otherwise equal, and lists the entries of one medium together. */
+export function mergeEqualFormats (formats) {
+  const formatsByKey = new Map()
+  for (const format of formats) {
+    const key = [format.name, format.text, ...[...format.descriptions].sort()].join('\n')
+    const equalFormat = formatsByKey.get(key)
+    formatsByKey.set(key, equalFormat ? { ...equalFormat, qty: equalFormat.qty + format.qty } : format)
+  }
+  const mergedFormats = [...formatsByKey.values()]
+  const names = [...new Set(formats.map(format => format.name))]
+  return names.flatMap(name => mergedFormats.filter(format => format.name === name))
+}
+
 /** Entries with the same medium and descriptions, such as an album's discs in two colours, are counted together. */
 export function formatFormats (formats) {
   const quantitiesByText = new Map()

@@ -16,12 +16,14 @@ const PATH_BUILDERS = {
   collection: ({ username }) => `/user/${encodeURIComponent(username)}/collection`,
   wantlist: ({ username }) => `/wantlist?${createSearchParams({ user: username })}`,
   release: ({ releaseId }) => `/release/${releaseId}`,
+  master: ({ masterId }) => `/master/${masterId}`,
+  artist: ({ artistId }) => `/artist/${artistId}`,
   search: ({ query }) => `/search/?${createSearchParams({ type: 'release', q: query })}`
 }
 
-export function DataCredit ({ pageType, releaseId, query }) {
+export function DataCredit ({ pageType, ...pageParameters }) {
   const username = useSelector(state => selectProfile(state)?.username)
-  const openPage = () => Linking.openURL(CATALOGUE_SITE_URL + PATH_BUILDERS[pageType]({ username, releaseId, query }))
+  const openPage = () => Linking.openURL(CATALOGUE_SITE_URL + PATH_BUILDERS[pageType]({ username, ...pageParameters }))
   return (
     <Touchable role='link' style={styles.link} onPress={openPage}>
       <Text variant='caption' color='textTertiary' style={styles.label}>{DATA_CREDIT}</Text>

@@ -8,9 +8,10 @@ import { Icon } from './icon.jsx'
 import { Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 
-export function DisclosureButton ({ label, isExpanded, onChange }) {
+export function DisclosureButton ({ label, isExpanded, style, onChange, ...touchableProps }) {
+  const toggleContent = () => onChange(!isExpanded)
   return (
-    <Touchable aria-expanded={isExpanded} style={styles.row} onPress={() => onChange(!isExpanded)}>
+    <Touchable aria-expanded={isExpanded} style={[styles.row, style]} onPress={toggleContent} {...touchableProps}>
       <Text variant='secondary' color='accent' style={styles.label}>{label}</Text>
       <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} color='accent' size={16} />
     </Touchable>

@@ -2,6 +2,7 @@
 
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import { isolateText } from '#core/text/direction.js'
 import { spacing } from '#styles/metrics.js'
 import { typography } from '#styles/typography.js'
 import { useTheme } from '#views/hooks/use-theme.js'
@@ -27,7 +28,7 @@ export function FieldRow ({ label, value }) {
   return (
     <View accessible style={styles.fieldRow}>
       <Text variant='secondary' color='textSecondary' style={styles.fieldText}>{label}</Text>
-      <Text variant='secondary' style={styles.fieldText}>{value}</Text>
+      <Text variant='secondary' style={styles.fieldText}>{isolateText(value)}</Text>
     </View>
   )
 }
@@ -45,6 +46,6 @@ const styles = StyleSheet.create({
   title: { alignSelf: 'flex-start', marginHorizontal: spacing.sm, paddingHorizontal: spacing.sm },
   content: { padding: spacing.md, paddingTop: spacing.sm },
   fieldRow: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
-  fieldText: { flexShrink: 1 },
+  fieldText: { flexShrink: 1, maxWidth: '100%' },
   divider: { height: 1 }
 })

@@ -1,6 +1,7 @@
 // Names that users see for codes in the state, and the notices that Discogs requires word for word.
 
 import { isolateText } from '#core/text/direction.js'
+import { NO_BREAK_SPACE } from '#core/text/release-text.js'
 
 export const DISCLAIMER =
   'This application uses Discogs’ API but is not affiliated with, sponsored or endorsed by Discogs. ' +
@@ -31,4 +32,9 @@ export function joinParts (parts, separator = ' · ') {
 /** Puts a title, note or query in quotation marks, with its own text direction. */
 export function quoteText (text) {
   return `“${isolateText(text)}”`
+}
+
+/** Marks `text` as a link. Unlike an icon, the mark follows the last word when the text wraps. */
+export function appendChevron (text) {
+  return `${isolateText(text)}${NO_BREAK_SPACE}›`
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { formatMoney } from '#core/text/money.js'
-import { formatFormats, formatLabels, formatVariant } from '#core/text/release-text.js'
+import { formatFormats, formatLabels, formatVariant, mergeEqualFormats } from '#core/text/release-text.js'
 
 const createFormat = (name, qty, descriptions = [], text = null) => ({ name, qty, descriptions, text })
 
@@ -20,6 +20,23 @@ test('discs that differ only in colour are counted together and keep each colour
   assert.equal(formatFormats(formats), '3×Vinyl, LP')
   assert.equal(formatVariant(formats), 'Hot Pink [Opaque] · Blue')
   assert.equal(formatVariant([createFormat('CD', 1)]), '')
+})
+
+test('mergeEqualFormats adds up equal entries, keeps variants apart and lists each medium together', () => {
+  const formats = [
+    createFormat('CD', 1, ['Album', 'Stereo']),
+    createFormat('Vinyl', 1, ['7"'], 'Red'),
+    createFormat('CD', 2, ['Stereo', 'Album']),
+    createFormat('Vinyl', 1, ['7"']),
+    createFormat('CD', 1, ['Mono']),
+    createFormat('Vinyl', 1, ['7"'], 'Red')
+  ]
+  assert.deepEqual(mergeEqualFormats(formats), [
+    createFormat('CD', 3, ['Album', 'Stereo']),
+    createFormat('CD', 1, ['Mono']),
+    createFormat('Vinyl', 2, ['7"'], 'Red'),
+    createFormat('Vinyl', 1, ['7"'])
+  ])
 })
 
 test('formatLabels lists each label once with all its catalogue numbers and omits "none"', () => {

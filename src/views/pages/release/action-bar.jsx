@@ -6,6 +6,7 @@ import { spacing } from '#styles/metrics.js'
 import { COMPACT_MAX_FONT_SCALE } from '#styles/typography.js'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
+import { useKeepToAdd } from '#views/hooks/use-keep-to-add.js'
 import { useReleaseActions } from '#views/hooks/use-release-actions.jsx'
 import { useTheme } from '#views/hooks/use-theme.js'
 import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
@@ -16,7 +17,10 @@ import { MoreSheet } from './more-sheet.jsx'
 import { formatDetailDate } from './pressing-notes.jsx'
 import { useEditActions } from './use-edit-actions.jsx'
 
-function ActionButton ({ label, isPrimary = false, isCompact = false, isDisabled, onPress }) {
+// Wraps "Add to wantlist" as well as "Add to collection", so that the two buttons look alike at every width.
+const TWO_LINE_LABEL_WIDTH = 110
+
+function ActionButton ({ label, isPrimary = false, isCompact = false, hasTwoLines = false, isDisabled, onPress }) {
   const theme = useTheme()
   const colors = isPrimary
     ? { backgroundColor: theme.accent, borderColor: theme.accent }
@@ -28,7 +32,7 @@ function ActionButton ({ label, isPrimary = false, isCompact = false, isDisabled
         variant='button'
         color={isPrimary ? 'surface' : 'text'}
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        style={styles.label}
+        style={[styles.label, hasTwoLines && styles.twoLineLabel]}
       >
         {label}
       </Text>
@@ -40,16 +44,17 @@ export function ActionBar ({ release, detail }) {
   const { openSheet } = useSheet()
   const { addCopy, toggleWant, isDisabled } = useReleaseActions(release)
   const { editCopy, editWant } = useEditActions(release)
+  const keepToAdd = useKeepToAdd(release)
   const isListed = Boolean(editCopy || editWant)
-  const openMore = () => openSheet(<MoreSheet release={release} editWant={editWant} />)
+  const openMore = () => openSheet(<MoreSheet release={release} editWant={editWant} keepToAdd={keepToAdd} />)
   return (
     <>
       <ConnectivityNotice effect={detail && `cached on ${formatDetailDate(detail)}`} />
       <BottomBar>
         <View testID='release-actions' style={styles.buttons}>
           <ActionButton label='More' isCompact={!isListed} onPress={openMore} />
-          {!isListed && <ActionButton {...toggleWant} isDisabled={isDisabled} />}
-          <ActionButton {...(editCopy || addCopy)} isPrimary isDisabled={isDisabled} />
+          {!isListed && <ActionButton {...toggleWant} hasTwoLines isDisabled={isDisabled} />}
+          <ActionButton {...(editCopy || addCopy)} isPrimary hasTwoLines={!isListed} isDisabled={isDisabled} />
         </View>
       </BottomBar>
     </>
@@ -58,8 +63,9 @@ export function ActionBar ({ release, detail }) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { minHeight: 48, justifyContent: 'center', paddingVertical: spacing.xs, borderWidth: 1 },
-  wideButton: { flex: 1, paddingHorizontal: spacing.sm },
-  compactButton: { paddingHorizontal: spacing.smd },
-  label: { textAlign: 'center' }
+  button: { minHeight: 48, alignItems: 'center', justifyContent: 'center', padding: spacing.xs, borderWidth: 1 },
+  wideButton: { flex: 1 },
+  compactButton: { paddingHorizontal: spacing.md },
+  label: { maxWidth: '100%', textAlign: 'center' },
+  twoLineLabel: { width: TWO_LINE_LABEL_WIDTH }
 })

@@ -28,12 +28,12 @@ export function MissingData ({ subject, status, onRetry }) {
   )
 }
 
-export function DetailPlaceholder ({ releaseId }) {
+export function DetailPlaceholder ({ title, releaseId }) {
   const dispatch = useDispatch()
   const status = useSelector(state => selectDetailStatus(state, releaseId))
   const reloadRelease = () => dispatch(releaseActions.reloadRelease({ releaseId }))
   return (
-    <Section title='Tracklist'>
+    <Section title={title}>
       <MissingData subject='Details' status={status} onRetry={reloadRelease} />
     </Section>
   )

@@ -1,8 +1,10 @@
 // The actions of Release Detail that its bar does not show.
 
-import { useSelector } from 'react-redux'
+import { useDispatch, useSelector } from 'react-redux'
 
 import { selectCanWrite } from '#core/account/selectors.js'
+import { releaseActions } from '#core/releases/slice.js'
+import { getReleaseUrl } from '#core/text/catalogue-urls.js'
 import { Note } from '#views/components/section.jsx'
 import { useReleaseActions } from '#views/hooks/use-release-actions.jsx'
 import { selectConnectionProblem } from '#views/layouts/connectivity-notice.jsx'
@@ -10,20 +12,28 @@ import { MenuSheet } from '#views/sheets/menu-sheet.jsx'
 
 const selectWriteProblem = state => selectCanWrite(state) ? undefined : selectConnectionProblem(state)
 
+function formatSharedText ({ id, artistCredit, title }) {
+  return `${artistCredit ? `${artistCredit} – ${title}` : title}\n${getReleaseUrl(id)}`
+}
+
 /** A sheet is outside the router, so the actions that navigate are props. */
-export function MoreSheet ({ release, editWant }) {
+export function MoreSheet ({ release, editWant, keepToAdd }) {
+  const dispatch = useDispatch()
   const { addCopy, removeCopy, toggleWant, isDisabled } = useReleaseActions(release)
   const problem = useSelector(selectWriteProblem)
   const isOwned = Boolean(removeCopy)
+  const shareRelease = () => dispatch(releaseActions.shareRelease({ text: formatSharedText(release) }))
   const items = [
-    editWant && { ...editWant, isDisabled },
+    editWant,
     isOwned && { ...addCopy, isDisabled },
     (isOwned || editWant) && { ...toggleWant, isDisabled },
+    keepToAdd,
+    { label: 'Share', icon: 'share', onPress: shareRelease },
     isOwned && { ...removeCopy, isDisabled, isDestructive: true }
   ]
   return (
     <MenuSheet title='More' items={items}>
-      {problem && <Note>{`${problem.cause}, so your lists can’t be changed now.`}</Note>}
+      {problem && <Note>{`${problem.cause}, so nothing can be changed on Discogs now.`}</Note>}
     </MenuSheet>
   )
 }

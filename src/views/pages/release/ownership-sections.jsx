@@ -1,19 +1,23 @@
 // What the user has of this release: the copies, the want, and other pressings of the same album.
 
 import { Fragment } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { MAX_RATING } from '@sleevecase/common/limits.js'
 
 import { getFieldValue } from '#core/entities/fields.js'
 import { selectFields } from '#core/entities/list-selectors.js'
+import { selectTargetPrices } from '#core/entities/selectors.js'
+import { formatMoney } from '#core/text/money.js'
 import { formatFormats, formatLabels, formatVariant } from '#core/text/release-text.js'
-import { ButtonRow } from '#views/components/button.jsx'
-import { OwnershipBadges } from '#views/components/ownership-badges.jsx'
+import { spacing } from '#styles/metrics.js'
+import { Button, ButtonRow } from '#views/components/button.jsx'
+import { OwnershipBadge } from '#views/components/ownership-badges.jsx'
+import { useCountry } from '#views/components/result-facts.jsx'
 import { Divider, FieldRow, Note, Section } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
-import { useCopyDetails } from '#views/hooks/use-copy-details.js'
 import { useOwnership } from '#views/hooks/use-ownership.js'
 import { selectIsWriteDisabled } from '#views/hooks/use-release-actions.jsx'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
@@ -21,16 +25,21 @@ import { RemoveCopySheet } from '#views/sheets/remove-copy-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
 import { formatDate } from '#views/text/dates.js'
 import { joinParts } from '#views/text/labels.js'
+import { describeOrigin } from '#views/text/pressings.js'
 
 import { useEditActions } from './use-edit-actions.jsx'
+import { useReleaseCopies } from './use-release-copies.js'
 
-function CopySections ({ release, copies }) {
+const formatRating = rating => rating > 0 && `${rating} of ${MAX_RATING}`
+
+function CopySections ({ release }) {
+  const copies = useReleaseCopies(release)
   const { openSheet } = useSheet()
   const { openCopyEditor } = useEditActions(release)
   const fields = useSelector(selectFields)
   const isDisabled = useSelector(state => selectIsWriteDisabled(state, release.id))
 
-  return useCopyDetails(copies).map((copy, index) => {
+  return copies.map((copy, index) => {
     const copyName = copies.length === 1 ? 'copy' : `copy ${index + 1} of ${copies.length}`
     const editCopy = () => openCopyEditor(copy.instanceId)
     const removeCopy = () => openSheet(<RemoveCopySheet release={release} copies={[copy]} />)
@@ -42,7 +51,7 @@ function CopySections ({ release, copies }) {
       <Section key={copy.instanceId} title={`Your ${copyName}`}>
         <FieldRow label='Folder' value={copy.folderName} />
         <FieldRow label='Added' value={formatDate(copy.dateAdded)} />
-        <FieldRow label='Rating' value={copy.rating > 0 && `${copy.rating} of ${MAX_RATING}`} />
+        <FieldRow label='Rating' value={formatRating(copy.rating)} />
         {fields.map(field => <FieldRow key={field.id} label={field.name} value={getFieldValue(copy, field)} />)}
         <ButtonRow buttons={buttons} />
       </Section>
@@ -50,25 +59,32 @@ function CopySections ({ release, copies }) {
   })
 }
 
-function describePressing ({ year, formats }) {
-  return joinParts([year, formatFormats(formats), formatVariant(formats)])
+function WantSection ({ release, wantItem }) {
+  const { openWantEditor } = useEditActions(release)
+  const targetPrice = useSelector(state => selectTargetPrices(state).get(release.id))
+  return (
+    <Section title='Your want'>
+      <FieldRow label='Added' value={formatDate(wantItem.dateAdded)} />
+      <FieldRow label='Rating' value={formatRating(wantItem.rating)} />
+      <FieldRow label='Target price' value={targetPrice && formatMoney(targetPrice)} />
+      <FieldRow label='Notes' value={wantItem.notes} />
+      <Button label='Edit want' onPress={openWantEditor} />
+    </Section>
+  )
 }
 
-function PressingsSection ({ pressings }) {
+function OtherPressing ({ pressing, relation }) {
   const { openRelease } = useAppNavigation()
+  const { id, year, formats, labels } = pressing
+  const origin = describeOrigin({ year, country: useCountry(pressing) })
   return (
-    <Section title='Your other pressings'>
-      {pressings.map((pressing, index) => (
-        <Fragment key={pressing.id}>
-          {index > 0 && <Divider />}
-          <Touchable onPress={() => openRelease(pressing.id)}>
-            <Text variant='secondary'>{describePressing(pressing)}</Text>
-            <Note>{formatLabels(pressing.labels)}</Note>
-            <OwnershipBadges release={pressing} showsOtherPressings={false} />
-          </Touchable>
-        </Fragment>
-      ))}
-    </Section>
+    <Touchable style={styles.pressing} onPress={() => openRelease(id)}>
+      <View style={styles.pressingTitle}>
+        <Text variant='secondaryBold' style={styles.origin}>{origin}</Text>
+        <OwnershipBadge relation={relation} />
+      </View>
+      <Note>{joinParts([formatLabels(labels), formatFormats(formats), formatVariant(formats)])}</Note>
+    </Touchable>
   )
 }
 
@@ -77,14 +93,24 @@ export function OwnershipSections ({ release }) {
   const pressings = [...new Set([...ownedPressings, ...wantedPressings])]
   return (
     <>
-      {copies.length > 0 && <CopySections release={release} copies={copies} />}
-      {wantItem && (
-        <Section title='On your wantlist'>
-          <FieldRow label='Added' value={formatDate(wantItem.dateAdded)} />
-          <FieldRow label='Notes' value={wantItem.notes} />
+      {copies.length > 0 && <CopySections release={release} />}
+      {wantItem && <WantSection release={release} wantItem={wantItem} />}
+      {pressings.length > 0 && (
+        <Section title='Your other pressings'>
+          {pressings.map((pressing, index) => (
+            <Fragment key={pressing.id}>
+              {index > 0 && <Divider />}
+              <OtherPressing pressing={pressing} relation={ownedPressings.includes(pressing) ? 'owned' : 'wanted'} />
+            </Fragment>
+          ))}
         </Section>
       )}
-      {pressings.length > 0 && <PressingsSection pressings={pressings} />}
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  pressing: { gap: spacing.xs },
+  pressingTitle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  origin: { flexGrow: 1, flexShrink: 1 }
+})

@@ -1,23 +1,27 @@
 // Marketplace prices. Each figure has a label and a note that says what it is.
 
-import { StyleSheet, View } from 'react-native'
+import { Linking, StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectPrice } from '#core/entities/selectors.js'
-import { getSuggestedValue } from '#core/entities/valuation.js'
+import { listSuggestions } from '#core/entities/valuation.js'
 import { priceActions } from '#core/releases/price-slice.js'
 import { selectPriceStatus } from '#core/releases/selectors.js'
+import { getListingsUrl, getSalesHistoryUrl } from '#core/text/catalogue-urls.js'
 import { formatMoney } from '#core/text/money.js'
 import { spacing } from '#styles/metrics.js'
 import { Divider, Note, Section } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
-import { useCopyDetails } from '#views/hooks/use-copy-details.js'
-import { useOwnership } from '#views/hooks/use-ownership.js'
 import { formatCount } from '#views/text/counts.js'
 import { formatDateTime, formatTimeAgo } from '#views/text/dates.js'
+import { describeSuggestions } from '#views/text/release-detail.js'
 
 import { MissingData } from './detail-placeholder.jsx'
+import { LinkRow } from './link-row.jsx'
+import { SuggestionTable } from './suggestion-table.jsx'
+import { useReleaseCopies } from './use-release-copies.js'
 
+const SUGGESTION_LABEL = 'Suggested value'
 const NO_SELLER_SETTINGS_NOTE =
   'Discogs suggests values only once you fill in the seller settings on its website. ' +
   'You don’t have to sell anything. Afterwards, use Sync now in Settings.'
@@ -34,28 +38,35 @@ function PriceRow ({ label, value, note }) {
   )
 }
 
-function getSuggestionNote ({ suggestion: { condition, isDefaultCondition }, isUngraded }) {
-  if (!isDefaultCondition) return `Discogs’ estimate for your copy in ${condition}.`
-  return `Discogs’ estimate for a copy in ${condition}.${isUngraded ? ' Grade your copy for a closer one.' : ''}`
-}
-
 function describeMissingSuggestion ({ areSuggestionsDue, hasSellerSettings }) {
   if (areSuggestionsDue) return { value: 'Not loaded', note: 'This price was saved before your seller settings.' }
   const note = hasSellerSettings ? 'Discogs has no suggestion for this release.' : NO_SELLER_SETTINGS_NOTE
   return { value: 'None', note }
 }
 
-// Copies in the same condition share one row.
-function SuggestionRows ({ price, copies }) {
-  const isOwned = copies.length > 0
-  const mediaConditions = isOwned ? [...new Set(copies.map(copy => copy.mediaCondition))] : ['']
-  const rows = mediaConditions.flatMap(mediaCondition => {
-    const suggestion = getSuggestedValue({ price, mediaCondition })
-    const isUngraded = isOwned && mediaCondition === ''
-    return suggestion ? { value: formatMoney(suggestion), note: getSuggestionNote({ suggestion, isUngraded }) } : []
-  })
-  if (rows.length === 0) rows.push(describeMissingSuggestion(price))
-  return rows.map((row, index) => <PriceRow key={index} label='Suggested value' {...row} />)
+function Suggestions ({ release, price }) {
+  const mediaConditions = useReleaseCopies(release).map(copy => copy.mediaCondition)
+  const suggestions = listSuggestions(price)
+  if (suggestions.length === 0) return <PriceRow label={SUGGESTION_LABEL} {...describeMissingSuggestion(price)} />
+  return (
+    <View style={styles.suggestions}>
+      <Text>{SUGGESTION_LABEL}</Text>
+      <SuggestionTable suggestions={suggestions} ownedConditions={mediaConditions} />
+      <Note>{describeSuggestions(mediaConditions)}</Note>
+    </View>
+  )
+}
+
+function MarketplaceLinks ({ releaseId, price }) {
+  const listingsLabel = price ? `${formatCount(price.numForSale)} for sale on Discogs` : 'For sale on Discogs'
+  const openListings = () => Linking.openURL(getListingsUrl(releaseId))
+  const openSalesHistory = () => Linking.openURL(getSalesHistoryUrl(releaseId))
+  return (
+    <>
+      <LinkRow isExternal label={listingsLabel} note='Copies in the marketplace.' onPress={openListings} />
+      <LinkRow isExternal label='Sales history' note='What copies have sold for.' onPress={openSalesHistory} />
+    </>
+  )
 }
 
 export function PriceSection ({ release }) {
@@ -63,25 +74,24 @@ export function PriceSection ({ release }) {
   const dispatch = useDispatch()
   const price = useSelector(state => selectPrice(state, releaseId))
   const status = useSelector(state => selectPriceStatus(state, releaseId))
-  const copies = useCopyDetails(useOwnership(release).copies)
 
   if (!price) {
-    const loadPrice = () => dispatch(priceActions.loadPrice({ releaseId }))
-    return <Section title='Prices'><MissingData subject='Prices' status={status} onRetry={loadPrice} /></Section>
+    return (
+      <Section title='Prices'>
+        <MissingData subject='Prices' status={status} onRetry={() => dispatch(priceActions.loadPrice({ releaseId }))} />
+        <MarketplaceLinks releaseId={releaseId} />
+      </Section>
+    )
   }
-  const { lowest, currency, numForSale } = price
+  const { lowest, currency, fetchedAt } = price
   const lowestText = lowest === null ? 'None for sale' : formatMoney({ amount: lowest, currency })
   return (
-    <Section title='Prices' gap={12}>
-      <PriceRow
-        label='Lowest listed'
-        value={lowestText}
-        note='The cheapest asking price worldwide, in any condition.'
-      />
-      <PriceRow label='For sale' value={formatCount(numForSale)} note='Copies listed on the Discogs marketplace.' />
-      <SuggestionRows price={price} copies={copies} />
+    <Section title='Prices'>
+      <PriceRow label='Lowest listed' value={lowestText} note='The cheapest copy worldwide, in any condition.' />
+      <MarketplaceLinks releaseId={releaseId} price={price} />
+      <Suggestions release={release} price={price} />
       <Divider />
-      <Note>{`Prices as of ${formatDateTime(price.fetchedAt)} (${formatTimeAgo(price.fetchedAt)})`}</Note>
+      <Note>{`Prices as of ${formatDateTime(fetchedAt)} (${formatTimeAgo(fetchedAt)})`}</Note>
     </Section>
   )
 }
@@ -89,5 +99,6 @@ export function PriceSection ({ release }) {
 const styles = StyleSheet.create({
   row: { gap: spacing.xxs },
   figure: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
-  figureText: { flexShrink: 1 }
+  figureText: { flexShrink: 1 },
+  suggestions: { gap: spacing.sm }
 })

@@ -1,94 +1,83 @@
-// The facts that identify a pressing. An artist, label, genre or style opens the collection filtered to it.
+// The facts that identify a pressing. The artist opens the Artist screen, and the label the collection filtered to it.
 
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
 
-import { createEntityFilterValue, listArtists } from '#core/entities/name-keys.js'
-import { formatFormats, formatLabels, formatVariant } from '#core/text/release-text.js'
-import { spacing } from '#styles/metrics.js'
-import { Chip, ChipGroup } from '#views/components/chip.jsx'
-import { Icon } from '#views/components/icon.jsx'
-import { OwnershipBadges } from '#views/components/ownership-badges.jsx'
+import { selectEarlierReleaseYear } from '#core/releases/selectors.js'
+import { isolateText } from '#core/text/direction.js'
+import { formatFormats, formatLabels, mergeEqualFormats } from '#core/text/release-text.js'
+import { contentColumn, spacing } from '#styles/metrics.js'
+import { typography } from '#styles/typography.js'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
 import { useAccessibilityFocus } from '#views/hooks/use-accessibility-focus.js'
-import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
-import { PickerSheet } from '#views/sheets/picker-sheet.jsx'
-import { useSheet } from '#views/sheets/use-sheet.js'
-import { joinParts } from '#views/text/labels.js'
-import { getFilterValueLabel } from '#views/text/list-labels.js'
+import { appendChevron, joinParts } from '#views/text/labels.js'
 
-const MAX_DISPLAY_TITLE_LENGTH = 70
-const FILTER_HINT = 'Shows the matching records in your collection'
+import { ARTIST_HINT, FILTER_HINT, listLinkedArtists, useNameLinks } from './use-name-links.jsx'
 
-function FilterLink ({ variant, color, onPress, children }) {
+const MAX_LARGE_TITLE_LENGTH = 52
+
+function NameLink ({ text, variant, color, style, ...touchableProps }) {
   return (
-    <Touchable accessibilityHint={FILTER_HINT} style={styles.link} onPress={onPress}>
-      <Text variant={variant} color={color} style={styles.linkLabel}>{children}</Text>
-      <Icon name='chevronRight' color={color} size={14} />
+    <Touchable aria-label={text} style={[styles.link, style]} {...touchableProps}>
+      <Text variant={variant} color={color}>{appendChevron(text)}</Text>
     </Touchable>
   )
 }
 
-export function ReleaseHeading ({ release }) {
-  const { openFilteredCollection } = useAppNavigation()
-  const { openSheet } = useSheet()
-  const titleRef = useAccessibilityFocus()
-  const artistValues = [...new Set(listArtists(release).map(createEntityFilterValue))]
-  const labelValues = [...new Set(release.labels.map(createEntityFilterValue))]
-  const origin = joinParts([release.year, release.country])
-  const titleVariant = release.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'bodyBold' : 'title'
-
-  function openArtist () {
-    const filterByArtist = artist => openFilteredCollection({ artist })
-    if (artistValues.length === 1) return filterByArtist(artistValues[0])
-    const options = artistValues.map(value => ({ value, label: getFilterValueLabel({ filterName: 'artist', value }) }))
-    openSheet(<PickerSheet title='Show your records by' options={options} onChange={filterByArtist} />)
-  }
-  const filterByLabel = label => openFilteredCollection({ label })
-  const renderTags = (filterName, values) => values.map(value => {
-    const filterByTag = () => openFilteredCollection({ [filterName]: value })
-    return <Chip key={value} label={value} accessibilityHint={FILTER_HINT} onPress={filterByTag} />
-  })
-
+export const ArtistLine = memo(function ArtistLine ({ release }) {
+  const { openArtists } = useNameLinks()
+  const artists = listLinkedArtists(release)
+  const textProps = { variant: 'bodyBold', color: 'accent', style: styles.artist }
+  const handlePress = () => openArtists(artists)
   return (
-    <View style={styles.heading}>
-      {artistValues.length > 0 && (
-        <FilterLink variant='bodyBold' color='accent' onPress={openArtist}>{release.artistCredit}</FilterLink>
-      )}
-      <Text ref={titleRef} selectable role='heading' variant={titleVariant}>{release.title}</Text>
-      <View style={styles.facts}>
-        {origin !== '' && <Text variant='secondary' color='textSecondary'>{origin}</Text>}
-        {release.formats.map((format, index) => (
-          <Text key={index} variant='secondary' color='textSecondary'>
-            {formatFormats([format])}
-            {Boolean(format.text) && <Text variant='secondaryBold'>{` · ${formatVariant([format])}`}</Text>}
-          </Text>
-        ))}
-        <OwnershipBadges release={release} />
-      </View>
-      {labelValues.map(value => (
-        <FilterLink key={value} variant='secondary' color='text' onPress={() => filterByLabel(value)}>
-          {formatLabels(release.labels.filter(label => createEntityFilterValue(label) === value))}
-        </FilterLink>
-      ))}
-      <ChipGroup>
-        {renderTags('genre', release.genres)}
-        {renderTags('style', release.styles)}
-      </ChipGroup>
+    <View style={styles.column}>
+      {artists.length > 0
+        ? <NameLink text={release.artistCredit} accessibilityHint={ARTIST_HINT} onPress={handlePress} {...textProps} />
+        : <Text {...textProps}>{isolateText(release.artistCredit)}</Text>}
     </View>
   )
-}
+})
+
+export const ReleaseFacts = memo(function ReleaseFacts ({ release }) {
+  const { openLabels } = useNameLinks()
+  const titleRef = useAccessibilityFocus()
+  const earlierYear = useSelector(state => selectEarlierReleaseYear(state, release))
+  const origin = joinParts([release.year, release.country, earlierYear && `First released ${earlierYear}`])
+  const titleVariant = release.title.length > MAX_LARGE_TITLE_LENGTH ? 'bodyBold' : 'title'
+
+  return (
+    <View style={styles.column}>
+      <Text ref={titleRef} selectable role='heading' variant={titleVariant} style={styles.title}>
+        {isolateText(release.title)}
+      </Text>
+      {origin !== '' && <Text variant='secondary' color='textSecondary'>{origin}</Text>}
+      {mergeEqualFormats(release.formats).map((format, index) => (
+        <Text key={index} variant='secondary' color='textSecondary'>
+          {formatFormats([format])}
+          {Boolean(format.text) && <Text variant='secondaryBold'>{` · ${isolateText(format.text)}`}</Text>}
+        </Text>
+      ))}
+      {release.labels.length > 0 && (
+        <NameLink
+          text={formatLabels(release.labels)}
+          variant='secondary'
+          color='text'
+          accessibilityHint={FILTER_HINT}
+          style={styles.labels}
+          onPress={() => openLabels(release.labels)}
+        />
+      )}
+    </View>
+  )
+})
 
 const styles = StyleSheet.create({
-  heading: { marginTop: -spacing.sm },
-  facts: { gap: spacing.xs, marginTop: spacing.sm },
-  link: {
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.xs
-  },
-  linkLabel: { flexShrink: 1 }
+  column: { ...contentColumn, gap: spacing.xxs, paddingHorizontal: spacing.md },
+  link: { alignSelf: 'flex-start', maxWidth: '100%', justifyContent: 'center' },
+  artist: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  title: { fontFamily: typography.bodyBold.fontFamily, marginBottom: spacing.xs },
+  // The touch target extends over the line above, so that the lines stay close together.
+  labels: { paddingTop: spacing.lg, paddingBottom: spacing.xs, marginTop: -spacing.lg }
 })

@@ -2,7 +2,6 @@
 
 import { generatePath } from 'react-router-native'
 
-import { useCopyDetails } from '#views/hooks/use-copy-details.js'
 import { useOwnership } from '#views/hooks/use-ownership.js'
 import { PATHS } from '#views/navigation/paths.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
@@ -10,12 +9,14 @@ import { PickerSheet } from '#views/sheets/picker-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
 import { createCopyOption } from '#views/text/pressings.js'
 
+import { useReleaseCopies } from './use-release-copies.js'
+
 function CopyPickerSheet ({ release, onChange }) {
-  const options = useCopyDetails(useOwnership(release).copies).map(createCopyOption)
+  const options = useReleaseCopies(release).map(createCopyOption)
   return <PickerSheet title='Edit which copy?' options={options} onChange={onChange} />
 }
 
-/** `editCopy` is false without a copy, and `editWant` without a want. */
+/** `editCopy` is false without a copy, and `editWant` without a want. A want's target price is editable offline. */
 export function useEditActions (release) {
   const { openScreen } = useAppNavigation()
   const { openSheet } = useSheet()
@@ -29,6 +30,7 @@ export function useEditActions (release) {
   }
   return {
     openCopyEditor,
+    openWantEditor,
     editCopy: copies.length > 0 && { label: 'Edit copy', icon: 'edit', onPress: chooseCopy },
     editWant: wantItem !== null && { label: 'Edit want', icon: 'edit', onPress: openWantEditor }
   }
