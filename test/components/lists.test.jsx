@@ -23,7 +23,8 @@ const CONTROLS_HEIGHT = 94
 const SETTLE_DURATION_MS = 600
 const IMAGE_STATE = { status: 'unavailable' }
 const SERVICES = { imageCache: { subscribe: () => () => {}, getImageState: () => IMAGE_STATE } }
-const RELEASES = Array.from({ length: 120 }, (_, index) => ({ id: index + 1, artists: ['ABC'[Math.floor(index / 40)]] }))
+const ARTIST_NAMES = ['A', 'B', 'C'].flatMap(name => Array(40).fill(name))
+const RELEASES = ARTIST_NAMES.map((name, index) => ({ id: index + 1, artists: [name] }))
 const navigation = { openRelease: jest.fn() }
 
 const getColumnCount = () => screen.getByTestId('release-list').props.numColumns

@@ -18,6 +18,6 @@ test('selectCopyNumber counts across folders by instanceId, with an unconfirmed 
 
 test('listSelectableIds leaves out headers, buttons and unconfirmed copies, and includes further matches', () => {
   const { rows } = createListSelector()(state, createView({ sortField: 'folder' }))
-  const furtherRows = [{ key: 'match:3:30', match: { entry: { key: 30, item: {} } } }, { key: 'more', rowType: 'button' }]
+  const furtherRows = [{ rowType: 'match', match: { entry: { key: 30, item: {} } } }, { rowType: 'button' }]
   assert.deepEqual(listSelectableIds([...rows, ...furtherRows]), [11, 12, 20, 30])
 })

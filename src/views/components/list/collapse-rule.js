@@ -1,7 +1,9 @@
 // Decides from a list's scroll events whether its controls are collapsed.
 
 // A resting finger moves less than this.
-const MIN_TRAVEL_DISTANCE = 24
+const MIN_EXPAND_DISTANCE = 24
+// More than the list's own correction of the offset, when it measures a row above the visible ones.
+const MIN_COLLAPSE_DISTANCE = 80
 // Offsets are rounded to device pixels.
 const OFFSET_TOLERANCE = 1
 
@@ -20,5 +22,5 @@ export function updateTravel (travel, { contentOffset, contentSize, layoutMeasur
 /** The list starts with an empty space of `controlsHeight`, which the controls must cover while it is in view. */
 export function shouldCollapse ({ travel: { offset, distance }, controlsHeight, isCollapsed }) {
   if (offset < controlsHeight - OFFSET_TOLERANCE) return false
-  return Math.abs(distance) < MIN_TRAVEL_DISTANCE ? isCollapsed : distance > 0
+  return isCollapsed ? distance > -MIN_EXPAND_DISTANCE : distance >= MIN_COLLAPSE_DISTANCE
 }

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { SelectionActions } from '#views/components/selection-actions.jsx'
+import { useHiddenTabBar } from '#views/layouts/use-hidden-tab-bar.js'
 
 import { getCellType, getColumnCount } from './cell-types.js'
 import { CollapsiblePanel } from './collapsible-panel.jsx'
@@ -39,6 +40,7 @@ export function ListScreen ({
   const controls = useMemo(() => ({ height, isCollapsed, setIsCollapsed }), [height, isCollapsed])
   const cellType = getCellType({ layout, coverSize })
   const columnCount = getColumnCount({ cellType, width, fontScale })
+  useHiddenTabBar(isSelecting)
 
   function focusSearchField () {
     setIsCollapsed(false)

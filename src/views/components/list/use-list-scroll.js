@@ -4,6 +4,8 @@ import { useLayoutEffect, useRef, useState } from 'react'
 
 import { INITIAL_TRAVEL, shouldCollapse, updateTravel } from './collapse-rule.js'
 
+const HIDDEN_STYLE = { opacity: 0 }
+
 /** Returns the first row that has half of its height below the scroll offset `topOffset`. */
 function findTopRowIndex (list, topOffset) {
   const minCenterY = topOffset - list.getFirstItemOffset()
@@ -11,6 +13,11 @@ function findTopRowIndex (list, topOffset) {
   let index = Math.max(0, list.getFirstVisibleIndex())
   while (list.getLayout(index + 1) && isAboveTop(list.getLayout(index))) index++
   return index
+}
+
+/** Returns the row at which the previous layout showed `view`, or null. */
+function findInitialRowIndex ({ position, view, rowCount }) {
+  return position?.view === view && position.rowIndex < rowCount ? position.rowIndex : null
 }
 
 /**
@@ -23,14 +30,11 @@ export function useListScroll ({ view, rows, positionRef, controls, stickyHeader
   const scrollIndexRef = useRef(null)
   const viewRef = useRef(view)
   const travelRef = useRef(INITIAL_TRAVEL)
-  const [initialRowIndex] = useState(() => {
-    const position = positionRef.current
-    return position?.view === view && position.rowIndex < rows.length ? position.rowIndex : undefined
-  })
-  // The scroll events of a jump are not the user's, so they change neither the controls nor the top row.
-  const pendingJumpRef = useRef(initialRowIndex === undefined ? null : { rowIndex: initialRowIndex })
+  const pendingJumpRef = useRef(null)
+  const [jumpedView, setJumpedView] = useState(null)
+  const [initialRowIndex, setInitialRowIndex] =
+    useState(() => findInitialRowIndex({ position: positionRef.current, view, rowCount: rows.length }))
   const controlsInset = isCollapsed ? 0 : controlsHeight
-  const getViewOffset = rowIndex => -controlsInset - (rows[rowIndex]?.isHeader ? 0 : stickyHeaderHeight)
 
   useLayoutEffect(() => {
     if (viewRef.current === view) return
@@ -40,37 +44,48 @@ export function useListScroll ({ view, rows, positionRef, controls, stickyHeader
     listRef.current.scrollToOffset({ offset: 0, animated: false })
   }, [setIsCollapsed, view])
 
+  // The header's search button expands the controls too, which the earlier travel must not undo.
+  useLayoutEffect(() => {
+    travelRef.current = { ...travelRef.current, distance: 0 }
+  }, [isCollapsed])
+
   function handleScroll ({ nativeEvent }) {
     const travel = updateTravel(travelRef.current, nativeEvent)
     if (travel.offset === travelRef.current.offset) return
     travelRef.current = travel
-    if (pendingJumpRef.current) return
+    // The scroll events of a jump change neither the controls nor the top row.
+    if (pendingJumpRef.current) return setInitialRowIndex(null)
     const willCollapse = shouldCollapse({ travel, controlsHeight, isCollapsed })
     const topOffset = travel.offset + (willCollapse ? 0 : controlsHeight) + stickyHeaderHeight
     const rowIndex = findTopRowIndex(listRef.current, topOffset)
     positionRef.current = travel.offset > 0 ? { view, rowIndex } : null
     scrollIndexRef.current?.showRow(rowIndex)
     setIsCollapsed(willCollapse)
+    if (travel.offset === 0) setJumpedView(null)
   }
 
   async function jumpToRow (rowIndex) {
-    const jump = { rowIndex }
-    pendingJumpRef.current = jump
-    positionRef.current = { view, rowIndex }
-    await listRef.current.scrollToIndex({ index: rowIndex, viewOffset: getViewOffset(rowIndex), animated: false })
-    if (pendingJumpRef.current !== jump) return
-    pendingJumpRef.current = null
+    const position = { view, rowIndex }
+    const topInset = controlsInset + (rows[rowIndex]?.isHeader ? 0 : stickyHeaderHeight)
+    pendingJumpRef.current = position
+    positionRef.current = position
+    setJumpedView(view)
+    await listRef.current.scrollToIndex({ index: rowIndex, viewOffset: -topInset, animated: false })
+    if (pendingJumpRef.current !== position) return
     const travel = { ...travelRef.current, distance: 0 }
+    pendingJumpRef.current = null
     travelRef.current = travel
+    setInitialRowIndex(null)
     setIsCollapsed(wasCollapsed => shouldCollapse({ travel, controlsHeight, isCollapsed: wasCollapsed }))
   }
 
   const scrollProps = {
     ref: listRef,
-    initialScrollIndex: initialRowIndex,
-    initialScrollIndexParams: { viewOffset: getViewOffset(initialRowIndex) },
-    // initialScrollIndex uses estimated row heights, which a jump corrects.
-    onLoad: () => initialRowIndex !== undefined && jumpToRow(initialRowIndex),
+    // FlashList 2.3.3's initialScrollIndex misplaces rows that exceed its estimate, so the list jumps while hidden.
+    style: initialRowIndex === null ? undefined : HIDDEN_STYLE,
+    onLoad: () => initialRowIndex !== null && jumpToRow(initialRowIndex),
+    // The rows that a jump skipped have estimated heights. Measuring one would shift the rows below it.
+    maintainVisibleContentPosition: { disabled: jumpedView !== view },
     onScroll: handleScroll
   }
   return { scrollProps, scrollIndexRef, controlsInset, jumpToRow }
