@@ -19,7 +19,7 @@ const CASES = [
   { gapMs: 240, ownedRelease: withoutArt, scannedRelease: unlistedPressing, failedWants: [duplicate, greyCover] },
   { gapMs: 350, ownedRelease: withoutYear, scannedRelease: wanted, failedWants: [upcE, whiteCover] }
 ]
-// Where Release Detail has its wantlist button.
+// Where Release Detail has its primary button.
 const BOTTOM_RIGHT_POINT = { x: 320, y: 812 }
 
 const wantlist = createMainAccount().wantlist.slice(0, 12).map(item => ({ ...item, notes: 'VG+ or better' }))
@@ -119,6 +119,7 @@ for (const { gapMs, ownedRelease, scannedRelease, failedWants } of CASES) {
     // Until the stored details and prices are read, the first such segment is the rarity Unknown, which then empties.
     await user.waitForText(/^priced [1-9]/)
     await getButton(/: \d\d records$/).click()
+    await user.pressButton('Show as list')
     await user.waitForReleaseAt(BOTTOM_RIGHT_POINT)
     await tapTwice({ page, point: BOTTOM_RIGHT_POINT, gapMs })
     await waitForPendingWrite()
@@ -159,10 +160,11 @@ for (const { gapMs, ownedRelease, scannedRelease, failedWants } of CASES) {
     page.on('download', download => listTypes.push(download.suggestedFilename().split('-')[1]))
     await user.pressButton('Settings')
     await waitForCenter(getButton('Back'))
-    await getButton('Export collection').scrollIntoViewIfNeeded()
-    await pressTwice(getButton('Export collection'), gapMs)
+    await user.pressButton('Export and share')
+    await pressTwice(getButton('Export collection as CSV'), gapMs)
     await waitUntil(() => listTypes.length > 0)
-    await user.pressButton('Export wantlist')
+    await user.pressButton('Export and share')
+    await user.pressButton('Export wantlist as CSV')
     await waitUntil(() => listTypes.includes('wantlist'))
     assert.deepEqual(listTypes, ['collection', 'wantlist'])
   })

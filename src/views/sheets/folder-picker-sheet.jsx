@@ -29,7 +29,7 @@ function EditableFolders ({ folders, isDisabled, onPress }) {
       {folders.map(folder => (
         <OptionRow
           key={folder.id}
-          aria-label={`Rename or delete ${folder.name}`}
+          accessibilityHint='Rename or delete'
           option={createOption(folder)}
           isDisabled={isDisabled}
           onPress={() => onPress(folder)}

@@ -12,7 +12,7 @@ async function visitFolderForms ({ user, inspectScreen }) {
   await user.pressButton('Close')
   await user.pressButton('Edit folders')
   await inspectScreen('edit-folders')
-  await user.pressButton('Rename or delete Jazz')
+  await user.pressButton(/^Jazz/)
   await inspectScreen('edit-folder')
   await user.pressButton('Close')
   await user.pressButton('Close')
