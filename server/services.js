@@ -5,9 +5,7 @@ import { createProfiles } from './auth/profiles.js'
 import { createCipher } from './auth/secrets.js'
 import { createSessions } from './auth/sessions.js'
 import { createSignIn } from './auth/sign-in.js'
-import { createCacheEntries } from './cache/cache-entries.js'
 import { createDiscographies } from './cache/discographies.js'
-import { createReadThroughCache } from './cache/read-through-cache.js'
 import { createRecordCaches } from './cache/record-caches.js'
 import { createCatalogueClient } from './catalogue/client.js'
 import { createCollectionApi } from './catalogue/collection-api.js'
@@ -52,13 +50,12 @@ export function createServices ({ config, pool, clock, fetch, logger }) {
   const collectionApi = createCollectionApi({ client })
   const profileApi = createProfileApi({ client, releaseApi })
   const profiles = createProfiles({ accounts, profileApi })
+  const discographyApi = createDiscographyApi({ client })
+  const discographies = createDiscographies({ config, database, clock, client, discographyApi })
 
-  const cacheEntries = createCacheEntries({ database, clock })
-  const cache = createReadThroughCache({ config, clock, client, store: cacheEntries })
-  const discographies = createDiscographies({ cache, discographyApi: createDiscographyApi({ client }) })
   const onSuggestionsRefused = account => prefetch.queue.finishCachedPriceJobs(account)
   const recordCaches = createRecordCaches({
-    config, database, clock, client, cache, cacheEntries, releaseApi, profiles, onSuggestionsRefused
+    config, database, clock, client, releaseApi, profiles, onSuggestionsRefused
   })
   const { detail: details, price: prices } = recordCaches
   const prefetch = createPrefetch({ config, database, clock, logger, policy, tokenBucket, recordCaches, profileApi })

@@ -5,6 +5,8 @@ import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { mapArtistReleasePage, mapMaster, mapVersionRow } from '../catalogue/map-discography.js'
 import { mapPage } from '../catalogue/map-lists.js'
 import { ApiError, assertPageExists } from '../shared/errors.js'
+import { createCacheEntries } from './cache-entries.js'
+import { createReadThroughCache } from './read-through-cache.js'
 
 /** Master ids and release ids are separate sequences, but a release is the main release of at most one master. */
 function removeDuplicates ({ items, previousItems }) {
@@ -13,7 +15,9 @@ function removeDuplicates ({ items, previousItems }) {
   return [...itemsByReleaseId.values()]
 }
 
-export function createDiscographies ({ cache, discographyApi }) {
+export function createDiscographies ({ config, database, clock, client, discographyApi }) {
+  const cache = createReadThroughCache({ config, clock, client, store: createCacheEntries({ database, clock }) })
+
   /** Returns a fresh CacheEntry that has a body, or throws `not_found`. */
   async function getEntry ({ context, entryType, resourceId, page = '', fetchBody }) {
     const key = { resourceId, entryType, scope: String(page) }

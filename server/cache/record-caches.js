@@ -1,5 +1,6 @@
 // Builds the cache of each resource type. Routes and prefetch read cached details and prices only through these.
 
+import { createCacheEntries } from './cache-entries.js'
 import { createDetails } from './details.js'
 import { createPrices } from './prices.js'
 import { createReadThroughCache } from './read-through-cache.js'
@@ -18,10 +19,10 @@ import { createSuggestionCache } from './suggestions.js'
  */
 
 /** Returns a RecordCache for each resource type. */
-export function createRecordCaches ({
-  config, database, clock, client, cache, cacheEntries, releaseApi, profiles, onSuggestionsRefused
-}) {
+export function createRecordCaches ({ config, database, clock, client, releaseApi, profiles, onSuggestionsRefused }) {
+  const cacheEntries = createCacheEntries({ database, clock })
   const sellerStatuses = createSellerStatuses({ database, clock })
+  const cache = createReadThroughCache({ config, clock, client, store: cacheEntries })
   const sellerStatusCache = createReadThroughCache({ config, clock, client, store: sellerStatuses })
   const dependencies = { clock, cache, cacheEntries, releaseApi }
   const sellerDependencies = { sellerStatusCache, sellerStatuses, onSuggestionsRefused }

@@ -2,7 +2,7 @@
 
 import { VERSION_SOURCES } from '../mirror/versions.js'
 import { createObjectSchema, ID, STRING } from '../shared/json-schema.js'
-import { MIRROR_DATE } from './lookups.js'
+import { COMPRESSION_OPTIONS, MIRROR_DATE } from './lookups.js'
 import { createListSchema, createPageSchema, MODEL_SCHEMAS, PAGE_NUMBER, PAGE_QUERY } from './schemas.js'
 
 const ID_PARAMS = createObjectSchema({ id: ID })
@@ -30,6 +30,7 @@ const ARTIST_RELEASE_PAGE = createObjectSchema({
 
 export function registerDiscographyRoutes (app, { versions, discographies }) {
   app.get('/masters/:id/versions', {
+    compress: COMPRESSION_OPTIONS,
     schema: {
       operationId: 'getVersionPage',
       summary: "Read a page of a master's versions, oldest first",

@@ -11,7 +11,7 @@ export const MIRROR_DATE = {
 
 const JSON_TYPE = 'application/json'
 // The default level takes 2.5 times as long for 11% fewer bytes, and each chunk costs a round trip to the thread pool.
-const COMPRESSION_OPTIONS = { zlibOptions: { level: 3, chunkSize: 256 * 1024 } }
+export const COMPRESSION_OPTIONS = { zlibOptions: { level: 3, chunkSize: 256 * 1024 } }
 const LOOKUP_IDS = { ...createArraySchema(ID), maxItems: MAX_LOOKUP_ID_COUNT }
 const { id, year, country, formats } = MODEL_SCHEMAS.Release.properties
 const PRESSING = createObjectSchema({ id, year, country, formats })

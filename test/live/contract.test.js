@@ -1,4 +1,4 @@
-// `npm run test:live`: checks the backend's assumptions about Discogs on a spare account, in about five minutes.
+// `npm run test:live`: checks the backend's assumptions about Discogs on a spare account, in a few minutes.
 
 import { test } from 'node:test'
 import { printError } from '#dev/setup-error.js'

@@ -96,6 +96,15 @@ test('a create is sent again at once after a refusal, and 60 s after a failure t
   assert.equal(await countRows('folder_attempts'), 0)
 })
 
+test('signing out deletes an unresolved create', async () => {
+  const { sendRequest, createFolder } = await addOwner()
+  catalogue.addFault({ type: 'serverError', ...CREATE_MATCHER })
+  await createFolder('Dub')
+  assert.equal(await countRows('folder_attempts'), 1)
+  await sendRequest('DELETE', '/auth/session')
+  assert.equal(await countRows('folder_attempts'), 0)
+})
+
 test('a rename returns the folder, is safe to repeat, and may change only the case', async () => {
   const { renameFolder, getNames } = await addOwner()
   for (const name of [' Bop ', 'Bop', 'BOP']) {
