@@ -66,7 +66,8 @@ describe('when signed in', () => {
 
   test('sign-out leaves no keychain entry, preference or file', async () => {
     await pressControl('Settings')
-    await pressControl('Export collection')
+    await pressControl('Export and share')
+    await pressControl('Export collection as CSV')
     const expectedPaths = [/\.db$/, /\.csv$/, /\/images\//].map(expect.stringMatching)
     expect([...device.files.keys()]).toEqual(expect.arrayContaining(expectedPaths))
     await pressControl('Sign out')

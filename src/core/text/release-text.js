@@ -52,8 +52,9 @@ export function listVariants (formats) {
   return listDistinct(formats.map(format => format.text?.trim()))
 }
 
+/** For display only: each variant has its own direction. */
 export function formatVariant (formats) {
-  return listVariants(formats).join(' · ')
+  return listVariants(formats).map(isolateText).join(' · ')
 }
 
 /** For display only: each field has its own direction, and a catalogue number wraps as a whole. */

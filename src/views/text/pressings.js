@@ -12,7 +12,7 @@ export function describeOrigin ({ year, country }) {
 }
 
 export function describeEdition ({ year, formats, country }) {
-  return joinParts([year, formatFormats(formats), country])
+  return joinParts([year, country, formatFormats(formats)])
 }
 
 function describeCopy ({ folderName, mediaCondition, sleeveCondition }) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { isolateText } from '#core/text/direction.js'
-import { formatLabels, joinDistinct, listVariants } from '#core/text/release-text.js'
+import { formatLabels, formatVariant, joinDistinct, listVariants } from '#core/text/release-text.js'
 import { joinParts, quoteText } from '#views/text/labels.js'
 
 const ARABIC_NAME = 'صوت القاهرة'
@@ -27,6 +27,7 @@ test('isolateText isolates each line separately', () => {
 test('each displayed field is isolated from the number after it', () => {
   const isolatedName = addControls(ARABIC_NAME)
   assert.equal(formatLabels([{ name: ARABIC_NAME, catno: '31-7405' }]), `${isolatedName} 31-7405`)
+  assert.equal(formatVariant([{ text: ARABIC_NAME }, { text: '180 Gram' }]), `${isolatedName} · 180 Gram`)
   assert.equal(joinParts([ARABIC_NAME, null, 1974]), `${isolatedName} · 1974`)
   assert.equal(quoteText(ARABIC_NAME), `“${isolatedName}”`)
 })

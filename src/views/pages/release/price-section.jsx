@@ -16,6 +16,7 @@ import { formatCount } from '#views/text/counts.js'
 import { formatDateTime, formatTimeAgo } from '#views/text/dates.js'
 import { describeSuggestions } from '#views/text/release-detail.js'
 
+import { Deferred } from './deferred.jsx'
 import { MissingData } from './detail-placeholder.jsx'
 import { LinkRow } from './link-row.jsx'
 import { SuggestionTable } from './suggestion-table.jsx'
@@ -88,8 +89,10 @@ export function PriceSection ({ release }) {
   return (
     <Section title='Prices'>
       <PriceRow label='Lowest listed' value={lowestText} note='The cheapest copy worldwide, in any condition.' />
-      <MarketplaceLinks releaseId={releaseId} price={price} />
-      <Suggestions release={release} price={price} />
+      <Deferred>
+        <MarketplaceLinks releaseId={releaseId} price={price} />
+        <Suggestions release={release} price={price} />
+      </Deferred>
       <Divider />
       <Note>{`Prices as of ${formatDateTime(fetchedAt)} (${formatTimeAgo(fetchedAt)})`}</Note>
     </Section>

@@ -13,6 +13,7 @@ import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
 
 import { CommunitySection } from './community-section.jsx'
 import { CreditsSection } from './credits-section.jsx'
+import { Deferred } from './deferred.jsx'
 import { DetailPlaceholder } from './detail-placeholder.jsx'
 import { OwnershipSections } from './ownership-sections.jsx'
 import { PressingNotes } from './pressing-notes.jsx'
@@ -20,15 +21,16 @@ import { PriceSection } from './price-section.jsx'
 import { TracklistSection } from './tracklist-section.jsx'
 import { FILTER_HINT } from './use-name-links.jsx'
 
-const TagChip = memo(function TagChip ({ filterName, value }) {
+function TagChip ({ filterName, value }) {
   const { openFilteredCollection } = useAppNavigation()
   const filterByTag = () => openFilteredCollection({ [filterName]: value })
   return <Chip label={value} accessibilityHint={FILTER_HINT} onPress={filterByTag} />
-})
+}
 
 export const ReleaseSections = memo(function ReleaseSections ({ release, detail }) {
-  // The sections wait for the stored detail, so they are rendered and positioned once.
+  // The sections wait for the stored detail and palette, so they are rendered and positioned once.
   const hasReadStoredDetail = useSelector(state => selectHasReadStoredDetail(state, release.id))
+  if (!hasReadStoredDetail) return null
   return (
     <View style={styles.sections}>
       <View>
@@ -38,19 +40,15 @@ export const ReleaseSections = memo(function ReleaseSections ({ release, detail 
           {release.styles.map(style => <TagChip key={style} filterName='style' value={style} />)}
         </ChipGroup>
       </View>
-      {hasReadStoredDetail && (
-        <>
-          {detail
-            ? <TracklistSection tracklist={detail.tracklist} />
-            : <DetailPlaceholder title='Tracklist' releaseId={release.id} />}
-          <CommunitySection have={release.have} want={release.want} isFromMirror={release.isFromMirror} />
-          <PriceSection release={release} />
-          <OwnershipSections release={release} />
-          {detail && <CreditsSection detail={detail} />}
-          <PressingNotes release={detail ?? release} />
-          <DataCredit pageType='release' releaseId={release.id} />
-        </>
-      )}
+      {detail
+        ? <TracklistSection tracklist={detail.tracklist} />
+        : <DetailPlaceholder title='Tracklist' releaseId={release.id} />}
+      <CommunitySection have={release.have} want={release.want} isFromMirror={release.isFromMirror} />
+      <PriceSection release={release} />
+      <OwnershipSections release={release} />
+      {detail && <Deferred><CreditsSection detail={detail} /></Deferred>}
+      <PressingNotes release={detail ?? release} />
+      <DataCredit pageType='release' releaseId={release.id} />
     </View>
   )
 })
