@@ -46,7 +46,8 @@ function findMissingAlbums ({ lists: { collection, wantlist }, albums }) {
 
 /**
  * Returns arrays of summaries. `missing` is null until the first sync has finished, because an album that the stored
- * collection lacks may still be owned. A wanted release that is in `missing` is not repeated in another section.
+ * collection lacks may still be owned. A wanted release that is in `missing` is not repeated, and the remaining
+ * ones are then `otherWanted` instead of `wanted`.
  */
 export function createArtistSections ({ lists, artist, creditedReleaseIds, albums }) {
   const owned = findListedReleases({ ...lists.collection, artist, creditedReleaseIds })
@@ -54,10 +55,12 @@ export function createArtistSections ({ lists, artist, creditedReleaseIds, album
   const missing = lists.hasSynced ? findMissingAlbums({ lists, albums }) : null
   const missingSummaries = new Set(missing)
   const omitMissing = summaries => summaries.filter(summary => !missingSummaries.has(summary))
+  const remainingWants = omitMissing(wanted.main)
+  const wantSectionType = remainingWants.length < wanted.main.length ? 'otherWanted' : 'wanted'
   return {
     owned: owned.main,
-    wanted: omitMissing(wanted.main),
     missing,
+    [wantSectionType]: remainingWants,
     ownedCredits: owned.credited,
     wantedCredits: omitMissing(wanted.credited)
   }

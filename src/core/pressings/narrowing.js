@@ -49,7 +49,8 @@ export function narrowVersions ({ entries, query, filters }) {
   const matchesWithoutRunout = new Set(matches.filter(lacksRunout))
   const undecidedEntries = applyFilters(entries.filter(lacksRunout), filters)
     .filter(entry => !matchesWithoutRunout.has(entry))
-  return { matches, keys, isSplitMatch, undecidedEntries, ...compareDescriptions(matches) }
+  const filteredOutCount = queryMatches.length - matches.length
+  return { matches, keys, isSplitMatch, filteredOutCount, undecidedEntries, ...compareDescriptions(matches) }
 }
 
 /**

@@ -3,7 +3,7 @@
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { selectMasters } from '#core/entities/selectors.js'
+import { selectReleaseMaster } from '#core/releases/selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
 import { formatCount } from '#views/text/counts.js'
@@ -15,7 +15,7 @@ import { Touchable } from './touchable.jsx'
 /** `release` needs only `id` and `masterId`. `isCompact` makes it the last line of a result row. */
 export function PressingsLink ({ release, isCompact = false, style }) {
   const { openPressings } = useAppNavigation()
-  const versionCount = useSelector(state => selectMasters(state).get(release.masterId)?.versionCount)
+  const versionCount = useSelector(state => selectReleaseMaster(state, release)?.versionCount)
   if (!release.masterId) return null
   const label = versionCount > 1 ? `All ${formatCount(versionCount)} pressings` : 'All pressings'
   const color = isCompact ? 'textSecondary' : 'text'

@@ -10,6 +10,7 @@ export const ARTIST_SECTION_TITLES = {
   owned: 'In your collection',
   wanted: 'On your wantlist',
   missing: 'Missing',
+  otherWanted: 'Also on your wantlist',
   ownedCredits: 'Also on your records',
   wantedCredits: 'Also on records you want'
 }

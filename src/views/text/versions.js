@@ -31,8 +31,8 @@ export function describeSource (record) {
   if (api && !hasCompleteMirrorList(record)) {
     return `Runouts and barcodes are unavailable in this list. From Discogs on ${formatDate(api.date)}.`
   }
-  const mirrorText = `From Discogs’ monthly data of ${formatDate(mirror.date)}.`
-  return api ? `${mirrorText} ${describeNewerVersions(record)}` : mirrorText
+  const mirrorText = `Monthly data of ${formatDate(mirror.date)}`
+  return api ? `${mirrorText}. ${describeNewerVersions(record)}` : mirrorText
 }
 
 /** A version from the API may have a runout on Discogs, so it is never said to lack one. */
@@ -45,9 +45,4 @@ export function describeUndecidedVersions ({ matches, undecidedEntries }) {
     uncheckedCount > 0 && `${formatQuantity(uncheckedCount, noun)} couldn’t be checked by runout or barcode.`
   ]
   return sentences.filter(Boolean).join(' ')
-}
-
-export function describeSharedFacts ({ matches, sharedDescriptions }) {
-  if (sharedDescriptions.length === 0) return ''
-  return `${matches.length === 2 ? 'Both' : `All ${formatCount(matches.length)}`}: ${sharedDescriptions.join(', ')}`
 }

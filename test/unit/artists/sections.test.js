@@ -61,8 +61,8 @@ test('sections have each listed release once, exclude namesakes, and match a sum
 
 test('an album is missing unless some pressing of its master, or its own release id, is owned', () => {
   const albumIds = [[100, 50], [0, 2], [300, 3], [1, 60], [1, 60], [0, 100], [200, 70]]
-  const { missing, wanted } = listSectionIds({ state, albumIds })
-  assert.deepEqual({ missing, wanted }, { missing: [7, 60, 100], wanted: [8] })
+  const { missing, wanted, otherWanted } = listSectionIds({ state, albumIds })
+  assert.deepEqual([missing, wanted, otherWanted], [[7, 60, 100], undefined, [8]])
   assert.equal(listSectionIds({ state: unsyncedState, albumIds }).missing, null)
 })
 

@@ -7,7 +7,7 @@ import { createCodeKey, findMatchingCodes, splitAtMatches } from '#core/pressing
 import { countFacetValues, narrowVersions } from '#core/pressings/narrowing.js'
 import { createVersionEntries } from '#core/pressings/version-index.js'
 import { applyFirstPage } from '#test/support/versions.js'
-import { describeSharedFacts, describeUndecidedVersions } from '#views/text/versions.js'
+import { describeUndecidedVersions } from '#views/text/versions.js'
 
 const record = applyFirstPage({
   versions: [
@@ -78,10 +78,11 @@ test('a facet is counted under the query and the other filters, and keeps its se
   assert.deepEqual(countValues({ facet: 'year', filters }), [4, '1974 1', '1975 1', '1977 1', 'unknown 1'])
   assert.deepEqual(countValues({ facet: 'year', filters, query: 'porky' }), [1, '1974 1', '1975 0'])
   assert.deepEqual([findIds('', filters), findIds('', { country: 'unknown', label: 'Windmill' })], [[3], [4]])
+  assert.deepEqual(['porky', 'zzz'].map(query => narrow(query, filters).filteredOutCount), [1, 0])
 })
 
 test('descriptions are shared or rare among the matches, and a single match keeps all of its own', () => {
-  assert.equal(describeSharedFacts(narrow('a2')), 'Both: LP, Album')
+  assert.deepEqual(narrow('a2').sharedDescriptions, ['LP', 'Album'])
   assert.deepEqual(narrow('a2').rareDescriptions, ['Reissue'])
   assert.deepEqual([narrow('porky').sharedDescriptions, narrow('porky').rareDescriptions], [[], []])
 })

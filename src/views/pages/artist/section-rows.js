@@ -3,7 +3,7 @@
 import { splitIntoChunks } from '#core/runtime/arrays.js'
 import { ARTIST_SECTION_TITLES } from '#views/text/artists.js'
 
-const COLLAPSED_ROW_COUNTS = { owned: 3, wanted: 5, missing: 5, ownedCredits: 10 }
+const COLLAPSED_ROW_COUNTS = { owned: 3, wanted: 5, missing: 5, otherWanted: 5, ownedCredits: 10 }
 
 function createEntryRows ({ sectionType, summaries, columnCount }) {
   const createRow = (id, properties) => ({ key: `${sectionType}:${id}`, rowType: sectionType, ...properties })

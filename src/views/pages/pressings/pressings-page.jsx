@@ -99,7 +99,7 @@ export function PressingsPage () {
   return (
     <Screen avoidsKeyboard testID='pressings-screen'>
       <ScreenHeader title='Pressings' subtitle={subtitle} leadingButton={{ onPress: goBack }} />
-      <ConnectivityNotice />
+      <ConnectivityNotice effect={record ? undefined : 'pressings aren’t loaded'} />
       <View style={styles.list}>
         <FlashList
           {...COMMON_LIST_PROPS}

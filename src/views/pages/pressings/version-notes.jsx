@@ -8,6 +8,7 @@ import { selectHasSynced } from '#core/entities/selectors.js'
 import { getBaseList, hasCompleteMirrorList, isListComplete } from '#core/pressings/version-lists.js'
 import { spacing } from '#styles/metrics.js'
 import { DisclosureButton } from '#views/components/disclosure-button.jsx'
+import { ListHeading } from '#views/components/list-heading.jsx'
 import { Notice } from '#views/components/notice.jsx'
 import { Note } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
@@ -16,7 +17,11 @@ import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { formatProgress } from '#views/text/counts.js'
 import { getErrorMessage } from '#views/text/error-messages.js'
 import { UNSYNCED_LISTS_NOTE } from '#views/text/labels.js'
-import { describeSharedFacts, describeSource, describeUndecidedVersions } from '#views/text/versions.js'
+import { describeSource, describeUndecidedVersions } from '#views/text/versions.js'
+
+function NoteBlock ({ children }) {
+  return <View style={styles.block}><Note>{children}</Note></View>
+}
 
 export function SourceNote ({ openMaster: { record, status, source, errorCode, loadVersions } }) {
   const isOnline = useSelector(selectCanWrite)
@@ -25,13 +30,15 @@ export function SourceNote ({ openMaster: { record, status, source, errorCode, l
   const failureText = `Newer pressings couldn’t be checked. ${getErrorMessage(errorCode)}`
   useAnnouncement({ ready: sourceText, failed: failureText }[checkStatus])
   return (
-    <View style={styles.block}>
-      <Note>{sourceText}</Note>
-      {checkStatus === 'failed' && <Text variant='caption' color='error'>{failureText}</Text>}
+    <View style={styles.source}>
+      <View style={styles.sourceText}>
+        <Note>{sourceText}</Note>
+        {checkStatus === 'failed' && <Text variant='caption' color='error'>{failureText}</Text>}
+      </View>
       {isOnline && hasCompleteMirrorList(record) && (
         <Touchable isDisabled={status === 'loading'} style={styles.button} onPress={() => loadVersions('api')}>
-          <Text variant='secondary' color='accent'>
-            {checkStatus === 'loading' ? 'Asking Discogs…' : 'Ask Discogs for newer pressings'}
+          <Text variant='caption' color='accent'>
+            {checkStatus === 'loading' ? 'Asking Discogs…' : 'Ask Discogs for newer'}
           </Text>
         </Touchable>
       )}
@@ -44,7 +51,7 @@ export function PartialLoadNote ({ openMaster: { record, status, errorCode, load
   const list = getBaseList(record)
   if (isListComplete(list)) return null
   const progress = formatProgress({ count: list.versions.length, totalCount: list.itemCount })
-  if (status !== 'failed') return <View style={styles.block}><Note>{`Loading pressings: ${progress}…`}</Note></View>
+  if (status !== 'failed') return <NoteBlock>{`Loading pressings: ${progress}…`}</NoteBlock>
   return (
     <View style={styles.block}>
       <Notice
@@ -58,22 +65,25 @@ export function PartialLoadNote ({ openMaster: { record, status, errorCode, load
 }
 
 /** States once what holds for all matching rows. */
-export function MatchNotes ({ result }) {
+export function MatchNotes ({ result: { matches, isSplitMatch, sharedDescriptions } }) {
   const hasSynced = useSelector(selectHasSynced)
-  const notes = [
-    !hasSynced && UNSYNCED_LISTS_NOTE,
-    result.isSplitMatch && 'No code has that in one piece. Showing pressings with every part of it.',
-    describeSharedFacts(result)
-  ].filter(Boolean)
-  if (notes.length === 0 || result.matches.length === 0) return null
-  return <View style={styles.block}>{notes.map(note => <Note key={note}>{note}</Note>)}</View>
+  if (matches.length === 0) return null
+  return (
+    <>
+      {!hasSynced && <NoteBlock>{UNSYNCED_LISTS_NOTE}</NoteBlock>}
+      {isSplitMatch && <NoteBlock>No code has that in one piece. Showing pressings with every part of it.</NoteBlock>}
+      {sharedDescriptions.length > 0 && (
+        <ListHeading title={sharedDescriptions.join(', ')} count={matches.length} style={styles.heading} />
+      )}
+    </>
+  )
 }
 
 export function UndecidedNote ({ result, isExpanded, onChange }) {
   const pronoun = result.undecidedEntries.length === 1 ? 'it' : 'them'
   const label = `${isExpanded ? 'Hide' : 'Show'} ${pronoun}`
   return (
-    <View style={[styles.block, styles.undecided]}>
+    <View style={styles.undecided}>
       <Text variant='secondary' color='textSecondary'>{describeUndecidedVersions(result)}</Text>
       <DisclosureButton label={label} isExpanded={isExpanded} onChange={onChange} />
     </View>
@@ -81,7 +91,17 @@ export function UndecidedNote ({ result, isExpanded, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  block: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingTop: spacing.sm },
-  undecided: { gap: 0, paddingTop: spacing.md },
-  button: { alignSelf: 'flex-start', justifyContent: 'center', maxWidth: '100%', marginVertical: -spacing.sm }
+  block: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  heading: { marginTop: spacing.xs },
+  undecided: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  source: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.md
+  },
+  sourceText: { flexShrink: 1, gap: spacing.xs, paddingVertical: spacing.sm },
+  button: { justifyContent: 'center', maxWidth: '100%', marginVertical: -spacing.xs }
 })

@@ -7,7 +7,7 @@ import { listRelations } from '#core/entities/ownership.js'
 import { findMatchingCodes } from '#core/pressings/codes.js'
 import { createVersionSummary } from '#core/pressings/version-summary.js'
 import { isolateText } from '#core/text/direction.js'
-import { formatFormats, formatLabels, listVariants } from '#core/text/release-text.js'
+import { NO_BREAK_SPACE, formatFormats, formatLabels, listVariants } from '#core/text/release-text.js'
 import { spacing } from '#styles/metrics.js'
 import { OwnershipBadge } from '#views/components/ownership-badges.jsx'
 import { Note } from '#views/components/section.jsx'
@@ -30,17 +30,17 @@ function FactLine (textProps) {
 }
 
 /** Omits the descriptions that every row has, and emphasizes the rare ones and the variant. */
-function FormatLine ({ entry: { version, descriptions, facetValues }, sharedDescriptions, rareDescriptions }) {
+function FormatText ({ entry: { version, descriptions, facetValues }, sharedDescriptions, rareDescriptions }) {
   const isEmphasized = text => rareDescriptions.includes(text) && !facetValues.format.includes(text)
   const isPlain = text => !sharedDescriptions.includes(text) && !isEmphasized(text)
   const plainFormats = version.formats.map(format => ({ ...format, descriptions: format.descriptions.filter(isPlain) }))
   const plainText = formatFormats(plainFormats)
   const emphasizedText = joinParts([...descriptions.filter(isEmphasized), ...listVariants(version.formats)], ', ')
   return (
-    <FactLine>
+    <>
       {plainText && emphasizedText ? `${plainText}, ` : plainText}
       <Text variant='secondaryBold'>{emphasizedText}</Text>
-    </FactLine>
+    </>
   )
 }
 
@@ -80,8 +80,10 @@ export const VersionRow = memo(function VersionRow ({ entry, master, comparison,
         {relation && <OwnershipBadge relation={relation} />}
       </View>
       {version.title !== master.title && <FactLine color='text' numberOfLines={2}>{version.title}</FactLine>}
-      {labelText !== '' && <FactLine><HighlightedText text={labelText} keys={labelKeys} /></FactLine>}
-      <FormatLine entry={entry} {...comparison} />
+      <FactLine>
+        {labelText !== '' && <HighlightedText text={`${labelText}${NO_BREAK_SPACE}· `} keys={labelKeys} />}
+        <FormatText entry={entry} {...comparison} />
+      </FactLine>
       <CodeLines version={version} matches={matches.filter(match => !isInLabelLine(match))} keys={comparison.keys} />
       {note !== '' && <Note>{note}</Note>}
     </Touchable>
