@@ -2,11 +2,11 @@
 
 import { UNKNOWN_VALUE, createFacetKey, createFormatKey, splitFacetKey } from '#core/entities/facet-keys.js'
 import { compareTexts } from '#core/lists/sorting.js'
-import { findApiOnlyVersions, hasCompleteMirrorList } from './version-lists.js'
+import { convertToVersion, findApiOnlyVersions, hasCompleteMirrorList } from './version-lists.js'
 
 /**
  * @typedef {{ key: number, version: Version, isNewer: boolean, facetValues: Object<string, string[]>,
- *   descriptions: string[], rank: number }} VersionEntry `isNewer` marks a version that only the API has.
+ *   descriptions: string[], rank: number }} VersionEntry `isNewer` marks a version that the mirror lacks.
  */
 
 export const FACETS = ['format', 'country', 'year', 'label']
@@ -32,16 +32,28 @@ function compareEntries ({ rank: firstRank, version: first }, { rank: secondRank
     first.id - second.id
 }
 
-/** Returns a VersionEntry per version: `leadingIds` in their order, then the newer ones, then the rest by year. */
-export function createVersionEntries ({ record, leadingIds }) {
-  const mirrorVersions = record.lists.mirror?.versions
+function findAbsentVersions ({ versions, knownReleases }) {
+  const releasesById = new Map(knownReleases.map(release => [release.id, release]))
+  for (const { id } of versions) releasesById.delete(id)
+  return Array.from(releasesById.values(), convertToVersion)
+}
+
+/**
+ * Returns a VersionEntry per version: `leadingIds` in their order, then the newer ones, then the rest by year.
+ * `knownReleases` are pressings that the app already has. They are included even if `record` is too old to have them.
+ */
+export function createVersionEntries ({ record, leadingIds, knownReleases = [] }) {
   function createEntry (version, isNewer) {
     const leadingIndex = leadingIds.indexOf(version.id)
     const rank = leadingIndex === -1 ? leadingIds.length + Number(!isNewer) : leadingIndex
     const descriptions = version.formats.flatMap(format => format.descriptions).filter(isFirstOccurrence)
     return { key: version.id, version, isNewer, facetValues: createFacetValues(version), descriptions, rank }
   }
-  const mirrorEntries = mirrorVersions?.map(version => createEntry(version, false)) ?? []
-  const apiEntries = findApiOnlyVersions(record).map(version => createEntry(version, hasCompleteMirrorList(record)))
-  return mirrorEntries.concat(apiEntries).sort(compareEntries)
+  const mirrorVersions = record.lists.mirror?.versions ?? []
+  const apiVersions = findApiOnlyVersions(record)
+  const absentVersions = findAbsentVersions({ versions: mirrorVersions.concat(apiVersions), knownReleases })
+  const mirrorEntries = mirrorVersions.map(version => createEntry(version, false))
+  const otherEntries = apiVersions.concat(absentVersions)
+    .map(version => createEntry(version, hasCompleteMirrorList(record)))
+  return mirrorEntries.concat(otherEntries).sort(compareEntries)
 }

@@ -22,10 +22,17 @@ export function getBaseList (record) {
   return hasCompleteMirrorList(record) ? mirror : api
 }
 
+const addSearchText = version => ({ ...version, searchText: createVersionSearchText(version) })
+
+/** Takes a release in any shape. */
+export function convertToVersion ({ id, title, year, country, formats, labels }) {
+  return addSearchText({ id, title, year, country, formats, labels, barcodes: null, runouts: null })
+}
+
 // The API pages by offset, so a page can repeat a version.
 export function appendPage (list, { page, items }) {
   const versionsById = new Map(list.versions.map(version => [version.id, version]))
-  for (const item of items) versionsById.set(item.id, { ...item, searchText: createVersionSearchText(item) })
+  for (const item of items) versionsById.set(item.id, addSearchText(item))
   return { ...list, loadedPageCount: page, versions: [...versionsById.values()] }
 }
 

@@ -5,6 +5,7 @@ import { MAX_STORED_VERSION_COUNT, createVersionChanges } from '#core/pressings/
 import { createVersionEntries } from '#core/pressings/version-index.js'
 import { appendPage, getBaseList, isListComplete } from '#core/pressings/version-lists.js'
 import { createFakeRepository } from '#test/fakes/repository.js'
+import { createSummary } from '#test/support/store-state.js'
 import { applyFirstPage, createVersionPage } from '#test/support/versions.js'
 import { describeSource } from '#views/text/versions.js'
 
@@ -20,6 +21,12 @@ function describeEntries (record) {
 test('an API list adds only the versions that the mirror lacks, and they come first', () => {
   assert.deepEqual(describeEntries(mergedRecord), [[3, null, true], [1, ['A-1'], false], [2, [], false]])
   assert.match(describeSource(mergedRecord), /data of 1 Dec 2025\. Discogs had 1 newer pressing on \d Jan 2026\.$/)
+})
+
+test('a known pressing that is newer than the dump is listed once, without asking the API', () => {
+  const knownReleases = [9, 9, 1].map(id => createSummary({ id }))
+  const entries = createVersionEntries({ record: mirrorRecord, leadingIds: [9, 9, 1], knownReleases })
+  assert.deepEqual(entries.map(({ key, isNewer }) => [key, isNewer]), [[9, true], [1, false], [2, false]])
 })
 
 test('an unfinished API list never claims that there is no newer version', () => {

@@ -23,7 +23,11 @@ export function TileRow ({ summaries, columnCount }) {
   const cellStyle = { width: `${100 / columnCount}%` }
   return (
     <View style={styles.tiles}>
-      {summaries.map((summary, index) => <View key={index} style={cellStyle}><ReleaseTile release={summary} /></View>)}
+      {summaries.map((summary, index) => (
+        <View key={index} style={cellStyle}>
+          <ReleaseTile release={summary} sortValue={joinParts([summary.year, summary.formats[0]?.name])} />
+        </View>
+      ))}
     </View>
   )
 }

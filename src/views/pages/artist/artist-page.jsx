@@ -65,6 +65,7 @@ export function ArtistPage () {
     return createSectionRows({ sections, columnCount, expandedTypes, expandSection })
   }, [sections, columnCount, expandedTypes])
 
+  const isPartial = heading => heading.key === 'missing' && discography.hasMore
   function renderRow ({ item: row }) {
     if (row.isHeader) return <ListHeading title={row.title} count={row.count} isPartial={isPartial(row)} />
     if (row.rowType === 'button') return <ExpandSectionRow row={row} />
@@ -73,7 +74,6 @@ export function ArtistPage () {
     if (row.rowType === 'missing') return <MissingRow summary={row.summary} artistName={name} />
     return <CreditRow summary={row.summary} artistId={id} />
   }
-  const isPartial = heading => heading.key === 'missing' && discography.hasMore
   const header = (
     <View style={styles.header}>
       {sections.missing && <DiscographyStatus discography={discography} missingCount={sections.missing.length} />}

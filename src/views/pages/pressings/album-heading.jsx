@@ -9,12 +9,12 @@ import { Note } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
 import { useTheme } from '#views/hooks/use-theme.js'
 
-/** Until the master is loaded, the first of `knownSummaries` names the album. */
-export function AlbumHeading ({ openMaster: { record, knownSummaries } }) {
+/** Until the master is loaded, the first of `knownReleases` names the album. */
+export function AlbumHeading ({ openMaster: { record, knownReleases } }) {
   const borderColor = useTheme().divider
-  const album = record?.master ?? knownSummaries[0]
+  const album = record?.master ?? knownReleases[0]
   if (!album) return null
-  const coverUrl = knownSummaries.map(summary => summary.thumbnailUrl || summary.coverUrl).find(Boolean) ?? ''
+  const coverUrl = knownReleases.map(release => release.thumbnailUrl || release.coverUrl).find(Boolean) ?? ''
   return (
     <View accessible style={[styles.heading, { borderColor }]}>
       <Cover url={coverUrl} size={ROW_COVER_SIZE} />

@@ -1,24 +1,23 @@
 // The state of the Pressings screen. Its filters live in the route's query.
 
 import { useEffect, useMemo, useState } from 'react'
-import { useDispatch, useSelector } from 'react-redux'
+import { useDispatch, useSelector, useStore } from 'react-redux'
 import { useParams, useSearchParams } from 'react-router-native'
 
 import { narrowVersions } from '#core/pressings/narrowing.js'
-import { selectOpenMaster } from '#core/pressings/selectors.js'
+import { selectKnownPressings, selectOpenMaster } from '#core/pressings/selectors.js'
 import { pressingActions } from '#core/pressings/slice.js'
 import { FACETS, createVersionEntries } from '#core/pressings/version-index.js'
-import { selectReleaseSummary } from '#core/releases/selectors.js'
-import { useOwnership } from '#views/hooks/use-ownership.js'
 
 function readFilters (searchParams) {
   const activeFacets = FACETS.filter(facet => searchParams.has(facet))
   return Object.fromEntries(activeFacets.map(facet => [facet, searchParams.get(facet)]))
 }
 
-/** Returns the open master with its `entries`, and `knownSummaries`: the origin and the user's own pressings. */
+/** Returns the open master with its `entries`, and `knownReleases`: the origin and the user's own pressings. */
 export function useOpenMaster () {
   const dispatch = useDispatch()
+  const store = useStore()
   const masterId = Number(useParams().masterId)
   const originId = Number(useSearchParams()[0].get('releaseId'))
   useEffect(() => {
@@ -26,18 +25,17 @@ export function useOpenMaster () {
     return () => { dispatch(pressingActions.closeMaster({ masterId })) }
   }, [dispatch, masterId])
 
-  const origin = useSelector(state => selectReleaseSummary(state, originId))
-  const { ownedPressings, wantedPressings } = useOwnership({ masterId })
-  const listedSummaries = ownedPressings.concat(wantedPressings)
   // Fixed at the opening, so a pressing that the user adds to a list keeps its position.
-  const [leadingIds] = useState(() => [originId, ...listedSummaries.map(summary => summary.id)])
+  const [knownReleases] = useState(() => selectKnownPressings(store.getState(), { masterId, originId }))
   const openMaster = useSelector(state => selectOpenMaster(state, masterId))
   const { record } = openMaster
-  const entries = useMemo(() => record ? createVersionEntries({ record, leadingIds }) : [], [record, leadingIds])
+  const entries = useMemo(() => {
+    const leadingIds = [originId, ...knownReleases.map(release => release.id)]
+    return record ? createVersionEntries({ record, leadingIds, knownReleases }) : []
+  }, [record, originId, knownReleases])
 
-  const knownSummaries = [origin, ...listedSummaries].filter(Boolean)
   const loadVersions = source => dispatch(pressingActions.loadVersions({ masterId, source }))
-  return { ...openMaster, masterId, originId, knownSummaries, entries, loadVersions }
+  return { ...openMaster, masterId, originId, knownReleases, entries, loadVersions }
 }
 
 export function useNarrowing (entries) {
@@ -47,8 +45,7 @@ export function useNarrowing (entries) {
   const result = useMemo(() => narrowVersions({ entries, query, filters }), [entries, query, filters])
 
   function setFilters (nextFilters) {
-    const otherParameters = [...searchParams].filter(([name]) => !FACETS.includes(name))
-    setSearchParams([...otherParameters, ...Object.entries(nextFilters)], { replace: true })
+    setSearchParams({ releaseId: searchParams.getAll('releaseId'), ...nextFilters }, { replace: true })
   }
   return { entries, query, filters, result, setQuery, setFilters }
 }

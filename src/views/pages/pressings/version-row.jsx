@@ -71,7 +71,7 @@ export const VersionRow = memo(function VersionRow ({ entry, master, comparison,
   const isInLabelLine = match => match.codeType === 'catalogueNumber'
   const labelKeys = matches.filter(isInLabelLine).flatMap(match => match.keys)
   const labelText = formatLabels(version.labels)
-  const note = joinParts([isOrigin && 'You came from this one', isNewer && 'Newer than the monthly data'])
+  const note = joinParts([isOrigin && 'You came from this one', isNewer && 'Not in the monthly data'])
 
   return (
     <Touchable testID='release' style={style} onPress={() => openSummary(createVersionSummary({ version, master }))}>
