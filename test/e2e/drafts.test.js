@@ -51,7 +51,7 @@ function countTapsAndVibrations () {
 
 test('40 CDs are scanned, filed and graded within 12 taps and 5 catalogue requests each', async t => {
   // The details and prices of the added records are not part of the count.
-  await page.route('**/prefetch', () => {})
+  await page.route('**/prefetch', route => route.fulfill({ status: 500, json: { code: 'internal_error' } }))
   await page.evaluate(countTapsAndVibrations)
   catalogue.clearRequests()
 
@@ -70,7 +70,9 @@ test('40 CDs are scanned, filed and graded within 12 taps and 5 catalogue reques
   await user.waitForText('Nothing to add')
 
   const { tapCount, vibrationCount } = await page.evaluate(() => window.eventCounts)
-  const requestCount = catalogue.getRequests({}).length
+  const paths = catalogue.getRequests({}).map(({ path }) => path)
+  // The collection's value is refreshed once, some time after the last add.
+  const requestCount = paths.length - Number(paths.at(-1).endsWith('/collection/value'))
   t.diagnostic(`tapCount=${tapCount}, requestCount=${requestCount}`)
   assert.ok(tapCount <= MAX_TAP_COUNT, `tapCount=${tapCount}`)
   assert.ok(requestCount <= STACK_SIZE * MAX_REQUESTS_PER_RECORD, `requestCount=${requestCount}`)

@@ -11,6 +11,7 @@ import { startSession } from './flows/session.js'
 const {
   coloured, owned, printedUpcE, sharedReissue, unlisted, unlistedPressing, wantedAlbumReissue, withoutCheckDigit
 } = EXAMPLE_RELEASES
+const MISSED_BARCODES = ['6566052143200', '96385074']
 const PRICE_MATCHER = { path: '/marketplace/stats' }
 const SEARCH_MATCHER = { path: '/database/search' }
 const { user, catalogue } = await startSession({ hasMirror: true })
@@ -56,10 +57,10 @@ test('offline, pressings that share a barcode are listed, and none is named as t
 })
 
 test('offline, an EAN that extends an owned UPC is a miss that says what was checked', async () => {
-  await scanNext('6566052143200')
+  await scanNext(MISSED_BARCODES[0])
   await waitForHeading('No saved barcode matches')
   await user.waitForText(/^Other pressings of your albums were checked, as listed on \d+ \w+ \d{4}\.$/)
-  await scanNext('96385074')
+  await scanNext(MISSED_BARCODES[1])
   await user.waitForCount('9638 5074 · offline')
 })
 
@@ -74,7 +75,10 @@ test('the form answers a partial barcode and a catalogue number, offline and onl
   catalogue.clearRequests()
   await user.goOnline()
   await user.getRelease(unlisted.title).waitFor()
-  assert.deepEqual(catalogue.getRequests(SEARCH_MATCHER).map(({ query }) => query.catno), ['slow171'])
+  // The misses of the previous test are looked up in the background meanwhile.
+  const isEarlierMiss = ({ query }) => MISSED_BARCODES.some(barcode => query.barcode?.endsWith(barcode))
+  const requests = catalogue.getRequests(SEARCH_MATCHER).filter(request => !isEarlierMiss(request))
+  assert.deepEqual(requests.map(({ query }) => query.catno), ['slow171'])
 })
 
 test('the headline says that Discogs is being asked', async () => {
