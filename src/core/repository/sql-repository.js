@@ -86,7 +86,8 @@ export function createSqlRepository ({ sqlDrivers, tables, migrations }) {
 
     /**
      * Calls `read({ loadRecords, findIds, groupIds, findWords })` on the synced file without waiting for other
-     * operations, so it can see part of a change set that is being saved. `read` makes one call and returns its promise.
+     * operations, so it can see part of a change set that is being saved.
+     * `read` makes one call and returns its promise.
      */
     readConcurrently (read) {
       const { isOpen, readConcurrently } = files.synced
