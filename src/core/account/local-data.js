@@ -2,15 +2,14 @@
 
 import { selectPendingActions, selectWantItems } from '#core/entities/list-selectors.js'
 import { selectDrafts, selectHasSynced, selectStoredTables, selectTargetPrices } from '#core/entities/selectors.js'
+import { getValueDate } from '#core/entities/value-selectors.js'
 import { createAccountSelector } from '#core/runtime/memoization.js'
-
-const getLocalDay = ({ value }) => new Date(value.fetchedAt).toDateString()
 
 const selectValueDayCount = createAccountSelector(
   [state => selectStoredTables(state).valuePoints],
   valuePoints => {
-    const knownPoints = [...valuePoints.values()].filter(({ value }) => value.median !== null)
-    return new Set(knownPoints.map(getLocalDay)).size
+    const values = Array.from(valuePoints.values(), point => point.value)
+    return new Set(values.filter(value => value.median !== null).map(getValueDate)).size
   }
 )
 
@@ -29,7 +28,8 @@ export const selectLocalDataCounts = createAccountSelector(
       targetPriceCount,
       draftCount,
       scannedCodeCount: drafts.size - draftCount,
-      unsavedChangeCount: pendingActions.length
+      // The add of a draft is already counted as that draft.
+      unsavedChangeCount: pendingActions.filter(action => !drafts.has(action.draftId)).length
     }
   }
 )

@@ -1,6 +1,7 @@
 // The backup file: JSON with an account's value history and target prices.
 // Its checksum covers the records' values, not the file's bytes, so other whitespace or key order changes nothing.
 
+import { parseISO } from 'date-fns/parseISO'
 import { call, getContext } from 'redux-saga/effects'
 import * as v from 'valibot'
 
@@ -24,7 +25,8 @@ const FORMAT_VERSION = 1
 const ID = v.pipe(v.number(), v.safeInteger(), v.minValue(1))
 const AMOUNT = v.pipe(v.number(), v.finite(), v.minValue(0))
 const CURRENCY = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/))
-const TIMESTAMP = v.pipe(v.string(), v.check(text => new Date(text).toJSON() === text))
+// Converted to UTC, in which times compare as text. An invalid date becomes null.
+const TIMESTAMP = v.pipe(v.string(), v.transform(text => parseISO(text).toJSON()), v.string())
 
 const VALUE = v.object({
   fetchedAt: TIMESTAMP,

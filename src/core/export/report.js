@@ -4,12 +4,14 @@ import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 
 import { getFieldValue } from '#core/entities/fields.js'
-import { selectCopyFields, selectFolders, selectQueuedActions } from '#core/entities/list-selectors.js'
+import { selectCopyFields, selectFolders, selectPendingActions } from '#core/entities/list-selectors.js'
+import { isActionActive } from '#core/entities/pending-action-slice.js'
 import { selectDetailStats, selectPrices, selectProfile } from '#core/entities/selectors.js'
 import { getCopyValue } from '#core/entities/valuation.js'
 import { selectCollectionValue, selectIsValueOutdated } from '#core/entities/value-selectors.js'
 import { mapInSteps } from '#core/runtime/stepwise.js'
 import { selectSync } from '#core/sync/selectors.js'
+import { roundToMinorUnit } from './minor-units.js'
 import { selectExportEntries } from './selectors.js'
 
 /**
@@ -22,17 +24,6 @@ import { selectExportEntries } from './selectors.js'
 export const OLD_PRICE_DAY_COUNT = 30
 
 const BASIS_ORDER = ['graded', 'defaultGrade', 'lowest', 'otherCurrency', 'noPrice', 'notLoaded']
-
-const minorUnitScales = new Map()
-
-function roundToMinorUnit ({ amount, currency }) {
-  if (!minorUnitScales.has(currency)) {
-    const { maximumFractionDigits } = new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions()
-    minorUnitScales.set(currency, 10 ** maximumFractionDigits)
-  }
-  const scale = minorUnitScales.get(currency)
-  return Math.round(amount * scale) / scale
-}
 
 /** Prefers a value in `currency` to one in the seller's currency or in a former one. */
 function findValue ({ price, mediaCondition, currency }) {
@@ -119,6 +110,6 @@ export function * buildReport (state, { folderId, ownerName, nowMs }) {
     estimate: folderId === ALL_FOLDER_ID ? selectEstimate(state) : null,
     lastSyncAt,
     isSyncUnfinished: syncState !== 'idle',
-    hasUnconfirmedChanges: selectQueuedActions(state).length > 0
+    hasUnconfirmedChanges: selectPendingActions(state).some(isActionActive)
   }
 }

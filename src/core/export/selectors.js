@@ -2,12 +2,16 @@
 
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 
+import { selectCurrency } from '#core/entities/selectors.js'
 import { LIST_TABLES } from '#core/lists/list-tables.js'
 import { createListSelector } from '#core/lists/selectors.js'
 import { createAccountSelector } from '#core/runtime/memoization.js'
+import { roundToMinorUnit } from './minor-units.js'
 
 /** The system's web view lays out the whole report in memory before it prints. */
 export const MAX_REPORT_COPY_COUNT = 20_000
+
+const { selectAmounts, selectEntries, selectEntryPrices } = LIST_TABLES.collection
 
 export const selectIsExporting = state => state.export.isRunning
 
@@ -16,13 +20,21 @@ export function selectExportEntries (state, { listType, folderId = ALL_FOLDER_ID
   return createListSelector()(state, { listType, folderId, sortField: 'artist', sortDirection: 'asc' }).rows
 }
 
-/** Takes a `folderId`. `unloadedCount` counts the copies whose price is not on the phone. */
+function summarizeScope (entries, prices, amounts, currency, folderId) {
+  const scope = { copyCount: 0, valuedCount: 0, unloadedCount: 0, amount: 0, currency }
+  entries.forEach(({ item }, index) => {
+    if (folderId !== ALL_FOLDER_ID && item.folderId !== folderId) return
+    scope.copyCount++
+    if (prices[index] === undefined) scope.unloadedCount++
+    if (amounts[index] === null) return
+    scope.valuedCount++
+    scope.amount += roundToMinorUnit({ amount: amounts[index], currency })
+  })
+  return { ...scope, isTooLarge: scope.copyCount > MAX_REPORT_COPY_COUNT }
+}
+
+/** Previews the report of a `folderId`. `unloadedCount` counts the copies whose price is not on the phone. */
 export const selectReportScope = createAccountSelector(
-  [LIST_TABLES.collection.selectEntries, LIST_TABLES.collection.selectEntryPrices, (state, folderId) => folderId],
-  (entries, allPrices, folderId) => {
-    const isInFolder = (price, index) => entries[index].item.folderId === folderId
-    const prices = folderId === ALL_FOLDER_ID ? allPrices : allPrices.filter(isInFolder)
-    const unloadedCount = prices.filter(price => price === undefined).length
-    return { copyCount: prices.length, unloadedCount, isTooLarge: prices.length > MAX_REPORT_COPY_COUNT }
-  }
+  [selectEntries, selectEntryPrices, selectAmounts, selectCurrency, (state, folderId) => folderId],
+  summarizeScope
 )

@@ -21,7 +21,7 @@ function BackupOffer ({ variant }) {
   return (
     <View style={styles.offer}>
       <Button variant={variant} label='Save a backup first' isDisabled={isRunning} onPress={saveBackup} />
-      <BackupStatus><Note>A backup holds value history and target prices only.</Note></BackupStatus>
+      <BackupStatus><Note>It holds only value history and target prices.</Note></BackupStatus>
     </View>
   )
 }

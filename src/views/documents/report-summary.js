@@ -4,6 +4,7 @@ import { DEFAULT_CONDITION } from '@sleevecase/common/collection.js'
 import escapeHtml from 'escape-html'
 
 import { OLD_PRICE_DAY_COUNT } from '#core/export/report.js'
+import { isolateText } from '#core/text/direction.js'
 import { formatMoney } from '#core/text/money.js'
 import { formatCopyCount, formatCount, formatQuantity } from '#views/text/counts.js'
 import { formatDate, formatDateTime } from '#views/text/dates.js'
@@ -33,7 +34,7 @@ const renderParagraphs = texts => texts.filter(Boolean).map(text => `<p>${escape
 function renderFacts ({ ownerName, username, createdAt, folderName, rows }) {
   const scope = folderName === null ? 'The whole collection' : `The folder ${quoteText(folderName)}`
   const facts = [
-    ['Owner', ownerName ? `${ownerName} (Discogs user ${username})` : `Discogs user ${username}`],
+    ['Owner', ownerName ? `${isolateText(ownerName)} (Discogs user ${username})` : `Discogs user ${username}`],
     ['Date', formatDate(createdAt)],
     ['Records', `${scope}, ${formatCopyCount(rows.length)}`]
   ]

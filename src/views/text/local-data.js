@@ -27,7 +27,7 @@ const RESTORE_FAILURE_MESSAGES = {
 const SAVED_NOTICE = {
   color: 'text',
   title: 'Check your backup',
-  message: 'Sleevecase can’t see where the file went. Make sure that it arrived where you saved or sent it.'
+  message: 'Make sure the file arrived where you saved or sent it.'
 }
 
 /** Returns a phrase for each of `counts` that is not zero. */

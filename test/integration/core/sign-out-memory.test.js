@@ -7,11 +7,14 @@ import { text as readStream } from 'node:stream/consumers'
 import { test } from 'node:test'
 import { getHeapSnapshot, setFlagsFromString } from 'node:v8'
 
+import { selectLocalDataCounts } from '#core/account/local-data.js'
+import { backupActions } from '#core/backup/slice.js'
 import { selectCatalogueSearch } from '#core/catalogue/selectors.js'
 import { catalogueActions } from '#core/catalogue/slice.js'
 import { selectSummaries } from '#core/entities/list-selectors.js'
 import { selectOwnership } from '#core/entities/ownership.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
+import { selectIsExporting, selectReportScope } from '#core/export/selectors.js'
 import { exportActions } from '#core/export/slice.js'
 import { selectCoverProgress } from '#core/images/selectors.js'
 import { selectInsights } from '#core/insights/selectors.js'
@@ -72,6 +75,20 @@ async function insertMarker ({ params }, forwardRequest) {
   return { ...response, data }
 }
 
+async function runExports (app) {
+  const { sharedFiles } = app.services.fileSharing
+  for (const action of [
+    exportActions.exportList({ listType: 'collection' }),
+    exportActions.shareWantlist(),
+    exportActions.shareReport({ folderId: 10, ownerName: getMarker() }),
+    backupActions.saveBackup()
+  ]) {
+    app.dispatch(action)
+    await app.waitForState(state => !selectIsExporting(state))
+  }
+  await app.waitForState(() => sharedFiles.length === 3 && sharedFiles[0].text.includes(getMarker()))
+}
+
 async function runWorkflows (app) {
   assert.equal((await searchInApp(app, `overture ${getMarker()}`)).matchCount, 3)
   app.dispatch(catalogueActions.searchCatalogue({ query: getMarker() }))
@@ -82,8 +99,7 @@ async function runWorkflows (app) {
   await app.waitForState(state => selectReleaseDetail(state, 1) !== null)
   app.dispatch(writeActions.addCopy({ releaseId: 2, folderId: 10 }))
   await app.waitForWrites()
-  app.dispatch(exportActions.exportList({ listType: 'collection' }))
-  await app.waitForState(() => app.services.fileSharing.sharedFiles[0]?.text.includes(getMarker()))
+  await runExports(app)
   await app.waitForState(state => selectCoverProgress(state).savedCount === 3)
 }
 
@@ -107,6 +123,8 @@ function selectAccountResults (state) {
     searchIndex: selectReleaseIndex(state).searchIndex,
     localMatches: selectLocalMatches(state, getMarker()),
     furtherMatches: selectFurtherMatches(state, SEARCH_ID),
+    localDataCounts: selectLocalDataCounts(state),
+    reportScope: selectReportScope(state, 10),
     insights: selectInsights(state),
     ownership: selectOwnership(state, selectSummaries(state).get(1)),
     barcodeIndex: selectBarcodeIndex(state),

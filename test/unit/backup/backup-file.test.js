@@ -30,6 +30,7 @@ for (const [description, text] of Object.entries({
   'the saved bytes': BACKUP_TEXT,
   'a byte order mark and CRLF': `\ufeff${BACKUP_TEXT.replaceAll('\n', '\r\n')}`,
   'indentation and another key order': JSON.stringify(BACKUP, reverseKeys, 2),
+  'a time with another offset': BACKUP_TEXT.replace('T09:30:00.000Z', ' 15:00:00+05:30'),
   'another spelling of a number': BACKUP_TEXT.replace('12.5', '12.50')
 })) {
   test(`parseBackup reads ${description}`, async () => assert.deepEqual(await parseText(text), EXPECTED_RECORDS))

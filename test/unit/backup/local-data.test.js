@@ -29,6 +29,12 @@ test('drafts and scanned codes are listed, although no backup holds them', () =>
   assert.deepEqual([describeState(state), selectCanBackUp(state)], [['2 records in To add', '1 scanned code'], false])
 })
 
+test('the pending add of a draft is not counted twice', () => {
+  const pendingActions = [{ kind: 'addCollection', draftId: '1' }, { kind: 'addWant' }]
+  const state = { ...createLocalState({ drafts: [{ id: '1', isKept: true }] }), pendingActions }
+  assert.deepEqual(describeState(state), ['1 record in To add', '1 unsaved or unconfirmed change'])
+})
+
 test('a target without a want counts only until the wantlist is known', () => {
   const state = createLocalState({ targetPrices: [{ releaseId: 1 }, { releaseId: 2 }] })
   const syncedState = rootReducer(state, preferenceActions.receiveStoredValues({ lastSyncAt: TIMESTAMP }))

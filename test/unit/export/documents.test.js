@@ -132,7 +132,11 @@ test('selectReportScope refuses one copy more than the limit', () => {
   const copies = Array.from({ length: MAX_REPORT_COPY_COUNT + 1 }, (_, index) => ({ folderId: index === 0 ? 1 : 10 }))
   const largeState = createState([{ id: 1, copies }])
   assert.deepEqual([0, 10].map(folderId => selectReportScope(largeState, folderId).isTooLarge), [true, false])
-  assert.deepEqual(selectReportScope(state, 1), { copyCount: 5, unloadedCount: 1, isTooLarge: false })
+})
+
+test('selectReportScope previews the report’s total', () => {
+  const expectedCounts = { copyCount: 7, valuedCount: 3, unloadedCount: 1 }
+  assert.deepEqual(selectReportScope(state, 0), { ...expectedCounts, amount: 58, currency: 'USD', isTooLarge: false })
 })
 
 test('the wantlist text has each pressing and its link, without notes or control characters', () => {

@@ -16,16 +16,10 @@ import { useSheet } from '#views/sheets/use-sheet.js'
 import { BackupSheet } from './backup-sheet.jsx'
 import { ExportSheet } from './export-sheet.jsx'
 
-function SheetRow ({ label, description, isDisabled, sheet }) {
+function SheetRow ({ label, description, sheet }) {
   const { openSheet } = useSheet()
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint={description}
-      isDisabled={isDisabled}
-      style={styles.row}
-      onPress={() => openSheet(sheet)}
-    >
+    <Touchable aria-label={label} accessibilityHint={description} style={styles.row} onPress={() => openSheet(sheet)}>
       <View style={styles.labels}>
         <Text variant='secondaryBold'>{label}</Text>
         <Note>{description}</Note>
@@ -43,7 +37,6 @@ export function DataSection () {
       <SheetRow
         label='Export and share'
         description={isExporting ? 'Preparing…' : 'CSV, wantlist, insurance report'}
-        isDisabled={isExporting}
         sheet={<ExportSheet onOpenReport={() => openScreen(PATHS.report)} />}
       />
       <Divider />

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectCollectionItems, selectWantItems } from '#core/entities/list-selectors.js'
 import { selectHasSynced } from '#core/entities/selectors.js'
+import { selectIsExporting } from '#core/export/selectors.js'
 import { exportActions } from '#core/export/slice.js'
 import { Note } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
@@ -13,16 +14,17 @@ import { UNSYNCED_LISTS_NOTE } from '#views/text/labels.js'
 export function ExportSheet ({ onOpenReport }) {
   const dispatch = useDispatch()
   const hasSynced = useSelector(selectHasSynced)
-  const hasNoCopies = useSelector(state => selectCollectionItems(state).size === 0)
-  const hasNoWants = useSelector(state => selectWantItems(state).size === 0)
+  const isExporting = useSelector(selectIsExporting)
+  const canExportCopies = useSelector(state => selectCollectionItems(state).size > 0) && !isExporting
+  const canExportWants = useSelector(state => selectWantItems(state).size > 0) && !isExporting
   const exportCollection = () => dispatch(exportActions.exportList({ listType: 'collection' }))
   const exportWantlist = () => dispatch(exportActions.exportList({ listType: 'wantlist' }))
   const shareWantlist = () => dispatch(exportActions.shareWantlist())
   const items = [
-    { label: 'Export collection as CSV', icon: 'grid', isDisabled: hasNoCopies, onPress: exportCollection },
-    { label: 'Export wantlist as CSV', icon: 'bookmark', isDisabled: hasNoWants, onPress: exportWantlist },
-    { label: 'Share wantlist as text', icon: 'share', isDisabled: hasNoWants, onPress: shareWantlist },
-    { label: 'Insurance report', icon: 'list', isDisabled: hasNoCopies, onPress: onOpenReport }
+    { label: 'Export collection as CSV', icon: 'grid', isDisabled: !canExportCopies, onPress: exportCollection },
+    { label: 'Export wantlist as CSV', icon: 'bookmark', isDisabled: !canExportWants, onPress: exportWantlist },
+    { label: 'Share wantlist as text', icon: 'share', isDisabled: !canExportWants, onPress: shareWantlist },
+    { label: 'Insurance report', icon: 'list', isDisabled: !canExportCopies, onPress: onOpenReport }
   ]
   return (
     <MenuSheet title='Export and share' items={items}>

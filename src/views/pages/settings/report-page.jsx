@@ -11,9 +11,10 @@ import { MAX_REPORT_COPY_COUNT, selectIsExporting, selectReportScope } from '#co
 import { exportActions } from '#core/export/slice.js'
 import { selectPreference } from '#core/preferences/selectors.js'
 import { preferenceActions } from '#core/preferences/slice.js'
+import { formatMoney } from '#core/text/money.js'
 import { Button } from '#views/components/button.jsx'
 import { Notice } from '#views/components/notice.jsx'
-import { Note } from '#views/components/section.jsx'
+import { FieldRow, Note, Section } from '#views/components/section.jsx'
 import { SelectField } from '#views/components/select-field.jsx'
 import { TextField } from '#views/components/text-field.jsx'
 import { Text } from '#views/components/text.jsx'
@@ -37,17 +38,19 @@ function useFolderOptions () {
   ]
 }
 
-function ScopeNotes ({ copyCount, unloadedCount, isTooLarge }) {
+function ScopeSummary ({ copyCount, valuedCount, unloadedCount, amount, currency, isTooLarge }) {
   const hasSynced = useSelector(selectHasSynced)
   if (isTooLarge) return <Notice title='Too many copies' message={LIMIT_MESSAGE} />
-  const unloadedNote = `This phone has no price yet for ${formatCount(unloadedCount)} of ` +
-    `${formatCopyCount(copyCount)}. The report says so, and its total leaves out what has no price.`
+  const unloadedNote = `This phone has no price yet for ${formatCopyCount(unloadedCount)}. The report says so.`
   return (
-    <>
-      <Note>{`The PDF lists ${formatCopyCount(copyCount)} with pressing, grades and value, and no notes.`}</Note>
+    <Section title='In this report'>
+      <FieldRow label='Copies' value={formatCount(copyCount)} />
+      <FieldRow label={`Valued in ${currency}`} value={valuedCount < copyCount && formatCount(valuedCount)} />
+      <FieldRow label='Total value' value={valuedCount > 0 ? formatMoney({ amount, currency }) : 'not known'} />
       {!hasSynced && <Text variant='secondary' color='warning'>{UNSYNCED_LISTS_NOTE}</Text>}
       {unloadedCount > 0 && <Text variant='secondary' color='warning'>{unloadedNote}</Text>}
-    </>
+      <Note>Each copy is listed with its pressing, grades and value. Your notes are left out.</Note>
+    </Section>
   )
 }
 
@@ -75,7 +78,7 @@ export function ReportPage () {
     <Screen avoidsKeyboard>
       <ScreenHeader title='Report' leadingButton={{ icon: 'close', label: 'Close', onPress: goBack }} />
       <ScrollContent>
-        <Text color='textSecondary'>A dated valuation for your insurer, from the prices saved on this phone.</Text>
+        <Text color='textSecondary'>A dated valuation for your insurer.</Text>
         <TextField
           label='Owner’s name'
           value={ownerName}
@@ -87,7 +90,7 @@ export function ReportPage () {
           onChangeText={setOwnerName}
         />
         <SelectField label='Records' options={folderOptions} value={folderId} onChange={setChosenFolderId} />
-        <ScopeNotes {...scope} />
+        <ScopeSummary {...scope} />
       </ScrollContent>
       <BottomBar>
         {isExporting && <Note>A long report can take a minute or more. Closing this screen stops it.</Note>}
