@@ -12,6 +12,7 @@ import { selectCollectionValue, selectIsValueOutdated } from '#core/entities/val
 import { mapInSteps } from '#core/runtime/stepwise.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { roundToMinorUnit } from './minor-units.js'
+import { listReportParts } from './report-parts.js'
 import { selectExportEntries } from './selectors.js'
 
 /**
@@ -91,19 +92,25 @@ function selectEstimate (state) {
   return value?.median == null ? null : { ...value, isOutdated: selectIsValueOutdated(state) }
 }
 
-/** A stepwise computation. `folderName` is null for the whole collection, and only that has an `estimate`. */
-export function * buildReport (state, { folderId, ownerName, nowMs }) {
+/**
+ * A stepwise computation. `rows` are those of one part, and the figures cover all parts.
+ * `folderName` is null for the whole collection, and only that has an `estimate`.
+ */
+export function * buildReport (state, { folderId, partNumber = 1, ownerName, nowMs }) {
   const { username, currency } = selectProfile(state)
   const { lastSyncAt, syncState } = selectSync(state)
   const entries = selectExportEntries(state, { listType: 'collection', folderId })
   const rows = yield * mapInSteps(entries, createRowBuilder({ state, nowMs }))
   const { subtotals, priceAges } = yield * sumRows({ rows, accountCurrency: currency })
+  const part = listReportParts(rows.length)[partNumber - 1]
   return {
     ownerName: ownerName.trim(),
     username,
     createdAt: new Date(nowMs).toISOString(),
     folderName: selectFolders(state).find(folder => folder.id === folderId)?.name ?? null,
-    rows,
+    part,
+    rows: rows.slice(part.firstCopyNumber - 1, part.lastCopyNumber),
+    copyCount: rows.length,
     subtotals,
     total: getTotal({ subtotals, currency }),
     priceAges,

@@ -48,13 +48,15 @@ function * printDocument ({ html, pageSize }) {
   }
 }
 
-function * shareReport ({ folderId, ownerName }) {
+function * shareReport (options) {
   const renderReport = yield getContext('renderReport')
   const nowMs = yield call(getNowMs)
-  const report = yield call(runSteps, buildReport(yield select(), { folderId, ownerName, nowMs }))
+  const report = yield call(runSteps, buildReport(yield select(), { ...options, nowMs }))
   const document = yield call(runSteps, renderReport(report))
   const sourcePath = yield call(printDocument, document)
-  yield call(shareFile, { contentName: 'report', extension: 'pdf', sourcePath })
+  const { partNumber, partCount } = report.part
+  const contentName = partCount > 1 ? `report-part-${partNumber}` : 'report'
+  yield call(shareFile, { contentName, extension: 'pdf', sourcePath })
 }
 
 function * shareReportUnlessCancelled (options) {

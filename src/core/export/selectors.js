@@ -8,9 +8,6 @@ import { createListSelector } from '#core/lists/selectors.js'
 import { createAccountSelector } from '#core/runtime/memoization.js'
 import { roundToMinorUnit } from './minor-units.js'
 
-/** The system's web view lays out the whole report in memory before it prints. */
-export const MAX_REPORT_COPY_COUNT = 20_000
-
 const { selectAmounts, selectEntries, selectEntryPrices } = LIST_TABLES.collection
 
 export const selectIsExporting = state => state.export.isRunning
@@ -30,7 +27,7 @@ function summarizeScope (entries, prices, amounts, currency, folderId) {
     scope.valuedCount++
     scope.amount += roundToMinorUnit({ amount: amounts[index], currency })
   })
-  return { ...scope, isTooLarge: scope.copyCount > MAX_REPORT_COPY_COUNT }
+  return scope
 }
 
 /** Previews the report of a `folderId`. `unloadedCount` counts the copies whose price is not on the phone. */

@@ -9,7 +9,7 @@ export const { actions: exportActions, reducer: exportReducer } = createSlice({
     /** Takes `{ listType }`. */
     exportList () {},
     shareWantlist () {},
-    /** Takes `{ folderId, ownerName }`. */
+    /** Takes `{ folderId, partNumber, ownerName }`. */
     shareReport () {},
     cancelReport () {},
     setRunning (state, { payload: { isRunning } }) {

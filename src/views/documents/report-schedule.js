@@ -33,8 +33,8 @@ const BASIS_LABEL_BUILDERS = {
   notLoaded: () => 'not looked up'
 }
 
-// A cell is an array of paragraphs.
-const createParagraph = (text, tagName = 'div') => ({ text, tagName })
+// A cell is an array of paragraphs, of which at most one has no tag.
+const createParagraph = (text, tagName) => ({ text, tagName })
 const createGradeCell = condition => [createParagraph(abbreviateCondition(condition) || ABSENT_TEXT)]
 
 function createPressingCell ({ country, release: { labels, formats, year } }) {
@@ -52,10 +52,10 @@ function createValueCell (row) {
   ]
 }
 
-function createCopyCells (row, index) {
+function createCopyCells (row, copyNumber) {
   const { id, artistCredit, title } = row.release
   return [
-    [createParagraph(String(index + 1), 'small')],
+    [createParagraph(String(copyNumber), 'small')],
     [createParagraph(artistCredit, 'b'), createParagraph(title)],
     createPressingCell(row),
     [createParagraph(String(id))],
@@ -80,7 +80,7 @@ function renderRow (cells, lineWidths) {
     html += '<td>'
     for (const { text, tagName } of paragraphs) {
       if (!text) continue
-      html += `<${tagName}>${escapeHtml(text)}</${tagName}>`
+      html += tagName ? `<${tagName}>${escapeHtml(text)}</${tagName}>` : escapeHtml(text)
       lineCount += estimateLineCount({ text, lineWidth: lineWidths[columnIndex], isBold: tagName === 'b' })
     }
     html += '</td>'
@@ -117,11 +117,12 @@ function renderTable (rows) {
 }
 
 /** A stepwise computation. Returns the HTML of each page's content. */
-export function * renderSchedule ({ rows, total }, { contentWidth, contentHeight }) {
+export function * renderSchedule ({ rows, total, part }, { contentWidth, contentHeight }) {
   const { cellGap, fontSize } = TABLE_METRICS
   const lineWidths = COLUMNS.map(({ widthShare }) => (contentWidth * widthShare - cellGap) / fontSize)
-  const renderedRows = yield * mapInSteps(rows, (row, index) => renderRow(createCopyCells(row, index), lineWidths))
-  renderedRows.push(renderRow(createTotalCells(total), lineWidths))
+  const renderedRows = yield * mapInSteps(rows, (row, index) =>
+    renderRow(createCopyCells(row, part.firstCopyNumber + index), lineWidths))
+  if (part.partNumber === part.partCount) renderedRows.push(renderRow(createTotalCells(total), lineWidths))
   // The header has one line. The other two absorb a system font that is wider than estimated.
   const pages = splitIntoPages({ rows: renderedRows, maxHeight: contentHeight - getRowHeight(3) })
   return yield * mapInSteps(pages, renderTable)

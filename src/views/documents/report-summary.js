@@ -31,21 +31,26 @@ const APPRAISAL_NOTE = 'Values are marketplace figures without shipping, not an 
 
 const renderParagraphs = texts => texts.filter(Boolean).map(text => `<p>${escapeHtml(text)}</p>`).join('')
 
-function renderFacts ({ ownerName, username, createdAt, folderName, rows }) {
+export function describeReportPart ({ partNumber, partCount, firstCopyNumber, lastCopyNumber }) {
+  return `${partNumber} of ${partCount}: copies ${formatCount(firstCopyNumber)} to ${formatCount(lastCopyNumber)}`
+}
+
+function renderFacts ({ ownerName, username, createdAt, folderName, copyCount, part }) {
   const scope = folderName === null ? 'The whole collection' : `The folder ${quoteText(folderName)}`
   const facts = [
     ['Owner', ownerName ? `${isolateText(ownerName)} (Discogs user ${username})` : `Discogs user ${username}`],
     ['Date', formatDate(createdAt)],
-    ['Records', `${scope}, ${formatCopyCount(rows.length)}`]
+    ['Records', `${scope}, ${formatCopyCount(copyCount)}`]
   ]
+  if (part.partCount > 1) facts.push(['Part', `${describeReportPart(part)}. This page covers all parts.`])
   const tableRows = facts.map(([label, value]) => `<tr><th>${label}</th><td>${escapeHtml(value)}</td></tr>`)
   return `<table class="facts">${tableRows.join('')}</table>`
 }
 
-function describeCoverage ({ total, rows }) {
-  const omittedCount = rows.length - total.copyCount
+function describeCoverage ({ total, copyCount }) {
+  const omittedCount = copyCount - total.copyCount
   if (omittedCount === 0) return 'Every copy in this report has a value.'
-  const coverage = `${formatCount(total.copyCount)} of ${formatCopyCount(rows.length)}`
+  const coverage = `${formatCount(total.copyCount)} of ${formatCopyCount(copyCount)}`
   return `This covers ${coverage}. It leaves out ${formatCount(omittedCount)} with no value in ${total.currency}.`
 }
 

@@ -20,7 +20,9 @@ function renderPage ({ content, caption, pageNumber, pageCount }) {
 /** A stepwise computation over the result of buildReport. Returns `{ html, pageSize }`. */
 export function * renderReport (report, { locale } = {}) {
   const layout = getPageLayout(locale)
-  const caption = joinParts([REPORT_TITLE, formatDate(report.createdAt), report.ownerName || report.username])
+  const { createdAt, ownerName, username, part: { partNumber, partCount } } = report
+  const partText = partCount > 1 && `part ${partNumber} of ${partCount}`
+  const caption = joinParts([REPORT_TITLE, partText, formatDate(createdAt), ownerName || username])
   const contents = [renderSummary(report), ...(yield * renderSchedule(report, layout))]
   const pages = yield * mapInSteps(contents, (content, index) =>
     renderPage({ content, caption, pageNumber: index + 1, pageCount: contents.length }))

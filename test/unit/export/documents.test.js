@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { MAX_PART_COPY_COUNT } from '#core/export/report-parts.js'
 import { buildReport } from '#core/export/report.js'
-import { MAX_REPORT_COPY_COUNT, selectExportEntries, selectReportScope } from '#core/export/selectors.js'
+import { selectExportEntries, selectReportScope } from '#core/export/selectors.js'
 import { finishSteps } from '#test/support/steps.js'
 import { addDetails, addPrices, applyTableChanges, createState, setCurrency } from '#test/support/store-state.js'
 import { estimateLineCount } from '#views/documents/line-count.js'
@@ -128,15 +129,19 @@ test('estimateLineCount wraps at spaces, and inside a word that fits on no line'
   assert.deepEqual(texts.map(text => estimateLineCount({ text, lineWidth: 6 })), [1, 3, 3, 3])
 })
 
-test('selectReportScope refuses one copy more than the limit', () => {
-  const copies = Array.from({ length: MAX_REPORT_COPY_COUNT + 1 }, (_, index) => ({ folderId: index === 0 ? 1 : 10 }))
-  const largeState = createState([{ id: 1, copies }])
-  assert.deepEqual([0, 10].map(folderId => selectReportScope(largeState, folderId).isTooLarge), [true, false])
+test('a long report has parts with continuous numbers, each with the full total', () => {
+  const copies = Array(MAX_PART_COPY_COUNT + 2).fill({})
+  const largeState = addPrices(createState([{ id: 1, copies }]), [{ releaseId: 1, lowest: 2 }])
+  const [firstText, lastText] = [1, 2].map(partNumber => renderText(createReport(largeState, { partNumber })))
+  assertIncludes(firstText, ['Part|1 of 2: copies 1 to 4,000.', 'Total value in USD|$8,004.00'])
+  assertIncludes(lastText, ['Part|2 of 2: copies 4,001 to 4,002.', '4,002 copies with a value in USD|$8,004.00'])
+  const copyNumbers = (firstText + lastText).match(/\d+(?=\|Artist\|)/g).map(Number)
+  assert.deepEqual(copyNumbers, copies.map((_, index) => index + 1))
 })
 
 test('selectReportScope previews the report’s total', () => {
   const expectedCounts = { copyCount: 7, valuedCount: 3, unloadedCount: 1 }
-  assert.deepEqual(selectReportScope(state, 0), { ...expectedCounts, amount: 58, currency: 'USD', isTooLarge: false })
+  assert.deepEqual(selectReportScope(state, 0), { ...expectedCounts, amount: 58, currency: 'USD' })
 })
 
 test('the wantlist text has each pressing and its link, without notes or control characters', () => {

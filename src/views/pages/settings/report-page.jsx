@@ -7,17 +7,18 @@ import { useDispatch, useSelector } from 'react-redux'
 
 import { selectCollectionItems, selectFolders } from '#core/entities/list-selectors.js'
 import { selectHasSynced, selectProfile } from '#core/entities/selectors.js'
-import { MAX_REPORT_COPY_COUNT, selectIsExporting, selectReportScope } from '#core/export/selectors.js'
+import { MAX_PART_COPY_COUNT, listReportParts } from '#core/export/report-parts.js'
+import { selectIsExporting, selectReportScope } from '#core/export/selectors.js'
 import { exportActions } from '#core/export/slice.js'
 import { selectPreference } from '#core/preferences/selectors.js'
 import { preferenceActions } from '#core/preferences/slice.js'
 import { formatMoney } from '#core/text/money.js'
 import { Button } from '#views/components/button.jsx'
-import { Notice } from '#views/components/notice.jsx'
 import { FieldRow, Note, Section } from '#views/components/section.jsx'
 import { SelectField } from '#views/components/select-field.jsx'
 import { TextField } from '#views/components/text-field.jsx'
 import { Text } from '#views/components/text.jsx'
+import { describeReportPart } from '#views/documents/report-summary.js'
 import { ScreenHeader } from '#views/layouts/screen-header.jsx'
 import { BottomBar, Screen, ScrollContent } from '#views/layouts/screen.jsx'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
@@ -26,8 +27,18 @@ import { UNSYNCED_LISTS_NOTE } from '#views/text/labels.js'
 
 const OWNER_NAME_KEY = 'reportOwnerName'
 const MAX_OWNER_NAME_LENGTH = 100
-const LIMIT_MESSAGE = `One report holds at most ${formatCopyCount(MAX_REPORT_COPY_COUNT)}. ` +
-  'Choose a smaller folder, or export the collection as CSV.'
+const PARTS_NOTE = `One PDF lists at most ${formatCopyCount(MAX_PART_COPY_COUNT)}. Each part has the full total.`
+
+/** Returns the props of a SelectField. Its value is the first option when a sync has removed the chosen one. */
+function useSelection (options) {
+  const [chosenValue, onChange] = useState()
+  const { value } = options.find(option => option.value === chosenValue) ?? options[0]
+  return { options, value, onChange }
+}
+
+function createPartOptions (copyCount) {
+  return listReportParts(copyCount).map(part => ({ value: part.partNumber, label: describeReportPart(part) }))
+}
 
 function useFolderOptions () {
   const copyCount = useSelector(state => selectCollectionItems(state).size)
@@ -38,9 +49,8 @@ function useFolderOptions () {
   ]
 }
 
-function ScopeSummary ({ copyCount, valuedCount, unloadedCount, amount, currency, isTooLarge }) {
+function ScopeSummary ({ copyCount, valuedCount, unloadedCount, amount, currency }) {
   const hasSynced = useSelector(selectHasSynced)
-  if (isTooLarge) return <Notice title='Too many copies' message={LIMIT_MESSAGE} />
   const unloadedNote = `This phone has no price yet for ${formatCopyCount(unloadedCount)}. The report says so.`
   return (
     <Section title='In this report'>
@@ -57,19 +67,19 @@ function ScopeSummary ({ copyCount, valuedCount, unloadedCount, amount, currency
 export function ReportPage () {
   const dispatch = useDispatch()
   const { goBack } = useAppNavigation()
-  const folderOptions = useFolderOptions()
-  const [chosenFolderId, setChosenFolderId] = useState(ALL_FOLDER_ID)
-  const folderId = folderOptions.some(({ value }) => value === chosenFolderId) ? chosenFolderId : ALL_FOLDER_ID
-  const scope = useSelector(state => selectReportScope(state, folderId))
+  const folderField = useSelection(useFolderOptions())
+  const scope = useSelector(state => selectReportScope(state, folderField.value))
+  const partField = useSelection(createPartOptions(scope.copyCount))
+  const hasParts = partField.options.length > 1
   const username = useSelector(state => selectProfile(state)?.username)
   const ownerName = useSelector(state => selectPreference(state, OWNER_NAME_KEY) ?? '')
   const isExporting = useSelector(selectIsExporting)
-  const canCreate = scope.copyCount > 0 && !scope.isTooLarge && !isExporting
+  const canCreate = scope.copyCount > 0 && !isExporting
   const setOwnerName = value => dispatch(preferenceActions.setPreference({ key: OWNER_NAME_KEY, value }))
 
   function createReport () {
     Keyboard.dismiss()
-    dispatch(exportActions.shareReport({ folderId, ownerName }))
+    dispatch(exportActions.shareReport({ folderId: folderField.value, partNumber: partField.value, ownerName }))
   }
 
   useEffect(() => () => { dispatch(exportActions.cancelReport()) }, [dispatch])
@@ -89,11 +99,13 @@ export function ReportPage () {
           enterKeyHint='done'
           onChangeText={setOwnerName}
         />
-        <SelectField label='Records' options={folderOptions} value={folderId} onChange={setChosenFolderId} />
+        <SelectField label='Records' {...folderField} />
+        {hasParts && <SelectField label='Part' {...partField} />}
+        {hasParts && <Note>{PARTS_NOTE}</Note>}
         <ScopeSummary {...scope} />
       </ScrollContent>
       <BottomBar>
-        {isExporting && <Note>A long report can take a minute or more. Closing this screen stops it.</Note>}
+        {isExporting && <Note>A long report takes a while. Closing this screen stops it.</Note>}
         <Button
           variant='primary'
           label={isExporting ? 'Creating PDF…' : 'Create PDF'}
