@@ -3,9 +3,9 @@
 import assert from 'node:assert/strict'
 import { setImmediate as yieldToEventLoop, setTimeout as sleep } from 'node:timers/promises'
 
-import { selectAccountStatus, selectCanWrite, selectSignIn } from '#core/account/selectors.js'
+import { selectAccountStatus, selectSignIn } from '#core/account/selectors.js'
 import { accountActions } from '#core/account/slice.js'
-import { selectIsBulkRunActive, selectQueuedActions } from '#core/entities/list-selectors.js'
+import { selectQueuedActions } from '#core/entities/list-selectors.js'
 import { selectDueChecks } from '#core/prefetch/selectors.js'
 import { createApp } from '#core/store.js'
 import { selectSync } from '#core/sync/selectors.js'
@@ -20,11 +20,6 @@ const WAIT_TIMEOUT_MS = 30_000
 function selectIsPrefetchIdle (state) {
   const isQueuingDue = selectSync(state).syncState === 'syncing' || selectDueChecks(state).length > 0
   return !isQueuingDue && state.prefetch.pendingCount === 0
-}
-
-// Without a connection, a bulk run stays paused.
-function selectAreWritesIdle (state) {
-  return selectQueuedActions(state).length === 0 && !(selectIsBulkRunActive(state) && selectCanWrite(state))
 }
 
 export async function hasPendingJobs (backend) {
@@ -96,7 +91,7 @@ export async function startTestApp ({
       await app.waitForIdle()
     },
 
-    waitForWrites: () => app.waitForState(selectAreWritesIdle),
+    waitForWrites: () => app.waitForState(state => selectQueuedActions(state).length === 0),
 
     waitForPrefetch: () => app.waitForState(
       state => selectIsPrefetchIdle(state) && network.activeRequestCount === 0,
