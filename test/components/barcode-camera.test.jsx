@@ -46,6 +46,22 @@ test('BarcodeCamera keeps the screen awake only while isActive', async () => {
   expect(deactivate.mock.calls).toEqual(activate.mock.calls)
 })
 
+test('BarcodeCamera starts at zoom 2, and restores a pinched zoom within the range of the device', async () => {
+  await renderAsync(createCamera())
+  await screen.rerenderAsync(createCamera({ isActive: false }))
+  await screen.unmountAsync()
+  await renderAsync(createCamera())
+  expect(device.camera.zoom).toBe(2)
+  device.camera.zoom = 3
+  await screen.unmountAsync()
+  await renderAsync(createCamera())
+  expect(device.camera.zoom).toBe(3)
+  await screen.unmountAsync()
+  device.camera.maxZoom = 1.5
+  await renderAsync(createCamera())
+  expect(device.camera.zoom).toBe(1.5)
+})
+
 test('BarcodeCamera keeps scanning on a device without a torch', async () => {
   device.camera.hasTorch = false
   await renderAsync(createCamera({ isTorchOn: true }))

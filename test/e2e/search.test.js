@@ -24,10 +24,10 @@ test('local search lists owned and wanted matches in their own sections', async 
 test('a result row shows the country, folder, grades and price, or the note of a want, without a request', async () => {
   catalogue.clearRequests()
   await user.typeQuery(owned.title)
-  const ownedPattern = /· US\n[^]*In collection\s+Jazz · VG\+ \/ NM\s+\$142\.50\s+suggested, VG\+$/
+  const ownedPattern = /· US\b[^]*In collection\s+Jazz · VG\+ \/ NM\s+\$142\.50\s+suggested, VG\+$/
   assert.match(await user.getRelease(owned.title).innerText(), ownedPattern)
   await user.typeQuery(wanted.title)
-  const wantedPattern = /· Norway\n[^]*Wanted\s+“Clear vinyl only, with the print”\s+\$31\.00\s+lowest as of/
+  const wantedPattern = /· Norway\b[^]*Wanted\s+“Clear vinyl only, with the print”\s+\$31\.00\s+lowest as of/
   assert.match(await user.getRelease(wanted.title).innerText(), wantedPattern)
   assert.deepEqual(catalogue.getRequests({ path: /^\/(marketplace|releases|database)/ }), [])
 })

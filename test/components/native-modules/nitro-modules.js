@@ -3,6 +3,8 @@
 import { View } from 'react-native'
 import { device } from './device.js'
 
+const DEFAULT_MAX_ZOOM = 8
+
 function addListener (listeners, listener) {
   listeners.add(listener)
   return { remove: () => listeners.delete(listener) }
@@ -13,6 +15,18 @@ const ignoreListener = () => ({ remove () {} })
 const controller = {
   dispose () {},
   async configure () {},
+  minZoom: 1,
+  get maxZoom () {
+    return device.camera.maxZoom ?? DEFAULT_MAX_ZOOM
+  },
+  get zoom () {
+    return device.camera.zoom
+  },
+  async setZoom (zoom) {
+    if (zoom < this.minZoom || zoom > this.maxZoom) throw new Error(`zoom=${zoom} is out of range`)
+    if (!device.camera.isRunning) throw new Error('Camera is not active')
+    device.camera.zoom = zoom
+  },
   // CameraX rejects under both conditions, even for 'off'.
   async setTorchMode (torchMode) {
     if (!device.camera.hasTorch) throw new Error('No flash unit')
@@ -26,7 +40,7 @@ async function createCameraSession () {
 
   async function setRunning (isRunning) {
     if (isRunning === device.camera.isRunning) return
-    Object.assign(device.camera, { isRunning, torchMode: 'off' })
+    Object.assign(device.camera, { isRunning, torchMode: 'off', zoom: 1 })
     for (const listener of isRunning ? startListeners : stopListeners) listener()
   }
 
