@@ -1,6 +1,8 @@
 // Builds and changes Draft records.
 
-import { getCodeKey } from '#core/catalogue/codes.js'
+import { parseBarcode } from '@sleevecase/common/barcodes.js'
+
+import { createCode, getCodeKey } from '#core/catalogue/codes.js'
 import { mergeFieldValues } from '#core/entities/fields.js'
 import { pickSummaryFields } from '#core/entities/release-shapes.js'
 import { isRecordStored } from '#core/repository/changes.js'
@@ -11,6 +13,12 @@ function createDraftRelease (release) {
 }
 
 const normalizeText = text => text.normalize('NFC').replace(/\s+/g, ' ').trim()
+
+/** Returns `{ code }` for a typed barcode, which is then looked up without the user, and `{ text }` otherwise. */
+export function parseDraftSubject (text) {
+  const { barcode } = parseBarcode(text)
+  return barcode ? { code: createCode({ barcode, text: text.trim(), isTyped: true }) } : { text }
+}
 
 /** Returns the keys under which a draft is found, or the one key of `{ code }`, `{ release }` or `{ text }`. */
 export function listDraftKeys ({ code, release, text }) {

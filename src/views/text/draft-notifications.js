@@ -2,8 +2,8 @@
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 
+import { selectDraft } from '#core/drafts/selectors.js'
 import { draftActions } from '#core/drafts/slice.js'
-import { selectDrafts } from '#core/entities/selectors.js'
 
 import { FULL_LIST_NOTICE, formatEntryCount, getDraftTitle } from './drafts.js'
 import { getErrorMessage } from './error-messages.js'
@@ -12,12 +12,12 @@ import { joinParts } from './labels.js'
 const MAX_NAMED_DRAFT_COUNT = 5
 
 function describeKeptDraft ({ draftId }, state) {
-  const draft = selectDrafts(state).get(draftId)
+  const draft = selectDraft(state, draftId)
   return draft ? { title: 'Kept to add', message: 'Nothing is sent to Discogs until you add it.' } : null
 }
 
 function describeRepeatedDraft ({ draftId }, state) {
-  const draft = selectDrafts(state).get(draftId)
+  const draft = selectDraft(state, draftId)
   if (!draft) return null
   const button = { label: 'Another copy', actions: [draftActions.duplicateDraft({ id: draftId })] }
   return { title: 'Already in To add', message: getDraftTitle(draft), button }
@@ -25,7 +25,7 @@ function describeRepeatedDraft ({ draftId }, state) {
 
 function describeRemovedDrafts ({ items }, state) {
   const draftsById = new Map(items.map(draft => [draft.id, draft]))
-  const drafts = [...draftsById.values()].filter(({ id }) => !selectDrafts(state).has(id))
+  const drafts = [...draftsById.values()].filter(({ id }) => !selectDraft(state, id))
   if (drafts.length === 0) return null
   const subject = drafts.length === 1 ? 'Removed' : `${formatEntryCount(drafts.length)} removed`
   return {

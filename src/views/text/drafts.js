@@ -6,14 +6,13 @@ import { format } from 'date-fns/format'
 import { haveOneTitle } from '#core/catalogue/codes.js'
 import { needsLookup } from '#core/drafts/records.js'
 import { MAX_DRAFT_COUNT } from '#core/entities/drafts.js'
-import { formatFormats } from '#core/text/release-text.js'
 
 import { formatCode, getCodeNoun } from './barcodes.js'
 import { formatCount, formatQuantity } from './counts.js'
 import { formatDate } from './dates.js'
 import { getErrorMessage } from './error-messages.js'
 import { joinParts, quoteText } from './labels.js'
-import { describeOrigin } from './pressings.js'
+import { describeEdition } from './pressings.js'
 import { HEADLINES_BY_VERDICT } from './scans.js'
 
 const RECENT_DAY_NAMES = ['today', 'yesterday']
@@ -65,7 +64,7 @@ function describeRelation (relation) {
 function describeDueLookup ({ errorCode, relation, isOnline }) {
   if (isOnline && errorCode) return { text: `Not looked up. ${getErrorMessage(errorCode)}`, color: 'warning' }
   if (relation) return describeRelation(relation)
-  return { text: isOnline ? 'Looking it up…' : 'Not looked up yet' }
+  return { text: isOnline ? 'Waiting for an answer…' : 'Not looked up yet' }
 }
 
 function describeMiss ({ draft }) {
@@ -105,11 +104,9 @@ export function describeDraftStatus (context) {
   return STATUS_DESCRIBERS[context.status](context)
 }
 
-const describePressing = release => joinParts([describeOrigin(release), formatFormats(release.formats)])
-
 /** A row of a stack names the pressing, because the records share their folder and grades. */
 export function describeStackStatus (context) {
   const { draft, status } = context
   if (status === 'ambiguous') return { text: `${formatMatchCount(draft.matches)} · choose later`, color: 'warning' }
-  return describeDraftStatus(context) ?? { text: describePressing(draft.release) }
+  return describeDraftStatus(context) ?? { text: describeEdition(draft.release) }
 }

@@ -5,7 +5,7 @@ import { createCode } from '#core/catalogue/codes.js'
 import {
   selectDraftEntries, selectDraftRelation, selectDraftSections, selectSendableDraftIds
 } from '#core/drafts/entries.js'
-import { applyDraftChanges, createDraft, includesChanges } from '#core/drafts/records.js'
+import { applyDraftChanges, createDraft, includesChanges, parseDraftSubject } from '#core/drafts/records.js'
 import { selectDraftBySubject } from '#core/drafts/selectors.js'
 import { createTestBarcode } from '#test/support/barcodes.js'
 import { applyTableChanges, createState, createSummary } from '#test/support/store-state.js'
@@ -70,7 +70,7 @@ test('a code that was only scanned shows its answer, and a missing answer is not
     'You own another pressing',
     'Not on your lists',
     'No release found for this barcode',
-    'Looking it up…'
+    'Waiting for an answer…'
   ])
   assert.equal(describeStatuses(state, { hasSynced: false })[3], 'Found on Discogs')
   assert.equal(describeStatuses(state, { isOnline: false, errorCode: 'offline' })[5], 'Not looked up yet')
@@ -88,6 +88,11 @@ test('selectDraftBySubject ignores the case, spacing and punctuation that people
   const state = createDraftState({ text: { text: 'Amory  Lenox ' }, code: { code: createCode({ text: 'SHVL 804' }) } })
   assert.equal(selectDraftBySubject(state, { text: ' amory lenox' }).text, 'Amory Lenox')
   assert.equal(selectDraftBySubject(state, { code: createCode({ text: 'shvl-804' }) }).id, 'code')
+})
+
+test('parseDraftSubject returns a code only for a complete barcode', () => {
+  const code = { barcode: '0012345678905', text: '0 12345-67890 5', isTyped: true }
+  assert.deepEqual([' 0 12345-67890 5 ', '1999'].map(parseDraftSubject), [{ code }, { text: '1999' }])
 })
 
 test('applyDraftChanges merges field values, and a new release needs a new confirmation', () => {

@@ -5,6 +5,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useLocation } from 'react-router-native'
 
+import { parseDraftSubject } from '#core/drafts/records.js'
 import { spacing } from '#styles/metrics.js'
 import { SegmentedControl } from '#views/components/segmented-control.jsx'
 import { SearchField } from '#views/components/text-field.jsx'
@@ -22,7 +23,7 @@ export function SearchPage () {
   if (preset !== search.preset) setSearch({ ...search, ...preset, preset })
   const isLocal = search.scope === 'local'
   const setScope = scope => setSearch({ ...search, scope })
-  const { label, onPress } = useKeepDraft({ text: search.query })
+  const { label, onPress } = useKeepDraft(parseDraftSubject(search.query))
   const keepButton = search.query.trim() !== '' && { label, onPress }
   const emptyStates = {
     idle: { message: 'Find any release, see whether you own it, and add it to your collection or wantlist.' },
