@@ -17,11 +17,14 @@ const MOVED_COUNT = 30
 const MAX_TAP_COUNT = 45
 // These copies already have the media grade that the selection receives.
 const NEAR_MINT_COUNT = 8
+// With these, moving the whole collection takes over a minute.
+const SPARE_COPY_COUNT = 22
 const TWO_LINE_PRICE = '12.50\nplus postage'
 
 const releases = Array.from({ length: 34 }, (_, index) =>
   ({ id: 101 + index, title: `Volume ${101 + index}`, artists: ['Ada Okonkwo'] }))
 const lastRelease = releases.at(-1)
+const spareRelease = { id: 150, title: 'Spare', artists: ['Zara Lind'] }
 
 function createCopy ({ id: releaseId }, index) {
   if (releaseId === lastRelease.id) return { releaseId, fieldValues: [{ fieldId: 4, value: TWO_LINE_PRICE }] }
@@ -30,10 +33,10 @@ function createCopy ({ id: releaseId }, index) {
 }
 
 const account = createAccount({
-  releases,
+  releases: [...releases, spareRelease],
   fields: [...DEFAULT_FIELDS, ...CUSTOM_FIELDS],
   folders: [{ id: 10, name: 'Jazz' }],
-  collection: releases.map(createCopy),
+  collection: [...releases.map(createCopy), ...Array(SPARE_COPY_COUNT).fill(spareRelease.id)],
   wantlist: [{ releaseId: 201, notes: 'Mono only', rating: 2 }, { releaseId: 202, rating: 5 }, { releaseId: 203 }]
 })
 const { user, catalogue, username, getRemoteAccount } = await startSession({ accounts: [account] })
@@ -104,7 +107,7 @@ test('Remove gives the count, and is disabled offline like Move and Edit', async
   await user.pressButton('Remove')
   await user.pressButton('Remove 2')
   await waitForAssertions(() => assert.deepEqual([{ id: 132 }, { id: 133 }].flatMap(readRemoteCopies), []))
-  assert.equal(getRemoteAccount().collection.length, releases.length - 2)
+  assert.equal(getRemoteAccount().collection.length, account.collection.length - 2)
 })
 
 test('selected wants are rated, and their notes are cleared only by Clear', async () => {
@@ -205,4 +208,18 @@ test('offline, the picker gives the reason for its disabled actions', async () =
   for (const name of ['New folder', 'Edit folders']) await assertDisabled(name)
   await user.pressButton('Close')
   await assertDisabled('Add')
+})
+
+test('a long move to a new folder gives its count and duration before it starts', async () => {
+  await user.goOnline()
+  await user.pressButton('Cancel')
+  await user.goBack()
+  await user.typeQuery('')
+  for (const name of ['Collection menu', 'Select', 'Select all 55', 'Move']) await user.pressButton(name)
+  await submitNewFolder(user, 'Attic')
+  await user.waitForText('They go to “Attic” one by one. This takes about 1 min with Sleevecase open.')
+  assert.deepEqual(catalogue.getRequests({ path: '/instances/' }), [])
+  await user.pressButton('Move 55')
+  const readFolderNames = () => account.releases.flatMap(readRemoteCopies).map(([folderName]) => folderName)
+  await waitForAssertions(() => assert.deepEqual(readFolderNames(), Array(55).fill('Attic')))
 })

@@ -11,8 +11,6 @@ export const isTextTooLong = text => text.length > MAX_NOTES_LENGTH
 
 export const hasFieldErrors = ({ fieldValues = [] }) => fieldValues.some(({ value }) => isTextTooLong(value))
 
-export { hasChanges } from './assignments.js'
-
 /** Returns the CopyValues of `values`, which may be a CollectionItem, with the CopyChanges `changes` applied. */
 export function applyCopyChanges ({ values, changes }) {
   return {
