@@ -9,36 +9,36 @@ const splitCharacters = label => Array.from(splitWords(label).join(''))
 const truncateText = text => Array.from(text).slice(0, MAX_LENGTH).join('')
 const createPlainText = label => truncateText(splitWords(label).join(''))
 
-/** Returns the initial of `label`, followed by its parts from the first that the most similar other label lacks. */
-function createDistinctText ({ label, otherLabels, splitParts }) {
-  const parts = splitParts(label)
-  const findDifference = otherParts => parts.findIndex((part, index) => part !== otherParts[index])
-  const differenceIndex = Math.max(...otherLabels.map(splitParts).map(findDifference))
-  return differenceIndex > 0 && truncateText(splitCharacters(label)[0] + parts.slice(differenceIndex).join(''))
-}
-
-/** In order of preference. */
-function listCandidates ({ label, otherLabels }) {
-  return [
-    createDistinctText({ label, otherLabels, splitParts: splitWords }),
-    createPlainText(label),
-    createDistinctText({ label, otherLabels, splitParts: splitCharacters })
-  ].filter(Boolean)
+/** Gives each label its initial, followed by its parts from the first in which the most similar label differs. */
+function createDistinctTexts (labels, splitParts) {
+  const partLists = labels.map(splitParts)
+  return labels.map((label, labelIndex) => {
+    const parts = partLists[labelIndex]
+    const findDifference = otherParts => parts.findIndex((part, index) => part !== otherParts[index])
+    const differenceIndex = Math.max(...partLists.map(findDifference))
+    if (differenceIndex <= 0) return createPlainText(label)
+    return truncateText(splitCharacters(label)[0] + parts.slice(differenceIndex).join(''))
+  })
 }
 
 /**
  * Returns "70s" for "1970s", "19" for "2019", "Jaz" for "Jazz", and "F1" and "F12" for "Folder 1" and "Folder 12".
- * A name without an unused abbreviation gets a number. Years a century apart differ only by their position.
+ * A name without a unique abbreviation gets a number. Years a century apart differ only by their position.
  */
 export function abbreviateLabels (labels) {
-  const plainTexts = labels.map(createPlainText)
-  const isUnique = text => plainTexts.indexOf(text) === plainTexts.lastIndexOf(text)
-  const usedTexts = new Set(plainTexts.filter(isUnique))
+  // In order of preference.
+  const textLists = [
+    labels.map(createPlainText),
+    createDistinctTexts(labels, splitWords),
+    createDistinctTexts(labels, splitCharacters)
+  ]
+  const usedTexts = new Set()
 
   return labels.map((label, index) => {
     if (YEAR_PATTERN.test(label)) return label.slice(2)
-    if (isUnique(plainTexts[index])) return plainTexts[index]
-    let text = listCandidates({ label, otherLabels: labels }).find(candidate => !usedTexts.has(candidate))
+    const hasUniqueText = texts => texts.indexOf(texts[index]) === texts.lastIndexOf(texts[index])
+    const candidates = textLists.filter(hasUniqueText).map(texts => texts[index])
+    let text = candidates.find(candidate => !usedTexts.has(candidate))
     for (let number = index + 1; text === undefined || usedTexts.has(text); number++) text = String(number)
     usedTexts.add(text)
     return text

@@ -1,11 +1,11 @@
 // A square cover, rendered from the image cache's file. Being mounted gives its download the highest priority.
 
 import { Image } from 'expo-image'
-import { memo, useCallback, useSyncExternalStore } from 'react'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { spacing } from '#styles/metrics.js'
-import { useServices } from '#views/hooks/use-services.js'
+import { useCachedImage } from '#views/hooks/use-cached-image.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
 import { Disc } from './disc.jsx'
@@ -16,9 +16,7 @@ export const Cover = memo(function Cover ({
   url, placeholderTitle, hasSmallDisc = false, size = '100%', contentFit = 'cover'
 }) {
   const theme = useTheme()
-  const { imageCache } = useServices()
-  const subscribe = useCallback(listener => imageCache.subscribe(url, listener), [imageCache, url])
-  const { status, uri } = useSyncExternalStore(subscribe, () => imageCache.getImageState(url))
+  const { status, uri } = useCachedImage(url)
   const isReady = status === 'ready'
 
   return (

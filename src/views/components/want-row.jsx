@@ -23,10 +23,11 @@ const MAX_PRICE_WIDTH = 140
 const MAX_NAME_BASIS = 240
 const FIXED_WIDTH = 2 * spacing.md + ROW_COVER_SIZE + spacing.smd + spacing.sm
 
-/** Returns the number of lines of WantPrice, for a price that is loaded. */
+/** Returns the number of lines of WantPrice. */
 function selectPriceLineCount (state, releaseId) {
-  const hasDropped = getPriceDrop(selectPrice(state, releaseId)) !== null
-  return 2 + Number(hasDropped) + Number(selectTargetPrices(state).has(releaseId))
+  const price = selectPrice(state, releaseId)
+  const hasDropped = getPriceDrop(price) !== null
+  return (price ? 2 : 1) + Number(hasDropped) + Number(selectTargetPrices(state).has(releaseId))
 }
 
 function Line ({ text, variant = 'caption', color = 'textTertiary', trailingText }) {
@@ -50,14 +51,15 @@ export function WantRow ({ release, notes, sortValue, isChecked, touchableProps 
     { text: joinParts([release.year, formatVariant(release.formats), formatFormats(release.formats)]) },
     notes ? { text: quoteText(notes), color: 'textSecondary' } : { text: formatLabels(release.labels) }
   ]
-  const sortValueIndex = Math.min(priceLineCount, lines.length - 1)
+  // The sort value shortens the notes only if the price fills the third line.
+  const sortValueIndex = notes && priceLineCount < 3 ? 2 : 3
   const lineElements = lines.map((line, index) =>
     <Line key={index} {...line} trailingText={index === sortValueIndex && sortValue} />)
 
   return (
     <View style={[styles.row, { backgroundColor: theme.surface, borderColor: theme.divider }]}>
       <Touchable testID='release' style={styles.target} onPress={() => openRelease(release.id)} {...touchableProps}>
-        <View>
+        <View style={styles.cover}>
           <Cover url={release.coverUrl} size={ROW_COVER_SIZE} />
           <CheckMark isChecked={isChecked} />
         </View>
@@ -75,11 +77,12 @@ export function WantRow ({ release, notes, sortValue, isChecked, touchableProps 
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.md, borderBottomWidth: 1 },
-  target: { flexDirection: 'row', alignItems: 'center', gap: spacing.smd, paddingVertical: spacing.sm },
+  target: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.smd, paddingVertical: spacing.sm },
+  cover: { marginTop: spacing.xxs },
   lines: { flex: 1 },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.sm },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   names: { flexGrow: 1, minWidth: 0 },
   price: { maxWidth: '100%', alignItems: 'flex-end' },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   lineText: { flexGrow: 1, flexBasis: '30%' }
 })

@@ -51,7 +51,7 @@ export function TabHeader ({ children, ...headerProps }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 52, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
+  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', padding: spacing.xs },
   indented: { paddingLeft: spacing.md },
   titles: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   title: { flexShrink: 1 },

@@ -42,3 +42,13 @@ test('a title with diacritics is found without them', async () => {
   await user.getRelease(title).waitFor()
   assert.match(await user.getElement('screen-subtitle').innerText(), /^\d of 3,104$/)
 })
+
+test('the scroll index has a text of its own for each folder', async () => {
+  await user.typeQuery('')
+  await user.sortBy('Folder')
+  await user.getControl('heading', /^Folder \d/).first().waitFor()
+  const folderCount = new Set(account.collection.map(item => item.folderId)).size
+  const texts = (await user.getElement('scroll-index').innerText()).split('\n')
+  assert.equal(new Set(texts).size, folderCount)
+  assert.ok(!texts.includes('Fol'), texts.join())
+})

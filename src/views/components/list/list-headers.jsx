@@ -60,5 +60,5 @@ export function SelectionHeader ({ selection: { store, selectableIds, selectedId
 const styles = StyleSheet.create({
   // Reserved, so that the title keeps its line breaks when the button appears.
   searchSlot: { width: MIN_TOUCH_SIZE },
-  selectAll: { marginLeft: spacing.xs, marginRight: spacing.smd }
+  selectAll: { maxWidth: '38%', marginLeft: spacing.xs, marginRight: spacing.smd }
 })

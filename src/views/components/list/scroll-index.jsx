@@ -38,7 +38,7 @@ function Track ({ slots }) {
   )
 }
 
-/** `ref` receives `showRow(rowIndex)`, which the list calls with its top row on each scroll event. */
+/** `ref` receives `setTopRow(rowIndex)` and `showTemporarily()`, so that a scroll event does not render the list. */
 export function ScrollIndex ({ ref, entries, topInset, onSelect }) {
   const [availableHeight, setAvailableHeight] = useState(0)
   const [storedIndex, setStoredIndex] = useState(0)
@@ -61,16 +61,11 @@ export function ScrollIndex ({ ref, entries, topInset, onSelect }) {
   useEffect(() => () => clearTimeout(hideTimerRef.current), [])
 
   useImperativeHandle(ref, () => ({
-    showRow (rowIndex) {
-      setStoredIndex(entries.findLastIndex(entry => entry.rowIndex <= rowIndex))
-      showTemporarily()
-    }
+    setTopRow: rowIndex => setStoredIndex(entries.findLastIndex(entry => entry.rowIndex <= rowIndex)),
+    showTemporarily
   }))
 
-  function selectEntry (index) {
-    setStoredIndex(index)
-    onSelect(entries[index].rowIndex)
-  }
+  const selectEntry = index => onSelect(entries[index].rowIndex)
   const drag = Gesture.Pan().withTestId('scroll-index-drag').runOnJS(true).minDistance(MIN_DRAG_DISTANCE)
     .onBegin(({ y }) => {
       setIsDragging(true)

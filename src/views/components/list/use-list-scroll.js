@@ -40,6 +40,7 @@ export function useListScroll ({ view, rows, positionRef, controls, stickyHeader
     if (viewRef.current === view) return
     viewRef.current = view
     travelRef.current = INITIAL_TRAVEL
+    scrollIndexRef.current?.setTopRow(0)
     setIsCollapsed(false)
     listRef.current.scrollToOffset({ offset: 0, animated: false })
   }, [setIsCollapsed, view])
@@ -51,7 +52,8 @@ export function useListScroll ({ view, rows, positionRef, controls, stickyHeader
 
   function handleScroll ({ nativeEvent }) {
     const travel = updateTravel(travelRef.current, nativeEvent)
-    if (travel.offset === travelRef.current.offset) return
+    // An event can arrive after another layout has replaced this list.
+    if (!listRef.current || travel.offset === travelRef.current.offset) return
     travelRef.current = travel
     // The scroll events of a jump change neither the controls nor the top row.
     if (pendingJumpRef.current) return setInitialRowIndex(null)
@@ -59,7 +61,8 @@ export function useListScroll ({ view, rows, positionRef, controls, stickyHeader
     const topOffset = travel.offset + (willCollapse ? 0 : controlsHeight) + stickyHeaderHeight
     const rowIndex = findTopRowIndex(listRef.current, topOffset)
     positionRef.current = travel.offset > 0 ? { view, rowIndex } : null
-    scrollIndexRef.current?.showRow(rowIndex)
+    scrollIndexRef.current?.setTopRow(rowIndex)
+    scrollIndexRef.current?.showTemporarily()
     setIsCollapsed(willCollapse)
     if (travel.offset === 0) setJumpedView(null)
   }
@@ -69,6 +72,7 @@ export function useListScroll ({ view, rows, positionRef, controls, stickyHeader
     const topInset = controlsInset + (rows[rowIndex]?.isHeader ? 0 : stickyHeaderHeight)
     pendingJumpRef.current = position
     positionRef.current = position
+    scrollIndexRef.current?.setTopRow(rowIndex)
     setJumpedView(view)
     await listRef.current.scrollToIndex({ index: rowIndex, viewOffset: -topInset, animated: false })
     if (pendingJumpRef.current !== position) return

@@ -60,15 +60,20 @@ export function useSelection ({ rows, furtherRows }) {
 export function useCellSelection (itemId) {
   const store = useContext(SelectionContext)
   const isChecked = useSyncExternalStore(store.subscribe, () => store.getCheckedIds()?.has(itemId))
+  const [isHeld, setIsHeld] = useState(false)
   const isSelectable = isSelectableId(itemId)
+  const startSelection = () => store.selectItems(isSelectable ? [itemId] : [])
 
-  if (isChecked === undefined) {
-    const startSelection = () => store.selectItems(isSelectable ? [itemId] : [])
+  function handleLongPress () {
+    setIsHeld(true)
+    startSelection()
+  }
+  // The long-pressed cell keeps these props until the finger lifts. With the others, that release would be a press.
+  if (isChecked === undefined || isHeld) {
     const actionProps = { accessibilityActions: SELECT_ACTIONS, onAccessibilityAction: startSelection }
-    return { isChecked, touchableProps: { ...actionProps, onLongPress: startSelection } }
+    const pressProps = { onLongPress: handleLongPress, onPressOut: () => setIsHeld(false) }
+    return { isChecked, touchableProps: { ...actionProps, ...pressProps } }
   }
   const checkboxProps = { role: 'checkbox', 'aria-checked': isChecked, isDisabled: !isSelectable }
-  const toggleItem = () => store.toggleItem(itemId)
-  // Without onLongPress, Pressability would report the release of the long press that started the mode as a press.
-  return { isChecked, touchableProps: { ...checkboxProps, onPress: toggleItem, onLongPress: toggleItem } }
+  return { isChecked, touchableProps: { ...checkboxProps, onPress: () => store.toggleItem(itemId) } }
 }
