@@ -10,14 +10,13 @@ import { BOX_SET, createReleaseAccount, UNMIRRORED_RELEASE_ID } from './flows/re
 import { pressReleaseAction } from './flows/release-actions.js'
 import { startSession } from './flows/session.js'
 
-const { compilation, duplicate, longTitle, owned, unlistedPressing, wantedPressing } = EXAMPLE_RELEASES
+const { compilation, duplicate, longTitle, owned, unlistedPressing, wantedPressing, withoutArt } = EXAMPLE_RELEASES
 const { user, catalogue } = await startSession({ accounts: [createReleaseAccount()], hasMirror: true, hasInsets: true })
 const { page } = user
 const readText = async testId => (await user.getElement(testId).last().innerText()).replace(/\s+/g, ' ')
 catalogue.addAccount(createAccount({ releases: [UNMIRRORED_RELEASE_ID] }))
 await user.connectAccount()
 await user.waitForCompleteCache()
-await user.openTab('Search')
 
 function assertInViewport (locator) {
   return waitForAssertions(async () => {
@@ -29,6 +28,7 @@ function assertInViewport (locator) {
 
 beforeEach(async () => {
   while (await user.getControl('button', 'Back').count() > 0) await user.goBack()
+  await user.openTab('Search')
   await user.goOnline()
 })
 
@@ -52,7 +52,6 @@ test('offline, the summary is visible without scrolling, below a whole and uncov
     assert.ok(back.y + back.height <= sleeve.y && summary.y >= sleeve.y + sleeve.height, release.title)
     await user.goBack()
   }
-  await user.openTab('Search')
 })
 
 test('offline, every grade has its value, credits have counts, and Share works', async () => {
@@ -94,6 +93,13 @@ test('the main artist, a credited name and a track artist open the Artist screen
   await assertArtistOpens('Pearl Odom')
 })
 
+test('the artist of a release excludes another band of that name', async () => {
+  await user.openRelease(withoutArt)
+  await user.pressButton(withoutArt.artist)
+  await user.getRelease(withoutArt.title).waitFor()
+  assert.equal(await user.getRelease(BOX_SET.title).count(), 0)
+})
+
 test('with two copies, Edit copy asks which, and a copy\'s section removes that copy', async () => {
   await user.openRelease(duplicate)
   await user.chooseOption('Edit copy', /Signed by Gilda/)
@@ -103,6 +109,24 @@ test('with two copies, Edit copy asks which, and a copy\'s section removes that 
   await user.pressButton('Remove', user.getControl('dialog', 'Remove this copy?'))
   await user.getControl('heading', 'Your copy').waitFor()
   assert.match(await readText('release-summary'), /^You own this .+ · NM \/ NM/)
+})
+
+test('offline, a want shows its note and takes a target price, and More can keep it to add', async () => {
+  await user.goOffline()
+  await user.openTab('Wantlist')
+  await user.openRelease(wantedPressing)
+  await user.waitForText('Must have the obi')
+  assert.ok(await user.getControl('button', 'Add to collection').isDisabled())
+  await user.pressButton('Edit want')
+  await user.getControl('textbox', 'Target price (USD)').fill('500')
+  await user.pressButton('Save')
+  for (const text of ['Target $500.00 met', '$500.00']) await user.waitForText(text)
+  await pressReleaseAction(user, 'Keep to add')
+  await user.waitForSheetToClose()
+  await user.pressButton('More')
+  await user.getControl('button', 'Edit in To add').waitFor()
+  assert.ok(await user.getControl('button', 'Remove from wantlist').isDisabled())
+  await user.pressButton('Close')
 })
 
 test('a box set merges its formats, unfolds on request, and returns to a list that is folded again', async () => {

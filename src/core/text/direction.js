@@ -1,4 +1,4 @@
-// Isolates the direction of displayed fields. Results hold control characters, so they are never stored or exported.
+// Isolates the direction of displayed fields. Results hold control characters, so they are never stored or put in CSV.
 
 // The right-to-left blocks, the high surrogates of those outside the BMP, and the right-to-left controls.
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\ud802\ud803\ud83a\ud83b\u200f\u202b\u202e]/

@@ -6,6 +6,7 @@ import { createRelease } from '#dev/catalogue/releases/release-factory.js'
 import { createExampleAccount } from './session.js'
 
 const LONG_URL = `https://example.com/${'catalogue'.repeat(12)}`
+const NAMESAKE_ARTIST = `${EXAMPLE_RELEASES.withoutArt.artist} (9)`
 const createList = (length, createElement) => Array.from({ length }, (_, index) => createElement(index + 1))
 const createFormat = (name, description) => ({ name, qty: '1', descriptions: [description] })
 const createTrack = number => ({ position: `${number}`, type_: 'track', title: `Take ${number}`, duration: '' })
@@ -16,6 +17,7 @@ export const UNMIRRORED_RELEASE_ID = 7_000_002
 export const BOX_SET = createRelease({
   id: 7_000_001,
   title: 'The Complete Broadcasts',
+  artists: [NAMESAKE_ARTIST, ...createList(6, number => `Radio Symphony Orchestra No. ${number}`)],
   labels: [{ name: 'صوت القاهرة', catno: '31-7405' }],
   formats: [
     ...createList(20, () => createFormat('CD', 'Stereo')),

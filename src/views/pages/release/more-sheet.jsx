@@ -9,11 +9,12 @@ import { Note } from '#views/components/section.jsx'
 import { useReleaseActions } from '#views/hooks/use-release-actions.jsx'
 import { selectConnectionProblem } from '#views/layouts/connectivity-notice.jsx'
 import { MenuSheet } from '#views/sheets/menu-sheet.jsx'
+import { joinParts } from '#views/text/labels.js'
 
 const selectWriteProblem = state => selectCanWrite(state) ? undefined : selectConnectionProblem(state)
 
 function formatSharedText ({ id, artistCredit, title }) {
-  return `${artistCredit ? `${artistCredit} – ${title}` : title}\n${getReleaseUrl(id)}`
+  return `${joinParts([artistCredit, title], ' – ')}\n${getReleaseUrl(id)}`
 }
 
 /** A sheet is outside the router, so the actions that navigate are props. */

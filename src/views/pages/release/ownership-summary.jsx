@@ -52,7 +52,7 @@ export const OwnershipSummary = memo(function OwnershipSummary ({ release }) {
 
 const styles = StyleSheet.create({
   column: { ...contentColumn, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  panel: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, padding: spacing.smd },
+  panel: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.smd, padding: spacing.smd },
   ownership: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_OWNERSHIP_WIDTH },
   price: { alignItems: 'flex-end', marginLeft: 'auto', maxWidth: '100%' }
 })

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { ScreenScrollView } from '#views/components/screen-scroll-view.jsx'
+import { Divider } from '#views/components/section.jsx'
 
 import { Gallery, ImageCounter, useGallery } from './gallery.jsx'
 import { OwnershipSummary } from './ownership-summary.jsx'
@@ -21,7 +22,7 @@ export function ReleaseContent ({ release, detail }) {
   const width = windowSize.width - insets.left - insets.right
   const galleryHeight = Math.min(width, Math.round(windowSize.height * MAX_GALLERY_HEIGHT_RATIO))
   const gallery = useGallery({ release, detail, width })
-  const scroll = useReleaseScroll()
+  const scroll = useReleaseScroll({ galleryHeight })
   const summary = <OwnershipSummary release={release} />
 
   return (
@@ -39,7 +40,7 @@ export function ReleaseContent ({ release, detail }) {
             <ReleaseSections release={release} detail={detail} />
           </RevealElementContext>
         </ScreenScrollView>
-        {scroll.isSummaryPinned && <View aria-hidden style={styles.pinnedSummary}>{summary}</View>}
+        {scroll.isSummaryPinned && <View aria-hidden style={styles.pinnedSummary}><Divider />{summary}</View>}
       </View>
     </>
   )

@@ -2,10 +2,13 @@
 
 import { createContext, useCallback, useRef, useState } from 'react'
 
-import { spacing } from '#styles/metrics.js'
+import { MIN_TOUCH_SIZE, spacing } from '#styles/metrics.js'
 import { typography } from '#styles/typography.js'
 
-const MIN_VISIBLE_TITLE_HEIGHT = typography.title.lineHeight
+const TITLE_LINE_HEIGHT = typography.title.lineHeight
+// On a short screen or with large text, a pinned summary would hide the whole heading.
+const MIN_VISIBLE_HEADING_HEIGHT = MIN_TOUCH_SIZE + TITLE_LINE_HEIGHT
+const MAX_PINNED_HEIGHT_RATIO = 0.25
 // Leaves room for the title of the element's section.
 const REVEAL_MARGIN = spacing.xl + spacing.sm
 
@@ -13,7 +16,7 @@ const REVEAL_MARGIN = spacing.xl + spacing.sm
 export const RevealElementContext = createContext(null)
 
 /** The content starts with the header (the gallery and the artist), the facts from the title on, and the summary. */
-export function useReleaseScroll () {
+export function useReleaseScroll ({ galleryHeight }) {
   const scrollRef = useRef(null)
   const metricsRef = useRef({ offset: 0, viewportHeight: 0, headerHeight: 0, factsHeight: 0, summaryHeight: 0 })
   const [isPastTitle, setIsPastTitle] = useState(false)
@@ -24,9 +27,10 @@ export function useReleaseScroll () {
     const { offset, viewportHeight, headerHeight, factsHeight, summaryHeight } = metricsRef.current
     const pinnedTop = viewportHeight - summaryHeight
     const isBelowViewport = headerHeight + factsHeight - offset > pinnedTop
-    const wouldHideTitle = pinnedTop < headerHeight + MIN_VISIBLE_TITLE_HEIGHT
-    setIsPastTitle(offset > headerHeight + MIN_VISIBLE_TITLE_HEIGHT)
-    setIsSummaryPinned(isBelowViewport && !wouldHideTitle)
+    const leavesHeadingVisible = pinnedTop >= galleryHeight + MIN_VISIBLE_HEADING_HEIGHT
+    const isCompact = summaryHeight <= viewportHeight * MAX_PINNED_HEIGHT_RATIO
+    setIsPastTitle(offset > headerHeight + TITLE_LINE_HEIGHT)
+    setIsSummaryPinned(isBelowViewport && leavesHeadingVisible && isCompact)
   }
 
   const revealElement = useCallback((element, onRevealed) => {
