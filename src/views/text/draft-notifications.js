@@ -19,7 +19,7 @@ function describeKeptDraft ({ draftId }, state) {
 function describeRepeatedDraft ({ draftId }, state) {
   const draft = selectDraft(state, draftId)
   if (!draft) return null
-  const button = { label: 'Another copy', actions: [draftActions.duplicateDraft({ id: draftId })] }
+  const button = { label: 'Extra copy', actions: [draftActions.duplicateDraft({ id: draftId })] }
   return { title: 'Already in To add', message: getDraftTitle(draft), button }
 }
 

@@ -77,7 +77,7 @@ function DraftEditor ({ entry, isListed }) {
   }
   const duplicateDraft = () => dispatch(draftActions.duplicateDraft({ id: draft.id }))
   const menuItems = [
-    draft.isKept && { label: 'Keep another copy', icon: 'plus', isDisabled, onPress: duplicateDraft },
+    draft.isKept && { label: 'Keep an extra copy', icon: 'plus', isDisabled, onPress: duplicateDraft },
     { label: 'Remove from To add', icon: 'close', isDestructive: true, isDisabled, onPress: removeAndClose }
   ]
   const openMenu = () => openSheet(<MenuSheet title={getDraftTitle(draft)} items={menuItems} />)

@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   large: { flex: 2.2 },
   small: { flex: 0.48 },
   overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  frame: { width: '68%', maxWidth: 360, height: '58%', maxHeight: 180, borderWidth: 1, borderColor: darkTheme.accent },
+  frame: { width: '68%', maxWidth: 360, height: '48%', maxHeight: 180, borderWidth: 1, borderColor: darkTheme.accent },
   torch: { position: 'absolute', top: spacing.xs, right: spacing.xs, backgroundColor: darkTheme.surface },
   notice: { padding: spacing.md, backgroundColor: darkTheme.surface }
 })
