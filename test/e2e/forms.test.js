@@ -21,8 +21,9 @@ const NEAR_MINT_COUNT = 8
 const SPARE_COPY_COUNT = 22
 const TWO_LINE_PRICE = '12.50\nplus postage'
 
+// The years give the list this order, so each release is rendered when its predecessor is tapped.
 const releases = Array.from({ length: 34 }, (_, index) =>
-  ({ id: 101 + index, title: `Volume ${101 + index}`, artists: ['Ada Okonkwo'] }))
+  ({ id: 101 + index, title: `Volume ${101 + index}`, artists: ['Ada Okonkwo'], year: 1960 + index }))
 const lastRelease = releases.at(-1)
 const spareRelease = { id: 150, title: 'Spare', artists: ['Zara Lind'] }
 
