@@ -23,13 +23,14 @@ await user.waitForCompleteCache()
 test('one Undo restores two removed wants with their notes and ratings', async () => {
   const expectedWants = readRemoteWants()
   await user.openTab('Wantlist')
-  await user.pressButton('Edit')
-  for (const { title } of [wanted, wantedNoneForSale]) await user.pressButton(`Remove ${title} from wantlist`)
+  for (const { title } of [wanted, wantedNoneForSale]) {
+    await user.dragHorizontally(user.getRelease(title), { fromX: 340, toX: 120 })
+    await user.getRelease(title).waitFor({ state: 'detached' })
+  }
   await user.waitForText('2 records removed from your wantlist')
   await waitUntil(() => readRemoteWants().length === expectedWants.length - 2)
   await user.pressButton('Undo')
   await waitForAssertions(() => assert.deepEqual(readRemoteWants(), expectedWants))
-  await user.pressButton('Done')
 })
 
 test('an edit whose folder is refused shows its note as saved, and lists the copy and the folder', async () => {

@@ -27,7 +27,10 @@ function normalizeCopy ({ instanceId, releaseId, folderId, rating, fieldValues }
   return { instanceId, releaseId, folderId, rating, fieldValues: sortByProperty(fieldValues, 'fieldId') }
 }
 
-const normalizeWant = ({ releaseId, notes, rating }) => ({ releaseId, notes: notes || null, rating: rating ?? 0 })
+// The catalogue holds a cleared note as U+200B.
+function normalizeWant ({ releaseId, notes, rating }) {
+  return { releaseId, notes: notes?.replace('\u200b', '') || null, rating: rating ?? 0 }
+}
 
 function normalizeLists ({ collection, wantlist, folders }) {
   return {

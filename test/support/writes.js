@@ -1,9 +1,13 @@
 // An account and one write of each kind, for the tests of the write sagas.
 
-import { selectFailedActions } from '#core/entities/list-selectors.js'
+import assert from 'node:assert/strict'
+
+import { selectCanWrite } from '#core/account/selectors.js'
+import { selectFailedActions, selectIsBulkRunActive, selectQueuedActions } from '#core/entities/list-selectors.js'
 import { selectReleaseDetail } from '#core/releases/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { writeActions } from '#core/writes/actions.js'
+import { selectBulkProgress } from '#core/writes/bulk-selectors.js'
 import { createAppFixture } from './app-fixture.js'
 
 export const NEW_RELEASE_ID = 50
@@ -18,6 +22,7 @@ const ACCOUNT = {
   releases: [{ id: NEW_RELEASE_ID, genres: ['Jazz'] }]
 }
 export const ADD_REQUESTS = { method: 'POST', path: /\/releases\/\d+$/ }
+export const BUSY_RESPONSE = { status: 429, headers: { 'retry-after': '30' }, data: { code: 'catalogue_busy' } }
 export const WRITES = {
   addCollection: writeActions.addCopy({ releaseId: NEW_RELEASE_ID, folderId: 10 }),
   removeCollection: writeActions.removeCopy({ instanceId: 80 }),
@@ -26,6 +31,7 @@ export const WRITES = {
     changes: { folderId: 10, rating: 4, fieldValues: [{ fieldId: 3, value: '' }, { fieldId: 1, value: 'Mint (M)' }] }
   }),
   addWant: writeActions.addWant({ releaseId: NEW_RELEASE_ID }),
+  editWant: writeActions.editWant({ releaseId: 9, changes: { notes: 'any pressing', rating: 2 } }),
   removeWant: writeActions.removeWant({ releaseId: 9 })
 }
 
@@ -41,9 +47,15 @@ export function createWritableAppFixture () {
   }
 }
 
+/** Like `app.waitForWrites`, but also waits while a bulk run is paused by a busy catalogue. */
+export function waitForBulkWrites (app) {
+  const selectIsRunning = state => selectIsBulkRunActive(state) && selectCanWrite(state)
+  return app.waitForState(state => selectQueuedActions(state).length === 0 && !selectIsRunning(state))
+}
+
 export async function runWrite (app, action) {
   app.dispatch(action)
-  await app.waitForWrites()
+  await waitForBulkWrites(app)
 }
 
 export const listFailures = app => app.select(selectFailedActions).map(({ kind, error }) => ({ kind, error }))
@@ -54,4 +66,20 @@ export function dismissFailedActions (app) {
 
 export function retryFailedAction (app) {
   return runWrite(app, writeActions.retryAction({ id: app.select(selectFailedActions)[0].id }))
+}
+
+const isListWrite = ({ method, url }) => method !== 'GET' && /^\/(collection|wantlist)/.test(url)
+
+export const listWrites = app => app.network.requests.filter(isListWrite)
+
+/** `interceptWrite(writeCount, forwardRequest)` is called for each write, which `writeCount` includes. */
+export function interceptWrites (app, interceptWrite) {
+  app.network.interceptRequest = (request, forwardRequest) =>
+    isListWrite(request) ? interceptWrite(listWrites(app).length, forwardRequest) : undefined
+}
+
+/** Compares only the properties of `expectedProgress`. */
+export function assertProgress (app, expectedProgress) {
+  const progress = app.select(selectBulkProgress)
+  assert.deepEqual(progress, { ...progress, ...expectedProgress })
 }

@@ -10,6 +10,8 @@ import { countCatalogueCalls } from './steps.js'
 
 // Two keep the catalogue's rate limit in use. Beside prefetch, a third would wait past the backend's deadline.
 const MAX_CONCURRENT_ACTION_COUNT = 2
+// The backend admits the first 40 calls in a burst, whose speed would make the estimate far too short.
+const MIN_SAMPLE_CALL_COUNT = 80
 
 export const selectBulkWrites = state => state.bulkWrites
 
@@ -54,13 +56,14 @@ function getOperation (runs) {
   return runs.every(run => run.operation === operation) ? operation : 'mixed'
 }
 
-function estimateRemainingSeconds ({ actions, callIntervalMs }) {
-  const callCount = actions.reduce((sum, action) => sum + countCatalogueCalls(action), 0)
-  return Math.ceil(callCount * Math.max(callIntervalMs, MIN_CALL_INTERVAL_MS) / 1000)
+function estimateRemainingSeconds (actions, { callCount, callIntervalMs }) {
+  const minIntervalMs = callCount < MIN_SAMPLE_CALL_COUNT ? MIN_CALL_INTERVAL_MS : 0
+  const remainingCallCount = actions.reduce((sum, action) => sum + countCatalogueCalls(action), 0)
+  return Math.ceil(remainingCallCount * Math.max(callIntervalMs, minIntervalMs) / 1000)
 }
 
 function createProgress (bulkWrites, activeActions, stoppedActions, failedActions, isPaused) {
-  const { runs, savedCount, unchangedCount, isStopped, stopErrorCode, callIntervalMs } = bulkWrites
+  const { runs, savedCount, unchangedCount, isStopped, stopErrorCode } = bulkWrites
   const failedCount = failedActions.filter(action => runs.some(({ id }) => id === action.run?.id)).length
   const counts = { savedCount, failedCount, unchangedCount }
   if (activeActions.length > 0) {
@@ -70,7 +73,7 @@ function createProgress (bulkWrites, activeActions, stoppedActions, failedAction
       status: isStopped ? 'stopping' : activeStatus,
       operation: getOperation([...runs, activeActions[0].run]),
       remainingCount: activeActions.length,
-      remainingSeconds: estimateRemainingSeconds({ actions: activeActions, callIntervalMs })
+      remainingSeconds: estimateRemainingSeconds(activeActions, bulkWrites)
     }
   }
   const hasSummary = savedCount + failedCount + unchangedCount > 0

@@ -36,6 +36,7 @@ const initialState = {
   consecutiveBusyCount: 0,
   isStopped: false,
   stopErrorCode: null,
+  callCount: 0,
   /** A moving average. */
   callIntervalMs: MIN_CALL_INTERVAL_MS,
   lastStepTimeMs: null
@@ -59,6 +60,7 @@ export const { actions: bulkEvents, reducer: bulkReducer } = createSlice({
         const excessMs = timeMs - state.lastStepTimeMs - callCount * state.callIntervalMs
         state.callIntervalMs += SAMPLE_WEIGHT * excessMs
       }
+      state.callCount += callCount
       state.lastStepTimeMs = timeMs
       state.consecutiveBusyCount = 0
     },

@@ -5,6 +5,7 @@ import { call, put, select } from 'redux-saga/effects'
 import { api } from '#core/api/api.js'
 import { createItemUpserts } from '#core/entities/action-changes.js'
 import { isEditAction, isWantlistAction } from '#core/entities/assignments.js'
+import { findCopies } from '#core/entities/copies.js'
 import { selectPendingActions, selectQueuedActions } from '#core/entities/list-selectors.js'
 import { pendingActionEvents } from '#core/entities/pending-action-slice.js'
 import { getRecentWriteId } from '#core/entities/recent-writes.js'
@@ -64,6 +65,14 @@ function needsCompleteRead ({ tables, action }) {
   return ['removeCollection', 'removeWant'].includes(action.kind) && !isRecentlyWritten({ tables, action })
 }
 
+// A rating belongs to the release, so it outlasts the copy through which it was set.
+function transferRating ({ tables: { collectionItems }, action }) {
+  const { kind, releaseId, draftId, changes: { rating } } = action
+  if (kind !== 'editCollection' || rating === undefined || draftId) return null
+  const [copy] = findCopies({ collectionItems, releaseId })
+  return copy ? { ...action, instanceId: copy.instanceId, folderId: copy.folderId, changes: { rating } } : null
+}
+
 export function * discardEditsOfRemovedItems () {
   const tables = yield select(selectStoredTables)
   const actions = yield select(selectPendingActions)
@@ -75,7 +84,8 @@ export function * discardEditsOfRemovedItems () {
   }
   const edits = actions.filter(action => action.state !== 'queued' && isEditAction(action) && isItemRemoved(action))
   if (edits.length === 0) return
-  yield put(pendingActionEvents.removeActions({ ids: edits.map(({ id }) => id) }))
+  const successors = new Map(edits.map(action => [action, transferRating({ tables, action })]))
+  yield put(pendingActionEvents.replaceActions(successors))
   yield call(commitWriteState)
 }
 

@@ -7,26 +7,37 @@ import fc from 'fast-check'
 
 import { createFakeClock } from '#test/fakes/clock.js'
 import { assertListsMatchCatalogue, startBackendOnClock } from '#test/support/app-fixture.js'
-import { COMMANDS, assertConvergence } from './model/commands.js'
+import { assertDraftsCanBeAdded } from './model/bulk-edits.js'
+import { COMMANDS } from './model/commands.js'
 import { assertInvariants, findLoadedAccount } from './model/invariants.js'
+import { assertConvergence, restartApp } from './model/lifecycle.js'
 import { clearFaults, startSystem } from './model/system.js'
 
 const { MODEL_RUN_COUNT = 20, MODEL_SEED = 1, MODEL_START_INDEX: path } = process.env
+
+// Full pages and prefetch cost more than the rest of a sequence, so most sequences start without them.
+const SYSTEM_OPTIONS = fc.record({
+  listLagMs: fc.constantFrom(0, 40_000),
+  // With 102 copies, one removal shifts a row between two pages and two removals drop the last page.
+  copyCount: fc.constantFrom(8, 8, 8, 102),
+  isForeground: fc.constantFrom(false, false, false, true)
+})
 
 test('the sync, write and sign-out invariants hold for any interleaving of actions and faults', async t => {
   const clock = createFakeClock()
   const backend = await startBackendOnClock({ clock })
   t.after(backend.stop)
 
-  async function runSequence (listLagMs, commands) {
-    const { model, real: system } = await startSystem({ backend, clock, listLagMs })
+  async function runSequence (options, commands) {
+    const { model, real: system } = await startSystem({ backend, clock, ...options })
     const { app, catalogue } = system
     try {
       assertInvariants(model, system)
       await fc.asyncModelRun(() => ({ model, real: system }), commands)
       await assertConvergence({ model, system })
+      await assertDraftsCanBeAdded({ ...system, account: findLoadedAccount(model, system) })
       app.setConnected(false)
-      await app.restart()
+      await restartApp({ model, system })
       assertInvariants(model, system)
       assertListsMatchCatalogue({ app, catalogue, username: findLoadedAccount(model, system).username })
     } finally {
@@ -39,7 +50,7 @@ test('the sync, write and sign-out invariants hold for any interleaving of actio
   }
 
   await fc.assert(
-    fc.asyncProperty(fc.constantFrom(0, 40_000), fc.commands(COMMANDS, { maxCommands: 30, size: 'max' }), runSequence),
+    fc.asyncProperty(SYSTEM_OPTIONS, fc.commands(COMMANDS, { maxCommands: 30, size: 'max' }), runSequence),
     { numRuns: Number(MODEL_RUN_COUNT), seed: Number(MODEL_SEED), path, includeErrorInReport: true, endOnFailure: true }
   )
 })

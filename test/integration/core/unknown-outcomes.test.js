@@ -64,7 +64,7 @@ for (const [kind, action] of Object.entries(WRITES)) {
     const { app } = context
     await runWriteAndDisconnect(app, action)
     await app.restart()
-    await app.passTime(2 * LATE_APPLY_WINDOW_MS)
+    await app.passTime(UNANSWERED_WINDOW_MS + LIST_LAG_MS)
     assert.deepEqual(listOutcomes(app), ['unknown'])
 
     app.setConnected(true)

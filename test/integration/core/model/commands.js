@@ -1,21 +1,22 @@
 // The commands of the model-based test. Most return while their requests are still in flight, so they interleave.
 
-import assert from 'node:assert/strict'
-
 import fc from 'fast-check'
 
 import { selectAccountStatus } from '#core/account/selectors.js'
-import { selectFailedActions, selectPendingActions } from '#core/entities/list-selectors.js'
-import { LIST_LAG_MS } from '#core/entities/recent-writes.js'
-import { selectStoredTables } from '#core/entities/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { syncActions } from '#core/sync/slice.js'
-import { writeActions } from '#core/writes/actions.js'
-import { LATE_APPLY_WINDOW_MS } from '#core/writes/settlement.js'
-import { assertDeviceWiped, assertListsMatchCatalogue } from '#test/support/app-fixture.js'
+import { assertDeviceWiped } from '#test/support/app-fixture.js'
+import { BULK_WRITES, RUN_CONTROLS, keepAndAddDrafts, startBulkWrite } from './bulk-edits.js'
+import { FOLDER_WRITES } from './folder-edits.js'
 import { assertInvariants, findLoadedAccount } from './invariants.js'
-import { WEBSITE_EDITS, WRITES, WRITE_FAULTS, editOnWebsite, pickElement, startWrite } from './list-edits.js'
-import { NETWORK_FAULTS, clearFaults, waitForCompletion } from './system.js'
+import { assertConvergence, restartApp, signIn } from './lifecycle.js'
+import { WEBSITE_EDITS, WRITES, WRITE_FAULTS, editOnWebsite, startWrite } from './list-edits.js'
+import {
+  FOLLOW_UPS, INTERRUPTIONS, dismissFailedActions, interruptRun, retryFailedActions, writeOneFolderTwice,
+  writeOneItemTwice
+} from './scenarios.js'
+import { NETWORK_FAULTS, clearFaults, createRequestWaiter, waitForCompletion } from './system.js'
+import { pickElement } from './values.js'
 
 const CATALOGUE_FAULT_TYPES = ['rateLimit', 'serverError', 'html', 'dropReply', 'unauthorized']
 
@@ -33,83 +34,14 @@ function defineCommand (name, { parameters = {}, run, isAccountRequired = true }
       const { app } = system
       const needsSignIn = isAccountRequired && !findLoadedAccount(model, system)
       if (needsSignIn) await signIn({ model, system, index: values.requestCount ?? 0 })
-      const finalRequestCount = app.network.requests.length + values.requestCount
+      const waitForRequests = createRequestWaiter({ app, requestCount: values.requestCount })
       await run({ ...system, ...values, model, system, account: findLoadedAccount(model, system) })
       if (values.requestCount === null) await waitForCompletion(system)
-      const hasSentRequests = () => app.network.requests.length >= finalRequestCount
-      await app.waitForState(() => app.network.activeRequestCount === 0 || hasSentRequests())
+      await waitForRequests()
       assertInvariants(model, system)
     },
     toString: () => `${name}(${JSON.stringify(values)})`
   }))
-}
-
-/** Loading the account again loses what a full disk has refused to store. */
-function recordUnstoredActions ({ model, system }) {
-  const { pendingActions: storedActions } = system.app.select(selectStoredTables)
-  const unstoredActions = system.app.select(selectPendingActions).filter(({ id }) => !storedActions.has(id))
-  for (const action of unstoredActions) findLoadedAccount(model, system).writeLog.recordDismissal(action)
-}
-
-async function signIn ({ model, system, index }) {
-  recordUnstoredActions({ model, system })
-  clearFaults(system)
-  await system.app.waitForIdle()
-  await system.app.authorize(pickElement(model.accounts, index))
-  assert.equal(system.app.select(selectAccountStatus), 'signedIn')
-  assertInvariants(model, system)
-}
-
-/** Asserts that, once late writes and lagging lists have caught up, one undisturbed sync makes both sides equal. */
-export async function assertConvergence ({ model, system }) {
-  const { app, catalogue } = system
-  clearFaults(system)
-  await waitForCompletion(system)
-  await app.passTime(LATE_APPLY_WINDOW_MS)
-  // The fake catalogue applies late writes when it is read, and their lag starts then.
-  assertInvariants(model, system)
-  await app.passTime(LIST_LAG_MS)
-  await waitForCompletion(system)
-  // The app learns of a revoked token only from its next request.
-  if (app.select(selectAccountStatus) !== 'signedIn' || (await app.syncNow()).errorCode === 'unauthorized') {
-    await signIn({ model, system, index: model.accounts.indexOf(findLoadedAccount(model, system)) })
-    await app.waitForSync()
-    await app.syncNow()
-  }
-  assert.equal((await app.waitForSync()).errorCode, null)
-  const { username, writeLog } = findLoadedAccount(model, system)
-  assertListsMatchCatalogue({ app, catalogue, username })
-  assertInvariants(model, system)
-  writeLog.recordConvergence()
-}
-
-function retryFailedActions ({ app }) {
-  for (const { id } of app.select(selectFailedActions)) app.dispatch(writeActions.retryAction({ id }))
-}
-
-function dismissFailedActions ({ app, account }) {
-  for (const action of app.select(selectFailedActions)) {
-    account.writeLog.recordDismissal(action)
-    app.dispatch(writeActions.dismissActions({ ids: [action.id] }))
-  }
-}
-
-async function restartApp (context) {
-  recordUnstoredActions(context)
-  await context.app.restart()
-}
-
-const FOLLOW_UPS = { none: () => {}, retryFailedActions, dismissFailedActions, restartApp }
-
-// Independent commands seldom pick one item twice.
-async function writeOneItemTwice (context) {
-  const { kinds: [firstKind, secondKind], followUps: [firstFollowUp, secondFollowUp], app } = context
-  startWrite({ ...context, kind: firstKind })
-  await app.waitForWrites()
-  assertInvariants(context.model, context.system)
-  await FOLLOW_UPS[firstFollowUp](context)
-  startWrite({ ...context, kind: secondKind, variant: (context.variant + 1) % 6, fault: 'none' })
-  await FOLLOW_UPS[secondFollowUp](context)
 }
 
 const createKeyArbitrary = object => fc.constantFrom(...Object.keys(object))
@@ -121,10 +53,31 @@ const writeCommand = defineCommand('write', {
 const writePairCommand = defineCommand('writeOneItemTwice', {
   parameters: {
     ...writeParameters,
-    kinds: fc.constantFrom(['addCopy', 'addCopy'], ['editCopy', 'editNote'], ['addWant', 'removeWant']),
+    kinds: fc.constantFrom(
+      ['addCopy', 'addCopy'], ['editCopy', 'editNote'], ['addWant', 'removeWant'], ['editWant', 'editWant']
+    ),
     followUps: fc.tuple(createKeyArbitrary(FOLLOW_UPS), createKeyArbitrary(FOLLOW_UPS))
   },
   run: writeOneItemTwice
+})
+const runParameters = {
+  ...writeParameters,
+  count: fc.integer({ min: 1, max: 4 }),
+  delayRequestCount: fc.nat(4),
+  interruptions: fc.tuple(createKeyArbitrary(INTERRUPTIONS), createKeyArbitrary(INTERRUPTIONS))
+}
+const bulkCommand = defineCommand('writeInBulk', {
+  parameters: { ...runParameters, kind: createKeyArbitrary(BULK_WRITES) },
+  run: interruptRun(startBulkWrite)
+})
+const draftCommand = defineCommand('addDrafts', { parameters: runParameters, run: interruptRun(keepAndAddDrafts) })
+const controlCommand = defineCommand('controlRuns', {
+  parameters: { kind: createKeyArbitrary(RUN_CONTROLS) },
+  run: context => RUN_CONTROLS[context.kind](context)
+})
+const folderCommand = defineCommand('writeOneFolderTwice', {
+  parameters: { ...writeParameters, kind: createKeyArbitrary(FOLDER_WRITES), isRestarted: fc.boolean() },
+  run: writeOneFolderTwice
 })
 const syncCommand = defineCommand('sync', { run: ({ app }) => app.dispatch(syncActions.requestSync()) })
 const websiteCommand = defineCommand('editOnWebsite', {
@@ -139,6 +92,10 @@ export const COMMANDS = [
   ...Array(3).fill(syncCommand),
   ...Array(4).fill(websiteCommand),
   ...Array(3).fill(writePairCommand),
+  ...Array(4).fill(bulkCommand),
+  ...Array(4).fill(draftCommand),
+  ...Array(3).fill(controlCommand),
+  ...Array(3).fill(folderCommand),
   ...Array(2).fill(retryCommand),
   defineCommand('dismissFailedActions', { run: dismissFailedActions }),
   defineCommand('passTime', {

@@ -2,7 +2,7 @@
 
 import assert from 'node:assert/strict'
 
-import { selectFailedActions } from '#core/entities/list-selectors.js'
+import { selectPendingActions } from '#core/entities/list-selectors.js'
 import { selectProfile, selectStoredTables } from '#core/entities/selectors.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { assertSummariesMatchLists } from '#test/support/app-fixture.js'
@@ -12,9 +12,12 @@ export function findLoadedAccount ({ accounts }, { app }) {
 }
 
 function assertOnlyOwnData ({ account, app }) {
-  const { collectionItems, wantItems, summaries, detailStats, prices, folders } = app.select(selectStoredTables)
-  const failedReleaseIds = app.select(selectFailedActions).map(action => action.releaseId)
-  const releaseIds = [...summaries.keys(), ...detailStats.keys(), ...prices.keys(), ...failedReleaseIds]
+  const { collectionItems, wantItems, summaries, detailStats, prices, folders, drafts } = app.select(selectStoredTables)
+  const releaseIds = [
+    ...[summaries, detailStats, prices].flatMap(table => [...table.keys()]),
+    ...app.select(selectPendingActions).map(action => action.releaseId),
+    ...[...drafts.values()].map(draft => draft.release.id)
+  ]
   const texts = [
     ...[...wantItems.values()].map(item => item.notes),
     ...[...collectionItems.values()].flatMap(item => item.fieldValues.map(({ value }) => value)),
@@ -49,15 +52,24 @@ function assertNoWrongDeletion ({ model: { previousSnapshot, removedKeys }, snap
 
 export function assertInvariants (model, system) {
   const { app, catalogue } = system
-  for (const account of model.accounts) account.writeLog.assertOneCopyPerAdd()
+  for (const { writeLog, draftLog, folderLog } of model.accounts) {
+    writeLog.assertOneCopyPerAdd()
+    draftLog.assertOneCopyPerDraft()
+    folderLog.assertFoldersReportedTruly()
+  }
   const account = findLoadedAccount(model, system)
-  if (model.previousSnapshot?.account !== account) model.previousSnapshot?.account.writeLog.recordWipe()
+  const previousAccount = model.previousSnapshot?.account
+  if (previousAccount && previousAccount !== account) {
+    previousAccount.writeLog.recordWipe()
+    previousAccount.draftLog.recordWipe()
+  }
   const snapshot = account && takeSnapshot({ account, app })
   if (account) {
     assertOnlyOwnData({ account, app })
     assertSummariesMatchLists(app)
     account.writeLog.assertAddsReportedTruly(app)
     account.writeLog.assertValuesReportedTruly(app)
+    account.draftLog.assertNoDraftLost({ app, removedKeys: model.removedKeys })
     assertNoWrongDeletion({ model, snapshot, catalogue })
   }
   model.previousSnapshot = snapshot

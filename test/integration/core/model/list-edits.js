@@ -5,35 +5,25 @@ import { releaseActions } from '#core/releases/slice.js'
 import { syncActions } from '#core/sync/slice.js'
 import { writeActions } from '#core/writes/actions.js'
 import { COLLECTION_PAGES } from '#test/support/app-fixture.js'
-import { FOLDER_IDS, NOTES_FIELD_ID } from './system.js'
-
-const SEARCH_ROW = {
-  masterId: 0,
-  title: 'Title',
-  artists: [],
-  artistCredit: '',
-  year: null,
-  labels: [],
-  formats: [],
-  genres: [],
-  styles: [],
-  coverUrl: '',
-  thumbnailUrl: ''
-}
-
-export const pickElement = ([...elements], elementIndex) => elements.at(elementIndex % elements.length)
-
-let noteCount = 0
+import { FOLDER_IDS, createNote, createSearchRow, createText, pickElement } from './values.js'
 
 const pickCopyId = ({ app, index }) => pickElement(app.select(selectCollectionItems).keys(), index)
-const createNote = ({ username }) => [{ fieldId: NOTES_FIELD_ID, value: `${username} ${++noteCount}` }]
+const pickWantId = ({ app, index }) => pickElement(app.select(selectWantItems).keys(), index)
+const listWantKeys = releaseId => [`want ${releaseId}`, `want note ${releaseId}`, `want rating ${releaseId}`]
+
+export function createWantChanges ({ account, variant }) {
+  return [{ notes: createText(account), rating: variant }, { notes: '' }, { rating: variant }][variant % 3]
+}
 
 /** `method` is that of the first catalogue call that changes something. */
 export const WRITES = {
   addCopy: {
     method: 'POST',
-    createAction: ({ account, index, variant }) =>
-      writeActions.addCopy({ releaseId: pickElement(account.releaseIds, index), folderId: FOLDER_IDS[variant % 2] })
+    createAction ({ account, index, variant }) {
+      const releaseId = pickElement(account.releaseIds, index)
+      const changes = variant < 3 ? {} : { fieldValues: createNote(account) }
+      return writeActions.addCopy({ releaseId, folderId: FOLDER_IDS[variant % 2], changes })
+    }
   },
   removeCopy: {
     method: 'DELETE',
@@ -55,18 +45,23 @@ export const WRITES = {
   addWant: {
     method: 'PUT',
     createAction ({ account: { releaseIds, username }, index, variant }) {
-      const values = variant % 2 === 0 ? {} : { notes: username, rating: variant }
+      const values = variant % 2 === 0 ? {} : { notes: createText({ username }), rating: variant }
       return writeActions.addWant({ releaseId: pickElement(releaseIds, index), ...values })
     }
   },
+  editWant: {
+    method: 'POST',
+    createAction: context =>
+      writeActions.editWant({ releaseId: pickWantId(context), changes: createWantChanges(context) })
+  },
   removeWant: {
     method: 'DELETE',
-    createAction: ({ app, index }) =>
-      writeActions.removeWant({ releaseId: pickElement(app.select(selectWantItems).keys(), index) })
+    createAction: context => writeActions.removeWant({ releaseId: pickWantId(context) })
   }
 }
 
-const createCatalogueFault = fault => ({ catalogue, method }) => catalogue.addFault({ ...fault, method, count: 1 })
+const createCatalogueFault = fault => ({ catalogue, method, path }) =>
+  catalogue.addFault({ ...fault, method, path, count: 1 })
 const createNetworkFault = type => ({ system }) => { system.networkFault = { type, skipCount: 0, count: 2 } }
 
 /** Untargeted faults seldom hit the one request that applies a write. */
@@ -75,6 +70,7 @@ export const WRITE_FAULTS = {
   droppedReply: createCatalogueFault({ type: 'dropReply' }),
   gatewayError: createCatalogueFault({ type: 'serverError', status: 502 }),
   rejection: createCatalogueFault({ type: 'customBody', status: 422, body: { message: 'Rejected' } }),
+  rateLimit: createCatalogueFault({ type: 'rateLimit' }),
   shortDelay: createCatalogueFault({ type: 'lateApply', delayMs: 3000 }),
   longDelay: createCatalogueFault({ type: 'lateApply', delayMs: 50_000 }),
   lostReplies: createNetworkFault('lostReply'),
@@ -85,7 +81,8 @@ export const WEBSITE_EDITS = {
   addCopy ({ website, writeLog, username, releaseId }) {
     writeLog.recordWebsiteAdd(website.addCopy({ username, releaseId }))
   },
-  removeCopy ({ website, writeLog, username, copy }) {
+  removeCopy ({ website, writeLog, draftLog, username, copy }) {
+    draftLog.recordWebsiteRemoval(copy)
     writeLog.recordWebsiteRemoval(copy)
     website.removeCopy({ username, instanceId: copy.instanceId })
   },
@@ -102,12 +99,12 @@ export const WEBSITE_EDITS = {
     website.editCopy({ username, instanceId, rating: 2 })
   },
   addWant ({ website, writeLog, username, releaseId }) {
-    writeLog.recordWebsiteEdit(`want ${releaseId}`)
+    writeLog.recordWebsiteEdit(...listWantKeys(releaseId))
     website.addWant({ username, releaseId })
   },
   removeWant ({ website, writeLog, username, wantlist: [firstWant] }) {
     if (!firstWant) return
-    writeLog.recordWebsiteEdit(`want ${firstWant.releaseId}`)
+    writeLog.recordWebsiteEdit(...listWantKeys(firstWant.releaseId))
     website.removeWant({ username, releaseId: firstWant.releaseId })
   }
 }
@@ -115,7 +112,7 @@ export const WEBSITE_EDITS = {
 export function startWrite (context) {
   const { app, account, model, kind, fault } = context
   const { method, createAction } = WRITES[kind]
-  app.dispatch(releaseActions.receiveCatalogueSummaries(account.releaseIds.map(id => ({ ...SEARCH_ROW, id }))))
+  app.dispatch(releaseActions.receiveCatalogueSummaries(account.releaseIds.map(createSearchRow)))
   const previousIds = app.select(selectPendingActions).map(({ id }) => id)
   app.dispatch(createAction(context))
   const action = app.select(selectPendingActions).find(({ id }) => !previousIds.includes(id))
@@ -129,10 +126,10 @@ export function startWrite (context) {
 
 export function editOnWebsite ({ app, catalogue, account, kind, index, isBetweenPages }) {
   function applyEdit () {
-    const { username, collection, wantlist } = catalogue.getAccount(account.username)
+    const { collection, wantlist } = catalogue.getAccount(account.username)
     const copy = pickElement(collection, index)
     const releaseId = pickElement(account.releaseIds, index)
-    WEBSITE_EDITS[kind]({ website: catalogue.website, writeLog: account.writeLog, username, wantlist, copy, releaseId })
+    if (copy) WEBSITE_EDITS[kind]({ ...account, website: catalogue.website, wantlist, copy, releaseId })
   }
   if (!isBetweenPages) return applyEdit()
   catalogue.beforeRequest({ ...COLLECTION_PAGES, query: { page: 2 }, count: 1 }, applyEdit)

@@ -1,33 +1,19 @@
 // Records what the user asked for, and compares it with the catalogue and with what the app reports.
-// It shares no code with the app's rules. A key names one value, such as "note 1003".
+// It shares no code with the app's rules.
 
 import assert from 'node:assert/strict'
 
 import { selectPendingActions } from '#core/entities/list-selectors.js'
 import { selectStoredTables } from '#core/entities/selectors.js'
 import { selectUnsettledActions } from '#core/writes/selectors.js'
-
-/** Returns `{ key, value, readValue }` for each value. `readValue(lists)` is undefined when the copy is gone. */
-function listValues ({ kind, releaseId, instanceId, notes, changes = {} }) {
-  const findCopy = lists => lists.collection.find(item => item.instanceId === instanceId)
-  const hasNotes = item => kind === 'removeWant' || !notes || item.notes === notes
-  const isWanted = lists => lists.wantlist.some(item => item.releaseId === releaseId && hasNotes(item))
-  const readNote = lists => findCopy(lists) && (findCopy(lists).fieldValues[0]?.value ?? '')
-  return [
-    { key: `want ${releaseId}`, value: { addWant: true, removeWant: false }[kind], readValue: isWanted },
-    { key: `copy ${instanceId}`, value: { removeCollection: false }[kind], readValue: lists => !!findCopy(lists) },
-    { key: `folder ${instanceId}`, value: changes.folderId, readValue: lists => findCopy(lists)?.folderId },
-    { key: `rating ${releaseId}`, value: changes.rating, readValue: lists => findCopy(lists)?.rating },
-    { key: `note ${instanceId}`, value: changes.fieldValues?.[0].value, readValue: readNote }
-  ].filter(({ value }) => value !== undefined)
-}
+import { listValues } from './written-values.js'
 
 function readStoredLists (app) {
   const { collectionItems, wantItems } = app.select(selectStoredTables)
   return { collection: [...collectionItems.values()], wantlist: [...wantItems.values()] }
 }
 
-export function createWriteLog ({ catalogue, username }) {
+export function createWriteLog ({ catalogue, username, draftLog }) {
   const readRemoteLists = () => catalogue.getAccount(username)
   const websiteInstanceIds = new Set(readRemoteLists().collection.map(item => item.instanceId))
   const releaseIdsByInstanceId = new Map()
@@ -64,13 +50,38 @@ export function createWriteLog ({ catalogue, username }) {
     findOpenAdd(releaseId).actionId = id
   }
 
+  function recordValue ({ key, value, readValue }) {
+    const isNewValue = readValue(readRemoteLists()) !== value && !writtenValues.has(`${key}=${value}`)
+    latestWritesByKey.set(key, { value, readValue, isNewValue })
+    writtenValues.add(`${key}=${value}`)
+  }
+
+  /** A write that the log does not follow may set `key` to `value`, unless a later write assigns `key`. */
+  function recordUntrackedValue ({ key, value }) {
+    latestWritesByKey.delete(key)
+    writtenValues.add(`${key}=${value}`)
+  }
+
   function recordAction ({ app, action }) {
-    if (action.kind === 'addCollection') recordAdd({ app, action })
-    for (const { key, value, readValue } of listValues(action)) {
-      const isNewValue = readValue(readRemoteLists()) !== value && !writtenValues.has(`${key}=${value}`)
-      latestWritesByKey.set(key, { value, readValue, isNewValue })
-      writtenValues.add(`${key}=${value}`)
+    const { kind, releaseId, rating } = action
+    if (kind === 'addCollection') recordAdd({ app, action })
+    if (kind === 'addWant') {
+      recordUntrackedValue({ key: `want note ${releaseId}`, value: '' })
+      for (const value of [0, rating]) recordUntrackedValue({ key: `want rating ${releaseId}`, value })
     }
+    listValues(action).forEach(recordValue)
+  }
+
+  // The note of an add has no key until its copy is known.
+  function recordAddedNotes (app) {
+    const edits = app.select(selectPendingActions).filter(({ isPartOfAdd, draftId }) => isPartOfAdd && !draftId)
+    const isWritten = key => [...writtenValues].some(keyAndValue => keyAndValue.startsWith(`${key}=`))
+    edits.flatMap(listValues).filter(({ key }) => key.startsWith('note') && !isWritten(key)).forEach(recordValue)
+  }
+
+  function observeApp (app) {
+    closeShownAdds(app)
+    recordAddedNotes(app)
   }
 
   function recordDismissal (action) {
@@ -101,7 +112,7 @@ export function createWriteLog ({ catalogue, username }) {
     observeCopies()
     for (const releaseId of new Set(releaseIdsByInstanceId.values())) {
       const adds = intendedAdds.filter(add => add.releaseId === releaseId)
-      const maxCount = adds.reduce((sum, add) => sum + add.copyCount, 0)
+      const maxCount = adds.reduce((sum, add) => sum + add.copyCount, draftLog.getMaxCopyCount(releaseId))
       const createdCount = listCreatedIds(releaseId).length
       assert.ok(createdCount <= maxCount, `releaseId=${releaseId} got ${createdCount} copies for ${maxCount} adds`)
     }
@@ -111,6 +122,8 @@ export function createWriteLog ({ catalogue, username }) {
     for (const { releaseId, actionId, earlierIds } of intendedAdds.filter(add => add.isOpen && add.actionId)) {
       const isPending = app.select(selectPendingActions).some(({ id }) => id === actionId)
       assert.ok(isPending, `The add of releaseId=${releaseId} ended without a copy`)
+      // The log cannot tell the add's copy from a draft's.
+      if (draftLog.getMaxCopyCount(releaseId) > 0) continue
       const isRejected = app.select(selectUnsettledActions).find(({ id }) => id === actionId)?.isUnconfirmed === false
       const newIds = listCreatedIds(releaseId).filter(id => !earlierIds.includes(id))
       const isApplied = readRemoteLists().collection.some(item => newIds.includes(item.instanceId))
@@ -135,11 +148,12 @@ export function createWriteLog ({ catalogue, username }) {
   }
 
   return {
-    closeShownAdds,
+    observeApp,
     recordAction,
+    recordUntrackedValue,
     recordDismissal,
     recordWebsiteAdd: ({ instanceId }) => websiteInstanceIds.add(instanceId),
-    recordWebsiteEdit: key => foreignKeys.add(key),
+    recordWebsiteEdit: (...keys) => keys.forEach(key => foreignKeys.add(key)),
     recordWebsiteRemoval,
     recordWipe,
     recordConvergence,

@@ -1,0 +1,167 @@
+// Sending drafts: one copy for each, and a draft that remains until its copy has every value.
+
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { draftActions } from '#core/drafts/slice.js'
+import { selectPendingActions } from '#core/entities/list-selectors.js'
+import { selectDrafts } from '#core/entities/selectors.js'
+import { writeActions } from '#core/writes/actions.js'
+import { bulkActions } from '#core/writes/bulk-slice.js'
+import { selectDraftWriteStates } from '#core/writes/selectors.js'
+import { UNANSWERED_WINDOW_MS } from '#core/writes/settlement.js'
+import { assertListsMatchCatalogue, createAppFixture } from '#test/support/app-fixture.js'
+import { createSummary } from '#test/support/store-state.js'
+import {
+  ADD_REQUESTS, assertProgress, dismissFailedActions, listWrites, runWrite
+} from '#test/support/writes.js'
+
+const startApp = createAppFixture()
+
+const FIELD_REJECTION = { type: 'customBody', status: 422, body: { message: 'Rejected' }, path: '/fields/' }
+const createNote = value => [{ fieldId: 3, value }]
+const addDrafts = (...draftIds) => bulkActions.addDrafts({ draftIds })
+const listDraftStates = app => Array.from(app.select(selectDraftWriteStates).values(), ({ state }) => state)
+
+/** Each of `drafts` has an `id`, which is also its note. */
+async function startWithDrafts (testContext, drafts) {
+  const account = { folders: [{ id: 10, name: 'CDs' }], collection: [7], releases: [50, 51, 52] }
+  const context = await startApp(testContext, account)
+  for (const { releaseId = 50, ...draft } of drafts) {
+    const defaults = { release: createSummary({ id: releaseId }), folderId: 10, fieldValues: createNote(draft.id) }
+    context.app.dispatch(draftActions.createDraft({ ...defaults, ...draft }))
+  }
+  await context.app.waitForIdle()
+  return context
+}
+
+/** Each of `expectedCopies` is `[releaseId, folderId, ...texts]` of a copy after the account's first. */
+function assertAddedCopies (context, expectedCopies) {
+  const { app, catalogue, username } = context
+  const copies = catalogue.getAccount(username).collection.slice(1)
+    .map(({ releaseId, folderId, fieldValues }) => [releaseId, folderId, ...fieldValues.map(({ value }) => value)])
+  assert.deepEqual(copies.sort(), expectedCopies)
+  assert.deepEqual([app.select(selectDrafts).size, app.select(selectPendingActions)], [0, []])
+  assertListsMatchCatalogue(context)
+}
+
+test('a draft with two grades costs four requests, under the key of its id and release', async t => {
+  const grades = [1, 2].map(fieldId => ({ fieldId, value: 'Mint (M)' }))
+  const context = await startWithDrafts(t, [{ id: 'a', fieldValues: [...grades, { fieldId: 99, value: 'deleted' }] }])
+  const { app, catalogue } = context
+  app.dispatch(addDrafts('a', 'a'))
+  assert.deepEqual(listDraftStates(app), ['queued'])
+  await runWrite(app, addDrafts('a'))
+
+  assertAddedCopies(context, [[50, 10, 'Mint (M)', 'Mint (M)']])
+  assert.deepEqual([catalogue.getRequests().length, listWrites(app)[0].headers['Idempotency-Key']], [4, 'a:50'])
+  assertProgress(app, { status: 'finished', operation: 'add', savedCount: 1 })
+})
+
+const ADD_FAULTS = {
+  succeeds: null,
+  'loses its reply': { type: 'dropReply' },
+  'is applied late': { type: 'lateApply', delayMs: 50_000 },
+  'gets 502': { type: 'serverError', status: 502 },
+  'gets 429': { type: 'rateLimit' }
+}
+
+for (const [description, fault] of Object.entries(ADD_FAULTS)) {
+  test(`two drafts of one release give two copies when the first add ${description}`, async t => {
+    const context = await startWithDrafts(t, [{ id: 'a' }, { id: 'b' }])
+    if (fault) context.catalogue.addFault({ ...ADD_REQUESTS, ...fault, count: 1 })
+    await runWrite(context.app, addDrafts('a', 'b'))
+    await context.app.passTime(UNANSWERED_WINDOW_MS)
+    assertAddedCopies(context, [[50, 10, 'a'], [50, 10, 'b']])
+    assertProgress(context.app, { savedCount: 2, failedCount: 0 })
+  })
+}
+
+for (const command of [bulkActions.resumeRuns(), addDrafts('a')]) {
+  test(`a draft whose add a restart interrupted keeps its copy, and ${command.type} sends its values`, async t => {
+    const context = await startWithDrafts(t, [{ id: 'a' }])
+    const { app, catalogue } = context
+    const hold = catalogue.holdReply(ADD_REQUESTS)
+    app.dispatch(addDrafts('a'))
+    await hold.received
+    app.setConnected(false)
+    await app.restart()
+    hold.release()
+    assert.deepEqual(listDraftStates(app), ['unconfirmed'])
+
+    app.setConnected(true)
+    await app.passTime(2 * UNANSWERED_WINDOW_MS)
+    assert.ok(app.select(selectDrafts).get('a').instanceId > 0)
+    assert.equal(listWrites(app).length, 1)
+    await runWrite(app, command)
+    assertAddedCopies(context, [[50, 10, 'a']])
+  })
+}
+
+test('a draft remains with its copy while a value is rejected, also after Dismiss', async t => {
+  const context = await startWithDrafts(t, [{ id: 'a' }])
+  const { app, catalogue } = context
+  catalogue.addFault({ ...FIELD_REJECTION, count: 1 })
+  await runWrite(app, addDrafts('a'))
+  assert.deepEqual(app.select(selectDraftWriteStates).get('a'), { state: 'failed', errorCode: 'catalogue_rejected' })
+  dismissFailedActions(app)
+  await runWrite(app, addDrafts('a'))
+  assertAddedCopies(context, [[50, 10, 'a']])
+  assert.deepEqual(listWrites(app).map(request => request.method), ['POST', 'PATCH', 'PATCH'])
+})
+
+const COPY_WRITES = {
+  'an edit': [instanceId => writeActions.editCopy({ instanceId, changes: { fieldValues: createNote('newer') } }),
+    [[50, 10, 'newer']]],
+  'the removal': [instanceId => writeActions.removeCopy({ instanceId }), []]
+}
+
+for (const [description, [createWrite, expectedCopies]] of Object.entries(COPY_WRITES)) {
+  test(`${description} of its copy takes over the unsaved value of a draft`, async t => {
+    const context = await startWithDrafts(t, [{ id: 'a' }])
+    const { app, catalogue } = context
+    catalogue.addFault({ ...FIELD_REJECTION, count: 1 })
+    await runWrite(app, addDrafts('a'))
+    await runWrite(app, createWrite(app.select(selectDrafts).get('a').instanceId))
+    assertAddedCopies(context, expectedCopies)
+  })
+}
+
+test('a stopped run follows the edit and the removal of its drafts', async t => {
+  const context = await startWithDrafts(t, [{ id: 'a' }, { id: 'b', releaseId: 51 }, { id: 'c', releaseId: 51 }])
+  const { app } = context
+  app.setConnected(false)
+  app.dispatch(addDrafts('a', 'b', 'c'))
+  app.dispatch(bulkActions.stopRuns())
+  assert.deepEqual(listDraftStates(app), [])
+  app.dispatch(draftActions.editDrafts({ draftIds: ['a'], changes: { folderId: 1, fieldValues: createNote('new') } }))
+  app.dispatch(draftActions.removeDrafts({ draftIds: ['b'] }))
+  app.dispatch(draftActions.editDrafts({ draftIds: ['c'], changes: { release: createSummary({ id: 52 }) } }))
+  await app.waitForIdle()
+  assertProgress(app, { status: 'stopped', remainingCount: 1 })
+
+  app.setConnected(true)
+  await runWrite(app, bulkActions.resumeRuns())
+  await runWrite(app, addDrafts('c'))
+  assertAddedCopies(context, [[50, 1, 'new'], [52, 10, 'c']])
+})
+
+test('Stop ends the wait of an add whose outcome is unknown', async t => {
+  const { app, catalogue } = await startWithDrafts(t, [{ id: 'a' }])
+  catalogue.addFault({ ...ADD_REQUESTS, type: 'serverError', status: 502, count: 1 })
+  app.dispatch(addDrafts('a'))
+  await app.passTime(1000)
+  app.dispatch(bulkActions.stopRuns())
+  assertProgress(app, { status: 'stopped' })
+  await app.passTime(2 * UNANSWERED_WINDOW_MS)
+  assert.deepEqual([listWrites(app).length, listDraftStates(app)], [1, []])
+})
+
+test('a draft does not take an unsynced copy that has values for the result of its add', async t => {
+  const context = await startWithDrafts(t, [{ id: 'a' }])
+  const { app, catalogue, website, username } = context
+  website.addCopy({ username, releaseId: 50, folderId: 10, fieldValues: createNote('website') })
+  catalogue.addFault({ ...ADD_REQUESTS, type: 'serverError', status: 502, count: 1 })
+  await runWrite(app, addDrafts('a'))
+  assertAddedCopies(context, [[50, 10, 'a'], [50, 10, 'website']])
+})
