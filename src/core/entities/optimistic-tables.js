@@ -62,6 +62,12 @@ function applyActionsByRelease ({ storedTables, actions }, releaseIds) {
   return tablesByReleaseId
 }
 
+function areRecordsEqual (record, shownRecord) {
+  if (record === shownRecord) return true
+  const hasAllValues = isRecordStored({ record, storedRecord: shownRecord })
+  return hasAllValues && Object.keys(record).length === Object.keys(shownRecord).length
+}
+
 /** Both parameters are results of splitByRelease for the same releases. Returns a change set. */
 function findDifferences (shownByReleaseId, expectedByReleaseId) {
   const changes = { remove: {}, upsert: {} }
@@ -74,8 +80,7 @@ function findDifferences (shownByReleaseId, expectedByReleaseId) {
         if (!expectedTable.has(key)) removedKeys.push(key)
       })
       expectedTable.forEach((record, key) => {
-        const storedRecord = shownTable.get(key)
-        if (record !== storedRecord && !isRecordStored({ record, storedRecord })) records.push(record)
+        if (!areRecordsEqual(record, shownTable.get(key))) records.push(record)
       })
     })
   }

@@ -26,7 +26,7 @@ function assertOnlyOwnData ({ account, app }) {
   assert.deepEqual({
     instanceIds: [...collectionItems.keys()].filter(instanceId => !account.writeLog.hasObservedCopy(instanceId)),
     releaseIds: releaseIds.filter(releaseId => !account.releaseIds.includes(releaseId)),
-    texts: texts.filter(text => text && ![account.username, 'Uncategorized'].includes(text.split(' ')[0])),
+    texts: texts.filter(text => text && ![account.username, 'Uncategorized'].includes(text.split('/')[0])),
     suggestions: [...prices.values()].filter(price => !account.isSeller && price.suggested !== null)
   }, { instanceIds: [], releaseIds: [], texts: [], suggestions: [] })
 }

@@ -16,7 +16,7 @@ export function pickElements ([...elements], { index, count }) {
 }
 
 /** Every text is unique, and names its account. */
-export const createText = ({ username }) => `${username} ${++textCount}`
+export const createText = ({ username }) => `${username}/${++textCount}`
 
 export const createNote = account => [{ fieldId: NOTES_FIELD_ID, value: createText(account) }]
 
