@@ -12,8 +12,6 @@ import { GradeFields } from './grade-fields.jsx'
 import { RatingField } from './rating-field.jsx'
 import { FolderField } from './select-field.jsx'
 
-export { hasFieldErrors } from '#core/entities/copy-values.js'
-
 /** `values` are CopyValues. The parent sets the gap between the inputs, as ScrollContent and Sheet do. */
 export function CopyForm ({ values, onChange }) {
   const { otherFields } = partitionFields(useSelector(selectFields))
