@@ -2,15 +2,15 @@
 
 import { mapInSteps } from '#core/runtime/stepwise.js'
 import { getReleaseUrl } from '#core/text/catalogue-urls.js'
-import { formatFormats, getCatalogueNumber, joinDistinct, listVariants } from '#core/text/release-text.js'
+import { formatFormats, getCatalogueNumber, listVariants } from '#core/text/release-text.js'
 import { formatQuantity } from '#views/text/counts.js'
 import { formatDate } from '#views/text/dates.js'
-import { DATA_CREDIT } from '#views/text/labels.js'
+import { DATA_CREDIT, joinParts } from '#views/text/labels.js'
 
 function formatWant ({ release: { id, artistCredit, title, year, formats, labels: [label] } }) {
-  const labelText = label && `${label.name} ${getCatalogueNumber(label)}`.trim()
-  const pressing = joinDistinct([year, formatFormats(formats), ...listVariants(formats), labelText], ' · ')
-  return joinDistinct([`${artistCredit} – ${title}`, pressing, getReleaseUrl(id)], '\n')
+  const labelText = label && joinParts([label.name, getCatalogueNumber(label)], ' ')
+  const pressing = joinParts([year, formatFormats(formats), ...listVariants(formats), labelText])
+  return [joinParts([artistCredit, title], ' – '), pressing, getReleaseUrl(id)].filter(Boolean).join('\n')
 }
 
 /** A stepwise computation. */

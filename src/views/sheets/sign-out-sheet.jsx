@@ -12,10 +12,16 @@ const MESSAGE = 'This removes your sign-in, records and covers from this phone. 
 
 export function SignOutSheet () {
   const dispatch = useDispatch()
-  const isDisabled = useSelector(selectIsSavingBackup)
+  const isSavingBackup = useSelector(selectIsSavingBackup)
   const signOut = () => dispatch(accountActions.signOut())
   return (
-    <ConfirmSheet title='Sign out?' message={MESSAGE} confirmLabel='Sign out' isDisabled={isDisabled} onConfirm={signOut}>
+    <ConfirmSheet
+      title='Sign out?'
+      message={MESSAGE}
+      confirmLabel='Sign out'
+      isDisabled={isSavingBackup}
+      onConfirm={signOut}
+    >
       <LocalDataWarning backupButtonVariant='primary' />
     </ConfirmSheet>
   )
