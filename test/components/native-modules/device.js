@@ -10,6 +10,11 @@ export function resetDevice () {
     preferences: new Map(),
     networkState: { type: 'wifi', isConnected: true, details: { isConnectionExpensive: false } },
     requestedRoutes: [],
+    imageRequests: [],
+    imageStatus: 200,
+    blobs: new Map(),
+    /** Resolves the open authentication session of iOS. */
+    finishAuthSession: null,
     sentryEnvelopes: [],
     sharedTexts: [],
     camera: {

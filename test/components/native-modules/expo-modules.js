@@ -82,6 +82,10 @@ export const expoModules = {
     defaultDatabaseDirectory: '/app/Documents/SQLite',
     async ensureDatabasePathExistsAsync () {}
   },
+  ExpoWebBrowser: {
+    openAuthSessionAsync: jest.fn(() => new Promise(resolve => { device.finishAuthSession = resolve })),
+    openBrowserAsync: jest.fn(async () => ({ type: 'opened' }))
+  },
   ImageColors: { getColors },
   WebViewStorage: { clearStorage: jest.fn(async () => {}) }
 }

@@ -1,9 +1,9 @@
 // Mocks of the Turbo Modules, with the argument orders, results and failures of each library's native source.
 
+import { BlobModule, FileReaderModule } from './blobs.js'
 import { device } from './device.js'
 import { networking } from './networking.js'
 
-const JPEG_BYTES = Buffer.from(`${'\xff\xd8\xff'.padEnd(1000, 'x')}\xff\xd9`, 'latin1')
 const EVENT_EMITTER_METHODS = { addListener () {}, removeListeners () {} }
 
 const listPaths = rootPath => [...device.files.keys()].filter(path => `${path}/`.startsWith(`${rootPath}/`))
@@ -44,13 +44,7 @@ const ReactNativeFs = {
   async unlink (rootPath) {
     assertExists(rootPath)
     for (const path of listPaths(rootPath)) device.files.delete(path)
-  },
-  async downloadFile ({ jobId, toFile }) {
-    writeBytes(toFile, JPEG_BYTES)
-    return { jobId, statusCode: 200, bytesWritten: JPEG_BYTES.length }
-  },
-  stopDownload () {},
-  onDownloadResumable: () => ({ remove () {} })
+  }
 }
 
 const RNAsyncStorage = {
@@ -93,6 +87,8 @@ const ShareModule = {
 
 export const turboModules = {
   ActionSheetManager,
+  BlobModule,
+  FileReaderModule,
   ShareModule,
   ReactNativeFs,
   RNAsyncStorage,

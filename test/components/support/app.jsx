@@ -2,7 +2,6 @@
 
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native'
 import { AppRegistry, AppState, DeviceEventEmitter } from 'react-native'
-import XMLHttpRequest from 'react-native/Libraries/Network/XMLHttpRequest'
 import { device } from '../native-modules/device.js'
 import { BACKEND_URL } from './backend.js'
 import { requestNavigation } from './web-view.js'
@@ -14,7 +13,6 @@ const TIMER_STEP_MS = 100
 AppState.addEventListener.mockImplementation((eventName, listener) => {
   return DeviceEventEmitter.addListener(`appState:${eventName}`, listener)
 })
-globalThis.XMLHttpRequest = XMLHttpRequest
 process.env.EXPO_PUBLIC_BACKEND_URL = BACKEND_URL
 process.env.EXPO_PUBLIC_SENTRY_DSN = 'https://key@sentry.example/1'
 

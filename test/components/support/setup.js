@@ -14,6 +14,10 @@ jest.mock('react-native-safe-area-context', () => {
 
 Object.assign(globalThis.expo.modules, jest.requireActual('../native-modules/expo-modules.js').expoModules)
 
+// Required here, because they look up their native modules when they load.
+globalThis.XMLHttpRequest = jest.requireActual('react-native/Libraries/Network/XMLHttpRequest').default
+globalThis.FileReader = jest.requireActual('react-native/Libraries/Blob/FileReader').default
+
 resetDevice()
 beforeEach(() => {
   resetDevice()
