@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen'
 import { createElement } from 'react'
 import { createRepository } from '#core/entities/database.js'
 import { appState } from '#platform/app-state.js'
+import { authBrowser } from '#platform/auth-browser.js'
 import { clearAuthStorage } from '#platform/auth-storage.js'
 import { AuthView } from '#platform/auth-view.jsx'
 import { parseBuildSettings } from '#platform/build-settings.js'
@@ -49,6 +50,7 @@ const services = {
   clearRendererCaches,
   extractPalette,
   AuthView,
+  authBrowser,
   clearAuthStorage,
   BarcodeCamera,
   cameraPermission: createCameraPermission(),

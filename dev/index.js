@@ -15,6 +15,7 @@ import { computeSha256 } from '#platform/sha256.js'
 import { renderReport } from '#views/documents/report.js'
 import { renderWantlistText } from '#views/documents/wantlist-text.js'
 import { Root } from '#views/root.jsx'
+import { authBrowser } from './services/auth-browser.js'
 import { AuthView, clearAuthStorage } from './services/auth-view.jsx'
 import { BarcodeCamera } from './services/barcode-camera.jsx'
 import { cameraPermission } from './services/camera-permission.js'
@@ -42,6 +43,7 @@ const services = {
   clearRendererCaches,
   extractPalette,
   AuthView,
+  authBrowser,
   clearAuthStorage,
   BarcodeCamera,
   cameraPermission,

@@ -5,6 +5,7 @@ import { loadConfig } from '#server/config.js'
 import { DEV_HOST } from './addresses.js'
 import { startFakeCatalogue } from './catalogue/server.js'
 import { importCatalogueDump } from './mirror.js'
+import { replaceAppScheme } from './routes/app-scheme.js'
 import { addControlRoutes } from './routes/controls.js'
 import { addCatalogueProxy, CATALOGUE_PREFIX, closeBlockedConnection, markAsDeviceRoute } from './routes/network.js'
 import { addPageRoutes } from './routes/pages.js'
@@ -54,6 +55,7 @@ export async function startServers ({
     // A browser opens spare connections that never carry a request, and a graceful close would wait for them.
     backend.addHook('preClose', async () => backend.server.closeAllConnections())
     backend.addHook('onRequest', closeBlockedConnection)
+    backend.addHook('onSend', replaceAppScheme)
     backend.register(addCatalogueProxy, { catalogueUrl: catalogue.url })
     backend.register(async app => {
       app.addHook('onRoute', markAsDeviceRoute)

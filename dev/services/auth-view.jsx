@@ -8,7 +8,8 @@ export function AuthView ({ startUrl, callbackUrl, onCallback, onError }) {
     if (contentDocument === null) return onError()
     if (contentDocument.URL.startsWith(callbackUrl)) return onCallback(contentDocument.URL)
     const [navigation] = contentDocument.defaultView.performance.getEntriesByType('navigation')
-    if (navigation.responseStatus >= 400) onError()
+    // Status 403 stands for a page that refuses the web view.
+    if (navigation.responseStatus >= 400) onError({ isRefused: navigation.responseStatus === 403 })
   }
 
   return <iframe title='Sign-in page' src={startUrl} style={FRAME_STYLE} onLoad={handleLoad} />

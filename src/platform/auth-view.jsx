@@ -8,11 +8,18 @@ import { clearAuthStorage } from './auth-storage.js'
 const ALL_ORIGINS = ['*']
 // Cloudflare's challenge loads about:srcdoc and blob: frames.
 const ALLOWED_SCHEMES = ['https', 'about', 'blob']
+// Google refuses an embedded web view with status 403, or with a redirect to its error page.
+const GOOGLE_URL_PREFIX = 'https://accounts.google.com/'
+const GOOGLE_ERROR_URL_PATTERN = /\/signin\/oauth\/error|disallowed_useragent/
 
 const getScheme = url => url.split(':')[0]
 const removeQuery = url => url.split(/[?#]/)[0]
 // The catalogue answers 4xx or 503 with pages that the user can complete: a challenge, or a rejected password.
 const canUserContinue = statusCode => statusCode < 500 || statusCode === 503
+
+function isRefusal ({ url, statusCode }) {
+  return url.startsWith(GOOGLE_URL_PREFIX) && (statusCode === 403 || GOOGLE_ERROR_URL_PATTERN.test(url))
+}
 
 export function AuthView ({ startUrl, callbackUrl, onCallback, onError }) {
   const isSettledRef = useRef(false)
@@ -33,6 +40,15 @@ export function AuthView ({ startUrl, callbackUrl, onCallback, onError }) {
     if (removeQuery(url) === callbackUrl) settleOnce(() => onCallback(url))
   }
 
+  function reportRefusal (page) {
+    if (isRefusal(page)) settleOnce(() => onError({ isRefused: true }))
+  }
+
+  function handleNavigation (page) {
+    reportCallback(page)
+    reportRefusal(page)
+  }
+
   // Only iOS sets isTopFrame.
   function shouldStartLoad ({ url, isTopFrame = true }) {
     if (isTopFrame) reportCallback({ url })
@@ -40,6 +56,7 @@ export function AuthView ({ startUrl, callbackUrl, onCallback, onError }) {
   }
 
   function handleHttpError ({ nativeEvent: { url, statusCode } }) {
+    reportRefusal({ url, statusCode })
     const isBackendPage = removeQuery(url) === removeQuery(startUrl)
     if (isBackendPage || !canUserContinue(statusCode)) reportError()
   }
@@ -54,7 +71,7 @@ export function AuthView ({ startUrl, callbackUrl, onCallback, onError }) {
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={shouldStartLoad}
       // Android does not consult onShouldStartLoadWithRequest for a navigation that starts with a POST.
-      onNavigationStateChange={reportCallback}
+      onNavigationStateChange={handleNavigation}
       onHttpError={handleHttpError}
       onError={reportError}
       onContentProcessDidTerminate={reportError}

@@ -82,6 +82,17 @@ test.each([
   expect(onError).toHaveBeenCalledTimes(1)
 })
 
+test.each([
+  ['onHttpError', { url: 'https://accounts.google.com/o/oauth2/auth', statusCode: 403 }],
+  ['onLoadingFinish', { url: 'https://accounts.google.com/signin/oauth/error/v2?authError=ChRk' }],
+  ['onLoadingStart', { url: 'https://accounts.google.com/o/oauth2/auth?error=disallowed_useragent' }]
+])('AuthView reports Google’s refusal at %s, and not its other pages', async (handlerName, nativeEvent) => {
+  await emitWebViewEvent('onLoadingFinish', { url: 'https://accounts.google.com/v3/signin/identifier' })
+  expect(onError).not.toHaveBeenCalled()
+  await emitWebViewEvent(handlerName, nativeEvent)
+  expect(onError.mock.calls).toEqual([[{ isRefused: true }]])
+})
+
 test('AuthView is incognito and, when it unmounts, clears cookies and on Android the web view storage', () => {
   expect(getWebViewProps().incognito).toBe(true)
   expect(turboModules.Networking.clearCookies).not.toHaveBeenCalled()

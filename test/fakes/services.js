@@ -64,6 +64,7 @@ export function createFakeServices () {
     diagnostics: createFakeDiagnostics(),
     fileSystem: createFakeFileSystem(),
     fileSharing: createFakeFileSharing(),
+    authBrowser: { requestCallback: async () => null, getLaunchUrl: async () => null },
     filePicker: { pickTextFile: async () => null },
     printer: { printToFile: async () => '/printed.pdf', deletePrintedFiles: async () => {} },
     renderReport,

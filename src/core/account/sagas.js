@@ -13,6 +13,7 @@ import { repositoryActions } from '#core/repository/actions.js'
 import { createPersistence } from '#core/repository/persistence.js'
 import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
 import { reportError, runOptionalTask, superviseSaga } from '#core/runtime/supervision.js'
+import { reportInterruptedSignIn } from './approval.js'
 import { endSession, loadSessionToken, storeProfile, storeSessionToken } from './credentials.js'
 import { watchDamagedRecords } from './damaged-records.js'
 import { abandonOtherSessions } from './revocations.js'
@@ -115,6 +116,7 @@ function getFailureStatus ({ event, errorCode }) {
 }
 
 export function * watchAccount (accountSagas) {
+  yield fork(runOptionalTask, reportInterruptedSignIn)
   let event = {}
   while (true) {
     try {

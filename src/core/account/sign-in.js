@@ -1,46 +1,14 @@
 // The OAuth flow. It stores no account data: the caller first decides whether the previous account's must be wiped.
 
-import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { call, getContext, put, race, select, spawn, take } from 'redux-saga/effects'
+import { call, put, race, select, spawn, take } from 'redux-saga/effects'
 
-import { api, getSignInUrls } from '#core/api/api.js'
+import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
 import { selectProfile } from '#core/entities/selectors.js'
-import { AppError } from '#core/runtime/errors.js'
 import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
+import { requestApproval } from './approval.js'
 import { abandonSession, recordSession } from './revocations.js'
-import { SIGN_IN_ERROR_CODES, accountActions } from './slice.js'
-
-/** Throws unless `url` holds an approval. The backend sets `error` when it could not start the sign-in. */
-function parseCallbackUrl (url) {
-  const { searchParams } = new URL(url)
-  if (searchParams.has('error')) {
-    const knownCode = Object.values(ERROR_CODES).find(code => code === searchParams.get('error'))
-    throw new AppError('The callback URL has an error parameter', { code: knownCode ?? ERROR_CODES.signInFailed })
-  }
-  const oauthToken = searchParams.get('oauth_token')
-  const oauthVerifier = searchParams.get('oauth_verifier')
-  if (oauthToken && oauthVerifier) return { oauthToken, oauthVerifier }
-  throw new AppError('The callback URL lacks oauth_token or oauth_verifier', { code: SIGN_IN_ERROR_CODES.notApproved })
-}
-
-// iOS does not report which URL of a redirect chain failed, so a health request tells the backend from the catalogue.
-function * throwPageFailureCause () {
-  yield call(sendRequest, api.getHealth(), { maxRetryCount: 0 })
-  throw new AppError('The authorization page failed to load', { code: SIGN_IN_ERROR_CODES.pageFailed })
-}
-
-/** Returns `{ state, oauthToken, oauthVerifier }`. */
-function * requestApproval () {
-  const backendUrl = yield getContext('backendUrl')
-  const createRandomId = yield getContext('createRandomId')
-  const state = createRandomId()
-  yield put(accountActions.startAuthorization(getSignInUrls({ backendUrl, state })))
-
-  const action = yield take([accountActions.completeSignIn, accountActions.reportPageFailure])
-  if (accountActions.reportPageFailure.match(action)) yield call(throwPageFailureCause)
-  return { state, ...parseCallbackUrl(action.payload.url) }
-}
+import { accountActions } from './slice.js'
 
 /** Returns whether `profile` may use this phone. Another user's stored data is replaced only with consent. */
 function * confirmProfile (profile) {
@@ -52,8 +20,7 @@ function * confirmProfile (profile) {
 }
 
 /** Returns null when the user declines to switch accounts. */
-function * requestCredentials () {
-  const approval = yield call(requestApproval)
+function * requestCredentials (approval) {
   const { sessionToken } = yield call(sendRequest, api.createSession(approval))
   let isAccepted = false
   try {
@@ -67,9 +34,9 @@ function * requestCredentials () {
   }
 }
 
-function * attemptSignIn () {
+function * attemptSignIn (options) {
   try {
-    return yield call(requestCredentials)
+    return yield call(requestCredentials, yield call(requestApproval, options))
   } catch (error) {
     yield put(accountActions.failSignIn({ errorCode: yield call(reportError, error) }))
   }
@@ -78,8 +45,9 @@ function * attemptSignIn () {
 /** Handles sign-in attempts until one succeeds, and returns its `{ sessionToken, profile }`. */
 export function * waitForCredentials () {
   while (true) {
-    yield take(accountActions.startSignIn)
-    const [credentials] = yield race([call(attemptSignIn), take(accountActions.cancelSignIn)])
+    const action = yield take([accountActions.startSignIn, accountActions.startBrowserSignIn])
+    const usesBrowser = accountActions.startBrowserSignIn.match(action)
+    const [credentials] = yield race([call(attemptSignIn, { usesBrowser }), take(accountActions.cancelSignIn)])
     if (credentials) return credentials
   }
 }

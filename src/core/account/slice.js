@@ -5,7 +5,15 @@ import { createSlice } from '@reduxjs/toolkit'
 import { connectionActions } from '#core/api/slice.js'
 
 /** Causes of a failed sign-in, in addition to those of a failed request. */
-export const SIGN_IN_ERROR_CODES = Object.freeze({ notApproved: 'notApproved', pageFailed: 'pageFailed' })
+export const SIGN_IN_ERROR_CODES = Object.freeze({
+  notApproved: 'notApproved',
+  pageFailed: 'pageFailed',
+  pageRefused: 'pageRefused',
+  browserFailed: 'browserFailed',
+  appClosed: 'appClosed'
+})
+
+const AUTHORIZING_STATUSES = ['authorizing', 'authorizingInBrowser']
 
 function createSignInState (status, values) {
   return { status, startUrl: null, callbackUrl: null, errorCode: null, username: null, ...values }
@@ -18,12 +26,17 @@ export const { actions: accountActions, reducer: accountReducer } = createSlice(
   initialState: { status: 'loading', signIn: createSignInState('idle') },
   reducers: {
     startSignIn () {},
+    startBrowserSignIn () {},
     startAuthorization (state, { payload: { startUrl, callbackUrl } }) {
       state.signIn = createSignInState('authorizing', { startUrl, callbackUrl })
     },
-    completeSignIn (state) {
-      if (state.signIn.status === 'authorizing') state.signIn = createSignInState('exchanging')
+    startBrowserAuthorization (state) {
+      state.signIn = createSignInState('authorizingInBrowser')
     },
+    completeSignIn (state) {
+      if (AUTHORIZING_STATUSES.includes(state.signIn.status)) state.signIn = createSignInState('exchanging')
+    },
+    /** Optionally takes `{ isRefused }`. */
     reportPageFailure (state) {
       if (state.signIn.status === 'authorizing') state.signIn = createSignInState('diagnosing')
     },

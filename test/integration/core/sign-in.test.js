@@ -28,6 +28,7 @@ const authorizeWithServerError = matcher => ({ app, catalogue, username }) => {
 
 const FAILURES = {
   'is cancelled': [APPROVAL_MESSAGE, ({ app }) => endAuthorization(app, accountActions.cancelSignIn())],
+  'is closed in the browser': [APPROVAL_MESSAGE, ({ app }) => app.dispatch(accountActions.startBrowserSignIn())],
   'is denied': [APPROVAL_MESSAGE, returnWithQuery('denied=token')],
   'has an unknown verifier': [NOT_CONFIRMED_MESSAGE, returnWithQuery('oauth_token=unknown&oauth_verifier=unknown')],
   'returns with an unknown error': [NOT_CONFIRMED_MESSAGE, returnWithQuery('error=constructor')],
@@ -37,7 +38,7 @@ const FAILURES = {
   'fails at the exchange': [CATALOGUE_MESSAGE, authorizeWithServerError({ kind: 'token', path: 'access_token' })],
   'fails at the profile': [CATALOGUE_MESSAGE, authorizeWithServerError({ path: /^\/users\/[^/]+$/ })],
   'cannot load the page of the catalogue': [
-    'Discogs’ sign-in page couldn’t be loaded.',
+    'Discogs’ sign-in page couldn’t be loaded. Your browser may open it.',
     ({ app }) => endAuthorization(app, accountActions.reportPageFailure())
   ],
   'cannot reach the backend': [UNREACHABLE_MESSAGE, ({ app }) => {

@@ -4,6 +4,7 @@ import assert from 'node:assert/strict'
 import { existsSync, readFileSync, readdirSync } from 'node:fs'
 import path from 'node:path'
 import { test } from 'node:test'
+import { APP_CALLBACK_URL } from '@sleevecase/common/sign-in.js'
 import configPlugins from 'expo/config-plugins.js'
 import sharp from 'sharp'
 
@@ -44,6 +45,14 @@ test('release builds allow no cleartext traffic, and Android allows no backup', 
   assert.doesNotMatch(infoPlist, /<key>NSAllows\w+<\/key>\s*<true\/>|NSExceptionDomains/)
 })
 
+test('the only URL that opens the Android app is APP_CALLBACK_URL, in its running task', () => {
+  const [activity] = manifest.application[0].activity
+  const urls = activity['intent-filter']
+    .flatMap(filter => filter.data ?? [])
+    .map(({ $: data }) => `${data['android:scheme']}://${data['android:host']}${data['android:path']}`)
+  assert.deepEqual([urls, activity.$['android:launchMode']], [[APP_CALLBACK_URL], 'singleTask'])
+})
+
 test('every Android resource reference resolves', () => {
   const mainDirectory = 'android/app/src/main'
   const filePaths = readdirSync(resolvePath(mainDirectory), { recursive: true })
@@ -71,10 +80,11 @@ test('every file that the Xcode project and its asset catalog name exists', () =
   assert.deepEqual([...projectPaths, ...imagePaths].filter(filePath => !existsSync(filePath)), [])
 })
 
-test('Info.plist registers every font and explains only the camera permission', () => {
+test('Info.plist registers every font and explains only the camera and the photo library', () => {
   const fontFileNames = readdirSync(resolvePath('assets/fonts')).filter(fileName => fileName.endsWith('.otf'))
   assert.deepEqual(infoPlist.match(/[\w-]+\.otf/g), fontFileNames)
-  assert.deepEqual(infoPlist.match(/NS\w+UsageDescription/g), ['NSCameraUsageDescription'])
+  const usageKeys = infoPlist.match(/NS\w+UsageDescription/g)
+  assert.deepEqual(usageKeys, ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'])
 })
 
 test('MARKETING_VERSION equals the version in package.json', () => {

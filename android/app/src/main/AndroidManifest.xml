@@ -49,6 +49,13 @@
         <action android:name="android.intent.action.MAIN"/>
         <category android:name="android.intent.category.LAUNCHER"/>
       </intent-filter>
+      <!-- Receives APP_CALLBACK_URL. iOS needs no registered scheme, because its authentication session catches it. -->
+      <intent-filter>
+        <action android:name="android.intent.action.VIEW"/>
+        <category android:name="android.intent.category.DEFAULT"/>
+        <category android:name="android.intent.category.BROWSABLE"/>
+        <data android:scheme="app.sleevecase" android:host="auth" android:path="/callback"/>
+      </intent-filter>
     </activity>
 
     <!-- Sentry's ANR events bypass the JavaScript filter, and no JavaScript option disables them on Android 11 and later. -->

@@ -8,6 +8,7 @@ import { syncActions } from '#core/sync/slice.js'
 import { selectUnsettledActions } from '#core/writes/selectors.js'
 import { Button } from '#views/components/button.jsx'
 import { CacheProgress } from '#views/components/cache-progress.jsx'
+import { PrivacyLink } from '#views/components/privacy-link.jsx'
 import { FieldRow, Note, Section } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
 import { useServices } from '#views/hooks/use-services.js'
@@ -75,6 +76,7 @@ export function SettingsPage () {
         <Section title='About'>
           <FieldRow label='Version' value={deviceInfo.getAppVersion()} />
           <Note>{DISCLAIMER}</Note>
+          <PrivacyLink />
         </Section>
         <Button variant='destructive' label='Sign out' onPress={() => openSheet(<SignOutSheet />)} />
       </ScrollContent>
