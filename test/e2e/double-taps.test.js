@@ -82,7 +82,7 @@ for (const { gapMs, ownedRelease, scannedRelease, failedWants } of CASES) {
     await user.getElement('release').first().click()
     await pressTwice(await revealReleaseAction(user, 'Remove from wantlist'), gapMs)
     await waitForPendingWrite()
-    await assertVisible(getButton('Add to wantlist'))
+    await waitForCenter(await revealReleaseAction(user, 'Add to wantlist'))
     await assertWrites(['DELETE'])
   })
 
