@@ -2,6 +2,7 @@
 
 const MAX_LENGTH = 3
 const YEAR_PATTERN = /^\d{4}s?$/
+const LAST_DIGITS_PATTERN = /\d\d?$/
 const WORD_PATTERN = /\p{N}+|[\p{L}\p{M}]+/gu
 
 const splitWords = label => label.match(WORD_PATTERN) ?? [label.trim()]
@@ -21,6 +22,12 @@ function createDistinctTexts (labels, splitParts) {
   })
 }
 
+/** Returns the initial and the last digits of a label that ends in a number. */
+function createNumberedText (label) {
+  const lastDigits = LAST_DIGITS_PATTERN.exec(label)?.[0]
+  return lastDigits ? splitCharacters(label)[0] + lastDigits : createPlainText(label)
+}
+
 /**
  * Returns "70s" for "1970s", "19" for "2019", "Jaz" for "Jazz", and "F1" and "F12" for "Folder 1" and "Folder 12".
  * A name without a unique abbreviation gets a number. Years a century apart differ only by their position.
@@ -29,6 +36,7 @@ export function abbreviateLabels (labels) {
   // In order of preference.
   const textLists = [
     labels.map(createPlainText),
+    labels.map(createNumberedText),
     createDistinctTexts(labels, splitWords),
     createDistinctTexts(labels, splitCharacters)
   ]

@@ -21,7 +21,7 @@ export function Chip ({ label, suffix, icon, isActive = false, isTruncated = fal
     <Touchable style={styles.target} {...touchableProps}>
       <View style={[styles.frame, frameColors]}>
         {Boolean(label) && <Text variant='secondary' color={color} {...labelProps}>{label}</Text>}
-        {Boolean(suffix) && <Text variant='captionBold' color={color}>{suffix}</Text>}
+        {Boolean(suffix) && <Text variant='captionBold' color={color} style={styles.suffix}>{suffix}</Text>}
         {icon && <Icon name={icon} color={color} size={label ? 14 : 18} />}
       </View>
     </Touchable>
@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1 },
   truncatedLabel: { flex: 1 },
+  suffix: { marginLeft: spacing.xs },
   group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm }
 })

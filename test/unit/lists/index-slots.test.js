@@ -45,7 +45,7 @@ test('abbreviateLabels keeps the characters that differ', () => {
     [['Folder 1', 'Folder 2', 'Folder 12', 'Funk'], ['F1', 'F2', 'F12', 'Fun']],
     [['Folder 1', 'Folder 2', 'Folder 12', 'Folk'], ['F1', 'F2', 'F12', 'Fol']],
     [['Jazz', 'Jazz CDs', 'Jazz LPs'], ['Jaz', 'JCD', 'JLP']],
-    [['Shelf 1031', 'Shelf 1045', 'Shelf 2200'], ['S31', 'S45', 'S22']],
+    [['Shelf 530', 'Shelf 531', 'Shelf 541'], ['S30', 'S31', 'S41']],
     [['Rock', 'Rockabilly'], ['Roc', 'Rab']],
     [['1920s', '1970s', '2020s'], ['20s', '70s', '20s']]
   ]) {

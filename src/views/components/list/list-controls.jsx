@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   searchRow: { paddingBottom: spacing.xs },
   searchSlot: { flexGrow: 1, flexBasis: 120, minWidth: 0 },
   // The folder's name gets the width that the other chips leave.
-  folderSlot: { flexGrow: 1, flexBasis: 60, minWidth: 0, maxWidth: 280 },
+  folderSlot: { flexGrow: 1, flexBasis: 56, minWidth: 0, maxWidth: 280 },
   // Wide enough for the count of filters, so that no chip moves when the count appears.
-  filterSlot: { minWidth: 84 }
+  filterSlot: { minWidth: 88 }
 })
