@@ -6,11 +6,11 @@ import { spacing } from '#styles/metrics.js'
 import { COMPACT_MAX_FONT_SCALE } from '#styles/typography.js'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
-import { useKeepToAdd } from '#views/hooks/use-keep-to-add.js'
 import { useReleaseActions } from '#views/hooks/use-release-actions.jsx'
 import { useTheme } from '#views/hooks/use-theme.js'
 import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
 import { BottomBar } from '#views/layouts/screen.jsx'
+import { NavigationContext, useAppNavigation } from '#views/navigation/use-app-navigation.js'
 import { useSheet } from '#views/sheets/use-sheet.js'
 
 import { MoreSheet } from './more-sheet.jsx'
@@ -41,12 +41,16 @@ function ActionButton ({ label, isPrimary = false, isCompact = false, hasTwoLine
 }
 
 export function ActionBar ({ release, detail }) {
+  const navigation = useAppNavigation()
   const { openSheet } = useSheet()
   const { addCopy, toggleWant, isDisabled } = useReleaseActions(release)
   const { editCopy, editWant } = useEditActions(release)
-  const keepToAdd = useKeepToAdd(release)
   const isListed = Boolean(editCopy || editWant)
-  const openMore = () => openSheet(<MoreSheet release={release} editWant={editWant} keepToAdd={keepToAdd} />)
+
+  // Sheets are rendered outside the router.
+  function openMore () {
+    openSheet(<NavigationContext value={navigation}><MoreSheet release={release} /></NavigationContext>)
+  }
   return (
     <>
       <ConnectivityNotice effect={detail && `cached on ${formatDetailDate(detail)}`} />

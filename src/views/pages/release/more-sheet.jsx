@@ -6,10 +6,13 @@ import { selectCanWrite } from '#core/account/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { getReleaseUrl } from '#core/text/catalogue-urls.js'
 import { Note } from '#views/components/section.jsx'
+import { useKeepToAdd } from '#views/hooks/use-keep-to-add.js'
 import { useReleaseActions } from '#views/hooks/use-release-actions.jsx'
 import { selectConnectionProblem } from '#views/layouts/connectivity-notice.jsx'
 import { MenuSheet } from '#views/sheets/menu-sheet.jsx'
 import { joinParts } from '#views/text/labels.js'
+
+import { useEditActions } from './use-edit-actions.jsx'
 
 const selectWriteProblem = state => selectCanWrite(state) ? undefined : selectConnectionProblem(state)
 
@@ -17,10 +20,11 @@ function formatSharedText ({ id, artistCredit, title }) {
   return `${joinParts([artistCredit, title], ' – ')}\n${getReleaseUrl(id)}`
 }
 
-/** A sheet is outside the router, so the actions that navigate are props. */
-export function MoreSheet ({ release, editWant, keepToAdd }) {
+export function MoreSheet ({ release }) {
   const dispatch = useDispatch()
   const { addCopy, removeCopy, toggleWant, isDisabled } = useReleaseActions(release)
+  const { editWant } = useEditActions(release)
+  const keepToAdd = useKeepToAdd(release)
   const problem = useSelector(selectWriteProblem)
   const isOwned = Boolean(removeCopy)
   const shareRelease = () => dispatch(releaseActions.shareRelease({ text: formatSharedText(release) }))
