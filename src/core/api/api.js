@@ -4,10 +4,6 @@ function getCopyLocation ({ instanceId, releaseId, folderId }) {
   return { url: `/collection/${instanceId}`, params: { releaseId, folderId } }
 }
 
-export function getSignInUrls ({ backendUrl, state }) {
-  return { startUrl: `${backendUrl}/auth/start?state=${state}`, callbackUrl: `${backendUrl}/auth/callback` }
-}
-
 /** The backend spends none of the tokens that it reserves for scans on such a request. */
 export function addListPriority (request) {
   return { ...request, params: { ...request.params, priority: 'list' } }

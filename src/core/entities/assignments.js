@@ -40,9 +40,9 @@ export function findNewCopy ({ tables: { collectionItems }, action }) {
   return newCopies.find(item => item.folderId === folderId) ?? newCopies[0]
 }
 
-/** Each of `values` is `[target, value, hasValue]`, where `hasValue` receives the result of `findItem(tables)`. */
+/** Each of `values` is `{ target, value, hasValue }`, where `hasValue` receives the result of `findItem(tables)`. */
 function listValueAssignments (findItem, values) {
-  return values.filter(([, value]) => value !== undefined).map(([target, value, hasValue]) => ({
+  return values.filter(({ value }) => value !== undefined).map(({ target, value, hasValue }) => ({
     target,
     value,
     isApplied (tables) {
@@ -54,9 +54,10 @@ function listValueAssignments (findItem, values) {
 
 function listCopyAssignments (action, { folderId, rating, fieldValues = [] }) {
   return listValueAssignments(tables => tables.collectionItems.get(action.instanceId), [
-    [getFolderTarget(action), folderId, item => item.folderId === folderId],
-    [getRatingTarget(action), rating, item => item.rating === rating],
-    ...fieldValues.map(entry => [getFieldTarget(action, entry), entry.value, item => hasFieldValue(item, entry)])
+    { target: getFolderTarget(action), value: folderId, hasValue: item => item.folderId === folderId },
+    { target: getRatingTarget(action), value: rating, hasValue: item => item.rating === rating },
+    ...fieldValues.map(entry =>
+      ({ target: getFieldTarget(action, entry), value: entry.value, hasValue: item => hasFieldValue(item, entry) }))
   ])
 }
 
@@ -68,8 +69,8 @@ export function getWantChanges ({ changes, notes, rating }) {
 function listWantAssignments (action) {
   const { notes, rating } = getWantChanges(action)
   return listValueAssignments(tables => tables.wantItems.get(action.releaseId), [
-    [getWantNotesTarget(action), notes, item => areTextsEqual(item.notes, notes)],
-    [getWantRatingTarget(action), rating, item => item.rating === rating]
+    { target: getWantNotesTarget(action), value: notes, hasValue: item => areTextsEqual(item.notes, notes) },
+    { target: getWantRatingTarget(action), value: rating, hasValue: item => item.rating === rating }
   ])
 }
 
@@ -131,8 +132,12 @@ export function omitTargets (action, targets) {
 
 /** Accepts CopyChanges or WantChanges. An empty text is a change, because it clears a value. */
 export function omitEmptyChanges ({ folderId, rating, fieldValues, notes }) {
-  const changes = { folderId, rating, fieldValues: fieldValues?.length > 0 ? fieldValues : undefined, notes }
-  return Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined))
+  const changes = {}
+  if (folderId !== undefined) changes.folderId = folderId
+  if (rating !== undefined) changes.rating = rating
+  if (fieldValues?.length > 0) changes.fieldValues = fieldValues
+  if (notes !== undefined) changes.notes = notes
+  return changes
 }
 
 export const hasChanges = changes => Object.keys(changes).length > 0

@@ -6,18 +6,21 @@ import { createSelector } from '@reduxjs/toolkit'
 import { STABLE_ARRAY_OPTIONS, createAccountSelector, scopeToAccount } from '#core/runtime/memoization.js'
 import { selectCollectionItems, selectSummaries, selectWantItems } from './list-selectors.js'
 
-// An entry keeps its identity while its item and summary do, so its row is not rendered again.
+// An entry keeps its identity while its item and summary do, so its row is not rendered again. A changed Map keeps
+// the order of its keys, so the previous entries are read in one pass and need no index.
 function createEntriesUpdater () {
   let entries = []
   return (items, summaries) => {
-    const previousEntriesByItem = new Map()
-    entries.forEach(entry => previousEntriesByItem.set(entry.item, entry))
+    const previousEntries = entries
+    const isRemoved = entry => entry !== undefined && !items.has(entry.key)
+    let index = 0
     entries = []
-    items.forEach((item, itemId) => {
-      const summary = summaries.get(item.releaseId)
-      if (!summary) return
-      const previousEntry = previousEntriesByItem.get(item)
-      entries.push(previousEntry?.release === summary ? previousEntry : { key: itemId, item, release: summary })
+    items.forEach((item, key) => {
+      while (previousEntries[index]?.key !== key && isRemoved(previousEntries[index])) index++
+      const previousEntry = previousEntries[index]?.key === key ? previousEntries[index++] : undefined
+      const release = summaries.get(item.releaseId)
+      const isUnchanged = previousEntry?.item === item && previousEntry.release === release
+      if (release) entries.push(isUnchanged ? previousEntry : { key, item, release })
     })
     return entries
   }

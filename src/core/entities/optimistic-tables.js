@@ -68,29 +68,28 @@ function areRecordsEqual (record, shownRecord) {
   return hasAllValues && Object.keys(record).length === Object.keys(shownRecord).length
 }
 
-/** Both parameters are results of splitByRelease for the same releases. Returns a change set. */
-function findDifferences (shownByReleaseId, expectedByReleaseId) {
-  const changes = { remove: {}, upsert: {} }
-  for (const tableName of TABLE_NAMES) {
-    const removedKeys = changes.remove[tableName] = []
-    const records = changes.upsert[tableName] = []
-    expectedByReleaseId.forEach(({ [tableName]: expectedTable }, releaseId) => {
-      const shownTable = shownByReleaseId.get(releaseId)[tableName]
-      shownTable.forEach((record, key) => {
-        if (!expectedTable.has(key)) removedKeys.push(key)
+/** Returns the change set that gives `shownTables` the records of `expectedByReleaseId`, from splitByRelease. */
+function findDifferences (shownTables, expectedByReleaseId) {
+  const remove = { collectionItems: [], wantItems: [], summaries: [] }
+  const upsert = { collectionItems: [], wantItems: [], summaries: [] }
+  shownTables.collectionItems.forEach(({ releaseId }, key) => {
+    if (expectedByReleaseId.get(releaseId)?.collectionItems.has(key) === false) remove.collectionItems.push(key)
+  })
+  expectedByReleaseId.forEach((expectedTables, releaseId) => {
+    if (expectedTables.wantItems.size === 0) remove.wantItems.push(releaseId)
+    if (expectedTables.summaries.size === 0) remove.summaries.push(releaseId)
+    for (const tableName of TABLE_NAMES) {
+      expectedTables[tableName].forEach((record, key) => {
+        if (!areRecordsEqual(record, shownTables[tableName].get(key))) upsert[tableName].push(record)
       })
-      expectedTable.forEach((record, key) => {
-        if (!areRecordsEqual(record, shownTable.get(key))) records.push(record)
-      })
-    })
-  }
-  return changes
+    }
+  })
+  return { remove, upsert }
 }
 
 function updateTables (previous, inputs) {
-  const releaseIds = findChangedReleaseIds(previous, inputs)
-  const shownByReleaseId = splitByRelease(previous.tables, releaseIds)
-  return applyChanges(previous.tables, findDifferences(shownByReleaseId, applyActionsByRelease(inputs, releaseIds)))
+  const expectedByReleaseId = applyActionsByRelease(inputs, findChangedReleaseIds(previous, inputs))
+  return applyChanges(previous.tables, findDifferences(previous.tables, expectedByReleaseId))
 }
 
 /** Returns `(collectionItems, wantItems, summaries, actions) → { collectionItems, wantItems, summaries }`. */

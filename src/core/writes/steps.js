@@ -1,5 +1,7 @@
 // Divides an action into steps. A step is the part that one request sends, and has the shape of an action.
 
+import { MAX_FIELD_VALUE_COUNT } from '@sleevecase/common/limits.js'
+
 import { hasChanges, hasFieldValue, omitEmptyChanges } from '#core/entities/assignments.js'
 import { findCopies } from '#core/entities/copies.js'
 
@@ -24,16 +26,21 @@ export function hasSeveralWrites (step) {
 }
 
 /** An add is sent without its values. */
-export function createNextStep ({ tables: { collectionItems }, action }) {
-  if (action.kind !== 'addCollection') return action
-  const { changes, ...step } = action
+function createAddStep ({ tables: { collectionItems }, action: { changes, ...step } }) {
   if (!step.draftId) return step
   // Another draft of the release may have added a copy since this one was planned.
   const copies = findCopies({ collectionItems, releaseId: step.releaseId })
   return { ...step, knownInstanceIds: copies.map(item => item.instanceId) }
 }
 
-/** Returns the CopyChanges of a new copy. A rating of 0 would clear that of the release's other copies. */
+export function createNextStep ({ tables, action }) {
+  if (action.kind === 'addCollection') return createAddStep({ tables, action })
+  const fieldValues = action.changes?.fieldValues ?? []
+  if (fieldValues.length <= MAX_FIELD_VALUE_COUNT) return action
+  return { ...action, changes: { fieldValues: fieldValues.slice(0, MAX_FIELD_VALUE_COUNT) } }
+}
+
+ copy. A rating of 0 would clear that of the release's other copies. */
 export function pickFilledValues ({ rating, fieldValues = [] }) {
   const filledValues = fieldValues.filter(({ value }) => value.trim() !== '')
   return omitEmptyChanges({ rating: rating || undefined, fieldValues: filledValues })

@@ -24,12 +24,11 @@ import { formatCount } from '#views/text/counts.js'
 import { joinParts } from '#views/text/labels.js'
 
 const SUMMARY_DURATION_MS = 12_000
-const MAX_FONT_SCALE = 1.5
 
 function TextButton ({ label, ...touchableProps }) {
   return (
     <Touchable aria-label={label} style={styles.button} {...touchableProps}>
-      <Text variant='button' color='accent' maxFontSizeMultiplier={MAX_FONT_SCALE}>{label}</Text>
+      <Text variant='button' color='accent'>{label}</Text>
     </Touchable>
   )
 }
@@ -43,12 +42,10 @@ function ProgressLine ({ progress, titleColor, style, children }) {
   return (
     <View testID='bulk-progress' style={[styles.line, style]}>
       <View accessible style={styles.texts}>
-        <Text variant='captionBold' color={titleColor} maxFontSizeMultiplier={MAX_FONT_SCALE}>{title}</Text>
-        {message !== '' && (
-          <Text variant='caption' color='textSecondary' maxFontSizeMultiplier={MAX_FONT_SCALE}>{message}</Text>
-        )}
+        <Text variant='captionBold' color={titleColor}>{title}</Text>
+        {message !== '' && <Text variant='caption' color='textSecondary'>{message}</Text>}
       </View>
-      {children}
+      <View style={styles.buttons}>{children}</View>
     </View>
   )
 }
@@ -64,7 +61,7 @@ function ActiveRun ({ progress }) {
   const stopRuns = () => dispatch(bulkActions.stopRuns())
   return (
     <StatusPanel style={styles.panel}>
-      <ProgressBar label='Changes sent' height={spacing.xxs} {...getProgressCounts(progress)} />
+      <ProgressBar label='Changes sent' height={spacing.xs} {...getProgressCounts(progress)} />
       <ProgressLine progress={progress}>
         <TextButton label='Stop' isDisabled={progress.status === 'stopping'} onPress={stopRuns} />
       </ProgressLine>
@@ -122,8 +119,16 @@ export function BulkProgress () {
 
 const styles = StyleSheet.create({
   panel: { gap: 0, padding: 0, borderWidth: 0 },
-  line: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.md, paddingRight: spacing.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs
+  },
   inactiveLine: { borderTopWidth: 1 },
-  texts: { flex: 1, paddingVertical: spacing.sm },
+  texts: { flexGrow: 1, flexBasis: '55%', paddingVertical: spacing.sm },
+  buttons: { flexDirection: 'row' },
   button: { justifyContent: 'center', paddingHorizontal: spacing.smd }
 })

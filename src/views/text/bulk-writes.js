@@ -1,9 +1,11 @@
 // Describes the progress of bulk writes.
 
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
+
 import { MAX_BULK_ACTION_COUNT } from '#core/writes/bulk-slice.js'
 
 import { formatCount, formatProgress, formatQuantity, formatRemainingTime } from './counts.js'
-import { getErrorMessage } from './error-messages.js'
+import { joinParts } from './labels.js'
 
 const WORDS_BY_OPERATION = {
   add: { noun: 'record', verb: 'add', progressive: 'Adding', participle: 'added' },
@@ -12,28 +14,37 @@ const WORDS_BY_OPERATION = {
   remove: { noun: 'record', verb: 'remove', progressive: 'Removing', participle: 'removed' },
   mixed: { noun: 'change', verb: 'save', progressive: 'Saving', participle: 'saved' }
 }
+const STOP_REASONS = {
+  storageFull: 'storage is full',
+  storageFailed: 'storage problem',
+  // The connection notice says so.
+  [ERROR_CODES.unauthorized]: ''
+}
+const LONG_RUN_SECONDS = 60
 
 export function getProgressCounts ({ savedCount, failedCount, remainingCount }) {
   return { count: savedCount + failedCount, totalCount: savedCount + failedCount + remainingCount }
 }
 
-function formatRemainder ({ remainingCount }, { noun, verb }) {
-  return `${formatQuantity(remainingCount, noun)} left to ${verb}`
+function formatRemainder ({ remainingCount }, { verb }) {
+  return `${formatCount(remainingCount)} left to ${verb}`
 }
 
 function describeRunning (progress, { progressive }) {
+  const { remainingSeconds } = progress
   const { count, totalCount } = getProgressCounts(progress)
+  const timeText = `${formatRemainingTime(remainingSeconds)} left`
   return {
     title: `${progressive} ${formatProgress({ count: count + 1, totalCount })}`,
-    message: `${formatRemainingTime(progress.remainingSeconds)} · keep app open`
+    message: joinParts([timeText, remainingSeconds >= LONG_RUN_SECONDS && 'keep app open'])
   }
 }
 
 function describeStopped (progress, words) {
   const { savedCount, errorCode } = progress
-  const state = savedCount > 0 ? `Stopped with ${formatCount(savedCount)} ${words.participle}` : 'Stopped'
-  const message = errorCode ? `${state}. ${getErrorMessage(errorCode)}` : state
-  return { title: formatRemainder(progress, words), message }
+  const savedText = savedCount > 0 && `${formatCount(savedCount)} ${words.participle}`
+  const detail = errorCode ? STOP_REASONS[errorCode] ?? 'several failed' : savedText
+  return { title: formatRemainder(progress, words), message: joinParts(['Stopped', detail]) }
 }
 
 function describeFinished ({ savedCount, failedCount, unchangedCount }, { noun, participle }) {

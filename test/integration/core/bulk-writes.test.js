@@ -3,6 +3,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { MAX_FIELD_VALUE_COUNT } from '@sleevecase/common/limits.js'
+
 import { selectCollectionItems, selectFailedActions, selectPendingActions } from '#core/entities/list-selectors.js'
 import { selectCurrentNotification } from '#core/notifications/selectors.js'
 import { writeActions } from '#core/writes/actions.js'
@@ -66,6 +68,17 @@ test('unchanged values cost no request, and a rating is sent once per release', 
   await runWrite(app, createEdit(3))
   assert.equal(catalogue.getRequests().length, 5)
   assertProgress(app, { status: 'finished', savedCount: 0, unchangedCount: 3 })
+  assertListsMatchCatalogue(context)
+})
+
+test('more field values than one request takes are sent in two', async t => {
+  const fieldIds = createIdRange(1, MAX_FIELD_VALUE_COUNT + 1)
+  const fields = fieldIds.map(id => ({ id, name: `Field ${id}`, type: 'textarea', position: id, lines: 1 }))
+  const context = await startBulkApp(t, { fields })
+  const { app } = context
+  const fieldValues = fieldIds.map(fieldId => ({ fieldId, value: 'text' }))
+  await runWrite(app, bulkActions.editCopies({ instanceIds: [101], changes: { folderId: 10, fieldValues } }))
+  assert.deepEqual([listWrites(app).length, app.select(selectCollectionItems).get(101).fieldValues], [2, fieldValues])
   assertListsMatchCatalogue(context)
 })
 

@@ -10,7 +10,7 @@ import { bulkActions } from '#core/writes/bulk-slice.js'
 import { selectUnsettledActions } from '#core/writes/selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { Button, ButtonRow } from '#views/components/button.jsx'
-import { Divider, FieldRow, Note, Section } from '#views/components/section.jsx'
+import { FieldRow, Note, Section } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
 import { useFailureToastDismissal } from '#views/hooks/use-failure-toast-dismissal.js'
 import { BulkProgress } from '#views/layouts/bulk-progress.jsx'
@@ -71,12 +71,7 @@ function GroupButtons ({ ids }) {
     { label: 'Dismiss all', onPress: confirmDismissal },
     { label: `Retry all ${formatCount(ids.length)}`, variant: 'primary', isDisabled: !canWrite, onPress: retryActions }
   ]
-  return (
-    <View style={styles.groupButtons}>
-      <ButtonRow buttons={buttons} />
-      <Divider />
-    </View>
-  )
+  return <ButtonRow buttons={buttons} />
 }
 
 function ActionGroup ({ title, actions }) {
