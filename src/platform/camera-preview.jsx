@@ -1,21 +1,16 @@
 // The back camera's preview with one scanning output. Each platform's BarcodeCamera supplies the output.
 
-import { useKeepAwake } from 'expo-keep-awake'
 import { useEffect, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { Camera } from 'react-native-vision-camera'
+
+import { KeepAwake } from './keep-awake.js'
 
 // 'back' is the wide lens, which on some phones cannot focus within 20 cm. Zoomed in, the phone is held further away.
 const INITIAL_ZOOM = 2
 
 /** Outlives the component, which unmounts while a result is shown. */
 let preferredZoom = INITIAL_ZOOM
-
-// A stack is scanned without a touch, and the camera does not stop the phone from locking.
-function KeepAwake () {
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
-  return null
-}
 
 // The zoom prop throws beside enableNativeZoomGesture. CameraX resets the zoom whenever the camera stops.
 function usePreferredZoom ({ cameraRef, isRunning }) {

@@ -7,6 +7,7 @@ import { selectFolders } from '#core/entities/list-selectors.js'
 import { selectItemsByIds } from '#core/lists/selection-edits.js'
 import { selectUnsentCount } from '#core/writes/bulk-selectors.js'
 import { MAX_BULK_ACTION_COUNT, bulkActions } from '#core/writes/bulk-slice.js'
+import { useBulkDispatch } from '#views/hooks/use-bulk-dispatch.js'
 import { BottomBar } from '#views/layouts/screen.jsx'
 import { PATHS } from '#views/navigation/paths.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
@@ -59,6 +60,7 @@ function selectLimitMessage (state, itemCount) {
 /** `itemIds` is an array of instance ids, or of release ids for the wantlist. `onDone` is called when a run starts. */
 export function SelectionActions ({ listType, itemIds, onDone }) {
   const store = useStore()
+  const dispatchBulkAction = useBulkDispatch()
   const { openScreen } = useAppNavigation()
   const { openSheet } = useSheet()
   const limitMessage = useSelector(state => selectLimitMessage(state, itemIds.length))
@@ -66,7 +68,7 @@ export function SelectionActions ({ listType, itemIds, onDone }) {
   const isCollection = listType === 'collection'
 
   function startRun (action) {
-    store.dispatch(action)
+    dispatchBulkAction(action)
     onDone()
   }
   function moveCopies (folderId) {

@@ -11,11 +11,13 @@ import { selectHasFolder } from '#core/folders/selectors.js'
 import { createChanges, createColumns, listEdits, measureEdits, selectItemsByIds } from '#core/lists/selection-edits.js'
 import { bulkActions } from '#core/writes/bulk-slice.js'
 import { SelectionField } from '#views/components/selection-field.jsx'
+import { useBulkDispatch } from '#views/hooks/use-bulk-dispatch.js'
 import { EditScreen } from '#views/layouts/edit-screen.jsx'
 import { describeLongRun, formatRecordCount } from '#views/text/selections.js'
 
 export function EditSelectionPage () {
   const store = useStore()
+  const dispatchBulkAction = useBulkDispatch()
   const { listType, itemIds, onSave } = useLocation().state
   const fields = useSelector(selectFields)
   const canWrite = useSelector(selectCanWrite)
@@ -32,8 +34,8 @@ export function EditSelectionPage () {
 
   function saveChanges () {
     const changes = createChanges(edits)
-    if (listType === 'wantlist') store.dispatch(bulkActions.editWants({ releaseIds: itemIds, changes }))
-    else store.dispatch(bulkActions.editCopies({ instanceIds: itemIds, changes }))
+    if (listType === 'wantlist') dispatchBulkAction(bulkActions.editWants({ releaseIds: itemIds, changes }))
+    else dispatchBulkAction(bulkActions.editCopies({ instanceIds: itemIds, changes }))
     onSave()
   }
   return (
