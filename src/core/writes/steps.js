@@ -40,7 +40,7 @@ export function createNextStep ({ tables, action }) {
   return { ...action, changes: { fieldValues: fieldValues.slice(0, MAX_FIELD_VALUE_COUNT) } }
 }
 
- copy. A rating of 0 would clear that of the release's other copies. */
+/** Returns the CopyChanges of a new copy. A rating of 0 would clear that of the release's other copies. */
 export function pickFilledValues ({ rating, fieldValues = [] }) {
   const filledValues = fieldValues.filter(({ value }) => value.trim() !== '')
   return omitEmptyChanges({ rating: rating || undefined, fieldValues: filledValues })
