@@ -7,7 +7,7 @@ const MAX_HTML_BYTE_COUNT = 50_000_000
 const POINTS_PER_INCH = 72
 
 /** `pageSize` is in points. The page runs no script and loads nothing. */
-export async function printToPdf ({ html, pageSize: { width, height } }) {
+async function printToPdf ({ html, pageSize: { width, height } }) {
   const browser = await chromium.launch(getLaunchOptions())
   try {
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true })

@@ -1,6 +1,6 @@
 // The rows of Settings that open the exports and the backup.
 
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectIsExporting } from '#core/export/selectors.js'
@@ -16,15 +16,14 @@ import { useSheet } from '#views/sheets/use-sheet.js'
 import { BackupSheet } from './backup-sheet.jsx'
 import { ExportSheet } from './export-sheet.jsx'
 
-function SheetRow ({ label, description, sheet }) {
+const DESCRIPTION = 'CSV files, an insurance report, and a backup of what Discogs doesn’t keep.'
+
+function SheetRow ({ label, sheet }) {
   const { openSheet } = useSheet()
   return (
-    <Touchable aria-label={label} accessibilityHint={description} style={styles.row} onPress={() => openSheet(sheet)}>
-      <View style={styles.labels}>
-        <Text variant='secondaryBold'>{label}</Text>
-        <Note>{description}</Note>
-      </View>
-      <Icon name='chevronRight' color='textSecondary' size={14} />
+    <Touchable style={styles.row} onPress={() => openSheet(sheet)}>
+      <Text style={styles.label}>{label}</Text>
+      <Icon name='chevronRight' size={14} />
     </Touchable>
   )
 }
@@ -32,20 +31,18 @@ function SheetRow ({ label, description, sheet }) {
 export function DataSection () {
   const { openScreen } = useAppNavigation()
   const isExporting = useSelector(selectIsExporting)
+  const exportSheet = <ExportSheet onOpenReport={() => openScreen(PATHS.report)} />
   return (
-    <Section title='Your data'>
-      <SheetRow
-        label='Export and share'
-        description={isExporting ? 'Preparing…' : 'CSV, wantlist, insurance report'}
-        sheet={<ExportSheet onOpenReport={() => openScreen(PATHS.report)} />}
-      />
+    <Section title='Your data' gap={0}>
+      <SheetRow label={isExporting ? 'Preparing the export…' : 'Export and share'} sheet={exportSheet} />
       <Divider />
-      <SheetRow label='Backup' description='Value history and target prices' sheet={<BackupSheet />} />
+      <SheetRow label='Backup' sheet={<BackupSheet />} />
+      <Note>{DESCRIPTION}</Note>
     </Section>
   )
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  labels: { flex: 1, gap: spacing.xxs }
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
+  label: { flex: 1 }
 })
