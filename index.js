@@ -16,6 +16,7 @@ import { deviceInfo } from '#platform/device-info.js'
 import { filePicker } from '#platform/file-picker.js'
 import { fileSharing } from '#platform/file-sharing.js'
 import { fileSystem } from '#platform/file-system.js'
+import { KeepAwake } from '#platform/keep-awake.js'
 import { extractPalette } from '#platform/palette.js'
 import { preferences } from '#platform/preferences.js'
 import { printer } from '#platform/printer.js'
@@ -53,6 +54,7 @@ const services = {
   authBrowser,
   clearAuthStorage,
   BarcodeCamera,
+  KeepAwake,
   cameraPermission: createCameraPermission(),
   purchases,
   diagnostics: createCrashReporter({ dsn: sentryDsn }),

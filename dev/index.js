@@ -46,6 +46,7 @@ const services = {
   authBrowser,
   clearAuthStorage,
   BarcodeCamera,
+  KeepAwake: () => null,
   cameraPermission,
   purchases,
   diagnostics,
