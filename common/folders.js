@@ -7,6 +7,8 @@ import { MAX_FOLDER_NAME_LENGTH } from './limits.js'
 const INVISIBLE_PATTERN = /[\u00ad\u200e\u200f\u202a-\u202e\u2060-\u2069]/g
 const VARIATION_SELECTOR_PATTERN = /\ufe0e|\ufe0f/g
 const SPACING_PATTERN = /[\s\p{Cc}\u200b]+/gu
+// Unicode normalization takes quadratic time in a run of combining marks: minutes for a 1 MB request body.
+const MAX_UNNORMALIZED_LENGTH = 1000
 
 /** Returns whether the folder is "All" or "Uncategorized", which can be neither renamed nor deleted. */
 export function isPermanentFolder (folderId) {
@@ -19,8 +21,8 @@ export function normalizeFolderName (text) {
 }
 
 /** The limit counts code points. */
-export function isFolderNameTooLong (name) {
-  return [...normalizeFolderName(name)].length > MAX_FOLDER_NAME_LENGTH
+export function isFolderNameTooLong (text) {
+  return text.length > MAX_UNNORMALIZED_LENGTH || [...normalizeFolderName(text)].length > MAX_FOLDER_NAME_LENGTH
 }
 
 /** Names that differ only in case, spacing, the style of quotation marks or emoji presentation have one key. */

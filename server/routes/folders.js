@@ -20,11 +20,13 @@ const FOLDER_ADDRESS_SCHEMAS = {
 }
 
 function parseName ({ body }) {
+  if (isFolderNameTooLong(body.name)) {
+    const message = `body/name must not have more than ${MAX_FOLDER_NAME_LENGTH} characters`
+    throw new ApiError(ERROR_CODES.limitExceeded, message)
+  }
   const name = normalizeFolderName(body.name)
   if (name === '') throw new ApiError(ERROR_CODES.invalidRequest, 'body/name must not be blank')
-  if (!isFolderNameTooLong(name)) return name
-  const message = `body/name must not have more than ${MAX_FOLDER_NAME_LENGTH} characters`
-  throw new ApiError(ERROR_CODES.limitExceeded, message)
+  return name
 }
 
 function parseFolderId ({ params: { id } }) {

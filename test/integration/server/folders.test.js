@@ -148,3 +148,10 @@ test('each refusal names its cause, and sends no write', async () => {
   assert.deepEqual(getMethods(), Array(5).fill('GET'))
   assert.equal((await createFolder(` ${'🎷'.repeat(MAX_FOLDER_NAME_LENGTH)} `)).status, 201)
 })
+
+test('a very long name is refused before its normalization, which takes quadratic time', async t => {
+  const { createFolder } = await addOwner()
+  const { mock: normalizeMock } = t.mock.method(String.prototype, 'normalize')
+  assertError(await createFolder('\u0301\u0323'.repeat(5000)), 422, 'limit_exceeded')
+  assert.equal(normalizeMock.callCount(), 0)
+})
