@@ -8,13 +8,6 @@ import { ApiError, assertPageExists } from '../shared/errors.js'
 import { createCacheEntries } from './cache-entries.js'
 import { createReadThroughCache } from './read-through-cache.js'
 
-/** Master ids and release ids are separate sequences, but a release is the main release of at most one master. */
-function removeDuplicates ({ items, previousItems }) {
-  const itemsByReleaseId = new Map(items.map(item => [item.releaseId, item]))
-  for (const { releaseId } of previousItems) itemsByReleaseId.delete(releaseId)
-  return [...itemsByReleaseId.values()]
-}
-
 export function createDiscographies ({ config, database, clock, client, discographyApi }) {
   const cache = createReadThroughCache({ config, clock, client, store: createCacheEntries({ database, clock }) })
 
@@ -49,18 +42,10 @@ export function createDiscographies ({ config, database, clock, client, discogra
     return { ...versionPage, master }
   }
 
-  async function getArtistReleases ({ context, artistId, page }) {
+  async function getArtistReleasePage ({ context, artistId, page }) {
     const fetchBody = () => discographyApi.fetchArtistReleasePage({ context, artistId, page })
     const { body } = await getEntry({ context, entryType: 'artistReleasePage', resourceId: artistId, page, fetchBody })
     return mapArtistReleasePage(body)
-  }
-
-  /** Rows are ordered by year, so a duplicate is looked for on its own page and on the previous one. */
-  async function getArtistReleasePage ({ context, artistId, page }) {
-    const previousPage = page > 1 ? await getArtistReleases({ context, artistId, page: page - 1 }) : null
-    if (previousPage?.hasMore === false) assertPageExists({ page, pageCount: page - 1 })
-    const { hasMore, items } = await getArtistReleases({ context, artistId, page })
-    return { page, hasMore, items: removeDuplicates({ items, previousItems: previousPage?.items ?? [] }) }
   }
 
   return { getVersionPage, getArtistReleasePage }

@@ -50,10 +50,15 @@ function mapArtistRelease (row) {
   }
 }
 
+/** A release is the main release of at most one master, so its id identifies both kinds of row. */
+function removeDuplicates (items) {
+  return [...new Map(items.map(item => [item.releaseId, item])).values()]
+}
+
 /** The catalogue lists the artist's own releases first, so they end at the first row with another role. */
-export function mapArtistReleasePage ({ pagination, releases: rows }) {
+export function mapArtistReleasePage ({ pagination: { page, pages: pageCount }, releases: rows }) {
   const otherRoleIndex = rows.findIndex(row => row.role !== OWN_RELEASE_ROLE)
   const hasOtherRole = otherRoleIndex !== -1
   const ownRows = hasOtherRole ? rows.slice(0, otherRoleIndex) : rows
-  return { hasMore: !hasOtherRole && pagination.page < pagination.pages, items: ownRows.map(mapArtistRelease) }
+  return { page, hasMore: !hasOtherRole && page < pageCount, items: removeDuplicates(ownRows.map(mapArtistRelease)) }
 }

@@ -2,10 +2,11 @@
 
 import { VERSION_SOURCES } from '../mirror/versions.js'
 import { createObjectSchema, ID, STRING } from '../shared/json-schema.js'
-import { COMPRESSION_OPTIONS, MIRROR_DATE } from './lookups.js'
-import { createListSchema, createPageSchema, MODEL_SCHEMAS, PAGE_NUMBER, PAGE_QUERY } from './schemas.js'
+import { COMPRESSION_OPTIONS } from './lookups.js'
+import {
+  createListSchema, createPageSchema, ID_PARAMS, MIRROR_DATE, MODEL_SCHEMAS, PAGE_NUMBER, PAGE_QUERY
+} from './schemas.js'
 
-const ID_PARAMS = createObjectSchema({ id: ID })
 const { id, title, artistCredit, year, detailCachedAt } = MODEL_SCHEMAS.Release.properties
 const SOURCE = { ...STRING, enum: Object.values(VERSION_SOURCES) }
 
@@ -47,6 +48,7 @@ export function registerDiscographyRoutes (app, { versions, discographies }) {
     schema: {
       operationId: 'getArtistReleasePage',
       summary: "Read a page of an artist's own releases, oldest first",
+      description: 'Pages are cached separately, so an entry can recur on another page.',
       params: ID_PARAMS,
       querystring: PAGE_QUERY,
       response: { 200: ARTIST_RELEASE_PAGE }

@@ -1,7 +1,7 @@
 // The health check. It needs no session and never calls the catalogue.
 
 import { createObjectSchema, STRING } from '../shared/json-schema.js'
-import { MIRROR_DATE } from './lookups.js'
+import { MIRROR_DATE } from './schemas.js'
 
 export function registerHealthRoute (app, { mirror }) {
   app.get('/health', {

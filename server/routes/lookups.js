@@ -1,13 +1,8 @@
 // The batch lookup routes. They answer from the cache and the mirror, and make no catalogue request.
 
 import { MAX_LOOKUP_ID_COUNT } from '@sleevecase/common/limits.js'
-import { COUNT, createArraySchema, createObjectSchema, ID, makeNullable, STRING } from '../shared/json-schema.js'
-import { getModelReference, MODEL_SCHEMAS } from './schemas.js'
-
-export const MIRROR_DATE = {
-  ...makeNullable(STRING),
-  description: 'The date of the imported dump as YYYY-MM-DD, or null without a mirror'
-}
+import { COUNT, createArraySchema, createObjectSchema, ID, STRING } from '../shared/json-schema.js'
+import { getModelReference, MIRROR_DATE, MODEL_SCHEMAS } from './schemas.js'
 
 const JSON_TYPE = 'application/json'
 // The default level takes 2.5 times as long for 11% fewer bytes, and each chunk costs a round trip to the thread pool.

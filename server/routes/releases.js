@@ -2,17 +2,14 @@
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { ApiError } from '../shared/errors.js'
-import { createObjectSchema, ID } from '../shared/json-schema.js'
-import { getModelReference } from './schemas.js'
-
-const RELEASE_PARAMS = createObjectSchema({ id: ID })
+import { getModelReference, ID_PARAMS } from './schemas.js'
 
 export function registerReleaseRoutes (app, { details, prices }) {
   app.get('/releases/:id', {
     schema: {
       operationId: 'getRelease',
       summary: 'Read the details of a release',
-      params: RELEASE_PARAMS,
+      params: ID_PARAMS,
       response: { 200: getModelReference('Release') }
     }
   }, async ({ params: { id: releaseId } }, reply) => {
@@ -25,7 +22,7 @@ export function registerReleaseRoutes (app, { details, prices }) {
     schema: {
       operationId: 'getPrice',
       summary: 'Read the lowest price and the suggestions; empty for a release that does not exist',
-      params: RELEASE_PARAMS,
+      params: ID_PARAMS,
       response: { 200: getModelReference('PriceInfo') }
     }
   }, (request, reply) => prices.getFreshRecord({ context: reply.createCallContext(), releaseId: request.params.id }))

@@ -13,6 +13,7 @@ const NULLABLE_STRING = makeNullable(STRING)
 const NULLABLE_INTEGER = makeNullable(INTEGER)
 const AMOUNT = makeNullable(NUMBER)
 
+export const ID_PARAMS = createObjectSchema({ id: ID })
 export const NOTES = { type: 'string', maxLength: MAX_NOTES_LENGTH }
 export const RATING = { ...COUNT, maximum: MAX_RATING, description: '0 means no rating' }
 export const PAGE_NUMBER = { ...ID, maximum: 100_000, default: 1 }
@@ -23,6 +24,10 @@ export const PRIORITY = {
   description: 'For bulk and background work, which leaves the reserved tokens to scans'
 }
 export const PRIORITY_QUERY = createObjectSchema({}, { priority: PRIORITY })
+export const MIRROR_DATE = {
+  ...NULLABLE_STRING,
+  description: 'The date of the imported dump as YYYY-MM-DD, or null without a mirror'
+}
 export const NO_CONTENT = { type: 'null', description: 'Done' }
 export const HTML_TYPE = 'text/html; charset=utf-8'
 export const HTML_PAGE = { description: 'A static page', content: { 'text/html': { schema: STRING } } }
