@@ -94,8 +94,8 @@ export function createSearchApi ({ client, mirror, clock }) {
     }
     const [firstQuery, secondQuery] = getBarcodeQueries(barcode)
     const rows = await fetchBarcodeRows({ ...search, digits: firstQuery })
-    // A UPC-A also finds the code with a leading zero, so that spelling is only a fallback.
-    const isSecondQueryRedundant = rows.length > 0 && secondQuery === `0${firstQuery}`
+    // A zero-padded spelling is only a fallback. A UPC-E and its expansion differ, so each can find other pressings.
+    const isSecondQueryRedundant = rows.length > 0 && secondQuery === barcode
     if (!secondQuery || isSecondQueryRedundant) return createSinglePage(rows)
     return createSinglePage([...rows, ...await fetchBarcodeRows({ ...search, digits: secondQuery })])
   }

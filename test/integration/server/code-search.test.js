@@ -19,7 +19,8 @@ const releases = [
   { id: 8, barcodes: [], labels: createLabels('SHVL 8040') },
   { id: 9, barcodes: [], labels: createLabels('SHVL 804') },
   { id: 10, barcodes: ['6 34457 71234 8'], isNewerThanDump: true },
-  { id: 11, barcodes: ['5021556300418'], isNewerThanDump: true }
+  { id: 11, barcodes: ['5021556300418'], isNewerThanDump: true },
+  { id: 12, barcodes: ['9638 5074'], isNewerThanDump: true }
 ]
 
 // The search timeout expires only when a test calls this.
@@ -99,7 +100,8 @@ test('GET /search refuses no criterion, two criteria and an invalid one', async 
 test('scanning, adding and grading a CD costs 5 requests, with and without a mirror match', async () => {
   const fieldValues = [1, 2].map(fieldId => ({ fieldId, value: 'Mint (M)' }))
   const { sendRequest } = await backend.signIn(account)
-  for (const [barcode, releaseId] of [['656605214320', 6], ['634457712348', 10], ['5021556300418', 11]]) {
+  const scans = [['656605214320', 6], ['634457712348', 10], ['5021556300418', 11], ['96385074', 12]]
+  for (const [barcode, releaseId] of scans) {
     catalogue.clearRequests()
     assert.deepEqual(getIds(await sendRequest('GET', `/barcode/${barcode}?priority=list`)), [releaseId])
     const add = { body: { releaseId, folderId: 1 }, headers: { 'idempotency-key': barcode } }

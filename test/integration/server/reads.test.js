@@ -158,7 +158,7 @@ test('GET /barcode lists each release that carries the code once, with at most 2
     ['0012345678905', [2001, 2002], 1],
     ['04252614', [2003], 2],
     ['5012093551029', [2004], 1],
-    ['96385074', [2005], 2],
+    ['96385074', [2005], 1],
     ['000000000017', [], 2]
   ]) {
     catalogue.clearRequests()
