@@ -12,7 +12,7 @@ import { getDate } from './shared/clock.js'
 const RESULT_RETENTION_MS = 14 * DAY_MS
 const DETAIL_RETENTION_MS = DETAIL_MAX_AGE_MS + RESULT_RETENTION_MS
 const PRICE_RETENTION_MS = OWNED_PRICE_MAX_AGE_MS + RESULT_RETENTION_MS
-const COMPLETED_ADD_RETENTION_MS = 90 * DAY_MS
+const RESOLVED_ADD_RETENTION_MS = 90 * DAY_MS
 const SESSION_PRUNING_INTERVAL_MS = 60_000
 
 /** Leaves locked rows to the next cycle, because waiting for one while holding others can deadlock. */
@@ -31,8 +31,8 @@ const PRUNING_RULES = [
       OR (encrypted_credentials IS NULL AND NOT EXISTS (SELECT FROM add_requests WHERE account_id = accounts.id))`)
   },
   {
-    maxAgeMs: COMPLETED_ADD_RETENTION_MS,
-    sql: createDeleteSql('add_requests', 'instance_id IS NOT NULL AND created_at <= $1')
+    maxAgeMs: RESOLVED_ADD_RETENTION_MS,
+    sql: createDeleteSql('add_requests', 'unresolved_at IS NULL AND created_at <= $1')
   },
   { maxAgeMs: RESULT_RETENTION_MS, sql: createDeleteSql('prefetch_jobs', 'finished_at <= $1') },
   {

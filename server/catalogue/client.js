@@ -9,7 +9,7 @@ import {
   OutageError, parseCredentials, parseJsonResponse, parseRateLimitHeaders, SellerSettingsError
 } from './responses.js'
 
-// A call starts only when this much time remains before the context's deadline.
+// The wait for tokens ends while this much time remains for the last call that they cover.
 const MIN_CALL_DURATION_MS = 3000
 const TYPICAL_CALL_DURATION_MS = 500
 const MAX_RATE_LIMITED_ATTEMPT_COUNT = 3

@@ -1,7 +1,7 @@
 // The token bucket's shared state. A spent token returns only after the whole window, so no window exceeds the limit.
 
 import { isPrefetchPriority, PRIORITIES, WINDOW_MARGIN_MS, WINDOW_MS } from './policy.js'
-import { addUsage, createUsage } from './usage.js'
+import { addUsage, createUsage, removeExpiredListCalls } from './usage.js'
 
 // Tokens of one caller, priority and second share an entry, which bounds the state's size at any limit.
 const ENTRY_DURATION_MS = 1000
@@ -37,8 +37,9 @@ function getTimeBelowCount ({ spentEntries }, tokenCount) {
   return blockingEntry ? getReturnTime(blockingEntry) : 0
 }
 
-export function removeReturnedTokens (state, nowMs) {
+export function removeExpiredEntries (state, nowMs) {
   state.spentEntries = state.spentEntries.filter(entry => entry.count > 0 && getReturnTime(entry) > nowMs)
+  state.usage = removeExpiredListCalls(state.usage, nowMs)
 }
 
 export function countSpentTokens (state, matchesEntry) {

@@ -23,7 +23,7 @@ export const JOB_CLASSES = Object.freeze([PRIORITIES.missing, PRIORITIES.refresh
 
 // These ratios hold while both sides have calls waiting.
 export const MISSING_TOKENS_PER_REFRESH = 4
-export const PREFETCH_TOKENS_PER_BULK_PAGE = 2
+export const PREFETCH_TOKENS_PER_BULK_TURN = 2
 
 const RESERVE_SHARE = 8 / 60
 const BURST_SHARE = 40 / 60
@@ -50,7 +50,7 @@ export function createPolicy ({ requestsPerMinute }) {
     backgroundLimit,
     burstLimit: Math.round(requestsPerMinute * BURST_SHARE),
     accountInteractiveLimit: Math.ceil(requestsPerMinute / 2),
-    accountPageLimit: requestsPerMinute,
+    accountListLimit: requestsPerMinute,
     anonymousLimit,
     anonymousBurstLimit,
     // After a burst, the remaining tokens last for the whole window, so a new caller never finds them all spent.

@@ -1,9 +1,9 @@
 // Decides which waiting calls get a token.
 // Every process ranks the waiters of all processes alike and serves only its own.
 
-import { countSpentTokens, getReadyTime, removeReturnedTokens, spendTokens } from './bucket-state.js'
-import { isPrefetchPriority, MISSING_TOKENS_PER_REFRESH, PREFETCH_TOKENS_PER_BULK_PAGE, PRIORITIES } from './policy.js'
-import { countRecentPages } from './usage.js'
+import { countSpentTokens, getReadyTime, removeExpiredEntries, spendTokens } from './bucket-state.js'
+import { isPrefetchPriority, MISSING_TOKENS_PER_REFRESH, PREFETCH_TOKENS_PER_BULK_TURN, PRIORITIES } from './policy.js'
+import { countRecentListCalls } from './usage.js'
 
 const HEARTBEAT_INTERVAL_MS = 1250
 // The waiters of a process that was killed stop counting after this time.
@@ -11,23 +11,23 @@ const WAITER_EXPIRY_MS = 2 * HEARTBEAT_INTERVAL_MS
 
 /**
  * An account past its interactive limit is scheduled like a list page, so it cannot drain the reserve.
- * An account past its page limit has to share with prefetch.
+ * An account past its list limit has to share with prefetch.
  */
-function getEffectivePriority ({ state, policy, waiter: { callerId, priority }, isPrefetchActive, nowMs }) {
+function getEffectivePriority ({ state, policy, waiter: { callerId, priority }, isPrefetchActive }) {
   const { interactive, list, bulk } = PRIORITIES
   const isOwnInteractiveEntry = entry => entry.callerId === callerId && entry.priority === interactive
   const isPastInteractiveLimit = priority === interactive &&
     countSpentTokens(state, isOwnInteractiveEntry) >= policy.accountInteractiveLimit
   if (priority !== list && !isPastInteractiveLimit) return priority
-  const isPastPageLimit = countRecentPages({ usage: state.usage, callerId, nowMs }) >= policy.accountPageLimit
-  return isPastPageLimit && isPrefetchActive ? bulk : list
+  const isPastListLimit = countRecentListCalls(state.usage, callerId) >= policy.accountListLimit
+  return isPastListLimit && isPrefetchActive ? bulk : list
 }
 
 /** Returns the priorities in the order of their claim to the next token. A side that is owed its share comes first. */
 function getPriorityOrder ({ state, policy }) {
   const { interactive, anonymous, list, bulk, missing, refresh } = PRIORITIES
   const isRefreshOwed = state.usage.missingRunLength >= MISSING_TOKENS_PER_REFRESH
-  const isBulkOwed = state.usage.prefetchRunLength >= PREFETCH_TOKENS_PER_BULK_PAGE
+  const isBulkOwed = state.usage.prefetchRunLength >= PREFETCH_TOKENS_PER_BULK_TURN
   const isPrefetchOwed = countSpentTokens(state, entry => isPrefetchPriority(entry.priority)) < policy.prefetchMinimum
   const prefetchOrder = isRefreshOwed ? [refresh, missing] : [missing, refresh]
   const sharedOrder = isBulkOwed ? [bulk, ...prefetchOrder] : [...prefetchOrder, bulk]
@@ -51,12 +51,12 @@ function addReadyTimes ({ state, policy, candidates }) {
 }
 
 /** Orders by priority, then by the caller that was served longest ago or has the fewest waiters, then by arrival. */
-function rankWaiters ({ state, policy, waiters, nowMs }) {
+function rankWaiters ({ state, policy, waiters }) {
   const priorityOrder = getPriorityOrder({ state, policy })
   const isPrefetchActive = [...waiters, ...state.spentEntries].some(({ priority }) => isPrefetchPriority(priority))
   const waiterCounts = countWaitersByCaller(waiters)
   const candidates = waiters.map(waiter => {
-    const priority = getEffectivePriority({ state, policy, waiter, isPrefetchActive, nowMs })
+    const priority = getEffectivePriority({ state, policy, waiter, isPrefetchActive })
     const isOwnEntry = entry => entry.callerId === waiter.callerId && entry.priority === priority
     const lastServedAtMs = state.spentEntries.findLast(isOwnEntry)?.spentAtMs ?? 0
     return { waiter, priority, lastServedAtMs }
@@ -79,12 +79,12 @@ function shouldKeepWaiting ({ state, policy, candidate: { waiter, priority }, no
  * `rejections` cannot be served by their deadline. `nextRunAtMs` is null without waiters.
  */
 export function scheduleWaiters ({ state, policy, processId, localWaiters, nowMs }) {
-  removeReturnedTokens(state, nowMs)
+  removeExpiredEntries(state, nowMs)
   const remoteWaiters = state.waiters.filter(waiter => waiter.processId !== processId && waiter.expiresAtMs > nowMs)
   // The projection also spends the tokens that other processes are about to take.
   const projectedState = { ...state, spentEntries: state.spentEntries.map(entry => ({ ...entry })) }
   const grants = []
-  let candidates = rankWaiters({ state: projectedState, policy, waiters: [...remoteWaiters, ...localWaiters], nowMs })
+  let candidates = rankWaiters({ state: projectedState, policy, waiters: [...remoteWaiters, ...localWaiters] })
 
   while (true) {
     const next = candidates.find(candidate => candidate.readyAtMs <= nowMs)
@@ -97,7 +97,7 @@ export function scheduleWaiters ({ state, policy, processId, localWaiters, nowMs
       grants.push({ waiter: next.waiter, tokens })
     }
     const waiters = candidates.filter(candidate => candidate !== next).map(candidate => candidate.waiter)
-    candidates = rankWaiters({ state: projectedState, policy, waiters, nowMs })
+    candidates = rankWaiters({ state: projectedState, policy, waiters })
   }
 
   const unserved = candidates.filter(({ waiter }) => waiter.processId === processId)

@@ -5,11 +5,14 @@ import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { createBackgroundLoop } from '../shared/background-loop.js'
 import { ApiError } from '../shared/errors.js'
 import {
-  addSpentToken, createBucketState, refundSpentToken, removeReturnedTokens, removeSpentToken
+  addSpentToken, createBucketState, refundSpentToken, removeExpiredEntries, removeSpentToken
 } from './bucket-state.js'
 import { PRIORITIES, WINDOW_MARGIN_MS, WINDOW_MS } from './policy.js'
 import { scheduleWaiters } from './scheduler.js'
 import { getPrefetchTokensPerMs } from './usage.js'
+
+// A cycle removes expired account ids and address pseudonyms from the state, so one runs also without calls.
+const IDLE_CYCLE_INTERVAL_MS = WINDOW_MS
 
 // The condition lets the index skip the row's dead versions.
 const READ_STATE_SQL = 'SELECT version, state FROM token_bucket WHERE is_singleton'
@@ -73,10 +76,10 @@ export function createTokenBucket ({ database, clock, policy }) {
       }
       const nowMs = getBucketTime()
       for (const { waiter, readyAtMs } of rejections) rejectWaiter(waiter, createBusyError(readyAtMs - nowMs))
-      return nextRunAtMs === null ? null : Math.max(Math.ceil(nextRunAtMs - nowMs), 0)
+      return nextRunAtMs === null ? IDLE_CYCLE_INTERVAL_MS : Math.max(Math.ceil(nextRunAtMs - nowMs), 0)
     } catch (error) {
       for (const waiter of waiters) rejectWaiter(waiter, error)
-      return null
+      return IDLE_CYCLE_INTERVAL_MS
     }
   }
 
@@ -144,7 +147,7 @@ export function createTokenBucket ({ database, clock, policy }) {
   async function readUsage () {
     const { state } = await readState()
     const nowMs = getBucketTime()
-    removeReturnedTokens(state, nowMs)
+    removeExpiredEntries(state, nowMs)
     const hasBulkTokens = state.spentEntries.some(entry => entry.priority === PRIORITIES.bulk)
     const prefetchTokensPerMs = getPrefetchTokensPerMs({ usage: state.usage, policy, nowMs, hasBulkTokens })
     return { totalCounts: state.usage.totalCounts, prefetchTokensPerMs }

@@ -1,20 +1,20 @@
 // The part of the bucket's state that outlasts a window. A Usage is replaced and never changed.
 
-import { isPrefetchPriority, PREFETCH_TOKENS_PER_BULK_PAGE, PRIORITIES, WINDOW_MS } from './policy.js'
+import { isPrefetchPriority, PREFETCH_TOKENS_PER_BULK_TURN, PRIORITIES, WINDOW_MS } from './policy.js'
 
 /**
  * @typedef {object} Usage
  * @property {Object<string, number>} totalCounts The tokens that each priority has ever spent.
- * @property {{ callerId: number, startMs: number, count: number }[]} pageEntries List pages by caller and minute.
+ * @property {{ callerId: number, startMs: number, count: number }[]} pageEntries List calls by caller and minute.
  * @property {{ tokensPerMs: number, atMs: number }} foregroundAverage A moving average of all calls but prefetch.
  * @property {number} missingRunLength The tokens of missing jobs since the last token of a refresh.
- * @property {number} prefetchRunLength The tokens of all jobs since the last token of a bulk page.
+ * @property {number} prefetchRunLength The tokens of all jobs since the last bulk token.
  */
 
-const PAGE_HISTORY_MS = 10 * WINDOW_MS
+const LIST_HISTORY_MS = 10 * WINDOW_MS
 // Long enough to smooth out single syncs, and short enough to follow the time of day.
 const AVERAGE_TIME_CONSTANT_MS = 30 * WINDOW_MS
-const PREFETCH_SHARE_WITH_BULK = PREFETCH_TOKENS_PER_BULK_PAGE / (PREFETCH_TOKENS_PER_BULK_PAGE + 1)
+const PREFETCH_SHARE_WITH_BULK = PREFETCH_TOKENS_PER_BULK_TURN / (PREFETCH_TOKENS_PER_BULK_TURN + 1)
 
 export function createUsage () {
   return {
@@ -26,13 +26,13 @@ export function createUsage () {
   }
 }
 
-function getRecentPageEntries ({ pageEntries }, nowMs) {
-  return pageEntries.filter(entry => entry.startMs + WINDOW_MS + PAGE_HISTORY_MS > nowMs)
+export function removeExpiredListCalls (usage, nowMs) {
+  const pageEntries = usage.pageEntries.filter(entry => entry.startMs + WINDOW_MS + LIST_HISTORY_MS > nowMs)
+  return { ...usage, pageEntries }
 }
 
-export function countRecentPages ({ usage, callerId, nowMs }) {
-  const callerEntries = getRecentPageEntries(usage, nowMs).filter(entry => entry.callerId === callerId)
-  return callerEntries.reduce((sum, entry) => sum + entry.count, 0)
+export function countRecentListCalls ({ pageEntries }, callerId) {
+  return pageEntries.reduce((sum, entry) => entry.callerId === callerId ? sum + entry.count : sum, 0)
 }
 
 function getForegroundTokensPerMs ({ foregroundAverage: { tokensPerMs, atMs } }, nowMs) {
@@ -49,12 +49,11 @@ export function getPrefetchTokensPerMs ({ usage, policy, nowMs, hasBulkTokens })
   return Math.max(Math.min(remainingTokensPerMs, maxTokensPerMs), policy.prefetchMinimum / WINDOW_MS)
 }
 
-function updatePageEntries ({ usage, token: { callerId, priority, spentAtMs }, count }) {
-  const entries = getRecentPageEntries(usage, spentAtMs)
-  if (priority !== PRIORITIES.list && priority !== PRIORITIES.bulk) return entries
+function updatePageEntries ({ usage: { pageEntries }, token: { callerId, priority, spentAtMs }, count }) {
+  if (priority !== PRIORITIES.list && priority !== PRIORITIES.bulk) return pageEntries
   const startMs = spentAtMs - spentAtMs % WINDOW_MS
-  const currentEntry = entries.find(entry => entry.callerId === callerId && entry.startMs === startMs)
-  const otherEntries = entries.filter(entry => entry !== currentEntry)
+  const currentEntry = pageEntries.find(entry => entry.callerId === callerId && entry.startMs === startMs)
+  const otherEntries = pageEntries.filter(entry => entry !== currentEntry)
   return [...otherEntries, { callerId, startMs, count: (currentEntry?.count ?? 0) + count }]
 }
 

@@ -2,7 +2,7 @@
 
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { HOUR_MS } from '@sleevecase/common/cache-ages.js'
+import { DAY_MS, HOUR_MS } from '@sleevecase/common/cache-ages.js'
 import { createRequestFunction } from '#test/support/backend.js'
 import { waitUntil } from '#test/support/wait-until.js'
 import { startFixture } from './support/fixture.js'
@@ -11,7 +11,7 @@ import { startServerProcess } from './support/server-process.js'
 
 const CATALOGUE_TIMEOUT_MS = 10_000
 const environment = { CATALOGUE_TIMEOUT_MS }
-const { backend, catalogue, clock, addUser, advanceClock } = await startFixture({ environment })
+const { backend, catalogue, clock, addUser, advanceClock, pruneAfter } = await startFixture({ environment })
 
 async function addOwner () {
   const user = await addUser({
@@ -207,4 +207,17 @@ test('an add of an unknown release, to "All" or without a key is refused', async
   assertError(await addCopy(user, { folderId: 0 }), 400, 'invalid_request')
   const keylessResponse = await user.sendRequest('POST', '/collection', { body: { releaseId: 7, folderId: 1 } })
   assertError(keylessResponse, 400, 'invalid_request')
+})
+
+test('after 90 days, pruning keeps only the keys whose outcome is unknown', async () => {
+  const user = await addOwner()
+  await addCopy(user, { key: 'applied-key' })
+  await addCopy(user, { key: 'rejected-key', folderId: 99 })
+  await addCopyWithFault(user, 'serverError')
+  for (const expectedKeys of [['applied-key', 'first-key', 'rejected-key'], ['first-key']]) {
+    await user.sendRequest('GET', '/me')
+    await pruneAfter(45 * DAY_MS)
+    const rows = await backend.query('SELECT idempotency_key AS key FROM add_requests ORDER BY 1')
+    assert.deepEqual(rows.map(row => row.key), expectedKeys)
+  }
 })
