@@ -8,10 +8,11 @@ import { readLiveSettings } from './settings.js'
 
 function addContractTest (session) {
   const interruption = new AbortController()
-  process.on('SIGINT', () => {
+  function interruptSuite () {
     console.error('Stopping after this check, and removing what the suite added.')
     interruption.abort(new Error('The suite was interrupted'))
-  })
+  }
+  for (const signalName of ['SIGINT', 'SIGTERM']) process.on(signalName, interruptSuite)
 
   test(`Discogs behaves as assumed for ${session.profile.username}`, testContext => {
     const reportCheck = (title, runCheck) => testContext.test(title, async checkContext => {

@@ -155,7 +155,7 @@ test('without credentials, the command names the missing variables and sends no 
   assert.deepEqual(getLimitedRequests(catalogue), [])
 })
 
-test('the authorization command checks a denial, and prints a token that opens a session', async t => {
+test('the authorization command checks a denial and two callbacks, and prints a working token', async t => {
   const { catalogue } = await startCatalogue(t)
   const environment = { ...catalogue.getBackendEnvironment(), CATALOGUE_REQUESTS_PER_MINUTE: 60_000 }
   const command = runScript({ path: '#test/live/authorize.js', environment })
@@ -165,7 +165,7 @@ test('the authorization command checks a denial, and prints a token that opens a
     if (decision) command.child.stdin.write(`${answerPage({ authorizeUrl, username: 'collector' })}\n`)
   })
   const { stdout } = await command
-  assert.match(stdout, /The denial is as assumed/)
+  assert.match(stdout, /Passed: .*\/unregistered-callback\nPassed: a denial[^]*Passed: .*\/auth\/callback\n/)
   const accountVariables = Object.fromEntries(stdout.match(/LIVE_\w+=\w+/g).map(assignment => assignment.split('=')))
   const { profile } = await openSession(readLiveSettings({ ...environment, ...accountVariables }))
   assert.equal(profile.username, 'collector')
