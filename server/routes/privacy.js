@@ -6,7 +6,7 @@ import { HTML_PAGE, HTML_TYPE } from './schemas.js'
 
 const POLICY_URL = new URL('../../docs/privacy.md', import.meta.url)
 
-// The colours are those of the app's themes.
+// The colours are those of the app's themes. With large text, the cells of a row wrap instead of breaking their words.
 const STYLE_SHEET = `
   :root { --surface: #f7f7f4; --text: #23211d; --secondary: #5f5a54; --border: #d6cfc3; --accent: #c22e15 }
   @media (prefers-color-scheme: dark) {
@@ -23,8 +23,9 @@ const STYLE_SHEET = `
   a { color: var(--accent) }
   ul, ol { padding-left: 24px }
   table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 0.8125rem }
-  th, td { padding: 8px; border: 1px solid var(--border); text-align: left; vertical-align: top }
-  th { color: var(--secondary); font-weight: normal }`
+  tr { display: flex; flex-wrap: wrap; gap: 4px 16px; padding: 8px 0; border-bottom: 1px solid var(--border) }
+  th, td { flex: 1 1 8rem; padding: 0; font-weight: normal; text-align: left }
+  th + th, td + td { color: var(--secondary) }`
 
 function renderPolicyPage () {
   return `<!doctype html>
