@@ -6,13 +6,16 @@ import { createBackoff } from './backoff.js'
 import { JOB_LEASE_MS } from './jobs.js'
 import { createRetries } from './retries.js'
 
-const POLL_INTERVAL_MS = 1000
+// Queuing starts the workers at once. A poll finds the rest, such as due retries and the jobs of other processes.
+const TOKEN_INTERVALS_PER_POLL = 5
+const MIN_POLL_INTERVAL_MS = 1000
 const JOB_DEADLINE_MS = JOB_LEASE_MS - 5000
 const MIN_CONCURRENCY = 3
 const MAX_CONCURRENCY = 8
 
 export function createPrefetchWorkers ({ clock, logger, policy, prefetchJobs, recordCaches, profileApi, jobClass }) {
   const concurrency = Math.min(Math.max(Math.ceil(1000 / policy.spacingMs), MIN_CONCURRENCY), MAX_CONCURRENCY)
+  const pollIntervalMs = Math.max(TOKEN_INTERVALS_PER_POLL * policy.tokenIntervalMs, MIN_POLL_INTERVAL_MS)
   const activeRuns = new Set()
   const stopController = new AbortController()
   const { signal } = stopController
@@ -49,7 +52,7 @@ export function createPrefetchWorkers ({ clock, logger, policy, prefetchJobs, re
       const pauseMs = backoff.getRemainingMs()
       if (pauseMs > 0) return pauseMs
       const job = await prefetchJobs.leaseJob(jobClass).catch(logError)
-      if (!job) return POLL_INTERVAL_MS
+      if (!job) return pollIntervalMs
       const activeRun = runJob(job).catch(logError).finally(() => {
         activeRuns.delete(activeRun)
         loop.requestCycle()

@@ -42,7 +42,8 @@ test('finished and failed jobs deliver their results, and a stored cursor contin
 })
 
 test('pending jobs call the catalogue with the stored credentials', async t => {
-  const { catalogueRequests } = await openFormat1Database(t, AFTER_PAUSE)
+  const environment = { CATALOGUE_REQUESTS_PER_MINUTE: 1200 }
+  const { catalogueRequests } = await openFormat1Database(t, { ...AFTER_PAUSE, environment })
   for (const path of ['/releases/106', '/releases/107', '/marketplace/stats/104', '/marketplace/stats/106']) {
     const findRequest = () => catalogueRequests.find(entry => entry.path === path)
     const { authorization } = await waitUntil(findRequest, { description: path })

@@ -3,7 +3,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
-import { createRange, enqueueJobs } from './support/requests.js'
+import { createRange, enqueueJobs, readResults } from './support/requests.js'
 import { MINUTE_MS, runSimulation } from './support/simulation.js'
 
 // The first sign-in pauses refreshes for about this long.
@@ -17,10 +17,6 @@ async function startPrefetch ({ addUser, jobCount, hasSellerSettings, ...batch }
   const user = await addUser(account)
   await enqueueJobs({ ...user, ...batch, releaseIds })
   return { ...user, releaseIds }
-}
-
-async function readResults ({ sendRequest }) {
-  return (await sendRequest('GET', '/prefetch/results')).body
 }
 
 async function readPagesUntil ({ clock, advanceTime, sendRequest, endMs }) {

@@ -71,7 +71,8 @@ test('re-queuing pending jobs from both lists changes neither their order nor th
       const batch = { ...await addUser(createAccount({ collection: releaseIds })), releaseIds }
       catalogue.addFault({ type: 'serverError', path: /releases\/5$/ })
       await enqueueJobs(batch)
-      for (const listType of Array(10).fill(['wantlist', 'collection']).flat()) {
+      // These 120 s end between the third attempt and the fourth.
+      for (const listType of Array(12).fill(['wantlist', 'collection']).flat()) {
         await advanceTime(5000)
         if (isRequeued) await enqueueJobs({ ...batch, listType, releaseIds: releaseIds.toReversed() })
       }

@@ -3,6 +3,8 @@
 import pLimit from 'p-limit'
 
 const APP_CONCURRENCY = 2
+// No divisor of the rate limit's window, so that the scans meet every phase of it.
+const SCAN_INTERVAL_MS = 21_300
 
 /** Returns a request function that waits for Retry-After and repeats after a 429. */
 export function addRetries ({ sendRequest, advanceTime }) {
@@ -24,4 +26,18 @@ export async function editCopies ({ sendRequest, advanceTime, copies, changes, c
     const { status } = await sendWithRetries('PATCH', path, { body: changes })
     return status
   })
+}
+
+/** Looks up `barcode` at intervals until `task` settles. Resolves to `{ itemCount, durationMs }` of each. */
+export async function runScansDuring ({ task, sendRequest, barcode, clock, advanceTime }) {
+  const taskEnd = new AbortController()
+  Promise.allSettled([task]).then(() => taskEnd.abort())
+  const scans = []
+  while (!taskEnd.signal.aborted) {
+    const startMs = clock.now()
+    const { body: { itemCount } } = await sendRequest('GET', `/barcode/${barcode}`)
+    scans.push({ itemCount, durationMs: clock.now() - startMs })
+    await advanceTime(SCAN_INTERVAL_MS)
+  }
+  return scans
 }

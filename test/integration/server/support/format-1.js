@@ -22,10 +22,10 @@ async function refuseConnection () {
 
 /**
  * The clock starts `elapsedMs` after the dump. `fetchResponse()` replaces the catalogue. `setupSql` runs
- * before the migrations.
+ * before the migrations, and `environment` overrides configuration variables.
  */
 export async function openFormat1Database (testContext, options = {}) {
-  const { elapsedMs = 0, fetchResponse = refuseConnection, setupSql = '' } = options
+  const { elapsedMs = 0, fetchResponse = refuseConnection, setupSql = '', environment } = options
   const { databaseUrl, drop } = await createTestDatabase()
   const pool = createPool({ databaseUrl, databasePoolSize: 1 })
   await pool.query(readFixtureFile('server.sql') + setupSql).finally(() => pool.end())
@@ -40,7 +40,8 @@ export async function openFormat1Database (testContext, options = {}) {
     LOG_LEVEL: 'error',
     CATALOGUE_API_URL: 'http://catalogue.invalid',
     CATALOGUE_CONSUMER_KEY: 'key',
-    CATALOGUE_CONSUMER_SECRET: 'secret'
+    CATALOGUE_CONSUMER_SECRET: 'secret',
+    ...environment
   })
   const catalogueRequests = []
 

@@ -26,6 +26,10 @@ export async function enqueueJobs ({ sendRequest, listType = 'collection', resou
   return response.body.pendingCount
 }
 
+export async function readResults ({ sendRequest }) {
+  return (await sendRequest('GET', '/prefetch/results')).body
+}
+
 /** Reads prefetch results until no job is pending. */
 export async function collectResults ({ sendRequest, cursor }) {
   const items = []
