@@ -9,27 +9,27 @@ export const ERROR_CODES = Object.freeze({
   unauthorized: 'unauthorized',
   /** 403: the catalogue refused the call although the token is valid. */
   forbidden: 'forbidden',
-  /** 404 */
+  /** 404: no such route, release, master, artist, folder, copy, want or page. */
   notFound: 'not_found',
-  /** 409: another folder has the name, ignoring case and spacing. */
+  /** 409: another folder has the name, ignoring case, spacing and the style of quotation marks. */
   folderNameTaken: 'folder_name_taken',
   /** 409: only an empty folder can be deleted. */
   folderNotEmpty: 'folder_not_empty',
-  /** 413 or 422: the input exceeds a value in limits.js. */
+  /** 422, or 413 for a body: the input exceeds a value in limits.js, or ACCOUNT_MAX_PENDING_JOBS. */
   limitExceeded: 'limit_exceeded',
-  /** 422: the catalogue rejected a folder or a field value. */
+  /** 422: the catalogue answered 400 or 422, as to an unknown target folder or an invalid field value. */
   catalogueRejected: 'catalogue_rejected',
   /** 429: the catalogue answered 429, or the client exceeded the backend's own limit. Counts as a retry. */
   rateLimited: 'rate_limited',
-  /** 429: the token bucket had no token before the request deadline. During a sync this is a wait, not a retry. */
+  /** 429: no token came before the deadline, or another add of the release is unresolved. A wait, not a retry. */
   catalogueBusy: 'catalogue_busy',
-  /** 502: the catalogue answered 5xx or an invalid body, or closed the connection. */
+  /** 502: the catalogue answered 5xx or an invalid body, or closed the connection, or a write is still unresolved. */
   catalogueUnavailable: 'catalogue_unavailable',
-  /** 504 */
+  /** 504: the catalogue did not answer in time, or another write of the account held its lock for too long. */
   catalogueTimeout: 'catalogue_timeout',
   /** 503: PostgreSQL does not answer. */
   databaseUnavailable: 'database_unavailable',
-  /** 500 */
+  /** 500: an unexpected exception, which the backend logs. */
   internalError: 'internal_error'
 })
 

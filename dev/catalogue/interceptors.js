@@ -40,10 +40,12 @@ export function createInterceptors ({ lateWrites }) {
     return addInterceptor({ kind, ...options }, context => FAULT_HANDLERS[type]({ ...context, lateWrites }, options))
   }
 
+  /** Awaits `onRequest(logEntry)` before the route runs. */
   function beforeRequest (matcher, onRequest) {
     return addInterceptor(matcher, ({ request }) => onRequest(request.logEntry))
   }
 
+  /** Runs the route, resolves `received`, and sends the reply only after `release()`. */
   function holdReply (matcher) {
     const receipt = createDeferred()
     const { remove } = addInterceptor({ count: 1, ...matcher }, ({ request, removed }) => {

@@ -37,6 +37,21 @@ function sendError (error, request, reply) {
   return reply.code(error.statusCode ?? 500).send({ detail: error.detail, message: error.message })
 }
 
+/**
+ * The handle's `configure` changes the options from `requestsPerMinute` on while the server runs.
+ *
+ * @param {object} [options]
+ * @param {object[]} [options.accounts] Results of createAccount.
+ * @param {Array<number|object>} [options.releases] Further releases, each an id or the options of createRelease.
+ * @param {number} [options.port] 0 selects an ephemeral port.
+ * @param {Function} [options.getNowMs] The clock of rate limits, request tokens, list lag and late writes.
+ * @param {number} [options.requestsPerMinute] The rate limit that the API and the OAuth legs share.
+ * @param {number} [options.imagesPerMinute] The rate limit of the image host.
+ * @param {string} [options.publicUrl] The base of image and authorization URLs; by default the server's address.
+ * @param {boolean} [options.isFolderIdOmitted] Whether rows of the folder "All" lack `folder_id`.
+ * @param {number} [options.maxNotesLength] A longer note or text field is cut without an error.
+ * @param {number} [options.listLagMs] How long after a write the rows of a list page show it.
+ */
 export async function startFakeCatalogue ({
   accounts = [],
   releases = [],
