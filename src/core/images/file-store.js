@@ -48,7 +48,7 @@ export function createFileStore ({ fileSystem, maxByteCount, onRemove }) {
     if (signal.aborted) return 'aborted'
     const { statusCode, byteCount } = await fileSystem.downloadFile({ url, fileName, signal })
     if (statusCode !== 200) return classifyStatus(statusCode)
-    // iOS reports a file that it could not write as status 200 without bytes.
+    // An empty body says nothing about the image, so it is retried soon.
     if (byteCount === 0) return 'failed'
     if (byteCount > maxByteCount || !await isCompleteImage({ fileSystem, fileName, byteCount })) return 'rejected'
     if (signal.aborted) return 'aborted'

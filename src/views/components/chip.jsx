@@ -35,7 +35,7 @@ export function ChipGroup ({ children }) {
 const styles = StyleSheet.create({
   target: { justifyContent: 'center', flexShrink: 1, paddingVertical: spacing.xs },
   frame: {
-    minHeight: 34,
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

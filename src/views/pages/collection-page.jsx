@@ -1,13 +1,15 @@
 // Collection. It is a tab, and also a stacked screen when a chart or a tag opens it with a filter.
 
 import { memo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { selectCollectionItems } from '#core/entities/list-selectors.js'
 import { selectCopyNumber } from '#core/lists/copy-numbers.js'
 import { createRandomPicker } from '#core/lists/random-picker.js'
-import { IconButton } from '#views/components/button.jsx'
+import { spacing } from '#styles/metrics.js'
 import { ChipBar } from '#views/components/chip-bar.jsx'
+import { Chip } from '#views/components/chip.jsx'
 import { DraftsChip } from '#views/components/drafts-chip.jsx'
 import { EmptyListState } from '#views/components/list/empty-list-state.jsx'
 import { ListScreen } from '#views/components/list/list-screen.jsx'
@@ -65,10 +67,10 @@ function CollectionActions ({ rows, onStartSelection }) {
   ]
   const openMenu = () => openSheet(<MenuSheet title='Collection' items={items} />)
   return (
-    <>
+    <View style={styles.actions}>
       <DraftsChip />
-      <IconButton hasBorder icon='more' label='Collection menu' color='textSecondary' onPress={openMenu} />
-    </>
+      <Chip icon='more' aria-label='Collection menu' onPress={openMenu} />
+    </View>
   )
 }
 
@@ -109,3 +111,8 @@ export function FilteredCollectionPage () {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  // The margin cancels the chips' padding, so that their frames are as high as the search field.
+  actions: { flexDirection: 'row', gap: spacing.sm, marginVertical: -spacing.xs }
+})

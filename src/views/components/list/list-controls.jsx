@@ -73,7 +73,7 @@ export function ListControls ({ view, cellType, searchFieldRef, setQuery, update
           <SearchField
             ref={searchFieldRef}
             label={`Search ${view.listType}`}
-            placeholder='Artist, title, label…'
+            placeholder='Artist, title…'
             value={view.query}
             onChangeText={setQuery}
           />
@@ -94,7 +94,7 @@ export function ListControls ({ view, cellType, searchFieldRef, setQuery, update
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, paddingHorizontal: spacing.md },
-  searchRow: { paddingBottom: spacing.xs },
+  searchRow: { rowGap: spacing.sm, paddingBottom: spacing.xs },
   searchSlot: { flexGrow: 1, flexBasis: 120, minWidth: 0 },
   // The folder's name gets the width that the other chips leave.
   folderSlot: { flexGrow: 1, flexBasis: 56, minWidth: 0, maxWidth: 280 },

@@ -127,8 +127,8 @@ const styles = StyleSheet.create({
   frame: { pointerEvents: 'box-none' },
   labels: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', pointerEvents: 'none' },
   currentLabel: {
-    flexShrink: 1,
     minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '50%',
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
