@@ -116,7 +116,7 @@ test('the index keeps every Latin letter, and a tap on one scrolls to its first 
   }
 })
 
-test('a pinch and the layout button keep the top record, and the wall has 24 named covers', async () => {
+test('a pinch and the layout button keep the top record', async () => {
   const pattern = /Take 76\b/
   await pinchList(user, SPREAD)
   await waitForTopRow({ columnCount: 2, pattern })
@@ -128,7 +128,16 @@ test('a pinch and the layout button keep the top record, and the wall has 24 nam
   await waitForTopRow({ columnCount: 1, pattern })
   await user.pressButton('Show as grid')
   await waitForTopRow({ columnCount: 4, pattern })
+})
 
+test('after a jump, another sort starts at its first record', async () => {
+  await user.sortBy('Artist', 'Descending')
+  await waitForTopRow({ columnCount: 4, pattern: /^Take \d+, Я Band/ })
+  assert.equal(await user.readScrollOffset('release-list'), 0)
+  await user.sortBy('Artist')
+})
+
+test('the wall survives a restart, and has 24 whole covers with accessible names', async () => {
   await user.restart()
   await waitForTopRow({ columnCount: 4 })
   await scrollList(CONTROLS_HEIGHT)

@@ -60,7 +60,7 @@ export const ReleaseList = memo(function ReleaseList ({
   const indexEntries = useIndexEntries(list, sortField)
   const hasIndex = indexEntries.length > 1
   const stickyHeaderHeight = list.headerIndexes.length > 0 ? HEADING_HEIGHT : 0
-  const { scrollProps, scrollIndexRef, controlsInset, jumpToRow } =
+  const { listKey, scrollProps, scrollIndexRef, controlsInset, jumpToRow } =
     useListScroll({ view, rows, positionRef, controls, stickyHeaderHeight })
   const sideMargin = SIDE_MARGINS[cellType]
   const fullWidthStyle = useMemo(() => ({ marginHorizontal: -sideMargin }), [sideMargin])
@@ -97,6 +97,7 @@ export const ReleaseList = memo(function ReleaseList ({
   return (
     <>
       <FlashList
+        key={listKey}
         {...COMMON_LIST_PROPS}
         {...scrollProps}
         testID='release-list'

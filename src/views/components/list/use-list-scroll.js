@@ -3,6 +3,7 @@
 import { useLayoutEffect, useRef, useState } from 'react'
 
 import { INITIAL_TRAVEL, shouldCollapse, updateTravel } from './collapse-rule.js'
+import { useRowAnchoring } from './use-row-anchoring.js'
 
 const HIDDEN_STYLE = { opacity: 0 }
 
@@ -31,7 +32,7 @@ export function useListScroll ({ view, rows, positionRef, controls, stickyHeader
   const viewRef = useRef(view)
   const travelRef = useRef(INITIAL_TRAVEL)
   const pendingJumpRef = useRef(null)
-  const [jumpedView, setJumpedView] = useState(null)
+  const { listKey, isAnchoring, startAnchoring } = useRowAnchoring({ view, rows, positionRef })
   const [initialRowIndex, setInitialRowIndex] =
     useState(() => findInitialRowIndex({ position: positionRef.current, view, rowCount: rows.length }))
   const controlsInset = isCollapsed ? 0 : controlsHeight
@@ -40,6 +41,8 @@ export function useListScroll ({ view, rows, positionRef, controls, stickyHeader
     if (viewRef.current === view) return
     viewRef.current = view
     travelRef.current = INITIAL_TRAVEL
+    pendingJumpRef.current = null
+    setInitialRowIndex(null)
     scrollIndexRef.current?.setTopRow(0)
     setIsCollapsed(false)
     listRef.current.scrollToOffset({ offset: 0, animated: false })
@@ -64,7 +67,6 @@ export function useListScroll ({ view, rows, positionRef, controls, stickyHeader
     scrollIndexRef.current?.setTopRow(rowIndex)
     scrollIndexRef.current?.showTemporarily()
     setIsCollapsed(willCollapse)
-    if (travel.offset === 0) setJumpedView(null)
   }
 
   async function jumpToRow (rowIndex) {
@@ -73,7 +75,7 @@ export function useListScroll ({ view, rows, positionRef, controls, stickyHeader
     pendingJumpRef.current = position
     positionRef.current = position
     scrollIndexRef.current?.setTopRow(rowIndex)
-    setJumpedView(view)
+    startAnchoring()
     await listRef.current.scrollToIndex({ index: rowIndex, viewOffset: -topInset, animated: false })
     if (pendingJumpRef.current !== position) return
     const travel = { ...travelRef.current, distance: 0 }
@@ -88,9 +90,8 @@ export function useListScroll ({ view, rows, positionRef, controls, stickyHeader
     // FlashList 2.3.3's initialScrollIndex misplaces rows that exceed its estimate, so the list jumps while hidden.
     style: initialRowIndex === null ? undefined : HIDDEN_STYLE,
     onLoad: () => initialRowIndex !== null && jumpToRow(initialRowIndex),
-    // The rows that a jump skipped have estimated heights. Measuring one would shift the rows below it.
-    maintainVisibleContentPosition: { disabled: jumpedView !== view },
+    maintainVisibleContentPosition: { disabled: !isAnchoring },
     onScroll: handleScroll
   }
-  return { scrollProps, scrollIndexRef, controlsInset, jumpToRow }
+  return { listKey, scrollProps, scrollIndexRef, controlsInset, jumpToRow }
 }
