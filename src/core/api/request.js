@@ -19,7 +19,7 @@ export const UNREACHABLE_ERROR_CODES = [
   APP_ERROR_CODES.timeout,
   ERROR_CODES.databaseUnavailable
 ]
-const CATALOGUE_ERROR_CODES = [ERROR_CODES.catalogueUnavailable, ERROR_CODES.catalogueTimeout]
+export const CATALOGUE_ERROR_CODES = [ERROR_CODES.catalogueUnavailable, ERROR_CODES.catalogueTimeout]
 const TRANSIENT_ERROR_CODES = [...UNREACHABLE_ERROR_CODES, ...CATALOGUE_ERROR_CODES]
 export const RATE_LIMIT_ERROR_CODES = [ERROR_CODES.rateLimited, ERROR_CODES.catalogueBusy]
 

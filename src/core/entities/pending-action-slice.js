@@ -2,7 +2,7 @@
 // Selectors derive the optimistic lists from the active ones, so any other state is the whole rollback.
 // A plain reducer: Immer would draft and freeze every action of a bulk run.
 
-import { createAction } from '@reduxjs/toolkit'
+import { createAction, prepareAutoBatched } from '@reduxjs/toolkit'
 
 import { repositoryActions } from '#core/repository/actions.js'
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
@@ -45,9 +45,10 @@ import { listAssignments, omitTargets } from './assignments.js'
 
 export const pendingActionEvents = {
   queueAction: createAction('pendingActions/queueAction'),
-  addWaitingActions: createAction('pendingActions/addWaitingActions'),
+  // The views learn of the next two at the next frame, so planning a run and rendering it are separate tasks.
+  addWaitingActions: createAction('pendingActions/addWaitingActions', prepareAutoBatched()),
   /** Queues the waiting action in the payload. */
-  startAction: createAction('pendingActions/startAction'),
+  startAction: createAction('pendingActions/startAction', prepareAutoBatched()),
   /** `{ id, ...properties }` */
   updateAction: createAction('pendingActions/updateAction'),
   /** `{ previousState, state }` */

@@ -3,7 +3,7 @@
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { call, put, select } from 'redux-saga/effects'
 
-import { RATE_LIMIT_ERROR_CODES } from '#core/api/request.js'
+import { CATALOGUE_ERROR_CODES, RATE_LIMIT_ERROR_CODES } from '#core/api/request.js'
 import { connectionActions } from '#core/api/slice.js'
 import { pendingActionEvents } from '#core/entities/pending-action-slice.js'
 import { getBackoffDelayMs, getNowMs, waitForState } from '#core/runtime/effects.js'
@@ -59,10 +59,11 @@ export function * handleBulkError ({ action: { id, retryCount = 0 }, errorCode, 
   const isBusy = RATE_LIMIT_ERROR_CODES.includes(errorCode)
   const needsUser = errorCode === ERROR_CODES.unauthorized || isStorageErrorCode(errorCode)
   const isInterrupted = errorCode === APP_ERROR_CODES.offline || errorCode === APP_ERROR_CODES.interrupted
-  if (isBusy) yield call(startBusyPeriod, retryAfterMs)
+  const canRetry = isTransient && retryCount < MAX_RETRY_COUNT
+  if (isBusy || (canRetry && CATALOGUE_ERROR_CODES.includes(errorCode))) yield call(startBusyPeriod, retryAfterMs)
   if (needsUser) yield put(bulkActions.stopRuns({ errorCode }))
 
   if (isBusy || needsUser || isInterrupted) yield call(returnToRun, { id })
-  else if (isTransient && retryCount < MAX_RETRY_COUNT) yield call(returnToRun, { id, retryCount: retryCount + 1 })
+  else if (canRetry) yield call(returnToRun, { id, retryCount: retryCount + 1 })
   else yield call(failAction, { id, errorCode })
 }

@@ -5,7 +5,7 @@ import { call, put, select } from 'redux-saga/effects'
 import { selectWantItems } from '#core/entities/list-selectors.js'
 import { notificationActions } from '#core/notifications/slice.js'
 import { recordBulkSuccess } from './bulk-outcomes.js'
-import { selectAddedCopy } from './selectors.js'
+import { selectAddedFolderId } from './selectors.js'
 
 // The notification of a removed want carries Undo, and is shown with the optimistic update.
 const SUCCESS_TYPES = {
@@ -19,10 +19,9 @@ const SUCCESS_TYPES = {
 export function * notifySuccess (action) {
   if (action.run) return yield call(recordBulkSuccess, action)
   const { kind, releaseId } = action
-  const addedCopy = yield select(selectAddedCopy, action)
-  if (addedCopy) {
+  const folderId = yield select(selectAddedFolderId, action)
+  if (folderId !== undefined) {
     const hasOffer = (yield select(selectWantItems)).has(releaseId)
-    const { folderId } = addedCopy
     yield put(notificationActions.showNotification({ type: 'copyAdded', releaseId, folderId, hasOffer }))
   } else if (SUCCESS_TYPES[kind]) {
     yield put(notificationActions.showNotification({ type: SUCCESS_TYPES[kind], releaseId }))

@@ -61,11 +61,11 @@ export function selectUnsavedWantChanges (state, releaseId) {
   return mergeChanges(selectFailedActions(state).filter(isWantEdit))
 }
 
-/** The copy that a settled `action` added, or undefined. */
-export function selectAddedCopy (state, action) {
+/** The folder of the copy that a confirmed `action` added, or undefined for another kind of write. */
+export function selectAddedFolderId (state, action) {
   const tables = selectStoredTables(state)
-  if (action.isPartOfAdd) return tables.collectionItems.get(action.instanceId)
-  return action.kind === 'addCollection' ? findNewCopy({ tables, action }) : undefined
+  if (action.isPartOfAdd) return tables.collectionItems.get(action.instanceId)?.folderId
+  return action.kind === 'addCollection' ? (findNewCopy({ tables, action }) ?? action).folderId : undefined
 }
 
 const QUEUED_DRAFT_STATE = { state: 'queued', errorCode: null }

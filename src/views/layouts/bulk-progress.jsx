@@ -15,6 +15,7 @@ import { StatusPanel } from '#views/components/status-panel.jsx'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
+import { useServices } from '#views/hooks/use-services.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 import { useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
 import { ConfirmSheet } from '#views/sheets/confirm-sheet.jsx'
@@ -56,11 +57,15 @@ function InactiveLine (lineProps) {
   return <ProgressLine {...lineProps} style={[styles.inactiveLine, colors]} />
 }
 
+// A phone that locks itself suspends the run.
 function ActiveRun ({ progress }) {
   const dispatch = useDispatch()
+  const { KeepAwake } = useServices()
+  const canWrite = useSelector(selectCanWrite)
   const stopRuns = () => dispatch(bulkActions.stopRuns())
   return (
     <StatusPanel style={styles.panel}>
+      {canWrite && <KeepAwake />}
       <ProgressBar label='Changes sent' height={spacing.xs} {...getProgressCounts(progress)} />
       <ProgressLine progress={progress}>
         <TextButton label='Stop' isDisabled={progress.status === 'stopping'} onPress={stopRuns} />

@@ -130,7 +130,7 @@ test('one Undo covers every removed want, and later notifications wait behind an
   assert.equal(takeNotification().type, 'copyEdited')
 })
 
-test('a failed edit is kept until the removal of its copy is confirmed', async t => {
+test('a failed edit is kept until its copy is removed, and its rating then passes to another copy', async t => {
   const { app } = await startWritableApp(t)
   const removeCopy = writeActions.removeCopy({ instanceId: 70 })
   app.setConnected(false)
@@ -140,5 +140,6 @@ test('a failed edit is kept until the removal of its copy is confirmed', async t
 
   app.setConnected(true)
   await runWrite(app, removeCopy)
-  assert.deepEqual(listFailures(app), [])
+  const unsavedChanges = [70, 2_180_000_071].map(instanceId => app.select(selectUnsavedChanges, instanceId))
+  assert.deepEqual(unsavedChanges, [{}, { rating: 4 }])
 })
