@@ -52,8 +52,8 @@ export function AccountGate ({ onReady }) {
     if (!isLoading) onReady?.()
   }, [isLoading, onReady])
 
-  // A sheet belongs to a screen that a change of the account's status removes.
-  useEffect(() => closeSheet, [accountStatus, closeSheet])
+  // A sheet belongs to a screen that a sign-in or a change of the account's status removes.
+  useEffect(() => closeSheet, [accountStatus, closeSheet, isSigningIn])
 
   if (isLoading) return null
   if (purchaseStatus !== 'unlocked') return <UnlockPage />
