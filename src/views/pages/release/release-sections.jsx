@@ -45,8 +45,10 @@ export const ReleaseSections = memo(function ReleaseSections ({ release, detail 
         : <DetailPlaceholder title='Tracklist' releaseId={release.id} />}
       <CommunitySection have={release.have} want={release.want} isFromMirror={release.isFromMirror} />
       <PriceSection release={release} />
-      <OwnershipSections release={release} />
-      {detail && <Deferred><CreditsSection detail={detail} /></Deferred>}
+      <Deferred>
+        <OwnershipSections release={release} />
+        {detail && <CreditsSection detail={detail} />}
+      </Deferred>
       <PressingNotes release={detail ?? release} />
       <DataCredit pageType='release' releaseId={release.id} />
     </View>
