@@ -65,7 +65,7 @@ export function ImageViewerPage () {
     <ThemeContext value={darkTheme}>
       <Screen testID='image-viewer'>
         <StatusBar barStyle='light-content' />
-        <View style={styles.fill} onAccessibilityEscape={goBack}>
+        <View collapsable={false} style={styles.fill} onAccessibilityEscape={goBack}>
           <View style={[styles.row, styles.header]}>
             <IconButton icon='close' label='Close images' onPress={goBack} />
             <Text ref={titleRef} role='heading' variant='bodyBold' numberOfLines={1} style={styles.fill}>
