@@ -55,7 +55,7 @@ function recordDraftValues ({ writeLog }, { release, instanceId, rating, folderI
 function addAllDrafts ({ app, account }) {
   const drafts = [...app.select(selectDrafts).values()]
   for (const draft of drafts) {
-    account.draftLog.recordSending(draft)
+    account.draftLog.recordSending({ app, draft })
     recordDraftValues(account, draft)
   }
   app.dispatch(bulkActions.addDrafts({ draftIds: drafts.map(({ id }) => id) }))

@@ -2,7 +2,7 @@
 
 import assert from 'node:assert/strict'
 
-import { selectDrafts } from '#core/entities/selectors.js'
+import { selectDrafts, selectStoredTables } from '#core/entities/selectors.js'
 import { DRAFT_ID_FIELD_ID, readField } from './values.js'
 
 export function createDraftLog ({ catalogue, username }) {
@@ -10,6 +10,8 @@ export function createDraftLog ({ catalogue, username }) {
   const draftsById = new Map()
   const removedDraftIds = new Set()
   const releaseIdsBySentDraftId = new Map()
+  // The stored collection when each draft was first sent.
+  const earlierItemsByDraftId = new Map()
   const replacedReleaseIds = []
   // `{ draftId, instanceId }` of every copy that has ever held a draft's id.
   const links = []
@@ -28,6 +30,11 @@ export function createDraftLog ({ catalogue, username }) {
     if (draftsById.size > 0) observeLinks()
   }
 
+  function recordSending ({ app, draft: { id, release } }) {
+    releaseIdsBySentDraftId.set(id, release.id)
+    if (!earlierItemsByDraftId.has(id)) earlierItemsByDraftId.set(id, app.select(selectStoredTables).collectionItems)
+  }
+
   // The app cannot know of a copy that was gone before it looked, so the draft's retry replaces that copy.
   function recordWebsiteRemoval ({ releaseId, fieldValues }) {
     observeLinks()
@@ -44,6 +51,8 @@ export function createDraftLog ({ catalogue, username }) {
     const countDistinctValues = property => new Set(links.map(link => link[property])).size
     assert.equal(countDistinctValues('draftId'), links.length, `A draft has two copies: ${JSON.stringify(links)}`)
     assert.equal(countDistinctValues('instanceId'), links.length, `Two drafts share a copy: ${JSON.stringify(links)}`)
+    const isEarlierCopy = ({ draftId, instanceId }) => earlierItemsByDraftId.get(draftId).has(instanceId)
+    assert.deepEqual(links.filter(isEarlierCopy), [], 'A draft took a copy that the user had before')
   }
 
   /** `removedKeys` names the items that the user has asked to remove. */
@@ -57,7 +66,7 @@ export function createDraftLog ({ catalogue, username }) {
 
   return {
     observeApp,
-    recordSending: ({ id, release }) => releaseIdsBySentDraftId.set(id, release.id),
+    recordSending,
     recordRemoval: ({ id }) => removedDraftIds.add(id),
     recordWebsiteRemoval,
     recordWipe: () => draftsById.clear(),
