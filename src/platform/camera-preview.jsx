@@ -27,8 +27,7 @@ function usePreferredZoom ({ cameraRef, isRunning }) {
   useEffect(() => () => { preferredZoom = zoomedControllerRef.current?.zoom ?? preferredZoom }, [])
 }
 
-export function CameraPreview ({ output, isActive, isTorchOn, onError }) {
-  const cameraRef = useRef(null)
+export function CameraPreview ({ cameraRef, output, isActive, isTorchOn, onLayout, onError }) {
   const [isRunning, setIsRunning] = useState(false)
   usePreferredZoom({ cameraRef, isRunning })
 
@@ -36,7 +35,7 @@ export function CameraPreview ({ output, isActive, isTorchOn, onError }) {
   // Scanning works in each of these cases, so the controller is called directly and its rejection is ignored.
   useEffect(() => {
     if (isRunning) cameraRef.current.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(() => {})
-  }, [isRunning, isTorchOn])
+  }, [cameraRef, isRunning, isTorchOn])
 
   return (
     <>
@@ -52,6 +51,7 @@ export function CameraPreview ({ output, isActive, isTorchOn, onError }) {
         implementationMode='compatible'
         enableNativeZoomGesture
         enableNativeTapToFocusGesture
+        onLayout={onLayout}
         onStarted={() => setIsRunning(true)}
         onStopped={() => setIsRunning(false)}
         onError={onError}

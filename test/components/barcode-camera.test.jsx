@@ -25,6 +25,12 @@ test('BarcodeCamera scans the retail formats and reports each decoded text', asy
   expect(onBarcode.mock.calls).toEqual([['0012345678905'], ['4006381333931']])
 })
 
+test('BarcodeCamera reports only the codes whose center is in the preview', async () => {
+  await renderAsync(createCamera())
+  for (const relativeY of [0.1, 0.29, 0.31, 0.69, 0.71]) device.camera.reportCodes([String(relativeY)], { relativeY })
+  expect(onBarcode.mock.calls).toEqual([['0.31'], ['0.69']])
+})
+
 test('BarcodeCamera follows isActive and restores the torch after a restart', async () => {
   await renderAsync(createCamera({ isTorchOn: true }))
   expect(device.camera).toMatchObject({ isRunning: true, torchMode: 'on' })

@@ -6,7 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native'
 
 import { Layer } from '#views/layouts/layer.jsx'
 
-import { SheetContext, SheetStateContext } from './use-sheet.js'
+import { IsSheetOpenContext, SheetContext, SheetStateContext } from './use-sheet.js'
 
 /** `openSheet` and `closeSheet` act on the sheets from `sheetIndex` on, and `pushSheet` on those from `pushIndex`. */
 function createControls ({ setSheets, sheetIndex, pushIndex }) {
@@ -54,7 +54,9 @@ export function SheetHost ({ children }) {
   return (
     <SheetContext value={controls}>
       <View style={styles.host}>
-        <Layer isActive={!topSheet}>{children}</Layer>
+        <Layer isActive={!topSheet}>
+          <IsSheetOpenContext value={Boolean(topSheet)}>{children}</IsSheetOpenContext>
+        </Layer>
         {sheets.map((sheet, index) => (
           <SheetLayer
             key={sheet.id}

@@ -4,6 +4,9 @@ import { createContext, useContext } from 'react'
 
 export const SheetContext = createContext(null)
 
+/** Read by the screens: whether a sheet covers them. */
+export const IsSheetOpenContext = createContext(false)
+
 /** Read by the open sheet: `{ isClosing, onClosed }`. */
 export const SheetStateContext = createContext(null)
 

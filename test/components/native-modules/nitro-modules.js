@@ -1,9 +1,14 @@
 // Mock of react-native-nitro-modules with VisionCamera's hybrid objects, so that the library's own hooks run.
 
+import { createElement, useEffect, useEffectEvent } from 'react'
 import { View } from 'react-native'
 import { device } from './device.js'
 
 const DEFAULT_MAX_ZOOM = 8
+const SENSOR_RESOLUTION = { width: 1280, height: 960 }
+// The rotated image is scaled to 390 × 520, so the preview shows it from 30% to 70% of its height.
+const PREVIEW_LAYOUT = { x: 0, y: 0, width: 390, height: 208 }
+const previewView = { convertCameraPointToViewPoint: ({ x, y }) => ({ x: (1 - y) * 390, y: (x - 0.3) * 520 }) }
 
 function addListener (listeners, listener) {
   listeners.add(listener)
@@ -81,14 +86,30 @@ function createObjectOutput ({ enabledObjectTypes }) {
   return {
     formats: enabledObjectTypes,
     setOnObjectsScannedCallback (listener) {
-      device.camera.reportCodes = values => listener(values.map(value => ({ value })))
+      device.camera.reportCodes = (values, { relativeY = 0.5 } = {}) => {
+        const boundingBox = { x: relativeY - 0.05, y: 0.3, width: 0.1, height: 0.4 }
+        listener(values.map(value => ({ value, boundingBox })))
+      }
     }
   }
 }
 
 function createBarcodeScannerOutput ({ barcodeFormats, onBarcodeScanned }) {
-  device.camera.reportCodes = values => onBarcodeScanned(values.map(rawValue => ({ rawValue })))
-  return { formats: barcodeFormats }
+  device.camera.reportCodes = (values, { relativeY = 0.5 } = {}) => {
+    const centerY = relativeY * SENSOR_RESOLUTION.width
+    const boundingBox = { left: 288, right: 672, top: centerY - 64, bottom: centerY + 64 }
+    onBarcodeScanned(values.map(rawValue => ({ rawValue, boundingBox })))
+  }
+  return { formats: barcodeFormats, currentResolution: SENSOR_RESOLUTION }
+}
+
+function PreviewView ({ hybridRef, onLayout }) {
+  const handleMount = useEffectEvent(() => {
+    hybridRef(previewView)
+    onLayout({ nativeEvent: { layout: PREVIEW_LAYOUT } })
+  })
+  useEffect(() => handleMount(), [])
+  return createElement(View)
 }
 
 const hybridObjects = process.env.EXPO_OS === 'ios'
@@ -103,5 +124,5 @@ export const nitroModules = {
     }
   },
   callback: listener => listener,
-  getHostComponent: () => View
+  getHostComponent: () => PreviewView
 }

@@ -1,6 +1,6 @@
 // The Scanner's title bar, and below it the camera with its frame and torch.
 
-import { useState } from 'react'
+import { useContext, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
@@ -14,6 +14,7 @@ import { useServices } from '#views/hooks/use-services.js'
 import { ThemeContext } from '#views/hooks/use-theme.js'
 import { ScreenHeader } from '#views/layouts/screen-header.jsx'
 import { useAppNavigation, useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
+import { IsSheetOpenContext } from '#views/sheets/use-sheet.js'
 
 /** `cameraSize` is 'large' or 'small'; without it the camera is off. `children` are controls in the title bar. */
 export function Viewfinder ({ cameraSize, hasPermission, subtitle, onRead, children }) {
@@ -21,6 +22,7 @@ export function Viewfinder ({ cameraSize, hasPermission, subtitle, onRead, child
   const { goBack } = useAppNavigation()
   const isFocused = useIsScreenFocused()
   const isForeground = useSelector(selectIsForeground)
+  const isSheetOpen = useContext(IsSheetOpenContext)
   const paddingTop = useSafeAreaInsets().top
   const [isTorchOn, setIsTorchOn] = useState(false)
   const [hasFailed, setHasFailed] = useState(false)
@@ -37,7 +39,7 @@ export function Viewfinder ({ cameraSize, hasPermission, subtitle, onRead, child
           {hasPermission && (
             <>
               <BarcodeCamera
-                isActive={isFocused && isForeground}
+                isActive={isFocused && isForeground && !isSheetOpen}
                 isTorchOn={isTorchOn}
                 onBarcode={onRead}
                 onError={() => setHasFailed(true)}
