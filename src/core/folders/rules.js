@@ -2,7 +2,7 @@
 
 import { ALL_FOLDER_ID } from '@sleevecase/common/collection.js'
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { findFolderByName, isFolderNameTooLong } from '@sleevecase/common/folders.js'
+import { findFolderByName, isFolderNameTooLong, isPermanentFolder } from '@sleevecase/common/folders.js'
 
 /** Codes that originate on the device, beside the backend's folderNameTaken and folderNotEmpty. */
 export const FOLDER_ERROR_CODES = Object.freeze({
@@ -11,7 +11,8 @@ export const FOLDER_ERROR_CODES = Object.freeze({
   reservedName: 'reservedName',
   notSynced: 'notSynced',
   referenced: 'referenced',
-  notApplied: 'notApplied'
+  notApplied: 'notApplied',
+  nameMismatch: 'nameMismatch'
 })
 
 const VIRTUAL_FOLDERS = [{ id: ALL_FOLDER_ID, name: 'All' }]
@@ -31,4 +32,10 @@ export function findWriteResult ({ folders, write: { kind, folderId, name } }) {
   const folder = folders.find(({ id }) => id === folderId)
   if (kind === 'rename') return folder?.name === name ? folder : undefined
   return folder ? undefined : { id: folderId }
+}
+
+/** Returns a folder that is the result of `write` if the catalogue has altered the name, for example by truncation. */
+export function findPossibleResult ({ folders, write: { kind, folderId, previousNames } }) {
+  const canBeTarget = id => kind === 'create' ? !isPermanentFolder(id) : kind === 'rename' && id === folderId
+  return folders.find(({ id, name }) => canBeTarget(id) && !previousNames.includes(name))
 }

@@ -19,7 +19,7 @@ import { getBackoffDelayMs, getTimestamp, sleep, waitForState } from '#core/runt
 import { catchTaskError, reportError, runOptionalTask } from '#core/runtime/supervision.js'
 import { syncActions } from '#core/sync/slice.js'
 import { UNANSWERED_WINDOW_MS } from '#core/writes/settlement.js'
-import { FOLDER_ERROR_CODES, findWriteResult, getNameErrorCode } from './rules.js'
+import { FOLDER_ERROR_CODES, findPossibleResult, findWriteResult, getNameErrorCode } from './rules.js'
 import { selectDeletionErrorCode, selectFolderWrites } from './selectors.js'
 import { folderActions } from './slice.js'
 
@@ -56,9 +56,15 @@ function * storeResult ({ write, folder: { id, name } }) {
 /** Returns null while the outcome is still unknown. */
 function * checkWrite ({ write, mayStillApply }) {
   const { items } = yield call(sendRequest, api.getFolders())
-  const folder = findWriteResult({ folders: items.filter(({ id }) => id !== ALL_FOLDER_ID), write })
+  const folders = items.filter(({ id }) => id !== ALL_FOLDER_ID)
+  const folder = findWriteResult({ folders, write })
   if (folder) return yield call(storeResult, { write, folder })
-  return mayStillApply ? null : createRejection(FOLDER_ERROR_CODES.notApplied)
+  if (mayStillApply) return null
+  const possibleResult = findPossibleResult({ folders, write })
+  if (!possibleResult) return createRejection(FOLDER_ERROR_CODES.notApplied)
+  // A change on the website looks the same, so the folder is stored but not confirmed as the result.
+  yield call(storeResult, { write, folder: possibleResult })
+  return { ...createRejection(FOLDER_ERROR_CODES.nameMismatch), remoteName: possibleResult.name }
 }
 
 /** Reads the folders at once, shortly afterwards, and when the catalogue can no longer apply `write`. */
@@ -102,8 +108,8 @@ function * runWrite ({ write, settleWrite }) {
   yield put(folderActions.startWrite(write))
   const finishedWrite = { ...write, ...(yield call(settleWrite, write)) }
   if (yield select(selectPreference, ATTEMPT_KEY)) yield call(runOptionalTask, storePreference, ATTEMPT_KEY, undefined)
-  const { isFormOpen } = yield select(selectFolderWrites)
-  if (!isFormOpen) yield put(notificationActions.showNotification({ type: 'folderWriteFinished', ...finishedWrite }))
+  const { isPickerOpen } = yield select(selectFolderWrites)
+  if (!isPickerOpen) yield put(notificationActions.showNotification({ type: 'folderWriteFinished', ...finishedWrite }))
   yield put(folderActions.finishWrite(finishedWrite))
 }
 
@@ -112,7 +118,8 @@ export function * watchFolders () {
   if (interruptedWrite) yield call(runWrite, { write: interruptedWrite, settleWrite: checkUntilSettled })
   while (true) {
     const { payload } = yield take(COMMANDS)
-    const write = { ...payload, name: normalizeFolderName(payload.name ?? '') }
+    const previousNames = (yield select(selectFolders)).map(folder => folder.name)
+    const write = { ...payload, name: normalizeFolderName(payload.name ?? ''), previousNames }
     yield call(runWrite, { write, settleWrite: sendWrite })
   }
 }

@@ -1,13 +1,21 @@
-// The one folder write that is running, and its outcome for as long as a form is open that shows it.
+// The one folder write that is running, and its outcome for as long as a picker is open that shows it.
 
 import { createSlice } from '@reduxjs/toolkit'
 
 import { preferenceActions } from '#core/preferences/slice.js'
 
 /**
- * @typedef {{ kind: 'create' | 'rename' | 'delete', folderId?: number, name?: string }} FolderWrite
- * @typedef {{ status: 'confirmed' | 'rejected' | 'unstored', folderId?: number, errorCode?: string }} FolderOutcome
- *   'unstored' means that the catalogue has applied the write and the phone's storage has failed.
+ * @typedef {object} FolderWrite
+ * @property {'create' | 'rename' | 'delete'} kind
+ * @property {number} [folderId]
+ * @property {string} name
+ * @property {string[]} previousNames The names of the stored folders when the write started.
+ *
+ * @typedef {object} FolderOutcome
+ * @property {'confirmed' | 'rejected' | 'unstored'} status 'unstored' is applied by the catalogue but not on disk.
+ * @property {number} [folderId]
+ * @property {string} [errorCode]
+ * @property {string} [remoteName] With the errorCode nameMismatch, the name of the possible result.
  */
 
 export const LAST_FOLDER_KEY = 'lastFolderId'
@@ -16,7 +24,7 @@ const createCommand = kind => ({ prepare: payload => ({ payload: { ...payload, k
 
 const slice = createSlice({
   name: 'folders',
-  initialState: { runningWrite: null, isUnconfirmed: false, isFormOpen: false, finishedWrite: null },
+  initialState: { runningWrite: null, isUnconfirmed: false, isPickerOpen: false, finishedWrite: null },
   reducers: {
     /** `{ name }`. A folder that has the name already is the result, at no request. */
     createFolder: createCommand('create'),
@@ -28,11 +36,11 @@ const slice = createSlice({
     startChecks: state => ({ ...state, isUnconfirmed: true }),
     /** The payload is the FolderWrite merged with its FolderOutcome. */
     finishWrite: (state, { payload }) =>
-      ({ ...state, runningWrite: null, isUnconfirmed: false, finishedWrite: state.isFormOpen ? payload : null }),
+      ({ ...state, runningWrite: null, isUnconfirmed: false, finishedWrite: state.isPickerOpen ? payload : null }),
     dismissOutcome: state => ({ ...state, finishedWrite: null }),
-    /** Until closeForm, an outcome is kept as `finishedWrite` instead of becoming a notification. */
-    openForm: state => ({ ...state, isFormOpen: true }),
-    closeForm: state => ({ ...state, isFormOpen: false, finishedWrite: null })
+    /** Until closePicker, an outcome is kept as `finishedWrite` instead of becoming a notification. */
+    openPicker: state => ({ ...state, isPickerOpen: true }),
+    closePicker: state => ({ ...state, isPickerOpen: false, finishedWrite: null })
   }
 })
 

@@ -111,7 +111,7 @@ function FolderForm ({ title, initialName, submitLabel, createCommand, getNote, 
 
 export function NewFolderSheet ({ onCreate }) {
   const folders = useSelector(selectFolders)
-  function describeNamesake (name) {
+  function describeExistingFolder (name) {
     const folder = findFolderByName({ folders, name })
     return folder && `You already have ${quoteText(folder.name)}, so that folder will be used.`
   }
@@ -122,7 +122,7 @@ export function NewFolderSheet ({ onCreate }) {
         initialName=''
         submitLabel='Create'
         createCommand={folderActions.createFolder}
-        getNote={describeNamesake}
+        getNote={describeExistingFolder}
         onConfirm={onCreate}
       />
     </FullScreenSheet>

@@ -59,8 +59,8 @@ function useOutcomeCapture () {
   const { isClosing } = useContext(SheetStateContext)
   useEffect(() => {
     if (isClosing) return
-    dispatch(folderActions.openForm())
-    return () => { dispatch(folderActions.closeForm()) }
+    dispatch(folderActions.openPicker())
+    return () => { dispatch(folderActions.closePicker()) }
   }, [dispatch, isClosing])
 }
 

@@ -41,6 +41,10 @@ export function getNameErrorMessage ({ kind, name, errorCode }) {
 export function describeFinishedWrite (write) {
   const participle = PAST_PARTICIPLES[write.kind]
   if (write.status === 'confirmed') return { title: `Folder ${participle}`, message: write.name }
+  if (write.errorCode === FOLDER_ERROR_CODES.nameMismatch) {
+    const message = `Discogs now lists ${quoteText(write.remoteName)}. If that is this folder, don’t try again.`
+    return { title: `Folder not ${participle} as typed`, message }
+  }
   const isRejected = write.status === 'rejected'
   const title = isRejected ? `Folder not ${participle}` : `Folder ${participle} on Discogs, but not on this phone`
   return { title, message: getNameErrorMessage(write) ?? getFolderErrorMessage(write.errorCode) }

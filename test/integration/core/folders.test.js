@@ -10,6 +10,7 @@ import { syncActions } from '#core/sync/slice.js'
 import {
   COLLECTION_PAGES, assertDeviceWiped, assertListsMatchCatalogue, createAppFixture, readAppLists
 } from '#test/support/app-fixture.js'
+import { describeFinishedWrite } from '#views/text/folders.js'
 import { describeNotification } from '#views/text/notifications.js'
 
 const { createFolder, renameFolder, deleteFolder } = folderActions
@@ -30,9 +31,9 @@ const listFolderNames = app => readAppLists(app).folders.map(folder => folder.na
 const waitForOutcome = app => app.waitForState(state => selectFolderWrites(state).finishedWrite)
 const waitForChecks = app => app.waitForState(state => selectFolderWrites(state).isUnconfirmed, { isTimeFrozen: true })
 
-async function startAppWithForm (testContext) {
+async function startAppWithPicker (testContext) {
   const context = await startApp(testContext, ACCOUNT)
-  context.app.dispatch(folderActions.openForm())
+  context.app.dispatch(folderActions.openPicker())
   return context
 }
 
@@ -50,7 +51,7 @@ for (const { command, method, expectedNames } of WRITES) {
   const { kind } = command.payload
 
   test(`${kind}: a double tap writes once, with at most 2 requests, and the result is stored`, async testContext => {
-    const context = await startAppWithForm(testContext)
+    const context = await startAppWithPicker(testContext)
     const { app, catalogue } = context
     app.dispatch(command)
     assert.equal((await runCommand(app, command)).status, 'confirmed')
@@ -63,7 +64,7 @@ for (const { command, method, expectedNames } of WRITES) {
   })
 
   test(`${kind}: a lost reply is confirmed by a read, without a second write`, async testContext => {
-    const context = await startAppWithForm(testContext)
+    const context = await startAppWithPicker(testContext)
     context.app.network.dropNextReply()
     assert.equal((await runCommand(context.app, command)).status, 'confirmed')
     assert.equal(context.catalogue.getRequests({ method }).length, 1)
@@ -71,7 +72,7 @@ for (const { command, method, expectedNames } of WRITES) {
   })
 
   test(`${kind}: no other write starts before a late write is settled, also after a restart`, async testContext => {
-    const context = await startAppWithForm(testContext)
+    const context = await startAppWithPicker(testContext)
     const { app, catalogue } = context
     catalogue.addFault({ type: 'lateApply', delayMs: 40_000, method, count: 1 })
     app.dispatch(command)
@@ -88,7 +89,7 @@ for (const { command, method, expectedNames } of WRITES) {
 
 for (const [stepName, matcher] of Object.entries({ folders: FOLDER_READS, 'collection page': COLLECTION_PAGES })) {
   test(`a sync that awaits its ${stepName} does not undo later folder writes`, async testContext => {
-    const context = await startAppWithForm(testContext)
+    const context = await startAppWithPicker(testContext)
     const { app, catalogue } = context
     const hold = catalogue.holdReply(matcher)
     app.dispatch(syncActions.requestSync())
@@ -101,7 +102,7 @@ for (const [stepName, matcher] of Object.entries({ folders: FOLDER_READS, 'colle
 }
 
 test('a write that is never applied is rejected after 3 reads, and can then be repeated', async testContext => {
-  const context = await startAppWithForm(testContext)
+  const context = await startAppWithPicker(testContext)
   const { app, catalogue } = context
   catalogue.addFault({ type: 'serverError', ...FOLDER_POSTS, count: 1 })
   assert.equal((await runCommand(app, createFolder({ name: 'Soul' }))).errorCode, 'notApplied')
@@ -110,8 +111,29 @@ test('a write that is never applied is rejected after 3 reads, and can then be r
   assertFolderNames(context, ['Jazz', 'Empty', 'Soul'])
 })
 
+for (const [command, websiteMethodName, expectedNames] of [
+  [createFolder({ name: 'Soul 🎷' }), 'addFolder', ['Jazz', 'Empty', 'Soul ?']],
+  [renameFolder({ folderId: 10, name: 'Soul 🎷' }), 'renameFolder', ['Soul ?', 'Empty']]
+]) {
+  const { kind, folderId } = command.payload
+
+  test(`${kind}: after an unknown outcome, an altered name is stored and reported`, async testContext => {
+    const context = await startAppWithPicker(testContext)
+    const { app, catalogue, website, username } = context
+    catalogue.addFault({ type: 'serverError', ...FOLDER_POSTS, count: 1 })
+    app.dispatch(command)
+    await waitForChecks(app)
+    website[websiteMethodName]({ username, folderId, name: 'Soul ?' })
+    assert.deepEqual(describeFinishedWrite(await waitForOutcome(app)), {
+      title: `Folder not ${kind}d as typed`,
+      message: 'Discogs now lists “Soul ?”. If that is this folder, don’t try again.'
+    })
+    assertFolderNames(context, expectedNames)
+  })
+}
+
 test('an outcome stays unknown without a connection, and is confirmed when it returns', async testContext => {
-  const context = await startAppWithForm(testContext)
+  const context = await startAppWithPicker(testContext)
   const { app } = context
   app.network.interceptRequest = async (request, forwardRequest) => {
     app.network.interceptRequest = null
@@ -129,14 +151,14 @@ test('an outcome stays unknown without a connection, and is confirmed when it re
 })
 
 test('names are normalized, and a rename may change only the case', async testContext => {
-  const context = await startAppWithForm(testContext)
+  const context = await startAppWithPicker(testContext)
   await runCommand(context.app, createFolder({ name: '  7″ \u00a0Soul & <Funk> 👩‍🎤\n' }))
   await runCommand(context.app, renameFolder({ folderId: 10, name: 'JAZZ ' }))
   assertFolderNames(context, ['JAZZ', 'Empty', '7″ Soul & <Funk> 👩‍🎤'])
 })
 
 test('an existing or invalid name, a folder with records and no connection cost no request', async testContext => {
-  const { app } = await startAppWithForm(testContext)
+  const { app } = await startAppWithPicker(testContext)
   const getErrorCode = async command => (await runCommand(app, command)).errorCode
   assert.equal((await runCommand(app, createFolder({ name: ' jAZZ ' }))).folderId, 10)
   assert.equal((await runCommand(app, renameFolder({ folderId: 10, name: 'Jazz' }))).status, 'confirmed')
@@ -151,7 +173,7 @@ test('an existing or invalid name, a folder with records and no connection cost 
 })
 
 test('a rejection that is due to a change on the website starts a sync', async testContext => {
-  const context = await startAppWithForm(testContext)
+  const context = await startAppWithPicker(testContext)
   const { app, website, username } = context
   website.editCopy({ username, instanceId: 70, folderId: 11 })
   assert.equal((await runCommand(app, deleteFolder({ folderId: 11 }))).errorCode, 'folder_not_empty')
@@ -164,7 +186,7 @@ test('a rejection that is due to a change on the website starts a sync', async t
 })
 
 test('a full disk prevents the request, and after the request it is not reported as a rejection', async testContext => {
-  const context = await startAppWithForm(testContext)
+  const context = await startAppWithPicker(testContext)
   const { app, catalogue } = context
   app.setDiskFull(true)
   assert.equal((await runCommand(app, createFolder({ name: 'Soul' }))).errorCode, 'storageFull')
@@ -186,13 +208,13 @@ test('the last folder outlasts a restart, and is Uncategorized after its deletio
   await app.waitForIdle()
   await app.restart()
   assert.equal(app.select(selectLastFolderId), 11)
-  app.dispatch(folderActions.openForm())
+  app.dispatch(folderActions.openPicker())
   await runCommand(app, deleteFolder({ folderId: 11 }))
   assert.equal(app.select(selectLastFolderId), 1)
 })
 
 test('sign-out during an unknown outcome leaves nothing', async testContext => {
-  const { app, catalogue } = await startAppWithForm(testContext)
+  const { app, catalogue } = await startAppWithPicker(testContext)
   catalogue.addFault({ type: 'serverError', ...FOLDER_POSTS })
   app.dispatch(createFolder({ name: 'Soul' }))
   await waitForChecks(app)
