@@ -10,6 +10,7 @@ import { useTheme } from '#views/hooks/use-theme.js'
 import { EMPTY_VALUE_LABEL } from '#views/text/forms.js'
 import { abbreviateCondition } from '#views/text/labels.js'
 
+import { Icon } from './icon.jsx'
 import { Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 
@@ -47,6 +48,7 @@ function GradeChip ({ option, isSelected, onChange }) {
       <Text variant={isSelected ? 'secondaryBold' : 'secondary'} color={isSelected ? 'surface' : 'text'}>
         {abbreviateCondition(option)}
       </Text>
+      {isSelected && <View style={styles.clearIcon}><Icon name='close' color='surface' size={12} /></View>}
     </Touchable>
   )
 }
@@ -96,5 +98,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRightWidth: 1,
     borderBottomWidth: 1
-  }
+  },
+  clearIcon: { position: 'absolute', top: spacing.xxs, right: spacing.xxs }
 })

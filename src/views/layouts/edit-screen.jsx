@@ -1,5 +1,8 @@
 // The frame of a form that edits copies or wants. Leaving with unsaved changes asks first.
 
+import { useSelector } from 'react-redux'
+
+import { selectCanWrite } from '#core/account/selectors.js'
 import { Button } from '#views/components/button.jsx'
 import { FormHeading } from '#views/components/form-heading.jsx'
 import { Notice } from '#views/components/notice.jsx'
@@ -12,6 +15,7 @@ import { ConnectivityNotice } from './connectivity-notice.jsx'
 import { ScreenHeader } from './screen-header.jsx'
 import { BottomBar, Screen, ScrollContent } from './screen.jsx'
 
+const DEFAULT_OFFLINE_EFFECT = 'changes can’t be saved now'
 const RESTORED_MESSAGE = 'Discogs hasn’t confirmed it, so it is filled in again here.'
 
 /** `isRestored` is true when the form opened with the values of a failed edit. */
@@ -19,6 +23,7 @@ export function EditScreen ({
   title, release, offlineEffect, isEdited, isRestored, saveLabel = 'Save', saveWarning, canSave, onSave, children
 }) {
   const { goBack } = useAppNavigation()
+  const canWrite = useSelector(selectCanWrite)
   const requestClose = useDiscardGuard({ hasChanges: isEdited })
   useFailureToastDismissal()
 
@@ -28,7 +33,7 @@ export function EditScreen ({
   }
   return (
     <Screen avoidsKeyboard>
-      <ConnectivityNotice effect={offlineEffect} />
+      <ConnectivityNotice effect={canWrite ? undefined : offlineEffect ?? DEFAULT_OFFLINE_EFFECT} />
       <ScreenHeader title={title} leadingButton={{ icon: 'close', label: 'Cancel editing', onPress: requestClose }} />
       <ScrollContent>
         {release && <FormHeading release={release} />}

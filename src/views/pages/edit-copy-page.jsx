@@ -16,13 +16,16 @@ import { CopyForm } from '#views/components/copy-form.jsx'
 import { Notice } from '#views/components/notice.jsx'
 import { EditScreen } from '#views/layouts/edit-screen.jsx'
 
+// A sync can remove a copy while the sheet that offers it is open.
+const REMOVED_ITEM = { folderId: null, rating: 0, fieldValues: [] }
+
 export function EditCopyPage () {
   const dispatch = useDispatch()
   const store = useStore()
   const instanceId = Number(useParams().instanceId)
   const currentItem = useSelector(state => selectCollectionItems(state).get(instanceId))
   // The form compares against the item as it was opened, so it does not revert what a sync changes meanwhile.
-  const [item] = useState(currentItem)
+  const [item] = useState(currentItem ?? REMOVED_ITEM)
   const release = useSelector(state => selectReleaseSummary(state, item.releaseId))
   const fields = useSelector(selectFields)
   const canWrite = useSelector(selectCanWrite)
@@ -49,7 +52,7 @@ export function EditCopyPage () {
       onSave={() => dispatch(writeActions.editCopy({ instanceId, changes }))}
     >
       {!currentItem && <Notice title='This copy is gone' message='It was removed from your collection on Discogs.' />}
-      <CopyForm values={values} onChange={setEnteredValues} />
+      {item !== REMOVED_ITEM && <CopyForm values={values} onChange={setEnteredValues} />}
     </EditScreen>
   )
 }

@@ -20,7 +20,7 @@ const DAYS_PER_WEEK = 7
 
 export const FULL_LIST_NOTICE = {
   title: 'To add is full',
-  message: `It holds ${formatCount(MAX_DRAFT_COUNT)} entries. Add or remove some to make room.`
+  message: `The limit is ${formatCount(MAX_DRAFT_COUNT)} entries. Add or remove some to make room.`
 }
 
 export const UNLISTED_DRAFT_NOTICE = { title: 'No longer in To add', message: 'This entry has been added or removed.' }

@@ -27,8 +27,8 @@ async function removeAllDrafts (app) {
   await app.waitForState(state => selectDraftCount(state) === 0)
 }
 
-test('a deferred barcode of format 1 is listed as only scanned, and does not return once removed', async t => {
-  const { app } = await startUpgradedApp(t)
+test('a deferred barcode of format 1 is listed as only scanned, and stays removed', async testContext => {
+  const { app } = await startUpgradedApp(testContext)
   const entries = app.select(selectDraftEntries).map(({ draft, status }) => [status, draft.code, draft.createdAt])
   const code = { barcode: '4006381333931', text: '4006381333931', isTyped: false }
   assert.deepEqual(entries, [['scanned', code, '2027-01-06T12:02:13.230Z']])
@@ -38,16 +38,16 @@ test('a deferred barcode of format 1 is listed as only scanned, and does not ret
   assert.equal(app.select(selectDraftCount), 0)
 })
 
-test('a crash before the preference is removed does not duplicate its drafts', async t => {
-  const { app, restorePreference, waitForMigration } = await startUpgradedApp(t)
+test('a crash before the preference is removed does not duplicate its drafts', async testContext => {
+  const { app, restorePreference, waitForMigration } = await startUpgradedApp(testContext)
   restorePreference()
   await app.restart()
   await waitForMigration()
   assert.equal(app.select(selectDraftCount), 1)
 })
 
-test('a full disk leaves the preference for the next launch', async t => {
-  const { app, preferences, restorePreference, waitForMigration } = await startUpgradedApp(t)
+test('a full disk leaves the preference for the next launch', async testContext => {
+  const { app, preferences, restorePreference, waitForMigration } = await startUpgradedApp(testContext)
   await removeAllDrafts(app)
   restorePreference()
   app.setDiskFull(true)

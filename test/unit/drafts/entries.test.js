@@ -77,8 +77,8 @@ test('a code that was only scanned shows its answer, and a missing answer is not
   assert.equal(describeStatuses(state, { errorCode: 'timeout' })[5], 'Not looked up. The request took too long.')
 })
 
-test('describeDraftOrigin names a weekday only within the last six days', t => {
-  t.mock.method(Date, 'now', () => Number(new Date(2027, 0, 8, 0, 30)))
+test('describeDraftOrigin names a weekday only within the last six days', testContext => {
+  testContext.mock.method(Date, 'now', () => Number(new Date(2027, 0, 8, 0, 30)))
   const describeDay = day => describeDraftOrigin({ code: {}, createdAt: new Date(2027, 0, day, 23).toISOString() })
   const expectedDays = ['on 9 Jan 2027', 'today', 'yesterday', 'on Saturday', 'on 1 Jan 2027']
   assert.deepEqual([9, 8, 7, 2, 1].map(describeDay), expectedDays.map(day => `Scanned ${day}`))

@@ -17,14 +17,13 @@ import { useDiscardGuard } from '#views/hooks/use-discard-guard.jsx'
 import { ScreenHeader } from '#views/layouts/screen-header.jsx'
 import { BottomBar, Screen, ScrollContent } from '#views/layouts/screen.jsx'
 import { useAppNavigation, useIsScreenFocused } from '#views/navigation/use-app-navigation.js'
-import { formatCount } from '#views/text/counts.js'
+import { describeExcessLength } from '#views/text/forms.js'
 
 // The text becomes a catalogue query, so it has the same limit.
 function getTextError (text) {
   const { length } = text.trim()
   if (length === 0) return 'Type an artist, a title or anything else to find the record by.'
-  if (length <= MAX_QUERY_LENGTH) return null
-  return `This is ${formatCount(length)} characters long; the limit is ${MAX_QUERY_LENGTH}.`
+  return length > MAX_QUERY_LENGTH ? describeExcessLength({ length, maxLength: MAX_QUERY_LENGTH }) : null
 }
 
 function selectIsStored (state, { draftId, changes }) {
@@ -32,8 +31,8 @@ function selectIsStored (state, { draftId, changes }) {
   return changes !== null && storedDraft !== undefined && includesChanges(storedDraft, changes)
 }
 
-/** `onSave` receives the changes of applyDraftChanges. `heading` precedes the fields. */
-export function DraftForm ({ title, draft, hasTextField, heading, headerButton, isDisabled = false, onSave }) {
+/** `onSave` receives the changes of applyDraftChanges. `renderHeading(text)` precedes the fields. */
+export function DraftForm ({ title, draft, hasTextField, renderHeading, headerButton, isDisabled, onSave }) {
   const { goBack } = useAppNavigation()
   const isFocused = useIsScreenFocused()
   const fields = useSelector(selectFields)
@@ -44,7 +43,7 @@ export function DraftForm ({ title, draft, hasTextField, heading, headerButton, 
   const [submittedChanges, setSubmittedChanges] = useState(null)
   const isSaved = useSelector(state => selectIsStored(state, { draftId: draft.id, changes: submittedChanges }))
 
-  const changes = { text, ...findCopyChanges({ fields, values, baselines: [draft] }) }
+  const changes = { ...(hasTextField && { text }), ...findCopyChanges({ fields, values, baselines: [draft] }) }
   const textError = hasTextField ? getTextError(text) : null
   const requestClose = useDiscardGuard({ hasChanges: !includesChanges(draft, changes) })
 
@@ -81,7 +80,7 @@ export function DraftForm ({ title, draft, hasTextField, heading, headerButton, 
             onChangeText={setText}
           />
         )}
-        {heading}
+        {renderHeading(text)}
         <CopyForm values={values} onChange={setValues} />
       </ScrollContent>
       <BottomBar>

@@ -25,17 +25,18 @@ function useNextStep ({ draft, status, errorCode }) {
   const hasLookupFailed = isOnline && errorCode !== null && needsLookup(draft)
   if (hasLookupFailed) return { label: 'Retry', onPress: () => dispatch(draftActions.retryLookups()) }
 
-  const findStep = { label: 'Find', onPress: findRelease }
+  const findStep = { label: 'Find', onPress: () => findRelease(draft.text) }
   const confirmStep = { label: 'Add anyway', onPress: () => editDraft({ isDuplicateConfirmed: true }) }
   const pickFolder = () => openSheet(<FolderPickerSheet onChange={folderId => editDraft({ folderId })} />)
+  const keepDraft = () => dispatch(draftActions.keepDraft({ code: draft.code, createdAt: draft.createdAt }))
   const stepsByStatus = {
     text: findStep,
     unmatched: findStep,
-    ambiguous: { label: 'Choose', onPress: findRelease },
+    ambiguous: { ...findStep, label: 'Choose' },
     owned: confirmStep,
     repeated: confirmStep,
     folderMissing: { label: 'Folder', onPress: pickFolder },
-    scanned: { label: 'Keep', onPress: () => dispatch(draftActions.keepDraft({ code: draft.code })) }
+    scanned: { label: 'Keep', onPress: keepDraft }
   }
   return stepsByStatus[status]
 }

@@ -3,7 +3,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { useDispatch, useSelector } from 'react-redux'
+import { useSelector } from 'react-redux'
 
 import { selectCanWrite } from '#core/account/selectors.js'
 import { selectDraftSections, selectSendableDraftIds } from '#core/drafts/entries.js'
@@ -15,13 +15,14 @@ import { ButtonRow, IconButton } from '#views/components/button.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { ListHeading } from '#views/components/list-heading.jsx'
 import { COMMON_LIST_PROPS } from '#views/components/list/common-list-props.js'
+import { useBulkDispatch } from '#views/hooks/use-bulk-dispatch.js'
 import { BulkProgress } from '#views/layouts/bulk-progress.jsx'
 import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
 import { ScreenHeader } from '#views/layouts/screen-header.jsx'
 import { BottomBar, Screen } from '#views/layouts/screen.jsx'
 import { PATHS } from '#views/navigation/paths.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
-import { ConfirmSheet } from '#views/sheets/confirm-sheet.jsx'
+import { ConfirmWriteSheet } from '#views/sheets/confirm-sheet.jsx'
 import { useSheet } from '#views/sheets/use-sheet.js'
 import { formatCount } from '#views/text/counts.js'
 import { DRAFT_SECTION_TITLES } from '#views/text/drafts.js'
@@ -40,15 +41,15 @@ function renderRow ({ item: { key, isHeader, count, ...entry } }) {
 }
 
 function useAddButton () {
-  const dispatch = useDispatch()
+  const dispatchBulkAction = useBulkDispatch()
   const { openSheet } = useSheet()
   const draftIds = useSelector(selectSendableDraftIds)
   const canWrite = useSelector(selectCanWrite)
   const hasSynced = useSelector(selectHasSynced)
   const label = draftIds.length === 0 ? 'Add' : `Add ${formatCount(draftIds.length)}`
-  const addDrafts = () => dispatch(bulkActions.addDrafts({ draftIds }))
+  const addDrafts = () => dispatchBulkAction(bulkActions.addDrafts({ draftIds }))
   const confirmDrafts = () => openSheet(
-    <ConfirmSheet
+    <ConfirmWriteSheet
       title='Add without checking for duplicates?'
       message='Your first sync isn’t finished, so you may own some of these already.'
       confirmLabel={label}

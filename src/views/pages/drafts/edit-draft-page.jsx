@@ -34,7 +34,7 @@ function getFindLabel ({ release, matches }) {
   return matches.length > 0 ? 'Choose the pressing' : 'Find the release'
 }
 
-function DraftHeading ({ entry, isListed, canChangeRelease }) {
+function DraftHeading ({ entry, isListed, isDisabled, enteredText }) {
   const { draft } = entry
   const { code, release, text } = draft
   const { openRelease } = useAppNavigation()
@@ -42,9 +42,10 @@ function DraftHeading ({ entry, isListed, canChangeRelease }) {
   const statusLine = useDraftStatusLine(entry)
   const album = getDraftAlbum(draft)
   const subjects = album ? [code && formatCode(code), text && quoteText(text)] : []
+  const canChangeRelease = !isDisabled && !draft.instanceId
   const buttons = [
     release && { label: 'Open release', onPress: () => openRelease(release.id) },
-    { label: getFindLabel(draft), isDisabled: !canChangeRelease, onPress: findRelease }
+    { label: getFindLabel(draft), isDisabled: !canChangeRelease, onPress: () => findRelease(enteredText) }
   ]
   return (
     <>
@@ -81,13 +82,15 @@ function DraftEditor ({ entry, isListed }) {
     { label: 'Remove from To add', icon: 'close', isDestructive: true, isDisabled, onPress: removeAndClose }
   ]
   const openMenu = () => openSheet(<MenuSheet title={getDraftTitle(draft)} items={menuItems} />)
+  const renderHeading = enteredText =>
+    <DraftHeading entry={entry} isListed={isListed} isDisabled={isDisabled} enteredText={enteredText} />
 
   return (
     <DraftForm
       title='Edit entry'
       draft={draft}
       hasTextField={entry.status === 'text'}
-      heading={<DraftHeading entry={entry} isListed={isListed} canChangeRelease={!isDisabled && !draft.instanceId} />}
+      renderHeading={renderHeading}
       headerButton={<IconButton icon='more' label='More' onPress={openMenu} />}
       isDisabled={isDisabled}
       onSave={editDraft}

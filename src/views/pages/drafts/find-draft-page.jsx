@@ -3,6 +3,7 @@
 import { useCallback, useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useLocation } from 'react-router-native'
 
 import { contentColumn, spacing } from '#styles/metrics.js'
 import { Chip } from '#views/components/chip.jsx'
@@ -70,7 +71,7 @@ function CodeMatches ({ draft: { id, code, matches } }) {
 }
 
 // A number without an equal match can still find similar ones.
-function getInitialQuery ({ code, matches, text }) {
+function getInitialQuery ({ draft: { code, matches }, text }) {
   const isUnmatchedNumber = code?.barcode === null && matches.length === 0
   return isUnmatchedNumber ? code.text : text ?? ''
 }
@@ -78,7 +79,9 @@ function getInitialQuery ({ code, matches, text }) {
 function ReleaseChooser ({ entry: { draft } }) {
   const { goBack } = useAppNavigation()
   const paddingBottom = useSafeAreaInsets().bottom
-  const [query, setQuery] = useState(getInitialQuery(draft))
+  // The location has the text, because the form below this screen may not have saved it.
+  const { text } = useLocation().state
+  const [query, setQuery] = useState(getInitialQuery({ draft, text }))
   const hasMatches = draft.matches.length > 0
   const renderRow = useCallback(({ item }) => <CandidateRow draftId={draft.id} release={item.release} />, [draft.id])
   return (

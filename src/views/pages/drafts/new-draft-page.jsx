@@ -30,7 +30,7 @@ export function NewDraftPage () {
       hasTextField
       title='Write down'
       draft={draft}
-      heading={isListFull && <Notice {...FULL_LIST_NOTICE} />}
+      renderHeading={() => isListFull && <Notice {...FULL_LIST_NOTICE} />}
       isDisabled={isListFull}
       onSave={saveDraft}
     />

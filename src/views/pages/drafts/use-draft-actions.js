@@ -12,7 +12,7 @@ export function useDraftActions (draftId) {
   const { openScreen } = useAppNavigation()
   return {
     openDraft: () => openScreen(generatePath(PATHS.editDraft, { draftId })),
-    findRelease: () => openScreen(generatePath(PATHS.findDraft, { draftId })),
+    findRelease: text => openScreen(generatePath(PATHS.findDraft, { draftId }), {}, { text }),
     editDraft: changes => dispatch(draftActions.editDrafts({ draftIds: [draftId], changes })),
     removeDraft: () => dispatch(draftActions.removeDrafts({ draftIds: [draftId] }))
   }

@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux'
 
 import { selectCanWrite } from '#core/account/selectors.js'
 import { selectDraftRelation } from '#core/drafts/entries.js'
-import { getFieldValue } from '#core/entities/fields.js'
-import { selectCopyFields, selectFields } from '#core/entities/list-selectors.js'
+import { getFieldValue, partitionFields } from '#core/entities/fields.js'
+import { selectFields } from '#core/entities/list-selectors.js'
 import { selectHasSynced } from '#core/entities/selectors.js'
 import { useCopyDetails } from '#views/hooks/use-copy-details.js'
 import { describeDraftStatus } from '#views/text/drafts.js'
@@ -21,10 +21,10 @@ export function useDraftStatusLine ({ draft, status, errorCode }, describeStatus
 }
 
 export function useDraftValuesText (draft) {
-  const { mediaCondition, sleeveCondition } = useSelector(selectCopyFields)
+  const { otherFields } = partitionFields(useSelector(selectFields))
   const [folderAndGrades] = describeCopies(useCopyDetails([draft]))
-  const fieldTexts = useSelector(selectFields)
-    .filter(field => field !== mediaCondition && field !== sleeveCondition && getFieldValue(draft, field) !== '')
+  const fieldTexts = otherFields
+    .filter(field => getFieldValue(draft, field) !== '')
     .map(field => joinParts([field.name, getFieldValue(draft, field)], ' '))
   return joinParts([folderAndGrades, draft.rating > 0 && `Rated ${draft.rating}`, ...fieldTexts])
 }
