@@ -1,4 +1,4 @@
-// Steps that the forms of a copy and of a folder share.
+// Steps that the tests of the forms share.
 
 export const getGradeChip = (user, { fieldName, grade }) =>
   user.getControl('radio', grade, user.getControl('radiogroup', fieldName))
@@ -14,4 +14,13 @@ export async function submitNewFolder (user, name) {
   await user.getControl('textbox', 'Name').and(user.page.locator(':focus')).waitFor()
   await user.page.keyboard.insertText(name)
   await user.pressButton('Create')
+}
+
+/** Resolves to a function that reads the number of taps and long presses since the call. */
+export async function startTapCounter ({ page }) {
+  await page.evaluate(() => {
+    window.tapCount = 0
+    window.addEventListener('pointerdown', () => window.tapCount++, { capture: true })
+  })
+  return () => page.evaluate(() => window.tapCount)
 }
