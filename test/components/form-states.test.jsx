@@ -1,4 +1,4 @@
-// The states of To add and of the forms that need a limit or an unfinished sync. No saga runs.
+// The states of To add and of the forms that are slow to reach in Chromium. The store is preloaded, and no saga runs.
 
 import { configureStore } from '@reduxjs/toolkit'
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native'
@@ -7,7 +7,9 @@ import { Provider } from 'react-redux'
 import { NativeRouter } from 'react-router-native'
 import { accountActions } from '#core/account/slice.js'
 import { connectionActions } from '#core/api/slice.js'
+import { createCode } from '#core/catalogue/codes.js'
 import { createDraft } from '#core/drafts/records.js'
+import { draftActions } from '#core/drafts/slice.js'
 import { MAX_DRAFT_COUNT } from '#core/entities/drafts.js'
 import { rootReducer } from '#core/reducers.js'
 import { selectScan } from '#core/scanner/selectors.js'
@@ -25,6 +27,7 @@ import { StackPanel } from '#views/pages/scanner/stack-panel.jsx'
 import { SheetHost } from '#views/sheets/sheet-host.jsx'
 
 const SETTLE_DURATION_MS = 400
+const DRAFT_DEFAULTS = { createdAt: '2026-06-15T12:00:00.000Z', folderId: 1 }
 const IMAGE_STATE = { status: 'unavailable' }
 const SERVICES = {
   createRandomId: () => 'new',
@@ -32,14 +35,14 @@ const SERVICES = {
 }
 
 const createIds = count => Array.from({ length: count }, (_, index) => index + 1)
+const createReadyDrafts = count =>
+  createIds(count).map(id => createDraft({ ...DRAFT_DEFAULTS, id: String(id), release: createSummary({ id }) }))
 const getButton = name => screen.getByRole('button', { name })
 const setConnected = isConnected => connectionActions.setNetworkState({ isConnected })
 const onAction = jest.fn()
 
-function createStore ({ draftCount = 0 } = {}) {
-  const defaults = { createdAt: '2026-06-15T12:00:00.000Z', folderId: 1 }
-  const createReadyDraft = id => createDraft({ ...defaults, id: String(id), release: createSummary({ id }) })
-  const state = applyTableChanges(createState([]), { upsert: { drafts: createIds(draftCount).map(createReadyDraft) } })
+function createStore ({ drafts = [] } = {}) {
+  const state = applyTableChanges(createState([]), { upsert: { drafts } })
   const recordActions = () => dispatchNext => action => {
     onAction(action)
     return dispatchNext(action)
@@ -71,7 +74,7 @@ async function pressButton (name) {
 jest.useFakeTimers()
 
 test('during the first sync, Add needs a confirmation, which is disabled offline', async () => {
-  const store = createStore({ draftCount: 2 })
+  const store = createStore({ drafts: createReadyDrafts(2) })
   const expectedAction = bulkActions.addDrafts({ draftIds: ['1', '2'] })
   await renderScreen(<DraftsPage />, store)
   await pressButton('Add 2')
@@ -84,8 +87,16 @@ test('during the first sync, Add needs a confirmation, which is disabled offline
   expect(onAction).toHaveBeenCalledWith(expectedAction)
 })
 
+test('Keep retains the createdAt of a code that was only scanned', async () => {
+  const code = createCode({ barcode: '4006381333931' })
+  const draft = createDraft({ ...DRAFT_DEFAULTS, id: '1', code, isKept: false })
+  await renderScreen(<DraftsPage />, createStore({ drafts: [draft] }))
+  await pressButton(/^Keep:/)
+  expect(onAction).toHaveBeenCalledWith(draftActions.keepDraft({ code, createdAt: draft.createdAt }))
+})
+
 test('at MAX_DRAFT_COUNT, the form for a new draft and a stack show the limit', async () => {
-  const store = createStore({ draftCount: MAX_DRAFT_COUNT })
+  const store = createStore({ drafts: createReadyDrafts(MAX_DRAFT_COUNT) })
   for (const element of [<StackPanel key='stack' />, <NewDraftPage key='form' />]) {
     await renderScreen(element, store)
     expect(screen.getByText('The limit is 1,000 entries. Add or remove some to make room.')).toBeOnTheScreen()
@@ -94,7 +105,7 @@ test('at MAX_DRAFT_COUNT, the form for a new draft and a stack show the limit', 
 })
 
 test('at MAX_DRAFT_COUNT, an unanswered scan says that its code was not stored', async () => {
-  const store = createStore({ draftCount: MAX_DRAFT_COUNT })
+  const store = createStore({ drafts: createReadyDrafts(MAX_DRAFT_COUNT) })
   store.dispatch(scannerActions.lookUpCode({ barcode: '4006381333931' }))
   store.dispatch(scannerActions.failLookup({ errorCode: 'offline' }))
   await renderScreen(<ScanResult scan={selectScan(store.getState())} nextButton={{ label: 'Scan next' }} />, store)

@@ -1,5 +1,7 @@
 // Decides what each draft is waiting for, and groups the drafts by that.
 
+import { UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
+
 import { getCodeKey } from '#core/catalogue/codes.js'
 import { getOwnedReleaseIds } from '#core/entities/copies.js'
 import { selectCollectionItems } from '#core/entities/list-selectors.js'
@@ -63,8 +65,8 @@ function getStatus ({ draft, writeState, ownedReleaseIds, olderReleaseIds, folde
   if (draft.instanceId) return 'incomplete'
   if (!draft.isDuplicateConfirmed && ownedReleaseIds.has(draft.release.id)) return 'owned'
   if (!draft.isDuplicateConfirmed && olderReleaseIds.has(draft.release.id)) return 'repeated'
-  // There are no folders until the first sync has read them.
-  if (folders.size > 0 && !folders.has(draft.folderId)) return 'folderMissing'
+  // Until the first sync has read the folders, only those that were created on the phone are stored.
+  if (folders.has(UNCATEGORIZED_FOLDER_ID) && !folders.has(draft.folderId)) return 'folderMissing'
   return writeState ? 'failed' : 'ready'
 }
 

@@ -21,8 +21,8 @@ export function selectLastFolderId (state) {
 
 function selectIsFolderReferenced (state, folderId) {
   const isSourceOrTarget = action => action.folderId === folderId || action.changes?.folderId === folderId
-  const isFiledDraft = draft => draft.isKept && draft.folderId === folderId
-  return selectPendingActions(state).some(isSourceOrTarget) || [...selectDrafts(state).values()].some(isFiledDraft)
+  const isKeptInFolder = draft => draft.isKept && draft.folderId === folderId
+  return selectPendingActions(state).some(isSourceOrTarget) || [...selectDrafts(state).values()].some(isKeptInFolder)
 }
 
 /** Returns the code of what prevents the deletion of a folder, or null. */

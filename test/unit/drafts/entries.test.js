@@ -60,6 +60,12 @@ test('a wanted release, a confirmed duplicate and one that was also only scanned
   assert.deepEqual(selectSendableDraftIds(state), ['wanted', 'confirmed', 'kept'])
 })
 
+test('a folder is not missing before a sync has read the folders', () => {
+  const folderChanges = { clear: ['folders'], upsert: { folders: [{ id: 20, name: 'Created on the phone' }] } }
+  const state = applyTableChanges(createDraftState({ ready: createAnswer(3) }), folderChanges)
+  assert.deepEqual(selectSendableDraftIds(state), ['ready'])
+})
+
 test('a code that was only scanned shows its answer, and a missing answer is not a miss', () => {
   const answers = [createAnswer(3, 1), createAnswer(2), { isLookedUp: true, matches: [createRelease(4, 10)] }]
   const drafts = [...answers, createAnswer(5), createAnswer(), {}].map(answer => ({ ...answer, isKept: false }))

@@ -61,5 +61,5 @@ export function StoredPressingRow ({ release: pressing, albumTitle }) {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderBottomWidth: 1 }
+  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm, borderBottomWidth: 1 }
 })
