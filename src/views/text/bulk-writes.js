@@ -47,12 +47,14 @@ function describeStopped (progress, words) {
   return { title: formatRemainder(progress, words), message: joinParts(['Stopped', detail]) }
 }
 
-function describeFinished ({ savedCount, failedCount, unchangedCount }, { noun, participle }) {
+function describeFinished ({ operation, savedCount, failedCount, unchangedCount }, { noun, participle }) {
   const totalText = formatQuantity(savedCount + failedCount, noun)
-  const savedText = failedCount > 0 ? `${formatCount(savedCount)} of ${totalText}` : totalText
-  const unchangedText = unchangedCount > 0 ? `${formatQuantity(unchangedCount, 'record')} needed no change` : ''
-  if (savedCount + failedCount === 0) return { title: unchangedText, message: '' }
-  return { title: `${savedText} ${participle}`, message: unchangedText }
+  const message = unchangedCount > 0 ? `${formatQuantity(unchangedCount, 'record')} needed no change` : ''
+  if (savedCount + failedCount === 0) return { title: message, message: '' }
+  if (failedCount === 0) return { title: `${totalText} ${participle}`, message }
+  // A failed add may have created its copy and lack only a value.
+  const outcome = operation === 'add' ? 'fully added' : participle
+  return { title: `${formatCount(savedCount)} of ${totalText} ${outcome}`, message }
 }
 
 // The connection notice names the cause of a pause.

@@ -45,3 +45,8 @@ test('a summary counts saved, failed and unchanged records', () => {
   assert.deepEqual(describeSummary(27, 2, 1), { title: '27 of 29 records moved', message: '1 record needed no change' })
   assert.deepEqual(describeSummary(0, 0, 30), { title: '30 records needed no change', message: '' })
 })
+
+test('a summary does not deny an add whose values failed', () => {
+  const progress = { status: 'finished', operation: 'add', savedCount: 1, failedCount: 2, unchangedCount: 0 }
+  assert.equal(describeBulkProgress(progress).title, '1 of 3 records fully added')
+})
