@@ -4,7 +4,7 @@
 import { CachesDirectoryPath, appendFile, mkdir, moveFile } from '@dr.pogodin/react-native-fs'
 import { shareAsync } from 'expo-sharing'
 import pLimit from 'p-limit'
-import { Share } from 'react-native'
+import { Platform, Share } from 'react-native'
 import { deletePath } from './delete-path.js'
 
 const EXPORT_DIRECTORY = `${CachesDirectoryPath}/exports`
@@ -44,6 +44,12 @@ function shareFile ({ fileName, mimeType, sourcePath }) {
   return runExclusively(createAndShareFile, { fileName, mimeType, createFile })
 }
 
-const shareText = ({ text }) => Share.share({ message: text })
+/** Resolves once the sheet is open. */
+async function shareText ({ text }) {
+  const outcomePromise = Share.share({ message: text })
+  // On iOS it never settles when the user chooses an app and then cancels there.
+  if (Platform.OS === 'ios') outcomePromise.catch(() => {})
+  else await outcomePromise
+}
 
 export const fileSharing = { shareText, shareTextFile, shareFile, deleteSharedFiles }

@@ -5,6 +5,7 @@ import { fileSharing } from '#platform/file-sharing.js'
 import { printer } from '#platform/printer.js'
 import { device } from './native-modules/device.js'
 import { expoModules } from './native-modules/expo-modules.js'
+import { turboModules } from './native-modules/turbo-modules.js'
 
 const DOCUMENT = { html: '<p>Report</p>', pageSize: { width: 595, height: 842 } }
 
@@ -21,6 +22,11 @@ function createPickedFile ({ text, size }) {
 test('shareText passes the text to the share sheet', async () => {
   await fileSharing.shareText({ text: 'Кино' })
   expect(device.sharedTexts).toEqual(['Кино'])
+})
+
+test('shareText resolves although iOS reports no outcome for a cancelled message', async () => {
+  jest.spyOn(turboModules.ActionSheetManager, 'showShareActionSheetWithOptions').mockImplementationOnce(() => {})
+  await expect(fileSharing.shareText({ text: 'Кино' })).resolves.toBeUndefined()
 })
 
 test('shareTextFile splits no character of a long text, and finishes one file before it starts the next', async () => {
