@@ -1,9 +1,11 @@
 // Runs the sign-in in the phone's browser, which returns to the app through its URL scheme.
 
-import { openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser'
+import { dismissAuthSession, openAuthSessionAsync, openBrowserAsync } from 'expo-web-browser'
 import { Linking, Platform } from 'react-native'
 
-async function runAuthSession ({ startUrl, callbackUrl }) {
+async function runAuthSession ({ startUrl, callbackUrl, signal }) {
+  // iOS rejects a second session while one is open.
+  signal.addEventListener('abort', () => dismissAuthSession())
   const { type, url } = await openAuthSessionAsync(startUrl, callbackUrl)
   return type === 'success' ? url : null
 }

@@ -12,7 +12,7 @@ const APPROVAL_URL = `${APP_CALLBACK_URL}?oauth_token=T&oauth_verifier=V`
 const { openAuthSessionAsync, openBrowserAsync } = expoModules.ExpoWebBrowser
 const openNativeBrowser = Platform.select({ ios: openAuthSessionAsync, android: openBrowserAsync })
 const sendCallback = Platform.select({
-  ios: url => runUntilIdle(() => device.finishAuthSession({ type: 'success', url })),
+  ios: url => runUntilIdle(() => device.finishAuthSession?.({ type: 'success', url })),
   android: url => runUntilIdle(() => DeviceEventEmitter.emit('url', { url }))
 })
 
@@ -32,9 +32,10 @@ test('a page that Google refuses leads to the browser, whose callback counts aft
   expect(getControl('Browse collection')).toBeOnTheScreen()
 })
 
-test('a callback after a cancelled sign-in requests no session', async () => {
+test('the browser opens a second time, and a callback after a cancelled sign-in requests no session', async () => {
   await launchApp()
   await pressControl('Sign in with your browser')
+  await pressControl('Open browser again')
   await pressControl('Cancel sign-in')
   await sendCallback(APPROVAL_URL)
   expect([device.requestedRoutes, DeviceEventEmitter.listenerCount('url')]).toEqual([[], 0])

@@ -71,6 +71,16 @@ async function printToFileAsync () {
   return { uri: `file://${path}`, numberOfPages: 1 }
 }
 
+async function openAuthSessionAsync () {
+  if (device.finishAuthSession) throw new Error('Another web browser is already open')
+  return new Promise(resolve => {
+    device.finishAuthSession = result => {
+      device.finishAuthSession = null
+      resolve(result)
+    }
+  })
+}
+
 export const expoModules = {
   ExpoDocumentPicker: { getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })) },
   ExpoPrint: { printToFileAsync: jest.fn(printToFileAsync) },
@@ -83,7 +93,8 @@ export const expoModules = {
     async ensureDatabasePathExistsAsync () {}
   },
   ExpoWebBrowser: {
-    openAuthSessionAsync: jest.fn(() => new Promise(resolve => { device.finishAuthSession = resolve })),
+    openAuthSessionAsync: jest.fn(openAuthSessionAsync),
+    dismissAuthSession: async () => device.finishAuthSession?.({ type: 'dismiss' }),
     openBrowserAsync: jest.fn(async () => ({ type: 'opened' }))
   },
   ImageColors: { getColors },

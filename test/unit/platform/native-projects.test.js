@@ -53,6 +53,11 @@ test('the only URL that opens the Android app is APP_CALLBACK_URL, in its runnin
   assert.deepEqual([urls, activity.$['android:launchMode']], [[APP_CALLBACK_URL], 'singleTask'])
 })
 
+test('MainActivity keeps a callback that arrives before React Native has started', () => {
+  const activitySource = readText('android/app/src/main/java/app/sleevecase/MainActivity.kt')
+  assert.match(activitySource, /override fun onNewIntent\(intent: Intent\) \{\s*setIntent\(intent\)/)
+})
+
 test('every Android resource reference resolves', () => {
   const mainDirectory = 'android/app/src/main'
   const filePaths = readdirSync(resolvePath(mainDirectory), { recursive: true })
