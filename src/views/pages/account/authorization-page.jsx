@@ -1,6 +1,6 @@
 // Frames the catalogue's authorization page, and waits for the browser or for the token exchange.
 
-import { StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectSignIn } from '#core/account/selectors.js'
@@ -32,10 +32,11 @@ export function AuthorizationPage () {
   useHardwareBack(cancelSignIn)
 
   return (
-    <Screen avoidsKeyboard>
+    <Screen>
       <ScreenHeader title='Connect' leadingButton={{ icon: 'close', label: 'Cancel sign-in', onPress: cancelSignIn }} />
       <Divider />
-      <View style={styles.content}>
+      {/* The keyboard covers the button below, which could otherwise be mistaken for the web form's submit button. */}
+      <KeyboardAvoidingView behavior='padding' style={styles.content}>
         {status === 'authorizing'
           ? (
             <AuthView
@@ -46,7 +47,7 @@ export function AuthorizationPage () {
             />
             )
           : <ScrollContent><EmptyState {...WAITING_TEXTS[status]} /></ScrollContent>}
-      </View>
+      </KeyboardAvoidingView>
       {browserButtonLabel && <BottomBar><Button label={browserButtonLabel} onPress={openBrowser} /></BottomBar>}
     </Screen>
   )
