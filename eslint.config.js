@@ -30,7 +30,8 @@ export default [
         { property: 'toSorted', message: HERMES_MESSAGE },
         { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
         { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },
-        { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE }
+        { object: 'Array', property: 'fromAsync', message: HERMES_MESSAGE },
+        { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'], message: HERMES_MESSAGE }
       ],
       'no-restricted-globals': [
         'error',

@@ -1,3 +1,5 @@
+// Finds a port for a development or test server.
+
 import { once } from 'node:events'
 import { createServer } from 'node:net'
 import { DEV_HOST } from './addresses.js'
