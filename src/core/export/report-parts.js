@@ -1,7 +1,10 @@
 // Splits a long report into several files.
 
-/** A web view lays out the whole file in memory before it prints, which takes about 150 kB for each copy. */
-export const MAX_PART_COPY_COUNT = 4000
+/**
+ * A web view lays out the whole file in memory before it prints, which takes about 150 kB for each copy.
+ * expo-print does not handle the end of that process: Android then ends the app, and iOS never reports a result.
+ */
+export const MAX_PART_COPY_COUNT = 2000
 
 /** Returns at least one part. Copies and parts are numbered from 1. */
 export function listReportParts (copyCount) {
