@@ -6,6 +6,7 @@ import { call, getContext, put, race, select, take } from 'redux-saga/effects'
 
 import { api } from '#core/api/api.js'
 import { assertConnected, sendRequest } from '#core/api/request.js'
+import { runWithAbortSignal } from '#core/runtime/abort-signal.js'
 import { waitForState } from '#core/runtime/effects.js'
 import { AppError } from '#core/runtime/errors.js'
 import { selectAccountStatus } from './selectors.js'
@@ -26,14 +27,11 @@ function parseCallbackUrl (url) {
 
 function * openBrowser (startUrl) {
   const authBrowser = yield getContext('authBrowser')
-  const abortController = new AbortController()
-  const { signal } = abortController
+  const requestCallback = signal => authBrowser.requestCallback({ startUrl, callbackUrl: APP_CALLBACK_URL, signal })
   try {
-    return yield call([authBrowser, 'requestCallback'], { startUrl, callbackUrl: APP_CALLBACK_URL, signal })
+    return yield call(runWithAbortSignal, requestCallback)
   } catch (cause) {
     throw new AppError('The browser could not be opened', { code: SIGN_IN_ERROR_CODES.browserFailed, cause })
-  } finally {
-    abortController.abort()
   }
 }
 

@@ -11,7 +11,7 @@ import { getCopyValue } from '#core/entities/valuation.js'
 import { selectCollectionValue, selectIsValueOutdated } from '#core/entities/value-selectors.js'
 import { mapInSteps } from '#core/runtime/stepwise.js'
 import { selectSync } from '#core/sync/selectors.js'
-import { roundToMinorUnit } from './minor-units.js'
+import { roundMoney } from '#core/text/money.js'
 import { listReportParts } from './report-parts.js'
 import { selectExportEntries } from './selectors.js'
 
@@ -40,7 +40,7 @@ function getValuation ({ price, mediaCondition, currency, nowMs }) {
   const suggestionBasis = value.condition === mediaCondition ? 'graded' : 'defaultGrade'
   return {
     basis: value.basis === 'lowest' ? 'lowest' : suggestionBasis,
-    amount: roundToMinorUnit(value),
+    amount: roundMoney(value),
     currency: value.currency,
     fetchedAt: price.fetchedAt,
     isPriceOld: nowMs - Date.parse(price.fetchedAt) > OLD_PRICE_DAY_COUNT * DAY_MS

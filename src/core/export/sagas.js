@@ -6,6 +6,7 @@ import { call, getContext, put, race, select, take, takeLeading } from 'redux-sa
 import { selectAreDeferredTablesLoaded, selectHasSynced, selectProfile } from '#core/entities/selectors.js'
 import { notificationActions } from '#core/notifications/slice.js'
 import { runStorageOperation } from '#core/repository/storage-errors.js'
+import { runWithAbortSignal } from '#core/runtime/abort-signal.js'
 import { getNowMs, getTimestamp, waitForState } from '#core/runtime/effects.js'
 import { APP_ERROR_CODES } from '#core/runtime/errors.js'
 import { joinInSteps, runSteps } from '#core/runtime/stepwise.js'
@@ -37,40 +38,26 @@ function * shareWantlist () {
   else yield call(shareFile, { contentName: 'wantlist', extension: 'txt', text })
 }
 
-function * printDocument ({ html, pageSize }) {
-  const printer = yield getContext('printer')
-  const abortController = new AbortController()
-  const { signal } = abortController
-  try {
-    return yield call(runStorageOperation, () => printer.printToFile({ html, pageSize, signal }))
-  } finally {
-    abortController.abort()
-  }
-}
-
 function * shareReport (options) {
+  const printer = yield getContext('printer')
   const renderReport = yield getContext('renderReport')
   const nowMs = yield call(getNowMs)
   const report = yield call(runSteps, buildReport(yield select(), { ...options, nowMs }))
-  const document = yield call(runSteps, renderReport(report))
-  const sourcePath = yield call(printDocument, document)
+  const { html, pageSize } = yield call(runSteps, renderReport(report))
+  const printReport = signal => runStorageOperation(() => printer.printToFile({ html, pageSize, signal }))
+  const sourcePath = yield call(runWithAbortSignal, printReport)
   const { partNumber, partCount } = report.part
   const contentName = partCount > 1 ? `report-part-${partNumber}` : 'report'
   yield call(shareFile, { contentName, extension: 'pdf', sourcePath })
 }
 
-function * shareReportUnlessCancelled (options) {
-  yield race([call(shareReport, options), take(exportActions.cancelReport)])
-}
-
 const EXPORT_SAGAS = {
   [exportActions.exportList.type]: exportList,
   [exportActions.shareWantlist.type]: shareWantlist,
-  [exportActions.shareReport.type]: shareReportUnlessCancelled
+  [exportActions.shareReport.type]: shareReport
 }
 
-function * runExport ({ type, payload }) {
-  yield put(exportActions.setRunning({ isRunning: true }))
+function * attemptExport ({ type, payload }) {
   try {
     yield call(waitForState, selectAreDeferredTablesLoaded)
     yield call(EXPORT_SAGAS[type], payload)
@@ -79,6 +66,11 @@ function * runExport ({ type, payload }) {
     const isDiskFull = (yield call(reportError, error)) === APP_ERROR_CODES.storageFull
     if (!isDiskFull) yield put(notificationActions.showNotification({ type: 'exportFailed' }))
   }
+}
+
+function * runExport (action) {
+  yield put(exportActions.setRunning({ isRunning: true }))
+  yield race([call(attemptExport, action), take(exportActions.cancelExport)])
   yield put(exportActions.setRunning({ isRunning: false }))
 }
 

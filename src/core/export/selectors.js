@@ -6,7 +6,7 @@ import { selectCurrency } from '#core/entities/selectors.js'
 import { LIST_TABLES } from '#core/lists/list-tables.js'
 import { createListSelector } from '#core/lists/selectors.js'
 import { createAccountSelector } from '#core/runtime/memoization.js'
-import { roundToMinorUnit } from './minor-units.js'
+import { roundMoney } from '#core/text/money.js'
 
 const { selectAmounts, selectEntries, selectEntryPrices } = LIST_TABLES.collection
 
@@ -25,7 +25,7 @@ function summarizeScope (entries, prices, amounts, currency, folderId) {
     if (prices[index] === undefined) scope.unloadedCount++
     if (amounts[index] === null) return
     scope.valuedCount++
-    scope.amount += roundToMinorUnit({ amount: amounts[index], currency })
+    scope.amount += roundMoney({ amount: amounts[index], currency })
   })
   return scope
 }

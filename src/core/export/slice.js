@@ -11,7 +11,7 @@ export const { actions: exportActions, reducer: exportReducer } = createSlice({
     shareWantlist () {},
     /** Takes `{ folderId, partNumber, ownerName }`. */
     shareReport () {},
-    cancelReport () {},
+    cancelExport () {},
     setRunning (state, { payload: { isRunning } }) {
       state.isRunning = isRunning
     }

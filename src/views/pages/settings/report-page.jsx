@@ -82,7 +82,7 @@ export function ReportPage () {
     dispatch(exportActions.shareReport({ folderId: folderField.value, partNumber: partField.value, ownerName }))
   }
 
-  useEffect(() => () => { dispatch(exportActions.cancelReport()) }, [dispatch])
+  useEffect(() => () => { dispatch(exportActions.cancelExport()) }, [dispatch])
 
   return (
     <Screen avoidsKeyboard>
