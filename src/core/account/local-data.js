@@ -1,4 +1,4 @@
-// Counts the data that exists only on this phone, which a wipe loses for good.
+// Counts the data that exists only on this phone, which a wipe deletes permanently.
 
 import { selectPendingActions, selectWantItems } from '#core/entities/list-selectors.js'
 import { selectDrafts, selectHasSynced, selectStoredTables, selectTargetPrices } from '#core/entities/selectors.js'
@@ -13,11 +13,14 @@ const selectValueDayCount = createAccountSelector(
   }
 )
 
-// A target outlives its want, but the user no longer sees it.
-const selectTargetPriceCount = createAccountSelector(
-  [selectTargetPrices, selectWantItems, selectHasSynced],
-  (targets, wantItems, hasSynced) => [...targets.keys()].filter(id => !hasSynced || wantItems.has(id)).length
-)
+/** A target outlives its want, but the user no longer sees it. */
+export function countVisibleTargets (state, targets) {
+  if (!selectHasSynced(state)) return targets.length
+  const wantItems = selectWantItems(state)
+  return targets.filter(({ releaseId }) => wantItems.has(releaseId)).length
+}
+
+const selectTargetPriceCount = state => countVisibleTargets(state, [...selectTargetPrices(state).values()])
 
 export const selectLocalDataCounts = createAccountSelector(
   [selectValueDayCount, selectTargetPriceCount, selectDrafts, selectPendingActions],

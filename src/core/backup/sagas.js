@@ -2,6 +2,7 @@
 
 import { call, getContext, put, select, takeLeading } from 'redux-saga/effects'
 
+import { countVisibleTargets } from '#core/account/local-data.js'
 import { selectProfile, selectStoredTables, selectTargetPrices } from '#core/entities/selectors.js'
 import { shareFile } from '#core/export/files.js'
 import { commitChanges } from '#core/repository/sagas.js'
@@ -41,7 +42,8 @@ function * mergeBackup ({ valueHistory, targetPrices }) {
   let counts
   yield call(commitChanges, state => {
     const { targets, keptCount } = mergeTargetPrices({ storedTargets: selectTargetPrices(state), targetPrices })
-    counts = { valueDayCount: dayCount, targetPriceCount: targets.length, keptTargetCount: keptCount }
+    const targetPriceCount = countVisibleTargets(state, targets)
+    counts = { valueDayCount: dayCount, targetPriceCount, keptTargetCount: keptCount }
     return { upsert: { valuePoints: points, targetPrices: targets } }
   })
   return counts
@@ -55,7 +57,8 @@ function * restoreBackup () {
     throw new AppError(`The file exceeds maxByteCount=${MAX_BACKUP_BYTE_COUNT}`, { code: BACKUP_ERROR_CODES.tooLarge })
   }
   const { userId } = yield select(selectProfile)
-  return yield call(mergeBackup, yield call(parseBackup, { text: file.text, userId }))
+  const records = yield call(parseBackup, { text: file.text, userId })
+  return yield call(mergeBackup, records)
 }
 
 function * runOperation (action) {

@@ -1,4 +1,4 @@
-// Lists what a wipe would lose for good, and offers the backup first.
+// Lists what a wipe would delete permanently, and offers the backup first.
 
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'

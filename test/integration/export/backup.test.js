@@ -20,10 +20,10 @@ async function runOperation (app, action) {
   return app.select(selectBackup).outcome
 }
 
-/** Backs up two days of values and one target, wipes the phone, signs in again, and picks that backup. */
+/** Backs up two days of values and two targets, one without a want. Then wipes, signs in and picks that backup. */
 async function startWipedApp (testContext) {
   const { app, username } = await startApp(testContext, { collection: [1], wantlist: [3] })
-  app.dispatch(targetActions.setTargetPrice({ releaseId: 3, amount: 12.5, currency: 'EUR' }))
+  for (const releaseId of [3, 4]) app.dispatch(targetActions.setTargetPrice({ releaseId, amount: 9, currency: 'EUR' }))
   app.clock.advanceTime(2 * DAY_MS)
   await app.syncNow()
   const savedData = readLocalData(app)
