@@ -174,8 +174,14 @@ test('a different user sees the empty states and none of the previous records', 
   assert.deepEqual((await user.readStorage()).imageFileNames.filter(name => !name.includes('journal')), [])
 })
 
-test('the diagnostics opt-out survives a restart', async () => {
+test('an empty account is told why it cannot export', async () => {
   await user.pressButton('Settings')
+  await user.pressButton('Export and share')
+  await user.waitForText('This phone has no records to export yet.')
+  await user.pressButton('Close')
+})
+
+test('the diagnostics opt-out survives a restart', async () => {
   await user.page.getByRole('switch').uncheck()
   await user.restart()
   await user.pressButton('Settings')

@@ -11,12 +11,17 @@ import { Text } from '#views/components/text.jsx'
 import { MenuSheet } from '#views/sheets/menu-sheet.jsx'
 import { UNSYNCED_LISTS_NOTE } from '#views/text/labels.js'
 
+const CONTENTS_NOTE = 'A CSV file has every field. The text has Discogs links, but none of your notes or prices.'
+const EMPTY_NOTE = 'This phone has no records to export yet.'
+
 export function ExportSheet ({ onOpenReport }) {
   const dispatch = useDispatch()
   const hasSynced = useSelector(selectHasSynced)
   const isExporting = useSelector(selectIsExporting)
-  const canExportCopies = useSelector(state => selectCollectionItems(state).size > 0) && !isExporting
-  const canExportWants = useSelector(state => selectWantItems(state).size > 0) && !isExporting
+  const hasCopies = useSelector(state => selectCollectionItems(state).size > 0)
+  const hasWants = useSelector(state => selectWantItems(state).size > 0)
+  const canExportCopies = hasCopies && !isExporting
+  const canExportWants = hasWants && !isExporting
   const exportCollection = () => dispatch(exportActions.exportList({ listType: 'collection' }))
   const exportWantlist = () => dispatch(exportActions.exportList({ listType: 'wantlist' }))
   const shareWantlist = () => dispatch(exportActions.shareWantlist())
@@ -29,7 +34,7 @@ export function ExportSheet ({ onOpenReport }) {
   return (
     <MenuSheet title='Export and share' items={items}>
       {!hasSynced && <Text variant='secondary' color='warning'>{UNSYNCED_LISTS_NOTE}</Text>}
-      <Note>A CSV file has every field. The text has Discogs links, but none of your notes or prices.</Note>
+      <Note>{hasCopies || hasWants ? CONTENTS_NOTE : EMPTY_NOTE}</Note>
     </MenuSheet>
   )
 }
