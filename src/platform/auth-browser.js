@@ -10,8 +10,8 @@ async function runAuthSession ({ startUrl, callbackUrl, signal }) {
   return type === 'success' ? url : null
 }
 
-// On Android, openAuthSessionAsync gives up as soon as the app is in front again, although the user can still finish
-// in the browser. This waits for the callback until `signal` is aborted.
+// On Android, openAuthSessionAsync resolves when the app returns to the foreground, although the user can still
+// finish in the browser. This waits for the callback until `signal` is aborted.
 function runCustomTab ({ startUrl, callbackUrl, signal }) {
   return new Promise((resolve, reject) => {
     const subscription = Linking.addEventListener('url', ({ url }) => {

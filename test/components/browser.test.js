@@ -1,9 +1,11 @@
+// What the app opens in the phone's browser: the sign-in, and links.
+
 import { APP_CALLBACK_URL } from '@sleevecase/common/sign-in.js'
-import { screen } from '@testing-library/react-native'
-import { DeviceEventEmitter, Linking, Platform } from 'react-native'
+import { screen, within } from '@testing-library/react-native'
+import { DeviceEventEmitter, KeyboardAvoidingView, Linking, Platform } from 'react-native'
 import { device } from './native-modules/device.js'
 import { expoModules } from './native-modules/expo-modules.js'
-import { changeAppState, getControl, launchApp, pressControl, runUntilIdle } from './support/app.jsx'
+import { changeAppState, getControl, launchApp, pressControl, runUntilIdle, signIn } from './support/app.jsx'
 import { BACKEND_URL } from './support/backend.js'
 import { emitWebViewEvent } from './support/web-view.js'
 
@@ -41,9 +43,11 @@ test('the browser opens a second time, and a callback after a cancelled sign-in 
   expect([device.requestedRoutes, DeviceEventEmitter.listenerCount('url')]).toEqual([[], 0])
 })
 
-test('a browser that cannot open is named as the cause', async () => {
+test('the web view offers the browser below the keyboard, and a browser that cannot open is named', async () => {
   openNativeBrowser.mockRejectedValueOnce(new Error('No matching activity'))
   await launchApp()
+  await pressControl('Connect account')
+  expect(within(screen.UNSAFE_getByType(KeyboardAvoidingView)).queryByRole('button')).toBeNull()
   await pressControl('Sign in with your browser')
   expect(screen.getByText('Your browser couldn’t be opened.')).toBeOnTheScreen()
 })
@@ -55,8 +59,12 @@ test('a callback that launches the app explains why it must be repeated, and req
   expect(device.requestedRoutes).toEqual([])
 })
 
-test('Welcome links the privacy policy', async () => {
+test('the privacy policy and the marketplace open outside the app', async () => {
   await launchApp()
   await pressControl('Privacy policy')
-  expect(Linking.openURL).toHaveBeenCalledWith(`${BACKEND_URL}/privacy`)
+  await signIn()
+  await pressControl(/Blue Meridian/)
+  await pressControl(/^Sales history/)
+  const expectedUrls = [`${BACKEND_URL}/privacy`, 'https://www.discogs.com/sell/history/7']
+  expect(Linking.openURL.mock.calls.flat()).toEqual(expectedUrls)
 })

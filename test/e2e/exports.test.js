@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict'
-import { readFile } from 'node:fs/promises'
-import { test } from 'node:test'
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
+import { after, test } from 'node:test'
 
 import Papa from 'papaparse'
 
@@ -30,6 +32,8 @@ const account = createAccount({
   wantlist: [{ releaseId: 3, rating: 4, notes: 'Mono only' }, 4],
   releases: [{ id: 1, title: MARKUP_TITLE, lowestPrice: 10, numForSale: 1 }, { id: 2, title: 'Harbour Walk' }]
 })
+const backupDirectory = await mkdtemp(join(tmpdir(), 'sleevecase-backup-'))
+after(() => rm(backupDirectory, { recursive: true }))
 const { user, catalogue, username } = await startSession({ accounts: [account] })
 await user.connectAccount({ username })
 await user.waitForCompleteCache()
@@ -60,9 +64,12 @@ async function createPdf () {
   return { ...file, html: request.postDataJSON().html }
 }
 
+// Playwright takes seconds to send a large buffer to the page, but passes a path at once.
 async function restoreText (text) {
+  const filePath = join(backupDirectory, 'backup.json')
+  await writeFile(filePath, text)
   const [fileChooser] = await Promise.all([user.page.waitForEvent('filechooser'), user.pressButton('Restore')])
-  await fileChooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) })
+  await fileChooser.setFiles(filePath)
 }
 
 test('the collection exports offline with one row per copy, its renamed notes and its custom field', async () => {

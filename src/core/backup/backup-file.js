@@ -62,10 +62,15 @@ function * serializeContents ({ userId, valueHistory, targetPrices }) {
   ].join(',\n')
 }
 
+function * serializeWithChecksum (contents) {
+  const computeSha256 = yield getContext('computeSha256')
+  const members = yield call(runSteps, serializeContents(contents))
+  return { members, checksum: yield call(computeSha256, members) }
+}
+
 /** `username` and `createdAt` are for a person who opens the file. */
 export function * formatBackup ({ username, createdAt, ...contents }) {
-  const members = yield call(runSteps, serializeContents(contents))
-  const checksum = yield call(yield getContext('computeSha256'), members)
+  const { members, checksum } = yield call(serializeWithChecksum, contents)
   const header = { format: FORMAT_NAME, version: FORMAT_VERSION, createdAt, username, checksum }
   return `{${JSON.stringify(header).slice(1, -1)},\n${members}}\n`
 }
@@ -110,8 +115,8 @@ export function * parseBackup ({ text, userId }) {
   if (contents.userId !== userId) {
     throw new AppError('The backup has another userId', { code: BACKUP_ERROR_CODES.otherAccount })
   }
-  const members = yield call(runSteps, serializeContents(contents))
-  if (contents.checksum !== (yield call(yield getContext('computeSha256'), members))) {
+  const { checksum } = yield call(serializeWithChecksum, contents)
+  if (contents.checksum !== checksum) {
     throw new AppError('The checksum of the backup does not match', { code: BACKUP_ERROR_CODES.damaged })
   }
   return { valueHistory: contents.valueHistory, targetPrices: contents.targetPrices }

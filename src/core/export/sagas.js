@@ -34,7 +34,7 @@ function * shareWantlist () {
     isComplete: yield select(selectHasSynced),
     createdAt: yield call(getTimestamp)
   }))
-  if (text.length <= MAX_SHARED_TEXT_LENGTH) yield call(runStorageOperation, () => fileSharing.shareText({ text }))
+  if (text.length <= MAX_SHARED_TEXT_LENGTH) yield call(fileSharing.shareText, { text })
   else yield call(shareFile, { contentName: 'wantlist', extension: 'txt', text })
 }
 
