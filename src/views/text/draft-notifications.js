@@ -36,7 +36,7 @@ function describeRemovedDrafts ({ items }, state) {
 }
 
 function describeFailedChange ({ errorCode }) {
-  if (errorCode === ERROR_CODES.limitExceeded) return FULL_LIST_NOTICE
+  if (errorCode === ERROR_CODES.limitExceeded) return { ...FULL_LIST_NOTICE, title: 'Not kept: To add is full' }
   return { title: 'To add wasn’t changed', message: getErrorMessage(errorCode) }
 }
 
