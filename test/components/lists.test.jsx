@@ -2,7 +2,7 @@
 
 import { configureStore } from '@reduxjs/toolkit'
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native'
-import { DeviceEventEmitter, Dimensions, Platform } from 'react-native'
+import { DeviceEventEmitter, Dimensions, Platform, ScrollView } from 'react-native'
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { getAnimatedStyle } from 'react-native-reanimated'
@@ -42,6 +42,11 @@ function scrollTo (y) {
   const sizes = { contentSize: { height: 4200, width: 390 }, layoutMeasurement: { height: 700, width: 390 } }
   const nativeEvent = { contentOffset: { x: 0, y }, ...sizes }
   return runAndSettle(() => fireEvent.scroll(screen.getByTestId('release-list'), { nativeEvent }))
+}
+
+function layOutIndex () {
+  const layoutEvent = { nativeEvent: { layout: { height: 500 } } }
+  return runAndSettle(() => fireEvent(screen.getByTestId('scroll-index-area'), 'layout', layoutEvent))
 }
 
 function pinchList ({ scale, endState = State.END }) {
@@ -102,8 +107,7 @@ test('the pinch runs in worklets, and on Android activates with the second finge
 })
 
 test('the scroll index follows the list, a drag and a screen reader', async () => {
-  const layoutEvent = { nativeEvent: { layout: { height: 500 } } }
-  await runAndSettle(() => fireEvent(screen.getByTestId('scroll-index-area'), 'layout', layoutEvent))
+  await layOutIndex()
   await scrollTo(2000)
   expect(getIndexLabel()).toBe('B')
   const dragEvents = [{ state: State.BEGAN, y: 120 }, { state: State.ACTIVE, y: 100 }, { y: 10 }]
@@ -111,6 +115,15 @@ test('the scroll index follows the list, a drag and a screen reader', async () =
   expect(getIndexLabel()).toBe('A')
   const actionEvent = { nativeEvent: { actionName: 'increment' } }
   await runAndSettle(() => screen.getByLabelText('Scroll index').props.onAccessibilityAction(actionEvent))
+  expect(getTile('Title 41')).toBeOnTheScreen()
+})
+
+test('a fast drag along the index scrolls to its first and its last entry only', async () => {
+  await layOutIndex()
+  ScrollView.prototype.scrollTo.mockClear()
+  const dragEvents = [{ state: State.BEGAN, y: 120 }, { state: State.ACTIVE, y: 120 }, { y: 60 }, { y: 100 }, { y: 60 }]
+  await runAndSettle(() => fireGestureHandler(getByGestureTestId('scroll-index-drag'), dragEvents))
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledTimes(2)
   expect(getTile('Title 41')).toBeOnTheScreen()
 })
 

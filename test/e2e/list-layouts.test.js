@@ -14,8 +14,8 @@ const CYRILLIC_INITIALS = [...'БВГДЖЗКЛМНПРСТФЯ']
 const LONG_FOLDER_NAME = 'Records that my grandmother left in the attic of the old house'
 const FOLDER_NAMES = ['Folder 1', 'Folder 2', 'Folder 12', LONG_FOLDER_NAME]
 const CONTROLS_HEIGHT = 94
-const SPREAD = { startSpan: 100, endSpan: 220 }
-const SQUEEZE = { startSpan: 220, endSpan: 100 }
+const PINCH_OUT = { startSpan: 100, endSpan: 220 }
+const PINCH_IN = { startSpan: 220, endSpan: 100 }
 
 /** The index has more initials than fit. The first release is owned twice. */
 function createLayoutAccount () {
@@ -118,11 +118,11 @@ test('the index keeps every Latin letter, and a tap on one scrolls to its first 
 
 test('a pinch and the layout button keep the top record', async () => {
   const pattern = /Take 76\b/
-  await pinchList(user, SPREAD)
+  await pinchList(user, PINCH_OUT)
   await waitForTopRow({ columnCount: 2, pattern })
-  await pinchList(user, SQUEEZE)
+  await pinchList(user, PINCH_IN)
   await waitForTopRow({ columnCount: 3, pattern })
-  await pinchList(user, SQUEEZE)
+  await pinchList(user, PINCH_IN)
   await waitForTopRow({ columnCount: 4, pattern })
   await user.pressButton('Show as list')
   await waitForTopRow({ columnCount: 1, pattern })

@@ -69,20 +69,27 @@ export function useListScroll ({ view, rows, positionRef, controls, stickyHeader
     setIsCollapsed(willCollapse)
   }
 
-  async function jumpToRow (rowIndex) {
-    const position = { view, rowIndex }
-    const topInset = controlsInset + (rows[rowIndex]?.isHeader ? 0 : stickyHeaderHeight)
-    pendingJumpRef.current = position
-    positionRef.current = position
-    scrollIndexRef.current?.setTopRow(rowIndex)
-    startAnchoring()
-    await listRef.current.scrollToIndex({ index: rowIndex, viewOffset: -topInset, animated: false })
-    if (pendingJumpRef.current !== position) return
+  // Overlapping calls of scrollToIndex can finish in any order, so a later jump waits for the running one.
+  async function runPendingJump () {
+    const position = pendingJumpRef.current
+    const topInset = controlsInset + (rows[position.rowIndex]?.isHeader ? 0 : stickyHeaderHeight)
+    await listRef.current?.scrollToIndex({ index: position.rowIndex, viewOffset: -topInset, animated: false })
+    if (pendingJumpRef.current?.view !== view) return
+    if (pendingJumpRef.current !== position) return runPendingJump()
     const travel = { ...travelRef.current, distance: 0 }
     pendingJumpRef.current = null
     travelRef.current = travel
     setInitialRowIndex(null)
     setIsCollapsed(wasCollapsed => shouldCollapse({ travel, controlsHeight, isCollapsed: wasCollapsed }))
+  }
+
+  function jumpToRow (rowIndex) {
+    const isJumpRunning = pendingJumpRef.current !== null
+    pendingJumpRef.current = { view, rowIndex }
+    positionRef.current = pendingJumpRef.current
+    scrollIndexRef.current?.setTopRow(rowIndex)
+    startAnchoring()
+    if (!isJumpRunning) runPendingJump()
   }
 
   const scrollProps = {
