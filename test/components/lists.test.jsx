@@ -153,5 +153,6 @@ describe('after a screen reader\'s Select action', () => {
       ios: () => fireEvent(getTile('Title 2'), 'accessibilityEscape')
     }))
     expect(queryHeading('Collection')).toBeOnTheScreen()
+    expect(screen.getByTestId('collection-screen').props.collapsable).toBe(false)
   })
 })

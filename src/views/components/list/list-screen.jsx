@@ -64,6 +64,8 @@ export function ListScreen ({
     <View
       testID={`${listType}-screen`}
       style={[styles.screen, isStacked && !isSelecting && { paddingBottom: insets.bottom }]}
+      // The escape gesture reaches only the native ancestors of the focused element.
+      collapsable={false}
       onAccessibilityEscape={isSelecting ? endSelection : undefined}
     >
       {isSelecting ? <SelectionHeader selection={selection} /> : listHeader}
