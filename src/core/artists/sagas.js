@@ -1,6 +1,7 @@
 // Runs the credit queries of open screens, and loads their discographies. A page of a discography can cost a
 // catalogue request, so only the first one is loaded unasked.
 
+import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { all, call, getContext, put, race, select, take, takeEvery } from 'redux-saga/effects'
 
 import { retryOnReconnect } from '#core/account/reconnect-retry.js'
@@ -8,7 +9,7 @@ import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
 import { selectCollectionItems } from '#core/entities/list-selectors.js'
 import { selectHasSynced } from '#core/entities/selectors.js'
-import { reportError } from '#core/runtime/supervision.js'
+import { reportError, runOptionalTask } from '#core/runtime/supervision.js'
 import { updateOnReleaseChanges } from '#core/search/sagas.js'
 import { findCreditedReleaseIds, findRoles } from './appearances.js'
 import { countOwnedCredits } from './credit-counts.js'
@@ -24,7 +25,8 @@ function takeQueryAction (actionCreator, queryId) {
 
 function * runCreditQuery ({ queryId, queryType, parameters }) {
   const { concurrentReader: reader } = yield getContext('persistence')
-  const result = yield call(CREDIT_QUERIES[queryType], { state: yield select(), reader, ...parameters })
+  const state = yield select()
+  const result = yield call(runOptionalTask, CREDIT_QUERIES[queryType], { state, reader, ...parameters })
   yield put(artistActions.receiveCreditResult({ queryId, result }))
 }
 
@@ -35,12 +37,22 @@ function * followCreditQuery ({ payload: query }) {
   ])
 }
 
+/** An unknown artist, or a page that no longer exists, ends the discography. */
+function * fetchPage ({ artistId, page }) {
+  try {
+    return yield call(sendRequest, api.getArtistReleasePage({ artistId, page }))
+  } catch (error) {
+    if (error.code !== ERROR_CODES.notFound) throw error
+    return { items: [], hasMore: false }
+  }
+}
+
 function * loadPage ({ queryId, artistId }) {
   const discography = yield select(selectDiscography, queryId)
   const page = discography.loadedPageCount + 1
   yield put(artistActions.updateDiscography({ queryId, status: 'loading', errorCode: null }))
   try {
-    const { items, hasMore } = yield call(sendRequest, api.getArtistReleasePage({ artistId, page }))
+    const { items, hasMore } = yield call(fetchPage, { artistId, page })
     const albums = appendAlbums(discography.albums, items)
     yield put(artistActions.updateDiscography({ queryId, status: 'ready', albums, hasMore, loadedPageCount: page }))
   } catch (error) {

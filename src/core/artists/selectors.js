@@ -4,10 +4,9 @@ import { isDetailCurrent } from '#core/entities/details.js'
 import { LIST_COLUMNS } from '#core/entities/list-columns.js'
 import { selectDetailStats, selectHasSynced } from '#core/entities/selectors.js'
 import { createAccountSelector } from '#core/runtime/memoization.js'
-import { NEW_DISCOGRAPHY } from './slice.js'
+import { NEW_CREDIT_QUERY, NEW_DISCOGRAPHY } from './slice.js'
 
-/** Null until the query has run. */
-export const selectCreditResult = (state, queryId) => state.artists.creditResults[queryId] ?? null
+export const selectCreditQuery = (state, queryId) => state.artists.creditQueries[queryId] ?? NEW_CREDIT_QUERY
 
 export const selectDiscography = (state, queryId) => state.artists.discographies[queryId] ?? NEW_DISCOGRAPHY
 

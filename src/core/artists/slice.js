@@ -2,6 +2,8 @@
 
 import { createSlice } from '@reduxjs/toolkit'
 
+export const NEW_CREDIT_QUERY = { result: null, hasFailed: false }
+
 export const NEW_DISCOGRAPHY = {
   /** 'loading', 'ready' or 'failed', of the page after `loadedPageCount`. */
   status: 'loading',
@@ -14,15 +16,18 @@ export const NEW_DISCOGRAPHY = {
 
 export const { actions: artistActions, reducer: artistReducer } = createSlice({
   name: 'artists',
-  initialState: { creditResults: {}, discographies: {} },
+  initialState: { creditQueries: {}, discographies: {} },
   reducers: {
     /** `{ queryId, queryType, parameters }`. The query runs again whenever the lists or the stored details change. */
     startCreditQuery () {},
+    /** Without a `result`, the query has failed and keeps its previous one. */
     receiveCreditResult (state, { payload: { queryId, result } }) {
-      state.creditResults[queryId] = result
+      const query = state.creditQueries[queryId] ??= { ...NEW_CREDIT_QUERY }
+      query.hasFailed = result === undefined
+      if (!query.hasFailed) query.result = result
     },
     endCreditQuery (state, { payload: { queryId } }) {
-      delete state.creditResults[queryId]
+      delete state.creditQueries[queryId]
     },
     /** `{ queryId, artistId }` */
     openDiscography (state, { payload: { queryId } }) {

@@ -3,10 +3,13 @@
 import { useEffect, useId } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 
-import { selectCreditResult } from '#core/artists/selectors.js'
+import { selectCreditQuery } from '#core/artists/selectors.js'
 import { artistActions } from '#core/artists/slice.js'
 
-/** `parameters` must keep its identity between renders. Returns null while loading, and without `parameters`. */
+/**
+ * Returns `{ result, hasFailed, restartQuery }`. `result` is null until the query succeeds, and without `parameters`,
+ * which must keep its identity between renders.
+ */
 export function useCreditQuery (queryType, parameters) {
   const dispatch = useDispatch()
   const queryId = useId()
@@ -15,5 +18,10 @@ export function useCreditQuery (queryType, parameters) {
     dispatch(artistActions.startCreditQuery({ queryId, queryType, parameters }))
     return () => { dispatch(artistActions.endCreditQuery({ queryId })) }
   }, [dispatch, queryId, queryType, parameters])
-  return useSelector(state => selectCreditResult(state, queryId))
+
+  function restartQuery () {
+    dispatch(artistActions.endCreditQuery({ queryId }))
+    dispatch(artistActions.startCreditQuery({ queryId, queryType, parameters }))
+  }
+  return { ...useSelector(state => selectCreditQuery(state, queryId)), restartQuery }
 }

@@ -10,5 +10,5 @@ import { useCreditQuery } from './use-credit-query.js'
  */
 export function useOwnedCreditCounts ({ credits, companies }) {
   const parameters = useMemo(() => credits && { credits, companies: companies ?? [] }, [credits, companies])
-  return useCreditQuery('counts', parameters)
+  return useCreditQuery('counts', parameters).result
 }

@@ -66,6 +66,12 @@ test('an album is missing unless some pressing of its master, or its own release
   assert.equal(listSectionIds({ state: unsyncedState, albumIds }).missing, null)
 })
 
+test('appendAlbums lists an album that two pages have once, and tells master ids from release ids', () => {
+  const albums = appendAlbums([], [{ masterId: 1, releaseId: 10 }, { masterId: 0, releaseId: 2 }])
+  const nextItems = [{ masterId: 2, releaseId: 20 }, { masterId: 0, releaseId: 2 }, { masterId: 1, releaseId: 10 }]
+  assert.deepEqual(appendAlbums(albums, nextItems).map(album => album.id), [10, 2, 20])
+})
+
 test('the count of a credited name equals the owned records of its Artist screen', async () => {
   const credits = [createCredit(5), { ...createCredit(6), name: 'Leon' }, createCredit(0)]
   const counts = await countOwnedCredits({ state, reader, credits, companies: [{ id: 5 }, { id: 8 }, { id: 0 }] })
@@ -92,7 +98,12 @@ test('"Various", "Unknown Artist" and a name without an id have no page', () => 
   assert.deepEqual([194, 355, 0, undefined, 5].map(id => hasArtistPage({ id })), [false, false, false, false, true])
 })
 
-test('a long section is cut unless it is the last one or expanded', () => {
+test('a wanted pressing has the same kind of row before and after the discography loads', () => {
+  const getRowType = sections => createSectionRows({ sections, columnCount: 3, expandedTypes: [] }).at(-1).rowType
+  assert.deepEqual([{ wanted: [{ id: 1 }] }, { otherWanted: [{ id: 1 }] }].map(getRowType), ['pressing', 'pressing'])
+})
+
+test('a long section is collapsed unless it is the last one or expanded', () => {
   const summaries = Array.from({ length: 20 }, (_, id) => ({ id }))
   const sections = { owned: summaries, missing: summaries }
   const createRows = expandedTypes => createSectionRows({ sections, columnCount: 3, expandedTypes })

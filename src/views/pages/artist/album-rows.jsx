@@ -60,7 +60,7 @@ export function MissingRow ({ summary, artistName }) {
 
 // An engineer can be on thousands of records, so only a mounted row reads its detail.
 function RoleLine ({ artistId, releaseId }) {
-  const roles = useCreditQuery('roles', useMemo(() => ({ artistId, releaseId }), [artistId, releaseId]))
+  const { result: roles } = useCreditQuery('roles', useMemo(() => ({ artistId, releaseId }), [artistId, releaseId]))
   return <Text variant='caption' color='textTertiary' numberOfLines={2}>{roles ? describeRoles(roles) : ' '}</Text>
 }
 

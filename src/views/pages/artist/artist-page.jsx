@@ -13,8 +13,10 @@ import { MAX_CONTENT_WIDTH, contentColumn, spacing } from '#styles/metrics.js'
 import { DataCredit } from '#views/components/data-credit.jsx'
 import { EmptyState } from '#views/components/empty-state.jsx'
 import { ListHeading } from '#views/components/list-heading.jsx'
+import { getColumnCount } from '#views/components/list/cell-types.js'
 import { COMMON_LIST_PROPS } from '#views/components/list/common-list-props.js'
 import { ExpandSectionRow } from '#views/components/list/further-matches.jsx'
+import { Notice } from '#views/components/notice.jsx'
 import { ReleaseRow } from '#views/components/release-row.jsx'
 import { Note } from '#views/components/section.jsx'
 import { RowSkeleton } from '#views/components/skeleton.jsx'
@@ -30,12 +32,9 @@ import { DiscographyStatus } from './discography-status.jsx'
 import { createSectionRows } from './section-rows.js'
 import { useArtistSections, useDiscography } from './use-artist-sections.js'
 
-const MIN_TILE_WIDTH = 120
-const MIN_COLUMN_COUNT = 2
-
 function useColumnCount () {
   const { width, fontScale } = useWindowDimensions()
-  return Math.max(MIN_COLUMN_COUNT, Math.floor(Math.min(width, MAX_CONTENT_WIDTH) / fontScale / MIN_TILE_WIDTH))
+  return getColumnCount({ cellType: 'medium', width: Math.min(width, MAX_CONTENT_WIDTH), fontScale })
 }
 
 function CoverageNote () {
@@ -46,7 +45,18 @@ function CoverageNote () {
   return <View style={styles.note}><Note>{note}</Note></View>
 }
 
-function NoRecords ({ isLoading }) {
+function CreditFailureNotice ({ creditQuery: { restartQuery } }) {
+  const message = 'Records that only credit this name may not be listed.'
+  return (
+    <View style={styles.note}>
+      <Notice title='Saved credits couldn’t be read' message={message} onRetry={restartQuery} />
+    </View>
+  )
+}
+
+function NoRecords ({ creditQuery, discography }) {
+  if (creditQuery.hasFailed) return null
+  const isLoading = creditQuery.result === null || discography.status === 'loading'
   if (isLoading) return <RowSkeleton label='Looking for their records' rowCount={3} />
   return <EmptyState title='No saved record has this name' message='Their records appear here once you add them.' />
 }
@@ -57,7 +67,7 @@ export function ArtistPage () {
   const id = Number(useParams().artistId)
   const name = useSearchParams()[0].get('name')
   const discography = useDiscography(id)
-  const { sections, hasReadCredits } = useArtistSections({ id, name, albums: discography.albums })
+  const { sections, creditQuery } = useArtistSections({ id, name, albums: discography.albums })
   const columnCount = useColumnCount()
   const [expandedTypes, setExpandedTypes] = useState([])
   const rows = useMemo(() => {
@@ -69,22 +79,23 @@ export function ArtistPage () {
   function renderRow ({ item: row }) {
     if (row.isHeader) return <ListHeading title={row.title} count={row.count} isPartial={isPartial(row)} />
     if (row.rowType === 'button') return <ExpandSectionRow row={row} />
-    if (row.rowType === 'owned') return <TileRow summaries={row.summaries} columnCount={columnCount} />
-    if (row.rowType === 'wanted') return <ReleaseRow release={row.summary} />
-    if (row.rowType === 'missing') return <MissingRow summary={row.summary} artistName={name} />
+    if (row.rowType === 'tiles') return <TileRow summaries={row.summaries} columnCount={columnCount} />
+    if (row.rowType === 'pressing') return <ReleaseRow release={row.summary} />
+    if (row.rowType === 'album') return <MissingRow summary={row.summary} artistName={name} />
     return <CreditRow summary={row.summary} artistId={id} />
   }
   const header = (
     <View style={styles.header}>
       {sections.missing && <DiscographyStatus discography={discography} missingCount={sections.missing.length} />}
-      {hasReadCredits && <CoverageNote />}
+      {creditQuery.result && <CoverageNote />}
+      {creditQuery.hasFailed && <CreditFailureNotice creditQuery={creditQuery} />}
     </View>
   )
 
   return (
     <Screen testID='artist-screen'>
-      <ScreenHeader isNameTitle title={name} leadingButton={{ onPress: goBack }} />
       <ConnectivityNotice effect={discography.loadedPageCount === 0 ? 'missing releases aren’t checked' : undefined} />
+      <ScreenHeader isNameTitle title={name} leadingButton={{ onPress: goBack }} />
       <View style={styles.list}>
         <FlashList
           {...COMMON_LIST_PROPS}
@@ -93,7 +104,7 @@ export function ArtistPage () {
           renderItem={renderRow}
           contentContainerStyle={{ paddingBottom }}
           ListHeaderComponent={header}
-          ListEmptyComponent={<NoRecords isLoading={!hasReadCredits || discography.status === 'loading'} />}
+          ListEmptyComponent={<NoRecords creditQuery={creditQuery} discography={discography} />}
           ListFooterComponent={<DataCredit pageType='artist' artistId={id} />}
         />
       </View>

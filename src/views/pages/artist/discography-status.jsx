@@ -3,8 +3,6 @@
 import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
-import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-
 import { selectCanWrite } from '#core/account/selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { Button } from '#views/components/button.jsx'
@@ -16,7 +14,7 @@ import { getErrorMessage } from '#views/text/error-messages.js'
 
 const BAR_LABEL = 'Releases you own'
 
-function OwnedShare ({ discography: { status, errorCode, albums, hasMore }, missingCount }) {
+function OwnedShare ({ discography: { status, albums, hasMore }, missingCount }) {
   if (albums.length > 0) {
     const ownedCount = albums.length - missingCount
     return (
@@ -34,24 +32,29 @@ function OwnedShare ({ discography: { status, errorCode, albums, hasMore }, miss
       </>
     )
   }
-  const hasNone = status === 'ready' || errorCode === ERROR_CODES.notFound
-  return hasNone && <Text variant='secondary' color='textSecondary'>Discogs lists no releases of their own.</Text>
+  if (status === 'failed') return null
+  return <Text variant='secondary' color='textSecondary'>Discogs lists no releases of their own.</Text>
 }
 
 /** Without a connection, the screen's connectivity notice explains a failure. */
 export function DiscographyStatus ({ discography, missingCount }) {
   const isOnline = useSelector(selectCanWrite)
   const { status, errorCode, hasMore, loadedPageCount, loadNextPage } = discography
-  const isUnknownArtist = errorCode === ERROR_CODES.notFound && loadedPageCount === 0
+  const isLoading = status === 'loading'
+  const failureTitle = loadedPageCount === 0 ? 'Their releases didn’t load' : 'Later releases didn’t load'
   if (!isOnline && status === 'failed' && loadedPageCount === 0) return null
   return (
     <View style={styles.status}>
       <OwnedShare discography={discography} missingCount={missingCount} />
-      {isOnline && status === 'failed' && !isUnknownArtist && (
-        <Notice title='Their releases didn’t load' message={getErrorMessage(errorCode)} onRetry={loadNextPage} />
+      {isOnline && status === 'failed' && (
+        <Notice title={failureTitle} message={getErrorMessage(errorCode)} onRetry={loadNextPage} />
       )}
       {isOnline && status !== 'failed' && hasMore && loadedPageCount > 0 && (
-        <Button label='Check later releases' isDisabled={status === 'loading'} onPress={loadNextPage} />
+        <Button
+          label={isLoading ? 'Checking…' : 'Check later releases'}
+          isDisabled={isLoading}
+          onPress={loadNextPage}
+        />
       )}
     </View>
   )

@@ -1,17 +1,25 @@
-// Lays out the sections of the Artist screen as list rows. A long section is cut, so that it does not bury the next.
+// Lays out the sections of the Artist screen as list rows. A long section is collapsed if another follows it.
 
 import { splitIntoChunks } from '#core/runtime/arrays.js'
 import { ARTIST_SECTION_TITLES } from '#views/text/artists.js'
 
-const COLLAPSED_ROW_COUNTS = { owned: 3, wanted: 5, missing: 5, otherWanted: 5, ownedCredits: 10 }
+const SECTION_LAYOUTS = {
+  owned: { rowType: 'tiles', collapsedRowCount: 3 },
+  wanted: { rowType: 'pressing', collapsedRowCount: 5 },
+  missing: { rowType: 'album', collapsedRowCount: 5 },
+  otherWanted: { rowType: 'pressing', collapsedRowCount: 5 },
+  ownedCredits: { rowType: 'credit', collapsedRowCount: 10 },
+  wantedCredits: { rowType: 'credit', collapsedRowCount: 10 }
+}
 
 function createEntryRows ({ sectionType, summaries, columnCount }) {
-  const createRow = (id, properties) => ({ key: `${sectionType}:${id}`, rowType: sectionType, ...properties })
-  if (sectionType !== 'owned') return summaries.map(summary => createRow(summary.id, { summary }))
+  const { rowType } = SECTION_LAYOUTS[sectionType]
+  const createRow = (id, properties) => ({ key: `${sectionType}:${id}`, rowType, ...properties })
+  if (rowType !== 'tiles') return summaries.map(summary => createRow(summary.id, { summary }))
   return splitIntoChunks(summaries, columnCount).map((chunk, index) => createRow(index, { summaries: chunk }))
 }
 
-/** A row is a heading, the button that expands its section, or has the type of its section. */
+/** A row is a heading, the button that expands its section, or has the `rowType` of its section's layout. */
 export function createSectionRows ({ sections, columnCount, expandedTypes, expandSection }) {
   const sectionTypes = Object.keys(ARTIST_SECTION_TITLES).filter(sectionType => sections[sectionType]?.length > 0)
   return sectionTypes.flatMap(sectionType => {
@@ -19,13 +27,13 @@ export function createSectionRows ({ sections, columnCount, expandedTypes, expan
     const title = ARTIST_SECTION_TITLES[sectionType]
     const heading = { key: sectionType, isHeader: true, title, count: summaries.length }
     const rows = createEntryRows({ sectionType, summaries, columnCount })
-    const rowCount = COLLAPSED_ROW_COUNTS[sectionType]
+    const { rowType, collapsedRowCount } = SECTION_LAYOUTS[sectionType]
     const isExpanded = sectionType === sectionTypes.at(-1) || expandedTypes.includes(sectionType)
-    if (isExpanded || rows.length <= rowCount + 1) return [heading, ...rows]
+    if (isExpanded || rows.length <= collapsedRowCount + 1) return [heading, ...rows]
 
-    const hiddenCount = summaries.length - rowCount * (sectionType === 'owned' ? columnCount : 1)
+    const hiddenCount = summaries.length - collapsedRowCount * (rowType === 'tiles' ? columnCount : 1)
     const onPress = () => expandSection(sectionType)
     const button = { key: `more:${sectionType}`, rowType: 'button', hiddenCount, onPress }
-    return [heading, ...rows.slice(0, rowCount), button]
+    return [heading, ...rows.slice(0, collapsedRowCount), button]
   })
 }

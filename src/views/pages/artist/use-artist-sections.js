@@ -22,10 +22,10 @@ export function useDiscography (artistId) {
 /** The sections that need no credits are complete at once. */
 export function useArtistSections ({ id, name, albums }) {
   const lists = useSelector(selectArtistLists)
-  const creditedIds = useCreditQuery('releaseIds', useMemo(() => ({ artistId: id }), [id]))
+  const creditQuery = useCreditQuery('releaseIds', useMemo(() => ({ artistId: id }), [id]))
   const sections = useMemo(
-    () => createArtistSections({ lists, artist: { id, name }, creditedReleaseIds: creditedIds ?? [], albums }),
-    [lists, id, name, creditedIds, albums]
+    () => createArtistSections({ lists, artist: { id, name }, creditedReleaseIds: creditQuery.result ?? [], albums }),
+    [lists, id, name, creditQuery.result, albums]
   )
-  return { sections, hasReadCredits: creditedIds !== null }
+  return { sections, creditQuery }
 }
