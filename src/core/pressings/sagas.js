@@ -7,13 +7,17 @@ import { retryOnReconnect } from '#core/account/reconnect-retry.js'
 import { api } from '#core/api/api.js'
 import { sendRequest } from '#core/api/request.js'
 import { commitChanges, loadRecords } from '#core/repository/sagas.js'
+import { mapInSteps, runSteps } from '#core/runtime/stepwise.js'
 import { catchTaskError, reportError, runOptionalTask } from '#core/runtime/supervision.js'
 import { selectFailedLoads, selectOpenMaster } from './selectors.js'
 import { pressingActions } from './slice.js'
 import { createVersionChanges } from './storage.js'
-import { appendPage, applyList, isListComplete, startList } from './version-lists.js'
+import { addSearchText, appendPage, applyList, isListComplete, startList } from './version-lists.js'
 
 const LOAD_ACTIONS = [pressingActions.openMaster, pressingActions.loadVersions]
+
+// One page of the mirror can hold over 1,000 versions.
+const indexPage = ({ items }) => call(runSteps, mapInSteps(items, addSearchText))
 
 /** Updates `load.record` after each page, so the caller keeps the pages that preceded a failure. */
 function * fetchPages (load) {
@@ -21,11 +25,13 @@ function * fetchPages (load) {
   const requestPage = page => call(sendRequest, api.getVersionPage({ masterId, page, source }))
   const firstPage = yield requestPage(1)
   let list = startList(load.record, firstPage)
+  if (list.loadedPageCount === 0) list = appendPage(list, yield indexPage(firstPage))
   while (true) {
     load.record = applyList({ record: load.record, list, firstPage })
     if (isListComplete(list)) return
     yield put(pressingActions.updateMaster(load))
-    list = appendPage(list, yield requestPage(list.loadedPageCount + 1))
+    const nextPage = yield requestPage(list.loadedPageCount + 1)
+    list = appendPage(list, yield indexPage(nextPage))
   }
 }
 

@@ -22,7 +22,7 @@ export function getBaseList (record) {
   return hasCompleteMirrorList(record) ? mirror : api
 }
 
-const addSearchText = version => ({ ...version, searchText: createVersionSearchText(version) })
+export const addSearchText = version => ({ ...version, searchText: createVersionSearchText(version) })
 
 /** Takes a release in any shape. */
 export function convertToVersion ({ id, title, year, country, formats, labels }) {
@@ -30,18 +30,17 @@ export function convertToVersion ({ id, title, year, country, formats, labels })
 }
 
 // The API pages by offset, so a page can repeat a version.
-export function appendPage (list, { page, items }) {
-  const versionsById = new Map(list.versions.map(version => [version.id, version]))
-  for (const item of items) versionsById.set(item.id, addSearchText(item))
-  return { ...list, loadedPageCount: page, versions: [...versionsById.values()] }
+export function appendPage (list, versions) {
+  const versionsById = new Map(list.versions.concat(versions).map(version => [version.id, version]))
+  return { ...list, loadedPageCount: list.loadedPageCount + 1, versions: [...versionsById.values()] }
 }
 
-/** Returns the list of `record` if `firstPage` shows that it is still current, and otherwise a new list. */
+/** Returns the list of `record` if `firstPage` shows that it is still current, and otherwise an empty list. */
 export function startList (record, firstPage) {
   const { source, mirrorDate, fetchedAt, itemCount, pageCount } = firstPage
   const date = source === 'mirror' ? mirrorDate : fetchedAt
   const storedList = record?.lists[source]
-  return storedList?.date === date ? storedList : appendPage({ date, itemCount, pageCount, versions: [] }, firstPage)
+  return storedList?.date === date ? storedList : { date, itemCount, pageCount, loadedPageCount: 0, versions: [] }
 }
 
 /** Returns `record` itself if it has `list`, or if `list` is unfinished and shorter than the one that it replaces. */

@@ -6,7 +6,7 @@ import { createVersionEntries } from '#core/pressings/version-index.js'
 import { appendPage, getBaseList, isListComplete } from '#core/pressings/version-lists.js'
 import { createFakeRepository } from '#test/fakes/repository.js'
 import { createSummary } from '#test/support/store-state.js'
-import { applyFirstPage, createVersionPage } from '#test/support/versions.js'
+import { applyFirstPage } from '#test/support/versions.js'
 import { describeSource } from '#views/text/versions.js'
 
 const createApiVersions = ids => ids.map(id => ({ id, runouts: null, barcodes: null }))
@@ -48,7 +48,7 @@ test('a stored list is kept while its date is current, and until its replacement
 
 test('a version that two pages have is listed once', () => {
   const firstList = getBaseList(applyFirstPage({ source: 'api', pageCount: 2, versions: createApiVersions([1, 2]) }))
-  const list = appendPage(firstList, createVersionPage({ page: 2, versions: createApiVersions([2, 3]) }))
+  const list = appendPage(firstList, createApiVersions([2, 3]))
   assert.deepEqual(list.versions.map(version => version.id), [1, 2, 3])
   assert.deepEqual([firstList, list].map(isListComplete), [false, true])
 })
