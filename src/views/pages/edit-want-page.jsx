@@ -21,6 +21,8 @@ import { RatingField } from '#views/components/rating-field.jsx'
 import { TargetPriceField } from '#views/components/target-price-field.jsx'
 import { EditScreen } from '#views/layouts/edit-screen.jsx'
 
+const BLOCKED_TARGET_WARNING = 'To save the target now, put the note and rating back as they were.'
+
 // The form compares against the want as it was opened, so it does not revert what a sync changes meanwhile.
 function selectInitialForm (state, releaseId) {
   const item = selectWantItems(state).get(releaseId)
@@ -47,23 +49,26 @@ export function EditWantPage () {
   const { currency } = target
   const isTargetChanged = amount !== initialForm.target.amount || currency !== initialForm.target.currency
   const restoredChanges = findWantChanges({ values: initialForm.values, baselines: [initialForm.storedValues] })
-  const isEdited = isTargetChanged || hasChanges(findWantChanges({ values, baselines: [initialForm.values] }))
+  const areValuesEdited = hasChanges(findWantChanges({ values, baselines: [initialForm.values] }))
   // An unsaved value that the user has reset is sent too, because the catalogue may hold the unsaved one.
   const changes = findWantChanges({ values, baselines: [initialForm.storedValues, initialForm.values] })
-  const canSendChanges = canWrite && !isTextTooLong(values.notes)
-  const canSave = isWanted && !targetError && (hasChanges(changes) ? canSendChanges : isTargetChanged)
+  const sendsChanges = canWrite && hasChanges(changes)
+  const needsConnection = areValuesEdited && !canWrite
+  const isValid = !targetError && !isTextTooLong(changes.notes ?? '')
+  const canSave = isWanted && isValid && !needsConnection && (isTargetChanged || sendsChanges)
 
   function saveChanges () {
     if (isTargetChanged) dispatch(targetActions.setTargetPrice({ releaseId, amount, currency }))
-    if (hasChanges(changes)) dispatch(writeActions.editWant({ releaseId, changes }))
+    if (sendsChanges) dispatch(writeActions.editWant({ releaseId, changes }))
   }
   return (
     <EditScreen
       title='Edit want'
       release={release}
       offlineEffect={canWrite ? undefined : 'only the target price can be saved'}
-      isEdited={isEdited}
+      isEdited={isTargetChanged || areValuesEdited}
       isRestored={hasChanges(restoredChanges)}
+      saveWarning={needsConnection && isTargetChanged && BLOCKED_TARGET_WARNING}
       canSave={canSave}
       onSave={saveChanges}
     >
