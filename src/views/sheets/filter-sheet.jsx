@@ -51,14 +51,17 @@ export function FilterSheet ({ view: initialView, onChange }) {
     onChange(nextFilters)
   }
   const hasFilters = Object.values(filters).flat().length > 0
-  const showLabel = `Show ${formatQuantity(entryCount, 'record')}`
+  // The list then shows the query's further matches, which the counts do not include.
+  const lacksExactMatches = entryCount === 0 && view.query.trim() !== ''
+  const showLabel = lacksExactMatches ? 'Done' : `Show ${formatQuantity(entryCount, 'record')}`
+  const emptyText = lacksExactMatches ? 'Clear the search to choose filters.' : 'No filter would narrow this list.'
   const buttons = [
     { label: 'Clear', isDisabled: !hasFilters, style: styles.clearButton, onPress: () => applyFilters({}) },
     { label: showLabel, variant: 'primary', style: styles.showButton, onPress: closeSheet }
   ]
   return (
     <Sheet title='Filter' buttons={buttons}>
-      {facetOptions.length === 0 && <Text color='textSecondary'>No filter would narrow this list.</Text>}
+      {facetOptions.length === 0 && <Text color='textSecondary'>{emptyText}</Text>}
       {facetOptions.map(({ facet: filterName, options }) => (
         <Facet
           key={filterName}
