@@ -1,9 +1,7 @@
 // Compares an artist's own albums with the user's lists. Any pressing of a master counts as that album.
 
+import { getAlbumKey } from '#core/entities/masters.js'
 import { createPartialSummary } from '#core/entities/partial-summary.js'
-
-// Master ids and release ids are separate sequences.
-const getAlbumKey = ({ id, masterId }) => masterId || -id
 
 /** `items` are the rows of a page of the artist's releases, which the catalogue can repeat. */
 export function appendAlbums (albums, items) {

@@ -1,13 +1,11 @@
 // Divides what is known of an artist into the sections of the Artist screen.
 
 import { selectHasSynced } from '#core/entities/selectors.js'
-import { compareTexts } from '#core/lists/sorting.js'
+import { compareTexts, compareYears } from '#core/lists/sorting.js'
 import { createAccountSelector } from '#core/runtime/memoization.js'
 import { createPressingFinder } from './discography.js'
 import { groupSummariesByArtist } from './listed-releases.js'
 import { selectOwnedSummaries, selectWantedSummaries } from './selectors.js'
-
-const UNKNOWN_YEAR = 9999
 
 const createList = summariesById => ({ summariesById, findPressing: createPressingFinder(summariesById) })
 
@@ -22,7 +20,7 @@ export const selectArtistLists = createAccountSelector(
 )
 
 function compareSummaries (first, second) {
-  return (first.year || UNKNOWN_YEAR) - (second.year || UNKNOWN_YEAR) ||
+  return compareYears(first.year, second.year) ||
     compareTexts(first.titleKey, second.titleKey) ||
     first.id - second.id
 }

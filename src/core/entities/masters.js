@@ -4,6 +4,9 @@ import { createAccountSelector } from '#core/runtime/memoization.js'
 import { createBarcodeRecord } from './master-barcodes.js'
 import { selectStoredTables } from './selectors.js'
 
+/** A release without a master is an album of its own. Master ids and release ids overlap, hence the sign. */
+export const getAlbumKey = summary => summary.masterId || -summary.id
+
 export function listMasterIds (summaries) {
   const masterIds = new Set()
   summaries.forEach(({ masterId }) => masterIds.add(masterId))

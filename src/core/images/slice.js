@@ -1,3 +1,5 @@
+// The cover progress that the image cache last reported.
+
 import { createSlice } from '@reduxjs/toolkit'
 
 export const { actions: imageActions, reducer: imageReducer } = createSlice({

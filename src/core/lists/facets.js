@@ -4,6 +4,7 @@ import { weakMapMemoize } from '@reduxjs/toolkit'
 
 import { UNKNOWN_VALUE, createFacetKey, splitFacetKey } from '#core/entities/facet-keys.js'
 import { getFieldValue } from '#core/entities/fields.js'
+import { getAlbumKey } from '#core/entities/masters.js'
 import { listArtists, listEntityFacetValues } from '#core/entities/name-keys.js'
 import { selectTargetPrices } from '#core/entities/selectors.js'
 import { getPriceDrop, isTargetReached } from '#core/entities/target-prices.js'
@@ -45,12 +46,11 @@ function findRepeatedIndexes (keys) {
   return Array.from(repeatedIndexes)
 }
 
-// A release without a master is an album of its own. Master ids and release ids overlap, hence the sign.
 function groupDuplicates (summaries) {
-  return new Map([
-    ['release', findRepeatedIndexes(summaries.map(summary => summary.id))],
-    ['album', findRepeatedIndexes(summaries.map(summary => summary.masterId || -summary.id))]
-  ])
+  const albumIndexes = findRepeatedIndexes(summaries.map(getAlbumKey))
+  // Copies of one release are also of one album.
+  const releaseOffsets = findRepeatedIndexes(albumIndexes.map(index => summaries[index].id))
+  return new Map([['release', releaseOffsets.map(offset => albumIndexes[offset])], ['album', albumIndexes]])
 }
 
 function groupByPrice (summaries, prices, targetPrices) {

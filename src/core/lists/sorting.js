@@ -68,6 +68,11 @@ export function compareTexts (firstText, secondText) {
   return firstText === '' || (secondText !== '' && firstText > secondText) ? 1 : -1
 }
 
+/** Compares in ascending order. A missing year is last. */
+export function compareYears (firstYear, secondYear) {
+  return (firstYear || UNKNOWN_YEAR_KEY) - (secondYear || UNKNOWN_YEAR_KEY)
+}
+
 /** Returns the order by artist, year, title and item id, which also breaks the ties of every other sort. */
 export function createArtistOrder (artistKeys, summaries, itemIds) {
   // The year takes the last four decimal digits: artist key 12 and year 1979 give 121979.

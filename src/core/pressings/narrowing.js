@@ -1,7 +1,6 @@
 // Narrows the versions of a master by a typed code and by facets. `filters` has one value for each active facet.
 
-import { UNKNOWN_VALUE } from '#core/entities/facet-keys.js'
-import { compareTexts } from '#core/lists/sorting.js'
+import { sortFacetCounts } from '#core/lists/facet-order.js'
 import { parseCodeQuery } from './codes.js'
 
 function applyFilters (entries, filters) {
@@ -54,17 +53,14 @@ export function narrowVersions ({ entries, query, filters }) {
 }
 
 /**
- * Returns `{ value, count }` for each value of `facet` under the query and the other filters: years in order, others
- * by descending count, and unknown last. The selected value is listed even with a count of 0.
+ * `counts` has `{ value, count }` for each value of `facet` under the query and the other filters.
+ * The selected value is listed even with a count of 0.
  */
 export function countFacetValues ({ entries, query, filters, facet }) {
   const { [facet]: selectedValue, ...otherFilters } = filters
   const matches = applyFilters(matchQuery(entries, query).matches, otherFilters)
   const countsByValue = countValues(matches, entry => entry.facetValues[facet])
   if (selectedValue !== undefined && !countsByValue.has(selectedValue)) countsByValue.set(selectedValue, 0)
-  const counts = Array.from(countsByValue, ([value, count]) => ({ value, count })).sort((first, second) =>
-    Number(first.value === UNKNOWN_VALUE) - Number(second.value === UNKNOWN_VALUE) ||
-    (facet === 'year' ? 0 : second.count - first.count) ||
-    compareTexts(first.value, second.value))
-  return { totalCount: matches.length, counts }
+  const counts = Array.from(countsByValue, ([value, count]) => ({ value, count }))
+  return { totalCount: matches.length, counts: sortFacetCounts({ facet, counts }) }
 }

@@ -1,7 +1,7 @@
 // Prepares the versions of a master for narrowing, once per loaded list instead of once per keystroke.
 
 import { UNKNOWN_VALUE, createFacetKey, createFormatKey, splitFacetKey } from '#core/entities/facet-keys.js'
-import { compareTexts } from '#core/lists/sorting.js'
+import { compareTexts, compareYears } from '#core/lists/sorting.js'
 import { convertToVersion, findApiOnlyVersions, hasCompleteMirrorList } from './version-lists.js'
 
 /**
@@ -10,8 +10,6 @@ import { convertToVersion, findApiOnlyVersions, hasCompleteMirrorList } from './
  */
 
 export const FACETS = ['format', 'country', 'year', 'label']
-
-const UNKNOWN_YEAR = 9999
 
 const isFirstOccurrence = (value, index, values) => values.indexOf(value) === index
 const listFacetValues = facetKey => splitFacetKey(facetKey).filter(isFirstOccurrence)
@@ -27,7 +25,7 @@ function createFacetValues ({ formats, country, year, labels }) {
 
 function compareEntries ({ rank: firstRank, version: first }, { rank: secondRank, version: second }) {
   return firstRank - secondRank ||
-    (first.year || UNKNOWN_YEAR) - (second.year || UNKNOWN_YEAR) ||
+    compareYears(first.year, second.year) ||
     compareTexts(first.country ?? '', second.country ?? '') ||
     first.id - second.id
 }

@@ -10,9 +10,9 @@ import { Chip, ChipGroup } from './chip.jsx'
 import { DisclosureButton } from './disclosure-button.jsx'
 import { Text } from './text.jsx'
 
-const FOLDED_OPTION_COUNT = 9
-// Folding saves no space below this count, because its button takes a line.
-const MAX_UNFOLDED_OPTION_COUNT = 12
+const COLLAPSED_OPTION_COUNT = 9
+// Collapsing saves no space up to this count, because its button takes a line.
+const MAX_UNCOLLAPSED_OPTION_COUNT = 12
 
 function FacetChip ({ option: { label, count, maxCount }, isSelected, onPress }) {
   return (
@@ -33,9 +33,9 @@ function FacetChip ({ option: { label, count, maxCount }, isSelected, onPress })
 export function FacetChips ({ title, options, selectedValues = [], onToggle }) {
   const [isExpanded, setIsExpanded] = useState(false)
   const [pinnedValues, setPinnedValues] = useState(selectedValues)
-  const isFoldable = options.length > MAX_UNFOLDED_OPTION_COUNT
-  const isFolded = isFoldable && !isExpanded
-  const isVisible = ({ value }, index) => !isFolded || index < FOLDED_OPTION_COUNT || pinnedValues.includes(value)
+  const isCollapsible = options.length > MAX_UNCOLLAPSED_OPTION_COUNT
+  const visibleCount = isCollapsible && !isExpanded ? COLLAPSED_OPTION_COUNT : options.length
+  const isVisible = ({ value }, index) => index < visibleCount || pinnedValues.includes(value)
 
   function changeExpansion (isNextExpanded) {
     setIsExpanded(isNextExpanded)
@@ -54,7 +54,7 @@ export function FacetChips ({ title, options, selectedValues = [], onToggle }) {
           />
         ))}
       </ChipGroup>
-      {isFoldable && (
+      {isCollapsible && (
         <DisclosureButton
           label={isExpanded ? 'Show fewer' : `Show all ${options.length}`}
           isExpanded={isExpanded}

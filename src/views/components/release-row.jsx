@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1
   },
   target: { flex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: COVER_GAP, paddingVertical: spacing.sm },
-  lines: { flex: 1, gap: 1 },
+  lines: { flex: 1 },
   price: { alignItems: 'flex-end' },
   actions: { gap: spacing.xs, paddingVertical: spacing.sm },
   sideBySideActions: { flexDirection: 'row', gap: spacing.sm },

@@ -23,11 +23,10 @@ const MAX_PRICE_WIDTH = 140
 const MAX_NAME_BASIS = 240
 const FIXED_WIDTH = 2 * spacing.md + ROW_COVER_SIZE + spacing.smd + spacing.sm
 
-/** Returns the number of lines of WantPrice. */
+/** Returns the number of lines beside WantPrice. With at least two, a wrapped price never precedes the artist. */
 function selectPriceLineCount (state, releaseId) {
-  const price = selectPrice(state, releaseId)
-  const hasDropped = getPriceDrop(price) !== null
-  return (price ? 2 : 1) + Number(hasDropped) + Number(selectTargetPrices(state).has(releaseId))
+  const hasDropped = getPriceDrop(selectPrice(state, releaseId)) !== null
+  return 2 + Number(hasDropped) + Number(selectTargetPrices(state).has(releaseId))
 }
 
 function Line ({ text, variant = 'caption', color = 'textTertiary', trailingText }) {

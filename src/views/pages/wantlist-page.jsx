@@ -25,6 +25,8 @@ import { quoteText } from '#views/text/labels.js'
 
 const DEFAULT_OPTIONS = { layout: 'list', coverSize: 'medium', sortField: 'dateAdded', sortDirection: 'desc' }
 const REMOVE_THRESHOLD = 96
+// Keeps the colour from showing at the cell's edge when its size is a fraction of a pixel.
+const REMOVE_BACKGROUND_INSET = 1
 
 function RemoveBackground () {
   return (
@@ -116,12 +118,11 @@ export function WantlistPage () {
 }
 
 const styles = StyleSheet.create({
-  // The margin keeps the colour from showing at the cell's edge when its size is a fraction of a pixel.
   removeBackground: {
     flex: 1,
     alignItems: 'flex-end',
     justifyContent: 'center',
-    margin: 1,
+    margin: REMOVE_BACKGROUND_INSET,
     paddingHorizontal: spacing.smd
   }
 })

@@ -21,8 +21,8 @@ const record = applyFirstPage({
 const entries = createVersionEntries({ record, leadingIds: [] })
 
 const listIds = entries => entries.map(entry => entry.version.id)
-const narrow = (query, filters = {}) => narrowVersions({ entries, query, filters })
-const findIds = (query, filters) => listIds(narrow(query, filters).matches)
+const runQuery = (query, filters = {}) => narrowVersions({ entries, query, filters })
+const findIds = (query, filters) => listIds(runQuery(query, filters).matches)
 
 function markMatches (text, query) {
   const segments = splitAtMatches(text, [createCodeKey(query)])
@@ -49,16 +49,16 @@ test('a query matches catalogue numbers, but not "none", and barcodes in any wri
 
 test('the parts of a query match in separate codes only if no code has the whole query', () => {
   assert.deepEqual([findIds('a-2 b-3'), findIds('porky 2041 A 2'), findIds('a-2 b-9')], [[2], [1], []])
-  assert.deepEqual([narrow('a-2 b-3').isSplitMatch, narrow('2041 b1').isSplitMatch], [true, false])
+  assert.deepEqual([runQuery('a-2 b-3').isSplitMatch, runQuery('2041 b1').isSplitMatch], [true, false])
   assert.deepEqual(findIds('porkywm'), [])
 })
 
 test('versions without a runout that the query does not match are counted under the same filters', () => {
-  assert.deepEqual(listIds(narrow('porky').undecidedEntries), [5, 4])
-  assert.deepEqual(listIds(narrow('porky', { format: 'Vinyl' }).undecidedEntries), [4])
-  assert.deepEqual([listIds(narrow('wmcd').undecidedEntries), narrow('').undecidedEntries], [[4], []])
-  assert.equal(describeUndecidedVersions(narrow('porky')), '2 more pressings have no runout on Discogs.')
-  assert.equal(describeUndecidedVersions(narrow('zzz', { format: 'CD' })), '1 pressing has no runout on Discogs.')
+  assert.deepEqual(listIds(runQuery('porky').undecidedEntries), [5, 4])
+  assert.deepEqual(listIds(runQuery('porky', { format: 'Vinyl' }).undecidedEntries), [4])
+  assert.deepEqual([listIds(runQuery('wmcd').undecidedEntries), runQuery('').undecidedEntries], [[4], []])
+  assert.equal(describeUndecidedVersions(runQuery('porky')), '2 more pressings have no runout on Discogs.')
+  assert.equal(describeUndecidedVersions(runQuery('zzz', { format: 'CD' })), '1 pressing has no runout on Discogs.')
 })
 
 test('a version from the API is reported as unchecked, not as lacking a runout', () => {
@@ -78,13 +78,13 @@ test('a facet is counted under the query and the other filters, and keeps its se
   assert.deepEqual(countValues({ facet: 'year', filters }), [4, '1974 1', '1975 1', '1977 1', 'unknown 1'])
   assert.deepEqual(countValues({ facet: 'year', filters, query: 'porky' }), [1, '1974 1', '1975 0'])
   assert.deepEqual([findIds('', filters), findIds('', { country: 'unknown', label: 'Windmill' })], [[3], [4]])
-  assert.deepEqual(['porky', 'zzz'].map(query => narrow(query, filters).filteredOutCount), [1, 0])
+  assert.deepEqual(['porky', 'zzz'].map(query => runQuery(query, filters).filteredOutCount), [1, 0])
 })
 
 test('descriptions are shared or rare among the matches, and a single match keeps all of its own', () => {
-  assert.deepEqual(narrow('a2').sharedDescriptions, ['LP', 'Album'])
-  assert.deepEqual(narrow('a2').rareDescriptions, ['Reissue'])
-  assert.deepEqual([narrow('porky').sharedDescriptions, narrow('porky').rareDescriptions], [[], []])
+  assert.deepEqual(runQuery('a2').sharedDescriptions, ['LP', 'Album'])
+  assert.deepEqual(runQuery('a2').rareDescriptions, ['Reissue'])
+  assert.deepEqual([runQuery('porky').sharedDescriptions, runQuery('porky').rareDescriptions], [[], []])
 })
 
 test('a highlight covers the characters as written, with their inner punctuation and combining marks', () => {

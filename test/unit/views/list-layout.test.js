@@ -22,7 +22,7 @@ test('the controls collapse only once their space has scrolled out of view', () 
   assert.deepEqual(followOffsets([-80, 0, 60, 93.7, 90]), [false, false, false, true, false])
 })
 
-test('a trembling finger changes nothing, and a slow scroll adds up', () => {
+test('jitter changes nothing, and small steps in one direction accumulate', () => {
   assert.deepEqual(followOffsets([500, 490, 500, 485, 495]), Array(5).fill(true))
   assert.deepEqual(followOffsets([500, 490, 480, 470, 500, 530, 560]), [true, true, true, false, false, false, true])
 })

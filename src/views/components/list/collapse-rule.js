@@ -1,6 +1,6 @@
 // Decides from a list's scroll events whether its controls are collapsed.
 
-// A resting finger moves less than this.
+// More than the jitter of a stationary touch.
 const MIN_EXPAND_DISTANCE = 24
 // More than the list's own correction of the offset, when it measures a row above the visible ones.
 const MIN_COLLAPSE_DISTANCE = 80

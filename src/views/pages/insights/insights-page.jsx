@@ -5,6 +5,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
+import { UNKNOWN_VALUE } from '#core/entities/facet-keys.js'
 import { selectInsights } from '#core/insights/selectors.js'
 import { selectCacheProgress } from '#core/prefetch/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
@@ -23,9 +24,9 @@ import { TopReleasesSection } from './top-releases-section.jsx'
 import { ValueHistorySection } from './value-history-section.jsx'
 import { ValuePanel } from './value-panel.jsx'
 
-const SEGMENT_COLORS = { rare: 'accent', unknown: 'chartRemainder' }
+const SEGMENT_COLORS = { rare: 'accent', [UNKNOWN_VALUE]: 'chartRemainder' }
 
-const hasSegment = ({ value, count }) => value !== 'unknown' || count > 0
+const hasSegment = ({ value, count }) => value !== UNKNOWN_VALUE || count > 0
 
 function selectAreCountsMissing (state) {
   const { communityCount, releaseCount } = selectCacheProgress(state)
@@ -34,12 +35,12 @@ function selectAreCountsMissing (state) {
 
 function InsightSections ({ insights }) {
   const { openFilteredCollection } = useAppNavigation()
-  const hasUnknownRarity = insights.rarity.some(({ value, count }) => value === 'unknown' && count > 0)
+  const hasUnknownRarity = insights.rarity.some(({ value, count }) => value === UNKNOWN_VALUE && count > 0)
   const areCountsMissing = useSelector(selectAreCountsMissing) && hasUnknownRarity
   const createSegments = (filterName, entries) => entries.filter(hasSegment).map(({ value, count }) => ({
     key: value,
     label: getFilterValueLabel({ filterName, value }),
-    shortLabel: filterName === 'decade' && value !== 'unknown' && `${value.slice(2)}s`,
+    shortLabel: filterName === 'decade' && value !== UNKNOWN_VALUE && `${value.slice(2)}s`,
     count,
     color: SEGMENT_COLORS[value],
     onPress: () => openFilteredCollection({ [filterName]: value })

@@ -35,7 +35,7 @@ function TopReleaseRow ({ entry }) {
 
 export function TopReleasesSection ({ entries, isProvisional }) {
   return (
-    <Section title='Most valuable' gap={12}>
+    <Section title='Most valuable' gap={spacing.smd}>
       {isProvisional && <Text variant='caption' color='warning'>Provisional: not every price is saved yet.</Text>}
       {!isProvisional && entries.length === 0 && <Note>Discogs has no price for any of your records.</Note>}
       {entries.map(entry => <TopReleaseRow key={entry.release.id} entry={entry} />)}

@@ -98,8 +98,8 @@ export function PressingsPage () {
 
   return (
     <Screen avoidsKeyboard testID='pressings-screen'>
+      <ConnectivityNotice />
       <ScreenHeader title='Pressings' subtitle={subtitle} leadingButton={{ onPress: goBack }} />
-      <ConnectivityNotice effect={record ? undefined : 'pressings aren’t loaded'} />
       <View style={styles.list}>
         <FlashList
           {...COMMON_LIST_PROPS}

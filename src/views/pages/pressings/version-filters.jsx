@@ -1,7 +1,5 @@
 // One chip per facet of an album's pressings. Each opens its values with their counts.
 
-import { Keyboard } from 'react-native'
-
 import { UNKNOWN_VALUE } from '#core/entities/facet-keys.js'
 import { countFacetValues } from '#core/pressings/narrowing.js'
 import { FACETS } from '#core/pressings/version-index.js'
@@ -17,14 +15,13 @@ function FacetChip ({ facet, narrowing: { entries, query, filters, setFilters } 
   const { openSheet } = useSheet()
   const { title, allLabel } = FACET_TEXTS[facet]
   const { [facet]: selectedValue = ALL_VALUES, ...otherFilters } = filters
-  const getValueLabel = value => value === UNKNOWN_VALUE ? `${title} unknown` : value
+  const getValueLabel = value => value === UNKNOWN_VALUE ? `Unknown ${title.toLowerCase()}` : value
   const selectValue = value => setFilters(value === ALL_VALUES ? otherFilters : { ...otherFilters, [facet]: value })
 
   function openOptions () {
     const { totalCount, counts } = countFacetValues({ entries, query, filters, facet })
     const valueOptions = counts.map(({ value, count }) => ({ value, count, label: getValueLabel(value) }))
     const options = [{ value: ALL_VALUES, label: allLabel, count: totalCount }, ...valueOptions]
-    Keyboard.dismiss()
     openSheet(<PickerSheet title={title} options={options} value={selectedValue} onChange={selectValue} />)
   }
 
