@@ -36,6 +36,15 @@ function findAbsentVersions ({ versions, knownReleases }) {
   return Array.from(releasesById.values(), convertToVersion)
 }
 
+// The formats of an API row lack the variant and the quantity.
+function applyKnownFormats ({ versions, knownReleases }) {
+  const formatsById = new Map(knownReleases.map(({ id, formats }) => [id, formats]))
+  return versions.map(version => {
+    const formats = formatsById.get(version.id)
+    return formats?.length > 0 ? { ...version, formats } : version
+  })
+}
+
 /**
  * Returns a VersionEntry per version: `leadingIds` in their order, then the newer ones, then the rest by year.
  * `knownReleases` are pressings that the app already has. They are included even if `record` is too old to have them.
@@ -48,7 +57,7 @@ export function createVersionEntries ({ record, leadingIds, knownReleases = [] }
     return { key: version.id, version, isNewer, facetValues: createFacetValues(version), descriptions, rank }
   }
   const mirrorVersions = record.lists.mirror?.versions ?? []
-  const apiVersions = findApiOnlyVersions(record)
+  const apiVersions = applyKnownFormats({ versions: findApiOnlyVersions(record), knownReleases })
   const absentVersions = findAbsentVersions({ versions: mirrorVersions.concat(apiVersions), knownReleases })
   const mirrorEntries = mirrorVersions.map(version => createEntry(version, false))
   const otherEntries = apiVersions.concat(absentVersions)

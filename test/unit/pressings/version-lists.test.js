@@ -29,6 +29,14 @@ test('a known pressing that is newer than the dump is listed once, without askin
   assert.deepEqual(entries.map(({ key, isNewer }) => [key, isNewer]), [[9, true], [1, false], [2, false]])
 })
 
+test('a known pressing keeps its variant in an API list, unless its formats are unknown', () => {
+  const record = applyFirstPage({ source: 'api', versions: createApiVersions([1, 2]) })
+  const formats = [{ name: 'Vinyl', qty: 2, descriptions: ['LP'], text: 'Clear' }]
+  const knownReleases = [{ id: 1, formats }, { id: 2, formats: [] }].map(createSummary)
+  const entries = createVersionEntries({ record, leadingIds: [], knownReleases })
+  assert.deepEqual(entries.map(({ version }) => version.formats[0].text), ['Clear', null])
+})
+
 test('an unfinished API list never claims that there is no newer version', () => {
   const record = applyFirstPage({ record: mirrorRecord, source: 'api', pageCount: 2, versions: createApiVersions([1]) })
   assert.match(describeSource(record), /The check for newer pressings isn’t finished\.$/)
