@@ -65,11 +65,14 @@ describe('after a tap on "Remove from collection", the sheet\'s Remove', () => {
 
 test('a filter chip accepts each of two quick taps', async () => {
   const getChip = () => screen.getByRole('checkbox', { name: /Jazz/ })
+  // With one record, the sheet offers only a facet that already has a filter.
+  await pressControl(/Blue Meridian/)
+  await pressControl('Jazz')
   await pressControl(/^Filter/)
   await tapElement(getChip())
-  expect(getChip()).toBeChecked()
-  await tapElement(getChip(), { gapMs: 130 })
   expect(getChip()).not.toBeChecked()
+  await tapElement(getChip(), { gapMs: 130 })
+  expect(getChip()).toBeChecked()
 })
 
 test('a star accepts a quick tap after another star, but not after the option that uncovered it', async () => {
