@@ -4,6 +4,7 @@ import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
 import { REQUEST_TIMEOUT_MS } from '@sleevecase/common/limits.js'
 import { call, getContext, put, race, select } from 'redux-saga/effects'
 
+import { runWithAbortSignal } from '#core/runtime/abort-signal.js'
 import { getBackoffDelayMs, getNowMs, sleep } from '#core/runtime/effects.js'
 import { APP_ERROR_CODES, AppError } from '#core/runtime/errors.js'
 import { selectIsConnected, selectIsReachable } from './selectors.js'
@@ -40,17 +41,12 @@ function * updateReachability (isReachable) {
 
 function * sendWithTimeout ({ request, sessionToken }) {
   const apiClient = yield getContext('apiClient')
-  const abortController = new AbortController()
-  try {
-    const outcome = yield race({
-      body: call(apiClient.sendHttpRequest, { request, sessionToken, signal: abortController.signal }),
-      timeout: call(sleep, REQUEST_TIMEOUT_MS)
-    })
-    if ('body' in outcome) return outcome.body
-    throw new AppError(`Request exceeded REQUEST_TIMEOUT_MS=${REQUEST_TIMEOUT_MS}`, { code: APP_ERROR_CODES.timeout })
-  } finally {
-    abortController.abort()
-  }
+  const outcome = yield race({
+    body: call(runWithAbortSignal, signal => apiClient.sendHttpRequest({ request, sessionToken, signal })),
+    timeout: call(sleep, REQUEST_TIMEOUT_MS)
+  })
+  if ('body' in outcome) return outcome.body
+  throw new AppError(`Request exceeded REQUEST_TIMEOUT_MS=${REQUEST_TIMEOUT_MS}`, { code: APP_ERROR_CODES.timeout })
 }
 
 function * sendAttempt ({ request, sessionToken }) {
