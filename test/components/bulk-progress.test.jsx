@@ -20,7 +20,7 @@ function renderRun () {
   render(<Provider store={store}><ServicesContext value={services}><BulkProgress /></ServicesContext></Provider>)
   dispatchAll(
     accountActions.finishLaunch({ hasSession: true }),
-    bulkEvents.startRuns({ runs: [run] }),
+    bulkEvents.startRun({ run }),
     pendingActionEvents.addWaitingActions([{ id: 'a', kind: 'removeCollection', releaseId: 1, instanceId: 10, run }])
   )
   return dispatchAll

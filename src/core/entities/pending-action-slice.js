@@ -35,6 +35,8 @@ import { listAssignments, omitTargets } from './assignments.js'
  * @property {BulkRun} [run]
  * @property {number} [retryCount] The automatic retries within `run`.
  * @property {string} [draftId]
+ * @property {string} [idempotencyKey] Of a draft. Any other add uses the id of its attempt.
+ * @property {boolean} [isDuplicateConfirmed] That of the draft.
  * @property {string} [draftVersion] The values of the draft from which it was planned.
  *
  * @typedef {{ id: string, action: PendingAction, mayApplyUntil: ?string, isRepeated: boolean }} WriteAttempt
@@ -51,8 +53,9 @@ export const pendingActionEvents = {
   startAction: createAction('pendingActions/startAction', prepareAutoBatched()),
   /** `{ id, ...properties }` */
   updateAction: createAction('pendingActions/updateAction'),
-  /** `{ previousState, state }` */
-  changeStates: createAction('pendingActions/changeStates'),
+  stopWaitingActions: createAction('pendingActions/stopWaitingActions'),
+  /** `{ runId }` */
+  resumeActions: createAction('pendingActions/resumeActions'),
   /** The payload is a Map from an action to its successor or null. An action that has changed since is kept. */
   replaceActions: createAction('pendingActions/replaceActions'),
   /** `{ ids }` */
@@ -93,6 +96,10 @@ function replaceActions (actions, successors) {
   return omitSupersededTargets(nextActions.filter(Boolean), [...successors.keys()])
 }
 
+function changeStates (actions, state, isIncluded) {
+  return actions.map(action => isIncluded(action) ? { ...action, state } : action)
+}
+
 function replaceById (actions, id, getSuccessor) {
   const action = actions.find(candidate => candidate.id === id)
   return action ? replaceActions(actions, new Map([[action, getSuccessor(action)]])) : actions
@@ -118,11 +125,13 @@ const CASE_REDUCERS = {
   [pendingActionEvents.queueAction.type]: (actions, action) => appendActions(actions, [action], 'queued'),
   [pendingActionEvents.addWaitingActions.type]: (actions, newActions) => appendActions(actions, newActions, 'waiting'),
   [pendingActionEvents.startAction.type]: (actions, waitingAction) =>
-    actions.map(action => action === waitingAction ? { ...action, state: 'queued' } : action),
+    changeStates(actions, 'queued', action => action === waitingAction),
   [pendingActionEvents.updateAction.type]: (actions, { id, ...properties }) =>
     replaceById(actions, id, action => ({ ...action, ...properties })),
-  [pendingActionEvents.changeStates.type]: (actions, { previousState, state }) =>
-    actions.map(action => action.state === previousState ? { ...action, state } : action),
+  [pendingActionEvents.stopWaitingActions.type]: actions =>
+    changeStates(actions, 'stopped', ({ state }) => state === 'waiting'),
+  [pendingActionEvents.resumeActions.type]: (actions, { runId }) =>
+    changeStates(actions, 'waiting', ({ state, run }) => state === 'stopped' && run.id === runId),
   [pendingActionEvents.replaceActions.type]: replaceActions,
   [pendingActionEvents.removeActions.type]: removeActions,
   [repositoryActions.receiveTables.type]: restoreActions,

@@ -8,6 +8,7 @@ export const APP_ERROR_CODES = Object.freeze({
   incompleteSync: 'incompleteSync',
   interrupted: 'interrupted',
   writePending: 'writePending',
+  alreadyOwned: 'alreadyOwned',
   textChanged: 'textChanged',
   storageFull: 'storageFull',
   storageFailed: 'storageFailed',

@@ -33,7 +33,9 @@ const REQUEST_BUILDERS = {
 
 const EXTENDED_TABLE_NAMES = { addCollection: 'collectionItems', addWant: 'wantItems' }
 
-export const isRejection = error => REJECTION_CODES.includes(error.code) || error.code === APP_ERROR_CODES.textChanged
+const ALL_REJECTION_CODES = [...REJECTION_CODES, APP_ERROR_CODES.textChanged, APP_ERROR_CODES.alreadyOwned]
+
+export const isRejection = error => ALL_REJECTION_CODES.includes(error.code)
 
 function hasLongText ({ changes }) {
   return changes?.fieldValues?.some(({ value }) => value.length > SAFE_TEXT_LENGTH) ?? false
@@ -54,6 +56,14 @@ function * assertListCapacity ({ kind }) {
   throw new AppError(message, { code: ERROR_CODES.limitExceeded })
 }
 
+// The release can enter the collection while its draft is waiting, stopped or failed.
+function assertDuplicateConfirmed ({ kind, draftId, releaseId, knownInstanceIds, isDuplicateConfirmed }) {
+  const isDuplicateDraft = kind === 'addCollection' && draftId !== undefined && knownInstanceIds.length > 0
+  if (!isDuplicateDraft || isDuplicateConfirmed) return
+  const message = `releaseId=${releaseId} is owned, and draftId=${draftId} lacks isDuplicateConfirmed`
+  throw new AppError(message, { code: APP_ERROR_CODES.alreadyOwned })
+}
+
 /** A bulk action waits for a busy catalogue outside its release's queue, where it can be stopped or superseded. */
 export function * sendActionRequest ({ action, request }) {
   if (!action.run) return yield call(sendRequest, request)
@@ -64,8 +74,7 @@ function * requestWrite (attempt) {
   const { action } = attempt
   // An earlier write or a sync may have moved the copy since the action was created.
   const { folderId } = (yield select(selectStoredTables)).collectionItems.get(action.instanceId) ?? action
-  const idempotencyKey = action.draftId ? `${action.draftId}:${action.releaseId}` : attempt.id
-  const request = REQUEST_BUILDERS[action.kind]({ ...action, folderId, idempotencyKey })
+  const request = REQUEST_BUILDERS[action.kind]({ idempotencyKey: attempt.id, ...action, folderId })
   try {
     return yield call(sendActionRequest, { action, request })
   } catch (error) {
@@ -103,6 +112,7 @@ function findRemainingAction ({ action, step, response }) {
 export function * sendStep ({ action, step }) {
   yield call(assertConnected)
   yield call(assertListCapacity, step)
+  assertDuplicateConfirmed(step)
   const attempt = yield call(startAttempt, step)
   const response = yield call(requestWrite, attempt)
   if (hasLongText(step)) {

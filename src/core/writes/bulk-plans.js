@@ -33,24 +33,11 @@ function omitUnchangedValues (state, allPlans) {
   return { plans, unchangedCount: allPlans.length - plans.length }
 }
 
-// The catalogue keeps one rating per release.
-function omitRepeatedRatings (plans) {
-  const ratedReleaseIds = new Set()
-  return plans.flatMap(plan => {
-    const isRated = ratedReleaseIds.has(plan.releaseId)
-    if (plan.changes.rating !== undefined) ratedReleaseIds.add(plan.releaseId)
-    if (!isRated) return plan
-    const changes = omitEmptyChanges({ ...plan.changes, rating: undefined })
-    return hasChanges(changes) ? { ...plan, changes } : []
-  })
-}
-
 export function planEditCopies (state, { instanceIds, changes }) {
   const planItem = instanceId => planEditCopy(state, { instanceId, changes })
-  const allPlans = planListedItems(state, { itemIds: instanceIds, planItem })
-  const { plans, unchangedCount } = omitUnchangedValues(state, allPlans)
+  const plans = planListedItems(state, { itemIds: instanceIds, planItem })
   const isMove = !hasChanges(omitEmptyChanges({ ...changes, folderId: undefined }))
-  return { operation: isMove ? 'move' : 'edit', plans: omitRepeatedRatings(plans), unchangedCount }
+  return { operation: isMove ? 'move' : 'edit', ...omitUnchangedValues(state, plans) }
 }
 
 export function planEditWants (state, { releaseIds, changes }) {
@@ -69,11 +56,12 @@ export function planRemoveWants (state, { releaseIds }) {
 }
 
 export function planAddDrafts (state, { draftIds }) {
-  const canBeSent = draft => draft?.release && selectDraftWriteStates(state).get(draft.id)?.state !== 'queued'
+  const writeStates = selectDraftWriteStates(state)
+  const canBeSent = draft => draft?.release && writeStates.get(draft.id)?.state !== 'queued'
   const drafts = Array.from(new Set(draftIds), draftId => selectDrafts(state).get(draftId)).filter(canBeSent)
   const plans = drafts.flatMap(draft => {
     const plan = planDraft(state, draft)
-    return plan ? { ...plan, release: createSummaryRecord(draft.release) } : []
+    return plan ? { ...plan, release: createSummaryRecord(draft.release), isRetry: writeStates.has(draft.id) } : []
   })
   return { operation: 'add', plans }
 }

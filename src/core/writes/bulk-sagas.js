@@ -1,7 +1,7 @@
 // Starts, stops and resumes bulk runs, and passes their actions to the queues of their releases a few at a time.
 
 import { ERROR_CODES } from '@sleevecase/common/error-codes.js'
-import { all, call, getContext, put, select, takeEvery } from 'redux-saga/effects'
+import { all, call, fork, getContext, put, select, takeEvery } from 'redux-saga/effects'
 
 import { connectionActions } from '#core/api/slice.js'
 import { selectIsBulkRunActive } from '#core/entities/list-selectors.js'
@@ -12,9 +12,11 @@ import { runOptionalTask } from '#core/runtime/supervision.js'
 import {
   planAddDrafts, planEditCopies, planEditWants, planRemoveCopies, planRemoveWants, planRetries
 } from './bulk-plans.js'
-import { selectStartableAction, selectStoppedActions, selectUnsentCount } from './bulk-selectors.js'
+import {
+  selectStartableAction, selectStoppedRun, selectStoppedRunActions, selectUnsentCount
+} from './bulk-selectors.js'
 import { MAX_BULK_ACTION_COUNT, bulkActions, bulkEvents } from './bulk-slice.js'
-import { selectOutdatedDraftActions, selectUpdatedDraftAction } from './draft-writes.js'
+import { selectDraftActionSuccessors, selectOutdatedDraftActions } from './draft-writes.js'
 import { createActions } from './new-actions.js'
 import { commitWriteState } from './storage.js'
 
@@ -35,20 +37,22 @@ function * startRun (planRun, { payload }) {
   const run = { id: (yield getContext('createRandomId'))(), operation }
   const actions = yield call(createActions, plans, { run })
   if (!isRunActive) yield put(bulkActions.dismissSummary())
-  yield put(bulkEvents.startRuns({ runs: [run], unchangedCount }))
+  yield put(bulkEvents.startRun({ run, unchangedCount }))
   yield put(pendingActionEvents.addWaitingActions(actions))
   yield call(commitWriteState)
 }
 
 // A waiting action is restored as stopped, so neither change of state needs a commit.
 function * stopRuns () {
-  yield put(pendingActionEvents.changeStates({ previousState: 'waiting', state: 'stopped' }))
+  yield put(pendingActionEvents.stopWaitingActions())
 }
 
-function * resumeRuns () {
-  const runsById = new Map((yield select(selectStoppedActions)).map(({ run }) => [run.id, run]))
-  yield put(bulkEvents.startRuns({ runs: [...runsById.values()] }))
-  yield put(pendingActionEvents.changeStates({ previousState: 'stopped', state: 'waiting' }))
+function * resumeStoppedRun () {
+  const run = yield select(selectStoppedRun)
+  // The second tap of a double tap would resume an older run.
+  if (!run || (yield select(selectIsBulkRunActive))) return
+  yield put(bulkEvents.startRun({ run }))
+  yield put(pendingActionEvents.resumeActions({ runId: run.id }))
 }
 
 // Signing in again loads the account anew, so the runs could not continue by themselves.
@@ -56,20 +60,23 @@ function * stopOnSessionExpiry () {
   yield put(bulkActions.stopRuns({ errorCode: ERROR_CODES.unauthorized }))
 }
 
-function * discardStoppedActions () {
-  const ids = (yield select(selectStoppedActions)).map(({ id }) => id)
+function * discardStoppedRun () {
+  const ids = (yield select(selectStoppedRunActions)).map(({ id }) => id)
   yield put(pendingActionEvents.removeActions({ ids }))
   yield call(commitWriteState)
 }
 
 function * scheduleActions () {
-  const selectHasWork = state => selectOutdatedDraftActions(state).length > 0 || selectStartableAction(state)
   while (true) {
-    yield call(waitForState, selectHasWork)
-    const state = yield select()
-    const entries = selectOutdatedDraftActions(state).map(action => [action, selectUpdatedDraftAction(state, action)])
-    if (entries.length > 0) yield put(pendingActionEvents.replaceActions(new Map(entries)))
-    else yield put(pendingActionEvents.startAction(selectStartableAction(state)))
+    yield call(waitForState, state => selectOutdatedDraftActions(state).length > 0 || selectStartableAction(state))
+    const successors = yield select(selectDraftActionSuccessors)
+    if (successors.size === 0) {
+      yield put(pendingActionEvents.startAction(yield select(selectStartableAction)))
+    } else {
+      yield put(pendingActionEvents.replaceActions(successors))
+      // Removes a draft whose copy holds all its remaining values.
+      yield fork(runOptionalTask, commitWriteState)
+    }
   }
 }
 
@@ -82,8 +89,8 @@ export function * watchBulkWrites () {
     takeEvery(bulkActions.addDrafts, runOptionalTask, startRun, planAddDrafts),
     takeEvery(bulkActions.retryActions, runOptionalTask, startRun, planRetries),
     takeEvery(bulkActions.stopRuns, stopRuns),
-    takeEvery(bulkActions.resumeRuns, resumeRuns),
-    takeEvery(bulkActions.discardStoppedActions, runOptionalTask, discardStoppedActions),
+    takeEvery(bulkActions.resumeStoppedRun, resumeStoppedRun),
+    takeEvery(bulkActions.discardStoppedRun, runOptionalTask, discardStoppedRun),
     takeEvery(connectionActions.reportSessionExpiry, stopOnSessionExpiry),
     call(scheduleActions)
   ])

@@ -22,9 +22,17 @@ const selectActiveActions = createAccountSelector(
   actions => actions.filter(action => action.run && isActionActive(action))
 )
 
-export const selectStoppedActions = createAccountSelector(
+const selectStoppedActions = createAccountSelector(
   [selectPendingActions],
   actions => actions.filter(action => action.state === 'stopped')
+)
+
+/** The newest one. Runs are resumed one by one, so that no Resume continues a removal that its message omits. */
+export const selectStoppedRun = state => selectStoppedActions(state).at(-1)?.run
+
+export const selectStoppedRunActions = createAccountSelector(
+  [selectStoppedActions, selectStoppedRun],
+  (actions, run) => actions.filter(action => action.run.id === run.id)
 )
 
 export const selectUnsentCount = state => selectActiveActions(state).length + selectStoppedActions(state).length
@@ -64,7 +72,8 @@ function estimateRemainingSeconds (actions, { callCount, callIntervalMs }) {
 
 function createProgress (bulkWrites, activeActions, stoppedActions, failedActions, isPaused) {
   const { runs, savedCount, unchangedCount, isStopped, stopErrorCode } = bulkWrites
-  const failedCount = failedActions.filter(action => runs.some(({ id }) => id === action.run?.id)).length
+  const isCounted = action => runs.some(({ id }) => id === action.run?.id)
+  const failedCount = failedActions.filter(isCounted).length
   const counts = { savedCount, failedCount, unchangedCount }
   if (activeActions.length > 0) {
     const activeStatus = isPaused ? 'paused' : 'running'
@@ -78,9 +87,17 @@ function createProgress (bulkWrites, activeActions, stoppedActions, failedAction
   }
   const hasSummary = savedCount + failedCount + unchangedCount > 0
   // The summary of a later run precedes the reminder of a stopped one.
-  if (stoppedActions.length > 0 && (isStopped || !hasSummary)) {
-    const operation = getOperation(runs.concat(stoppedActions.map(action => action.run)))
-    return { ...counts, status: 'stopped', operation, remainingCount: stoppedActions.length, errorCode: stopErrorCode }
+  const isLatestStop = isStopped && stoppedActions.some(isCounted)
+  if (isLatestStop || (stoppedActions.length > 0 && !hasSummary)) {
+    const { operation } = stoppedActions[0].run
+    return {
+      ...counts,
+      status: 'stopped',
+      operation,
+      savedCount: runs.every(run => run.operation === operation) ? savedCount : null,
+      remainingCount: stoppedActions.length,
+      errorCode: isLatestStop ? stopErrorCode : null
+    }
   }
   return hasSummary ? { ...counts, status: 'finished', operation: getOperation(runs), remainingCount: 0 } : null
 }
@@ -88,8 +105,9 @@ function createProgress (bulkWrites, activeActions, stoppedActions, failedAction
 /**
  * Null, or `{ status, operation, savedCount, failedCount, unchangedCount, remainingCount }`. The status is 'running',
  * 'paused' or 'stopping', each with `remainingSeconds`; 'stopped', with `errorCode`; or 'finished'.
+ * The `savedCount` of a stopped run is null if it was counted together with another operation.
  */
 export const selectBulkProgress = createAccountSelector(
-  [selectBulkWrites, selectActiveActions, selectStoppedActions, selectFailedActions, selectIsPaused],
+  [selectBulkWrites, selectActiveActions, selectStoppedRunActions, selectFailedActions, selectIsPaused],
   createProgress
 )

@@ -22,8 +22,8 @@ export const bulkActions = {
   retryActions: createAction('bulkWrites/retryActions'),
   /** The payload has an `errorCode` unless the user stops the runs. */
   stopRuns: createAction('bulkWrites/stopRuns'),
-  resumeRuns: createAction('bulkWrites/resumeRuns'),
-  discardStoppedActions: createAction('bulkWrites/discardStoppedActions'),
+  resumeStoppedRun: createAction('bulkWrites/resumeStoppedRun'),
+  discardStoppedRun: createAction('bulkWrites/discardStoppedRun'),
   dismissSummary: createAction('bulkWrites/dismissSummary')
 }
 
@@ -50,8 +50,8 @@ export const { actions: bulkEvents, reducer: bulkReducer } = createSlice({
   name: 'bulkWrites',
   initialState,
   reducers: {
-    startRuns (state, { payload: { runs, unchangedCount = 0 } }) {
-      state.runs.push(...runs)
+    startRun (state, { payload: { run, unchangedCount = 0 } }) {
+      state.runs.push(run)
       state.unchangedCount += unchangedCount
       Object.assign(state, { isStopped: false, stopErrorCode: null, consecutiveFailureCount: 0, lastStepTimeMs: null })
     },

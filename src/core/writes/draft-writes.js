@@ -9,8 +9,13 @@ import { addToGroup } from '#core/runtime/arrays.js'
 import { createAccountSelector } from '#core/runtime/memoization.js'
 import { findMissingValues, pickFilledValues } from './steps.js'
 
-const getDraftVersion = weakMapMemoize(({ release, folderId, rating, fieldValues, instanceId }) =>
-  JSON.stringify([release?.id, folderId, rating, fieldValues, instanceId]))
+const getDraftVersion = weakMapMemoize(({ release, isDuplicateConfirmed, folderId, rating, fieldValues, instanceId }) =>
+  JSON.stringify([release?.id, isDuplicateConfirmed, folderId, rating, fieldValues, instanceId]))
+
+// The backend answers a key with any copy that has appeared since its first use, so a further copy needs another key.
+function getIdempotencyKey ({ id, release, isDuplicateConfirmed }) {
+  return `${id}:${release.id}${isDuplicateConfirmed ? ':duplicate' : ''}`
+}
 
 // The value of a field that was deleted on the website could be neither saved nor edited.
 function selectDraftValues (state, { rating, fieldValues }) {
@@ -26,8 +31,9 @@ function selectMissingValues (state, { draft, copy }) {
 
 /** Returns the plan of what remains to be sent of `draft`, which has a release, or null. */
 export function planDraft (state, draft) {
-  const { id, release, folderId, instanceId = null } = draft
-  const plan = { id, draftId: id, draftVersion: getDraftVersion(draft), releaseId: release.id, folderId, instanceId }
+  const { id, release, isDuplicateConfirmed, folderId, instanceId = null } = draft
+  const origin = { draftId: id, draftVersion: getDraftVersion(draft), idempotencyKey: getIdempotencyKey(draft) }
+  const plan = { ...origin, id, releaseId: release.id, isDuplicateConfirmed, folderId, instanceId }
   if (instanceId === null) return { ...plan, kind: 'addCollection', changes: selectDraftValues(state, draft) }
   const copy = selectStoredTables(state).collectionItems.get(instanceId)
   const changes = selectMissingValues(state, { draft, copy })
@@ -43,11 +49,15 @@ export const selectOutdatedDraftActions = createAccountSelector(
   })
 )
 
-/** Returns `action` with the current values of its draft, or null. Another release needs the user's request again. */
-export function selectUpdatedDraftAction (state, action) {
+/** Returns `action` with the current values of its draft, or null. Another key needs the user's request again. */
+function selectUpdatedDraftAction (state, action) {
   const draft = selectDrafts(state).get(action.draftId)
-  const plan = draft?.release?.id === action.releaseId ? planDraft(state, draft) : null
-  return plan && { ...action, ...plan }
+  const plan = draft?.release && planDraft(state, draft)
+  return plan?.idempotencyKey === action.idempotencyKey ? { ...action, ...plan } : null
+}
+
+export function selectDraftActionSuccessors (state) {
+  return new Map(selectOutdatedDraftActions(state).map(action => [action, selectUpdatedDraftAction(state, action)]))
 }
 
 /** Like an action, a draft that was sent loses the values that a later write assigns. */
@@ -70,14 +80,19 @@ function groupNewCopyWrites (state) {
   return writesByReleaseId
 }
 
+function linkCopy (draft, { releaseId, instanceId } = {}) {
+  const isNewLink = Boolean(instanceId) && !draft.instanceId && releaseId === draft.release.id
+  return isNewLink ? { ...draft, instanceId } : draft
+}
+
 function updateSentDrafts (state, copiesByDraftId) {
-  const pendingDraftIds = new Set(selectPendingActions(state).map(action => action.draftId))
-  const isSent = ({ id, instanceId }) => Boolean(instanceId) || pendingDraftIds.has(id) || copiesByDraftId.has(id)
+  const actionsByDraftId = new Map(selectPendingActions(state).map(action => [action.draftId, action]))
+  const isSent = ({ id, instanceId }) => Boolean(instanceId) || actionsByDraftId.has(id) || copiesByDraftId.has(id)
   const writesByReleaseId = groupNewCopyWrites(state)
   return [...selectDrafts(state).values()].filter(draft => draft.release && isSent(draft)).map(draft => {
-    const copy = copiesByDraftId.get(draft.id)
-    const addedDraft = copy?.releaseId === draft.release.id ? { ...draft, instanceId: copy.instanceId } : draft
-    return (writesByReleaseId.get(draft.release.id) ?? []).reduce(omitSupersededValues, addedDraft)
+    // Only the action has the instanceId if the commit of the check that found the copy has failed.
+    const linkedDraft = linkCopy(draft, copiesByDraftId.get(draft.id) ?? actionsByDraftId.get(draft.id))
+    return (writesByReleaseId.get(draft.release.id) ?? []).reduce(omitSupersededValues, linkedDraft)
   })
 }
 

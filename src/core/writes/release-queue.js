@@ -60,13 +60,13 @@ function * sendAndCheck (action) {
   const step = createNextStep({ tables: yield select(selectStoredTables), action })
   try {
     yield call(sendStep, { action, step })
-    if (action.run) yield call(recordBulkStep, step)
   } catch (error) {
     const isUnknown = yield select(selectHasAttempt, action)
     if (isUnknown && !isWantlistAction(action)) yield call(runOptionalTask, checkCopies, { action, isRunning: true })
     else if (isUnknown && !isRejection(error)) yield call(runOptionalTask, sendStep, { action, step })
     if (!(yield select(selectIsStepConfirmed, step))) throw error
   }
+  if (action.run) yield call(recordBulkStep, step)
 }
 
 /** Confirms at least one target of `action`, or throws. */

@@ -84,12 +84,12 @@ function StoppedRun ({ progress }) {
       title={`Skip the remaining ${formatCount(progress.remainingCount)}?`}
       message={`They are not sent to Discogs.${draftsNote} What was already sent is not undone.`}
       confirmLabel='Skip'
-      onConfirm={() => dispatch(bulkActions.discardStoppedActions())}
+      onConfirm={() => dispatch(bulkActions.discardStoppedRun())}
     />
   )
   return (
     <InactiveLine progress={progress} titleColor='warning'>
-      <TextButton label='Resume' isDisabled={!canWrite} onPress={() => dispatch(bulkActions.resumeRuns())} />
+      <TextButton label='Resume' isDisabled={!canWrite} onPress={() => dispatch(bulkActions.resumeStoppedRun())} />
       <IconButton icon='close' label='Skip the rest' color='textSecondary' onPress={confirmDiscard} />
     </InactiveLine>
   )

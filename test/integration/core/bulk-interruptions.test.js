@@ -34,7 +34,7 @@ for (const isRestarted of [false, true]) {
     assertProgress(app, { status: 'stopped', operation: 'move', remainingCount: 10 - countMovedCopies(app) })
     assert.deepEqual(listFailures(app), [])
 
-    await runWrite(app, bulkActions.resumeRuns())
+    await runWrite(app, bulkActions.resumeStoppedRun())
     assert.deepEqual(listRemoteFolderIds(context), Array(10).fill(10))
   })
 }
@@ -43,10 +43,29 @@ test('a discarded rest stays discarded after a restart', async t => {
   const { app } = await startBulkApp(t)
   app.dispatch(MOVE)
   await runWrite(app, bulkActions.stopRuns())
-  await runWrite(app, bulkActions.discardStoppedActions())
+  await runWrite(app, bulkActions.discardStoppedRun())
   assertProgress(app, { status: 'finished', savedCount: 2 })
   await app.restart()
   assert.equal(app.select(selectBulkProgress), null)
+})
+
+test('Resume of a later run does not continue a removal that was stopped before it', async t => {
+  const context = await startBulkApp(t)
+  const { app } = context
+  app.setConnected(false)
+  app.dispatch(bulkActions.removeCopies({ instanceIds: [109, 110] }))
+  app.dispatch(bulkActions.stopRuns())
+  await runWrite(app, MOVE)
+  app.setConnected(true)
+  await app.restart()
+  assertProgress(app, { status: 'stopped', operation: 'move' })
+
+  app.dispatch(bulkActions.resumeStoppedRun())
+  await runWrite(app, bulkActions.resumeStoppedRun())
+  assert.deepEqual(listRemoteFolderIds(context), Array(10).fill(10))
+  assertProgress(app, { status: 'finished', operation: 'move' })
+  app.dispatch(bulkActions.dismissSummary())
+  assertProgress(app, { status: 'stopped', operation: 'remove', remainingCount: 2, savedCount: 0 })
 })
 
 test('a busy catalogue pauses the run for Retry-After, however often, at no catalogue request', async t => {

@@ -13,12 +13,13 @@ import { UNANSWERED_WINDOW_MS } from '#core/writes/settlement.js'
 import { assertListsMatchCatalogue, createAppFixture } from '#test/support/app-fixture.js'
 import { createSummary } from '#test/support/store-state.js'
 import {
-  ADD_REQUESTS, assertProgress, dismissFailedActions, listWrites, runWrite
+  ADD_REQUESTS, assertProgress, dismissFailedActions, listFailures, listWrites, runWrite
 } from '#test/support/writes.js'
 
 const startApp = createAppFixture()
 
-const FIELD_REJECTION = { type: 'customBody', status: 422, body: { message: 'Rejected' }, path: '/fields/' }
+const REJECTION = { type: 'customBody', status: 422, body: { message: 'Rejected' } }
+const FIELD_REJECTION = { ...REJECTION, path: '/fields/' }
 const createNote = value => [{ fieldId: 3, value }]
 const addDrafts = (...draftIds) => bulkActions.addDrafts({ draftIds })
 const listDraftStates = app => Array.from(app.select(selectDraftWriteStates).values(), ({ state }) => state)
@@ -68,7 +69,7 @@ const ADD_FAULTS = {
 
 for (const [description, fault] of Object.entries(ADD_FAULTS)) {
   test(`two drafts of one release give two copies when the first add ${description}`, async t => {
-    const context = await startWithDrafts(t, [{ id: 'a' }, { id: 'b' }])
+    const context = await startWithDrafts(t, [{ id: 'a' }, { id: 'b', isDuplicateConfirmed: true }])
     if (fault) context.catalogue.addFault({ ...ADD_REQUESTS, ...fault, count: 1 })
     await runWrite(context.app, addDrafts('a', 'b'))
     await context.app.passTime(UNANSWERED_WINDOW_MS)
@@ -77,7 +78,7 @@ for (const [description, fault] of Object.entries(ADD_FAULTS)) {
   })
 }
 
-for (const command of [bulkActions.resumeRuns(), addDrafts('a')]) {
+for (const command of [bulkActions.resumeStoppedRun(), addDrafts('a')]) {
   test(`a draft whose add a restart interrupted keeps its copy, and ${command.type} sends its values`, async t => {
     const context = await startWithDrafts(t, [{ id: 'a' }])
     const { app, catalogue } = context
@@ -141,7 +142,7 @@ test('a stopped run follows the edit and the removal of its drafts', async t => 
   assertProgress(app, { status: 'stopped', remainingCount: 1 })
 
   app.setConnected(true)
-  await runWrite(app, bulkActions.resumeRuns())
+  await runWrite(app, bulkActions.resumeStoppedRun())
   await runWrite(app, addDrafts('c'))
   assertAddedCopies(context, [[50, 1, 'new'], [52, 10, 'c']])
 })
@@ -159,10 +160,59 @@ test('Stop ends the wait of an add whose outcome is unknown', async t => {
 })
 
 test('a draft does not take an unsynced copy that has values for the result of its add', async t => {
-  const context = await startWithDrafts(t, [{ id: 'a' }])
+  const context = await startWithDrafts(t, [{ id: 'a', isDuplicateConfirmed: true }])
   const { app, catalogue, website, username } = context
   website.addCopy({ username, releaseId: 50, folderId: 10, fieldValues: createNote('website') })
   catalogue.addFault({ ...ADD_REQUESTS, type: 'serverError', status: 502, count: 1 })
   await runWrite(app, addDrafts('a'))
   assertAddedCopies(context, [[50, 10, 'a'], [50, 10, 'website']])
+})
+
+test('Resume does not add a draft whose release the user has added since', async t => {
+  const { app, catalogue } = await startWithDrafts(t, [{ id: 'a' }])
+  app.setConnected(false)
+  app.dispatch(addDrafts('a'))
+  app.dispatch(bulkActions.stopRuns())
+  app.setConnected(true)
+  await runWrite(app, writeActions.addCopy({ releaseId: 50 }))
+  await runWrite(app, bulkActions.resumeStoppedRun())
+  assert.equal(catalogue.getRequests(ADD_REQUESTS).length, 1)
+  assert.deepEqual(listFailures(app), [{ kind: 'addCollection', error: 'alreadyOwned' }])
+})
+
+test('a rejected draft leaves a later copy from the website unchanged, and adds its own once confirmed', async t => {
+  const context = await startWithDrafts(t, [{ id: 'a' }])
+  const { app, catalogue, website, username } = context
+  catalogue.addFault({ ...ADD_REQUESTS, ...REJECTION, count: 1 })
+  await runWrite(app, addDrafts('a'))
+  website.addCopy({ username, releaseId: 50, folderId: 1, fieldValues: createNote('website') })
+  await runWrite(app, addDrafts('a'))
+  app.dispatch(draftActions.editDrafts({ draftIds: ['a'], changes: { isDuplicateConfirmed: true } }))
+  await app.waitForIdle()
+  await runWrite(app, addDrafts('a'))
+  assertAddedCopies(context, [[50, 1, 'website'], [50, 10, 'a']])
+})
+
+test('a draft ends when the user clears the only value that its copy lacks', async t => {
+  const context = await startWithDrafts(t, [{ id: 'a' }])
+  const { app, catalogue } = context
+  catalogue.addFault({ ...FIELD_REJECTION, count: 1 })
+  await runWrite(app, addDrafts('a'))
+  app.dispatch(draftActions.editDrafts({ draftIds: ['a'], changes: { fieldValues: createNote('') } }))
+  await app.waitForIdle()
+  assertAddedCopies(context, [[50, 10]])
+})
+
+test('a draft keeps its copy when a full disk refuses the commit that links them', async t => {
+  const context = await startWithDrafts(t, [{ id: 'a' }])
+  const { app, catalogue } = context
+  catalogue.addFault({ ...ADD_REQUESTS, type: 'dropReply', count: 1 })
+  app.onStateChange = () => app.setDiskFull(app.select(selectPendingActions).some(action => action.isPartOfAdd))
+  await runWrite(app, addDrafts('a'))
+  assertProgress(app, { status: 'stopped', errorCode: 'storageFull' })
+
+  app.onStateChange = null
+  app.setDiskFull(false)
+  await runWrite(app, bulkActions.resumeStoppedRun())
+  assertAddedCopies(context, [[50, 10, 'a']])
 })
