@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   titleBar: { backgroundColor: darkTheme.surface },
   camera: { overflow: 'hidden', backgroundColor: darkTheme.surface },
   large: { flex: 2.2 },
-  small: { flex: 0.48 },
+  small: { flex: 0.48, minHeight: 180 },
   overlay: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   frame: { width: '68%', maxWidth: 360, height: '48%', maxHeight: 180, borderWidth: 1, borderColor: darkTheme.accent },
   torch: { position: 'absolute', top: spacing.xs, right: spacing.xs, backgroundColor: darkTheme.surface },
