@@ -1,7 +1,7 @@
 // Sets up one environment and one open app for the tests of a file, which run in order as a user's session.
 
 import assert from 'node:assert/strict'
-import { after, afterEach } from 'node:test'
+import { after, afterEach, beforeEach } from 'node:test'
 
 import { createMainAccount } from '#dev/catalogue/accounts/main-account.js'
 import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
@@ -20,10 +20,22 @@ export function createExampleAccount ({ extraItemCount = 0 } = {}) {
   }
 }
 
+/** A failed test leaves the app on an unknown screen, where each later test would wait for its timeout. */
+function failRemainingTestsAfterFailure () {
+  let failedTestName
+  beforeEach(() => {
+    if (failedTestName) throw new Error(`Not run, because this test of the session failed: ${failedTestName}`)
+  })
+  afterEach(testContext => {
+    if (!testContext.passed) failedTestName ??= testContext.name
+  })
+}
+
 export async function startSession ({ accounts = [createExampleAccount()], clock, hasMirror, ...appOptions } = {}) {
   const environment = await startEnvironment({ accounts, clock, hasMirror, requestsPerMinute: 60_000 })
   after(() => environment.stop())
   const user = createUser(await environment.openApp({ reducedMotion: 'reduce', ...appOptions }))
+  failRemainingTestsAfterFailure()
   afterEach(() => assert.deepEqual(user.errors.splice(0), []))
   const { catalogue } = environment
   const { username } = accounts[0]
