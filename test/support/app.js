@@ -16,6 +16,7 @@ import { createFakeServices } from '#test/fakes/services.js'
 import { createWasmRepository, createWasmSqlDriver } from '#test/fakes/sql-driver.js'
 
 const WAIT_TIMEOUT_MS = 30_000
+const BACKEND_POLL_INTERVAL_MS = 10
 
 function selectIsPrefetchIdle (state) {
   const isQueuingDue = selectSync(state).syncState === 'syncing' || selectDueChecks(state).length > 0
@@ -65,13 +66,14 @@ export async function startTestApp ({
     async waitForState (selector, { isTimeFrozen = false, isBackendBusy } = {}) {
       const deadlineMs = Date.now() + WAIT_TIMEOUT_MS
       while (true) {
-        const canSkipTime = !isTimeFrozen && !(await isBackendBusy?.())
+        const isBusy = await isBackendBusy?.()
         await yieldToEventLoop()
         const value = app.select(selector)
         if (value) return value
         const errorStacks = services.diagnostics.errors.map(error => error.stack)
         assert.ok(Date.now() < deadlineMs, `Timed out waiting for ${selector}; captured errors: ${errorStacks}`)
-        if (!canSkipTime || network.activeRequestCount > 0 || !clock.fireNextTimer()) await sleep(1)
+        if (isBusy) await sleep(BACKEND_POLL_INTERVAL_MS)
+        else if (isTimeFrozen || network.activeRequestCount > 0 || !clock.fireNextTimer()) await sleep(1)
       }
     },
 
