@@ -1,58 +1,28 @@
 // `npm test [suite...]`: runs the named suites, by default all but `recorded` and `live`, and fails if any fails.
 
-import { spawnSync } from 'node:child_process'
-import { existsSync, readdirSync } from 'node:fs'
-import { createRequire } from 'node:module'
 import { availableParallelism } from 'node:os'
-import { join } from 'node:path'
-import { runMaintenanceStatement } from '#dev/database.js'
+import pLimit from 'p-limit'
 import { printError, SetupError } from '#dev/setup-error.js'
-import { buildPreview } from './e2e/support/build.js'
-import { findChromium } from './e2e/support/chromium.js'
-import { readLiveSettings } from './live/settings.js'
+import { runJob } from './runner/run-job.js'
+import { SUITES } from './runner/suites.js'
 
-const DEFAULT_SUITE_NAMES = ['unit', 'integration', 'components', 'e2e']
-// A test file opens several database connections, and PostgreSQL allows 100 by default.
-const MAX_CONCURRENCY = 4
-const FILE_TIMEOUT_MS = 10 * 60_000
+// The suites share one queue. The short jobs of `integration` come last, so that the cores finish together.
+const DEFAULT_SUITE_NAMES = ['unit', 'components', 'e2e', 'integration']
+// A job opens several database connections, and PostgreSQL allows 100 by default.
+const MAX_CONCURRENCY = 6
 
-const checkPostgres = () => runMaintenanceStatement('SELECT 1')
+// Two jobs for each core, because jobs also wait for timers, frames and the disk.
+const limitConcurrency = pLimit(Math.min(2 * availableParallelism(), MAX_CONCURRENCY))
 
-function checkRecordedResponses () {
-  if (!existsSync(process.env.RECORDED_RESPONSES_DIRECTORY ?? '')) {
-    const message = 'The recorded suite needs RECORDED_RESPONSES_DIRECTORY ' +
-      'to name a directory of recorded Discogs responses.'
-    throw new SetupError(message)
-  }
-}
-
-function runNode (nodeArguments) {
-  return spawnSync(process.execPath, nodeArguments, { stdio: 'inherit' }).status === 0
-}
-
-// Node 20 expands no globs after --test, so the files are listed here.
-function runNodeTests (suiteName) {
-  const directory = join(import.meta.dirname, suiteName)
-  const relativePaths = readdirSync(directory, { recursive: true }).filter(name => name.endsWith('.test.js'))
-  const paths = relativePaths.map(relativePath => join(directory, relativePath))
-  if (paths.length === 0) throw new SetupError(`No *.test.js file in ${directory}.`)
-  const concurrency = Math.min(availableParallelism(), MAX_CONCURRENCY)
-  const options = ['--test-reporter=spec', `--test-concurrency=${concurrency}`, `--test-timeout=${FILE_TIMEOUT_MS}`]
-  return runNode(['--test', ...options, ...paths])
-}
-
-const runBrowserTests = suiteName => buildPreview().then(() => runNodeTests(suiteName))
-
-// Without --test, which would end the process on SIGINT or a timeout before it has removed what it added.
-const runLiveTests = () => runNode(['--test-reporter=spec', join(import.meta.dirname, 'live/contract.test.js')])
-
-const SUITES = {
-  unit: { checks: [], runTests: runNodeTests },
-  integration: { checks: [checkPostgres], runTests: runNodeTests },
-  components: { checks: [], runTests: () => runNode([createRequire(import.meta.url).resolve('jest/bin/jest')]) },
-  e2e: { checks: [checkPostgres, findChromium], runTests: runBrowserTests },
-  recorded: { checks: [checkRecordedResponses, checkPostgres, findChromium], runTests: runBrowserTests },
-  live: { checks: [() => readLiveSettings(process.env)], runTests: runLiveTests }
+/** Prints the output of each job that passes, and resolves to the outputs of those that fail. */
+async function runSuite (name) {
+  const failureOutputs = []
+  await limitConcurrency.map(SUITES[name].createJobs(), async job => {
+    const { hasPassed, output } = await runJob(job)
+    if (hasPassed) console.log(output)
+    else failureOutputs.push(output)
+  })
+  return { name, failureOutputs }
 }
 
 async function runSuites (suiteNames) {
@@ -62,16 +32,15 @@ async function runSuites (suiteNames) {
   }
   for (const check of new Set(suiteNames.flatMap(name => SUITES[name].checks))) await check()
 
-  const summaryLines = []
-  for (const name of suiteNames) {
-    console.log(`\nRunning the ${name} suite\n`)
-    const startMs = Date.now()
-    const hasPassed = await SUITES[name].runTests(name)
+  console.log(`Running ${suiteNames.join(', ')}. Each job prints when it ends, and failed jobs print last.\n`)
+  const results = await Promise.all(suiteNames.map(runSuite))
+  for (const output of results.flatMap(result => result.failureOutputs)) console.log(output)
+  for (const { name, failureOutputs } of results) {
+    const hasPassed = failureOutputs.length === 0
     if (!hasPassed) process.exitCode = 1
-    const durationSeconds = Math.round((Date.now() - startMs) / 1000)
-    summaryLines.push(`${name.padEnd(12)} ${hasPassed ? 'passed' : 'FAILED'} in ${durationSeconds} s`)
+    console.log(`${name.padEnd(12)} ${hasPassed ? 'passed' : 'FAILED'}`)
   }
-  console.log(`\n${summaryLines.join('\n')}`)
+  console.log(`Finished in ${Math.round(process.uptime())} s`)
 }
 
 try {
