@@ -9,6 +9,9 @@ import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
 import { startEnvironment } from '../support/environment.js'
 import { createUser } from './user.js'
 
+// A session is too short for V8's top-tier compilers and parallel garbage collection to repay their processor time.
+const CHROMIUM_FLAGS = ['--js-flags=--no-turbofan --liftoff-only --single-threaded-gc --min-semi-space-size=32']
+
 /** The main demo account, cut down to its named examples and `extraItemCount` more, so that its prefetch is short. */
 export function createExampleAccount ({ extraItemCount = 0 } = {}) {
   const account = createMainAccount()
@@ -32,7 +35,8 @@ function failRemainingTestsAfterFailure () {
 }
 
 export async function startSession ({ accounts = [createExampleAccount()], clock, hasMirror, ...appOptions } = {}) {
-  const environment = await startEnvironment({ accounts, clock, hasMirror, requestsPerMinute: 60_000 })
+  const environmentOptions = { accounts, clock, hasMirror, requestsPerMinute: 60_000, chromiumFlags: CHROMIUM_FLAGS }
+  const environment = await startEnvironment(environmentOptions)
   after(() => environment.stop())
   const user = createUser(await environment.openApp({ reducedMotion: 'reduce', ...appOptions }))
   failRemainingTestsAfterFailure()

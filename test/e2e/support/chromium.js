@@ -30,6 +30,6 @@ export function findChromium () {
   return executablePath
 }
 
-export function getLaunchOptions () {
-  return { executablePath: findChromium(), args: FLAGS }
+export function getLaunchOptions (additionalFlags = []) {
+  return { executablePath: findChromium(), args: [...FLAGS, ...additionalFlags] }
 }
