@@ -2,18 +2,16 @@
 
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { PROJECT_DIRECTORY } from '#dev/expo-cli.js'
+import { NODE_HEAP_OPTION, PROJECT_DIRECTORY } from '#dev/expo-cli.js'
 import { buildPreview } from '#test/e2e/support/build.js'
 
 const JOB_TIMEOUT_MS = 20 * 60_000
-// With the default of 16 MB, garbage collection takes a large share of the processor time.
-const HEAP_OPTION = '--max-semi-space-size=64'
 
 let previewPromise
 
 async function runProcess ({ nodeArguments, spawnOptions }) {
   const options = { cwd: PROJECT_DIRECTORY, timeout: JOB_TIMEOUT_MS, killSignal: 'SIGKILL', ...spawnOptions }
-  const childProcess = spawn(process.execPath, [HEAP_OPTION, ...nodeArguments], options)
+  const childProcess = spawn(process.execPath, [NODE_HEAP_OPTION, ...nodeArguments], options)
   let output = ''
   for (const stream of [childProcess.stdout, childProcess.stderr]) {
     stream?.setEncoding('utf8').on('data', text => { output += text })
