@@ -48,12 +48,19 @@ export function selectActiveFilters (state, { listType, folderId = ALL_FOLDER_ID
     .map(({ facet, values }) => ({ facet, values, groups: selectFacetGroups(state, { listType, facet }) }))
 }
 
+const listValueIndexes = ({ values, groups }) => values.map(value => groups.get(value) ?? [])
+
+// Counting the facets applies each filter once per other filter.
+const getFilterMask = weakMapMemoize((filter, length) =>
+  createMask({ indexes: [].concat(...listValueIndexes(filter)), length }))
+const getFilterIndexes = weakMapMemoize((filter, length) =>
+  mergeIndexes({ indexLists: listValueIndexes(filter), length }))
+
 /** An entry passes a filter when it has any of its values. */
 export function applyFilters ({ selection, activeFilters, entryCount }) {
-  return activeFilters.reduce((selectedIndexes, { values, groups }) => {
-    const indexLists = values.map(value => groups.get(value) ?? [])
-    if (selectedIndexes === null) return mergeIndexes({ indexLists, length: entryCount })
-    const mask = createMask({ indexes: [].concat(...indexLists), length: entryCount })
+  return activeFilters.reduce((selectedIndexes, filter) => {
+    if (selectedIndexes === null) return getFilterIndexes(filter, entryCount)
+    const mask = getFilterMask(filter, entryCount)
     return selectedIndexes.filter(index => mask[index] === 1)
   }, selection)
 }

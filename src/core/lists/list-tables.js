@@ -55,8 +55,8 @@ function rankArtists (summaries) {
   return rankTexts(summaries.map(summary => summary.artistKey))
 }
 
-function listPrices (releaseIds, prices) {
-  return releaseIds.map(releaseId => prices.get(releaseId))
+function listRecords (releaseIds, recordsByReleaseId) {
+  return releaseIds.map(releaseId => recordsByReleaseId.get(releaseId))
 }
 
 function getCountryKey (stats) {
@@ -88,12 +88,10 @@ function createTagKeysSelector ({ selectEntrySummaries, keyName }) {
 function createListTable ({ columns, selectValuation }) {
   const { selectEntries, selectItemIds, selectEntrySummaries, selectReleaseIds } = columns
   const selectArtistKeys = createAccountSelector([selectEntrySummaries], rankArtists)
-  const selectEntryPrices = createAccountSelector([selectReleaseIds, selectPrices], listPrices)
-  const createStatsColumn = getValue => createAccountSelector(
-    [selectReleaseIds, selectDetailStats],
-    (releaseIds, detailStats) => releaseIds.map(releaseId => getValue(detailStats.get(releaseId))),
-    STABLE_ARRAY_OPTIONS
-  )
+  const selectEntryPrices = createAccountSelector([selectReleaseIds, selectPrices], listRecords)
+  const selectEntryStats = createAccountSelector([selectReleaseIds, selectDetailStats], listRecords)
+  const createStatsColumn = getValue =>
+    createAccountSelector([selectEntryStats], entryStats => entryStats.map(getValue), STABLE_ARRAY_OPTIONS)
   return {
     selectEntries,
     selectEntrySummaries,
