@@ -65,7 +65,7 @@ export function EditWantPage () {
     <EditScreen
       title='Edit want'
       release={release}
-      offlineEffect={canWrite ? undefined : 'only the target price can be saved'}
+      offlineEffect='only the target price can be saved'
       isEdited={isTargetChanged || areValuesEdited}
       isRestored={hasChanges(restoredChanges)}
       saveWarning={needsConnection && isTargetChanged && BLOCKED_TARGET_WARNING}
