@@ -4,7 +4,9 @@ import assert from 'node:assert/strict'
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises'
 
 import { draftActions } from '#core/drafts/slice.js'
-import { selectCollectionItems, selectFailedActions, selectWantItems } from '#core/entities/list-selectors.js'
+import {
+  selectCollectionItems, selectFailedActions, selectFolders, selectWantItems
+} from '#core/entities/list-selectors.js'
 import { selectDrafts } from '#core/entities/selectors.js'
 import { selectStoppedRunActions } from '#core/writes/bulk-selectors.js'
 import { bulkActions } from '#core/writes/bulk-slice.js'
@@ -18,8 +20,13 @@ import {
 const COPY_EDIT = { kind: 'editCollection', method: 'POST', createAction: bulkActions.editCopies }
 const WANT_EDIT = { kind: 'editWant', method: 'POST', createAction: bulkActions.editWants }
 
+/** Uncategorized or the newest folder, which another command may have created and may delete. */
+function pickFolderId ({ app, variant }) {
+  return variant % 2 === 0 ? FOLDER_IDS[0] : Math.max(FOLDER_IDS[1], ...app.select(selectFolders).map(({ id }) => id))
+}
+
 export const BULK_WRITES = {
-  moveCopies: { ...COPY_EDIT, createChanges: ({ variant }) => ({ folderId: FOLDER_IDS[variant % 2] }) },
+  moveCopies: { ...COPY_EDIT, createChanges: context => ({ folderId: pickFolderId(context) }) },
   rateCopies: { ...COPY_EDIT, createChanges: ({ variant }) => ({ rating: variant }) },
   editCopies: {
     ...COPY_EDIT,
@@ -70,7 +77,7 @@ export async function keepAndAddDrafts (context) {
       id,
       release: createSearchRow(pickElement(account.releaseIds, index + Math.floor(offset / 2))),
       isDuplicateConfirmed: variant !== 2,
-      folderId: FOLDER_IDS[(variant + offset) % 2],
+      folderId: pickFolderId({ app, variant: variant + offset }),
       rating: variant < 4 ? 0 : offset + 1,
       fieldValues: [{ fieldId: DRAFT_ID_FIELD_ID, value: id }, ...(variant % 3 === 0 ? createNote(account) : [])]
     }))

@@ -3,6 +3,7 @@
 import { selectCanWrite } from '#core/account/selectors.js'
 import { selectFailedActions } from '#core/entities/list-selectors.js'
 import { selectFolderWrites } from '#core/folders/selectors.js'
+import { syncActions } from '#core/sync/slice.js'
 import { writeActions } from '#core/writes/actions.js'
 import { DRAFT_EDITS, RUN_CONTROLS } from './bulk-edits.js'
 import { startFolderWrite } from './folder-edits.js'
@@ -55,6 +56,16 @@ export const INTERRUPTIONS = {
   restartApp,
   editLastCopy: context => startWrite({ ...context, kind: 'editCopy', index: context.index + context.count - 1 }),
   editNewestCopy: context => startWrite({ ...context, kind: 'editCopy', index: -1 }),
+  removeNewestCopy: context => startWrite({ ...context, kind: 'removeCopy', index: -1 }),
+  addSameRelease: context => startWrite({ ...context, kind: 'addCopy' }),
+  deleteNewestFolder: context =>
+    startFolderWrite({ ...context, kind: 'delete', index: -1, name: createText(context.account) }),
+  requestSync: ({ app }) => app.dispatch(syncActions.requestSync()),
+  async fillDisk ({ app }) {
+    app.setDiskFull(true)
+    await app.waitForIdle()
+    app.setDiskFull(false)
+  },
   async loseConnection ({ app }) {
     app.setConnected(false)
     await app.waitForIdle()
