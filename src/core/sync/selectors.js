@@ -1,3 +1,5 @@
+// The state and progress of the list sync, as the screens show it.
+
 import { lruMemoize } from '@reduxjs/toolkit'
 
 import { selectBusyUntilMs } from '#core/api/selectors.js'

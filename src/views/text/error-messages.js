@@ -16,7 +16,7 @@ const ERROR_MESSAGES = {
   interrupted: 'The app closed before the change went through.',
   incompleteSync: 'Discogs sent incomplete lists, or they kept changing.',
   writePending: 'This copy is still being added.',
-  alreadyOwned: 'You already owned this record. For another copy, choose “Add anyway” in To add.',
+  alreadyOwned: 'This record was already in your collection, so it stays in To add.',
   textChanged: `Discogs didn’t keep the text as typed. It may cut a note at ${SAFE_TEXT_LENGTH} characters.`,
   storageFull: 'This phone is out of storage space.',
   storageFailed: 'This phone’s storage couldn’t be read or written.',
