@@ -18,6 +18,7 @@ import { Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 import { WantPrice } from './want-price.jsx'
 
+const LINE_COUNT = 4
 // On a phone, a price in large text that is wider than this moves below the names.
 const MAX_PRICE_WIDTH = 140
 const MAX_NAME_BASIS = 240
@@ -38,6 +39,12 @@ function Line ({ text, variant = 'caption', color = 'textTertiary', trailingText
   )
 }
 
+function createLastLine ({ release, notes, sortValue, isBesidePrice }) {
+  if (sortValue && isBesidePrice) return { text: sortValue }
+  const line = notes ? { text: quoteText(notes), color: 'textSecondary' } : { text: formatLabels(release.labels) }
+  return { ...line, trailingText: sortValue }
+}
+
 /** `notes` replace the labels. `isChecked` and `touchableProps` come from useCellSelection. */
 export function WantRow ({ release, notes, sortValue, isChecked, touchableProps }) {
   const theme = useTheme()
@@ -48,12 +55,9 @@ export function WantRow ({ release, notes, sortValue, isChecked, touchableProps 
     { text: release.title, variant: 'bodyBold', color: 'text' },
     { text: release.artistCredit, color: 'textSecondary' },
     { text: joinParts([release.year, formatVariant(release.formats), formatFormats(release.formats)]) },
-    notes ? { text: quoteText(notes), color: 'textSecondary' } : { text: formatLabels(release.labels) }
+    createLastLine({ release, notes, sortValue, isBesidePrice: priceLineCount === LINE_COUNT })
   ]
-  // The sort value shortens the notes only if the price fills the third line.
-  const sortValueIndex = notes && priceLineCount < 3 ? 2 : 3
-  const lineElements = lines.map((line, index) =>
-    <Line key={index} {...line} trailingText={index === sortValueIndex && sortValue} />)
+  const lineElements = lines.map((line, index) => <Line key={index} {...line} />)
 
   return (
     <View style={[styles.row, { backgroundColor: theme.surface, borderColor: theme.divider }]}>
@@ -82,6 +86,6 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   names: { flexGrow: 1, minWidth: 0 },
   price: { maxWidth: '100%', alignItems: 'flex-end' },
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   lineText: { flexGrow: 1, flexBasis: '30%' }
 })

@@ -45,7 +45,7 @@ function WantNotes ({ notes, lineCount }) {
 
 function WantCell ({ entry, cellType, sortField, matchingLine, selectionProps }) {
   const { release, item: { notes } } = entry
-  const sortValue = useSortValue({ entry, sortField, cellType })
+  const sortValue = useSortValue({ entry, sortField, cellType, isCompact: true })
   const price = <WantPrice releaseId={release.id} />
 
   // A further match can lie in text that WantRow would cut.

@@ -36,7 +36,7 @@ export function SortSheet ({ view, cellType, onChange }) {
   }
 
   return (
-    <Sheet title='Sort by'>
+    <Sheet title='Sort by' footer={<CellTypePicker value={cellType} onChange={changeCellType} />}>
       <SegmentedControl
         label='Direction'
         options={DIRECTION_OPTIONS}
@@ -44,7 +44,6 @@ export function SortSheet ({ view, cellType, onChange }) {
         onChange={changeDirection}
       />
       <OptionList label='Sort by' options={fieldOptions} value={view.sortField} onChange={changeField} />
-      <CellTypePicker value={cellType} onChange={changeCellType} />
     </Sheet>
   )
 }

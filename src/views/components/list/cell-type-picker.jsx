@@ -30,7 +30,7 @@ function CellTypeOption ({ label, icon, isSelected, onPress }) {
 export function CellTypePicker ({ value, onChange }) {
   const borderColor = useTheme().border
   return (
-    <View style={styles.picker}>
+    <View style={[styles.picker, { borderColor }]}>
       <Text role='heading' aria-level={3} variant='bodyBold'>Show as</Text>
       <View role='radiogroup' aria-label='Show as' style={[styles.group, { borderColor }]}>
         {OPTIONS.map(({ cellType, ...option }) => (
@@ -47,7 +47,7 @@ export function CellTypePicker ({ value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  picker: { gap: spacing.sm },
+  picker: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingTop: spacing.smd, borderTopWidth: 1 },
   group: { flexDirection: 'row', flexWrap: 'wrap', borderWidth: 1 },
   option: { flexGrow: 1, minWidth: '24%', alignItems: 'center', gap: spacing.xs, padding: spacing.sm }
 })

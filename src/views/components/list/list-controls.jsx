@@ -73,7 +73,7 @@ export function ListControls ({ view, cellType, searchFieldRef, setQuery, update
           <SearchField
             ref={searchFieldRef}
             label={`Search ${view.listType}`}
-            placeholder='Artist, title…'
+            placeholder='Search'
             value={view.query}
             onChangeText={setQuery}
           />

@@ -1,5 +1,6 @@
 // The value by which an entry is sorted, as text, where its cell does not show that value already.
 
+import { format } from 'date-fns/format'
 import { useSelector } from 'react-redux'
 
 import { selectMasters } from '#core/entities/selectors.js'
@@ -8,13 +9,19 @@ import { formatDate } from '#views/text/dates.js'
 
 const UNKNOWN_YEAR_TEXT = 'Year unknown'
 
-/** Returns '' for the other sort fields. A price has a label of its own, and a folder its header. */
-export function useSortValue ({ entry: { item, release }, sortField, cellType }) {
+/**
+ * Returns '' for the other sort fields. A price has a label of its own, and a folder its header.
+ * `isCompact` omits the day of a date.
+ */
+export function useSortValue ({ entry: { item, release }, sortField, cellType, isCompact = false }) {
   const originalYear = useSelector(state =>
     sortField === 'originalYear' && getOriginalYear({ summary: release, masters: selectMasters(state) }))
   const isRow = cellType === 'row'
 
-  if (sortField === 'dateAdded') return `${isRow ? 'added ' : ''}${formatDate(item.dateAdded)}`
+  if (sortField === 'dateAdded') {
+    const dateText = isCompact ? format(item.dateAdded, 'MMM yyyy') : formatDate(item.dateAdded)
+    return isRow ? `added ${dateText}` : dateText
+  }
   if (sortField === 'originalYear') {
     return originalYear ? `${isRow ? 'original year ' : ''}${originalYear}` : UNKNOWN_YEAR_TEXT
   }

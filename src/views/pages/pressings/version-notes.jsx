@@ -68,12 +68,13 @@ export function PartialLoadNote ({ openMaster: { record, status, errorCode, load
 export function MatchNotes ({ result: { matches, isSplitMatch, sharedDescriptions } }) {
   const hasSynced = useSelector(selectHasSynced)
   if (matches.length === 0) return null
+  const sharedTitle = `In common: ${sharedDescriptions.join(', ')}`
   return (
     <>
       {!hasSynced && <NoteBlock>{UNSYNCED_LISTS_NOTE}</NoteBlock>}
       {isSplitMatch && <NoteBlock>No code has that in one piece. Showing pressings with every part of it.</NoteBlock>}
       {sharedDescriptions.length > 0 && (
-        <ListHeading title={sharedDescriptions.join(', ')} count={matches.length} style={styles.heading} />
+        <ListHeading title={sharedTitle} count={matches.length} style={styles.heading} />
       )}
     </>
   )
