@@ -1,6 +1,6 @@
 // A list's selection mode. The selected keys are in a store of their own, so a tap renders only its cell.
 
-import { createContext, useContext, useMemo, useState, useSyncExternalStore } from 'react'
+import { createContext, startTransition, useContext, useMemo, useState, useSyncExternalStore } from 'react'
 import { Keyboard } from 'react-native'
 
 import { isSelectableId, listSelectableIds } from '#core/lists/selectable-ids.js'
@@ -11,10 +11,9 @@ const SELECT_ACTIONS = [{ name: 'longpress', label: 'Select' }]
 /** Holds the `store` of useSelection. */
 export const SelectionContext = createContext(null)
 
-function createSelectionStore () {
+function createSelectionStore (setIsSelecting) {
   const listeners = new Set()
-  // null outside selection mode.
-  let checkedIds = null
+  let checkedIds = new Set()
 
   function setCheckedIds (itemIds) {
     checkedIds = itemIds
@@ -22,12 +21,14 @@ function createSelectionStore () {
   }
   return {
     getCheckedIds: () => checkedIds,
-    endSelection: () => setCheckedIds(null),
+    // Every cell renders again. React can divide that into tasks only for a transition of its own state.
+    endSelection: () => startTransition(() => setIsSelecting(false)),
 
     selectItems (itemIds) {
       // The keyboard would cover the bar of actions.
       Keyboard.dismiss()
       setCheckedIds(new Set(itemIds))
+      setIsSelecting(true)
     },
 
     toggleItem (itemId) {
@@ -45,9 +46,10 @@ function createSelectionStore () {
 
 /** `selectedIds` has only the checked items among the rows, so no action reaches one that is hidden or removed. */
 export function useSelection ({ rows, furtherRows }) {
-  const [store] = useState(createSelectionStore)
+  const [isSelecting, setIsSelecting] = useState(false)
+  const [idStore] = useState(() => createSelectionStore(setIsSelecting))
+  const store = useMemo(() => ({ ...idStore, isSelecting }), [idStore, isSelecting])
   const checkedIds = useSyncExternalStore(store.subscribe, store.getCheckedIds)
-  const isSelecting = checkedIds !== null
   const selectableIds = useMemo(
     () => isSelecting ? listSelectableIds(rows.concat(furtherRows)) : NO_IDS,
     [furtherRows, isSelecting, rows]
@@ -59,7 +61,8 @@ export function useSelection ({ rows, furtherRows }) {
 /** Returns the props `isChecked` and `touchableProps` of a row or tile. `isChecked` is undefined unless selecting. */
 export function useCellSelection (itemId) {
   const store = useContext(SelectionContext)
-  const isChecked = useSyncExternalStore(store.subscribe, () => store.getCheckedIds()?.has(itemId))
+  const hasCheckedId = useSyncExternalStore(store.subscribe, () => store.getCheckedIds().has(itemId))
+  const isChecked = store.isSelecting ? hasCheckedId : undefined
   const [isHeld, setIsHeld] = useState(false)
   const isSelectable = isSelectableId(itemId)
   const startSelection = () => store.selectItems(isSelectable ? [itemId] : [])
