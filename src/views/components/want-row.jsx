@@ -13,6 +13,7 @@ import { joinParts, quoteText } from '#views/text/labels.js'
 
 import { CheckMark } from './check-mark.jsx'
 import { Cover } from './cover.jsx'
+import { LARGE_FONT_SCALE } from './list/cell-types.js'
 import { ROW_COVER_SIZE } from './release-row.jsx'
 import { Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
@@ -49,7 +50,9 @@ function createLastLine ({ release, notes, sortValue, isBesidePrice }) {
 export function WantRow ({ release, notes, sortValue, isChecked, touchableProps }) {
   const theme = useTheme()
   const { openRelease } = useAppNavigation()
-  const flexBasis = Math.min(useWindowDimensions().width - FIXED_WIDTH - MAX_PRICE_WIDTH, MAX_NAME_BASIS)
+  const { width, fontScale } = useWindowDimensions()
+  const priceStyle = fontScale >= LARGE_FONT_SCALE ? styles.stackedPrice : styles.price
+  const flexBasis = Math.min(width - FIXED_WIDTH - MAX_PRICE_WIDTH, MAX_NAME_BASIS)
   const priceLineCount = useSelector(state => selectPriceLineCount(state, release.id))
   const lines = [
     { text: release.title, variant: 'bodyBold', color: 'text' },
@@ -69,7 +72,7 @@ export function WantRow ({ release, notes, sortValue, isChecked, touchableProps 
         <View style={styles.lines}>
           <View style={styles.columns}>
             <View style={[styles.names, { flexBasis }]}>{lineElements.slice(0, priceLineCount)}</View>
-            <View style={styles.price}><WantPrice releaseId={release.id} /></View>
+            <View style={priceStyle}><WantPrice releaseId={release.id} /></View>
           </View>
           {lineElements.slice(priceLineCount)}
         </View>
@@ -86,6 +89,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   names: { flexGrow: 1, minWidth: 0 },
   price: { maxWidth: '100%', alignItems: 'flex-end' },
+  stackedPrice: { width: '100%' },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   lineText: { flexGrow: 1, flexBasis: '30%' }
 })

@@ -8,8 +8,8 @@ const GRIDS = {
   medium: { minColumnCount: 3, minTileWidth: 150 },
   large: { minColumnCount: 2, minTileWidth: 240 }
 }
-// From this system font scale, tiles with captions get one column fewer.
-const LARGE_FONT_SCALE = 1.5
+// From this system font scale, tiles with captions get one column fewer, and a want's price its own lines.
+export const LARGE_FONT_SCALE = 1.5
 
 export function getCellType ({ layout, coverSize }) {
   return layout === 'grid' ? coverSize : 'row'
