@@ -7,6 +7,9 @@ const ITERATOR_HELPER_NAMES = 'map|filter|flatMap|reduce|some|every|find|forEach
 const ITERATOR_HELPER_SELECTOR = `CallExpression[callee.property.name=/^(${ITERATOR_HELPER_NAMES})$/]` +
   '[callee.object.callee.property.name=/^(keys|values|entries|matchAll)$/]' +
   ':not([callee.object.callee.object.name="Object"])'
+const SPACING_NAME = '/^(margin|padding|gap|rowGap|columnGap)/'
+const SPACING_LITERAL_SELECTOR = `:matches(Property[key.name=${SPACING_NAME}], ` +
+  `JSXAttribute[name.name=${SPACING_NAME}] > JSXExpressionContainer) > Literal[value>0]`
 
 export default [
   ...neostandard({ ignores: [...resolveIgnoresFromGitignore(), 'android/', 'ios/'] }),
@@ -38,7 +41,11 @@ export default [
         { name: 'FinalizationRegistry', message: HERMES_MESSAGE },
         { name: 'Iterator', message: HERMES_MESSAGE }
       ],
-      'no-restricted-syntax': ['error', { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE }]
+      'no-restricted-syntax': [
+        'error',
+        { selector: ITERATOR_HELPER_SELECTOR, message: HERMES_MESSAGE },
+        { selector: SPACING_LITERAL_SELECTOR, message: 'Use a value of `spacing` from styles/metrics.js.' }
+      ]
     }
   },
   {

@@ -4,7 +4,7 @@ import { call, getContext, put, race, select, take, takeEvery } from 'redux-saga
 
 import { selectCollectionItems, selectFields, selectWantItems } from '#core/entities/list-selectors.js'
 import { isStorageErrorCode } from '#core/runtime/errors.js'
-import { createTimeSlicer } from '#core/runtime/steps.js'
+import { createTimeSlicer } from '#core/runtime/time-slicer.js'
 import { reportError } from '#core/runtime/supervision.js'
 import { updateOnReleaseChanges } from '#core/search/sagas.js'
 import { searchActions } from '#core/search/slice.js'

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { systemClock } from '#core/runtime/clock.js'
-import { createTimeSlicer } from '#core/runtime/steps.js'
+import { createTimeSlicer } from '#core/runtime/time-slicer.js'
 
 test('pause lets a pending task run after each slice, and starts no timer', async t => {
   const { mock: timerMock } = t.mock.method(globalThis, 'setTimeout')
