@@ -48,7 +48,8 @@ function * startBusyPeriod (retryAfterMs) {
 }
 
 function * failAction ({ id, errorCode }) {
-  yield put(bulkEvents.recordFailure())
+  // A refused duplicate says nothing about the other actions.
+  if (errorCode !== APP_ERROR_CODES.alreadyOwned) yield put(bulkEvents.recordFailure())
   const { consecutiveFailureCount } = yield select(selectBulkWrites)
   if (consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURE_COUNT) yield put(bulkActions.stopRuns({ errorCode }))
   yield put(pendingActionEvents.updateAction({ id, state: 'failed', error: errorCode }))

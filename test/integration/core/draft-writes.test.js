@@ -216,3 +216,10 @@ test('a draft keeps its copy when a full disk refuses the commit that links them
   await runWrite(app, bulkActions.resumeStoppedRun())
   assertAddedCopies(context, [[50, 10, 'a']])
 })
+
+test('refused duplicates do not stop the drafts after them', async t => {
+  const drafts = [...Array.from('abcdefg', id => ({ id, releaseId: 7 })), { id: 'new' }]
+  const { app } = await startWithDrafts(t, drafts)
+  await runWrite(app, addDrafts(...drafts.map(({ id }) => id)))
+  assert.deepEqual([...app.select(selectDrafts).keys()].sort(), [...'abcdefg'])
+})
