@@ -75,7 +75,9 @@ function groupNewCopyWrites (state) {
   const writesByReleaseId = new Map()
   for (const action of selectPendingActions(state)) {
     const hasCopyChanges = action.changes !== undefined && action.kind !== 'editWant' && !action.draftId
-    if (hasCopyChanges && !storedActions.has(action.id)) addToGroup(writesByReleaseId, action.releaseId, action)
+    // An add becomes a write to a copy when it gets its instanceId.
+    const isNew = !storedActions.has(action.id) || storedActions.get(action.id).instanceId !== action.instanceId
+    if (hasCopyChanges && isNew) addToGroup(writesByReleaseId, action.releaseId, action)
   }
   return writesByReleaseId
 }

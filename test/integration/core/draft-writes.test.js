@@ -6,6 +6,7 @@ import { test } from 'node:test'
 import { draftActions } from '#core/drafts/slice.js'
 import { selectPendingActions } from '#core/entities/list-selectors.js'
 import { selectDrafts } from '#core/entities/selectors.js'
+import { releaseActions } from '#core/releases/slice.js'
 import { writeActions } from '#core/writes/actions.js'
 import { bulkActions } from '#core/writes/bulk-slice.js'
 import { selectDraftWriteStates } from '#core/writes/selectors.js'
@@ -222,4 +223,21 @@ test('refused duplicates do not stop the drafts after them', async t => {
   const { app } = await startWithDrafts(t, drafts)
   await runWrite(app, addDrafts(...drafts.map(({ id }) => id)))
   assert.deepEqual([...app.select(selectDrafts).keys()].sort(), [...'abcdefg'])
+})
+
+test('a later add that settles on the copy of a draft takes over its unsaved value', async t => {
+  const context = await startWithDrafts(t, [{ id: 'a' }])
+  const { app, catalogue } = context
+  const hold = catalogue.holdReply(ADD_REQUESTS)
+  app.dispatch(addDrafts('a'))
+  await hold.received
+  app.setConnected(false)
+  await app.restart()
+  hold.release()
+
+  app.dispatch(releaseActions.receiveCatalogueSummaries([createSummary({ id: 50 })]))
+  app.setConnected(true)
+  await runWrite(app, writeActions.addCopy({ releaseId: 50, changes: { fieldValues: createNote('newer') } }))
+  await runWrite(app, addDrafts('a'))
+  assertAddedCopies(context, [[50, 1, 'newer']])
 })
