@@ -74,9 +74,10 @@ function groupNewCopyWrites (state) {
   const { pendingActions: storedActions } = selectStoredTables(state)
   const writesByReleaseId = new Map()
   for (const action of selectPendingActions(state)) {
-    const hasCopyChanges = action.changes !== undefined && action.kind !== 'editWant' && !action.draftId
+    const { id, kind, changes, draftId, createdAt, instanceId } = action
+    const hasCopyChanges = kind === 'editCollection' || (kind === 'addCollection' && changes !== undefined && !draftId)
     // An add becomes a write to a copy when it gets its instanceId.
-    const isNew = !storedActions.has(action.id) || storedActions.get(action.id).instanceId !== action.instanceId
+    const isNew = storedActions.get(id)?.createdAt !== createdAt || storedActions.get(id).instanceId !== instanceId
     if (hasCopyChanges && isNew) addToGroup(writesByReleaseId, action.releaseId, action)
   }
   return writesByReleaseId
@@ -92,9 +93,11 @@ function updateSentDrafts (state, copiesByDraftId) {
   const isSent = ({ id, instanceId }) => Boolean(instanceId) || actionsByDraftId.has(id) || copiesByDraftId.has(id)
   const writesByReleaseId = groupNewCopyWrites(state)
   return [...selectDrafts(state).values()].filter(draft => draft.release && isSent(draft)).map(draft => {
+    const action = actionsByDraftId.get(draft.id)
     // Only the action has the instanceId if the commit of the check that found the copy has failed.
-    const linkedDraft = linkCopy(draft, copiesByDraftId.get(draft.id) ?? actionsByDraftId.get(draft.id))
-    return (writesByReleaseId.get(draft.release.id) ?? []).reduce(omitSupersededValues, linkedDraft)
+    const linkedDraft = linkCopy(draft, copiesByDraftId.get(draft.id) ?? action)
+    const isLater = write => !action || write.createdAt > action.createdAt
+    return (writesByReleaseId.get(draft.release.id) ?? []).filter(isLater).reduce(omitSupersededValues, linkedDraft)
   })
 }
 

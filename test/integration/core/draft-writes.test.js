@@ -241,3 +241,13 @@ test('a later add that settles on the copy of a draft takes over its unsaved val
   await runWrite(app, addDrafts('a'))
   assertAddedCopies(context, [[50, 1, 'newer']])
 })
+
+test('of two drafts whose copies lack different ratings of one release, both end with the later rating', async t => {
+  const context = await startWithDrafts(t, [{ id: 'a', rating: 1 }, { id: 'b', rating: 2, isDuplicateConfirmed: true }])
+  const { app, catalogue, username } = context
+  catalogue.addFault({ ...REJECTION, path: '/instances/', count: 2 })
+  await runWrite(app, addDrafts('a', 'b'))
+  await runWrite(app, addDrafts('a', 'b'))
+  assertAddedCopies(context, [[50, 10, 'a'], [50, 10, 'b']])
+  assert.equal(catalogue.getAccount(username).collection.at(-1).rating, 2)
+})
