@@ -16,8 +16,8 @@ import { startEnvironment } from '#test/e2e/support/environment.js'
 
 const HEIGHTS_BY_WIDTH = { 320: 640, 390: 844, 430: 932, 820: 1180 }
 const README_SCREENS = {
-  light: ['collection', 'release-owned', 'scanner-owned', 'insights'],
-  dark: ['collection-offline', 'wantlist', 'search-catalogue', 'insights-charts']
+  light: ['collection', 'release-owned', 'scanner-owned', 'pressings-runout'],
+  dark: ['collection-offline', 'wantlist', 'drafts', 'insights']
 }
 const GAP = 40
 const IMAGE_LOAD_DELAY_MS = 400
