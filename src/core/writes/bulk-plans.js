@@ -26,7 +26,8 @@ function omitUnchangedValues (state, allPlans) {
   const tables = { collectionItems: selectCollectionItems(state), wantItems: selectWantItems(state) }
   const unsettledActions = selectPendingActions(state).concat(selectAttempts(state).map(attempt => attempt.action))
   const actionsByReleaseId = new Map()
-  for (const action of unsettledActions) addToGroup(actionsByReleaseId, action.releaseId, action)
+  // Without its draftId, the add of a draft assigns its rating too.
+  for (const { draftId, ...action } of unsettledActions) addToGroup(actionsByReleaseId, action.releaseId, action)
   const plans = allPlans
     .map(plan => omitHeldValues({ action: plan, tables, otherActions: actionsByReleaseId.get(plan.releaseId) ?? [] }))
     .filter(Boolean)

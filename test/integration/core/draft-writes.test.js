@@ -14,7 +14,7 @@ import { UNANSWERED_WINDOW_MS } from '#core/writes/settlement.js'
 import { assertListsMatchCatalogue, createAppFixture } from '#test/support/app-fixture.js'
 import { createSummary } from '#test/support/store-state.js'
 import {
-  ADD_REQUESTS, assertProgress, dismissFailedActions, listFailures, listWrites, runWrite
+  ADD_REQUESTS, assertProgress, dismissFailedActions, listFailures, listWrites, runWrite, waitForBulkWrites
 } from '#test/support/writes.js'
 
 const startApp = createAppFixture()
@@ -250,4 +250,17 @@ test('of two drafts whose copies lack different ratings of one release, both end
   await runWrite(app, addDrafts('a', 'b'))
   assertAddedCopies(context, [[50, 10, 'a'], [50, 10, 'b']])
   assert.equal(catalogue.getAccount(username).collection.at(-1).rating, 2)
+})
+
+test('a bulk edit to the current rating supersedes the rating of a waiting draft', async t => {
+  const context = await startWithDrafts(t, [{ id: 'a', releaseId: 7, rating: 2, isDuplicateConfirmed: true }])
+  const { app, catalogue, username } = context
+  const [{ instanceId, rating }] = catalogue.getAccount(username).collection
+  app.setConnected(false)
+  app.dispatch(addDrafts('a'))
+  app.dispatch(bulkActions.editCopies({ instanceIds: [instanceId], changes: { rating } }))
+  await app.waitForIdle()
+  app.setConnected(true)
+  await waitForBulkWrites(app)
+  assert.deepEqual(catalogue.getAccount(username).collection.map(copy => copy.rating), [rating, rating])
 })
