@@ -2,6 +2,7 @@
 
 import { MAX_DRAFT_COUNT } from '#core/entities/drafts.js'
 import { selectDrafts } from '#core/entities/selectors.js'
+import { compareTexts } from '#core/lists/sorting.js'
 import { STABLE_ARRAY_OPTIONS, createAccountSelector } from '#core/runtime/memoization.js'
 import { isProvisional, listDraftKeys } from './records.js'
 
@@ -11,7 +12,7 @@ export const selectLookupErrors = state => state.drafts.lookupErrors
 export const selectOpenScans = state => state.drafts.openScans
 
 // Timestamps of one format sort as text.
-const compareByAge = (first, second) => (first.createdAt < second.createdAt) - (first.createdAt > second.createdAt)
+const compareByAge = (first, second) => compareTexts(second.createdAt, first.createdAt)
 
 /** Newest first. */
 export const selectListedDrafts = createAccountSelector(

@@ -3,6 +3,7 @@
 import { omitEmptyChanges } from '#core/entities/assignments.js'
 import { getFieldValue, partitionFields } from '#core/entities/fields.js'
 import { selectCollectionItems, selectWantItems } from '#core/entities/list-selectors.js'
+import { countValues } from '#core/runtime/arrays.js'
 
 /**
  * @typedef {object} Column One editable property of the selected items.
@@ -24,9 +25,7 @@ export function selectItemsByIds (state, { listType, itemIds }) {
 
 function createColumn ({ items, getValue, ...properties }) {
   const values = items.map(getValue)
-  const countsByValue = new Map()
-  values.forEach(value => countsByValue.set(value, (countsByValue.get(value) ?? 0) + 1))
-  return { ...properties, values, countsByValue }
+  return { ...properties, values, countsByValue: countValues(values) }
 }
 
 /** @returns {Column[]} */
