@@ -6,46 +6,21 @@ import { test } from 'node:test'
 import { draftActions } from '#core/drafts/slice.js'
 import { selectPendingActions } from '#core/entities/list-selectors.js'
 import { selectDrafts } from '#core/entities/selectors.js'
-import { releaseActions } from '#core/releases/slice.js'
 import { writeActions } from '#core/writes/actions.js'
 import { bulkActions } from '#core/writes/bulk-slice.js'
 import { selectDraftWriteStates } from '#core/writes/selectors.js'
 import { UNANSWERED_WINDOW_MS } from '#core/writes/settlement.js'
-import { assertListsMatchCatalogue, createAppFixture } from '#test/support/app-fixture.js'
+import {
+  FIELD_REJECTION, REJECTION, addDrafts, assertAddedCopies, createDraftFixture, createNote, restartOfflineDuringAdd
+} from '#test/support/draft-writes.js'
 import { createSummary } from '#test/support/store-state.js'
 import {
-  ADD_REQUESTS, assertProgress, dismissFailedActions, listFailures, listWrites, runWrite, waitForBulkWrites
+  ADD_REQUESTS, assertProgress, dismissFailedActions, listFailures, listWrites, runWrite
 } from '#test/support/writes.js'
 
-const startApp = createAppFixture()
+const startWithDrafts = createDraftFixture()
 
-const REJECTION = { type: 'customBody', status: 422, body: { message: 'Rejected' } }
-const FIELD_REJECTION = { ...REJECTION, path: '/fields/' }
-const createNote = value => [{ fieldId: 3, value }]
-const addDrafts = (...draftIds) => bulkActions.addDrafts({ draftIds })
 const listDraftStates = app => Array.from(app.select(selectDraftWriteStates).values(), ({ state }) => state)
-
-/** Each of `drafts` has an `id`, which is also its note. */
-async function startWithDrafts (testContext, drafts) {
-  const account = { folders: [{ id: 10, name: 'CDs' }], collection: [7], releases: [50, 51, 52] }
-  const context = await startApp(testContext, account)
-  for (const { releaseId = 50, ...draft } of drafts) {
-    const defaults = { release: createSummary({ id: releaseId }), folderId: 10, fieldValues: createNote(draft.id) }
-    context.app.dispatch(draftActions.createDraft({ ...defaults, ...draft }))
-  }
-  await context.app.waitForIdle()
-  return context
-}
-
-/** Each of `expectedCopies` is `[releaseId, folderId, ...texts]` of a copy after the account's first. */
-function assertAddedCopies (context, expectedCopies) {
-  const { app, catalogue, username } = context
-  const copies = catalogue.getAccount(username).collection.slice(1)
-    .map(({ releaseId, folderId, fieldValues }) => [releaseId, folderId, ...fieldValues.map(({ value }) => value)])
-  assert.deepEqual(copies.sort(), expectedCopies)
-  assert.deepEqual([app.select(selectDrafts).size, app.select(selectPendingActions)], [0, []])
-  assertListsMatchCatalogue(context)
-}
 
 test('a draft with two grades costs four requests, under the key of its id and release', async t => {
   const grades = [1, 2].map(fieldId => ({ fieldId, value: 'Mint (M)' }))
@@ -82,13 +57,8 @@ for (const [description, fault] of Object.entries(ADD_FAULTS)) {
 for (const command of [bulkActions.resumeStoppedRun(), addDrafts('a')]) {
   test(`a draft whose add a restart interrupted keeps its copy, and ${command.type} sends its values`, async t => {
     const context = await startWithDrafts(t, [{ id: 'a' }])
-    const { app, catalogue } = context
-    const hold = catalogue.holdReply(ADD_REQUESTS)
-    app.dispatch(addDrafts('a'))
-    await hold.received
-    app.setConnected(false)
-    await app.restart()
-    hold.release()
+    const { app } = context
+    await restartOfflineDuringAdd(context, 'a')
     assert.deepEqual(listDraftStates(app), ['unconfirmed'])
 
     app.setConnected(true)
@@ -111,23 +81,6 @@ test('a draft remains with its copy while a value is rejected, also after Dismis
   assertAddedCopies(context, [[50, 10, 'a']])
   assert.deepEqual(listWrites(app).map(request => request.method), ['POST', 'PATCH', 'PATCH'])
 })
-
-const COPY_WRITES = {
-  'an edit': [instanceId => writeActions.editCopy({ instanceId, changes: { fieldValues: createNote('newer') } }),
-    [[50, 10, 'newer']]],
-  'the removal': [instanceId => writeActions.removeCopy({ instanceId }), []]
-}
-
-for (const [description, [createWrite, expectedCopies]] of Object.entries(COPY_WRITES)) {
-  test(`${description} of its copy takes over the unsaved value of a draft`, async t => {
-    const context = await startWithDrafts(t, [{ id: 'a' }])
-    const { app, catalogue } = context
-    catalogue.addFault({ ...FIELD_REJECTION, count: 1 })
-    await runWrite(app, addDrafts('a'))
-    await runWrite(app, createWrite(app.select(selectDrafts).get('a').instanceId))
-    assertAddedCopies(context, expectedCopies)
-  })
-}
 
 test('a stopped run follows the edit and the removal of its drafts', async t => {
   const context = await startWithDrafts(t, [{ id: 'a' }, { id: 'b', releaseId: 51 }, { id: 'c', releaseId: 51 }])
@@ -223,44 +176,4 @@ test('refused duplicates do not stop the drafts after them', async t => {
   const { app } = await startWithDrafts(t, drafts)
   await runWrite(app, addDrafts(...drafts.map(({ id }) => id)))
   assert.deepEqual([...app.select(selectDrafts).keys()].sort(), [...'abcdefg'])
-})
-
-test('a later add that settles on the copy of a draft takes over its unsaved value', async t => {
-  const context = await startWithDrafts(t, [{ id: 'a' }])
-  const { app, catalogue } = context
-  const hold = catalogue.holdReply(ADD_REQUESTS)
-  app.dispatch(addDrafts('a'))
-  await hold.received
-  app.setConnected(false)
-  await app.restart()
-  hold.release()
-
-  app.dispatch(releaseActions.receiveCatalogueSummaries([createSummary({ id: 50 })]))
-  app.setConnected(true)
-  await runWrite(app, writeActions.addCopy({ releaseId: 50, changes: { fieldValues: createNote('newer') } }))
-  await runWrite(app, addDrafts('a'))
-  assertAddedCopies(context, [[50, 1, 'newer']])
-})
-
-test('of two drafts whose copies lack different ratings of one release, both end with the later rating', async t => {
-  const context = await startWithDrafts(t, [{ id: 'a', rating: 1 }, { id: 'b', rating: 2, isDuplicateConfirmed: true }])
-  const { app, catalogue, username } = context
-  catalogue.addFault({ ...REJECTION, path: '/instances/', count: 2 })
-  await runWrite(app, addDrafts('a', 'b'))
-  await runWrite(app, addDrafts('a', 'b'))
-  assertAddedCopies(context, [[50, 10, 'a'], [50, 10, 'b']])
-  assert.equal(catalogue.getAccount(username).collection.at(-1).rating, 2)
-})
-
-test('a bulk edit to the current rating supersedes the rating of a waiting draft', async t => {
-  const context = await startWithDrafts(t, [{ id: 'a', releaseId: 7, rating: 2, isDuplicateConfirmed: true }])
-  const { app, catalogue, username } = context
-  const [{ instanceId, rating }] = catalogue.getAccount(username).collection
-  app.setConnected(false)
-  app.dispatch(addDrafts('a'))
-  app.dispatch(bulkActions.editCopies({ instanceIds: [instanceId], changes: { rating } }))
-  await app.waitForIdle()
-  app.setConnected(true)
-  await waitForBulkWrites(app)
-  assert.deepEqual(catalogue.getAccount(username).collection.map(copy => copy.rating), [rating, rating])
 })
