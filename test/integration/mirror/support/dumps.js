@@ -1,14 +1,13 @@
-// Writes small invented dumps into a temporary directory, which is removed after the test file.
+// Writes small invented dumps into a temporary directory, which is removed when the process exits.
 
 import { createHash } from 'node:crypto'
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { after } from 'node:test'
 import { gzipSync } from 'node:zlib'
 
 const rootDirectory = mkdtempSync(join(tmpdir(), 'sleevecase-dumps-'))
-after(() => rmSync(rootDirectory, { recursive: true }))
+process.once('exit', () => rmSync(rootDirectory, { recursive: true }))
 
 function formatIdentifiers (type, values) {
   return values.map(value => `<identifier type="${type}" value="${value}"/>`).join('')
