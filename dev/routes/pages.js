@@ -1,15 +1,18 @@
-// The preview's pages, and the workers and SQLite files that Metro cannot bundle.
+// The preview's pages, and the workers and their libraries, which Metro cannot bundle.
 
 import { createRequire } from 'node:module'
 import { dirname, join } from 'node:path'
 import fastifyStatic from '@fastify/static'
 import { PROJECT_DIRECTORY } from '#dev/expo-cli.js'
 
+const { resolve: resolveModule } = createRequire(import.meta.url)
+
 const PAGE_FILE_NAMES = { '/': 'shell.html', '/controls': 'shell.html', '/app': 'app.html', '/favicon.ico': 'icon.svg' }
 const STATIC_DIRECTORIES = {
   '/preview/services/': join(PROJECT_DIRECTORY, 'dev/services'),
   '/preview/fonts/': join(PROJECT_DIRECTORY, 'assets/fonts'),
-  '/preview/sqlite/': dirname(createRequire(import.meta.url).resolve('@sqlite.org/sqlite-wasm/sqlite3.wasm'))
+  '/preview/idb-keyval/': dirname(resolveModule('idb-keyval')),
+  '/preview/sqlite/': dirname(resolveModule('@sqlite.org/sqlite-wasm/sqlite3.wasm'))
 }
 
 export async function addPageRoutes (app) {

@@ -1,9 +1,8 @@
-// The image cache's directory in the origin private file system.
+// The image cache's directory, as an IndexedDB store from file name to text or ArrayBuffer.
 // It survives reloads, and file-worker.js serves its files.
 
+import { clear, del, get, keys, set, update } from 'idb-keyval'
 import { REQUEST_TIMEOUT_MS } from '@sleevecase/common/limits.js'
-
-const DIRECTORY_NAME = 'images'
 
 /** Resolves when the service worker controls this page. It does not on the first visit, or after a forced reload. */
 export async function startFileWorker () {
@@ -16,58 +15,28 @@ export async function startFileWorker () {
   await controllerChange
 }
 
-let directory
-
-function ignoreMissingFile (error) {
-  if (error.name !== 'NotFoundError') throw error
-  return null
-}
-
-async function getFile (fileName) {
-  return (await directory.getFileHandle(fileName)).getFile()
-}
-
-// The lock makes deleteDirectory wait, since a directory with an open stream cannot be removed.
-function writeFile ({ fileName, data, isAppending = false }) {
-  return navigator.locks.request(DIRECTORY_NAME, { mode: 'shared' }, async () => {
-    const fileHandle = await directory.getFileHandle(fileName, { create: true })
-    const position = isAppending ? (await fileHandle.getFile()).size : 0
-    const stream = await fileHandle.createWritable({ keepExistingData: isAppending })
-    await stream.write({ type: 'write', position, data })
-    await stream.close()
-  })
-}
-
 export const fileSystem = {
-  getFileUri: fileName => `${location.origin}/files/${DIRECTORY_NAME}/${fileName}`,
-
-  async createDirectory () {
-    directory = await (await navigator.storage.getDirectory()).getDirectoryHandle(DIRECTORY_NAME, { create: true })
-  },
-
-  async deleteDirectory () {
-    const rootDirectory = await navigator.storage.getDirectory()
-    const removeDirectory = () => rootDirectory.removeEntry(DIRECTORY_NAME, { recursive: true })
-    await navigator.locks.request(DIRECTORY_NAME, () => removeDirectory().catch(ignoreMissingFile))
-  },
-
-  listFileNames: () => Array.fromAsync(directory.keys()),
+  getFileUri: fileName => `${location.origin}/files/${fileName}`,
+  // The first access creates the store.
+  async createDirectory () {},
+  deleteDirectory: () => clear(),
+  listFileNames: () => keys(),
 
   async downloadFile ({ url, fileName, signal }) {
     const timeoutSignal = AbortSignal.timeout(REQUEST_TIMEOUT_MS)
     const response = await fetch(url, { cache: 'no-store', signal: AbortSignal.any([signal, timeoutSignal]) })
     const data = await response.arrayBuffer()
-    if (response.ok) await writeFile({ fileName, data })
+    if (response.ok) await set(fileName, data)
     return { statusCode: response.status, byteCount: data.byteLength }
   },
 
   async readBytes ({ fileName, position, length }) {
-    const buffer = await (await getFile(fileName)).slice(position, position + length).arrayBuffer()
-    return String.fromCharCode(...new Uint8Array(buffer))
+    const data = await get(fileName)
+    return String.fromCharCode(...new Uint8Array(data.slice(position, position + length)))
   },
 
-  readText: fileName => getFile(fileName).then(file => file.text(), ignoreMissingFile),
-  writeText: ({ fileName, text }) => writeFile({ fileName, data: text }),
-  appendText: ({ fileName, text }) => writeFile({ fileName, data: text, isAppending: true }),
-  deleteFile: fileName => directory.removeEntry(fileName).catch(ignoreMissingFile)
+  readText: async fileName => await get(fileName) ?? null,
+  writeText: ({ fileName, text }) => set(fileName, text),
+  appendText: ({ fileName, text }) => update(fileName, (storedText = '') => storedText + text),
+  deleteFile: fileName => del(fileName)
 }

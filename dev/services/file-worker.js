@@ -1,16 +1,15 @@
-// A service worker that answers /files/DIRECTORY/NAME from the origin private file system: the preview's file:// URIs.
+// A service worker that answers /files/NAME with the files of file-system.js: the preview's file:// URIs.
 
-async function readFile ({ directoryName, fileName }) {
-  const rootDirectory = await navigator.storage.getDirectory()
-  const directory = await rootDirectory.getDirectoryHandle(directoryName)
-  const fileHandle = await directory.getFileHandle(fileName)
-  return new Response(await fileHandle.getFile())
+self.importScripts('/preview/idb-keyval/umd.js')
+
+async function readFile (fileName) {
+  const data = await self.idbKeyval.get(fileName)
+  return new Response(data, { status: data === undefined ? 404 : 200 })
 }
 
 self.addEventListener('install', () => self.skipWaiting())
 self.addEventListener('message', event => event.waitUntil(self.clients.claim()))
 self.addEventListener('fetch', event => {
-  const [, prefix, directoryName, fileName] = new URL(event.request.url).pathname.split('/')
-  if (prefix !== 'files') return
-  event.respondWith(readFile({ directoryName, fileName }).catch(() => new Response(null, { status: 404 })))
+  const [, prefix, fileName] = new URL(event.request.url).pathname.split('/')
+  if (prefix === 'files') event.respondWith(readFile(fileName))
 })

@@ -23,7 +23,7 @@ async function openSyncedApp (t, options) {
 }
 
 async function countJournaledFiles (page) {
-  const journal = await page.evaluate(async () => (await fetch('/files/images/journal')).text().catch(() => ''))
+  const journal = await page.evaluate(async () => (await fetch('/files/journal')).text())
   return new Set(journal.match(/\w+\.jpg/g)).size
 }
 

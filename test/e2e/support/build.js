@@ -2,10 +2,12 @@
 
 import { mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import { build } from 'esbuild'
 import { PROJECT_DIRECTORY, spawnExpo } from '#dev/expo-cli.js'
 import { BUNDLE_FILE_NAME } from '#dev/routes/bundle.js'
 
 const BUILD_DIRECTORY = join(PROJECT_DIRECTORY, 'build/preview')
+const BUNDLE_FILE_PATH = join(BUILD_DIRECTORY, BUNDLE_FILE_NAME)
 const STAMP_PATH = join(BUILD_DIRECTORY, 'source-time')
 const SOURCE_DIRECTORIES = ['assets', 'common', 'dev', 'src']
 const SOURCE_FILES = ['babel.config.cjs', 'metro.config.cjs', 'package.json', 'package-lock.json']
@@ -27,10 +29,12 @@ export async function buildPreview () {
 
   await mkdir(BUILD_DIRECTORY, { recursive: true })
   const { exitCode, getOutput } = spawnExpo([
-    'export:embed', '--platform', 'web', '--dev', 'false', '--entry-file', 'dev/index.js',
-    '--bundle-output', join(BUILD_DIRECTORY, BUNDLE_FILE_NAME), '--assets-dest', BUILD_DIRECTORY
+    'export:embed', '--platform', 'web', '--dev', 'false', '--minify', 'false', '--entry-file', 'dev/index.js',
+    '--bundle-output', BUNDLE_FILE_PATH, '--assets-dest', BUILD_DIRECTORY
   ])
   if (await exitCode !== 0) throw new Error(`The preview build failed:\n${getOutput()}`)
+  // Metro's own minifier would add half to the build's duration.
+  await build({ entryPoints: [BUNDLE_FILE_PATH], outfile: BUNDLE_FILE_PATH, allowOverwrite: true, minify: true })
   await writeFile(STAMP_PATH, stamp)
   return BUILD_DIRECTORY
 }

@@ -11,17 +11,21 @@ export async function readStorage () {
     return (await Array.fromAsync(handle.values(), listFiles)).flat()
   }
 
+  async function listKeys (databaseName) {
+    const database = await getResult(indexedDB.open(databaseName))
+    const [storeName] = database.objectStoreNames
+    const keys = await getResult(database.transaction(storeName).objectStore(storeName).getAllKeys())
+    database.close()
+    return keys
+  }
+
   const directories = Object.fromEntries(await Array.fromAsync(await navigator.storage.getDirectory()))
   const databaseFiles = await Array.fromAsync(await listFiles(directories.database), handle => handle.getFile())
-  const preferences = await getResult(indexedDB.open('preferences'))
-  const [storeName] = preferences.objectStoreNames
-  const preferenceKeys = await getResult(preferences.transaction(storeName).objectStore(storeName).getAllKeys())
-  preferences.close()
 
   return {
     secureStoreKeys: Object.keys(localStorage),
-    preferenceKeys,
-    imageFileNames: (await listFiles(directories.images)).map(handle => handle.name),
+    preferenceKeys: await listKeys('preferences'),
+    imageFileNames: await listKeys('keyval-store'),
     databaseByteCount: databaseFiles.reduce((sum, file) => sum + Math.max(0, file.size - POOL_HEADER_BYTE_COUNT), 0)
   }
 }
