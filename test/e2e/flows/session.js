@@ -9,8 +9,10 @@ import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
 import { startEnvironment } from '../support/environment.js'
 import { createUser } from './user.js'
 
-// A session is too short for V8's top-tier compilers and parallel garbage collection to repay their processor time.
-const CHROMIUM_FLAGS = ['--js-flags=--no-turbofan --liftoff-only --single-threaded-gc --min-semi-space-size=32']
+// A session is too short for V8's optimizing compilers and parallel garbage collection to repay their CPU time.
+const CHROMIUM_FLAGS = [
+  '--js-flags=--no-maglev --no-turbofan --liftoff-only --single-threaded-gc --min-semi-space-size=32'
+]
 
 /** The main demo account, cut down to its named examples and `extraItemCount` more, so that its prefetch is short. */
 export function createExampleAccount ({ extraItemCount = 0 } = {}) {

@@ -3,19 +3,20 @@
 
 import { waitUntil } from '#test/support/wait-until.js'
 
-const FRONT_LAYER_SELECTOR = ':not([inert] *)'
+// The browser evaluates XPath itself, while Playwright matches a CSS selector against every element in JavaScript.
+const FRONT_LAYER_PREDICATE = '[not(ancestor::*[@inert])]'
 
 /** Extends the handle that the environment's openApp returns. */
 export function createUser (app) {
   const { page } = app
   const getControl = (role, name, scope = page) => scope.getByRole(role, { name, exact: typeof name === 'string' })
-  const keepFrontLayer = locator => locator.and(page.locator(FRONT_LAYER_SELECTOR))
+  const keepFrontLayer = locator => locator.locator(`xpath=self::*${FRONT_LAYER_PREDICATE}`)
   const getText = (text, scope = page) => keepFrontLayer(scope.getByText(text, { exact: typeof text === 'string' }))
-  const getElement = testId => keepFrontLayer(page.getByTestId(testId))
+  const getElement = testId => page.locator(`//*[@data-testid="${testId}"]${FRONT_LAYER_PREDICATE}`)
   const getRelease = text => getElement('release').filter({ hasText: text }).first()
   const waitForText = (text, scope) => getText(text, scope).first().waitFor()
   const waitForSheetToClose = () => page.locator('[role=dialog]').waitFor({ state: 'detached' })
-  const collapsedControls = page.locator(`[data-testid=list-controls][inert]${FRONT_LAYER_SELECTOR}`)
+  const collapsedControls = getElement('list-controls').locator('xpath=self::*[@inert]')
 
   /** Expands the collapsed controls of a scrolled list if they contain the control. */
   async function revealControl (role, name) {
