@@ -15,6 +15,7 @@ import { registerLookupRoutes } from '../routes/lookups.js'
 import { registerPrefetchRoutes } from '../routes/prefetch.js'
 import { registerPrivacyRoute } from '../routes/privacy.js'
 import { registerReleaseRoutes } from '../routes/releases.js'
+import { createRequestLimitHook } from '../routes/request-limits.js'
 import { getModelReference, MODEL_SCHEMAS } from '../routes/schemas.js'
 import { registerSearchRoutes } from '../routes/search.js'
 import { registerSignInRoutes } from '../routes/sign-in.js'
@@ -23,8 +24,7 @@ import { ApiError } from '../shared/errors.js'
 import { addCallContextDecorators } from './call-contexts.js'
 import { handleError } from './error-handler.js'
 import { logResponse } from './logging.js'
-import { createRequestLimitHook } from '../routes/request-limits.js'
-import { compileValidator } from './validation.js'
+import { compileSerializer, compileValidator } from './schema-compilers.js'
 
 // The response must reach the app before its own timeout.
 const REQUEST_DEADLINE_MS = REQUEST_TIMEOUT_MS - 2000
@@ -68,6 +68,7 @@ async function registerAuthenticatedRoutes (app, { config, services }) {
 export async function registerApi (app, { config, clock, services }) {
   for (const [$id, schema] of Object.entries(MODEL_SCHEMAS)) app.addSchema({ $id, ...schema })
   app.setValidatorCompiler(compileValidator)
+  app.setSerializerCompiler(compileSerializer)
   app.setErrorHandler(handleError)
   await app.register(helmet)
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false })
