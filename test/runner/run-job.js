@@ -6,12 +6,14 @@ import { NODE_HEAP_OPTION, PROJECT_DIRECTORY } from '#dev/expo-cli.js'
 import { buildPreview } from '#test/e2e/support/build.js'
 
 const JOB_TIMEOUT_MS = 20 * 60_000
+// The jobs occupy every core, so V8's work on helper threads costs more time than it saves.
+const V8_OPTIONS = [NODE_HEAP_OPTION, '--no-turbo-inlining', '--single-threaded-gc']
 
 let previewPromise
 
 async function runProcess ({ nodeArguments, spawnOptions }) {
   const options = { cwd: PROJECT_DIRECTORY, timeout: JOB_TIMEOUT_MS, killSignal: 'SIGKILL', ...spawnOptions }
-  const childProcess = spawn(process.execPath, [NODE_HEAP_OPTION, ...nodeArguments], options)
+  const childProcess = spawn(process.execPath, [...V8_OPTIONS, ...nodeArguments], options)
   let output = ''
   for (const stream of [childProcess.stdout, childProcess.stderr]) {
     stream?.setEncoding('utf8').on('data', text => { output += text })

@@ -8,6 +8,8 @@ let sqlitePromise
 module.exports = class extends ReactNativeEnvironment {
   async setup () {
     await super.setup()
+    // React creates an Error for each element, and Jest's limit of 100 frames makes that slow.
+    this.global.Error.stackTraceLimit = 10
     sqlitePromise ??= import('@sqlite.org/sqlite-wasm').then(({ default: initializeSqlite }) => initializeSqlite())
     this.global.sqlite3 = await sqlitePromise
   }
