@@ -15,7 +15,12 @@ import { startSession } from './flows/session.js'
 
 const { owned, duplicate, oldest, unlisted } = EXAMPLE_RELEASES
 const account = createMainAccount()
-const { user, catalogue, getRemoteAccount } = await startSession({ accounts: [account], hasMirror: true })
+const { user, catalogue, getRemoteAccount } = await startSession({
+  accounts: [account],
+  hasMirror: true,
+  // No check needs a cover that has not been shown.
+  settings: { isMetered: true }
+})
 const YEAR_LINE_PATTERN = /^\d{4} · /m
 
 // Keeps one price pending until the coverage test releases it.

@@ -3,7 +3,6 @@
 import assert from 'node:assert/strict'
 import { beforeEach, test } from 'node:test'
 
-import { createMainAccount } from '#dev/catalogue/accounts/main-account.js'
 import { EXAMPLE_RELEASES } from '#dev/catalogue/examples.js'
 import { waitForAssertions, waitUntil } from '#test/support/wait-until.js'
 
@@ -19,8 +18,8 @@ const MAX_GAP_MS = 350
 // Where Release Detail has its primary button.
 const BOTTOM_RIGHT_POINT = { x: 320, y: 812 }
 
-const wantlist = createMainAccount().wantlist.slice(0, 12).map(item => ({ ...item, notes: 'VG+ or better' }))
-const accounts = [{ ...createExampleAccount(), wantlist }]
+const account = createExampleAccount({ extraWantCount: 7 })
+const accounts = [{ ...account, wantlist: account.wantlist.map(item => ({ ...item, notes: 'VG+ or better' })) }]
 const { environment, user, catalogue, getRemoteAccount } = await startSession({ accounts, hasTouch: true })
 const { page } = user
 const getButton = name => user.getControl('button', name).first()
@@ -50,8 +49,13 @@ async function assertWrites (expectedMethods) {
   assert.deepEqual(getWriteMethods(), expectedMethods)
 }
 
+async function closeSheet () {
+  await user.pressButton('Close')
+  await user.waitForSheetToClose()
+}
+
 beforeEach(async () => {
-  await user.restart()
+  await user.openTab('Collection')
   catalogue.clearRequests()
 })
 
@@ -63,6 +67,8 @@ for (const gapMs of [MIN_GAP_MS, MAX_GAP_MS]) {
     await tapTwice({ page, point: { ...center, x: center.x + 30 }, gapMs })
     await assertVisible(user.getControl('dialog', 'Remove this copy?'))
     await assertWrites([])
+    await closeSheet()
+    await user.goBack()
   })
 }
 
@@ -73,6 +79,8 @@ test('Remove on a selection asks for confirmation and removes nothing', async ()
   await pressTwice(getButton('Remove'))
   await assertVisible(user.getControl('dialog', `Remove ${getRemoteAccount().wantlist.length} records?`))
   await assertWrites([])
+  await closeSheet()
+  await user.pressButton('Stop selecting')
 })
 
 test('"Remove from wantlist" does not add the want again', async () => {
@@ -82,6 +90,7 @@ test('"Remove from wantlist" does not add the want again', async () => {
   await waitForPendingWrite()
   await waitForCenter(await revealReleaseAction(user, 'Add to wantlist'))
   await assertWrites(['DELETE'])
+  await user.goBack()
 })
 
 test('Retry runs one failed action', async () => {
@@ -101,6 +110,7 @@ test('Retry runs one failed action', async () => {
   await user.waitForText('Added to your wantlist')
   assert.equal(await user.getControl('button', 'Retry').count(), expectedCount)
   await assertWrites(['PUT'])
+  await user.goBack()
 })
 
 test('Open, in "Pick a record", only opens the record', async () => {
@@ -110,12 +120,11 @@ test('Open, in "Pick a record", only opens the record', async () => {
   await assertVisible(user.getElement('release-screen'))
   await waitForPendingWrite()
   await assertWrites([])
+  await user.goBack()
 })
 
 test('a bottom row only opens its record, once', async () => {
   await user.openTab('Insights')
-  // Until the stored details and prices are read, the first such segment is the rarity Unknown, which then empties.
-  await user.waitForText(/^priced [1-9]/)
   await getButton(/: \d\d records$/).click()
   await user.pressButton('Show as list')
   await user.waitForReleaseAt(BOTTOM_RIGHT_POINT)
@@ -124,6 +133,7 @@ test('a bottom row only opens its record, once', async () => {
   await assertWrites([])
   await user.goBack()
   await user.getElement('release-list').waitFor()
+  await user.goBack()
 })
 
 test('"Add another copy" asks for the folder', async () => {
@@ -132,6 +142,8 @@ test('"Add another copy" asks for the folder', async () => {
   await pressTwice(getButton('Add another copy'))
   await assertVisible(user.getControl('dialog', 'Add to collection'))
   await assertWrites([])
+  await closeSheet()
+  await user.goBack()
 })
 
 test('Add keeps the scan result', async () => {
@@ -142,6 +154,7 @@ test('Add keeps the scan result', async () => {
   await user.waitForText('Added to Uncategorized')
   await assertVisible(user.getRelease(unlisted.title))
   await assertWrites(['POST'])
+  await user.pressButton('Close scanner')
 })
 
 test('"Browse collection" opens Collection', async () => {
@@ -165,11 +178,13 @@ test('Export shares one file', async () => {
   await user.pressButton('Export wantlist as CSV')
   await waitUntil(() => listTypes.includes('wantlist'))
   assert.deepEqual(listTypes, ['collection', 'wantlist'])
+  await user.goBack()
 })
 
 test('the backdrop does not close the sheet that has just opened', async () => {
   await pressTwice(getButton(/^Sort:/))
   await assertVisible(user.getControl('dialog', 'Sort by'))
+  await closeSheet()
 })
 
 test('a tap at the same point 500 ms later is accepted', async () => {
@@ -181,6 +196,7 @@ test('a quick tap at another point is accepted', async () => {
   const point = await waitForCenter(user.getControl('tab', 'Wantlist'))
   await tapTwice({ page, point, secondPoint: await waitForCenter(getButton('Settings')), gapMs: MIN_GAP_MS })
   await user.getElement('settings-screen').waitFor()
+  await user.goBack()
 })
 
 test('quick taps on adjacent stars are accepted', async () => {
@@ -189,6 +205,9 @@ test('quick taps on adjacent stars are accepted', async () => {
   const { x, y } = await waitForCenter(user.getControl('radio', '1 star'))
   await tapTwice({ page, point: { x: x + 15, y }, secondPoint: { x: x + 30, y }, gapMs: MIN_GAP_MS })
   await waitForAssertions(async () => assert.ok(await user.getControl('radio', '2 stars').isChecked()))
+  await user.pressButton('Cancel editing')
+  await user.pressButton(/^Discard/)
+  await user.goBack()
 })
 
 test('a double tap on a grade sets it and does not clear it again', async () => {

@@ -14,15 +14,22 @@ const CHROMIUM_FLAGS = [
   '--js-flags=--no-maglev --no-turbofan --liftoff-only --single-threaded-gc --min-semi-space-size=32'
 ]
 
-/** The main demo account, cut down to its named examples and `extraItemCount` more, so that its prefetch is short. */
-export function createExampleAccount ({ extraItemCount = 0 } = {}) {
+const getArtistName = ({ artists: [artist] }) => artist.name ?? artist
+
+/**
+ * The main demo account, cut down to its named examples and the given number of further items, so that its prefetch is
+ * short. It keeps the releases of those artists only, so that the mirror's import is short.
+ */
+export function createExampleAccount ({ extraItemCount = 0, extraWantCount = 0 } = {}) {
   const account = createMainAccount()
-  const exampleIds = new Set(Object.values(EXAMPLE_RELEASES).map(release => release.id))
-  return {
-    ...account,
-    collection: account.collection.filter((item, index) => index < extraItemCount || exampleIds.has(item.releaseId)),
-    wantlist: account.wantlist.filter(item => exampleIds.has(item.releaseId))
-  }
+  const exampleIds = Object.values(EXAMPLE_RELEASES).map(release => release.id)
+  const trimList = (items, count) => items.filter((item, index) => index < count || exampleIds.includes(item.releaseId))
+  const collection = trimList(account.collection, extraItemCount)
+  const wantlist = trimList(account.wantlist, extraWantCount)
+  const releaseIds = new Set([...collection, ...wantlist].map(item => item.releaseId).concat(exampleIds))
+  const artistNames = new Set(account.releases.filter(release => releaseIds.has(release.id)).map(getArtistName))
+  const releases = account.releases.filter(release => artistNames.has(getArtistName(release)))
+  return { ...account, collection, wantlist, releases }
 }
 
 /** A failed test leaves the app on an unknown screen, where each later test would wait for its timeout. */
