@@ -2,7 +2,7 @@
 
 import { APP_CALLBACK_URL } from '@sleevecase/common/sign-in.js'
 import { screen, within } from '@testing-library/react-native'
-import { DeviceEventEmitter, KeyboardAvoidingView, Linking, Platform } from 'react-native'
+import { Alert, DeviceEventEmitter, KeyboardAvoidingView, Linking, Platform } from 'react-native'
 import { device } from './native-modules/device.js'
 import { expoModules } from './native-modules/expo-modules.js'
 import { changeAppState, getControl, launchApp, pressControl, runUntilIdle, signIn } from './support/app.jsx'
@@ -19,6 +19,7 @@ const sendCallback = Platform.select({
 })
 
 jest.useFakeTimers()
+Linking.openURL.mockResolvedValue(true)
 Linking.addEventListener.mockImplementation((name, listener) => DeviceEventEmitter.addListener(name, listener))
 
 test('a page that Google refuses leads to the browser, whose callback counts after a visit to the app', async () => {
@@ -67,4 +68,12 @@ test('the privacy policy and the marketplace open outside the app', async () => 
   await pressControl(/^Sales history/)
   const expectedUrls = [`${BACKEND_URL}/privacy`, 'https://www.discogs.com/sell/history/7']
   expect(Linking.openURL.mock.calls.flat()).toEqual(expectedUrls)
+})
+
+test('a link that the phone cannot open shows an alert with its address', async () => {
+  const showAlert = jest.spyOn(Alert, 'alert')
+  Linking.openURL.mockRejectedValueOnce(new Error('No Activity found to handle Intent'))
+  await launchApp()
+  await pressControl('Privacy policy')
+  expect(showAlert.mock.calls).toEqual([['This link couldn’t be opened', `${BACKEND_URL}/privacy`]])
 })

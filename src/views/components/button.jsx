@@ -1,4 +1,4 @@
-// Text buttons, icon buttons and a row that wraps them.
+// Buttons with a frame, with only a text or an icon, and a row that wraps them.
 
 import { StyleSheet, View } from 'react-native'
 
@@ -37,6 +37,14 @@ export function ButtonRow ({ buttons }) {
   )
 }
 
+export function TextButton ({ label, style, ...touchableProps }) {
+  return (
+    <Touchable aria-label={label} style={[styles.textButton, style]} {...touchableProps}>
+      <Text variant='button' color='accent'>{label}</Text>
+    </Touchable>
+  )
+}
+
 export function IconButton ({ icon, label, color, hasBorder = false, style, ...touchableProps }) {
   const theme = useTheme()
   const borderStyle = hasBorder && { borderWidth: 1, borderColor: theme.border }
@@ -58,5 +66,6 @@ const styles = StyleSheet.create({
   label: { textAlign: 'center' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   rowButton: { flexGrow: 1, maxWidth: '100%' },
+  textButton: { justifyContent: 'center', paddingHorizontal: spacing.smd },
   iconButton: { alignItems: 'center', justifyContent: 'center' }
 })

@@ -1,9 +1,10 @@
 // Opens the privacy policy that the backend serves.
 
-import { Linking, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 
 import { spacing } from '#styles/metrics.js'
 import { useServices } from '#views/hooks/use-services.js'
+import { openUrl } from '#views/navigation/open-url.js'
 
 import { Icon } from './icon.jsx'
 import { Text } from './text.jsx'
@@ -12,7 +13,7 @@ import { Touchable } from './touchable.jsx'
 export function PrivacyLink () {
   const { backendUrl } = useServices()
   return (
-    <Touchable role='link' style={styles.link} onPress={() => Linking.openURL(`${backendUrl}/privacy`)}>
+    <Touchable role='link' style={styles.link} onPress={() => openUrl(`${backendUrl}/privacy`)}>
       <Text variant='caption' color='textSecondary' style={styles.label}>Privacy policy</Text>
       <Icon name='external' color='textSecondary' size={12} />
     </Touchable>

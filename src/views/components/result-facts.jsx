@@ -12,7 +12,7 @@ import { useCopyDetails } from '#views/hooks/use-copy-details.js'
 import { useOwnership } from '#views/hooks/use-ownership.js'
 import { formatShortTimestamp } from '#views/text/dates.js'
 import { getPriceBasisLabel, quoteText } from '#views/text/labels.js'
-import { describeCopies, describeEdition } from '#views/text/pressings.js'
+import { describeCopies, describeOtherPressings } from '#views/text/pressings.js'
 
 import { OwnershipBadge } from './ownership-badges.jsx'
 import { LowestPriceLabel, PriceLabel } from './price-label.jsx'
@@ -39,9 +39,8 @@ export function WantNote ({ wantItem }) {
 }
 
 function OtherPressingLine ({ label, pressings: [pressing, ...furtherPressings] }) {
-  const edition = describeEdition({ ...pressing, country: useCountry(pressing) })
-  const remainder = furtherPressings.length > 0 ? `, and ${furtherPressings.length} more` : ''
-  return <FactLine>{`${label}: ${edition}${remainder}`}</FactLine>
+  const country = useCountry(pressing)
+  return <FactLine>{describeOtherPressings(label, [{ ...pressing, country }, ...furtherPressings])}</FactLine>
 }
 
 /** The badge names the closest relation. The others follow as text. */

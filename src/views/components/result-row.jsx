@@ -1,10 +1,9 @@
 // A result of a search or a scan, with what the phone holds about it.
 
 import { memo } from 'react'
-import { useSelector } from 'react-redux'
 
-import { selectSummaries } from '#core/entities/list-selectors.js'
 import { useReleaseActions } from '#views/hooks/use-release-actions.jsx'
+import { useSmallCoverUrl } from '#views/hooks/use-small-cover-url.js'
 import { describeEdition } from '#views/text/pressings.js'
 
 import { IconButton } from './button.jsx'
@@ -32,13 +31,12 @@ export const ResultRow = memo(function ResultRow ({
   release, matchingLine, hasQuickAdd = false, isScanMatch = false, ...rowProps
 }) {
   const country = useCountry(release)
-  // The cover of a listed release is already on disk; any other result downloads only its thumbnail.
-  const savedCoverUrl = useSelector(state => selectSummaries(state).get(release.id)?.coverUrl)
+  const coverUrl = useSmallCoverUrl(release)
   const hasPressingsLink = !isScanMatch && Boolean(release.masterId)
   return (
     <ReleaseRow
       release={release}
-      coverUrl={savedCoverUrl || release.thumbnailUrl || release.coverUrl}
+      coverUrl={coverUrl}
       edition={describeEdition({ ...release, country })}
       actions={hasQuickAdd && <QuickAddButtons release={release} />}
       footer={hasPressingsLink && <PressingsLink isCompact release={release} />}

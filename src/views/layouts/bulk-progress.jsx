@@ -9,11 +9,10 @@ import { selectIsForeground } from '#core/api/selectors.js'
 import { selectBulkProgress } from '#core/writes/bulk-selectors.js'
 import { bulkActions } from '#core/writes/bulk-slice.js'
 import { spacing } from '#styles/metrics.js'
-import { IconButton } from '#views/components/button.jsx'
+import { IconButton, TextButton } from '#views/components/button.jsx'
 import { ProgressBar } from '#views/components/progress-bar.jsx'
 import { StatusPanel } from '#views/components/status-panel.jsx'
 import { Text } from '#views/components/text.jsx'
-import { Touchable } from '#views/components/touchable.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useServices } from '#views/hooks/use-services.js'
 import { useTheme } from '#views/hooks/use-theme.js'
@@ -25,14 +24,6 @@ import { formatCount } from '#views/text/counts.js'
 import { joinParts } from '#views/text/labels.js'
 
 const SUMMARY_DURATION_MS = 12_000
-
-function TextButton ({ label, ...touchableProps }) {
-  return (
-    <Touchable aria-label={label} style={styles.button} {...touchableProps}>
-      <Text variant='button' color='accent'>{label}</Text>
-    </Touchable>
-  )
-}
 
 /** `children` are the buttons. */
 function ProgressLine ({ progress, titleColor, style, children }) {
@@ -134,6 +125,5 @@ const styles = StyleSheet.create({
   },
   inactiveLine: { borderTopWidth: 1 },
   texts: { flexGrow: 1, flexBasis: '55%', paddingVertical: spacing.sm },
-  buttons: { flexDirection: 'row' },
-  button: { justifyContent: 'center', paddingHorizontal: spacing.smd }
+  buttons: { flexDirection: 'row' }
 })

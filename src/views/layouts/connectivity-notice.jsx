@@ -7,8 +7,8 @@ import { selectAccountStatus } from '#core/account/selectors.js'
 import { accountActions } from '#core/account/slice.js'
 import { selectConnectionStatus } from '#core/api/selectors.js'
 import { spacing } from '#styles/metrics.js'
+import { TextButton } from '#views/components/button.jsx'
 import { Text } from '#views/components/text.jsx'
-import { Touchable } from '#views/components/touchable.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 
@@ -37,9 +37,7 @@ export function ConnectivityNotice ({ effect }) {
     <View role='status' style={[styles.banner, { backgroundColor: theme.surfaceSecondary }]}>
       <Text variant='caption' color='warning' style={styles.message}>{message}</Text>
       {problem.needsSignIn && (
-        <Touchable style={styles.action} onPress={() => dispatch(accountActions.startSignIn())}>
-          <Text variant='button' color='accent'>Sign in</Text>
-        </Touchable>
+        <TextButton label='Sign in' style={styles.action} onPress={() => dispatch(accountActions.startSignIn())} />
       )}
     </View>
   )
@@ -48,5 +46,5 @@ export function ConnectivityNotice ({ effect }) {
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.md },
   message: { flex: 1, paddingVertical: spacing.sm },
-  action: { justifyContent: 'center' }
+  action: { paddingHorizontal: 0 }
 })

@@ -24,13 +24,11 @@ import {
   describeFinishedWrite, FOLDERS_DISABLED_EFFECT, getFolderErrorMessage, getNameErrorMessage
 } from '#views/text/folders.js'
 import { quoteText } from '#views/text/labels.js'
+import { CHECKING_MESSAGE, WAITING_MESSAGE } from '#views/text/writes.js'
 
 import { ConfirmWriteSheet } from './confirm-sheet.jsx'
 import { FullScreenSheet } from './full-screen-sheet.jsx'
 import { useSheet } from './use-sheet.js'
-
-const CHECKING_MESSAGE = 'Checking with Discogs. This can take a minute.'
-const WAITING_MESSAGE = 'Discogs may or may not have the change. Sleevecase checks when it can.'
 
 const selectCanSubmit = state => selectCanWrite(state) && selectFolderWrites(state).runningWrite === null
 

@@ -5,7 +5,7 @@ import { OptionList } from '#views/components/option-list.jsx'
 import { Sheet } from './sheet.jsx'
 import { useSheet } from './use-sheet.js'
 
-export function PickerSheet ({ title, options, value, onChange, children }) {
+export function PickerSheet ({ title, options, value, onChange }) {
   const { closeSheet } = useSheet()
   function handleChange (selectedValue) {
     closeSheet()
@@ -13,7 +13,6 @@ export function PickerSheet ({ title, options, value, onChange, children }) {
   }
   return (
     <Sheet title={title}>
-      {children}
       <OptionList label={title} options={options} value={value} onChange={handleChange} />
     </Sheet>
   )

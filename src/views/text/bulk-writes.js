@@ -20,7 +20,7 @@ const STOP_REASONS = {
   // The connection notice says so.
   [ERROR_CODES.unauthorized]: ''
 }
-const LONG_RUN_SECONDS = 60
+export const MIN_LONG_RUN_SECONDS = 60
 
 export function getProgressCounts ({ savedCount, failedCount, remainingCount }) {
   return { count: savedCount + failedCount, totalCount: savedCount + failedCount + remainingCount }
@@ -36,7 +36,7 @@ function describeRunning (progress, { progressive }) {
   const timeText = `${formatRemainingTime(remainingSeconds)} left`
   return {
     title: `${progressive} ${formatProgress({ count: count + 1, totalCount })}`,
-    message: joinParts([timeText, remainingSeconds >= LONG_RUN_SECONDS && 'keep app open'])
+    message: joinParts([timeText, remainingSeconds >= MIN_LONG_RUN_SECONDS && 'keep app open'])
   }
 }
 

@@ -12,8 +12,7 @@ import { formatCount, formatQuantity } from './counts.js'
 import { formatDate } from './dates.js'
 import { getErrorMessage } from './error-messages.js'
 import { joinParts, quoteText } from './labels.js'
-import { describeEdition } from './pressings.js'
-import { HEADLINES_BY_VERDICT } from './scans.js'
+import { describeEdition, VERDICTS_BY_RELATION } from './pressings.js'
 
 const RECENT_DAY_NAMES = ['today', 'yesterday']
 const DAYS_PER_WEEK = 7
@@ -57,7 +56,7 @@ function formatMatchCount (matches) {
 }
 
 function describeRelation (relation) {
-  const { title, color } = HEADLINES_BY_VERDICT[relation]
+  const { title, color } = VERDICTS_BY_RELATION[relation]
   return { text: relation === 'owned' ? 'You own this already' : title, color }
 }
 

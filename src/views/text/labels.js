@@ -10,6 +10,7 @@ export const DATA_CREDIT = 'Data provided by Discogs.'
 
 export const UNSYNCED_LISTS_NOTE = 'Your first sync isn’t finished, so some of your records may be missing.'
 export const UNKNOWN_FOLDER_NAME = 'Unknown folder'
+export const DELETED_FIELD_NAME = 'Deleted field'
 
 export function getFolderName ({ folders, folderId }) {
   return folders.find(folder => folder.id === folderId)?.name ?? UNKNOWN_FOLDER_NAME

@@ -6,7 +6,8 @@ import { parseEntityFilterValue } from '#core/entities/name-keys.js'
 import { findFacetField, isFieldFacet } from '#core/lists/facets.js'
 
 import { formatQuantity } from './counts.js'
-import { abbreviateCondition, joinParts } from './labels.js'
+import { EMPTY_VALUE_LABEL } from './forms.js'
+import { abbreviateCondition, DELETED_FIELD_NAME, joinParts } from './labels.js'
 
 export const SORT_FIELDS = {
   collection: ['artist', 'title', 'year', 'originalYear', 'label', 'dateAdded', 'folder', 'value'],
@@ -47,7 +48,7 @@ const VALUE_LABELS = {
 
 /** `fields` are the account's collection fields. */
 export function getFilterLabel ({ filterName, fields }) {
-  return FILTER_LABELS[filterName] ?? findFacetField({ facet: filterName, fields })?.name ?? 'Deleted field'
+  return FILTER_LABELS[filterName] ?? findFacetField({ facet: filterName, fields })?.name ?? DELETED_FIELD_NAME
 }
 
 export function getFilterValueLabel ({ filterName, value }) {
@@ -61,7 +62,7 @@ export function getFilterValueLabel ({ filterName, value }) {
 function getFieldValueLabel ({ filterName, value, fields }) {
   const { mediaCondition, sleeveCondition } = findCopyFields(fields)
   const isGrade = [mediaCondition, sleeveCondition].includes(findFacetField({ facet: filterName, fields }))
-  if (value === '') return isGrade ? 'Ungraded' : 'Not set'
+  if (value === '') return isGrade ? 'Ungraded' : EMPTY_VALUE_LABEL
   return isGrade ? abbreviateCondition(value) : value
 }
 

@@ -7,12 +7,25 @@ import { abbreviateCondition, joinParts } from './labels.js'
 
 const MAX_COPY_LINE_COUNT = 3
 
+export const UNKNOWN_YEAR_TEXT = 'Year unknown'
+export const VERDICTS_BY_RELATION = {
+  owned: { title: 'You own this', color: 'success' },
+  wanted: { title: 'On your wantlist', color: 'accent' },
+  otherPressingOwned: { title: 'You own another pressing', color: 'warning' },
+  otherPressingWanted: { title: 'You want another pressing', color: 'warning' }
+}
+
 export function describeOrigin ({ year, country }) {
-  return joinParts([year, country]) || 'Year unknown'
+  return joinParts([year, country]) || UNKNOWN_YEAR_TEXT
 }
 
 export function describeEdition ({ year, formats, country }) {
   return joinParts([year, country, formatFormats(formats)])
+}
+
+export function describeOtherPressings (label, [pressing, ...furtherPressings]) {
+  const remainder = furtherPressings.length > 0 && `and ${furtherPressings.length} more`
+  return joinParts([`${label}: ${describeEdition(pressing)}`, remainder], ', ')
 }
 
 function describeCopy ({ folderName, mediaCondition, sleeveCondition }) {

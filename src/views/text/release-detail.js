@@ -7,25 +7,14 @@ import { isTargetReached } from '#core/entities/target-prices.js'
 import { formatMoney } from '#core/text/money.js'
 import { formatCopyCount } from './counts.js'
 import { abbreviateCondition, joinParts } from './labels.js'
-import { describeCopies, describeEdition } from './pressings.js'
+import { describeCopies, describeOtherPressings, VERDICTS_BY_RELATION } from './pressings.js'
 
-const VERDICTS_BY_RELATION = {
-  owned: { title: 'You own this', color: 'success' },
-  wanted: { title: 'On your wantlist', color: 'accent' },
-  otherPressingOwned: { title: 'You own another pressing', color: 'warning' },
-  otherPressingWanted: { title: 'You want another pressing', color: 'warning' }
-}
 const UNLISTED_SUMMARY = { title: 'Not in your collection', color: 'text', lines: [] }
 const UNCHECKED_SUMMARY = { title: 'Not checked yet', color: 'warning', lines: ['Your first sync isn’t finished.'] }
 
 function describeTarget ({ price, targetPrice }) {
   if (!targetPrice) return null
   return `Target ${formatMoney(targetPrice)}${isTargetReached({ price, targetPrice }) ? ' met' : ''}`
-}
-
-function describeOtherPressings (label, [pressing, ...furtherPressings]) {
-  const remainder = furtherPressings.length > 0 && `and ${furtherPressings.length} more`
-  return joinParts([`${label}: ${describeEdition(pressing)}`, remainder], ', ')
 }
 
 /** Returns `{ title, color, lines }`. The copies of `ownership` come from useCopyDetails. */

@@ -4,13 +4,7 @@ import { formatCopyCount, formatCount, formatQuantity } from './counts.js'
 import { getCodeNoun } from './barcodes.js'
 import { formatDate } from './dates.js'
 import { UNSYNCED_LISTS_NOTE } from './labels.js'
-
-export const HEADLINES_BY_VERDICT = {
-  owned: { title: 'You own this', color: 'success' },
-  wanted: { title: 'On your wantlist', color: 'accent' },
-  otherPressingOwned: { title: 'You own another pressing', color: 'warning' },
-  otherPressingWanted: { title: 'You want another pressing', color: 'warning' }
-}
+import { VERDICTS_BY_RELATION } from './pressings.js'
 
 function describeListEntry ({ copies, wantItem }) {
   if (copies.length === 0) return `Wanted since ${formatDate(wantItem.dateAdded)}`
@@ -32,7 +26,7 @@ function describeOwnRecords ({ code, uncheckedCount }, hasSynced) {
   return `${subject} ${state}, because the details aren’t on this phone.`
 }
 
-function describeOtherPressings ({ code, errorCode, pressingsDate }) {
+function describePressingCheck ({ code, errorCode, pressingsDate }) {
   if (code.barcode && pressingsDate) {
     return `Other pressings of your albums were checked, as listed on ${formatDate(pressingsDate)}.`
   }
@@ -59,7 +53,7 @@ function describeMiss (scan, hasSynced) {
     return { title: `No release found for this ${noun}`, lines: [line] }
   }
   const advice = `Discogs lacks the ${noun} of some pressings, so search by title to be sure.`
-  return { title: `No saved ${noun} matches`, lines: [ownRecordsLine, describeOtherPressings(scan), advice] }
+  return { title: `No saved ${noun} matches`, lines: [ownRecordsLine, describePressingCheck(scan), advice] }
 }
 
 /** Returns `{ title, color, lines }`. `ownership` is that of the scan's closest match. Only a verdict has a color. */
@@ -68,5 +62,5 @@ export function describeScan ({ scan, ownership, hasSynced }) {
   if (verdict === null) return describeMiss(scan, hasSynced)
   const isListed = verdict === 'owned' || verdict === 'wanted'
   const lines = isListed ? [describeListEntry(ownership), describeAmbiguity(scan)].filter(Boolean) : []
-  return { ...HEADLINES_BY_VERDICT[verdict], lines }
+  return { ...VERDICTS_BY_RELATION[verdict], lines }
 }

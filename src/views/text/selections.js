@@ -4,10 +4,10 @@ import { listFrequentValues, measureEdit } from '#core/lists/selection-edits.js'
 import { NO_BREAK_SPACE } from '#core/text/release-text.js'
 import { MIN_CALL_INTERVAL_MS } from '#core/writes/bulk-slice.js'
 
+import { MIN_LONG_RUN_SECONDS } from './bulk-writes.js'
 import { formatCount, formatQuantity, formatRemainingTime } from './counts.js'
 import { abbreviateCondition, getFolderName, joinParts, quoteText } from './labels.js'
 
-const MIN_LONG_RUN_SECONDS = 60
 const MAX_LISTED_VALUE_COUNT = 3
 const MAX_QUOTED_LENGTH = 24
 

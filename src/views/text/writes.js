@@ -13,7 +13,7 @@ import { SAFE_TEXT_LENGTH } from '#core/writes/attempts.js'
 import { formatQuantity } from './counts.js'
 import { formatDate } from './dates.js'
 import { getErrorMessage } from './error-messages.js'
-import { getFolderName, joinParts } from './labels.js'
+import { DELETED_FIELD_NAME, getFolderName, joinParts } from './labels.js'
 
 const TITLES = {
   addCollection: { rejected: 'Not added to your collection', unconfirmed: 'Add to collection not confirmed' },
@@ -24,6 +24,9 @@ const TITLES = {
   removeWant: { rejected: 'Not removed from your wantlist', unconfirmed: 'Removal from wantlist not confirmed' }
 }
 const CLEARED_VALUE = 'Cleared'
+const UNKNOWN_OUTCOME_MESSAGE = 'Discogs may or may not have the change.'
+export const CHECKING_MESSAGE = 'Checking with Discogs. This can take a minute.'
+export const WAITING_MESSAGE = `${UNKNOWN_OUTCOME_MESSAGE} Sleevecase checks when it can.`
 
 const formatRating = rating => rating > 0 ? `${rating} of ${MAX_RATING}` : CLEARED_VALUE
 
@@ -35,7 +38,7 @@ function getWrittenChanges (action) {
 /** Returns a `{ label, value }` row for each value that `action` writes. */
 export function selectWrittenValues (state, action) {
   const { folderId, notes, rating, fieldValues = [] } = getWrittenChanges(action)
-  const getFieldName = fieldId => selectFields(state).find(({ id }) => id === fieldId)?.name ?? 'Deleted field'
+  const getFieldName = fieldId => selectFields(state).find(({ id }) => id === fieldId)?.name ?? DELETED_FIELD_NAME
   return [
     folderId !== undefined && { label: 'Folder', value: getFolderName({ folders: selectFolders(state), folderId }) },
     notes !== undefined && { label: 'Notes', value: notes || CLEARED_VALUE },
@@ -63,9 +66,8 @@ function selectTitle (state, action) {
 }
 
 function getUnconfirmedMessage (action) {
-  if (action.state === 'queued') return 'Checking with Discogs. This can take a minute.'
-  const nextStep = isWantlistAction(action) ? 'It is safe to retry.' : 'Sleevecase checks when it can.'
-  return `Discogs may or may not have the change. ${nextStep}`
+  if (action.state === 'queued') return CHECKING_MESSAGE
+  return isWantlistAction(action) ? `${UNKNOWN_OUTCOME_MESSAGE} It is safe to retry.` : WAITING_MESSAGE
 }
 
 // After a lost reply, the action's own error does not explain why its text is not saved.

@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import Svg, { Rect } from 'react-native-svg'
 
+import { NO_BREAK_SPACE } from '#core/text/release-text.js'
 import { spacing } from '#styles/metrics.js'
 import { Text } from '#views/components/text.jsx'
 import { useTheme } from '#views/hooks/use-theme.js'
@@ -16,7 +17,6 @@ const COLUMN_HEIGHT = 96
 const MIN_COLUMN_WIDTH = 36
 // A longer number is wider than its column.
 const MAX_COLUMN_VALUE = 999
-const NO_BREAK_SPACE = '\u00a0'
 
 function getMaxCount (segments) {
   return Math.max(1, ...segments.map(segment => segment.count))

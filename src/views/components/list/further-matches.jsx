@@ -39,12 +39,12 @@ export function MoreMatchesButton ({ search: { result }, onPress }) {
   return <View style={styles.line}><DisclosureButton label={label} isExpanded={false} onChange={onPress} /></View>
 }
 
-export function SearchFailureNotice ({ search: { status, retry } }) {
+export function SearchFailureNotice ({ search: { status, retrySearch } }) {
   if (status !== 'failed') return null
   const message = 'Some of what is saved on this phone couldn’t be read, so matches may be missing.'
   return (
     <View style={styles.block}>
-      <Notice title='Search didn’t finish' message={message} onRetry={retry} />
+      <Notice title='Search didn’t finish' message={message} onRetry={retrySearch} />
     </View>
   )
 }

@@ -85,9 +85,9 @@ export function useFurtherMatches (views) {
     expandSections(Object.keys(SECTION_TITLES))
     startSearch(result.pageCount + 1)
   }
-  function retry () {
+  function retrySearch () {
     dispatch(searchActions.endSearch({ searchId }))
     startSearch(result.pageCount)
   }
-  return { status: getStatus({ hasQuery, result, isOutdated }), result, rows, findMore, retry }
+  return { status: getStatus({ hasQuery, result, isOutdated }), result, rows, findMore, retrySearch }
 }

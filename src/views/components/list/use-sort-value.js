@@ -6,8 +6,7 @@ import { useSelector } from 'react-redux'
 import { selectMasters } from '#core/entities/selectors.js'
 import { getOriginalYear } from '#core/lists/original-year.js'
 import { formatDate } from '#views/text/dates.js'
-
-const UNKNOWN_YEAR_TEXT = 'Year unknown'
+import { UNKNOWN_YEAR_TEXT } from '#views/text/pressings.js'
 
 /**
  * Returns '' for the other sort fields. A price has a label of its own, and a folder its header.

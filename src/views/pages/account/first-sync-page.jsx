@@ -1,20 +1,17 @@
 // First Sync: the progress of each list. Browsing can start once the lists are stored.
 
-import { StyleSheet } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectProfile } from '#core/entities/selectors.js'
 import { selectAwaitedData, selectCacheProgress, selectCanAnswerOffline } from '#core/prefetch/selectors.js'
 import { selectSync } from '#core/sync/selectors.js'
 import { syncActions } from '#core/sync/slice.js'
-import { spacing } from '#styles/metrics.js'
-import { Button, ButtonRow } from '#views/components/button.jsx'
+import { Button, ButtonRow, TextButton } from '#views/components/button.jsx'
 import { Notice } from '#views/components/notice.jsx'
 import { BACKGROUND_SAVING_NOTE, ReleaseProgress } from '#views/components/cache-progress.jsx'
 import { Note } from '#views/components/section.jsx'
 import { StatusPanel } from '#views/components/status-panel.jsx'
 import { Text } from '#views/components/text.jsx'
-import { Touchable } from '#views/components/touchable.jsx'
 import { useAnnouncement } from '#views/hooks/use-announcement.js'
 import { ConnectivityNotice } from '#views/layouts/connectivity-notice.jsx'
 import { ScreenHeader } from '#views/layouts/screen-header.jsx'
@@ -35,11 +32,7 @@ function getStatusMessage ({ canAnswerOffline, canBrowse, hasFailed, username })
 
 function SignOutButton () {
   const { openSheet } = useSheet()
-  return (
-    <Touchable aria-label='Sign out' style={styles.signOutButton} onPress={() => openSheet(<SignOutSheet />)}>
-      <Text variant='button' color='accent'>Sign out</Text>
-    </Touchable>
-  )
+  return <TextButton label='Sign out' onPress={() => openSheet(<SignOutSheet />)} />
 }
 
 export function FirstSyncPage ({ onBrowse }) {
@@ -89,7 +82,3 @@ export function FirstSyncPage ({ onBrowse }) {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  signOutButton: { justifyContent: 'center', paddingHorizontal: spacing.md - spacing.xs }
-})

@@ -1,14 +1,13 @@
 // One draft in a list: its cover, title and at most two more lines, with its controls beside them.
 
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { useSelector } from 'react-redux'
 
-import { selectSummaries } from '#core/entities/list-selectors.js'
 import { spacing } from '#styles/metrics.js'
 import { IconButton } from '#views/components/button.jsx'
 import { Cover } from '#views/components/cover.jsx'
 import { Text } from '#views/components/text.jsx'
 import { Touchable } from '#views/components/touchable.jsx'
+import { useSmallCoverUrl } from '#views/hooks/use-small-cover-url.js'
 import { useTheme } from '#views/hooks/use-theme.js'
 import { describeDraftOrigin, getDraftAlbum, getDraftTitle } from '#views/text/drafts.js'
 
@@ -22,9 +21,9 @@ const MIN_TEXT_WIDTH = 110
 function DraftCover ({ draft }) {
   const album = getDraftAlbum(draft)
   const backgroundColor = useTheme().surfaceSecondary
-  // The cover of a listed release is already on disk, unless this draft has just added it.
-  const savedCoverUrl = useSelector(state => !draft.instanceId && selectSummaries(state).get(album?.id)?.coverUrl)
-  if (album) return <Cover url={savedCoverUrl || album.thumbnailUrl || album.coverUrl} size={COVER_SIZE} />
+  // A release that this draft has just added is listed, but its cover is not on disk yet.
+  const coverUrl = useSmallCoverUrl({ ...album, id: draft.instanceId ? null : album?.id })
+  if (album) return <Cover url={coverUrl} size={COVER_SIZE} />
   return (
     <View aria-hidden style={[styles.unknownCover, { backgroundColor }]}>
       <Text variant='title' color='textSecondary' allowFontScaling={false}>?</Text>

@@ -6,7 +6,7 @@ import { selectCanWrite } from '#core/account/selectors.js'
 import { releaseActions } from '#core/releases/slice.js'
 import { getReleaseUrl } from '#core/text/catalogue-urls.js'
 import { Note } from '#views/components/section.jsx'
-import { useKeepToAdd } from '#views/hooks/use-keep-to-add.js'
+import { useKeepDraft } from '#views/hooks/use-keep-draft.js'
 import { useReleaseActions } from '#views/hooks/use-release-actions.jsx'
 import { selectConnectionProblem } from '#views/layouts/connectivity-notice.jsx'
 import { MenuSheet } from '#views/sheets/menu-sheet.jsx'
@@ -24,7 +24,7 @@ export function MoreSheet ({ release }) {
   const dispatch = useDispatch()
   const { addCopy, removeCopy, toggleWant, isDisabled } = useReleaseActions(release)
   const { editWant } = useEditActions(release)
-  const keepToAdd = useKeepToAdd(release)
+  const keepToAdd = useKeepDraft({ release })
   const problem = useSelector(selectWriteProblem)
   const isOwned = Boolean(removeCopy)
   const shareRelease = () => dispatch(releaseActions.shareRelease({ text: formatSharedText(release) }))

@@ -1,6 +1,6 @@
 // Marketplace prices. Each figure has a label and a note that says what it is.
 
-import { Linking, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { selectPrice } from '#core/entities/selectors.js'
@@ -12,6 +12,7 @@ import { formatMoney } from '#core/text/money.js'
 import { spacing } from '#styles/metrics.js'
 import { Divider, Note, Section } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
+import { openUrl } from '#views/navigation/open-url.js'
 import { formatCount } from '#views/text/counts.js'
 import { formatDateTime, formatTimeAgo } from '#views/text/dates.js'
 import { describeSuggestions } from '#views/text/release-detail.js'
@@ -60,8 +61,8 @@ function Suggestions ({ release, price }) {
 
 function MarketplaceLinks ({ releaseId, price }) {
   const listingsLabel = price ? `${formatCount(price.numForSale)} for sale on Discogs` : 'For sale on Discogs'
-  const openListings = () => Linking.openURL(getListingsUrl(releaseId))
-  const openSalesHistory = () => Linking.openURL(getSalesHistoryUrl(releaseId))
+  const openListings = () => openUrl(getListingsUrl(releaseId))
+  const openSalesHistory = () => openUrl(getSalesHistoryUrl(releaseId))
   return (
     <>
       <LinkRow isExternal label={listingsLabel} note='Copies in the marketplace.' onPress={openListings} />

@@ -1,7 +1,7 @@
 // A release's notes with their links. A referenced release shows its title when the phone or the backend has it.
 
 import { useEffect, useMemo } from 'react'
-import { Linking, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { shallowEqual, useDispatch, useSelector } from 'react-redux'
 
 import { selectCanWrite } from '#core/account/selectors.js'
@@ -14,6 +14,7 @@ import { spacing } from '#styles/metrics.js'
 import { guardPress } from '#views/components/double-tap-guard.js'
 import { Note } from '#views/components/section.jsx'
 import { Text } from '#views/components/text.jsx'
+import { openUrl } from '#views/navigation/open-url.js'
 import { useAppNavigation } from '#views/navigation/use-app-navigation.js'
 import { joinParts } from '#views/text/labels.js'
 
@@ -34,7 +35,7 @@ function createLink ({ segment: { type, text, id }, summary, navigation }) {
   }
   const url = type === 'url' ? text : getEntityUrl({ type, id })
   const label = type === 'url' ? HOST_PATTERN.exec(url)[1] : text
-  return { ...link, label, isExternal: true, onPress: () => Linking.openURL(url) }
+  return { ...link, label, isExternal: true, onPress: () => openUrl(url) }
 }
 
 /** Returns the summary of each segment that refers to a known release. */
@@ -45,8 +46,8 @@ function useReferencedSummaries (segments) {
     const releaseIds = segments.filter(({ type }) => type === 'release').map(({ id }) => id)
     if (releaseIds.length > 0) dispatch(releaseActions.lookUpSummaries({ releaseIds }))
   }, [dispatch, segments, isOnline])
-  const selectSummaries = state => segments.map(({ type, id }) => type === 'release' && selectReleaseSummary(state, id))
-  return useSelector(selectSummaries, shallowEqual)
+  const selectSummary = (state, { type, id }) => type === 'release' && selectReleaseSummary(state, id)
+  return useSelector(state => segments.map(segment => selectSummary(state, segment)), shallowEqual)
 }
 
 export function ReleaseNotes ({ notes }) {

@@ -9,7 +9,7 @@ import { parseDraftSubject } from '#core/drafts/records.js'
 import { spacing } from '#styles/metrics.js'
 import { SegmentedControl } from '#views/components/segmented-control.jsx'
 import { SearchField } from '#views/components/text-field.jsx'
-import { useKeepDraft } from '#views/hooks/use-keep-to-add.js'
+import { useKeepDraft } from '#views/hooks/use-keep-draft.js'
 import { TabHeader } from '#views/layouts/screen-header.jsx'
 
 import { CatalogueResults } from './catalogue-results.jsx'

@@ -30,7 +30,7 @@ const MAX_OWNER_NAME_LENGTH = 100
 const PARTS_NOTE = `One PDF lists at most ${formatCopyCount(MAX_PART_COPY_COUNT)}. Each part has the full total.`
 
 /** Returns the props of a SelectField. Its value is the first option when a sync has removed the chosen one. */
-function useSelection (options) {
+function useSelectField (options) {
   const [chosenValue, onChange] = useState()
   const { value } = options.find(option => option.value === chosenValue) ?? options[0]
   return { options, value, onChange }
@@ -67,9 +67,9 @@ function ScopeSummary ({ copyCount, valuedCount, unloadedCount, amount, currency
 export function ReportPage () {
   const dispatch = useDispatch()
   const { goBack } = useAppNavigation()
-  const folderField = useSelection(useFolderOptions())
+  const folderField = useSelectField(useFolderOptions())
   const scope = useSelector(state => selectReportScope(state, folderField.value))
-  const partField = useSelection(createPartOptions(scope.copyCount))
+  const partField = useSelectField(createPartOptions(scope.copyCount))
   const hasParts = partField.options.length > 1
   const username = useSelector(state => selectProfile(state)?.username)
   const ownerName = useSelector(state => selectPreference(state, OWNER_NAME_KEY) ?? '')

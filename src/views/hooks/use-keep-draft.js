@@ -22,7 +22,3 @@ export function useKeepDraft (subject, keepAction = draftActions.keepDraft(subje
   const openDraft = () => openScreen(generatePath(PATHS.editDraft, { draftId }))
   return { label: 'Edit in To add', icon: 'list', onPress: openDraft }
 }
-
-export function useKeepToAdd (release) {
-  return useKeepDraft({ release })
-}
