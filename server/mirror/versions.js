@@ -1,6 +1,7 @@
 // Pages through a master's versions in the mirror, and leaves to the catalogue what the mirror lacks.
 
 import { setImmediate } from 'node:timers/promises'
+import { countBy } from '@sleevecase/common/counts.js'
 import { mapMaster, mapMirrorVersion } from '../catalogue/map-discography.js'
 import { assertPageExists } from '../shared/errors.js'
 import { MAX_ITEMS_BYTE_COUNT } from './lookups.js'
@@ -37,8 +38,7 @@ function splitIntoPages (versions) {
 
 /** Returns the index of the oldest version with the most frequent title. Other editions translate or extend it. */
 function findTypicalVersionIndex (versions) {
-  const countsByTitle = new Map()
-  for (const { title } of versions) countsByTitle.set(title, (countsByTitle.get(title) ?? 0) + 1)
+  const countsByTitle = countBy(versions, version => version.title)
   const maxCount = Math.max(...countsByTitle.values())
   return versions.findIndex(({ title }) => countsByTitle.get(title) === maxCount)
 }

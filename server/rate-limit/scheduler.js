@@ -1,6 +1,7 @@
 // Decides which waiting calls get a token.
 // Every process ranks the waiters of all processes alike and serves only its own.
 
+import { countBy } from '@sleevecase/common/counts.js'
 import { countSpentTokens, getReadyTime, removeExpiredEntries, spendTokens } from './bucket-state.js'
 import { isPrefetchPriority, MISSING_TOKENS_PER_REFRESH, PREFETCH_TOKENS_PER_BULK_TURN, PRIORITIES } from './policy.js'
 import { countRecentListCalls } from './usage.js'
@@ -35,12 +36,6 @@ function getPriorityOrder ({ state, policy }) {
   return [interactive, anonymous, ...backgroundOrder]
 }
 
-function countWaitersByCaller (waiters) {
-  const countsByCallerId = new Map()
-  for (const { callerId } of waiters) countsByCallerId.set(callerId, (countsByCallerId.get(callerId) ?? 0) + 1)
-  return countsByCallerId
-}
-
 /** No waiter needs fewer free tokens than one before it, or single calls would starve a waiter for several. */
 function addReadyTimes ({ state, policy, candidates }) {
   let freeCount = 1
@@ -54,7 +49,7 @@ function addReadyTimes ({ state, policy, candidates }) {
 function rankWaiters ({ state, policy, waiters }) {
   const priorityOrder = getPriorityOrder({ state, policy })
   const isPrefetchActive = [...waiters, ...state.spentEntries].some(({ priority }) => isPrefetchPriority(priority))
-  const waiterCounts = countWaitersByCaller(waiters)
+  const waiterCounts = countBy(waiters, waiter => waiter.callerId)
   const candidates = waiters.map(waiter => {
     const priority = getEffectivePriority({ state, policy, waiter, isPrefetchActive })
     const isOwnEntry = entry => entry.callerId === waiter.callerId && entry.priority === priority

@@ -1,11 +1,10 @@
 // Folder counts and order. Counts are always derived from the items, never stored.
 
 import { UNCATEGORIZED_FOLDER_ID } from '@sleevecase/common/collection.js'
+import { countBy } from '@sleevecase/common/counts.js'
 
 export function countItemsByFolder (collectionItems) {
-  const counts = new Map()
-  collectionItems.forEach(({ folderId }) => counts.set(folderId, (counts.get(folderId) ?? 0) + 1))
-  return counts
+  return countBy(collectionItems, item => item.folderId)
 }
 
 export function compareFolders (first, second) {

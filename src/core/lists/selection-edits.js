@@ -1,9 +1,9 @@
 // Compares the values of selected copies or wants, and measures what an edit of all of them would change.
 
+import { countBy } from '@sleevecase/common/counts.js'
 import { omitEmptyChanges } from '#core/entities/assignments.js'
 import { getFieldValue, partitionFields } from '#core/entities/fields.js'
 import { selectCollectionItems, selectWantItems } from '#core/entities/list-selectors.js'
-import { countValues } from '#core/runtime/arrays.js'
 
 /**
  * @typedef {object} Column One editable property of the selected items.
@@ -25,7 +25,7 @@ export function selectItemsByIds (state, { listType, itemIds }) {
 
 function createColumn ({ items, getValue, ...properties }) {
   const values = items.map(getValue)
-  return { ...properties, values, countsByValue: countValues(values) }
+  return { ...properties, values, countsByValue: countBy(values) }
 }
 
 /** @returns {Column[]} */

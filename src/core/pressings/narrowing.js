@@ -1,7 +1,7 @@
 // Narrows the versions of a master by a typed code and by facets. `filters` has one value for each active facet.
 
+import { countBy } from '@sleevecase/common/counts.js'
 import { sortFacetCounts } from '#core/lists/facet-order.js'
-import { countValues } from '#core/runtime/arrays.js'
 import { parseCodeQuery } from './codes.js'
 
 function applyFilters (entries, filters) {
@@ -23,7 +23,7 @@ function matchQuery (entries, query) {
 
 /** Finds the format descriptions that all of `entries` have, and those that at most a third of them have. */
 function compareDescriptions (entries) {
-  const counts = entries.length > 1 ? [...countValues(entries.flatMap(entry => entry.descriptions))] : []
+  const counts = entries.length > 1 ? [...countBy(entries.flatMap(entry => entry.descriptions))] : []
   const listDescriptions = hasCount => counts.filter(([, count]) => hasCount(count)).map(([description]) => description)
   return {
     sharedDescriptions: listDescriptions(count => count === entries.length),
@@ -53,7 +53,7 @@ export function narrowVersions ({ entries, query, filters }) {
 export function countFacetValues ({ entries, query, filters, facet }) {
   const { [facet]: selectedValue, ...otherFilters } = filters
   const matches = applyFilters(matchQuery(entries, query).matches, otherFilters)
-  const countsByValue = countValues(matches.flatMap(entry => entry.facetValues[facet]))
+  const countsByValue = countBy(matches.flatMap(entry => entry.facetValues[facet]))
   if (selectedValue !== undefined && !countsByValue.has(selectedValue)) countsByValue.set(selectedValue, 0)
   const counts = Array.from(countsByValue, ([value, count]) => ({ value, count }))
   return { totalCount: matches.length, counts: sortFacetCounts({ facet, counts }) }

@@ -19,13 +19,6 @@ export function addToGroup (groups, key, element) {
   else if (group[group.length - 1] !== element) group.push(element)
 }
 
-/** Returns a Map from each distinct value to its number of occurrences. */
-export function countValues (values) {
-  const countsByValue = new Map()
-  values.forEach(value => countsByValue.set(value, (countsByValue.get(value) ?? 0) + 1))
-  return countsByValue
-}
-
 export function findAllIndexes (values, value) {
   const indexes = []
   for (let index = values.indexOf(value); index !== -1; index = values.indexOf(value, index + 1)) indexes.push(index)
