@@ -57,6 +57,27 @@ test('a restore on a full disk says so and changes nothing', async t => {
   assert.deepEqual(readLocalData(app), expectedData)
 })
 
+test('a restore that is interrupted by a restart is stored whole or not at all, and can be repeated', async t => {
+  const { app, savedData } = await startWipedApp(t)
+  const wipedData = readLocalData(app)
+  app.setConnected(false)
+
+  app.dispatch(backupActions.restoreBackup())
+  await app.restart()
+  assert.deepEqual([readLocalData(app), app.select(selectBackup).isRunning], [wipedData, false])
+
+  const { repository } = app.services
+  const { mock } = t.mock.method(repository, 'saveChanges')
+  const commitStart = new Promise(resolve => mock.mockImplementationOnce(changes => {
+    resolve()
+    return repository.saveChanges(changes)
+  }))
+  app.dispatch(backupActions.restoreBackup())
+  await commitStart
+  await app.restart()
+  assert.deepEqual([readLocalData(app), app.select(selectBackup).isRunning], [savedData, false])
+})
+
 test('a file that arrives after a sign-out restores nothing', async t => {
   const { app, text } = await startWipedApp(t)
   let pickFile

@@ -54,6 +54,7 @@ test('a wantlist that is too long for a shared text is shared whole as a file', 
 
 for (const [description, interruptReport] of Object.entries({
   cancelExport: app => app.dispatch(exportActions.cancelExport()),
+  'a restart': app => app.restart(),
   'a sign-out': app => app.signOut().then(() => assertDeviceWiped(app))
 })) {
   test(`${description} aborts the printing, and nothing is shared afterwards`, async t => {
