@@ -21,6 +21,8 @@ export const FAULT_HANDLERS = {
   unauthorized () {
     throw createApiError('unauthenticated')
   },
+  /** A 422, as for a value that the catalogue does not accept. */
+  rejection: ({ reply }) => reply.code(422).send({ message: 'Rejected' }),
   /** The JSON body of a 500, with any `status`. */
   serverError (context, { status = 500 }) {
     throw createApiError('internalError', { statusCode: status })

@@ -95,7 +95,7 @@ test('"Remove from wantlist" does not add the want again', async () => {
 
 test('Retry runs one failed action', async () => {
   for (const release of [blackCover, boxSet]) {
-    catalogue.addFault({ type: 'customBody', status: 422, body: {}, method: 'PUT', count: 1 })
+    catalogue.addFault({ type: 'rejection', method: 'PUT', count: 1 })
     await user.openRelease(release)
     await pressReleaseAction(user, 'Add to wantlist')
     await assertWrites(['PUT'])

@@ -131,7 +131,7 @@ test('the wantlist exports with its ratings and target prices', async () => {
 test('Sign out lists what would be lost, and its backup restores after the next sign-in', async () => {
   await user.goOnline()
   await user.goBack()
-  catalogue.addFault({ type: 'customBody', status: 422, body: {}, method: 'PUT', count: 1 })
+  catalogue.addFault({ type: 'rejection', method: 'PUT', count: 1 })
   await user.openRelease({ title: 'Harbour Walk' })
   await pressReleaseAction(user, 'Keep to add')
   await user.waitForSheetToClose()

@@ -140,7 +140,7 @@ test('a want’s note and rating are edited and cleared, with one catalogue requ
 })
 
 test('offline, a target is saved beside a note that Discogs rejected, but not beside a newly typed one', async () => {
-  catalogue.addFault({ type: 'serverError', status: 422, method: 'POST', path: `/wants/${WANT.id}`, count: 1 })
+  catalogue.addFault({ type: 'rejection', method: 'POST', path: `/wants/${WANT.id}`, count: 1 })
   await openWantForm()
   const noteField = user.getControl('textbox', 'Note')
   await noteField.fill('Rejected')

@@ -10,7 +10,6 @@ import { pressReleaseAction } from './flows/release-actions.js'
 import { startSession } from './flows/session.js'
 
 const { owned, wanted, wantedNoneForSale } = EXAMPLE_RELEASES
-const REJECTION = { type: 'customBody', status: 422, body: {} }
 const { user, catalogue, username, getRemoteAccount } = await startSession()
 const readRemoteWants = () => getRemoteAccount().wantlist
   .map(({ releaseId, notes, rating }) => ({ releaseId, notes, rating }))
@@ -40,7 +39,7 @@ test('an edit whose folder is refused shows its note as saved, and lists the cop
   await user.waitForText('A rating applies to all your copies.')
   await user.chooseOption(/^Folder:/, /^Rock/)
   await user.getControl('textbox', 'Notes').fill('Signed sleeve')
-  const fault = catalogue.addFault({ ...REJECTION, path: /\/instances\/\d+$/ })
+  const fault = catalogue.addFault({ type: 'rejection', path: /\/instances\/\d+$/ })
   await user.pressButton('Save')
   await user.waitForText('1 change not saved')
   await user.waitForText('Signed sleeve')
@@ -57,7 +56,7 @@ test('an edit whose folder is refused shows its note as saved, and lists the cop
 test('a failed edit leaves a notice after a restart, and its form has what was typed', async () => {
   await user.pressButton('Edit copy')
   await user.getControl('textbox', 'Notes').fill('Bought at the fair')
-  const fault = catalogue.addFault({ ...REJECTION, method: 'POST' })
+  const fault = catalogue.addFault({ type: 'rejection', method: 'POST' })
   await user.pressButton('Save')
   await user.waitForText('Notes not saved')
   fault.remove()

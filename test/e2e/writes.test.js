@@ -100,7 +100,7 @@ test('editing a copy asks before discarding, and saves folder, rating, condition
 })
 
 test('opening a sheet puts it above the toast', async () => {
-  catalogue.addFault({ type: 'customBody', status: 422, body: {}, method: 'PUT', count: 1 })
+  catalogue.addFault({ type: 'rejection', method: 'PUT', count: 1 })
   await pressReleaseAction(user, 'Add to wantlist')
   await user.waitForText('Not added to your wantlist')
   await pressReleaseAction(user, 'Remove from collection')

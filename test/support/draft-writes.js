@@ -10,8 +10,7 @@ import { assertListsMatchCatalogue, createAppFixture } from './app-fixture.js'
 import { createSummary } from './store-state.js'
 import { ADD_REQUESTS } from './writes.js'
 
-export const REJECTION = { type: 'customBody', status: 422, body: { message: 'Rejected' } }
-export const FIELD_REJECTION = { ...REJECTION, path: '/fields/' }
+export const FIELD_REJECTION = { type: 'rejection', path: '/fields/' }
 export const createNote = value => [{ fieldId: 3, value }]
 export const addDrafts = (...draftIds) => bulkActions.addDrafts({ draftIds })
 

@@ -17,8 +17,6 @@ import {
 
 const startBulkApp = createBulkAppFixture()
 
-const REJECTION = { type: 'customBody', status: 422, body: { message: 'Rejected' } }
-
 for (const isRestarted of [false, true]) {
   test(`the rest of a stopped run is rolled back and waits to be resumed, isRestarted=${isRestarted}`, async t => {
     const context = await startBulkApp(t)
@@ -101,7 +99,7 @@ test('a run pauses when the connection ends before a reply, and continues when i
 test('a transient error is retried, and rejections are listed and retried together', async t => {
   const context = await startBulkApp(t)
   const { app, catalogue } = context
-  catalogue.addFault({ ...REJECTION, path: /instances\/10[48]$/ })
+  catalogue.addFault({ type: 'rejection', path: /instances\/10[48]$/ })
   catalogue.addFault({ type: 'serverError', status: 502, path: /instances\/106$/, count: 2 })
   await runWrite(app, MOVE)
   assertProgress(app, { status: 'finished', savedCount: 8, failedCount: 2 })

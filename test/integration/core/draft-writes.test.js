@@ -11,7 +11,7 @@ import { bulkActions } from '#core/writes/bulk-slice.js'
 import { selectDraftWriteStates } from '#core/writes/selectors.js'
 import { UNANSWERED_WINDOW_MS } from '#core/writes/settlement.js'
 import {
-  FIELD_REJECTION, REJECTION, addDrafts, assertAddedCopies, createDraftFixture, createNote, restartOfflineDuringAdd
+  addDrafts, assertAddedCopies, createDraftFixture, createNote, FIELD_REJECTION, restartOfflineDuringAdd
 } from '#test/support/draft-writes.js'
 import { createSummary } from '#test/support/store-state.js'
 import {
@@ -137,7 +137,7 @@ test('Resume does not add a draft whose release the user has added since', async
 test('a rejected draft leaves a later copy from the website unchanged, and adds its own once confirmed', async t => {
   const context = await startWithDrafts(t, [{ id: 'a' }])
   const { app, catalogue, website, username } = context
-  catalogue.addFault({ ...ADD_REQUESTS, ...REJECTION, count: 1 })
+  catalogue.addFault({ ...ADD_REQUESTS, type: 'rejection', count: 1 })
   await runWrite(app, addDrafts('a'))
   website.addCopy({ username, releaseId: 50, folderId: 1, fieldValues: createNote('website') })
   await runWrite(app, addDrafts('a'))

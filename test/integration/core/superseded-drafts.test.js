@@ -8,7 +8,7 @@ import { releaseActions } from '#core/releases/slice.js'
 import { writeActions } from '#core/writes/actions.js'
 import { bulkActions } from '#core/writes/bulk-slice.js'
 import {
-  FIELD_REJECTION, REJECTION, addDrafts, assertAddedCopies, createDraftFixture, createNote, restartOfflineDuringAdd
+  addDrafts, assertAddedCopies, createDraftFixture, createNote, FIELD_REJECTION, restartOfflineDuringAdd
 } from '#test/support/draft-writes.js'
 import { createSummary } from '#test/support/store-state.js'
 import { runWrite, waitForBulkWrites } from '#test/support/writes.js'
@@ -47,7 +47,7 @@ test('a later add that settles on the copy of a draft takes over its unsaved val
 test('of two drafts whose copies lack different ratings of one release, both end with the later rating', async t => {
   const context = await startWithDrafts(t, [{ id: 'a', rating: 1 }, { id: 'b', rating: 2, isDuplicateConfirmed: true }])
   const { app, catalogue, username } = context
-  catalogue.addFault({ ...REJECTION, path: '/instances/', count: 2 })
+  catalogue.addFault({ type: 'rejection', path: '/instances/', count: 2 })
   await runWrite(app, addDrafts('a', 'b'))
   await runWrite(app, addDrafts('a', 'b'))
   assertAddedCopies(context, [[50, 10, 'a'], [50, 10, 'b']])

@@ -83,7 +83,7 @@ test('a create that the catalogue applies late is not repeated, and delays no ot
 
 test('a create is sent again at once after a refusal, and 60 s after a failure that applied nothing', async () => {
   const { createFolder, getNames } = await addOwner()
-  catalogue.addFault({ type: 'customBody', status: 422, body: {}, ...CREATE_MATCHER, count: 1 })
+  catalogue.addFault({ type: 'rejection', ...CREATE_MATCHER, count: 1 })
   assertError(await createFolder('Dub'), 422, 'catalogue_rejected')
   catalogue.addFault({ type: 'serverError', ...CREATE_MATCHER, count: 2 })
   for (const name of ['Dub', 'Ska']) assertError(await createFolder(name), 502, 'catalogue_unavailable')

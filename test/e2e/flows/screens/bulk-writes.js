@@ -5,7 +5,7 @@ const FIELD_WRITES = { method: 'POST', path: '/fields/' }
 // The catalogue rejects every write, so the account stays as it is.
 export async function visitBulkWrites ({ user, catalogue, inspectScreen }) {
   const hold = catalogue.holdReply({ ...FIELD_WRITES, count: 2 })
-  const fault = catalogue.addFault({ ...FIELD_WRITES, type: 'customBody', status: 422, body: {} })
+  const fault = catalogue.addFault({ ...FIELD_WRITES, type: 'rejection' })
   await user.openTab('Collection')
   await user.pressButton('Collection menu')
   await user.pressButton('Select')

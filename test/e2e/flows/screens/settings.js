@@ -17,7 +17,7 @@ async function visitAccountSwitch ({ user, catalogue, inspectScreen }) {
 
 export async function visitSettings ({ user, catalogue, inspectScreen }) {
   await user.searchCatalogue(EXAMPLE_RELEASES.ownedPressing.title)
-  catalogue.addFault({ type: 'customBody', status: 422, body: {}, method: 'PUT', count: 1 })
+  catalogue.addFault({ type: 'rejection', method: 'PUT', count: 1 })
   await user.getControl('button', 'Add to wantlist').first().click()
   await user.waitForText('Not added to your wantlist')
   await inspectScreen('change-not-saved')

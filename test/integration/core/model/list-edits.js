@@ -69,7 +69,7 @@ export const WRITE_FAULTS = {
   none: () => {},
   droppedReply: createCatalogueFault({ type: 'dropReply' }),
   gatewayError: createCatalogueFault({ type: 'serverError', status: 502 }),
-  rejection: createCatalogueFault({ type: 'customBody', status: 422, body: { message: 'Rejected' } }),
+  rejection: createCatalogueFault({ type: 'rejection' }),
   rateLimit: createCatalogueFault({ type: 'rateLimit' }),
   shortDelay: createCatalogueFault({ type: 'lateApply', delayMs: 3000 }),
   longDelay: createCatalogueFault({ type: 'lateApply', delayMs: 50_000 }),
