@@ -13,6 +13,8 @@
     * { scrollbar-width: none; }
     #root { display: flex; }
     #second-tab { margin: auto; padding: 32px; font: 15px/1.5 var(--font-body); text-align: center; }
+    /* A browser scrolls a clipping view to reveal a control, which would shift a sheet. A phone does not. */
+    [style*="overflow: hidden"] { overflow: clip !important; }
     /* A page cannot set env(), so ?insets overrides the padding of each element that is padded by the safe area. */
     .has-insets [style*="safe-area-inset-top"] { padding: var(--inset-top) 0 var(--inset-bottom) !important; }
   </style>
