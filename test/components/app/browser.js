@@ -3,11 +3,11 @@
 import { APP_CALLBACK_URL } from '@sleevecase/common/sign-in.js'
 import { screen, within } from '@testing-library/react-native'
 import { Alert, DeviceEventEmitter, KeyboardAvoidingView, Linking, Platform } from 'react-native'
-import { device } from './native-modules/device.js'
-import { expoModules } from './native-modules/expo-modules.js'
-import { changeAppState, getControl, launchApp, pressControl, runUntilIdle, signIn } from './support/app.jsx'
-import { BACKEND_URL } from './support/backend.js'
-import { emitWebViewEvent } from './support/web-view.js'
+import { device } from '../native-modules/device.js'
+import { expoModules } from '../native-modules/expo-modules.js'
+import { changeAppState, getControl, launchApp, pressControl, runUntilIdle, signIn } from '../support/app.jsx'
+import { BACKEND_URL } from '../support/backend.js'
+import { emitWebViewEvent } from '../support/web-view.js'
 
 const APPROVAL_URL = `${APP_CALLBACK_URL}?oauth_token=T&oauth_verifier=V`
 
@@ -18,7 +18,6 @@ const sendCallback = Platform.select({
   android: url => runUntilIdle(() => DeviceEventEmitter.emit('url', { url }))
 })
 
-jest.useFakeTimers()
 Linking.openURL.mockResolvedValue(true)
 Linking.addEventListener.mockImplementation((name, listener) => DeviceEventEmitter.addListener(name, listener))
 

@@ -1,7 +1,7 @@
 // Double taps through React Native's own Pressable, with the touch events of a phone.
 
 import { act, screen } from '@testing-library/react-native'
-import { getControl, launchApp, pressControl, runUntilIdle, signIn } from './support/app.jsx'
+import { getControl, launchApp, pressControl, runUntilIdle, signIn } from '../support/app.jsx'
 
 const PRESS_DURATION_MS = 80
 const CONFIRM_LABEL = /^Remove( copy)?$/
@@ -21,8 +21,6 @@ async function tapElement (element, { gapMs = 1000, pageX = 200 } = {}) {
   await act(async () => element.props.onResponderGrant(createTouchEvent({ delayMs: gapMs, pageX })))
   await runUntilIdle(() => element.props.onResponderRelease(createTouchEvent({ delayMs: PRESS_DURATION_MS, pageX })))
 }
-
-jest.useFakeTimers()
 
 beforeEach(async () => {
   await launchApp()
