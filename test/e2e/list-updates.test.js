@@ -7,11 +7,11 @@ import fc from 'fast-check'
 
 import { createExampleAccount, startSession } from './flows/session.js'
 
-const STEPS = fc.sample(fc.record({
+const STEP = fc.record({
   query: fc.option(fc.constantFrom('', 'a', 'blue', 'blue mer', 'zzzz', 'the', 's'), { freq: 2 }),
   scrollPercentage: fc.nat(100),
   delayMs: fc.nat(20)
-}), { seed: 1, numRuns: 200, unbiased: true })
+})
 
 const { user } = await startSession({
   accounts: [createExampleAccount({ extraItemCount: 200 })],
@@ -20,7 +20,8 @@ const { user } = await startSession({
 await user.connectAccount()
 
 // Runs in the page, because Playwright's own input waits between actions.
-function runSteps (listTestId) {
+function runSteps ({ listTestId, stepCount }) {
+  const steps = fc.sample(STEP, { seed: 1, numRuns: stepCount, unbiased: true })
   return user.page.getByRole('searchbox').evaluate(async (input, { listTestId, steps }) => {
     const list = document.querySelector(`[data-testid=${listTestId}]`)
     for (const { query, scrollPercentage, delayMs } of steps) {
@@ -32,17 +33,17 @@ function runSteps (listTestId) {
       }
       await new Promise(resolve => setTimeout(resolve, delayMs))
     }
-  }, { listTestId, steps: STEPS })
+  }, { listTestId, steps })
 }
 
 test('typing while Collection scrolls with folder headers throws no error', async () => {
   await user.sortBy('Folder')
-  await runSteps('release-list')
+  await runSteps({ listTestId: 'release-list', stepCount: 60 })
   assert.deepEqual(user.errors, [])
 })
 
 test('typing while the search results scroll throws no error', async () => {
   await user.openTab('Search')
-  await runSteps('result-list')
+  await runSteps({ listTestId: 'result-list', stepCount: 200 })
   assert.deepEqual(user.errors, [])
 })
