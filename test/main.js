@@ -1,18 +1,14 @@
 // `npm test [suite...]`: runs the named suites, by default all but `recorded` and `live`, and fails if any fails.
 
-import { availableParallelism } from 'node:os'
 import pLimit from 'p-limit'
 import { printError, SetupError } from '#dev/setup-error.js'
 import { runJob } from './runner/run-job.js'
-import { SUITES } from './runner/suites.js'
+import { CONCURRENCY, SUITES } from './runner/suites.js'
 
-// The suites share one queue. The short jobs of `integration` come last, so that the cores finish together.
-const DEFAULT_SUITE_NAMES = ['unit', 'components', 'e2e', 'integration']
-// A job opens several database connections, and PostgreSQL allows 100 by default.
-const MAX_CONCURRENCY = 6
+// The suites share one queue. Short jobs come last, so that the cores finish together.
+const DEFAULT_SUITE_NAMES = ['components', 'e2e', 'integration', 'unit']
 
-// Two jobs for each core, because jobs also wait for timers, frames and the disk.
-const limitConcurrency = pLimit(Math.min(2 * availableParallelism(), MAX_CONCURRENCY))
+const limitConcurrency = pLimit(CONCURRENCY)
 
 /** Prints the output of each job that passes, and resolves to the outputs of those that fail. */
 async function runSuite (name) {

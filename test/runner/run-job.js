@@ -19,7 +19,7 @@ async function runProcess ({ nodeArguments, spawnOptions }) {
     stream?.setEncoding('utf8').on('data', text => { output += text })
   }
   const [exitCode, signal] = await once(childProcess, 'close')
-  if (exitCode !== 0) output += `\nnode ${nodeArguments.join(' ')}\nfailed: exitCode=${exitCode}, signal=${signal}\n`
+  if (exitCode !== 0) output += `\nThe job failed: exitCode=${exitCode}, signal=${signal}\n`
   return { hasPassed: exitCode === 0, output }
 }
 

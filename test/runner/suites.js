@@ -1,13 +1,19 @@
 // Defines each suite: the checks of its prerequisites, and its jobs. A job is one Node process.
 
-import { existsSync, readdirSync } from 'node:fs'
+import { existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs'
 import { createRequire } from 'node:module'
+import { availableParallelism, tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { runMaintenanceStatement } from '#dev/database.js'
 import { PROJECT_DIRECTORY } from '#dev/expo-cli.js'
 import { SetupError } from '#dev/setup-error.js'
 import { findChromium } from '#test/e2e/support/chromium.js'
 import { readLiveSettings } from '#test/live/settings.js'
+
+// A job opens several database connections, and PostgreSQL allows 100 by default.
+const MAX_CONCURRENCY = 6
+// Two jobs for each core, because jobs also wait for timers, frames and the disk.
+export const CONCURRENCY = Math.min(2 * availableParallelism(), MAX_CONCURRENCY)
 
 const JEST_PATH = createRequire(import.meta.url).resolve('jest/bin/jest')
 const DEV_COMMAND_PATH = 'test/e2e/preview/dev-command.test.js'
@@ -39,16 +45,22 @@ function listTestPaths (suiteName) {
   return paths.sort()
 }
 
-/** Distributes the suite's files over `batchCount` processes, each of which loads and compiles the modules once. */
-function createFileJobs ({ suiteName, batchCount, needsPreview = false }) {
+function createClaimDirectory () {
+  const directory = mkdtempSync(join(tmpdir(), 'sleevecase-claims-'))
+  process.once('exit', () => rmSync(directory, { recursive: true }))
+  return directory
+}
+
+/** Several jobs get the same files, and each runs the next unclaimed one. A job loads and compiles the modules once. */
+function createFileJobs ({ suiteName, jobCount = CONCURRENCY, needsPreview = false }) {
+  const claimDirectory = createClaimDirectory()
   const paths = listTestPaths(suiteName)
   const isolatedPaths = paths.filter(path => ISOLATED_PATHS.includes(path))
   const sharedPaths = paths.filter(path => !ISOLATED_PATHS.includes(path))
-  const getBatch = (_, batchIndex) => sharedPaths.filter((_, index) => index % batchCount === batchIndex)
-  const batches = [...isolatedPaths.map(path => [path]), ...Array.from({ length: batchCount }, getBatch)]
-  return batches.map(batch => ({
-    nodeArguments: ['--test-reporter=spec', 'test/runner/run-files.js', ...batch],
-    needsPreview: needsPreview && !batch.includes(DEV_COMMAND_PATH)
+  const pathLists = [...isolatedPaths.map(path => [path]), ...Array(jobCount).fill(sharedPaths)]
+  return pathLists.map(jobPaths => ({
+    nodeArguments: ['--test-reporter=spec', 'test/runner/run-files.js', claimDirectory, ...jobPaths],
+    needsPreview: needsPreview && !jobPaths.includes(DEV_COMMAND_PATH)
   }))
 }
 
@@ -61,11 +73,11 @@ const LIVE_JOB = {
 export const SUITES = {
   unit: {
     checks: [],
-    createJobs: () => createFileJobs({ suiteName: 'unit', batchCount: 1 })
+    createJobs: () => createFileJobs({ suiteName: 'unit', jobCount: 1 })
   },
   integration: {
     checks: [checkPostgres],
-    createJobs: () => createFileJobs({ suiteName: 'integration', batchCount: 5 })
+    createJobs: () => createFileJobs({ suiteName: 'integration' })
   },
   components: {
     checks: [],
@@ -73,11 +85,11 @@ export const SUITES = {
   },
   e2e: {
     checks: [checkPostgres, findChromium],
-    createJobs: () => createFileJobs({ suiteName: 'e2e', batchCount: 4, needsPreview: true })
+    createJobs: () => createFileJobs({ suiteName: 'e2e', needsPreview: true })
   },
   recorded: {
     checks: [checkRecordedResponses, checkPostgres, findChromium],
-    createJobs: () => createFileJobs({ suiteName: 'recorded', batchCount: 3, needsPreview: true })
+    createJobs: () => createFileJobs({ suiteName: 'recorded', jobCount: 3, needsPreview: true })
   },
   live: {
     checks: [() => readLiveSettings(process.env)],
