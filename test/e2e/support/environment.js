@@ -1,6 +1,5 @@
 // The production preview, the real backend and the fake catalogue on ephemeral ports, with a temporary database.
 
-import { chromium } from 'playwright-core'
 import { createDemoAccounts } from '#dev/catalogue/accounts/demo-accounts.js'
 import { findFreePort } from '#dev/ports.js'
 import { createBuiltBundleRoutes } from '#dev/routes/bundle.js'
@@ -9,6 +8,7 @@ import { createTestDatabase } from '#test/support/database.js'
 import { openApp } from './app.js'
 import { buildPreview } from './build.js'
 import { getLaunchOptions } from './chromium.js'
+import { acquireBrowser } from './shared-browser.js'
 
 /** `requestsPerMinute` sets the limit of both the fake catalogue and the backend. */
 export async function startEnvironment ({
@@ -33,7 +33,7 @@ export async function startEnvironment ({
     throw error
   })
   const apps = []
-  let browserPromise
+  const { getBrowser, releaseBrowser } = acquireBrowser(launchOptions)
 
   return {
     url: servers.url,
@@ -46,7 +46,7 @@ export async function startEnvironment ({
      * That storage is in memory, or in a browser of its own on disk if `isPersistent`.
      */
     async openApp ({ isPersistent = false, ...options } = {}) {
-      const browser = isPersistent ? undefined : await (browserPromise ??= chromium.launch(launchOptions))
+      const browser = isPersistent ? undefined : await getBrowser()
       const app = await openApp({ url: servers.url, browser, ...options })
       apps.push(app)
       return app
@@ -54,9 +54,7 @@ export async function startEnvironment ({
 
     async stop () {
       await Promise.all(apps.map(app => app.close()))
-      await (await browserPromise)?.close()
-      await servers.stop()
-      await dropDatabase()
+      await servers.stop().then(dropDatabase).finally(releaseBrowser)
     }
   }
 }
