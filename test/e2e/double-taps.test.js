@@ -20,7 +20,8 @@ const BOTTOM_RIGHT_POINT = { x: 320, y: 812 }
 
 const account = createExampleAccount({ extraWantCount: 7 })
 const accounts = [{ ...account, wantlist: account.wantlist.map(item => ({ ...item, notes: 'VG+ or better' })) }]
-const { environment, user, catalogue, getRemoteAccount } = await startSession({ accounts, hasTouch: true })
+const sessionOptions = { accounts, hasTouch: true, colorScheme: 'dark' }
+const { environment, user, catalogue, getRemoteAccount } = await startSession(sessionOptions)
 const { page } = user
 const getButton = name => user.getControl('button', name).first()
 const assertVisible = async locator => assert.ok(await locator.isVisible(), `${locator} is not visible`)

@@ -11,5 +11,12 @@ const SCROLL_EVENT_THROTTLE_MS = 1
 /** iOS ignores a tap on the status bar when more than one mounted scroll view has `scrollsToTop`. */
 export function ScreenScrollView (scrollViewProps) {
   const isFocused = useIsScreenFocused()
-  return <ScrollView scrollsToTop={isFocused} scrollEventThrottle={SCROLL_EVENT_THROTTLE_MS} {...scrollViewProps} />
+  return (
+    <ScrollView
+      tabIndex={0}
+      scrollsToTop={isFocused}
+      scrollEventThrottle={SCROLL_EVENT_THROTTLE_MS}
+      {...scrollViewProps}
+    />
+  )
 }

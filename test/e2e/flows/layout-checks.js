@@ -6,12 +6,15 @@
  */
 export function doubleFontSizes () {
   const scalesBySize = { 'font-size': { 22: 1.5, 33: 1.2 }, 'line-height': { 28: 1.5, 42: 1.2 } }
-  for (const { style } of document.getElementById('react-native-stylesheet').sheet.cssRules) {
+  const largeTextSheet = new CSSStyleSheet()
+  for (const { selectorText, style } of document.getElementById('react-native-stylesheet').sheet.cssRules) {
     for (const [property, scales] of Object.entries(scalesBySize)) {
       const size = parseFloat(style?.getPropertyValue(property))
-      if (size > 0) style.setProperty(property, `${size * (scales[size] ?? 2)}px`)
+      const rule = `${selectorText} { ${property}: ${size * (scales[size] ?? 2)}px }`
+      if (size > 0) largeTextSheet.insertRule(rule, largeTextSheet.cssRules.length)
     }
   }
+  document.adoptedStyleSheets = [largeTextSheet]
 }
 
 /** Returns the text that reaches past the window's sides or past an ancestor that hides its overflow. */
@@ -30,10 +33,12 @@ export function findClippedTexts () {
   return Array.from(textElements).filter(isClipped).map(element => element.textContent)
 }
 
-/** Returns the names of controls that are less than 44 px high. */
+/** Returns the names of controls that are less than 44 px high at the default font scale. */
 export function findSmallControls () {
   const controlSelector = ':is([role=button], [role=link], [role=tab], [role=radio], [role=checkbox]):not([inert] *)'
-  return Array.from(document.querySelectorAll(controlSelector))
-    .filter(element => element.getBoundingClientRect().height < 43.5)
-    .map(element => element.ariaLabel ?? element.textContent)
+  const largeTextSheets = document.adoptedStyleSheets.splice(0)
+  const isSmall = element => element.getBoundingClientRect().height < 43.5
+  const smallControls = Array.from(document.querySelectorAll(controlSelector)).filter(isSmall)
+  document.adoptedStyleSheets = largeTextSheets
+  return smallControls.map(element => element.ariaLabel ?? element.textContent)
 }
