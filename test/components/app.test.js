@@ -14,6 +14,8 @@ afterEach(() => {
   expect(console.error).not.toHaveBeenCalled()
 })
 
-describe.each(readdirSync(join(__dirname, 'app')))('%s', fileName => {
+const suiteFileNames = readdirSync(join(__dirname, 'app')).filter(fileName => fileName.endsWith('.js'))
+
+describe.each(suiteFileNames)('%s', fileName => {
   jest.requireActual(`./app/${fileName}`)
 })

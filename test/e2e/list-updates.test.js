@@ -7,7 +7,7 @@ import fc from 'fast-check'
 
 import { createExampleAccount, startSession } from './flows/session.js'
 
-const STEP = fc.record({
+const STEP_ARBITRARY = fc.record({
   query: fc.option(fc.constantFrom('', 'a', 'blue', 'blue mer', 'zzzz', 'the', 's'), { freq: 2 }),
   scrollPercentage: fc.nat(100),
   delayMs: fc.nat(20)
@@ -21,7 +21,7 @@ await user.connectAccount()
 
 // Runs in the page, because Playwright's own input waits between actions.
 function runSteps ({ listTestId, stepCount }) {
-  const steps = fc.sample(STEP, { seed: 1, numRuns: stepCount, unbiased: true })
+  const steps = fc.sample(STEP_ARBITRARY, { seed: 1, numRuns: stepCount, unbiased: true })
   return user.page.getByRole('searchbox').evaluate(async (input, { listTestId, steps }) => {
     const list = document.querySelector(`[data-testid=${listTestId}]`)
     for (const { query, scrollPercentage, delayMs } of steps) {
