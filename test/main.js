@@ -2,24 +2,12 @@
 
 import pLimit from 'p-limit'
 import { printError, SetupError } from '#dev/setup-error.js'
+import { CONCURRENCY, createJobs } from './runner/jobs.js'
 import { runJob } from './runner/run-job.js'
-import { CONCURRENCY, SUITES } from './runner/suites.js'
+import { SUITES } from './runner/suites.js'
 
-// The suites share one queue. Short jobs come last, so that the cores finish together.
+// Short files come last, so that the jobs finish together.
 const DEFAULT_SUITE_NAMES = ['components', 'e2e', 'integration', 'unit']
-
-const limitConcurrency = pLimit(CONCURRENCY)
-
-/** Prints the output of each job that passes, and resolves to the outputs of those that fail. */
-async function runSuite (name) {
-  const failureOutputs = []
-  await limitConcurrency.map(SUITES[name].createJobs(), async job => {
-    const { hasPassed, output } = await runJob(job)
-    if (hasPassed) console.log(output)
-    else failureOutputs.push(output)
-  })
-  return { name, failureOutputs }
-}
 
 async function runSuites (suiteNames) {
   const unknownName = suiteNames.find(name => !Object.hasOwn(SUITES, name))
@@ -28,15 +16,17 @@ async function runSuites (suiteNames) {
   }
   for (const check of new Set(suiteNames.flatMap(name => SUITES[name].checks))) await check()
 
-  console.log(`Running ${suiteNames.join(', ')}. Each job prints when it ends, and failed jobs print last.\n`)
-  const results = await Promise.all(suiteNames.map(runSuite))
-  for (const output of results.flatMap(result => result.failureOutputs)) console.log(output)
-  for (const { name, failureOutputs } of results) {
-    const hasPassed = failureOutputs.length === 0
-    if (!hasPassed) process.exitCode = 1
-    console.log(`${name.padEnd(12)} ${hasPassed ? 'passed' : 'FAILED'}`)
-  }
-  console.log(`Finished in ${Math.round(process.uptime())} s`)
+  console.log(`Running ${suiteNames.join(', ')}. Failures print last.\n`)
+  const failureOutputs = []
+  await pLimit(CONCURRENCY).map(createJobs(suiteNames), async job => {
+    const { hasPassed, output } = await runJob(job)
+    if (hasPassed) console.log(output)
+    else failureOutputs.push(output)
+  })
+  for (const output of failureOutputs) console.log(output)
+  const hasPassed = failureOutputs.length === 0
+  if (!hasPassed) process.exitCode = 1
+  console.log(`${hasPassed ? 'Passed' : 'FAILED'} in ${Math.round(process.uptime())} s`)
 }
 
 try {
