@@ -36,7 +36,7 @@ const account = createAccount({
     ...stackReleases
   ]
 })
-const { user, catalogue, getRemoteAccount } = await startSession({ accounts: [account], isPersistent: true })
+const { user, catalogue, getRemoteAccount } = await startSession({ accounts: [account] })
 const { page } = user
 await user.connectAccount(account)
 await user.waitForCompleteCache()

@@ -40,7 +40,7 @@ const account = createAccount({
   collection: [...releases.map(createCopy), ...Array(EXTRA_COPY_COUNT).fill(extraRelease.id)],
   wantlist: [{ releaseId: 201, notes: 'Mono only', rating: 2 }, { releaseId: 202, rating: 5 }, { releaseId: 203 }]
 })
-const { user, catalogue, username, getRemoteAccount } = await startSession({ accounts: [account], isPersistent: true })
+const { user, catalogue, username, getRemoteAccount } = await startSession({ accounts: [account] })
 const { page } = user
 const listFolderNames = () => getRemoteAccount().folders.filter(({ id }) => id > 1).map(({ name }) => name)
 const countListRequests = () => catalogue.getRequests({ path: /\/(collection\/(?!value)|wants)/ }).length

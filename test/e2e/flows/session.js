@@ -44,10 +44,10 @@ function failRemainingTestsAfterFailure () {
 }
 
 export async function startSession ({ accounts = [createExampleAccount()], clock, hasMirror, ...appOptions } = {}) {
-  const environmentOptions = { accounts, clock, hasMirror, requestsPerMinute: 60_000, chromiumFlags: CHROMIUM_FLAGS }
-  const environment = await startEnvironment(environmentOptions)
+  const environment = await startEnvironment({ accounts, clock, hasMirror, requestsPerMinute: 60_000 })
   after(() => environment.stop())
-  const user = createUser(await environment.openApp({ reducedMotion: 'reduce', ...appOptions }))
+  const app = await environment.openApp({ reducedMotion: 'reduce', chromiumFlags: CHROMIUM_FLAGS, ...appOptions })
+  const user = createUser(app)
   failRemainingTestsAfterFailure()
   afterEach(() => assert.deepEqual(user.errors.splice(0), []))
   const { catalogue } = environment

@@ -28,7 +28,7 @@ async function countJournaledFiles (page) {
 }
 
 test('covers that were never scrolled to show after going offline and restarting', async t => {
-  const app = await openSyncedApp(t, { isPersistent: true })
+  const app = await openSyncedApp(t)
   const { page } = app
   await waitUntil(async () => await countJournaledFiles(page) === RELEASE_COUNT)
   await app.goOffline()

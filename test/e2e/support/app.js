@@ -19,19 +19,17 @@ function collectErrors (page) {
 }
 
 /**
- * Opens a context of `browser`. Without `browser` it launches one on `profileDirectory`, by default a temporary one.
- * `settings` are the initial device settings; the remaining options go to Playwright's context.
+ * Launches a browser with a temporary profile on disk, because in-memory storage sends every SQLite write to another
+ * process. `settings` are the initial device settings; the remaining options go to Playwright's context.
  */
 export async function openApp ({
-  url, browser, profileDirectory = '', path = '/app', width = 390, height = 844, hasInsets = false, settings, ...options
+  url, path = '/app', width = 390, height = 844, hasInsets = false, settings, chromiumFlags, ...options
 }) {
   const contextOptions = { viewport: { width, height }, locale: 'en-US', ...options }
-  const context = browser
-    ? await browser.newContext(contextOptions)
-    : await chromium.launchPersistentContext(profileDirectory, { ...getLaunchOptions(), ...contextOptions })
+  const context = await chromium.launchPersistentContext('', { ...getLaunchOptions(chromiumFlags), ...contextOptions })
   if (settings) await context.addCookies([{ url, ...createSettingsCookie(settings) }])
   await context.addInitScript(separateClicks)
-  const page = context.pages()[0] ?? await context.newPage()
+  const [page] = context.pages()
   const errors = collectErrors(page)
   const signInFrame = page.getByTitle('Sign-in page')
   await page.goto(`${url}${path}${hasInsets ? '?insets' : ''}`)

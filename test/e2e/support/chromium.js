@@ -4,7 +4,8 @@ import { existsSync } from 'node:fs'
 import { delimiter, join } from 'node:path'
 import { SetupError } from '#dev/setup-error.js'
 
-const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+// The headless shell comes first, because it starts without the browser's user interface.
+const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
 const MACOS_PATHS = [
   '/Applications/Chromium.app/Contents/MacOS/Chromium',
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome'
