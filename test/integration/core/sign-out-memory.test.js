@@ -3,7 +3,7 @@
 
 import assert from 'node:assert/strict'
 import { Agent } from 'node:http'
-import { text as readStream } from 'node:stream/consumers'
+import { json as readJson } from 'node:stream/consumers'
 import { test } from 'node:test'
 import { getHeapSnapshot, setFlagsFromString } from 'node:v8'
 
@@ -144,11 +144,10 @@ function selectWeakReferences (state) {
     .flatMap(([name, results]) => [results].flat().map(result => ({ name, reference: new WeakRef(result) })))
 }
 
-/** Taking the snapshot runs a full garbage collection. Its string table has one JSON string on each line. */
+/** Taking the snapshot runs a full garbage collection. */
 async function findMarkedStrings () {
-  const snapshotText = await readStream(getHeapSnapshot())
-  const stringLines = snapshotText.slice(snapshotText.indexOf('\n"strings":[')).split('\n')
-  return stringLines.filter(line => line.includes(getMarker())).map(line => JSON.parse(line.replace(/[,\]}]+$/, '')))
+  const { strings } = await readJson(getHeapSnapshot())
+  return strings.filter(string => string.includes(getMarker()))
 }
 
 test('sign-out leaves no text, record or derived result of the account in the heap', async t => {
