@@ -21,8 +21,12 @@ async function findSeriousViolations () {
   const { violations } = await window.axe.run({ exclude: '[inert]' }, {
     resultTypes: ['violations'],
     iframes: false,
-    // These are slow, and only of moderate impact.
-    rules: { region: { enabled: false }, 'landmark-one-main': { enabled: false } },
+    // These are slow. The first two have moderate impact, and the third needs `!important`, which the app cannot set.
+    rules: {
+      region: { enabled: false },
+      'landmark-one-main': { enabled: false },
+      'avoid-inline-spacing': { enabled: false }
+    },
     // The doubled text must reach the contrast ratio of normal text.
     checks: { 'color-contrast': { options: { largeTextPt: Infinity, boldTextPt: Infinity } } }
   })
