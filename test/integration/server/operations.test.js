@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { runMaintenanceStatement } from '#dev/database.js'
 import { createRequestFunction } from '#test/support/backend.js'
-import { createTestDatabase } from '#test/support/database.js'
+import { blockConnections, createTestDatabase } from '#test/support/database.js'
 import { waitUntil } from '#test/support/wait-until.js'
 import { startFixture } from './support/fixture.js'
 import { assertError, collectResults, createRange, enqueueJobs } from './support/requests.js'
@@ -79,10 +79,7 @@ test('the backend answers 503 while PostgreSQL refuses connections, then recover
   const releaseIds = createRange(1, 20)
   const { sendRequest } = await addUser({ collection: releaseIds })
   const fault = await startStalledPrefetch({ sendRequest, releaseIds })
-  await runMaintenanceStatement(`ALTER DATABASE ${backend.databaseName} ALLOW_CONNECTIONS false`)
-  await runMaintenanceStatement(`
-    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-    WHERE datname = '${backend.databaseName}' AND usename = current_user`)
+  await blockConnections(backend.databaseName)
   fault.remove()
   await waitUntil(async () => (await sendRequest('GET', '/health')).status === 503)
   assertError(await sendRequest('GET', '/me'), 503, 'database_unavailable')
