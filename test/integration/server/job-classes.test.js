@@ -3,7 +3,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
-import { createRange, enqueueJobs, readResults } from './support/requests.js'
+import { enqueueJobs, readResults } from './support/requests.js'
+import { startPrefetch } from './support/scenarios.js'
 import { MINUTE_MS, runSimulation } from './support/simulation.js'
 
 // The first sign-in pauses refreshes for about this long.
@@ -11,12 +12,9 @@ const SIGN_IN_PAUSE_MS = 50_000
 
 let accountCount = 0
 
-async function startPrefetch ({ addUser, jobCount, hasSellerSettings, ...batch }) {
-  const releaseIds = createRange(++accountCount * 1000, jobCount)
-  const account = createAccount({ username: `collector-${accountCount}`, collection: releaseIds, hasSellerSettings })
-  const user = await addUser(account)
-  await enqueueJobs({ ...user, ...batch, releaseIds })
-  return { ...user, releaseIds }
+function startDisjointPrefetch (options) {
+  accountCount++
+  return startPrefetch({ username: `collector-${accountCount}`, firstReleaseId: accountCount * 1000, ...options })
 }
 
 async function readPagesUntil ({ clock, advanceTime, sendRequest, endMs }) {
@@ -42,9 +40,9 @@ async function assertEstimateHolds ({ clock, advanceTime, user, countName }) {
 test("three backends give missing jobs 80% of the requests, although a seller's refresh takes two", async () => {
   await runSimulation({}, async ({ catalogue, addUser, advanceTime, query }) => {
     const refreshBatch = { addUser, jobCount: 30, isRefresh: true, resourceType: 'price', hasSellerSettings: true }
-    await startPrefetch(refreshBatch)
+    await startDisjointPrefetch(refreshBatch)
     await advanceTime(SIGN_IN_PAUSE_MS)
-    const newcomer = await startPrefetch({ addUser, jobCount: 150 })
+    const newcomer = await startDisjointPrefetch({ addUser, jobCount: 150 })
     catalogue.clearRequests()
     await advanceTime(2 * MINUTE_MS)
     const usernames = catalogue.getRequests().slice(0, 100).map(request => request.username)
@@ -57,10 +55,10 @@ test("three backends give missing jobs 80% of the requests, although a seller's 
 
 test("a seller's estimate holds from before its details, with another newcomer and refreshes", async () => {
   await runSimulation({ backendCount: 1 }, async ({ clock, addUser, advanceTime }) => {
-    const refreshingUser = await startPrefetch({ addUser, jobCount: 75, isRefresh: true })
+    const refreshingUser = await startDisjointPrefetch({ addUser, jobCount: 75, isRefresh: true })
     await advanceTime(SIGN_IN_PAUSE_MS)
-    await startPrefetch({ addUser, jobCount: 100 })
-    const seller = await startPrefetch({ addUser, jobCount: 25, hasSellerSettings: true })
+    await startDisjointPrefetch({ addUser, jobCount: 100 })
+    const seller = await startDisjointPrefetch({ addUser, jobCount: 25, hasSellerSettings: true })
     await enqueueJobs({ ...seller, resourceType: 'price' })
     await advanceTime(15_000)
     await assertEstimateHolds({ clock, advanceTime, user: seller, countName: 'missingCount' })
@@ -77,7 +75,7 @@ test('the estimate holds soon after another account has started to page without 
     const { sendRequest } = await addUser(createAccount({ username: 'pager', wantlist: [1] }))
     const paging = readPagesUntil({ clock, advanceTime, sendRequest, endMs: clock.now() + 3.5 * MINUTE_MS })
     await advanceTime(70_000)
-    const user = await startPrefetch({ addUser, jobCount: 70 })
+    const user = await startDisjointPrefetch({ addUser, jobCount: 70 })
     await advanceTime(MINUTE_MS)
     await assertEstimateHolds({ clock, advanceTime, user, countName: 'missingCount' }).finally(() => paging)
   })
@@ -85,7 +83,7 @@ test('the estimate holds soon after another account has started to page without 
 
 test('prefetch keeps over half of the limit once an account has paged past its limit', async () => {
   await runSimulation({ backendCount: 2 }, async ({ catalogue, clock, addUser, advanceTime }) => {
-    await startPrefetch({ addUser, jobCount: 150, isRefresh: true })
+    await startDisjointPrefetch({ addUser, jobCount: 150, isRefresh: true })
     const { sendRequest } = await addUser(createAccount({ username: 'pager', wantlist: [1] }))
     const endMs = clock.now() + 3 * MINUTE_MS
     await readPagesUntil({ clock, advanceTime, sendRequest, endMs })
@@ -97,8 +95,8 @@ test('prefetch keeps over half of the limit once an account has paged past its l
 
 test('jobs that the cache can answer by their turn cost neither a request nor a turn', async () => {
   await runSimulation({ backendCount: 1 }, async ({ catalogue, addUser, advanceTime }) => {
-    await startPrefetch({ addUser, jobCount: 50 })
-    const user = await startPrefetch({ addUser, jobCount: 21 })
+    await startDisjointPrefetch({ addUser, jobCount: 50 })
+    const user = await startDisjointPrefetch({ addUser, jobCount: 21 })
     catalogue.clearRequests()
     await Promise.all(user.releaseIds.slice(0, 20).map(releaseId => user.sendRequest('GET', `/releases/${releaseId}`)))
     await advanceTime(8000)

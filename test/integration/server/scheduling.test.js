@@ -2,14 +2,9 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { DAY_MS } from '@sleevecase/common/cache-ages.js'
 import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
-import { assertError, createRange, enqueueJobs } from './support/requests.js'
+import { assertError, createRange } from './support/requests.js'
+import { startPrefetch } from './support/scenarios.js'
 import { getLimitedRequests, getPeakWindowCount, MINUTE_MS, runSimulation } from './support/simulation.js'
-
-async function startPrefetch ({ addUser, username, releaseIds }) {
-  const user = await addUser(createAccount({ username, collection: releaseIds }))
-  await enqueueJobs({ ...user, releaseIds })
-  return user
-}
 
 function addSimulationTest ({ title, backendCount }, runScenario) {
   test(title, () => runSimulation({ backendCount }, runScenario))
@@ -18,10 +13,10 @@ function addSimulationTest ({ title, backendCount }, runScenario) {
 addSimulationTest({
   title: 'three backends share one limit, use 85% of it, and give a late small account an equal share'
 }, async ({ catalogue, clock, addUser, advanceTime, latencyMs }) => {
-  await startPrefetch({ addUser, username: 'large', releaseIds: createRange(1, 1000) })
+  await startPrefetch({ addUser, username: 'large', jobCount: 1000 })
   await advanceTime(MINUTE_MS)
   catalogue.clearRequests()
-  const { sendRequest } = await startPrefetch({ addUser, username: 'small', releaseIds: createRange(2001, 100) })
+  const { sendRequest } = await startPrefetch({ addUser, username: 'small', firstReleaseId: 2001, jobCount: 100 })
   await advanceTime(MINUTE_MS)
   const countDetailRequests = username => catalogue.getRequests({ username, path: '/releases/' }).length
   const [largeCount, smallCount] = ['large', 'small'].map(countDetailRequests)
@@ -61,7 +56,7 @@ addSimulationTest({
   title: "an opened release does not wait for its job, and prefetch stops 7 days after the account's last request",
   backendCount: 1
 }, async ({ catalogue, clock, addUser, advanceTime, setTime, latencyMs }) => {
-  const { sendRequest } = await startPrefetch({ addUser, username: 'collector', releaseIds: createRange(1, 30) })
+  const { sendRequest } = await startPrefetch({ addUser, username: 'collector', jobCount: 30 })
   await advanceTime(100)
   const openStartMs = clock.now()
   await sendRequest('GET', '/releases/3')

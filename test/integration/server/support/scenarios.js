@@ -1,14 +1,14 @@
-// Steps and assertions that the simulated fault scenarios share.
+// Steps and assertions that the simulated scenarios share.
 
 import assert from 'node:assert/strict'
 import { createAccount } from '#dev/catalogue/accounts/custom-account.js'
 import { createRange, enqueueJobs } from './requests.js'
 
-export async function startPrefetch ({ addUser, jobCount }) {
-  const releaseIds = createRange(1, jobCount)
-  const user = await addUser(createAccount({ collection: releaseIds }))
-  await enqueueJobs({ ...user, releaseIds })
-  return user
+export async function startPrefetch ({ addUser, jobCount, firstReleaseId = 1, username, hasSellerSettings, ...batch }) {
+  const releaseIds = createRange(firstReleaseId, jobCount)
+  const user = await addUser(createAccount({ username, collection: releaseIds, hasSellerSettings }))
+  await enqueueJobs({ ...user, ...batch, releaseIds })
+  return { ...user, releaseIds }
 }
 
 export function assertBetween (actual, minimum, maximum) {
